@@ -1,0 +1,28 @@
+// A calendar date is a YYYY-MM-DD string, so string comparison is chronological.
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+
+const NUMERIC_DATE_OPTIONS = { year: 'numeric', month: '2-digit', day: '2-digit' };
+
+/** Returns the calendar date of instant (a Date or epoch milliseconds) in an IANA timeZone. */
+export function getCalendarDate(instant, timeZone) {
+  // @date-fns/tz needs timeZoneName: 'longOffset', which Hermes does not implement.
+  const dateFormat = new Intl.DateTimeFormat('en-US', { ...NUMERIC_DATE_OPTIONS, timeZone });
+  const [month, day, year] = dateFormat.format(instant).split('/');
+  return `${year}-${month}-${day}`;
+}
+
+/** Returns the calendar date of date in the device's time zone. */
+export function getLocalCalendarDate(date) {
+  return formatISO(date, { representation: 'date' });
+}
+
+export function addCalendarDays(calendarDate, dayCount) {
+  return getLocalCalendarDate(addDays(parseISO(calendarDate), dayCount));
+}
+
+export function countDaysBetween(startDate, endDate) {
+  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+}

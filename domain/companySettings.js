@@ -1,0 +1,24 @@
+export const COMPANY_SETTINGS_PATH = 'CompanySettings/company';
+
+/** The values in force for every field that the company has not saved. */
+export const DEFAULT_COMPANY_SETTINGS = {
+  name: '',
+  logoUrl: null,
+  address: '',
+  phone: '',
+  email: '',
+  taxId: '',
+  bankDetails: '',
+  quoteTerms: '',
+  taxNote: '',
+  taxLabel: null,
+  taxRatePct: null,
+  defaultValidityDays: 15,
+  areaUnit: 'm2',
+  locale: 'en-GB',
+  timeZone: 'UTC',
+  phoneCountry: null,
+  regions: [],
+  channels: [],
+  leadSources: [],
+};

@@ -1,0 +1,57 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { AREA_UNIT_LABELS, convertAreaFromM2 } from './area.js';
+
+// Constructing an Intl.NumberFormat costs far more than formatting with it.
+const numberFormatCache = new Map();
+
+function getNumberFormat(locale, options) {
+  const cacheKey = JSON.stringify([locale, options]);
+  if (!numberFormatCache.has(cacheKey)) {
+    numberFormatCache.set(cacheKey, new Intl.NumberFormat(locale, options));
+  }
+  return numberFormatCache.get(cacheKey);
+}
+
+export function formatNumber(value, locale, maximumFractionDigits = 2) {
+  return getNumberFormat(locale, { maximumFractionDigits }).format(Number(value));
+}
+
+export function formatCurrency(amount, currency, locale, fractionDigitCount = 2) {
+  return getNumberFormat(locale, {
+    style: 'currency',
+    currency,
+    minimumFractionDigits: fractionDigitCount,
+    maximumFractionDigits: fractionDigitCount,
+  }).format(Number(amount));
+}
+
+/** Like formatCurrency, but a whole amount has no fraction digits. */
+export function formatPrice(amount, currency, locale) {
+  return formatCurrency(amount, currency, locale, Number.isInteger(Number(amount)) ? 0 : 2);
+}
+
+export function formatPercent(percentage, locale) {
+  return `${formatNumber(percentage, locale)}%`;
+}
+
+export function formatArea(areaM2, areaUnit, locale) {
+  return `${formatNumber(convertAreaFromM2(areaM2, areaUnit), locale)} ${AREA_UNIT_LABELS[areaUnit]}`;
+}
+
+export function formatTileSize({ w, h }) {
+  return `${w} × ${h} mm`;
+}
+
+export function formatCalendarDate(calendarDate, pattern = 'd MMM yyyy') {
+  return format(parseISO(calendarDate), pattern);
+}
+
+export function formatCount(count, singularNoun, pluralNoun = `${singularNoun}s`) {
+  return `${count} ${count === 1 ? singularNoun : pluralNoun}`;
+}
+
+/** Joins the non-empty parts with a middle dot. */
+export function joinDetails(...parts) {
+  return parts.filter(Boolean).join(' · ');
+}

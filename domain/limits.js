@@ -1,0 +1,12 @@
+// firestore.rules repeats the limits that a client write could exceed.
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
+export const MAX_FILE_SIZE_BYTES = 20 * BYTES_PER_MEGABYTE;
+export const MAX_IMAGE_PIXEL_COUNT = 50_000_000;
+export const MAX_PRODUCT_COUNT = 20_000;
+export const MAX_PRODUCT_IMAGE_COUNT = 8;
+export const MAX_QUOTE_LINE_COUNT = 100;
+export const MAX_AREA_M2 = 100_000;
+export const MAX_WASTE_PCT = 30;
+export const MAX_NAME_LENGTH = 200;
+export const MAX_NOTE_LENGTH = 5000;
+export const MAX_SEARCH_TOKEN_COUNT = 400;

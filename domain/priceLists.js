@@ -1,0 +1,9 @@
+/** validFrom and validTo are inclusive; a null validTo never expires. */
+export function isPriceListValid({ validFrom, validTo }, currentDate) {
+  return validFrom <= currentDate && (validTo === null || currentDate <= validTo);
+}
+
+/** Returns the price per box, or null when priceList is null or has no price for productId. */
+export function getUnitPrice(priceList, productId) {
+  return priceList?.prices[productId] ?? null;
+}

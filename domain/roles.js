@@ -1,0 +1,14 @@
+export const ROLE_LABELS = {
+  executive: 'Sales executive',
+  partner: 'Partner',
+  super_admin: 'Super admin',
+};
+
+/** The limit applies to the line discount and to the overall discount separately. */
+export function getDiscountLimitPct(role) {
+  return role === 'executive' ? 30 : 50;
+}
+
+export function isSuperAdmin(user) {
+  return user.role === 'super_admin';
+}
