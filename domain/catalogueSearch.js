@@ -1,0 +1,106 @@
+import { listCodeWords, listSizeWords, splitCatalogueWords } from './catalogueWords.js';
+import { formatTileSize } from './formatting.js';
+
+export const FACET_NAMES = ['brand', 'finish', 'size', 'colour'];
+
+// localeCompare is too slow on Hermes to call for each comparison.
+function compareSortKeys(first, second) {
+  if (first.sortKey === second.sortKey) return 0;
+  return first.sortKey < second.sortKey ? -1 : 1;
+}
+
+/** Every word follows a space, so includes(` ${prefix}`) matches only at the start of a word. */
+function joinWords(words) {
+  return ` ${words.join(' ')}`;
+}
+
+function getFacetValue(product, facetName) {
+  if (facetName !== 'size') return product[facetName];
+  const { w, h } = product.sizeMm;
+  return formatTileSize({ w: Math.min(w, h), h: Math.max(w, h) });
+}
+
+function buildFacetOption(product, facetName) {
+  const value = getFacetValue(product, facetName);
+  if (facetName === 'size') {
+    const { sizeMm } = product;
+    return { value, indexedText: joinWords(listSizeWords(sizeMm)), sortKey: sizeMm.w * sizeMm.h };
+  }
+  const indexedText = joinWords(splitCatalogueWords(value));
+  return { value, indexedText, sortKey: indexedText };
+}
+
+/** Returns the facet's distinct options in display order, and the option index of each product. */
+function buildFacet(products, facetName) {
+  const optionByValue = new Map();
+  const productValues = products.map((product) => {
+    const value = getFacetValue(product, facetName);
+    if (!optionByValue.has(value)) optionByValue.set(value, buildFacetOption(product, facetName));
+    return value;
+  });
+  const options = [...optionByValue.values()].sort(compareSortKeys);
+  const indexByValue = new Map(options.map(({ value }, optionIndex) => [value, optionIndex]));
+  return { facetName, options, optionIndexes: productValues.map((value) => indexByValue.get(value)) };
+}
+
+/** Indexes the active products. The result's `products` lists them by name, then by code. */
+export function buildCatalogueIndex(allProducts) {
+  const entries = allProducts
+    .filter((product) => product.active)
+    .map((product) => {
+      const nameText = joinWords(splitCatalogueWords(product.name));
+      return { product, sortKey: `${nameText} ${joinWords(listCodeWords(product.code))}` };
+    })
+    .sort(compareSortKeys);
+  const products = entries.map(({ product }) => product);
+  const facets = FACET_NAMES.map((facetName) => buildFacet(products, facetName));
+  const indexedTexts = entries.map(({ sortKey: nameAndCodeText }, productIndex) => {
+    const facetTexts = facets.map((facet) => facet.options[facet.optionIndexes[productIndex]].indexedText);
+    return [nameAndCodeText, facetTexts.join('')].join('');
+  });
+  return { products, facets, indexedTexts };
+}
+
+/** Returns the indexes of the products in which every word of searchText starts a word. */
+function findTextMatches({ indexedTexts }, searchText) {
+  let productIndexes = indexedTexts.map((_, productIndex) => productIndex);
+  for (const word of splitCatalogueWords(searchText)) {
+    const wordPrefix = joinWords([word]);
+    productIndexes = productIndexes.filter((productIndex) => indexedTexts[productIndex].includes(wordPrefix));
+  }
+  return productIndexes;
+}
+
+function applyFilters(productIndexes, facets, filters) {
+  return facets.reduce((matchingIndexes, { facetName, options, optionIndexes }) => {
+    const selectedValues = filters[facetName] ?? [];
+    if (selectedValues.length === 0) return matchingIndexes;
+    const isOptionSelected = options.map(({ value }) => selectedValues.includes(value));
+    return matchingIndexes.filter((productIndex) => isOptionSelected[optionIndexes[productIndex]]);
+  }, productIndexes);
+}
+
+function countFacetOptions({ options, optionIndexes }, productIndexes) {
+  const counts = options.map(() => 0);
+  productIndexes.forEach((productIndex) => {
+    counts[optionIndexes[productIndex]] += 1;
+  });
+  return options.map(({ value }, optionIndex) => ({ value, count: counts[optionIndex] }));
+}
+
+/**
+ * filters maps a facet name to its selected values. Returns the matching products and, for each facet,
+ * every option as { value, count }. A facet's counts ignore its own selection.
+ */
+export function searchCatalogue(catalogueIndex, { searchText = '', filters = {} }) {
+  const { products, facets } = catalogueIndex;
+  const textMatches = findTextMatches(catalogueIndex, searchText);
+  const facetEntries = facets.map((facet) => {
+    const otherFacets = facets.filter((otherFacet) => otherFacet !== facet);
+    return [facet.facetName, countFacetOptions(facet, applyFilters(textMatches, otherFacets, filters))];
+  });
+  return {
+    products: applyFilters(textMatches, facets, filters).map((productIndex) => products[productIndex]),
+    facets: Object.fromEntries(facetEntries),
+  };
+}
