@@ -1,0 +1,51 @@
+// A media path has no host, and is both where a file is stored and its URL in a document.
+const ID = '[\\w-]{1,128}';
+const HASH = '[0-9a-f]{16}';
+
+/** An ID is safe as one segment of a Firestore path, a media path and a URL. */
+export const ID_PATTERN = new RegExp(`^${ID}$`);
+
+/** The only capturing group of a pattern is the ID of the user who owns the file. */
+const MEDIA_PATH_RULES = [
+  {
+    pattern: `products/${ID}/${HASH}(?:-thumbnail|-print)?\\.jpg`,
+    contentType: 'image/jpeg',
+    isImmutable: true,
+  },
+  { pattern: `company/logo-${HASH}\\.png`, contentType: 'image/png', isImmutable: true },
+  {
+    pattern: `documents/(${ID})/quotes/${ID}-v\\d+\\.pdf`,
+    contentType: 'application/pdf',
+    isImmutable: false,
+  },
+];
+
+/** Returns { contentType, isImmutable, ownerId }, or null for an invalid path. A shared file has a null ownerId. */
+export function parseMediaPath(mediaPath) {
+  for (const { pattern, contentType, isImmutable } of MEDIA_PATH_RULES) {
+    const match = new RegExp(`^${pattern}$`).exec(mediaPath);
+    if (match) return { contentType, isImmutable, ownerId: match[1] ?? null };
+  }
+  return null;
+}
+
+export function buildProductImagePath(productId, contentHash) {
+  return `products/${productId}/${contentHash}.jpg`;
+}
+
+export function buildThumbnailPath(imageUrl) {
+  return imageUrl.replace(/\.jpg$/, '-thumbnail.jpg');
+}
+
+/** Documents embed this smaller copy of a thumbnail without resizing it. */
+export function buildPrintThumbnailPath(thumbnailUrl) {
+  return thumbnailUrl.replace(/-thumbnail\.jpg$/, '-print.jpg');
+}
+
+export function buildLogoPath(contentHash) {
+  return `company/logo-${contentHash}.png`;
+}
+
+export function buildQuotePdfPath({ id, ownerId, version }) {
+  return `documents/${ownerId}/quotes/${id}-v${version}.pdf`;
+}

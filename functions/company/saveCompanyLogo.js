@@ -1,0 +1,12 @@
+import { buildLogoPath } from '../../domain/mediaPaths.js';
+import { calculateContentHash, convertImage, limitLongEdge } from '../media/images.js';
+
+const LONG_EDGE_PX = 480;
+
+/** Stores the logo as a PNG, which keeps transparency and which pdfkit can embed. Returns its URL. */
+export async function saveCompanyLogo({ mediaStore }, imageBytes) {
+  const bytes = await convertImage(imageBytes, (image) => limitLongEdge(image, LONG_EDGE_PX).png());
+  const logoPath = buildLogoPath(calculateContentHash(bytes));
+  const { url } = await mediaStore.put({ bytes, contentType: 'image/png' }, logoPath);
+  return url;
+}

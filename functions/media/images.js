@@ -1,0 +1,25 @@
+import { createHash } from 'node:crypto';
+import { HttpsError } from 'firebase-functions/https';
+import { MAX_IMAGE_PIXEL_COUNT } from '../../domain/limits.js';
+
+export function calculateContentHash(bytes) {
+  return createHash('sha256').update(bytes).digest('hex').slice(0, 16);
+}
+
+/** Decodes bytes upright, applies configurePipeline to the sharp instance, and returns the encoded result. */
+export async function convertImage(bytes, configurePipeline) {
+  // Imported on first use, so that functions without images start faster.
+  const { default: sharp } = await import('sharp');
+  try {
+    const image = sharp(bytes, { autoOrient: true, limitInputPixels: MAX_IMAGE_PIXEL_COUNT });
+    return await configurePipeline(image).toBuffer();
+  } catch (error) {
+    throw new HttpsError('invalid-argument', `Image conversion failed: ${error.message}`, {
+      userMessage: `This image can't be used. Choose a JPEG, PNG or WebP of up to ${MAX_IMAGE_PIXEL_COUNT / 1e6} megapixels.`,
+    });
+  }
+}
+
+export function limitLongEdge(image, longEdgePx) {
+  return image.resize(longEdgePx, longEdgePx, { fit: 'inside', withoutEnlargement: true });
+}

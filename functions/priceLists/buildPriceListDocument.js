@@ -1,0 +1,14 @@
+import { tz } from '@date-fns/tz';
+import { parseISO } from 'date-fns/parseISO';
+import { addCalendarDays } from '../../domain/calendarDates.js';
+
+function getStartOfDay(calendarDate, timeZone) {
+  return new Date(parseISO(calendarDate, { in: tz(timeZone) }).getTime());
+}
+
+/** Returns the PriceList fields, with the valid days in timeZone also as startsAt and endsAt (exclusive). */
+export function buildPriceListDocument({ name, currency, prices, validFrom, validTo }, timeZone) {
+  const startsAt = getStartOfDay(validFrom, timeZone);
+  const endsAt = validTo === null ? null : getStartOfDay(addCalendarDays(validTo, 1), timeZone);
+  return { name, currency, prices, validFrom, validTo, startsAt, endsAt };
+}

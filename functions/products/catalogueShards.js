@@ -1,0 +1,27 @@
+import { createHash } from 'node:crypto';
+
+const SHARD_COUNT = 32;
+
+function getShardId(productId) {
+  const shardIndex = createHash('sha256').update(productId).digest()[0] % SHARD_COUNT;
+  return String(shardIndex).padStart(2, '0');
+}
+
+/** Returns a Map from shard ID to the products that belong to that shard. */
+export function groupProductsByShard(products) {
+  const productsByShardId = new Map();
+  for (const product of products) {
+    const shardId = getShardId(product.id);
+    if (!productsByShardId.has(shardId)) productsByShardId.set(shardId, []);
+    productsByShardId.get(shardId).push(product);
+  }
+  return productsByShardId;
+}
+
+/** Returns the shard document with products added or replaced. shard is undefined before its first write. */
+export function mergeShardProducts(shard, products) {
+  const entries = shard ? JSON.parse(shard.productsJson) : [];
+  const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
+  for (const product of products) entriesById.set(product.id, { ...product, imageUrls: undefined });
+  return { productsJson: JSON.stringify([...entriesById.values()]) };
+}

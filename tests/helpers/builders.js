@@ -1,0 +1,150 @@
+// Each builder returns a record with its id. The default IDs refer to each other, and timestamps are Dates.
+import { DEFAULT_COMPANY_SETTINGS } from '../../domain/companySettings.js';
+import { calculateLineTotals, calculateQuoteTotals } from '../../domain/pricing.js';
+import { buildLeadSearchTokens, buildQuoteSearchTokens } from '../../domain/searchTokens.js';
+
+export function buildCompanySettings(overrides = {}) {
+  return {
+    ...DEFAULT_COMPANY_SETTINGS,
+    name: 'Stone & Tile Company',
+    address: '14 Ceramic Park, Morbi, Gujarat 363642',
+    phone: '+91 90000 00100',
+    email: 'sales@example.com',
+    taxId: '24AAAAA0000A1Z5',
+    bankDetails: 'Example Bank, Morbi\nAccount 000123456789',
+    quoteTerms: 'Half is payable with the order and the balance before dispatch.',
+    taxNote: 'Prices exclude GST.',
+    locale: 'en-IN',
+    timeZone: 'Asia/Kolkata',
+    phoneCountry: 'IN',
+    regions: ['West', 'South'],
+    channels: ['Retail', 'Architect'],
+    leadSources: ['Walk-in', 'Referral'],
+    ...overrides,
+  };
+}
+
+export function buildUser({ id = 'user-1', ...overrides } = {}) {
+  return {
+    id,
+    name: 'Asha Mehta',
+    email: `${id}@example.com`,
+    phone: null,
+    role: 'executive',
+    region: 'West',
+    priceListIds: ['price-list-1'],
+    active: true,
+    ...overrides,
+  };
+}
+
+export function buildProduct(overrides = {}) {
+  return {
+    id: 'product-1',
+    code: 'AU-1001',
+    name: 'Statuario Gold',
+    brand: 'Aurelia',
+    finish: 'Polished',
+    sizeMm: { w: 600, h: 1200 },
+    colour: 'White',
+    imageUrls: [],
+    thumbnailUrl: null,
+    boxCoverageM2: '1.44',
+    piecesPerBox: 2,
+    active: true,
+    ...overrides,
+  };
+}
+
+/** Pass the result through buildPriceListDocument to store it. */
+export function buildPriceList(overrides = {}) {
+  return {
+    id: 'price-list-1',
+    name: 'Retail',
+    currency: 'INR',
+    prices: { 'product-1': '1000.00' },
+    validFrom: '2020-01-01',
+    validTo: null,
+    ...overrides,
+  };
+}
+
+export function buildLead(overrides = {}) {
+  const lead = {
+    id: 'lead-1',
+    ownerId: 'user-1',
+    name: 'Banyan Design Studio',
+    company: null,
+    phone: null,
+    email: null,
+    siteAddress: null,
+    source: 'Referral',
+    channel: 'Architect',
+    region: 'West',
+    status: 'new',
+    createdAt: new Date(),
+    updatedAt: new Date(),
+    ...overrides,
+  };
+  return { searchTokens: buildLeadSearchTokens(lead), ...lead };
+}
+
+/** measurement, boxes and lineTotal follow from the other fields unless overridden. */
+export function buildQuoteLine({ areaM2 = '20', ...overrides } = {}) {
+  const line = {
+    id: 'line-1',
+    ownerId: 'user-1',
+    quoteId: 'quote-1',
+    productId: 'product-1',
+    priceListId: 'price-list-1',
+    unitPrice: '1000.00',
+    previousUnitPrice: null,
+    roomName: '',
+    measurement: { unit: 'm2', area: areaM2 },
+    areaM2,
+    wastePct: '10',
+    discountPct: '0',
+    boxCoverageM2: '1.44',
+    piecesPerBox: 2,
+    ...overrides,
+  };
+  return { ...calculateLineTotals(line), ...line };
+}
+
+/** lines is not a stored field: it sets lineIds, previewProductIds, subtotal and total unless overridden. */
+export function buildQuote({ lines = [buildQuoteLine()], discountPct = '0', ...overrides } = {}) {
+  const { subtotal, total } = calculateQuoteTotals({ lines, discountPct });
+  const quote = {
+    id: 'quote-1',
+    ownerId: 'user-1',
+    leadId: 'lead-1',
+    clientName: 'Banyan Design Studio',
+    siteName: 'Lake House',
+    priceListId: 'price-list-1',
+    currency: 'INR',
+    status: 'draft',
+    validUntil: '2099-06-15',
+    discountPct,
+    subtotal,
+    total,
+    taxLabel: null,
+    taxRatePct: null,
+    lineIds: lines.map(({ id }) => id),
+    previewProductIds: [...new Set(lines.map(({ productId }) => productId))].slice(0, 4),
+    version: 1,
+    saveId: 'save-1',
+    createdAt: new Date(),
+    updatedAt: new Date(),
+    rootQuoteId: null,
+    sentAt: null,
+    approvedAt: null,
+    rejectedAt: null,
+    rejectionReason: null,
+    number: null,
+    pdfUrl: null,
+    orderId: null,
+    orderedAt: null,
+    ...overrides,
+  };
+  return { searchTokens: buildQuoteSearchTokens(quote), ...quote };
+}
