@@ -1,1 +1,10 @@
+import { createFunctions } from '../../functions/createFunctions.js';
+import { FakeMediaStore } from '../FakeMediaStore.js';
+
+// The emulator's discovery process inherits no variables. Without this one, Google's auth library probes a
+// cloud metadata address. FAKE_MEDIA_DIRECTORY is absent there too, but that process runs no function.
 process.env.METADATA_SERVER_DETECTION = 'none';
+
+export const { assignQuoteNumber, exportQuotePdf, serveMedia } = createFunctions({
+  mediaStore: new FakeMediaStore(process.env.FAKE_MEDIA_DIRECTORY),
+});

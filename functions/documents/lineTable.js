@@ -1,0 +1,96 @@
+import { AREA_UNIT_LABELS } from '../../domain/area.js';
+import {
+  formatArea,
+  formatCount,
+  formatCurrency,
+  formatNumber,
+  formatPercent,
+  formatTileSize,
+  joinDetails,
+} from '../../domain/formatting.js';
+import { calculateAreaRate, calculateSuppliedQuantity } from '../../domain/pricing.js';
+import { arrangeColumns, stackBlocks } from './blocks.js';
+import { CONTENT_WIDTH } from './page.js';
+import { TEXT_STYLES } from './styles.js';
+import { COLUMN_GAP, drawTable } from './table.js';
+import { createSingleLine, createText } from './text.js';
+import { createThumbnail } from './thumbnail.js';
+
+const THUMBNAIL_SIZE = 40;
+const MAX_TYPED_FRACTION_DIGITS = 12;
+
+function createProductCell(pdf, { line: { product, roomName }, thumbnail }, layout) {
+  const width = layout.width - THUMBNAIL_SIZE - COLUMN_GAP;
+  const captionStyle = { ...TEXT_STYLES.caption, width };
+  const description = stackBlocks([
+    createText(pdf, product.name, { ...TEXT_STYLES.strong, width }),
+    createText(pdf, joinDetails(product.brand, product.code), captionStyle),
+    createText(pdf, joinDetails(formatTileSize(product.sizeMm), product.finish), captionStyle),
+    createText(pdf, roomName, { ...captionStyle, weight: 'bold' }),
+  ]);
+  const image = createThumbnail(pdf, thumbnail, THUMBNAIL_SIZE);
+  return arrangeColumns([image, description], [THUMBNAIL_SIZE, width], COLUMN_GAP);
+}
+
+function formatMeasured({ line: { measurement, wastePct }, locale }) {
+  const area = formatNumber(measurement.area, locale, MAX_TYPED_FRACTION_DIGITS);
+  return [`${area} ${AREA_UNIT_LABELS[measurement.unit]}`, `+ ${formatPercent(wastePct, locale)} waste`];
+}
+
+function formatSupplied({ line, locale }) {
+  const { pieceCount, suppliedAreaM2 } = calculateSuppliedQuantity(line);
+  return [
+    formatCount(line.boxes, 'box', 'boxes'),
+    formatArea(suppliedAreaM2, line.measurement.unit, locale),
+    formatCount(pieceCount, 'piece'),
+  ];
+}
+
+function formatRate({ line, currency, locale }) {
+  const { unit } = line.measurement;
+  const areaRate = formatCurrency(calculateAreaRate(line, unit), currency, locale);
+  return [formatCurrency(line.unitPrice, currency, locale), `${areaRate}/${AREA_UNIT_LABELS[unit]}`];
+}
+
+function formatDiscount({ line, locale }) {
+  return [line.discountPct === '0' ? '–' : formatPercent(line.discountPct, locale)];
+}
+
+function formatAmount({ line, currency, locale }) {
+  return [formatCurrency(line.lineTotal, currency, locale)];
+}
+
+/** formatTexts(record) returns the cell's figure, followed by the captions below it. */
+function createFigureColumn(title, width, formatTexts, figureStyle = TEXT_STYLES.body) {
+  function createCell(pdf, record, layout) {
+    const [figure, ...captions] = formatTexts(record);
+    return stackBlocks([
+      createSingleLine(pdf, figure, { ...figureStyle, ...layout }),
+      ...captions.map((caption) => createSingleLine(pdf, caption, { ...TEXT_STYLES.caption, ...layout })),
+    ]);
+  }
+  return { title, width, align: 'right', createCell };
+}
+
+const FIGURE_COLUMNS = [
+  createFigureColumn('Measured', 54, formatMeasured),
+  createFigureColumn('Supplied', 56, formatSupplied),
+  createFigureColumn('Rate per box', 62, formatRate),
+  createFigureColumn('Discount', 42, formatDiscount),
+  createFigureColumn('Amount', 66, formatAmount, TEXT_STYLES.strong),
+];
+const PRODUCT_COLUMN = {
+  title: 'Product',
+  width: FIGURE_COLUMNS.reduce((width, column) => width - column.width - COLUMN_GAP, CONTENT_WIDTH),
+  createCell: createProductCell,
+};
+
+export function drawLineTable(pdf, { lines, thumbnails, totalsBlock, currency, locale }) {
+  const records = lines.map((line) => ({
+    line,
+    thumbnail: thumbnails.get(line.productId),
+    currency,
+    locale,
+  }));
+  drawTable(pdf, { columns: [PRODUCT_COLUMN, ...FIGURE_COLUMNS], records, footerBlock: totalsBlock });
+}

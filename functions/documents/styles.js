@@ -1,0 +1,20 @@
+export const COLORS = {
+  accent: '#A3121F',
+  onAccent: '#FFFFFF',
+  text: '#16161A',
+  secondaryText: '#5F5F69',
+  border: '#DCDCE2',
+  panel: '#F6F5F4',
+};
+
+/** Sizes are in points. */
+export const TEXT_STYLES = {
+  title: { size: 26, weight: 'regular', color: COLORS.accent },
+  heading: { size: 13, weight: 'bold', color: COLORS.text },
+  name: { size: 10, weight: 'bold', color: COLORS.text },
+  strong: { size: 8.5, weight: 'bold', color: COLORS.text },
+  body: { size: 8.5, weight: 'regular', color: COLORS.text },
+  secondary: { size: 8.5, weight: 'regular', color: COLORS.secondaryText },
+  caption: { size: 7.5, weight: 'regular', color: COLORS.secondaryText },
+  label: { size: 7.5, weight: 'bold', color: COLORS.accent },
+};

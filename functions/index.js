@@ -1,0 +1,27 @@
+import { setGlobalOptions } from 'firebase-functions/options';
+import { defineSecret, defineString } from 'firebase-functions/params';
+import { onInit } from 'firebase-functions/core';
+import { createFunctions } from './createFunctions.js';
+import { HttpMediaStore } from './media/HttpMediaStore.js';
+import { validateMediaStoreConfig } from './media/validateMediaStoreConfig.js';
+
+const mediaStoreUrl = defineString('MEDIA_STORE_URL', {
+  description: 'The base URL of a server that accepts PUT, GET and DELETE',
+  input: { text: { validationRegex: '^https://.+', validationErrorMessage: 'Enter an https:// URL.' } },
+});
+const mediaStoreAuthorization = defineSecret('MEDIA_STORE_AUTHORIZATION');
+
+// A deploy loads this module before its parameters have values, so they are read only at run time.
+function getMediaStoreConfig() {
+  return validateMediaStoreConfig({
+    baseUrl: mediaStoreUrl.value(),
+    authorization: mediaStoreAuthorization.value(),
+  });
+}
+
+setGlobalOptions({ secrets: [mediaStoreAuthorization] });
+onInit(getMediaStoreConfig);
+
+export const { assignQuoteNumber, exportQuotePdf, serveMedia } = createFunctions({
+  mediaStore: new HttpMediaStore(getMediaStoreConfig),
+});

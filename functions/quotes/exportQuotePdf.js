@@ -1,0 +1,59 @@
+import { HttpsError } from 'firebase-functions/https';
+import { warn as logWarning } from 'firebase-functions/logger';
+import { buildQuotePdfPath } from '../../domain/mediaPaths.js';
+import { isSuperAdmin } from '../../domain/roles.js';
+import { loadCompanySettings } from '../company/loadCompanySettings.js';
+import { buildFileName } from '../documents/buildFileName.js';
+import { loadDocumentImages } from '../documents/loadDocumentImages.js';
+import { readRecord } from '../readRecords.js';
+import { ensureQuoteNumber } from './assignQuoteNumber.js';
+import { loadQuote, requireQuoteOwner } from './quoteAccess.js';
+import { renderQuotePdf } from './renderQuotePdf.js';
+import { verifyQuote } from './verifyQuote.js';
+
+async function loadQuoteRecords(context, quoteId) {
+  const quote = await loadQuote(context, quoteId);
+  if (!isSuperAdmin(context.caller)) requireQuoteOwner(context.caller, quote);
+  const [lead, salesperson] = await Promise.all([
+    readRecord(context, 'Lead', quote.leadId),
+    readRecord(context, 'User', quote.ownerId),
+  ]);
+  return { quote, lead, salesperson, ...(await verifyQuote(context, quote)) };
+}
+
+/** Sets pdfUrl unless the quote was saved again during the export, then removes the file left unreferenced. */
+async function replaceQuotePdf({ firestore, mediaStore }, quote, url) {
+  const { isCurrent, previousUrl } = await firestore.runTransaction(async (transaction) => {
+    const storedQuote = await loadQuote({ firestore, transaction }, quote.id);
+    const isCurrent = storedQuote.version === quote.version;
+    if (isCurrent) transaction.update(firestore.collection('Quote').doc(quote.id), { pdfUrl: url });
+    return { isCurrent, previousUrl: storedQuote.pdfUrl };
+  });
+
+  const unreferencedUrl = isCurrent ? previousUrl : url;
+  if (unreferencedUrl && previousUrl !== url) await mediaStore.remove(unreferencedUrl).catch(logWarning);
+  if (!isCurrent) {
+    throw new HttpsError('aborted', `Quote ${quote.id} changed from version ${quote.version} during export`, {
+      userMessage: 'This quotation has just changed. Generate the PDF again.',
+    });
+  }
+}
+
+export async function exportQuotePdf(context, { quoteId }) {
+  const { firestore, mediaStore } = context;
+  const [records, company] = await Promise.all([
+    // One snapshot, so that a concurrent save cannot pair old totals with new lines.
+    firestore.runTransaction((transaction) => loadQuoteRecords({ ...context, transaction }, quoteId), {
+      readOnly: true,
+    }),
+    loadCompanySettings(context),
+  ]);
+  const number = records.quote.number ?? (await ensureQuoteNumber(context, quoteId, company.timeZone));
+  const quote = { ...records.quote, number };
+
+  const images = await loadDocumentImages(mediaStore, company, records.lines);
+  const bytes = await renderQuotePdf({ ...records, ...images, quote, company });
+  const { url } = await mediaStore.put({ bytes, contentType: 'application/pdf' }, buildQuotePdfPath(quote));
+  await replaceQuotePdf(context, quote, url);
+  return { url, fileName: buildFileName(`${number} ${quote.clientName}`, 'pdf') };
+}

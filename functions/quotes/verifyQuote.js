@@ -1,0 +1,69 @@
+// Security rules have no decimal arithmetic, so the server recalculates a quote before it relies on it.
+import { HttpsError } from 'firebase-functions/https';
+import { convertAreaToM2 } from '../../domain/area.js';
+import { Decimal } from '../../domain/decimal.js';
+import { ID_PATTERN } from '../../domain/mediaPaths.js';
+import { calculateQuoteTotals } from '../../domain/pricing.js';
+import { readRecords } from '../readRecords.js';
+
+const AREA_DECIMAL_PLACES = 12;
+
+function assertConsistent(isConsistent, message) {
+  if (isConsistent) return;
+  throw new HttpsError('failed-precondition', message, {
+    userMessage: "This quotation's figures don't add up. Edit it and save it again.",
+  });
+}
+
+function assertFields(collectionName, record, expectedFields) {
+  for (const [fieldName, expected] of Object.entries(expectedFields)) {
+    const actual = record[fieldName];
+    assertConsistent(
+      actual === expected,
+      `${collectionName} ${record.id} has ${fieldName} ${actual}, expected ${expected}`,
+    );
+  }
+}
+
+async function readRequiredRecords(context, collectionName, ids) {
+  const areIdsValid = ids.every((id) => typeof id === 'string' && ID_PATTERN.test(id));
+  assertConsistent(areIdsValid, `A ${collectionName} ID does not match ID_PATTERN`);
+  const records = await readRecords(context, collectionName, ids);
+  const missingIds = ids.filter((_, index) => records[index] === null);
+  assertConsistent(missingIds.length === 0, `${collectionName} ${missingIds.join(', ')} does not exist`);
+  return records;
+}
+
+function calculateMeasuredAreaM2({ area, unit }) {
+  return new Decimal(convertAreaToM2(area, unit)).toDecimalPlaces(AREA_DECIMAL_PLACES).toFixed();
+}
+
+/**
+ * Returns { lines, totals }, with the lines in order and each with its product, or throws if a stored figure
+ * differs from the recalculated one. Reads in context.transaction if set.
+ */
+export async function verifyQuote(context, quote) {
+  const { id: quoteId, lineIds, ownerId, priceListId } = quote;
+  if (lineIds.length === 0) {
+    throw new HttpsError('failed-precondition', `Quote ${quoteId} has no lineIds`, {
+      userMessage: 'Add a product to this quotation first.',
+    });
+  }
+  assertConsistent(new Set(lineIds).size === lineIds.length, `Quote ${quoteId} has duplicate lineIds`);
+
+  const lines = await readRequiredRecords(context, 'QuoteLine', lineIds);
+  // Checked first, because the messages below would disclose the figures of another user's line.
+  const areLinesOwned = lines.every((line) => line.quoteId === quoteId && line.ownerId === ownerId);
+  assertConsistent(areLinesOwned, `Quote ${quoteId} has lineIds of another quote`);
+
+  const totals = calculateQuoteTotals({ ...quote, lines });
+  lines.forEach((line, index) => {
+    const areaM2 = calculateMeasuredAreaM2(line.measurement);
+    assertFields('QuoteLine', line, { priceListId, areaM2, ...totals.lines[index] });
+  });
+  assertFields('Quote', quote, { subtotal: totals.subtotal, total: totals.total });
+
+  const productIds = lines.map((line) => line.productId);
+  const products = await readRequiredRecords(context, 'Product', productIds);
+  return { lines: lines.map((line, index) => ({ ...line, product: products[index] })), totals };
+}

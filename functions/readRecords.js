@@ -1,0 +1,11 @@
+/** Returns each document as { id, ...fields }, or null where it is missing. Reads in context.transaction if set. */
+export async function readRecords({ firestore, transaction }, collectionName, ids) {
+  const references = ids.map((id) => firestore.collection(collectionName).doc(id));
+  const snapshots = await (transaction ?? firestore).getAll(...references);
+  return snapshots.map((snapshot) => (snapshot.exists ? { ...snapshot.data(), id: snapshot.id } : null));
+}
+
+export async function readRecord(context, collectionName, id) {
+  const [record] = await readRecords(context, collectionName, [id]);
+  return record;
+}
