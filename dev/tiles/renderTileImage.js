@@ -7,7 +7,7 @@ import { renderWood } from './materials/wood.js';
 import { renderZellige } from './materials/zellige.js';
 
 /** Part of the cache key: increment it when a renderer's output changes for the same spec. */
-export const RENDERER_VERSION = 1;
+export const RENDERER_VERSION = 2;
 
 const RENDERERS = {
   concrete: renderConcrete,

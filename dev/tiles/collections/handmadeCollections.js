@@ -56,7 +56,6 @@ export const HANDMADE_COLLECTIONS = [
     imageOptions: { material: 'zellige', columnCount: 4, rowCount: 4, gloss: 0.15 },
     colourways: [
       ['Cotto Toscano', 'Terracotta', '#DE8C58 #A2452A #E9DCC8'],
-      ['Andalusia Cotto', 'Terracotta', '#E2925C #A8472A #EDE0CB'],
       ['Cotto Rosato', 'Pink', '#E9B79B #C47F62 #F0E6D8'],
       ['Cotto Paglia', 'Beige', '#E8CE9F #C39E66 #F3ECDD'],
       ['Cotto Umbra', 'Brown', '#96634A #573324 #CDBFAB'],
@@ -125,5 +124,13 @@ export const HANDMADE_COLLECTIONS = [
       ['Deco Prism Fiesta', 'Multicolour', '#F4EBD6 #1F5673 #D0603A'],
       ['Deco Prism Dune', 'Beige', '#E4D3B6 #FBF7EC #9C7B52'],
     ],
+  },
+  {
+    brand: 'Kilnhouse',
+    finish: 'Rustic',
+    size: '300x300',
+    basePrice: 720,
+    imageOptions: { material: 'zellige', columnCount: 2, rowCount: 6, isStaggered: true, gloss: 0.15 },
+    colourways: [['Andalusia Cotto', 'Terracotta', '#E2925C #A8472A #EDE0CB']],
   },
 ];

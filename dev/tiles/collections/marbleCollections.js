@@ -9,7 +9,7 @@ export const MARBLE_COLLECTIONS = [
     colourways: [
       ['Calacatta Oro', 'White', '#FAF8F4 #E9E6DF #9A7A42 #A39D92'],
       ['Statuario Venato', 'White', '#F8F9FB #E2E5EB #4A505C #969CA8'],
-      ['Arabescato Gold', 'White', '#FBFAF7 #ECE9E3 #A87C30 #7E7E84'],
+      ['Arabescato Gold', 'White', '#FBFAF7 #ECE9E3 #55524F #B07A1E'],
       ['Nero Marquina', 'Black', '#0E0E10 #1E1E22 #F2F0EA #707074'],
       ['Pietra Grey', 'Charcoal', '#3B3D41 #505257 #E6E5E1 #86888C'],
       ['Emperador Dark', 'Brown', '#36231A #5B3E2B #DCC3A0 #9C7B58'],
@@ -54,7 +54,7 @@ export const MARBLE_COLLECTIONS = [
     finish: 'High gloss',
     size: '1200x1200',
     basePrice: 4980,
-    imageOptions: { material: 'marble', veinWidth: 0.03, veinCount: 4 },
+    imageOptions: { material: 'marble', veinWidth: 0.011, veinCount: 9 },
     colourways: [
       ['Onyx Honey', 'Yellow', '#F5DFA8 #E3B665 #A96A24 #FFF6DE'],
       ['Onyx Jade', 'Green', '#D5E5CF #A2C4A6 #4F8468 #B59A5C'],

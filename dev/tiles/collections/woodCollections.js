@@ -8,7 +8,7 @@ export const WOOD_COLLECTIONS = [
     imageOptions: { material: 'wood' },
     colourways: [
       ['Natural Oak', 'Brown', '#D8B37F #BC915A #85592F'],
-      ['Alpine Oak', 'Beige', '#DFBC8A #C0935C #80532A'],
+      ['Alpine Oak', 'Beige', '#E8D0AA #CBA97C #8A6540'],
       ['Nordic Ash', 'Ivory', '#EFE4D0 #DBCAAD #AD9572'],
       ['Smoked Oak', 'Brown', '#8E7358 #66503B #382A1E'],
       ['Driftwood Grey', 'Grey', '#BDB7AD #958E84 #5D574F'],

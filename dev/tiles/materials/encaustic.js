@@ -1,14 +1,15 @@
 import { renderCementSurface } from './cementSurface.js';
 
+const CELL_POSITIONS = ['0', '50%'].flatMap((y) => ['0', '50%'].map((x) => [x, y]));
+
 // Each motif draws one quarter of a 100 × 100 cell whose centre is the origin.
 const MOTIFS = {
   flower: (primary, accent) => `
     <path d="M0-7Q12-25 0-45Q-12-25 0-7M50 36Q47 47 36 50H50Z" fill="${primary}"/>
     <path d="M6-6Q21-10 23-23Q10-21 6-6" fill="${accent}"/><circle r="4" fill="${accent}"/>
     <circle cx="50" cy="50" r="23" fill="none" stroke="${primary}" stroke-width="3.5"/>`,
-  star: (primary, accent, ground) => `
-    <path d="M0-42L12.3-29.7H29.7V-12.3L42 0L0 9L-9 0ZM50 28L43 43L28 50H50Z" fill="${primary}"/>
-    <path d="M0-26L7.6-18.4H18.4V-7.6L26 0L0 6L-6 0Z" fill="${ground}"/>
+  star: (primary, accent) => `
+    <path d="M0-42L12.3-29.7H29.7V-12.3L42 0L41 1H25L26 0L18.4-7.6V-18.4H7.6L0-26ZM50 28L43 43L28 50H50Z" fill="${primary}"/>
     <path d="M0 0L4-10L0-19L-4-10ZM0 0L10-4L13-13L4-10ZM-9-50L0-44L9-50Z" fill="${accent}"/>
     <circle cx="36" cy="36" r="3.5" fill="${accent}"/>`,
   quatrefoil: (primary, accent) => `
@@ -26,15 +27,13 @@ const MOTIFS = {
 
 /** A square of 2 × 2 four-fold symmetric cells. palette: [ground, primary, accent]. */
 export function renderEncaustic(context, { palette: [ground, primary, accent], motif }) {
-  const quarter = MOTIFS[motif](primary, accent, ground);
+  const quarter = MOTIFS[motif](primary, accent);
   const quarters = [0, 90, 180, 270].map((angle) => `<g transform="rotate(${angle})">${quarter}</g>`);
-
-  return renderCementSurface(
-    context,
-    `<pattern id="cell" width="0.5" height="0.5" viewBox="-50 -50 100 100">
+  const cells = CELL_POSITIONS.map(
+    ([x, y]) => `<svg x="${x}" y="${y}" width="50%" height="50%" viewBox="-50 -50 100 100">
       <path d="M-50-50H50V50H-50Z" fill="${ground}"/>${quarters.join('')}
       <path d="M-50-50H50V50H-50Z" fill="none" stroke="#CBC4B6" stroke-width="0.9"/>
-    </pattern>
-    <rect width="100%" height="100%" fill="url(#cell)"/>`,
+    </svg>`,
   );
+  return renderCementSurface(context, cells.join(''));
 }

@@ -3,16 +3,21 @@ import { blendColour, parseColour, renderPixels } from '../raster.js';
 
 /** Returns index → opacity for veins that follow the integer contours of a noise-warped linear ramp. */
 function createVeinLayer(context, { angle, veinCount, veinWidth, warp }) {
-  const sampleWarp = createFractalNoise(context.random, { frequency: 1.1, frequencyY: 0.75, octaves: 7 });
+  const sampleWarp = createFractalNoise(context.random, {
+    frequency: 1.1,
+    frequencyY: 0.75,
+    octaves: 7,
+    gain: 0.55,
+  });
   const [cosine, sine] = [Math.cos(angle), Math.sin(angle)];
   const phases = createField(context, { stepPx: 4 }, (x, y) => {
     const across = x * cosine + y * sine;
     return (across + warp * sampleWarp(across, y * cosine - x * sine)) * veinCount;
   });
-  const strengths = createNoiseField(context, { stepPx: 8, frequency: 1.5, octaves: 5, gain: 0.6 });
+  const strengths = createNoiseField(context, { stepPx: 8, frequency: 1.5, octaves: 5, gain: 0.68 });
 
   return (index) => {
-    const strength = clampUnit(0.55 + 0.75 * strengths[index]);
+    const strength = clampUnit(0.6 + 0.65 * strengths[index]);
     const phase = phases[index] - Math.floor(phases[index] + 0.5);
     const distance = Math.abs(phase) / (veinCount * veinWidth * (0.25 + strength * strength));
     const core = 0.66 / (1 + distance * distance);
@@ -26,7 +31,7 @@ export function renderMarble(context, { palette, veinWidth = 0.006, veinCount = 
   const { random } = context;
   const [baseColour, cloudColour, veinColour, secondaryColour] = palette.map(parseColour);
   const angle = (0.45 + random() * 0.55) * Math.sign(random() - 0.35);
-  const clouds = createNoiseField(context, { stepPx: 4, frequency: 1.6, octaves: 6, gain: 0.68 });
+  const clouds = createNoiseField(context, { stepPx: 4, frequency: 1.6, octaves: 6, gain: 0.76 });
   const getPrimaryOpacity = createVeinLayer(context, { angle, veinCount, veinWidth, warp: 0.24 });
   const getSecondaryOpacity = createVeinLayer(context, {
     angle: angle + 0.4,

@@ -20,7 +20,7 @@ function renderPittedStone(context, { palette, tones, pitFrequency, pitThreshold
 /** palette: [light, dark, pit]. */
 export function renderConcrete(context, { palette }) {
   const tones = createNoiseField(context, { stepPx: 3, frequency: 1.3, octaves: 7, gain: 0.76 });
-  return renderPittedStone(context, { palette, tones, pitFrequency: 60, pitThreshold: 0.88 });
+  return renderPittedStone(context, { palette, tones, pitFrequency: 60, pitThreshold: 0.82 });
 }
 
 /** palette: [light, dark, pit]. slope is the gradient of the bands; 0 is horizontal. */
@@ -35,5 +35,5 @@ export function renderTravertine(context, { palette, slope = 0 }) {
   const tones = createField(context, { stepPx: 5, stepYPx: 2 }, (x, y) =>
     sampleBands(x, y + x * slope + 0.018 * sampleWarp(x, y)),
   );
-  return renderPittedStone(context, { palette, tones, pitFrequency: 17, pitThreshold: 0.8 });
+  return renderPittedStone(context, { palette, tones, pitFrequency: 17, pitThreshold: 0.68 });
 }

@@ -5,7 +5,7 @@ const CHIP_GRADES = [
   { radius: 0.044, attemptCount: 26 },
   { radius: 0.02, attemptCount: 190 },
   { radius: 0.008, attemptCount: 900 },
-  { radius: 0.003, attemptCount: 2200 },
+  { radius: 0.003, attemptCount: 1300 },
 ];
 
 function hasOverlap(first, second) {

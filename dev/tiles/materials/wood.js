@@ -12,7 +12,7 @@ export function renderWood(context, { palette, ringCount = 22 }) {
   const rings = createField(
     context,
     { stepPx: 4, stepYPx: 8 },
-    (x, y) => (Math.hypot(x - pithX, 0.16) - y * taper + 0.09 * sampleWarp(x, y)) * ringCount,
+    (x, y) => (Math.hypot(x - pithX, 0.16) - y * taper + 0.12 * sampleWarp(x, y)) * ringCount,
   );
   const tones = createNoiseField(context, {
     stepPx: 4,
@@ -32,7 +32,7 @@ export function renderWood(context, { palette, ringCount = 22 }) {
   });
 
   return renderPixels(context, { baseColour, grainLevels: 6 }, (pixel, index) => {
-    const ring = rings[index] + 0.16 * fibres[index];
+    const ring = rings[index] + 0.1 * fibres[index];
     const phase = ring - Math.floor(ring);
     const latewood = Math.min(phase * phase * phase, (1 - phase) * 7);
     blendColour(pixel, darkColour, 0.42 + 0.55 * tones[index]);
