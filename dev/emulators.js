@@ -2,11 +2,15 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createWriteStream } from 'node:fs';
 import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import os from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { EMULATOR_PROJECT_ID, getEmulatorPorts } from './emulatorAddresses.js';
 
-const LOOPBACK_HOST = '127.0.0.1';
+export const LOOPBACK_HOST = '127.0.0.1';
+// The CLI binds the Node inspector to the Functions host, and maps only a wildcard host to loopback.
+// A specific LAN address here would let anyone on the network run code.
+const WILDCARD_HOST = '0.0.0.0';
 const READY_MESSAGE = 'All emulators ready';
 
 /** The CLI takes ports only from a config file, and refuses rules outside that file's directory. */
@@ -36,13 +40,27 @@ function waitUntilReady(cliProcess, logPath) {
   });
 }
 
-/** Starts the Auth, Firestore and Functions emulators from the project root. Returns { stop }. */
-export async function startEmulators({ basePort, mediaDirectory, host = LOOPBACK_HOST, cliArguments = [] }) {
+/**
+ * Starts the Auth, Firestore and Functions emulators from the project root. Returns { stop, exitPromise }.
+ * With exportDirectory, data is imported from it on start and exported to it on stop.
+ * With isDetached, the terminal's Ctrl-C does not reach the CLI, and the caller must call stop.
+ */
+export async function startEmulators({
+  basePort,
+  mediaDirectory,
+  exportDirectory,
+  isLanEnabled = false,
+  isDetached = false,
+}) {
   const ports = getEmulatorPorts(basePort);
   const configPath = `.firebase.${basePort}.json`;
   const logPath = `dev/.cache/emulators-${basePort}.log`;
-  await writeEmulatorConfig(configPath, ports, host);
+  // The CLI locates the emulators to export through one temporary file per project ID.
+  // Sets that shared that file would export each other's data.
+  const temporaryDirectory = path.join(os.tmpdir(), `tilecase-${basePort}`);
+  await mkdir(temporaryDirectory, { recursive: true });
   await mkdir(path.dirname(logPath), { recursive: true });
+  await writeEmulatorConfig(configPath, ports, isLanEnabled ? WILDCARD_HOST : LOOPBACK_HOST);
 
   const cliProcess = spawn(
     'firebase',
@@ -53,12 +71,14 @@ export async function startEmulators({ basePort, mediaDirectory, host = LOOPBACK
       `--config=${configPath}`,
       // One worker serves every function; otherwise each concurrent request starts a 150 MB process.
       `--inspect-functions=${ports.inspector}`,
-      ...cliArguments,
+      ...(exportDirectory ? [`--import=${exportDirectory}`, '--export-on-exit'] : []),
     ],
     {
       stdio: ['ignore', 'pipe', 'pipe'],
+      detached: isDetached,
       env: {
         ...process.env,
+        TMPDIR: temporaryDirectory,
         METADATA_SERVER_DETECTION: 'none',
         FAKE_MEDIA_DIRECTORY: path.resolve(mediaDirectory),
       },
@@ -71,6 +91,7 @@ export async function startEmulators({ basePort, mediaDirectory, host = LOOPBACK
   const exitPromise = once(cliProcess, 'exit');
 
   return {
+    exitPromise,
     async stop() {
       cliProcess.kill('SIGINT');
       await exitPromise;

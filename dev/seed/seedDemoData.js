@@ -1,0 +1,22 @@
+import { seedCompany } from './seedCompany.js';
+import { seedLeads } from './seedLeads.js';
+import { seedPriceLists } from './seedPriceLists.js';
+import { seedProducts } from './seedProducts.js';
+import { seedQuotes } from './seedQuotes.js';
+import { seedUsers } from './seedUsers.js';
+
+/** Fills an empty backend with the demo company's data. onProgress receives one message per step. */
+export async function seedDemoData({ firestore, auth, mediaStore, onProgress = () => {} }) {
+  const context = { firestore, auth, mediaStore };
+
+  onProgress('Saving the company, logins, price lists and leads');
+  const [priceLists, leads] = await Promise.all([
+    seedPriceLists(context),
+    seedLeads(context),
+    seedCompany(context),
+    seedUsers(context),
+  ]);
+  const products = await seedProducts(context, onProgress);
+  onProgress('Saving quotes');
+  await seedQuotes(context, { leads, products, priceLists });
+}

@@ -1,0 +1,94 @@
+import { addHours } from 'date-fns/addHours';
+import { getUnitPrice } from '../../domain/priceLists.js';
+import { calculateLineTotals, calculateQuoteTotals, DEFAULT_WASTE_PCT } from '../../domain/pricing.js';
+import { buildQuoteSearchTokens } from '../../domain/searchTokens.js';
+import { allocateDocumentNumber } from '../../functions/numbers/allocateDocumentNumber.js';
+import { DEMO_QUOTES } from './demoQuotes.js';
+import { DEMO_TIME_ZONE, getRelativeDate, getRelativeInstant } from './relativeDates.js';
+import { writeDocuments } from './writeDocuments.js';
+
+const PREVIEW_PRODUCT_COUNT = 4;
+
+function findRecord(records, id) {
+  const record = records.find((candidate) => candidate.id === id);
+  if (!record) throw new Error(`DEMO_QUOTES refers to id "${id}", which is not in the demo data`);
+  return record;
+}
+
+function buildStatusFields({ status, rejectionReason = null }, createdAt) {
+  const sentAt = status === 'draft' ? null : addHours(createdAt, 1);
+  const approvedAt = status === 'approved' ? addHours(createdAt, 48) : null;
+  const rejectedAt = status === 'rejected' ? addHours(createdAt, 96) : null;
+  const updatedAt = approvedAt ?? rejectedAt ?? sentAt ?? createdAt;
+  return { status, rejectionReason, createdAt, updatedAt, sentAt, approvedAt, rejectedAt };
+}
+
+function buildQuoteLine(fields, product, priceList) {
+  const line = {
+    ...fields,
+    priceListId: priceList.id,
+    unitPrice: getUnitPrice(priceList, product.id),
+    previousUnitPrice: null,
+    measurement: { unit: 'm2', area: fields.areaM2 },
+    wastePct: DEFAULT_WASTE_PCT,
+    boxCoverageM2: product.boxCoverageM2,
+    piecesPerBox: product.piecesPerBox,
+  };
+  return { ...line, ...calculateLineTotals(line) };
+}
+
+async function seedQuote(firestore, demoQuote, { leads, products, priceLists }) {
+  const { id, leadId, siteName, priceListId, discountPct = '0' } = demoQuote;
+  const { ownerId, name: clientName } = findRecord(leads, leadId);
+  const priceList = findRecord(priceLists, priceListId);
+  const lines = demoQuote.lines.map((line, index) =>
+    buildQuoteLine(
+      { ...line, id: `${id}-line-${index + 1}`, quoteId: id, ownerId },
+      findRecord(products, line.productId),
+      priceList,
+    ),
+  );
+  const { subtotal, total } = calculateQuoteTotals({ lines, discountPct });
+  const createdAt = getRelativeInstant(-demoQuote.ageDays);
+  const number = await firestore.runTransaction((transaction) =>
+    allocateDocumentNumber(
+      { firestore, transaction },
+      { prefix: 'Q', instant: createdAt, timeZone: DEMO_TIME_ZONE },
+    ),
+  );
+
+  await writeDocuments(firestore, 'QuoteLine', lines);
+  await firestore.doc(`Quote/${id}`).set({
+    ...buildStatusFields(demoQuote, createdAt),
+    ownerId,
+    number,
+    leadId,
+    clientName,
+    siteName,
+    priceListId,
+    currency: priceList.currency,
+    validUntil: getRelativeDate(demoQuote.remainingDays),
+    discountPct,
+    subtotal,
+    total,
+    taxLabel: null,
+    taxRatePct: null,
+    lineIds: lines.map((line) => line.id),
+    previewProductIds: lines.slice(0, PREVIEW_PRODUCT_COUNT).map((line) => line.productId),
+    version: 1,
+    saveId: `${id}-save`,
+    searchTokens: buildQuoteSearchTokens({ number, clientName, siteName }),
+    rootQuoteId: null,
+    pdfUrl: null,
+    orderId: null,
+    orderedAt: null,
+  });
+}
+
+/** Saves the oldest quote first, so numbers follow creation dates. */
+export async function seedQuotes({ firestore }, seededRecords) {
+  const demoQuotes = DEMO_QUOTES.toSorted((first, second) => second.ageDays - first.ageDays);
+  for (const [index, demoQuote] of demoQuotes.entries()) {
+    await seedQuote(firestore, { ...demoQuote, id: `demo-quote-${index + 1}` }, seededRecords);
+  }
+}

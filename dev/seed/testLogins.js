@@ -1,0 +1,31 @@
+const password = 'tilecase-demo';
+
+export const TEST_LOGINS = {
+  executive: {
+    uid: 'demo-executive',
+    email: 'executive@tilecase.example',
+    password,
+    name: 'Priya Nair',
+    phone: '+919000000001',
+    role: 'executive',
+    region: 'West',
+  },
+  partner: {
+    uid: 'demo-partner',
+    email: 'partner@tilecase.example',
+    password,
+    name: 'Karthik Reddy',
+    phone: '+919000000002',
+    role: 'partner',
+    region: 'South',
+  },
+  admin: {
+    uid: 'demo-admin',
+    email: 'admin@tilecase.example',
+    password,
+    name: 'Meera Rathore',
+    phone: '+919000000003',
+    role: 'super_admin',
+    region: 'North',
+  },
+};

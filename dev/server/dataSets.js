@@ -1,0 +1,36 @@
+import { connectEmulatorBackend, resetEmulatorData } from '../seed/emulatorBackend.js';
+import { seedDemoData } from '../seed/seedDemoData.js';
+import { loadProductImages } from '../seed/seedProducts.js';
+import { seedUser } from '../seed/seedUsers.js';
+import { TEST_LOGINS } from '../seed/testLogins.js';
+import { logProgress } from './progress.js';
+
+const SEED_MARKER_PATH = 'DevServer/seed';
+
+/** prepare is optional work that fills a cache while the emulators start. */
+export const DATA_SETS = {
+  demo: {
+    directory: 'dev/.data/demo',
+    logins: Object.values(TEST_LOGINS),
+    prepare: loadProductImages,
+    seed: seedDemoData,
+  },
+  empty: {
+    directory: 'dev/.data/empty',
+    logins: [TEST_LOGINS.admin],
+    seed: (backend) => seedUser(backend, { ...TEST_LOGINS.admin, region: '', priceListIds: [] }),
+  },
+};
+
+/** The marker is written last and exported with the data, so an interrupted seed is redone. */
+export async function seedIfIncomplete(dataSet, backendOptions) {
+  const backend = connectEmulatorBackend(backendOptions);
+  const markerReference = backend.firestore.doc(SEED_MARKER_PATH);
+  if ((await markerReference.get()).exists) {
+    logProgress(`Restored the data in ${dataSet.directory}`);
+    return;
+  }
+  await resetEmulatorData(backendOptions);
+  await dataSet.seed({ ...backend, onProgress: logProgress });
+  await markerReference.set({ completedAt: new Date() });
+}

@@ -1,0 +1,53 @@
+import { once } from 'node:events';
+import { setTimeout } from 'node:timers/promises';
+import { spawnExpoCli } from '../../scripts/expoCli.js';
+import { DEV_BASE_PORT } from '../emulatorAddresses.js';
+
+export const EXPO_PORT = 8081;
+export const PREVIEW_URL = `http://127.0.0.1:${EXPO_PORT}`;
+
+const POLL_INTERVAL_MS = 250;
+
+/** Serves dev/index.js for Android, iOS and the browser. Returns { stop, exitPromise }. */
+export function startExpoServer({ host, isLanEnabled }) {
+  const expoProcess = spawnExpoCli(
+    ['start', 'dev', '--port', String(EXPO_PORT), isLanEnabled ? '--lan' : '--localhost'],
+    {
+      env: {
+        EXPO_PUBLIC_EMULATOR_BASE_PORT: String(DEV_BASE_PORT),
+        EXPO_PUBLIC_EMULATOR_HOST: host,
+        REACT_NATIVE_PACKAGER_HOSTNAME: host,
+      },
+    },
+  );
+  const exitPromise = once(expoProcess, 'exit');
+
+  return {
+    exitPromise,
+    async stop() {
+      expoProcess.kill('SIGTERM');
+      await exitPromise;
+    },
+  };
+}
+
+async function fetchText(url, signal) {
+  const response = await fetch(url, { signal });
+  return response.text();
+}
+
+async function waitForPreviewHtml(signal) {
+  try {
+    return await fetchText(PREVIEW_URL, signal);
+  } catch {
+    await setTimeout(POLL_INTERVAL_MS, undefined, { signal });
+    return waitForPreviewHtml(signal);
+  }
+}
+
+/** Metro compiles a bundle on its first request, during which a browser would show a blank page. */
+export async function compilePreviewBundle(signal) {
+  const [, bundlePath] = (await waitForPreviewHtml(signal)).match(/<script src="([^"]+)"/) ?? [];
+  if (!bundlePath) throw new Error(`${PREVIEW_URL} returned a page with no script; see Expo's output above.`);
+  await fetchText(new URL(bundlePath, PREVIEW_URL), signal);
+}

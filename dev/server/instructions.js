@@ -1,0 +1,21 @@
+import { ROLE_LABELS } from '../../domain/roles.js';
+import { EXPO_PORT, PREVIEW_URL } from './expoServer.js';
+
+export function formatInstructions({ host, isLanEnabled, logins }) {
+  const phoneInstruction = isLanEnabled
+    ? `open exp://${host}:${EXPO_PORT} in Expo Go`
+    : 'restart with `npm run dev -- --lan`';
+
+  return [
+    'Tilecase is ready. Press Ctrl-C to stop.',
+    '',
+    `  Browser preview: ${PREVIEW_URL}`,
+    `  On a phone:      ${phoneInstruction}`,
+    '',
+    '  Test logins (email, password):',
+    ...logins.map(
+      ({ role, email, password }) => `  ${ROLE_LABELS[role].padEnd(17)}${email.padEnd(29)}${password}`,
+    ),
+    '',
+  ].join('\n');
+}
