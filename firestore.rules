@@ -1,5 +1,303 @@
 rules_version = '2';
+
+// Whatever is not allowed here is denied, Counter included. docs/security.md describes the model.
+// The limits repeat domain/limits.js and domain/roles.js.
 service cloud.firestore {
- match /databases/{database}/documents {
- match /{d=**} { allow read: if false; } }
+  match /databases/{database}/documents {
+    // Documents
+
+    function getData(collectionName, documentId) {
+      return get(/databases/$(database)/documents/$(collectionName)/$(documentId)).data;
+    }
+
+    function getDataAfterBatch(collectionName, documentId) {
+      return getAfter(/databases/$(database)/documents/$(collectionName)/$(documentId)).data;
+    }
+
+    function getChangedKeys() {
+      return request.resource.data.diff(resource.data).affectedKeys();
+    }
+
+    function areUnchanged(keys) {
+      return !getChangedKeys().hasAny(keys);
+    }
+
+    // Callers
+
+    // An ID token stays valid for an hour after its user is disabled or demoted, so User decides.
+    function isActiveUser() {
+      return request.auth != null
+        && getData('User', request.auth.uid).active == true
+        && getData('User', request.auth.uid).role == request.auth.token.role;
+    }
+
+    // Reads the claim, so it is valid only after isActiveUser().
+    function hasRole(role) {
+      return request.auth.token.role == role;
+    }
+
+    function isOwner(data) {
+      return data.ownerId == request.auth.uid;
+    }
+
+    function canReadOwnedDocument() {
+      return isActiveUser() && (hasRole('super_admin') || isOwner(resource.data));
+    }
+
+    // After a lost response, the app reads its generated ID to learn whether the write committed.
+    function canGetMissingDocument() {
+      return isActiveUser() && resource == null;
+    }
+
+    function canCreateOwnedDocument() {
+      return isActiveUser() && isOwner(request.resource.data);
+    }
+
+    function canUpdateOwnedDocument() {
+      return isActiveUser() && isOwner(resource.data) && isOwner(request.resource.data);
+    }
+
+    function canDeleteOwnedDocument() {
+      return isActiveUser() && isOwner(resource.data);
+    }
+
+    // Field types
+
+    function hasExactKeys(data, keys) {
+      return data.keys().toSet() == keys.toSet();
+    }
+
+    function isText(value, minLength, maxLength) {
+      return value is string && value.size() >= minLength && value.size() <= maxLength;
+    }
+
+    function isNullableText(value, maxLength) {
+      return value == null || isText(value, 0, maxLength);
+    }
+
+    function isId(value) {
+      return value.matches('[^/]{1,128}');
+    }
+
+    // Rules cannot iterate. join() and split() round-trip only a list of strings without a slash.
+    function isStringList(value, maxCount) {
+      return value is list
+        && value.size() <= maxCount
+        && value.join('').size() <= maxCount * 128
+        && (value.size() == 0 || value.join('/').split('/') == value);
+    }
+
+    function isMoney(value) {
+      return value.matches('(0|[1-9][0-9]{0,19})[.][0-9]{2}');
+    }
+
+    function isPercentage(value, maxPct) {
+      return value.matches('(0|[1-9][0-9]{0,2})([.][0-9]?[1-9])?') && float(value) <= maxPct;
+    }
+
+    // Above 0 and at most 100000. float() would round away the twelfth decimal, so the pattern is the range.
+    function isAreaM2(value) {
+      return value != '0' && value.matches('100000|(0|[1-9][0-9]{0,4})([.][0-9]{0,11}[1-9])?');
+    }
+
+    function isCalendarDate(value) {
+      return value.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])');
+    }
+
+    // Prices
+
+    function isAllowedDiscount(discountPct) {
+      return isPercentage(discountPct, hasRole('executive') ? 30 : 50);
+    }
+
+    function canAccessPriceList(priceListId) {
+      return hasRole('super_admin') || priceListId in getData('User', request.auth.uid).priceListIds;
+    }
+
+    function hasUsablePriceList(quote) {
+      let priceList = getData('PriceList', quote.priceListId);
+      return canAccessPriceList(quote.priceListId)
+        && priceList.currency == quote.currency
+        && priceList.startsAt <= request.time
+        && (priceList.endsAt == null || request.time < priceList.endsAt);
+    }
+
+    // Collections that only the server writes
+
+    match /User/{userId} {
+      allow read: if isActiveUser() && (hasRole('super_admin') || userId == request.auth.uid);
+    }
+
+    match /CompanySettings/{settingsId} {
+      allow read: if isActiveUser();
+    }
+
+    match /Product/{productId} {
+      allow read: if isActiveUser();
+    }
+
+    match /CatalogueShard/{shardId} {
+      allow read: if isActiveUser();
+    }
+
+    match /PriceList/{priceListId} {
+      allow read: if isActiveUser() && canAccessPriceList(priceListId);
+    }
+
+    // Collections that their owner writes
+
+    match /Lead/{leadId} {
+      function isValidLead(lead) {
+        return hasExactKeys(lead, [
+            'ownerId', 'name', 'company', 'phone', 'email', 'siteAddress', 'source', 'channel', 'region',
+            'status', 'searchTokens', 'createdAt', 'updatedAt'
+          ])
+          && isText(lead.name, 1, 200)
+          && isNullableText(lead.company, 200)
+          && isNullableText(lead.phone, 200)
+          && isNullableText(lead.email, 200)
+          && isNullableText(lead.siteAddress, 5000)
+          && isText(lead.source, 0, 200)
+          && isText(lead.channel, 0, 200)
+          && isText(lead.region, 0, 200)
+          && lead.status in ['new', 'contacted', 'qualified', 'won', 'lost']
+          && isStringList(lead.searchTokens, 400)
+          && lead.updatedAt == request.time;
+      }
+
+      allow read: if canReadOwnedDocument();
+      allow get: if canGetMissingDocument();
+      allow create: if canCreateOwnedDocument()
+        && request.resource.data.createdAt == request.time
+        && isValidLead(request.resource.data);
+      allow update: if canUpdateOwnedDocument()
+        && areUnchanged(['createdAt'])
+        && isValidLead(request.resource.data);
+    }
+
+    match /Quote/{quoteId} {
+      function listEditableKeys() {
+        return [
+          'leadId', 'clientName', 'siteName', 'priceListId', 'currency', 'validUntil', 'discountPct',
+          'subtotal', 'total', 'lineIds', 'previewProductIds', 'searchTokens', 'version', 'saveId',
+          'updatedAt'
+        ];
+      }
+
+      function hasValidEditableFields(quote) {
+        return isId(quote.leadId)
+          && isText(quote.clientName, 1, 200)
+          && isText(quote.siteName, 0, 200)
+          && isId(quote.priceListId)
+          && isCalendarDate(quote.validUntil)
+          && isAllowedDiscount(quote.discountPct)
+          && isMoney(quote.subtotal)
+          && isMoney(quote.total)
+          && isStringList(quote.lineIds, 100)
+          && quote.lineIds.toSet().size() == quote.lineIds.size()
+          && isStringList(quote.previewProductIds, 4)
+          && isStringList(quote.searchTokens, 400)
+          && isId(quote.saveId)
+          && quote.updatedAt == request.time;
+      }
+
+      function hasInitialFields(quote) {
+        let initialValues = {
+          'status': 'draft', 'version': 1, 'createdAt': request.time,
+          'sentAt': null, 'approvedAt': null, 'rejectedAt': null, 'rejectionReason': null,
+          'number': null, 'pdfUrl': null, 'orderId': null, 'orderedAt': null
+        };
+        let immutableKeys = ['ownerId', 'rootQuoteId', 'taxLabel', 'taxRatePct'];
+        return hasExactKeys(quote, listEditableKeys().concat(immutableKeys).concat(initialValues.keys()))
+          && quote.diff(initialValues).changedKeys().size() == 0;
+      }
+
+      // A chain of revisions yields one order, so a revision cannot be the root of another chain.
+      function isOwnedRootQuote(quote) {
+        return isOwner(quote) && quote.rootQuoteId == null;
+      }
+
+      function isValidNewDraft(quote) {
+        return hasInitialFields(quote)
+          && hasValidEditableFields(quote)
+          && isNullableText(quote.taxLabel, 200)
+          && (quote.taxRatePct == null || isPercentage(quote.taxRatePct, 100))
+          && isOwner(getData('Lead', quote.leadId))
+          && hasUsablePriceList(quote)
+          && (quote.rootQuoteId == null || isOwnedRootQuote(getData('Quote', quote.rootQuoteId)));
+      }
+
+      // A draft stays editable after its price list expires or is unassigned.
+      function isValidDraftEdit(quote) {
+        return resource.data.status == 'draft'
+          && getChangedKeys().hasOnly(listEditableKeys())
+          && quote.version is int
+          && quote.version == resource.data.version + 1
+          && quote.saveId != resource.data.saveId
+          && hasValidEditableFields(quote)
+          && (areUnchanged(['leadId']) || isOwner(getData('Lead', quote.leadId)))
+          && (areUnchanged(['priceListId', 'currency']) || hasUsablePriceList(quote));
+      }
+
+      allow read: if canReadOwnedDocument();
+      allow get: if canGetMissingDocument();
+      allow create: if canCreateOwnedDocument() && isValidNewDraft(request.resource.data);
+      allow update: if canUpdateOwnedDocument() && isValidDraftEdit(request.resource.data);
+    }
+
+    // A batch may read 20 distinct documents, so these rules read only documents that all lines share.
+    match /QuoteLine/{lineId} {
+      function hasValidLineFields(line) {
+        return hasExactKeys(line, [
+            'ownerId', 'quoteId', 'productId', 'priceListId', 'unitPrice', 'previousUnitPrice', 'roomName',
+            'measurement', 'areaM2', 'wastePct', 'discountPct', 'boxCoverageM2', 'piecesPerBox', 'boxes',
+            'lineTotal'
+          ])
+          && (line.previousUnitPrice == null || isMoney(line.previousUnitPrice))
+          && isText(line.roomName, 0, 200)
+          && hasExactKeys(line.measurement, ['unit', 'area'])
+          && line.measurement.unit in ['m2', 'sqft']
+          && isText(line.measurement.area, 1, 200)
+          && isAreaM2(line.areaM2)
+          && isPercentage(line.wastePct, 30)
+          && isAllowedDiscount(line.discountPct)
+          && isAreaM2(line.boxCoverageM2)
+          && line.piecesPerBox is int && line.piecesPerBox > 0
+          && line.boxes is int && line.boxes > 0
+          && isMoney(line.lineTotal);
+      }
+
+      // updatedAt shows that the same batch saves the quote, so no line changes without a new version.
+      function isDraftSavedInBatch(quote) {
+        return isOwner(quote) && quote.status == 'draft' && quote.updatedAt == request.time;
+      }
+
+      function hasListPrice(line, quote) {
+        return hasUsablePriceList(quote)
+          && line.unitPrice == getData('PriceList', line.priceListId).prices[line.productId];
+      }
+
+      function isValidLine(line, isPriceUnchanged) {
+        let quote = getDataAfterBatch('Quote', line.quoteId);
+        return isDraftSavedInBatch(quote)
+          && lineId in quote.lineIds
+          && line.priceListId == quote.priceListId
+          && (isPriceUnchanged || hasListPrice(line, quote))
+          && hasValidLineFields(line);
+      }
+
+      function isRemovedFromDraft(line) {
+        let quote = getDataAfterBatch('Quote', line.quoteId);
+        return isDraftSavedInBatch(quote) && !(lineId in quote.lineIds);
+      }
+
+      allow read: if canReadOwnedDocument();
+      allow get: if canGetMissingDocument();
+      allow create: if canCreateOwnedDocument() && isValidLine(request.resource.data, false);
+      allow update: if canUpdateOwnedDocument()
+        && areUnchanged(['quoteId', 'productId'])
+        && isValidLine(request.resource.data, areUnchanged(['priceListId', 'unitPrice']));
+      allow delete: if canDeleteOwnedDocument() && isRemovedFromDraft(resource.data);
+    }
+  }
 }

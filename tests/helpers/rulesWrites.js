@@ -1,0 +1,60 @@
+// The app's writes without its validation. With no overrides, each is valid for the records of seedDraft.
+import { doc, serverTimestamp, setDoc, updateDoc, writeBatch } from 'firebase/firestore/lite';
+import { buildLead, buildQuote, buildQuoteLine } from './builders.js';
+
+const CREATION_TIMESTAMPS = { createdAt: serverTimestamp(), updatedAt: serverTimestamp() };
+
+/** Drops id, and each field whose override is undefined. */
+function getStoredFields(record) {
+  return Object.fromEntries(
+    Object.entries(record).filter(([key, value]) => key !== 'id' && value !== undefined),
+  );
+}
+
+function setLines(batch, firestore, lines) {
+  lines.forEach((line) => batch.set(doc(firestore, 'QuoteLine', line.id), getStoredFields(line)));
+}
+
+export function createLead({ firestore }, overrides = {}) {
+  const lead = { ...buildLead({ id: 'new-lead' }), ...CREATION_TIMESTAMPS, ...overrides };
+  return setDoc(doc(firestore, 'Lead', lead.id), getStoredFields(lead));
+}
+
+export function updateLead({ firestore }, changes = {}) {
+  return updateDoc(doc(firestore, 'Lead/lead-1'), { updatedAt: serverTimestamp(), ...changes });
+}
+
+export function createDraft({ firestore }, { lines = [], ...overrides } = {}) {
+  const quote = { ...buildQuote({ id: 'new-quote', lines }), ...CREATION_TIMESTAMPS, ...overrides };
+  const batch = writeBatch(firestore).set(doc(firestore, 'Quote', quote.id), getStoredFields(quote));
+  setLines(batch, firestore, lines);
+  return batch.commit();
+}
+
+export function updateDraft(
+  { firestore },
+  { id = 'quote-1', lines = [], deletedLineIds = [], ...changes } = {},
+) {
+  const fields = { version: 2, saveId: 'save-2', updatedAt: serverTimestamp(), ...changes };
+  const batch = writeBatch(firestore).update(doc(firestore, 'Quote', id), fields);
+  setLines(batch, firestore, lines);
+  deletedLineIds.forEach((lineId) => batch.delete(doc(firestore, 'QuoteLine', lineId)));
+  return batch.commit();
+}
+
+export function createLine(caller, overrides = {}) {
+  const line = { ...buildQuoteLine({ id: 'new-line' }), ...overrides };
+  return updateDraft(caller, { lineIds: ['line-1', line.id], lines: [line] });
+}
+
+export function updateLine(caller, changes = {}) {
+  return updateDraft(caller, { lines: [{ ...buildQuoteLine(), ...changes }] });
+}
+
+export function deleteLine(caller) {
+  return updateDraft(caller, { lineIds: [], deletedLineIds: ['line-1'] });
+}
+
+export function buildIds(prefix, count) {
+  return Array.from({ length: count }, (_, index) => `${prefix}-${index + 1}`);
+}

@@ -1,0 +1,186 @@
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  query,
+  setDoc,
+  updateDoc,
+  where,
+} from 'firebase/firestore/lite';
+import { buildCompanySettings, buildPriceList, buildProduct, buildUser } from '../helpers/builders.js';
+import {
+  callers,
+  listAllowedCallers,
+  seedDraft,
+  seedPriceList,
+  seedRecords,
+  setUpRulesTests,
+} from '../helpers/rulesEnvironment.js';
+import {
+  createDraft,
+  createLead,
+  createLine,
+  deleteLine,
+  updateDraft,
+  updateLead,
+  updateLine,
+} from '../helpers/rulesWrites.js';
+
+const ACTIVE_CALLERS = ['owner', 'otherExecutive', 'partner', 'superAdmin'];
+
+setUpRulesTests();
+
+function listAllowedForDocument(operation, documentPath, ...parameters) {
+  return listAllowedCallers(({ firestore }) => operation(doc(firestore, documentPath), ...parameters));
+}
+
+function listAllowedForQuery(collectionName, ...constraints) {
+  return listAllowedCallers(({ firestore }) =>
+    getDocs(query(collection(firestore, collectionName), ...constraints)),
+  );
+}
+
+describe.each([
+  ['User', buildUser(), ['owner', 'superAdmin'], ['superAdmin']],
+  ['CompanySettings', buildCompanySettings({ id: 'company' }), ACTIVE_CALLERS, ACTIVE_CALLERS],
+  ['Product', buildProduct(), ACTIVE_CALLERS, ACTIVE_CALLERS],
+  ['CatalogueShard', { id: '0', productsJson: '[]' }, ACTIVE_CALLERS, ACTIVE_CALLERS],
+  ['PriceList', buildPriceList(), ACTIVE_CALLERS, ['superAdmin']],
+  ['Counter', { id: 'Q-2026-27', lastSequenceNumber: 1 }, [], []],
+  ['UnknownCollection', { id: 'document-1', ownerId: callers.owner.uid }, [], []],
+])('%s', (collectionName, record, expectedGetCallers, expectedListCallers) => {
+  const { id, ...fields } = record;
+  const documentPath = `${collectionName}/${id}`;
+
+  beforeEach(() => seedRecords({ [collectionName]: [record] }));
+
+  test(`allows get to [${expectedGetCallers}]`, async () => {
+    expect(await listAllowedForDocument(getDoc, documentPath)).toEqual(expectedGetCallers);
+  });
+
+  test(`allows list to [${expectedListCallers}]`, async () => {
+    expect(await listAllowedForQuery(collectionName)).toEqual(expectedListCallers);
+  });
+
+  test('denies every client write', async () => {
+    expect(await listAllowedForDocument(setDoc, `${collectionName}/new-document`, fields)).toEqual([]);
+    expect(await listAllowedForDocument(updateDoc, documentPath, fields)).toEqual([]);
+    expect(await listAllowedForDocument(deleteDoc, documentPath)).toEqual([]);
+  });
+});
+
+test('allows only active users to read their own User document', async () => {
+  const allowedCallers = await listAllowedCallers(({ firestore, uid }) =>
+    getDoc(doc(firestore, 'User', uid)),
+  );
+
+  expect(allowedCallers).toEqual(ACTIVE_CALLERS);
+});
+
+test.each([{ role: 'super_admin' }, { active: true }, { priceListIds: ['dealer'] }])(
+  'denies every caller writing %j to their own User document',
+  async (changes) => {
+    const allowedCallers = await listAllowedCallers(({ firestore, uid }) =>
+      setDoc(doc(firestore, 'User', uid), changes, { merge: true }),
+    );
+
+    expect(allowedCallers).toEqual([]);
+  },
+);
+
+test('allows only a super admin to read an unassigned price list', async () => {
+  await seedPriceList({ id: 'dealer' });
+
+  expect(await listAllowedForDocument(getDoc, 'PriceList/dealer')).toEqual(['superAdmin']);
+});
+
+describe.each([
+  ['Lead', 'Lead/lead-1', []],
+  ['Quote', 'Quote/quote-1', [where('status', '==', 'draft')]],
+  ['QuoteLine', 'QuoteLine/line-1', [where('quoteId', '==', 'quote-1')]],
+])('%s', (collectionName, documentPath, constraints) => {
+  beforeEach(() => seedDraft());
+
+  test('allows get to the owner and a super admin', async () => {
+    expect(await listAllowedForDocument(getDoc, documentPath)).toEqual(['owner', 'superAdmin']);
+  });
+
+  test('allows get of their own document only to active users', async () => {
+    const allowedCallers = await listAllowedCallers(async ({ firestore, uid }) => {
+      await seedDraft({ ownerId: uid });
+      await getDoc(doc(firestore, documentPath));
+    });
+
+    expect(allowedCallers).toEqual(ACTIVE_CALLERS);
+  });
+
+  test('allows get of a missing document to active users', async () => {
+    expect(await listAllowedForDocument(getDoc, `${collectionName}/missing`)).toEqual(ACTIVE_CALLERS);
+  });
+
+  test('allows a query by ownerId to that owner and a super admin', async () => {
+    const ownerConstraint = where('ownerId', '==', callers.owner.uid);
+
+    expect(await listAllowedForQuery(collectionName, ownerConstraint, ...constraints)).toEqual([
+      'owner',
+      'superAdmin',
+    ]);
+  });
+
+  test('allows a query across owners only to a super admin', async () => {
+    expect(await listAllowedForQuery(collectionName, ...constraints)).toEqual(['superAdmin']);
+  });
+
+  test('denies every caller a delete outside a save', async () => {
+    expect(await listAllowedForDocument(deleteDoc, documentPath)).toEqual([]);
+  });
+});
+
+describe.each(Object.entries({ createLead, createDraft, createLine }))('%s', (_, createRecord) => {
+  test('is allowed only to the user in ownerId', async () => {
+    await seedDraft();
+
+    expect(await listAllowedCallers(createRecord)).toEqual(['owner']);
+  });
+
+  test('is allowed only to active users', async () => {
+    const allowedCallers = await listAllowedCallers(async (caller) => {
+      await seedDraft({ ownerId: caller.uid });
+      await createRecord(caller, { id: `record-of-${caller.uid}`, ownerId: caller.uid });
+    });
+
+    expect(allowedCallers).toEqual(ACTIVE_CALLERS);
+  });
+});
+
+describe.each(Object.entries({ updateLead, updateDraft, updateLine, deleteLine }))(
+  '%s',
+  (_, changeRecord) => {
+    test('is allowed only to the owner', async () => {
+      await seedDraft();
+
+      expect(await listAllowedCallers(changeRecord)).toEqual(['owner']);
+    });
+
+    test('is allowed only to active users', async () => {
+      const allowedCallers = await listAllowedCallers(async (caller) => {
+        await seedDraft({ ownerId: caller.uid });
+        await changeRecord(caller, { ownerId: caller.uid });
+      });
+
+      expect(allowedCallers).toEqual(ACTIVE_CALLERS);
+    });
+  },
+);
+
+test.each(Object.entries({ updateLead, updateDraft, updateLine }))(
+  '%s cannot change ownerId',
+  async (_, updateRecord) => {
+    await seedDraft();
+    const changes = { ownerId: callers.otherExecutive.uid };
+
+    expect(await listAllowedCallers((caller) => updateRecord(caller, changes))).toEqual([]);
+  },
+);

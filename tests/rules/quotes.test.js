@@ -1,0 +1,123 @@
+import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
+import { deleteField, serverTimestamp } from 'firebase/firestore/lite';
+import { MAX_NAME_LENGTH, MAX_QUOTE_LINE_COUNT, MAX_SEARCH_TOKEN_COUNT } from '../../domain/limits.js';
+import { buildLead, buildQuote } from '../helpers/builders.js';
+import { callers, seedDraft, seedRecords, setUpRulesTests } from '../helpers/rulesEnvironment.js';
+import { buildIds, createDraft, updateDraft } from '../helpers/rulesWrites.js';
+
+const { owner, otherExecutive } = callers;
+
+setUpRulesTests();
+beforeEach(() => seedDraft());
+
+describe.each(Object.entries({ createDraft, updateDraft }))('%s', (_, saveDraft) => {
+  test.each([
+    ['number', 'Q-2627-0001'],
+    ['pdfUrl', 'quotes/user-2/quote-2.pdf'],
+    ['orderId', 'order-1'],
+    ['orderedAt', new Date(0)],
+    ['status', 'ordered'],
+    ['status', 'approved'],
+    ['sentAt', new Date(0)],
+    ['approvedAt', new Date(0)],
+    ['rejectedAt', new Date(0)],
+    ['rejectionReason', 'Too costly'],
+    ['createdAt', new Date(0)],
+    ['updatedAt', new Date(0)],
+    ['version', 3],
+    ['saveId', ''],
+    ['currency', 'USD'],
+    ['leadId', 'missing-lead'],
+    ['clientName', ''],
+    ['siteName', null],
+    ['validUntil', '2027-13-01'],
+    ['validUntil', '15/06/2027'],
+    ['subtotal', 16000],
+    ['total', '-1.00'],
+    ['total', '16000.5'],
+    ['lineIds', ['line-1', 'line-1']],
+    ['lineIds', ['line-1/child/1']],
+    ['unknownField', true],
+  ])('denies %s %j', async (fieldName, invalidValue) => {
+    await assertFails(saveDraft(owner, { [fieldName]: invalidValue }));
+    await assertSucceeds(saveDraft(owner));
+  });
+
+  test.each(['clientName', 'siteName'])('limits the length of %s', async (fieldName) => {
+    await assertFails(saveDraft(owner, { [fieldName]: 'a'.repeat(MAX_NAME_LENGTH + 1) }));
+    await assertSucceeds(saveDraft(owner, { [fieldName]: 'a'.repeat(MAX_NAME_LENGTH) }));
+  });
+
+  test.each([
+    ['lineIds', MAX_QUOTE_LINE_COUNT],
+    ['previewProductIds', 4],
+    ['searchTokens', MAX_SEARCH_TOKEN_COUNT],
+  ])('limits %s to %i items', async (fieldName, maxCount) => {
+    await assertFails(saveDraft(owner, { [fieldName]: buildIds('item', maxCount + 1) }));
+    await assertSucceeds(saveDraft(owner, { [fieldName]: buildIds('item', maxCount) }));
+  });
+
+  test("denies another user's lead", async () => {
+    await seedRecords({
+      Lead: [buildLead({ id: 'other-lead', ownerId: otherExecutive.uid }), buildLead({ id: 'own-lead' })],
+    });
+
+    await assertFails(saveDraft(owner, { leadId: 'other-lead' }));
+    await assertSucceeds(saveDraft(owner, { leadId: 'own-lead' }));
+  });
+});
+
+test.each([
+  ['number', undefined, null],
+  ['taxLabel', 18, 'GST'],
+  ['taxRatePct', '100.01', '100'],
+])('denies a new draft whose %s is %p', async (fieldName, invalidValue, validValue) => {
+  await assertFails(createDraft(owner, { [fieldName]: invalidValue }));
+  await assertSucceeds(createDraft(owner, { [fieldName]: validValue }));
+});
+
+test.each([
+  ["another user's quote", { ownerId: otherExecutive.uid }],
+  ['a revision', { rootQuoteId: 'quote-1' }],
+])('denies a revision whose root is %s', async (_, rootOverrides) => {
+  await seedRecords({ Quote: [buildQuote({ id: 'quote-2', ...rootOverrides })] });
+  const tax = { taxLabel: 'GST', taxRatePct: '18' };
+
+  await assertFails(createDraft(owner, { ...tax, rootQuoteId: 'quote-2' }));
+  await assertSucceeds(createDraft(owner, { ...tax, rootQuoteId: 'quote-1' }));
+});
+
+test.each([
+  ['keeps the version', { version: 1 }],
+  ['keeps the saveId', { saveId: 'save-1' }],
+  ['changes rootQuoteId', { rootQuoteId: 'quote-1' }],
+  ['changes the tax rate', { taxRatePct: '5' }],
+  ['resets createdAt', { createdAt: serverTimestamp() }],
+  ['removes a field', { siteName: deleteField() }],
+])('denies an update that %s', async (_, changes) => {
+  await assertFails(updateDraft(owner, changes));
+  await assertSucceeds(updateDraft(owner));
+});
+
+test('denies the second of two saves from the same version', async () => {
+  await assertSucceeds(updateDraft(owner, { saveId: 'first-device' }));
+  await assertFails(updateDraft(owner, { saveId: 'second-device' }));
+});
+
+test('denies clearing the number that the server assigned', async () => {
+  await seedDraft({ number: 'Q-2627-0001' });
+
+  await assertFails(updateDraft(owner, { number: null }));
+  await assertSucceeds(updateDraft(owner));
+});
+
+test.each(['sent', 'approved', 'rejected', 'ordered'])(
+  'denies editing or reopening a quote that is %s',
+  async (status) => {
+    await seedRecords({ Quote: [buildQuote({ id: 'quote-2', status })] });
+
+    await assertFails(updateDraft(owner, { id: 'quote-2' }));
+    await assertFails(updateDraft(owner, { id: 'quote-2', status: 'draft' }));
+    await assertSucceeds(updateDraft(owner, { id: 'quote-1', status: 'draft' }));
+  },
+);
