@@ -95,9 +95,13 @@ service cloud.firestore {
       return value.matches('(0|[1-9][0-9]{0,2})([.][0-9]?[1-9])?') && float(value) <= maxPct;
     }
 
-    // Above 0 and at most 100000. float() would round away the twelfth decimal, so the pattern is the range.
+    function isPositiveDecimal(value) {
+      return value != '0' && value.matches('(0|[1-9][0-9]{0,8})([.][0-9]{0,11}[1-9])?');
+    }
+
+    // float() rounds 100000.000000000001 down to the limit, so the limit is compared as a string.
     function isAreaM2(value) {
-      return value != '0' && value.matches('100000|(0|[1-9][0-9]{0,4})([.][0-9]{0,11}[1-9])?');
+      return isPositiveDecimal(value) && value.matches('100000|[0-9]{1,5}([.].*)?');
     }
 
     function isCalendarDate(value) {
@@ -156,7 +160,7 @@ service cloud.firestore {
           && isNullableText(lead.company, 200)
           && isNullableText(lead.phone, 200)
           && isNullableText(lead.email, 200)
-          && isNullableText(lead.siteAddress, 5000)
+          && isNullableText(lead.siteAddress, 200)
           && isText(lead.source, 0, 200)
           && isText(lead.channel, 0, 200)
           && isText(lead.region, 0, 200)
@@ -257,11 +261,11 @@ service cloud.firestore {
           && isText(line.roomName, 0, 200)
           && hasExactKeys(line.measurement, ['unit', 'area'])
           && line.measurement.unit in ['m2', 'sqft']
-          && isText(line.measurement.area, 1, 200)
+          && isPositiveDecimal(line.measurement.area)
           && isAreaM2(line.areaM2)
           && isPercentage(line.wastePct, 30)
           && isAllowedDiscount(line.discountPct)
-          && isAreaM2(line.boxCoverageM2)
+          && isPositiveDecimal(line.boxCoverageM2)
           && line.piecesPerBox is int && line.piecesPerBox > 0
           && line.boxes is int && line.boxes > 0
           && isMoney(line.lineTotal);

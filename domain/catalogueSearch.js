@@ -56,35 +56,31 @@ export function buildCatalogueIndex(allProducts) {
   const facets = FACET_NAMES.map((facetName) => buildFacet(products, facetName));
   const indexedTexts = entries.map(({ sortKey: nameAndCodeText }, productIndex) => {
     const facetTexts = facets.map((facet) => facet.options[facet.optionIndexes[productIndex]].indexedText);
-    return [nameAndCodeText, facetTexts.join('')].join('');
+    return [nameAndCodeText, ...facetTexts].join('');
   });
-  return { products, facets, indexedTexts };
+  return { products, productIndexes: [...products.keys()], facets, indexedTexts };
 }
 
 /** Returns the indexes of the products in which every word of searchText starts a word. */
-function findTextMatches({ indexedTexts }, searchText) {
-  let productIndexes = indexedTexts.map((_, productIndex) => productIndex);
-  for (const word of splitCatalogueWords(searchText)) {
+function findTextMatches({ indexedTexts, productIndexes }, searchText) {
+  return splitCatalogueWords(searchText).reduce((matchingIndexes, word) => {
     const wordPrefix = joinWords([word]);
-    productIndexes = productIndexes.filter((productIndex) => indexedTexts[productIndex].includes(wordPrefix));
-  }
-  return productIndexes;
+    return matchingIndexes.filter((productIndex) => indexedTexts[productIndex].includes(wordPrefix));
+  }, productIndexes);
 }
 
 function applyFilters(productIndexes, facets, filters) {
   return facets.reduce((matchingIndexes, { facetName, options, optionIndexes }) => {
-    const selectedValues = filters[facetName] ?? [];
-    if (selectedValues.length === 0) return matchingIndexes;
-    const isOptionSelected = options.map(({ value }) => selectedValues.includes(value));
+    const isOptionSelected = options.map(({ value }) => filters[facetName].includes(value));
     return matchingIndexes.filter((productIndex) => isOptionSelected[optionIndexes[productIndex]]);
   }, productIndexes);
 }
 
 function countFacetOptions({ options, optionIndexes }, productIndexes) {
   const counts = options.map(() => 0);
-  productIndexes.forEach((productIndex) => {
-    counts[optionIndexes[productIndex]] += 1;
-  });
+  for (let index = 0; index < productIndexes.length; index += 1) {
+    counts[optionIndexes[productIndexes[index]]] += 1;
+  }
   return options.map(({ value }, optionIndex) => ({ value, count: counts[optionIndex] }));
 }
 
@@ -94,13 +90,20 @@ function countFacetOptions({ options, optionIndexes }, productIndexes) {
  */
 export function searchCatalogue(catalogueIndex, { searchText = '', filters = {} }) {
   const { products, facets } = catalogueIndex;
+  const filteredFacets = facets.filter(({ facetName }) => filters[facetName]?.length > 0);
   const textMatches = findTextMatches(catalogueIndex, searchText);
-  const facetEntries = facets.map((facet) => {
-    const otherFacets = facets.filter((otherFacet) => otherFacet !== facet);
-    return [facet.facetName, countFacetOptions(facet, applyFilters(textMatches, otherFacets, filters))];
-  });
+  const matches = applyFilters(textMatches, filteredFacets, filters);
+
+  function findMatchesIgnoring(facet) {
+    if (!filteredFacets.includes(facet)) return matches;
+    const otherFacets = filteredFacets.filter((otherFacet) => otherFacet !== facet);
+    return applyFilters(textMatches, otherFacets, filters);
+  }
+
   return {
-    products: applyFilters(textMatches, facets, filters).map((productIndex) => products[productIndex]),
-    facets: Object.fromEntries(facetEntries),
+    products: matches.map((productIndex) => products[productIndex]),
+    facets: Object.fromEntries(
+      facets.map((facet) => [facet.facetName, countFacetOptions(facet, findMatchesIgnoring(facet))]),
+    ),
   };
 }

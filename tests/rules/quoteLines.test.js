@@ -40,7 +40,7 @@ test.each([
   ['previousUnitPrice', 950, '950.00'],
   ['previousUnitPrice', undefined, null],
   ['measurement', { unit: 'acre', area: '155' }, { unit: 'sqft', area: '155' }],
-  ['measurement', { unit: 'm2', area: 20 }, { unit: 'm2', area: '20' }],
+  ['measurement', { unit: 'sqft', area: '1e6' }, { unit: 'sqft', area: '1076391.0416' }],
   ['measurement', { unit: 'm2', area: '20', note: '' }, { unit: 'm2', area: '20' }],
   ['ownerId', otherExecutive.uid, owner.uid],
   ['quoteId', 'missing-quote', 'quote-1'],
@@ -79,7 +79,8 @@ describe.each([
 ])('%s', (_, ownerId, status) => {
   beforeEach(() => {
     const lines = [buildQuoteLine({ id: 'line-2', quoteId: 'quote-2', ownerId })];
-    return seedRecords({ Quote: [buildQuote({ id: 'quote-2', ownerId, status, lines })], QuoteLine: lines });
+    const quote = buildQuote({ id: 'quote-2', ownerId, status, lineIds: ['line-2', 'new-line'] });
+    return seedRecords({ Quote: [quote], QuoteLine: lines });
   });
 
   test('cannot have a line added', async () => {
