@@ -1,3 +1,5 @@
+import { formatCalendarDate } from './formatting.js';
+
 /** validFrom and validTo are inclusive; a null validTo never expires. */
 export function isPriceListValid({ validFrom, validTo }, currentDate) {
   return validFrom <= currentDate && (validTo === null || currentDate <= validTo);
@@ -6,4 +8,10 @@ export function isPriceListValid({ validFrom, validTo }, currentDate) {
 /** Returns the price per box, or null when priceList is null or has no price for productId. */
 export function getUnitPrice(priceList, productId) {
   return priceList?.prices[productId] ?? null;
+}
+
+export function describePriceListValidity({ validFrom, validTo }, currentDate) {
+  if (currentDate < validFrom) return `Starts ${formatCalendarDate(validFrom)}`;
+  if (validTo === null) return 'No end date';
+  return `${validTo < currentDate ? 'Ended' : 'Valid until'} ${formatCalendarDate(validTo)}`;
 }

@@ -1,0 +1,43 @@
+import { useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider, useSelector } from 'react-redux';
+import { ConnectionBoundary } from './components/account/ConnectionBoundary.js';
+import { ToastProvider } from './components/ui/index.js';
+import { ServicesContext } from './hooks/useServices.js';
+import { RootNavigator } from './navigation/RootNavigator.js';
+import { createStore, startSubscriptions } from './store/createStore.js';
+import { ThemeProvider } from './theme/index.js';
+
+function ThemedApp() {
+  const appearance = useSelector((state) => state.preferences.appearance);
+  const userId = useSelector((state) => state.auth.userId);
+
+  return (
+    <ThemeProvider appearance={appearance}>
+      <ConnectionBoundary>
+        {/* The key discards every screen and toast when the user changes. */}
+        <ToastProvider key={userId}>
+          <RootNavigator />
+        </ToastProvider>
+      </ConnectionBoundary>
+    </ThemeProvider>
+  );
+}
+
+export function App({ services }) {
+  const [store] = useState(() => createStore(services));
+  useEffect(() => store.dispatch(startSubscriptions()), [store]);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <ServicesContext value={services}>
+          <Provider store={store}>
+            <ThemedApp />
+          </Provider>
+        </ServicesContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

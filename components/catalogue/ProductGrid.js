@@ -1,0 +1,33 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { spacing } from '../../theme/index.js';
+import { LIST_BEHAVIOR_PROPS, useTabBarClearance } from '../ui/index.js';
+import { ProductCard } from './ProductCard.js';
+
+const MIN_COLUMN_WIDTH = 185;
+
+export function ProductGrid({ products, emptyState, refreshControl, ...cardProps }) {
+  const listRef = useRef(null);
+  const paddingBottom = useTabBarClearance();
+  const columnCount = Math.max(2, Math.floor(useWindowDimensions().width / MIN_COLUMN_WIDTH));
+  useScrollToTop(listRef);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [products]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={products}
+      numColumns={columnCount}
+      renderItem={({ item }) => <ProductCard product={item} {...cardProps} />}
+      ListEmptyComponent={emptyState}
+      refreshControl={refreshControl}
+      contentContainerStyle={{ paddingHorizontal: spacing.lg - spacing.md / 2, paddingBottom }}
+      {...LIST_BEHAVIOR_PROPS}
+    />
+  );
+}

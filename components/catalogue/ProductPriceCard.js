@@ -1,0 +1,56 @@
+import { useDispatch } from 'react-redux';
+import { AREA_UNIT_LABELS } from '../../domain/area.js';
+import { formatCurrency, joinDetails } from '../../domain/formatting.js';
+import { getUnitPrice } from '../../domain/priceLists.js';
+import { calculateAreaRate } from '../../domain/pricing.js';
+import { usePriceLists } from '../../hooks/usePriceLists.js';
+import { useSession } from '../../hooks/useSession.js';
+import { priceListSelected } from '../../store/preferencesSlice.js';
+import { Card, Chip, Notice, QueryBoundary, Row, SecondaryText, useOpenSheet } from '../ui/index.js';
+import { BoxPrice } from './BoxPrice.js';
+import { NO_PRICE_LIST_MESSAGE, PriceListSheet } from './PriceListSheet.js';
+
+function formatAreaRates({ id, boxCoverageM2 }, priceList, locale) {
+  const unitPrice = getUnitPrice(priceList, id);
+  if (unitPrice === null) return `This product is not in ${priceList.name}.`;
+  const rates = Object.entries(AREA_UNIT_LABELS).map(([areaUnit, unitLabel]) => {
+    const rate = calculateAreaRate({ unitPrice, boxCoverageM2 }, areaUnit);
+    return `${formatCurrency(rate, priceList.currency, locale)} / ${unitLabel}`;
+  });
+  return joinDetails(...rates);
+}
+
+export function ProductPriceCard({ product }) {
+  const dispatch = useDispatch();
+  const openSheet = useOpenSheet();
+  const { locale } = useSession().company;
+  const { priceListsQuery, selectedPriceList } = usePriceLists();
+
+  async function changePriceList() {
+    const priceList = await openSheet(PriceListSheet, { selectedId: selectedPriceList.id });
+    if (priceList) dispatch(priceListSelected(priceList.id));
+  }
+
+  if (!selectedPriceList) {
+    return (
+      <QueryBoundary query={priceListsQuery} isCompact>
+        {() => <Notice tone="warning" message={NO_PRICE_LIST_MESSAGE} />}
+      </QueryBoundary>
+    );
+  }
+
+  return (
+    <Card gap="none">
+      <Row justify="space-between" gap="none" wrap>
+        <BoxPrice productId={product.id} priceList={selectedPriceList} variant="title" />
+        <Chip
+          label={selectedPriceList.name}
+          aria-label={`Price list: ${selectedPriceList.name}`}
+          hasMenu
+          onPress={changePriceList}
+        />
+      </Row>
+      <SecondaryText>{formatAreaRates(product, selectedPriceList, locale)}</SecondaryText>
+    </Card>
+  );
+}

@@ -1,0 +1,15 @@
+import { formatTileSize, joinDetails } from '../../domain/formatting.js';
+import { Thumbnail } from '../media/MediaImage.js';
+import { ListRow } from '../ui/index.js';
+
+export function ProductRow({ product, ...rowProps }) {
+  return (
+    <ListRow
+      title={product.name}
+      subtitle={joinDetails(product.brand, formatTileSize(product.sizeMm))}
+      leading={<Thumbnail url={product.thumbnailUrl} />}
+      padding="sm"
+      {...rowProps}
+    />
+  );
+}

@@ -1,0 +1,21 @@
+import { useProductsById } from '../../hooks/useCatalogue.js';
+import { ListCard } from '../ui/index.js';
+import { QuoteLineRow } from './QuoteLineRow.js';
+
+export function QuoteLineList({ lines, currency, onPressLine }) {
+  const productsById = useProductsById();
+
+  return (
+    <ListCard>
+      {lines.map((line) => (
+        <QuoteLineRow
+          key={line.id}
+          line={line}
+          product={productsById.get(line.productId)}
+          currency={currency}
+          onPress={onPressLine}
+        />
+      ))}
+    </ListCard>
+  );
+}

@@ -1,0 +1,87 @@
+import { AREA_UNIT_LABELS } from '../../domain/area.js';
+import { formatCurrency, formatNumber, formatPrice, joinDetails } from '../../domain/formatting.js';
+import { calculateLineTotals } from '../../domain/pricing.js';
+import { useProductsById } from '../../hooks/useCatalogue.js';
+import { useServices } from '../../hooks/useServices.js';
+import { useSession } from '../../hooks/useSession.js';
+import { Thumbnail } from '../media/MediaImage.js';
+import {
+  ConfirmSheet,
+  FormSheet,
+  IconButton,
+  Row,
+  SegmentedControl,
+  TextField,
+  useOpenSheet,
+} from '../ui/index.js';
+import { SuppliedQuantity } from './SuppliedQuantity.js';
+import { useQuoteLineForm } from './useQuoteLineForm.js';
+
+/** Closes with the edited line, after the optional onSubmit(line) resolves. A new line has no onRemove. */
+export function QuoteLineSheet({ line, currency, onSubmit, onRemove, onClose }) {
+  const openSheet = useOpenSheet();
+  const { haptics } = useServices().device;
+  const { locale } = useSession().company;
+  const product = useProductsById().get(line.productId);
+  const { form, input, measuredLine, pricedLine, buildEditedLine } = useQuoteLineForm(line);
+  const lineTotal = pricedLine && formatCurrency(calculateLineTotals(pricedLine).lineTotal, currency, locale);
+
+  async function submitLine(values) {
+    const editedLine = buildEditedLine(values);
+    await onSubmit?.(editedLine);
+    haptics.playSuccess();
+    onClose(editedLine);
+  }
+
+  async function removeLine() {
+    const isConfirmed = await openSheet(ConfirmSheet, {
+      title: 'Remove this line?',
+      message: 'Its measurements are removed with it.',
+      confirmLabel: 'Remove',
+    });
+    if (!isConfirmed) return;
+    onClose();
+    onRemove();
+  }
+
+  function changeUnit(unit) {
+    form.setValue('unit', unit, { shouldDirty: true });
+    if (input.area !== '') form.trigger('area');
+  }
+
+  return (
+    <FormSheet
+      title={product?.name ?? 'Product'}
+      subtitle={`${formatPrice(line.unitPrice, currency, locale)} / box of ${formatNumber(line.boxCoverageM2, locale, 4)} m²`}
+      leading={<Thumbnail url={product?.thumbnailUrl} />}
+      headerAction={onRemove && <IconButton icon="trash-2" label="Remove line" onPress={removeLine} />}
+      form={form}
+      submitLabel={joinDetails(onRemove ? 'Update line' : 'Add to quote', lineTotal)}
+      onSubmit={submitLine}
+    >
+      <SegmentedControl
+        label="Area unit"
+        labelsByValue={AREA_UNIT_LABELS}
+        value={input.unit}
+        onChange={changeUnit}
+      />
+      <Row align="flex-start">
+        <TextField
+          form={form}
+          name="area"
+          label="Area"
+          type="decimal"
+          unit={AREA_UNIT_LABELS[input.unit]}
+          autoFocus={!onRemove}
+          fill
+        />
+        <TextField form={form} name="roomName" label="Room" placeholder="Optional" fill />
+      </Row>
+      <Row align="flex-start">
+        <TextField form={form} name="wastePct" label="Waste" type="decimal" unit="%" fill />
+        <TextField form={form} name="discountPct" label="Discount" type="decimal" unit="%" fill />
+      </Row>
+      <SuppliedQuantity line={measuredLine} areaUnit={input.unit} />
+    </FormSheet>
+  );
+}

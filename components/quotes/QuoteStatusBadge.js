@@ -1,0 +1,17 @@
+import { getQuoteStatus, QUOTE_STATUS_LABELS } from '../../domain/quoteStatus.js';
+import { useSession } from '../../hooks/useSession.js';
+import { Badge } from '../ui/index.js';
+
+const STATUS_TONES = {
+  draft: 'neutral',
+  sent: 'info',
+  approved: 'success',
+  ordered: 'success',
+  rejected: 'error',
+  expired: 'warning',
+};
+
+export function QuoteStatusBadge({ quote }) {
+  const status = getQuoteStatus(quote, useSession().currentDate);
+  return <Badge label={QUOTE_STATUS_LABELS[status]} tone={STATUS_TONES[status]} />;
+}

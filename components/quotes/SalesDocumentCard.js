@@ -1,0 +1,38 @@
+import { formatCurrency } from '../../domain/formatting.js';
+import { useProductsById } from '../../hooks/useCatalogue.js';
+import { useSession } from '../../hooks/useSession.js';
+import { Thumbnail } from '../media/MediaImage.js';
+import { Card, Column, Divider, Row, SecondaryText, Text } from '../ui/index.js';
+
+/** The list card of a numbered record with a client, products and a total. */
+export function SalesDocumentCard({ record, badge, onPress }) {
+  const { locale } = useSession().company;
+  const productsById = useProductsById();
+
+  return (
+    <Card onPress={onPress}>
+      <Column gap="xxs">
+        <Row justify="space-between">
+          <Text variant="detailStrong" color="primary">
+            {record.number ?? 'Not numbered yet'}
+          </Text>
+          {badge}
+        </Row>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {record.clientName}
+        </Text>
+        {record.siteName !== '' && <SecondaryText numberOfLines={1}>{record.siteName}</SecondaryText>}
+      </Column>
+      <Divider />
+      <Row justify="space-between" wrap>
+        <Row gap="xs">
+          {record.previewProductIds.map((productId) => (
+            <Thumbnail key={productId} url={productsById.get(productId)?.thumbnailUrl} size={32} />
+          ))}
+          {record.previewProductIds.length === 0 && <SecondaryText>No products yet</SecondaryText>}
+        </Row>
+        <Text variant="amount">{formatCurrency(record.total, record.currency, locale)}</Text>
+      </Row>
+    </Card>
+  );
+}

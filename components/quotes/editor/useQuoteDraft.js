@@ -1,0 +1,68 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import isEqual from 'fast-deep-equal';
+import { useMemo, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { formatDecimalInput } from '../../../domain/decimalInput.js';
+import { castIfValid } from '../../../domain/schemas/fields.js';
+import { buildQuoteSchema } from '../../../domain/schemas/quoteSchemas.js';
+import { UserError } from '../../../domain/UserError.js';
+import { useSession } from '../../../hooks/useSession.js';
+import { useSaveDraftMutation } from '../../../store/quoteApi.js';
+
+function buildInput(
+  { leadId, clientName, siteName, priceListId, currency, validUntil, discountPct },
+  locale,
+) {
+  return {
+    leadId,
+    clientName,
+    siteName,
+    priceListId,
+    currency,
+    validUntil,
+    discountPct: formatDecimalInput(discountPct, locale),
+  };
+}
+
+/** The editor's state. Lines are held outside the form, which would copy every line on each change. */
+export function useQuoteDraft({ initialDraft, isNew }) {
+  const { user, company } = useSession();
+  const [writeDraft] = useSaveDraftMutation();
+  const schema = useMemo(
+    () => buildQuoteSchema({ role: user.role, locale: company.locale }),
+    [user, company],
+  );
+  const [lastSave, setLastSave] = useState(() => ({
+    quote: isNew ? null : initialDraft,
+    input: buildInput(initialDraft, company.locale),
+    lines: isNew ? [] : initialDraft.lines,
+  }));
+  const form = useForm({ defaultValues: lastSave.input, resolver: yupResolver(schema), mode: 'onChange' });
+  const input = useWatch({ control: form.control });
+  const [lines, setLines] = useState(initialDraft.lines);
+
+  const discountPct = castIfValid(schema.fields.discountPct, input.discountPct) ?? '0';
+  const hasUnsavedChanges = !isEqual(input, lastSave.input) || !isEqual(lines, lastSave.lines);
+
+  /** Resolves with the saved quote. */
+  async function saveDraft() {
+    if (lastSave.quote && !hasUnsavedChanges) return lastSave.quote;
+    await form.trigger(undefined, { shouldFocus: true });
+    const values = await schema.validate(input).catch((error) => {
+      throw new UserError(`Quote field ${error.path} is invalid`, error.message);
+    });
+    const draft = { ...initialDraft, ...values, lines };
+    const quote = await writeDraft({ draft, savedQuote: lastSave.quote }).unwrap();
+    setLastSave({ quote, input, lines });
+    return quote;
+  }
+
+  return {
+    form,
+    draft: { ...initialDraft, ...input, discountPct, lines },
+    savedQuote: lastSave.quote,
+    hasUnsavedChanges,
+    setLines,
+    saveDraft,
+  };
+}

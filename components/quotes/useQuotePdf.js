@@ -1,0 +1,12 @@
+import { useFileActions } from '../../hooks/useFileActions.js';
+import { useExportQuotePdfMutation } from '../../store/quoteApi.js';
+
+export function useQuotePdf() {
+  const [exportQuotePdf] = useExportQuotePdfMutation();
+  const { shareFile, saveFile } = useFileActions();
+
+  return {
+    sharePdf: async (quote) => shareFile(await exportQuotePdf(quote.id).unwrap()),
+    savePdf: async (quote) => saveFile(await exportQuotePdf(quote.id).unwrap()),
+  };
+}

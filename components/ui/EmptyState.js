@@ -1,0 +1,64 @@
+import { Image } from 'expo-image';
+import { View } from 'react-native';
+import tilesIllustration from '../../assets/empty-state-tiles.png';
+import { createThemedStyles, radii, spacing } from '../../theme/index.js';
+import { Button } from './Button.js';
+import { Column } from './Flex.js';
+import { Icon } from './Icon.js';
+import { IconTile } from './IconTile.js';
+import { Text } from './Text.js';
+
+function Illustration({ icon }) {
+  const styles = useStyles();
+
+  return (
+    <Column aria-hidden align="center">
+      <Image source={tilesIllustration} contentFit="contain" style={styles.tiles} />
+      <View style={styles.iconCircle}>
+        <Icon name={icon} color="onPrimary" />
+      </View>
+    </Column>
+  );
+}
+
+/** action holds the props of an optional button. isCompact suits a section or a sheet. */
+export function EmptyState({ icon, title, message, action, isCompact }) {
+  const styles = useStyles();
+
+  return (
+    <Column align="center" gap="sm" style={[styles.container, !isCompact && styles.spacious]}>
+      {isCompact ? <IconTile icon={icon} size={48} /> : <Illustration icon={icon} />}
+      <Text role="heading" variant={isCompact ? 'bodyStrong' : 'heading'} align="center">
+        {title}
+      </Text>
+      <Text
+        variant={isCompact ? 'detail' : 'body'}
+        color="secondaryText"
+        align="center"
+        style={styles.message}
+      >
+        {message}
+      </Text>
+      {action && <Button variant={isCompact ? 'tinted' : 'solid'} {...action} />}
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: { padding: spacing.xl },
+  spacious: { paddingTop: spacing.xxxl },
+  tiles: { width: 216, height: 136 },
+  iconCircle: {
+    width: 46,
+    height: 46,
+    marginTop: -50,
+    marginBottom: spacing.sm,
+    borderRadius: radii.pill,
+    borderWidth: 3,
+    borderColor: colors.background,
+    backgroundColor: colors.primaryFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  message: { maxWidth: 320, marginBottom: spacing.sm },
+}));

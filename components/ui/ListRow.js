@@ -1,0 +1,51 @@
+import { StyleSheet, View } from 'react-native';
+import { MIN_TOUCH_SIZE, spacing } from '../../theme/index.js';
+import { Column } from './Flex.js';
+import { Icon } from './Icon.js';
+import { IconTile } from './IconTile.js';
+import { SecondaryText, Text } from './Text.js';
+import { Touchable } from './Touchable.js';
+
+/** A row with onPress is a button. leading and trailing are elements. */
+export function ListRow({
+  title,
+  titleColor,
+  subtitle,
+  leading,
+  trailing,
+  padding = 'md',
+  style,
+  ...containerProps
+}) {
+  const Container = containerProps.onPress ? Touchable : View;
+
+  return (
+    <Container style={[styles.row, { paddingVertical: spacing[padding] }, style]} {...containerProps}>
+      {leading}
+      <Column fill>
+        <Text variant="bodyStrong" color={titleColor} numberOfLines={2}>
+          {title}
+        </Text>
+        {Boolean(subtitle) && <SecondaryText numberOfLines={2}>{subtitle}</SecondaryText>}
+      </Column>
+      {trailing}
+    </Container>
+  );
+}
+
+export function Chevron() {
+  return <Icon name="chevron-right" color="secondaryText" />;
+}
+
+export function MenuRow({ icon, tone, ...rowProps }) {
+  return <ListRow leading={<IconTile icon={icon} tone={tone} />} trailing={<Chevron />} {...rowProps} />;
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+});

@@ -1,0 +1,42 @@
+import { createThemedStyles, radii, spacing } from '../../theme/index.js';
+import { Row } from './Flex.js';
+import { Icon } from './Icon.js';
+import { IconButton } from './IconButton.js';
+import { TextInput } from './TextInput.js';
+
+export function SearchField({ label, placeholder, value, onChangeText, trailing }) {
+  const styles = useStyles();
+
+  return (
+    <Row gap="none" style={styles.field}>
+      <Icon name="search" color="secondaryText" />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={placeholder}
+        value={value}
+        onChangeText={onChangeText}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        style={styles.input}
+      />
+      {value !== '' && (
+        <IconButton icon="x" label="Clear search" variant="plain" onPress={() => onChangeText('')} />
+      )}
+      {trailing}
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  field: {
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xxs,
+    borderRadius: radii.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  input: { minHeight: 48, marginLeft: spacing.sm },
+}));

@@ -1,0 +1,93 @@
+import { createContext, useContext, useEffect, useState } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { createThemedStyles, MIN_TOUCH_SIZE, radii, shadows, spacing } from '../../theme/index.js';
+import { useTabBarClearance } from './FloatingTabBar.js';
+import { Icon } from './Icon.js';
+import { Text } from './Text.js';
+import { Touchable } from './Touchable.js';
+
+const SHORT_DURATION_MS = 3000;
+const LONG_DURATION_MS = 7000;
+
+const ToastContext = createContext(null);
+
+/** Returns showToast({ message, isError, action: { label, onPress } }). */
+export function useShowToast() {
+  return useContext(ToastContext);
+}
+
+function Toast({ toast: { message, isError, action }, onDismiss }) {
+  const styles = useStyles();
+  const bottom = useTabBarClearance();
+
+  function runAction() {
+    onDismiss();
+    action.onPress();
+  }
+
+  return (
+    <View style={[styles.container, { bottom }]}>
+      <Animated.View entering={FadeInDown} style={[styles.toast, !action && styles.passive]}>
+        <Icon name={isError ? 'alert-circle' : 'check-circle'} color={isError ? 'accent' : 'onPrimary'} />
+        <Text role="alert" variant="detail" color="onPrimary" style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Touchable onPress={runAction} style={styles.action}>
+            <Text variant="detailStrong" color="accent">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </Animated.View>
+    </View>
+  );
+}
+
+export function ToastProvider({ children }) {
+  const [toast, setToast] = useState(null);
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const durationMs = toast.action || toast.isError ? LONG_DURATION_MS : SHORT_DURATION_MS;
+    const timer = setTimeout(() => setToast(null), durationMs);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ToastContext value={setToast}>
+      {children}
+      {toast && <Toast key={toast.message} toast={toast} onDismiss={() => setToast(null)} />}
+    </ToastContext>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    maxWidth: '100%',
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.lg,
+    backgroundColor: colors.toast,
+    boxShadow: shadows.floating,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  passive: { pointerEvents: 'none' },
+  message: { flexShrink: 1, paddingVertical: spacing.md },
+  action: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+}));

@@ -1,0 +1,9 @@
+import { Pressable, StyleSheet } from 'react-native';
+
+export function Touchable({ role = 'button', style, ...pressableProps }) {
+  return (
+    <Pressable role={role} style={({ pressed }) => [style, pressed && styles.pressed]} {...pressableProps} />
+  );
+}
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.65 } });

@@ -1,0 +1,19 @@
+import { Button } from '../Button.js';
+import { Text } from '../Text.js';
+import { Sheet } from './Sheet.js';
+
+/** Closes with true when confirmed. */
+export function ConfirmSheet({ title, message, confirmLabel, cancelLabel = 'Cancel', onClose }) {
+  const footer = (
+    <>
+      <Button label={cancelLabel} variant="neutral" fill onPress={() => onClose(false)} />
+      <Button label={confirmLabel} fill onPress={() => onClose(true)} />
+    </>
+  );
+
+  return (
+    <Sheet title={title} footer={footer}>
+      <Text color="secondaryText">{message}</Text>
+    </Sheet>
+  );
+}

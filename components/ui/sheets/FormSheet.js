@@ -1,0 +1,19 @@
+import { useFormState } from 'react-hook-form';
+import { Button } from '../Button.js';
+import { useAsyncAction } from '../useAsyncAction.js';
+import { Sheet } from './Sheet.js';
+
+/** A sheet around a react-hook-form form. If onSubmit(values) rejects, the input stays and the error shows. */
+export function FormSheet({ form, submitLabel, onSubmit, hasUnsavedInput, ...sheetProps }) {
+  const { isDirty } = useFormState({ control: form.control });
+  const submission = useAsyncAction(() => form.handleSubmit((values) => onSubmit(values))());
+
+  return (
+    <Sheet
+      hasUnsavedInput={isDirty || hasUnsavedInput}
+      errorMessage={submission.errorMessage}
+      footer={<Button label={submitLabel} fill isLoading={submission.isPending} onPress={submission.run} />}
+      {...sheetProps}
+    />
+  );
+}

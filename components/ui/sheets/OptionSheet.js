@@ -1,0 +1,27 @@
+import { Column } from '../Flex.js';
+import { Icon } from '../Icon.js';
+import { ListRow } from '../ListRow.js';
+import { Sheet } from './Sheet.js';
+
+/** options are { value, label, description, isDisabled }. Closes with the chosen value. */
+export function OptionSheet({ title, options, selectedValue, onClose }) {
+  return (
+    <Sheet title={title}>
+      <Column role="radiogroup">
+        {options.map(({ value, label, description, isDisabled }) => (
+          <ListRow
+            key={value}
+            role="radio"
+            aria-checked={value === selectedValue}
+            title={label}
+            titleColor={isDisabled ? 'secondaryText' : 'text'}
+            subtitle={description}
+            disabled={isDisabled}
+            trailing={value === selectedValue && <Icon name="check" color="primary" />}
+            onPress={() => onClose(value)}
+          />
+        ))}
+      </Column>
+    </Sheet>
+  );
+}

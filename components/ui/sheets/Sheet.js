@@ -1,0 +1,124 @@
+import { createContext, useContext, useEffect } from 'react';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+import { createThemedStyles, radii, readableWidth, spacing } from '../../../theme/index.js';
+import { Column, Row } from '../Flex.js';
+import { IconButton } from '../IconButton.js';
+import { Notice } from '../Notice.js';
+import { ScreenStatusBar } from '../ScreenStatusBar.js';
+import { ScrollContent } from '../ScrollContent.js';
+import { SecondaryText, Text } from '../Text.js';
+
+export const FULL_LIST_HEIGHT = 520;
+
+const DISMISS_DISTANCE = 96;
+const DISMISS_VELOCITY = 900;
+
+export const SheetContext = createContext(null);
+
+function useDragToDismiss(dismissSheet, hasUnsavedInput) {
+  const dragOffset = useSharedValue(0);
+  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
+  const dragGesture = Gesture.Pan()
+    .activeOffsetY(8)
+    .onUpdate(({ translationY }) => dragOffset.set(Math.max(0, translationY)))
+    .onEnd(({ translationY, velocityY }) => {
+      const shouldDismiss = translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY;
+      if (shouldDismiss) scheduleOnRN(dismissSheet);
+      if (!shouldDismiss || hasUnsavedInput) dragOffset.set(withTiming(0));
+    });
+  return { dragGesture, dragStyle };
+}
+
+/**
+ * The frame of every sheet. Only the header drags, so the content keeps its own gestures.
+ * With listHeight, children bring their own scrolling list, which gets that height or what the screen allows.
+ */
+export function Sheet({
+  title,
+  subtitle,
+  leading,
+  headerAction,
+  footer,
+  errorMessage,
+  toolbar,
+  listHeight,
+  hasUnsavedInput = false,
+  children,
+}) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { dismissSheet, setHasUnsavedInput } = useContext(SheetContext);
+  const { dragGesture, dragStyle } = useDragToDismiss(dismissSheet, hasUnsavedInput);
+  const paddingBottom = Math.max(insets.bottom + spacing.xs, spacing.lg);
+
+  useEffect(() => setHasUnsavedInput(hasUnsavedInput), [hasUnsavedInput, setHasUnsavedInput]);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top + spacing.xl }]}>
+      <ScreenStatusBar hasDarkBackground />
+      <Pressable aria-hidden tabIndex={-1} onPress={dismissSheet} style={StyleSheet.absoluteFill} />
+      <Animated.View
+        role="dialog"
+        aria-modal
+        onAccessibilityEscape={dismissSheet}
+        style={[styles.panel, { paddingBottom }, dragStyle]}
+      >
+        <GestureDetector gesture={dragGesture}>
+          <View collapsable={false} style={styles.header}>
+            <View style={styles.handle} />
+            <Row>
+              {leading}
+              <Column fill>
+                <Text role="heading" variant={leading ? 'bodyStrong' : 'heading'} numberOfLines={2}>
+                  {title}
+                </Text>
+                {Boolean(subtitle) && <SecondaryText numberOfLines={2}>{subtitle}</SecondaryText>}
+              </Column>
+              {headerAction}
+              <IconButton icon="x" label="Close" onPress={dismissSheet} />
+            </Row>
+          </View>
+        </GestureDetector>
+        {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
+        {listHeight ? (
+          <View style={[styles.list, { height: listHeight }]}>{children}</View>
+        ) : (
+          <ScrollContent contentStyle={styles.content}>{children}</ScrollContent>
+        )}
+        {footer && (
+          <Column gap="sm" style={styles.footer}>
+            <Notice message={errorMessage} />
+            <Row wrap>{footer}</Row>
+          </Column>
+        )}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, justifyContent: 'flex-end' },
+  panel: {
+    ...readableWidth,
+    flexShrink: 1,
+    borderTopLeftRadius: radii.xl,
+    borderTopRightRadius: radii.xl,
+    backgroundColor: colors.card,
+  },
+  list: { flexShrink: 1 },
+  header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, gap: spacing.sm },
+  handle: {
+    width: 40,
+    height: 5,
+    alignSelf: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.border,
+  },
+  content: { paddingVertical: spacing.xs },
+  toolbar: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+}));

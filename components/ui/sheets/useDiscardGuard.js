@@ -1,0 +1,34 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { ConfirmSheet } from './ConfirmSheet.js';
+import { useOpenSheet } from './sheetRequests.js';
+
+export function useConfirmDiscard() {
+  const openSheet = useOpenSheet();
+
+  return () =>
+    openSheet(ConfirmSheet, {
+      title: 'Discard changes?',
+      message: 'What you entered has not been saved.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+    });
+}
+
+/**
+ * Asks before a back button or a swipe removes a screen that has unsaved input.
+ * Returns a function that disables the guard, to call before leaving after a save or a deletion.
+ */
+export function useDiscardGuard(hasUnsavedInput) {
+  const navigation = useNavigation();
+  const confirmDiscard = useConfirmDiscard();
+  const isDisabledRef = useRef(false);
+
+  usePreventRemove(hasUnsavedInput, async ({ data }) => {
+    if (isDisabledRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
+  });
+
+  return () => {
+    isDisabledRef.current = true;
+  };
+}

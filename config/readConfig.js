@@ -1,0 +1,15 @@
+const PROJECT_ID_PATTERN = /^[a-z][a-z0-9-]{4,28}[a-z0-9]$/;
+const FUNCTIONS_REGION = 'us-central1';
+
+/** Validates the build's settings. Every address derives from projectId, so none can be plain HTTP. */
+export function readConfig({ apiKey, projectId }) {
+  if (!apiKey) throw new Error('EXPO_PUBLIC_FIREBASE_API_KEY is not set');
+  if (!PROJECT_ID_PATTERN.test(projectId ?? '')) {
+    throw new Error(`EXPO_PUBLIC_FIREBASE_PROJECT_ID must be a Firebase project ID; received ${projectId}`);
+  }
+
+  return {
+    firebaseOptions: { apiKey, projectId },
+    functionsOrigin: `https://${FUNCTIONS_REGION}-${projectId}.cloudfunctions.net`,
+  };
+}

@@ -1,0 +1,8 @@
+/** An error that the user can act on. message is technical; userMessage is for the screen. */
+export class UserError extends Error {
+  constructor(message, userMessage) {
+    super(message);
+    this.name = 'UserError';
+    this.userMessage = userMessage;
+  }
+}

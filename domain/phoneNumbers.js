@@ -1,0 +1,11 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+
+/** Returns the E.164 form of text, or null if it is not a phone number. phoneCountry reads national formats. */
+export function normalizePhoneNumber(text, phoneCountry) {
+  const phoneNumber = parsePhoneNumberFromString(text, phoneCountry ?? undefined);
+  return phoneNumber?.isPossible() ? phoneNumber.number : null;
+}
+
+export function formatPhoneNumber(phone) {
+  return parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
+}

@@ -1,0 +1,18 @@
+import { useSelector } from 'react-redux';
+import { isPriceListValid } from '../domain/priceLists.js';
+import { useListPriceListsQuery } from '../store/catalogueApi.js';
+import { useSession } from './useSession.js';
+
+/** selectedPriceList prices the catalogue and new quotes. It is null when the user has no valid list. */
+export function usePriceLists() {
+  const { user, currentDate } = useSession();
+  const selectedId = useSelector((state) => state.preferences.priceListId);
+  const priceListsQuery = useListPriceListsQuery({ role: user.role, priceListIds: user.priceListIds });
+  const priceLists = priceListsQuery.data ?? [];
+  const validPriceLists = priceLists.filter((priceList) => isPriceListValid(priceList, currentDate));
+  const findValidPriceList = (priceListId) => validPriceLists.find(({ id }) => id === priceListId) ?? null;
+  const selectedPriceList =
+    findValidPriceList(selectedId ?? user.priceListIds[0]) ?? validPriceLists[0] ?? null;
+
+  return { priceListsQuery, priceLists, selectedPriceList, findValidPriceList };
+}

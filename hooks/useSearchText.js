@@ -1,0 +1,25 @@
+import debounce from 'lodash.debounce';
+import { useEffect, useMemo, useState } from 'react';
+
+const SEARCH_DEBOUNCE_MS = 200;
+
+/** Returns the debounced searchText, and fieldProps for the SearchField that edits it. */
+export function useSearchText() {
+  const [inputText, setInputText] = useState('');
+  const [searchText, setSearchText] = useState('');
+  const scheduleSearch = useMemo(() => debounce(setSearchText, SEARCH_DEBOUNCE_MS), []);
+
+  useEffect(() => scheduleSearch.cancel, [scheduleSearch]);
+
+  function changeText(text) {
+    setInputText(text);
+    scheduleSearch(text.trim());
+    if (text === '') scheduleSearch.flush();
+  }
+
+  return {
+    searchText,
+    fieldProps: { value: inputText, onChangeText: changeText },
+    clearSearch: () => changeText(''),
+  };
+}

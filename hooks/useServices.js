@@ -1,0 +1,8 @@
+import { createContext, useContext } from 'react';
+
+export const ServicesContext = createContext(null);
+
+/** For device adapters and image sources. Backend data goes through store/. */
+export function useServices() {
+  return useContext(ServicesContext);
+}

@@ -1,0 +1,18 @@
+import { registerRootComponent } from 'expo';
+import { App } from './App.js';
+import { readConfig } from './config/readConfig.js';
+import { createServices } from './services/createServices.js';
+import { nativeDevice } from './services/device/nativeDevice.js';
+import { initializeFirebase } from './services/initializeFirebase.js';
+
+const { firebaseOptions, functionsOrigin } = readConfig({
+  apiKey: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
+  projectId: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+});
+const firebase = initializeFirebase({
+  options: firebaseOptions,
+  authPersistence: nativeDevice.getAuthPersistence(),
+});
+const services = createServices({ firebase, functionsOrigin, device: nativeDevice });
+
+registerRootComponent(() => <App services={services} />);

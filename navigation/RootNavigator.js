@@ -1,0 +1,68 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSelector } from 'react-redux';
+import { SessionProvider } from '../components/account/SessionProvider.js';
+import { CenteredScreen, SHEET_ROUTE_NAME, SheetScreen, Spinner } from '../components/ui/index.js';
+import { SignInScreen } from '../screens/account/SignInScreen.js';
+import { ImageViewerScreen } from '../screens/media/ImageViewerScreen.js';
+import { useTheme } from '../theme/index.js';
+import { FADE_SCREEN_OPTIONS, SHEET_SCREEN_OPTIONS, STACK_SCREEN_OPTIONS } from './screenOptions.js';
+import { TabNavigator } from './TabNavigator.js';
+
+const Stack = createStackNavigator();
+
+function RootStack({ children }) {
+  const sheetOptions = { ...SHEET_SCREEN_OPTIONS, ...(useReducedMotion() && FADE_SCREEN_OPTIONS) };
+
+  return (
+    <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
+      {children}
+      <Stack.Screen name={SHEET_ROUTE_NAME} component={SheetScreen} options={sheetOptions} />
+    </Stack.Navigator>
+  );
+}
+
+function AuthenticatedStack() {
+  return (
+    <SessionProvider>
+      <RootStack>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen
+          name="ImageViewer"
+          component={ImageViewerScreen}
+          options={{ ...FADE_SCREEN_OPTIONS, gestureEnabled: false }}
+        />
+      </RootStack>
+    </SessionProvider>
+  );
+}
+
+function SignInStack() {
+  return (
+    <RootStack>
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+    </RootStack>
+  );
+}
+
+export function RootNavigator() {
+  const { isRestoring, userId } = useSelector((state) => state.auth);
+  const { scheme, colors } = useTheme();
+  const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+
+  if (isRestoring) {
+    return (
+      <CenteredScreen>
+        <Spinner />
+      </CenteredScreen>
+    );
+  }
+
+  return (
+    <NavigationContainer theme={theme}>
+      {userId ? <AuthenticatedStack /> : <SignInStack />}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,37 @@
+import { createStackNavigator } from '@react-navigation/stack';
+import { useReducedMotion } from 'react-native-reanimated';
+import { MoreScreen } from '../screens/account/MoreScreen.js';
+import { CatalogueScreen } from '../screens/catalogue/CatalogueScreen.js';
+import { ProductDetailScreen } from '../screens/catalogue/ProductDetailScreen.js';
+import { NewQuoteScreen } from '../screens/quotes/NewQuoteScreen.js';
+import { QuoteScreen } from '../screens/quotes/QuoteScreen.js';
+import { QuotesScreen } from '../screens/quotes/QuotesScreen.js';
+import { STACK_SCREEN_OPTIONS } from './screenOptions.js';
+
+const Stack = createStackNavigator();
+
+/** Every tab's stack has these screens, so Back always returns to where the user came from. */
+const DETAIL_SCREENS = {
+  NewQuote: NewQuoteScreen,
+  ProductDetail: ProductDetailScreen,
+  Quote: QuoteScreen,
+};
+
+/** The first entry of ownScreens is the tab's first screen. */
+function createTabStack(ownScreens) {
+  return function TabStack() {
+    const screenOptions = { ...STACK_SCREEN_OPTIONS, ...(useReducedMotion() && { animation: 'fade' }) };
+
+    return (
+      <Stack.Navigator screenOptions={screenOptions}>
+        {Object.entries({ ...ownScreens, ...DETAIL_SCREENS }).map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+    );
+  };
+}
+
+export const CatalogueStack = createTabStack({ Catalogue: CatalogueScreen });
+export const QuotesStack = createTabStack({ Quotes: QuotesScreen });
+export const MoreStack = createTabStack({ More: MoreScreen });

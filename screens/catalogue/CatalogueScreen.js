@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import { FilterChips, NO_FILTERS } from '../../components/catalogue/FilterChips.js';
+import { ProductGrid } from '../../components/catalogue/ProductGrid.js';
+import { useAddToQuote } from '../../components/quotes/useAddToQuote.js';
+import {
+  BrandHeader,
+  Column,
+  EmptyState,
+  QueryBoundary,
+  RefreshErrorNotice,
+  SearchField,
+  useRefreshControl,
+  useStableCallback,
+} from '../../components/ui/index.js';
+import { formatCount } from '../../domain/formatting.js';
+import { useCatalogueSearch } from '../../hooks/useCatalogue.js';
+import { usePriceLists } from '../../hooks/usePriceLists.js';
+import { useSearchText } from '../../hooks/useSearchText.js';
+
+function formatMatchCount(matchCount, productCount) {
+  const totalLabel = formatCount(productCount, 'product');
+  return matchCount === productCount ? totalLabel : `${matchCount} of ${totalLabel}`;
+}
+
+export function CatalogueScreen({ navigation }) {
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const { searchText, fieldProps, clearSearch } = useSearchText();
+  const { productsQuery, catalogueIndex, products } = useCatalogueSearch({ searchText, filters });
+  const { priceListsQuery, selectedPriceList } = usePriceLists();
+  const refreshControl = useRefreshControl(() =>
+    Promise.all([productsQuery.refetch(), priceListsQuery.refetch()]),
+  );
+  const addToQuote = useStableCallback(useAddToQuote());
+  const openProduct = useStableCallback(({ id }) => navigation.navigate('ProductDetail', { productId: id }));
+  const productCount = catalogueIndex.products.length;
+
+  function clearFilters() {
+    setFilters(NO_FILTERS);
+    clearSearch();
+  }
+
+  const emptyState =
+    productCount === 0 ? (
+      <EmptyState
+        icon="grid"
+        title="No products yet"
+        message="Your company’s range appears here once an admin adds it."
+      />
+    ) : (
+      <EmptyState
+        icon="search"
+        title="No products match these filters"
+        message="Try fewer words or filters."
+        action={{ label: 'Clear', onPress: clearFilters }}
+      />
+    );
+
+  return (
+    <Column fill>
+      <BrandHeader
+        title="Catalogue"
+        subtitle={productsQuery.data ? formatMatchCount(products.length, productCount) : 'Tiles and surfaces'}
+      >
+        <SearchField label="Search the catalogue" placeholder="Name, code or size" {...fieldProps} />
+      </BrandHeader>
+      <FilterChips
+        catalogueIndex={catalogueIndex}
+        searchText={searchText}
+        filters={filters}
+        onChange={setFilters}
+      />
+      <QueryBoundary query={productsQuery} skeleton="grid">
+        {() => (
+          <>
+            <RefreshErrorNotice query={productsQuery} />
+            <ProductGrid
+              products={products}
+              priceList={selectedPriceList}
+              emptyState={emptyState}
+              refreshControl={refreshControl}
+              onPress={openProduct}
+              onAddToQuote={addToQuote}
+            />
+          </>
+        )}
+      </QueryBoundary>
+    </Column>
+  );
+}

@@ -1,0 +1,80 @@
+import { View } from 'react-native';
+import { ProductAttributes } from '../../components/catalogue/ProductAttributes.js';
+import { ProductGallery } from '../../components/catalogue/ProductGallery.js';
+import { ProductPriceCard } from '../../components/catalogue/ProductPriceCard.js';
+import { useAddToQuote } from '../../components/quotes/useAddToQuote.js';
+import {
+  ActionBar,
+  Badge,
+  Button,
+  Column,
+  IconButton,
+  Notice,
+  OverlayHeader,
+  PendingScreen,
+  Row,
+  ScrollContent,
+  Text,
+} from '../../components/ui/index.js';
+import { useProductsById } from '../../hooks/useCatalogue.js';
+import { useGetProductQuery } from '../../store/catalogueApi.js';
+import { createThemedStyles, radii, readableWidth, spacing } from '../../theme/index.js';
+
+export function ProductDetailScreen({ navigation, route }) {
+  const styles = useStyles();
+  const addToQuote = useAddToQuote();
+  const productQuery = useGetProductQuery(route.params.productId);
+  // The catalogue entry has every field but imageUrls, so the screen opens without waiting.
+  const catalogueEntry = useProductsById().get(route.params.productId);
+  const product = productQuery.currentData ?? catalogueEntry;
+
+  if (!product) return <PendingScreen title="Product" query={productQuery} />;
+
+  return (
+    <Column fill>
+      <ScrollContent isFullBleed>
+        <ProductGallery product={product} imageUrls={product.imageUrls ?? []} />
+        <View style={styles.panel}>
+          <Column gap="md" style={readableWidth}>
+            <Column>
+              <Row justify="space-between">
+                <Text variant="overline" color="primary" fill>
+                  {product.brand}
+                </Text>
+                <Badge label={product.code} />
+              </Row>
+              <Text role="heading" variant="title">
+                {product.name}
+              </Text>
+            </Column>
+            {!product.active && <Notice tone="warning" message="This product is no longer sold." />}
+            <ProductPriceCard product={product} />
+            <ProductAttributes product={product} />
+          </Column>
+        </View>
+      </ScrollContent>
+      <OverlayHeader>
+        <IconButton icon="arrow-left" label="Back" variant="overlay" onPress={() => navigation.goBack()} />
+      </OverlayHeader>
+      <ActionBar>
+        <Button
+          label="Add to quote"
+          icon="plus"
+          fill
+          isDisabled={!product.active}
+          onPress={() => addToQuote(product)}
+        />
+      </ActionBar>
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  panel: {
+    marginTop: -radii.xl,
+    padding: spacing.lg,
+    borderTopLeftRadius: radii.xl,
+    borderTopRightRadius: radii.xl,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { Gallery } from 'react-native-zoom-toolkit';
+import { MediaImage } from '../../components/media/MediaImage.js';
+import { Badge, IconButton, OverlayHeader } from '../../components/ui/index.js';
+import { createThemedStyles } from '../../theme/index.js';
+
+/** Shows each of route.params.urls whole, with pinch and double-tap zoom. */
+export function ImageViewerScreen({ navigation, route }) {
+  const { title, urls, initialIndex } = route.params;
+  const styles = useStyles();
+  const { width, height } = useWindowDimensions();
+  const [imageIndex, setImageIndex] = useState(initialIndex);
+
+  return (
+    <View style={styles.screen}>
+      <Gallery
+        data={urls}
+        initialIndex={initialIndex}
+        keyExtractor={(url) => url}
+        onIndexChange={setImageIndex}
+        renderItem={(url) => (
+          <MediaImage
+            url={url}
+            label={title}
+            contentFit="contain"
+            style={[styles.image, { width, height }]}
+          />
+        )}
+      />
+      <OverlayHeader>
+        <IconButton icon="x" label="Close" variant="overlay" onPress={() => navigation.goBack()} />
+        {urls.length > 1 && <Badge label={`${imageIndex + 1} of ${urls.length}`} />}
+      </OverlayHeader>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.viewerBackground },
+  image: { backgroundColor: colors.viewerBackground },
+}));

@@ -1,0 +1,35 @@
+import { useState } from 'react';
+import { QuoteDetail } from '../../components/quotes/detail/QuoteDetail.js';
+import { QuoteEditor } from '../../components/quotes/editor/QuoteEditor.js';
+import { PendingScreen } from '../../components/ui/index.js';
+import { getReadableOwnerId } from '../../domain/roles.js';
+import { useSession } from '../../hooks/useSession.js';
+import { useGetQuoteQuery } from '../../store/quoteApi.js';
+
+/** Opens the user's own draft in the editor, and any other quote read-only. */
+export function QuoteScreen({ route }) {
+  const { user } = useSession();
+  // routeKey gives each visit its own cache entry, so the editor never starts from an older version.
+  const quoteQuery = useGetQuoteQuery({
+    quoteId: route.params.quoteId,
+    ownerId: getReadableOwnerId(user),
+    routeKey: route.key,
+  });
+  const quote = quoteQuery.currentData;
+
+  if (!quote) return <PendingScreen title="Quote" query={quoteQuery} />;
+  return <LoadedQuote quote={quote} refetch={quoteQuery.refetch} />;
+}
+
+function LoadedQuote({ quote, refetch }) {
+  const { user } = useSession();
+  // Decided once, so a change on another device never replaces an editor that holds input.
+  const [initialQuote] = useState(quote);
+  const isEditable = initialQuote.status === 'draft' && initialQuote.ownerId === user.id;
+
+  return isEditable ? (
+    <QuoteEditor initialDraft={initialQuote} />
+  ) : (
+    <QuoteDetail quote={quote} refetch={refetch} />
+  );
+}

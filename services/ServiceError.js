@@ -1,0 +1,26 @@
+import { UserError } from '../domain/UserError.js';
+
+const USER_MESSAGES = {
+  offline: 'No connection — the app needs internet',
+  'account-disabled': 'Account not found or disabled',
+  'wrong-password': 'Wrong password',
+  'too-many-attempts': 'Too many attempts. Wait a few minutes and try again.',
+  'permission-denied': 'You don’t have permission to do this.',
+  'not-found': 'This record no longer exists.',
+  conflict: 'This was changed on another device.',
+  refused: 'This request was refused.',
+  'server-error': 'Something went wrong on the server. Try again.',
+};
+
+/** The only error that services throw. code is a key of USER_MESSAGES. */
+export class ServiceError extends UserError {
+  constructor(code, message, userMessage = USER_MESSAGES[code]) {
+    super(message, userMessage);
+    this.name = 'ServiceError';
+    this.code = code;
+  }
+
+  toJSON() {
+    return { code: this.code, message: this.message, userMessage: this.userMessage };
+  }
+}

@@ -1,0 +1,80 @@
+import { doc, getDoc } from 'firebase/firestore/lite';
+import { httpsCallable } from 'firebase/functions';
+import pTimeout from 'p-timeout';
+import { COMPANY_SETTINGS_PATH } from '../domain/companySettings.js';
+import { ServiceError } from './ServiceError.js';
+
+export const DEFAULT_TIMEOUTS = { requestMs: 15_000, longRequestMs: 180_000, probeMs: 5000 };
+
+const ERROR_CODES_BY_FIREBASE_CODE = {
+  'auth/network-request-failed': 'offline',
+  'auth/user-not-found': 'account-disabled',
+  'auth/invalid-email': 'account-disabled',
+  'auth/user-disabled': 'account-disabled',
+  'auth/user-token-expired': 'account-disabled',
+  'auth/invalid-refresh-token': 'account-disabled',
+  'auth/wrong-password': 'wrong-password',
+  'auth/invalid-credential': 'wrong-password',
+  'auth/too-many-requests': 'too-many-attempts',
+  'functions/unauthenticated': 'account-disabled',
+};
+
+const PERMISSION_DENIED_CODES = ['permission-denied', 'functions/permission-denied'];
+
+export function createBackend({ auth, firestore, functions, timeouts = DEFAULT_TIMEOUTS }) {
+  let pendingTokenRefresh = null;
+
+  /** Concurrent calls share one refresh. */
+  function refreshIdToken() {
+    if (!auth.currentUser) throw new ServiceError('account-disabled', 'auth.currentUser is null');
+    pendingTokenRefresh ??= pTimeout(auth.currentUser.getIdToken(true), {
+      milliseconds: timeouts.requestMs,
+    }).finally(() => {
+      pendingTokenRefresh = null;
+    });
+    return pendingTokenRefresh;
+  }
+
+  /** Reads a document that every active user may read. Returns 'allowed', 'denied' or 'unreachable'. */
+  async function probeAccess() {
+    try {
+      await pTimeout(getDoc(doc(firestore, COMPANY_SETTINGS_PATH)), { milliseconds: timeouts.probeMs });
+      return 'allowed';
+    } catch (error) {
+      return error.code === 'permission-denied' ? 'denied' : 'unreachable';
+    }
+  }
+
+  async function convertToServiceError(error) {
+    if (error instanceof ServiceError) return error;
+    const knownCode = ERROR_CODES_BY_FIREBASE_CODE[error.code];
+    if (knownCode) return new ServiceError(knownCode, error.message);
+    if (error.details?.userMessage)
+      return new ServiceError('refused', error.message, error.details.userMessage);
+
+    // The SDKs report a lost connection like a server fault, and a disabled account like any denial.
+    const access = await probeAccess();
+    if (access === 'unreachable') return new ServiceError('offline', error.message);
+    if (access === 'denied' && auth.currentUser) return new ServiceError('account-disabled', error.message);
+    const code = PERMISSION_DENIED_CODES.includes(error.code) ? 'permission-denied' : 'server-error';
+    return new ServiceError(code, error.message);
+  }
+
+  /** Refreshes the ID token, runs operation(idToken) under a timeout, and rejects only with a ServiceError. */
+  async function callBackend(operation, { isLongRunning = false, isSignedOut = false } = {}) {
+    try {
+      const idToken = isSignedOut ? null : await refreshIdToken();
+      const milliseconds = isLongRunning ? timeouts.longRequestMs : timeouts.requestMs;
+      return await pTimeout(operation(idToken), { milliseconds });
+    } catch (error) {
+      throw await convertToServiceError(error);
+    }
+  }
+
+  function callFunction(functionName, data, options) {
+    const callable = httpsCallable(functions, functionName, { timeout: timeouts.longRequestMs });
+    return callBackend(async () => (await callable(data)).data, options);
+  }
+
+  return { auth, firestore, callBackend, callFunction, probeAccess };
+}

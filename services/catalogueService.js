@@ -1,0 +1,24 @@
+import { isSuperAdmin } from '../domain/roles.js';
+import { findRecord, getRecord, listRecords } from './records.js';
+
+export function createCatalogueService({ firestore, callBackend }) {
+  async function readProducts() {
+    const shards = await listRecords(firestore, 'CatalogueShard');
+    return shards.flatMap((shard) => JSON.parse(shard.productsJson));
+  }
+
+  async function readPriceLists(user) {
+    if (isSuperAdmin(user)) return listRecords(firestore, 'PriceList');
+    const priceLists = await Promise.all(
+      user.priceListIds.map((id) => findRecord(firestore, 'PriceList', id)),
+    );
+    return priceLists.filter(Boolean);
+  }
+
+  return {
+    /** Includes inactive products, which older quotes still show. */
+    listProducts: () => callBackend(readProducts, { isLongRunning: true }),
+    getProduct: (productId) => callBackend(() => getRecord(firestore, 'Product', productId)),
+    listPriceLists: (user) => callBackend(() => readPriceLists(user), { isLongRunning: true }),
+  };
+}

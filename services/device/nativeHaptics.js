@@ -1,0 +1,5 @@
+import * as Haptics from 'expo-haptics';
+
+export const nativeHaptics = {
+  playSuccess: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+};

@@ -1,0 +1,37 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { api } from './api.js';
+import { authSlice, userChanged } from './authSlice.js';
+import { connectionSlice, networkChanged } from './connectionSlice.js';
+import { appearanceChanged, preferencesSlice } from './preferencesSlice.js';
+
+export function createStore(services) {
+  return configureStore({
+    reducer: combineSlices(api, authSlice, connectionSlice, preferencesSlice),
+    middleware: (getDefaultMiddleware) =>
+      // The two development checks walk the whole catalogue on every action.
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(api.middleware),
+  });
+}
+
+/** Feeds the store from the phone and the auth state. The thunk returns the unsubscribe function. */
+export function startSubscriptions() {
+  return (dispatch, getState, services) => {
+    function handleUserChange(userId) {
+      dispatch(userChanged(userId));
+      if (userId !== null) return;
+      dispatch(api.util.resetApiState());
+      services.device.files.clearCache();
+    }
+
+    services.preferences.loadAppearance().then((appearance) => dispatch(appearanceChanged(appearance)));
+    const unsubscribeFunctions = [
+      services.account.subscribeToUserId(handleUserChange),
+      services.connection.subscribeToNetwork((hasNetwork) => dispatch(networkChanged(hasNetwork))),
+    ];
+    return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+  };
+}

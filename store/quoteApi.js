@@ -1,0 +1,32 @@
+import { api, CURSOR_PAGING, provideTags } from './api.js';
+
+export const {
+  useListQuotesInfiniteQuery,
+  useGetQuoteQuery,
+  useLazyGetQuoteQuery,
+  useSaveDraftMutation,
+  useExportQuotePdfMutation,
+} = api.injectEndpoints({
+  endpoints: (build) => ({
+    listQuotes: build.infiniteQuery({
+      infiniteQueryOptions: CURSOR_PAGING,
+      query: (request) => (services) =>
+        services.quotes.listQuotes({ ...request.queryArg, cursor: request.pageParam }),
+      providesTags: provideTags('Quote'),
+    }),
+    getQuote: build.query({
+      query: (quoteKey) => (services) => services.quotes.getQuote(quoteKey),
+      providesTags: provideTags('Quote'),
+      keepUnusedDataFor: 0,
+    }),
+    saveDraft: build.mutation({
+      query: (change) => (services) => services.quotes.saveDraft(change),
+      // Rules deny a price that an admin has changed since the lists were read.
+      invalidatesTags: (quote, error) =>
+        error?.code === 'permission-denied' ? ['Session', 'PriceList'] : ['Quote'],
+    }),
+    exportQuotePdf: build.mutation({
+      query: (quoteId) => (services) => services.quotes.exportPdf(quoteId),
+    }),
+  }),
+});

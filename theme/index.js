@@ -1,0 +1,3 @@
+export * from './swatches.js';
+export * from './ThemeProvider.js';
+export * from './tokens.js';
