@@ -1,5 +1,6 @@
 // pdfkit has no font fallback and shapes a string as one script, so text is split into runs by script.
 import { createRequire } from 'node:module';
+import { openSync } from 'fontkit';
 
 const DEFAULT_FAMILY = { name: 'NotoSans', packageName: '@expo-google-fonts/noto-sans' };
 const PACKAGE_NAME_BY_SCRIPT = {
@@ -27,20 +28,21 @@ const SCRIPT_RUN_PATTERN = new RegExp(
 );
 
 const moduleRequire = createRequire(import.meta.url);
-const fontPathCache = new Map();
+// Parsing a font's layout tables takes longer than drawing a page, so documents share parsed fonts.
+const fontCache = new Map();
 
-function resolveFontPath({ name, packageName }, weight) {
+function loadFont({ name, packageName }, weight) {
   const variant = VARIANT_BY_WEIGHT[weight];
   const specifier = `${packageName}/${variant}/${name}_${variant}.ttf`;
-  if (!fontPathCache.has(specifier)) fontPathCache.set(specifier, moduleRequire.resolve(specifier));
-  return fontPathCache.get(specifier);
+  if (!fontCache.has(specifier)) fontCache.set(specifier, openSync(moduleRequire.resolve(specifier)));
+  return fontCache.get(specifier);
 }
 
-/** Returns text as { text, fontPath } runs. pdfkit reads a font file only when a run uses it. */
+/** Returns text as { text, font } runs. A font file is read when a run first uses it. */
 export function splitScriptRuns(text, weight) {
   const runTexts = text.split(SCRIPT_RUN_PATTERN).filter(Boolean);
   return runTexts.map((runText) => {
     const family = SCRIPT_FAMILIES.find(({ pattern }) => pattern.test(runText)) ?? DEFAULT_FAMILY;
-    return { text: runText, fontPath: resolveFontPath(family, weight) };
+    return { text: runText, font: loadFont(family, weight) };
   });
 }

@@ -2,7 +2,7 @@ import { joinDetails } from '../../domain/formatting.js';
 import { addBackground, arrangeColumns, createRule, createSpacer, padBlock, stackBlocks } from './blocks.js';
 import { appendBlock, appendGap, CONTENT_WIDTH, FOOTER_TOP, PAGE_MARGIN } from './page.js';
 import { COLORS, TEXT_STYLES } from './styles.js';
-import { createText, createTextLines } from './text.js';
+import { createSingleLine, createText, createTextLines } from './text.js';
 
 const GAP = 14;
 const MAX_LOGO_SIZE = { width: 110, height: 52 };
@@ -42,7 +42,10 @@ function createTitleBlock(pdf, title, fields) {
     const valueText = createText(pdf, value, { ...TEXT_STYLES.strong, width: widths[1], align: 'right' });
     return arrangeColumns([labelText, valueText], widths);
   });
-  return stackBlocks([createText(pdf, title, { ...TEXT_STYLES.title, width: TITLE_WIDTH }), ...fieldRows]);
+  return stackBlocks([
+    createSingleLine(pdf, title, { ...TEXT_STYLES.title, width: TITLE_WIDTH }),
+    ...fieldRows,
+  ]);
 }
 
 /** logo is PNG bytes or null. dates is a list of { label, value }. */

@@ -1,4 +1,5 @@
 import { buffer } from 'node:stream/consumers';
+import { PDFDocument } from 'pdfkit';
 
 const A4_SIZE = { width: 595.28, height: 841.89 };
 export const PAGE_MARGIN = 44;
@@ -6,10 +7,8 @@ export const CONTENT_WIDTH = A4_SIZE.width - 2 * PAGE_MARGIN;
 export const FOOTER_TOP = A4_SIZE.height - 48;
 const CONTENT_BOTTOM = FOOTER_TOP - 12;
 
-/** Calls drawContent(pdf) on a new A4 document, and returns the document's bytes. */
-export async function renderPdf({ title, author }, drawContent) {
-  // Imported on first use, so that functions without documents start faster.
-  const { default: PDFDocument } = await import('pdfkit');
+/** Calls drawContent(pdf) on a new A4 document, and resolves to the document's bytes. */
+export function renderPdf({ title, author }, drawContent) {
   const pdf = new PDFDocument({
     size: 'A4',
     margin: PAGE_MARGIN,

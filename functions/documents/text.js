@@ -4,6 +4,7 @@ import { splitScriptRuns } from './fonts.js';
 
 const LINE_HEIGHT_RATIO = 1.45;
 const BASELINE_RATIO = 1.08;
+const MAX_BLOCK_LINE_COUNT = 16;
 const UNPRINTABLE_CHARACTERS = /[\p{Bidi_Control}\p{Emoji_Presentation}\p{Variation_Selector}]/gu;
 const graphemeSegmenter = new Intl.Segmenter();
 
@@ -17,7 +18,7 @@ function splitWords(text) {
 function measureRuns(pdf, text, { size, weight }) {
   return splitScriptRuns(text, weight).map((run) => ({
     ...run,
-    width: pdf.font(run.fontPath, size).widthOfString(run.text),
+    width: pdf.font(run.font, size).widthOfString(run.text),
   }));
 }
 
@@ -62,7 +63,7 @@ export function createSingleLine(pdf, text, style) {
       let runX = style.align === 'right' ? x + style.width - textWidth * scale : x;
       pdf.fillColor(style.color);
       for (const run of runs) {
-        pdf.font(run.fontPath, style.size * scale);
+        pdf.font(run.font, style.size * scale);
         pdf.text(run.text, runX, baselineY, { lineBreak: false, baseline: 'alphabetic' });
         runX += run.width * scale;
       }
@@ -77,6 +78,9 @@ export function createTextLines(pdf, text, style) {
   return lines.map((line) => createSingleLine(pdf, line, style));
 }
 
+/** Wraps text into one block. A block cannot span pages, so an excessive text ends in an ellipsis. */
 export function createText(pdf, text, style) {
-  return stackBlocks(createTextLines(pdf, text, style));
+  const lines = createTextLines(pdf, text, style);
+  if (lines.length <= MAX_BLOCK_LINE_COUNT) return stackBlocks(lines);
+  return stackBlocks([...lines.slice(0, MAX_BLOCK_LINE_COUNT - 1), createSingleLine(pdf, '…', style)]);
 }

@@ -5,8 +5,7 @@ import { COLORS, TEXT_STYLES } from './styles.js';
 import { createSingleLine, createText } from './text.js';
 
 const TOTALS_WIDTH = 240;
-const ROW_PADDING = 10;
-const CELL_WIDTH = TOTALS_WIDTH / 2 - ROW_PADDING;
+const PAYABLE_PADDING = 10;
 const PAYABLE_STYLE = { ...TEXT_STYLES.heading, size: 12, color: COLORS.onAccent };
 
 /** Returns [label, amount] pairs. The last one is the amount payable. */
@@ -27,21 +26,25 @@ function listTotalRows({ currency, discountPct, taxLabel, taxRatePct }, totals, 
   return rows;
 }
 
-function createTotalRow(pdf, [label, amount], style, paddingY) {
+function createTotalRow(pdf, [label, amount], style, rowWidth) {
+  const width = rowWidth / 2;
   const cells = [
-    createText(pdf, label, { ...style, width: CELL_WIDTH }),
-    createSingleLine(pdf, amount, { ...style, width: CELL_WIDTH, align: 'right' }),
+    createText(pdf, label, { ...style, width }),
+    createSingleLine(pdf, amount, { ...style, width, align: 'right' }),
   ];
-  return padBlock(arrangeColumns(cells, [CELL_WIDTH, CELL_WIDTH]), paddingY, ROW_PADDING);
+  return padBlock(arrangeColumns(cells, [width, width]), 2);
 }
 
 export function createTotalsBlock(pdf, { quote, totals, company }) {
   const rows = listTotalRows(quote, totals, company.locale);
-  const payableRow = createTotalRow(pdf, rows.at(-1), PAYABLE_STYLE, 7);
+  const payableRow = createTotalRow(pdf, rows.at(-1), PAYABLE_STYLE, TOTALS_WIDTH - 2 * PAYABLE_PADDING);
   const amounts = stackBlocks([
-    ...rows.slice(0, -1).map((row) => createTotalRow(pdf, row, TEXT_STYLES.body, 2)),
+    ...rows.slice(0, -1).map((row) => createTotalRow(pdf, row, TEXT_STYLES.body, TOTALS_WIDTH)),
     createSpacer(6),
-    addBackground(pdf, payableRow, { width: TOTALS_WIDTH, color: COLORS.accent }),
+    addBackground(pdf, padBlock(payableRow, 5, PAYABLE_PADDING), {
+      width: TOTALS_WIDTH,
+      color: COLORS.accent,
+    }),
   ]);
 
   const width = CONTENT_WIDTH - TOTALS_WIDTH;

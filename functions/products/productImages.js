@@ -10,7 +10,7 @@ import { calculateContentHash, convertImage, limitLongEdge } from '../media/imag
 const LONG_EDGE_PX = 2000;
 const THUMBNAIL_OPTIONS = { edgePx: 400, quality: 80 };
 // A quote embeds up to 100 of these, and is shared over mobile data.
-const PRINT_THUMBNAIL_OPTIONS = { edgePx: 104, quality: 70 };
+const PRINT_THUMBNAIL_OPTIONS = { edgePx: 128, quality: 70 };
 
 function encodeJpeg(image, quality) {
   return image.flatten({ background: 'white' }).jpeg({ quality });

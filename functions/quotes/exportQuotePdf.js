@@ -1,5 +1,3 @@
-import { HttpsError } from 'firebase-functions/https';
-import { warn as logWarning } from 'firebase-functions/logger';
 import { buildQuotePdfPath } from '../../domain/mediaPaths.js';
 import { isSuperAdmin } from '../../domain/roles.js';
 import { loadCompanySettings } from '../company/loadCompanySettings.js';
@@ -8,7 +6,7 @@ import { loadDocumentImages } from '../documents/loadDocumentImages.js';
 import { readRecord } from '../readRecords.js';
 import { ensureQuoteNumber } from './assignQuoteNumber.js';
 import { loadQuote, requireQuoteOwner } from './quoteAccess.js';
-import { renderQuotePdf } from './renderQuotePdf.js';
+import { replaceQuotePdf } from './replaceQuotePdf.js';
 import { verifyQuote } from './verifyQuote.js';
 
 async function loadQuoteRecords(context, quoteId) {
@@ -19,24 +17,6 @@ async function loadQuoteRecords(context, quoteId) {
     readRecord(context, 'User', quote.ownerId),
   ]);
   return { quote, lead, salesperson, ...(await verifyQuote(context, quote)) };
-}
-
-/** Sets pdfUrl unless the quote was saved again during the export, then removes the file left unreferenced. */
-async function replaceQuotePdf({ firestore, mediaStore }, quote, url) {
-  const { isCurrent, previousUrl } = await firestore.runTransaction(async (transaction) => {
-    const storedQuote = await loadQuote({ firestore, transaction }, quote.id);
-    const isCurrent = storedQuote.version === quote.version;
-    if (isCurrent) transaction.update(firestore.collection('Quote').doc(quote.id), { pdfUrl: url });
-    return { isCurrent, previousUrl: storedQuote.pdfUrl };
-  });
-
-  const unreferencedUrl = isCurrent ? previousUrl : url;
-  if (unreferencedUrl && previousUrl !== url) await mediaStore.remove(unreferencedUrl).catch(logWarning);
-  if (!isCurrent) {
-    throw new HttpsError('aborted', `Quote ${quote.id} changed from version ${quote.version} during export`, {
-      userMessage: 'This quotation has just changed. Generate the PDF again.',
-    });
-  }
 }
 
 export async function exportQuotePdf(context, { quoteId }) {
@@ -52,6 +32,8 @@ export async function exportQuotePdf(context, { quoteId }) {
   const quote = { ...records.quote, number };
 
   const images = await loadDocumentImages(mediaStore, company, records.lines);
+  // Imported on first use, so that other functions start without loading pdfkit.
+  const { renderQuotePdf } = await import('./renderQuotePdf.js');
   const bytes = await renderQuotePdf({ ...records, ...images, quote, company });
   const { url } = await mediaStore.put({ bytes, contentType: 'application/pdf' }, buildQuotePdfPath(quote));
   await replaceQuotePdf(context, quote, url);

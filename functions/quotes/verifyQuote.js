@@ -7,6 +7,7 @@ import { calculateQuoteTotals } from '../../domain/pricing.js';
 import { readRecords } from '../readRecords.js';
 
 const AREA_DECIMAL_PLACES = 12;
+const DECIMAL_PATTERN = /^\d+(\.\d+)?$/;
 
 function assertConsistent(isConsistent, message) {
   if (isConsistent) return;
@@ -35,6 +36,7 @@ async function readRequiredRecords(context, collectionName, ids) {
 }
 
 function calculateMeasuredAreaM2({ area, unit }) {
+  assertConsistent(DECIMAL_PATTERN.test(area), `measurement.area ${area} is not a decimal`);
   return new Decimal(convertAreaToM2(area, unit)).toDecimalPlaces(AREA_DECIMAL_PLACES).toFixed();
 }
 

@@ -1,0 +1,21 @@
+import { HttpsError } from 'firebase-functions/https';
+import { warn as logWarning } from 'firebase-functions/logger';
+import { loadQuote } from './quoteAccess.js';
+
+/** Sets pdfUrl unless the quote was saved again during the export, then removes the file left unreferenced. */
+export async function replaceQuotePdf({ firestore, mediaStore }, quote, url) {
+  const { isCurrent, previousUrl } = await firestore.runTransaction(async (transaction) => {
+    const storedQuote = await loadQuote({ firestore, transaction }, quote.id);
+    const isCurrent = storedQuote.version === quote.version;
+    if (isCurrent) transaction.update(firestore.collection('Quote').doc(quote.id), { pdfUrl: url });
+    return { isCurrent, previousUrl: storedQuote.pdfUrl };
+  });
+
+  const unreferencedUrl = isCurrent ? previousUrl : url;
+  if (unreferencedUrl && previousUrl !== url) await mediaStore.remove(unreferencedUrl).catch(logWarning);
+  if (!isCurrent) {
+    throw new HttpsError('aborted', `Quote ${quote.id} changed from version ${quote.version} during export`, {
+      userMessage: 'This quotation has just changed. Generate the PDF again.',
+    });
+  }
+}

@@ -1,0 +1,73 @@
+import { saveProduct, saveProducts } from '../../functions/products/saveProduct.js';
+import { firestore, mediaStore, readDocument, resetBackend } from '../helpers/backend.js';
+import { buildProduct } from '../helpers/builders.js';
+import { createImage, readImageProperties } from '../helpers/images.js';
+
+const context = { firestore, mediaStore };
+
+beforeEach(resetBackend);
+
+async function readCatalogue() {
+  const { docs } = await firestore.collection('CatalogueShard').get();
+  return docs.flatMap((shard) => JSON.parse(shard.get('productsJson')));
+}
+
+test.each([
+  [{ width: 4000, height: 3000, orientation: 6 }, 1500, 2000],
+  [{ width: 200, height: 1200, format: 'webp' }, 200, 1200],
+])('stores the image %j as a JPEG of %i × %i', async (imageOptions, width, height) => {
+  const { imageUrls } = await saveProduct(context, {
+    product: buildProduct(),
+    images: [await createImage(imageOptions)],
+  });
+
+  expect(await readImageProperties(await mediaStore.get(imageUrls[0]))).toEqual({
+    format: 'jpeg',
+    width,
+    height,
+  });
+});
+
+test('stores a square thumbnail of a plank', async () => {
+  const images = [await createImage({ width: 200, height: 1200 })];
+
+  const { thumbnailUrl } = await saveProduct(context, { product: buildProduct(), images });
+
+  expect(await readImageProperties(await mediaStore.get(thumbnailUrl))).toEqual({
+    format: 'jpeg',
+    width: 400,
+    height: 400,
+  });
+});
+
+test('replaces the Product and its catalogue entry, which has no imageUrls', async () => {
+  await saveProduct(context, { product: buildProduct(), images: [] });
+  await saveProduct(context, { product: buildProduct({ active: false }), images: [await createImage()] });
+
+  const { imageUrls, ...catalogueFields } = await readDocument('Product/product-1');
+  expect(imageUrls).toEqual([expect.stringMatching(/^products\/product-1\/[0-9a-f]{16}\.jpg$/)]);
+  expect(await readCatalogue()).toEqual([{ ...catalogueFields, id: 'product-1', active: false }]);
+});
+
+test('keeps the other products of a shard', async () => {
+  const inputs = Array.from({ length: 120 }, (_, index) => ({
+    product: buildProduct({ id: `product-${index}` }),
+    images: [],
+  }));
+
+  await saveProducts(context, inputs.slice(0, 60));
+  await saveProducts(context, inputs.slice(60));
+
+  expect(await readCatalogue()).toHaveLength(120);
+});
+
+test.each([
+  ['a file that is not an image', async () => [Buffer.from('text')]],
+  ['an image over 50 megapixels', async () => [await createImage({ width: 7100, height: 7100 })]],
+  ['nine images', async () => Array(9).fill(await createImage())],
+])('refuses %s and saves nothing', async (_, createImages) => {
+  const input = { product: buildProduct(), images: await createImages() };
+
+  await expect(saveProduct(context, input)).rejects.toMatchObject({ code: 'invalid-argument' });
+  expect(await readCatalogue()).toEqual([]);
+});

@@ -1,0 +1,51 @@
+// Reads PDFs back with poppler-utils, which shares no code with the library that wrote them.
+import { execFileSync } from 'node:child_process';
+
+const WORD_BOX_PATTERN = /<word xMin="(.+?)" yMin="(.+?)" xMax="(.+?)" yMax="(.+?)">(.*?)<\/word>/g;
+
+function runPoppler(command, commandArguments, pdfBytes) {
+  return execFileSync(command, commandArguments, { input: pdfBytes, encoding: 'utf8', maxBuffer: Infinity });
+}
+
+function listTableRows(output) {
+  return output.trim().split('\n').slice(2);
+}
+
+/** Returns the text of each page, with each run of white space as one space. */
+export function extractPdfPages(pdfBytes) {
+  const pages = runPoppler('pdftotext', ['-layout', '-', '-'], pdfBytes).split('\f').slice(0, -1);
+  return pages.map((page) => page.replace(/\s+/g, ' ').trim());
+}
+
+export function extractPdfText(pdfBytes) {
+  return extractPdfPages(pdfBytes).join(' ');
+}
+
+export function listPdfFontNames(pdfBytes) {
+  return listTableRows(runPoppler('pdffonts', ['-'], pdfBytes)).map((row) => row.split(/[+ ]/)[1]);
+}
+
+export function countPdfImages(pdfBytes) {
+  const rows = listTableRows(runPoppler('pdfimages', ['-list', '-'], pdfBytes));
+  return rows.filter((row) => row.includes(' image ')).length;
+}
+
+function areOverlapping(first, second) {
+  return (
+    first.xMin < second.xMax &&
+    second.xMin < first.xMax &&
+    first.yMin < second.yMax &&
+    second.yMin < first.yMax
+  );
+}
+
+export function listOverlappingWords(pdfBytes) {
+  const pages = runPoppler('pdftotext', ['-bbox', '-', '-'], pdfBytes).split('<page ');
+  return pages.flatMap((page) => {
+    const words = Array.from(page.matchAll(WORD_BOX_PATTERN), (match) => {
+      const [xMin, yMin, xMax, yMax] = match.slice(1, 5).map(Number);
+      return { xMin, yMin, xMax, yMax, text: match[5] };
+    });
+    return words.filter((word) => words.some((other) => other !== word && areOverlapping(word, other)));
+  });
+}
