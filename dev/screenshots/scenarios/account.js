@@ -1,9 +1,31 @@
+import { fillField, pressButton, selectTab, waitForText } from '../../preview/pageActions.js';
+import { TEST_LOGINS } from '../../seed/testLogins.js';
+
 export const scenarios = [
+  { name: 'sign-in--empty', login: null, arrange: ({ page }) => waitForText(page, 'Forgot password') },
   {
-    name: 'sign-in--empty',
+    name: 'sign-in--wrong-password',
     login: null,
+    expectedConsoleErrors: /status of 400/,
     async arrange({ page }) {
-      await page.getByRole('button', { name: 'Sign in' }).waitFor();
+      await fillField(page, 'Email', TEST_LOGINS.executive.email);
+      await page.getByLabel('Password', { exact: true }).fill('not-the-password');
+      await pressButton(page, 'Sign in');
+      await waitForText(page, 'Wrong password');
+    },
+  },
+  {
+    name: 'forgot-password--empty',
+    login: null,
+    arrange: ({ page }) => pressButton(page, 'Forgot password'),
+  },
+  { name: 'more--executive', login: 'executive', arrange: ({ page }) => selectTab(page, 'More') },
+  {
+    name: 'more--sign-out',
+    login: 'executive',
+    async arrange({ page }) {
+      await selectTab(page, 'More');
+      await pressButton(page, 'Sign out');
     },
   },
 ];

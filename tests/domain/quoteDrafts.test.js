@@ -1,0 +1,40 @@
+import { findAddLineRefusal, findOutdatedLines, upsertLine } from '../../domain/quoteDrafts.js';
+import { buildPriceList, buildProduct, buildQuoteLine } from '../helpers/builders.js';
+
+const priceList = buildPriceList();
+
+test('allows the 100th line', () => {
+  expect(findAddLineRefusal({ lineCount: 99, priceList, product: buildProduct() })).toBeNull();
+});
+
+test('refuses the 101st line', () => {
+  expect(findAddLineRefusal({ lineCount: 100, priceList })).toBe('A quote can have up to 100 lines.');
+});
+
+test('refuses a product that has no price in the list', () => {
+  const product = buildProduct({ id: 'product-2' });
+
+  expect(findAddLineRefusal({ lineCount: 0, priceList, product })).toBe(
+    'Statuario Gold has no price in Retail.',
+  );
+});
+
+test('replacing a line keeps the identity of the others', () => {
+  const otherLine = buildQuoteLine({ id: 'line-2' });
+
+  const lines = upsertLine([buildQuoteLine(), otherLine], buildQuoteLine({ areaM2: '30' }));
+
+  expect(lines[1]).toBe(otherLine);
+});
+
+test('a saved price is not outdated by a change to the list', () => {
+  const line = buildQuoteLine({ unitPrice: '900.00' });
+
+  expect(findOutdatedLines([line], [line], priceList)).toEqual([]);
+});
+
+test('an unsaved price is outdated by a change to the list', () => {
+  const line = buildQuoteLine({ unitPrice: '900.00' });
+
+  expect(findOutdatedLines([line], [], priceList)).toEqual([line]);
+});

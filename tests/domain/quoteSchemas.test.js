@@ -1,0 +1,39 @@
+import { buildQuoteLineSchema } from '../../domain/schemas/quoteSchemas.js';
+
+const VALID_INPUT = { roomName: '', unit: 'm2', area: '20', wastePct: '10', discountPct: '0' };
+
+function validateLine(overrides, role = 'executive') {
+  return buildQuoteLineSchema({ role, locale: 'en-IN' }).validateSync({ ...VALID_INPUT, ...overrides });
+}
+
+test.each([
+  ['area', '12,5', '12.5'],
+  ['area', '1,200', '1200'],
+  ['area', ' 100000 ', '100000'],
+  ['wastePct', '30', '30'],
+  ['wastePct', '', '0'],
+  ['discountPct', '30.00', '30'],
+])('reads %s %j as %s', (fieldName, text, expected) => {
+  expect(validateLine({ [fieldName]: text })[fieldName]).toBe(expected);
+});
+
+test.each([
+  ['area', '', 'Enter the area'],
+  ['area', '0', 'Area must be more than 0'],
+  ['area', '100000.01', 'The limit is 1,00,000 m²'],
+  ['area', 'twenty', 'Enter a number'],
+  ['wastePct', '30.01', 'The limit is 30%'],
+  ['discountPct', '-1', 'Enter 0 or more'],
+  ['discountPct', '2.125', 'Use up to 2 decimal places'],
+  ['discountPct', '30.01', 'Your discount limit is 30%'],
+])('refuses %s %j with "%s"', (fieldName, text, expectedMessage) => {
+  expect(() => validateLine({ [fieldName]: text })).toThrow(expectedMessage);
+});
+
+test('applies the area limit after converting sq ft', () => {
+  expect(validateLine({ unit: 'sqft', area: '1000000' }).area).toBe('1000000');
+});
+
+test('allows a partner a 50% discount', () => {
+  expect(validateLine({ discountPct: '50' }, 'partner').discountPct).toBe('50');
+});

@@ -1,0 +1,15 @@
+import { readConfig } from '../../config/readConfig.js';
+
+test('derives an HTTPS functions origin from projectId', () => {
+  const { functionsOrigin } = readConfig({ apiKey: 'key', projectId: 'stone-and-tile' });
+
+  expect(functionsOrigin).toBe('https://us-central1-stone-and-tile.cloudfunctions.net');
+});
+
+test.each([
+  [{ projectId: 'stone-and-tile' }, 'EXPO_PUBLIC_FIREBASE_API_KEY'],
+  [{ apiKey: 'key' }, 'EXPO_PUBLIC_FIREBASE_PROJECT_ID'],
+  [{ apiKey: 'key', projectId: 'http://example.com' }, 'EXPO_PUBLIC_FIREBASE_PROJECT_ID'],
+])('refuses %j and names %s', (settings, variableName) => {
+  expect(() => readConfig(settings)).toThrow(variableName);
+});
