@@ -12,3 +12,8 @@ export function getDiscountLimitPct(role) {
 export function isSuperAdmin(user) {
   return user.role === 'super_admin';
 }
+
+/** Returns the ownerId that user's queries must filter by, or null if they may read everyone's records. */
+export function getReadableOwnerId(user) {
+  return isSuperAdmin(user) ? null : user.id;
+}
