@@ -17,6 +17,8 @@ export function startExpoServer({ host, isLanEnabled }) {
         EXPO_PUBLIC_EMULATOR_BASE_PORT: String(DEV_BASE_PORT),
         EXPO_PUBLIC_EMULATOR_HOST: host,
         REACT_NATIVE_PACKAGER_HOSTNAME: host,
+        // Expo otherwise advertises even a loopback server on the network.
+        EXPO_UNSTABLE_BONJOUR: String(isLanEnabled),
       },
     },
   );
@@ -31,23 +33,24 @@ export function startExpoServer({ host, isLanEnabled }) {
   };
 }
 
-async function fetchText(url, signal) {
-  const response = await fetch(url, { signal });
-  return response.text();
-}
-
 async function waitForPreviewHtml(signal) {
   try {
-    return await fetchText(PREVIEW_URL, signal);
+    const response = await fetch(PREVIEW_URL, { signal });
+    return await response.text();
   } catch {
     await setTimeout(POLL_INTERVAL_MS, undefined, { signal });
     return waitForPreviewHtml(signal);
   }
 }
 
-/** Metro compiles a bundle on its first request, during which a browser would show a blank page. */
+/**
+ * Metro compiles a bundle on its first request, during which a browser would show a blank page.
+ * Returns whether the bundle compiled.
+ */
 export async function compilePreviewBundle(signal) {
   const [, bundlePath] = (await waitForPreviewHtml(signal)).match(/<script src="([^"]+)"/) ?? [];
-  if (!bundlePath) throw new Error(`${PREVIEW_URL} returned a page with no script; see Expo's output above.`);
-  await fetchText(new URL(bundlePath, PREVIEW_URL), signal);
+  if (!bundlePath) return false;
+  const response = await fetch(new URL(bundlePath, PREVIEW_URL), { signal });
+  await response.body.cancel();
+  return response.ok;
 }

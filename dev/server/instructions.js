@@ -7,7 +7,6 @@ export function formatInstructions({ host, isLanEnabled, logins }) {
     : 'restart with `npm run dev -- --lan`';
 
   return [
-    'Tilecase is ready. Press Ctrl-C to stop.',
     '',
     `  Browser preview: ${PREVIEW_URL}`,
     `  On a phone:      ${phoneInstruction}`,
@@ -16,6 +15,8 @@ export function formatInstructions({ host, isLanEnabled, logins }) {
     ...logins.map(
       ({ role, email, password }) => `  ${ROLE_LABELS[role].padEnd(17)}${email.padEnd(29)}${password}`,
     ),
+    '',
+    '  Press Ctrl-C to stop.',
     '',
   ].join('\n');
 }

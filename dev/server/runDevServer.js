@@ -26,8 +26,11 @@ async function serveApp({ emulators, host, isLanEnabled, logins, signal }) {
     waitForExit('Expo', expoServer),
     waitForExit('The Firebase CLI', emulators),
   ]);
-  const servePromise = compilePreviewBundle(signal).then(() => {
-    logProgress(formatInstructions({ host, isLanEnabled, logins }));
+  const servePromise = compilePreviewBundle(signal).then((isCompiled) => {
+    logProgress(
+      isCompiled ? 'Tilecase is ready' : 'The app failed to compile. Fix the error above and reload.',
+    );
+    console.log(formatInstructions({ host, isLanEnabled, logins }));
     return exitPromise;
   });
   await rejectOnAbort(Promise.race([servePromise, exitPromise]), signal).finally(expoServer.stop);
