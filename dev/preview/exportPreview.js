@@ -8,12 +8,10 @@ export function getPreviewDirectory(basePort) {
 
 /** Exports dev/index.js for the browser. --dev keeps React's warnings. */
 export function exportPreview(basePort) {
-  return runExpoCli(
-    ['export', 'dev', '--platform', 'web', '--dev', '--output-dir', getPreviewDirectory(basePort)],
-    {
-      // Jest sets NODE_ENV to 'test', which changes Babel's output.
-      env: { NODE_ENV: 'development' },
-      stdio: ['ignore', 'ignore', 'inherit'],
-    },
-  );
+  return runExpoCli(['export', '--platform', 'web', '--dev', '--output-dir', getPreviewDirectory(basePort)], {
+    cwd: 'dev',
+    // Jest sets NODE_ENV to 'test', which changes Babel's output.
+    env: { NODE_ENV: 'development' },
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
 }
