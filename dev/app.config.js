@@ -1,4 +1,12 @@
 import appConfig from '../app.config.js';
 
-// Expo Go reads only the icon from disk, and resolves its path from this directory.
-export default { ...appConfig, icon: `../${appConfig.icon}`, platforms: [...appConfig.platforms, 'web'] };
+// Expo resolves asset paths from this directory.
+const icon = `../${appConfig.icon}`;
+
+export default {
+  ...appConfig,
+  platforms: [...appConfig.platforms, 'web'],
+  icon,
+  android: { ...appConfig.android, adaptiveIcon: undefined },
+  web: { favicon: icon },
+};

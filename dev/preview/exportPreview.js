@@ -6,12 +6,15 @@ export function getPreviewDirectory(basePort) {
   return path.resolve(`dev/.cache/preview-${basePort}`);
 }
 
-/** Exports dev/index.js for the browser. --dev keeps React's warnings. */
+/** Exports dev/index.js for the browser. React's warnings need --dev and unminified component names. */
 export function exportPreview(basePort) {
-  return runExpoCli(['export', '--platform', 'web', '--dev', '--output-dir', getPreviewDirectory(basePort)], {
-    cwd: 'dev',
-    // Jest sets NODE_ENV to 'test', which changes Babel's output.
-    env: { NODE_ENV: 'development' },
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
+  return runExpoCli(
+    ['export', '--platform', 'web', '--dev', '--no-minify', '--output-dir', getPreviewDirectory(basePort)],
+    {
+      cwd: 'dev',
+      // Jest sets NODE_ENV to 'test', which changes Babel's output.
+      env: { NODE_ENV: 'development' },
+      stdio: ['ignore', 'ignore', 'inherit'],
+    },
+  );
 }
