@@ -22,11 +22,47 @@ function createNodeProject(directoryName) {
   };
 }
 
+// Name prefixes of the packages that ship ES modules, JSX or Flow.
+const UNTRANSPILED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@?firebase/',
+  '@hookform',
+  '@react-navigation',
+  '@reduxjs',
+  '@shopify/flash-list',
+  'immer',
+  'nanoid',
+  'p-timeout',
+  'react-redux',
+  'standard-navigation',
+];
+
+function createPhoneProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testEnvironment: '<rootDir>/tests/helpers/phone/PhoneEnvironment.mjs',
+    testMatch: ['<rootDir>/tests/screens/**/*.test.js'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/tests/helpers/phone/mockModules.js'],
+    setupFilesAfterEnv: ['<rootDir>/tests/helpers/phone/setUpTests.js'],
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+      '/node_modules/(@react-native/babel-preset|react-native-(reanimated|worklets)/plugin)/',
+    ],
+  };
+}
+
 export default {
   globalSetup: '<rootDir>/tests/helpers/globalSetup.js',
   globalTeardown: '<rootDir>/tests/helpers/globalTeardown.js',
   // Test files share one set of emulators and reset its data.
   maxWorkers: 1,
   testTimeout: 60_000,
-  projects: ['domain', 'rules', 'functions'].map(createNodeProject),
+  projects: [
+    ...['domain', 'rules', 'functions', 'browser'].map(createNodeProject),
+    ...['ios', 'android'].map(createPhoneProject),
+  ],
 };

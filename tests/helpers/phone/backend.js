@@ -1,0 +1,34 @@
+// Screen tests reach the emulators only through this module, which PhoneEnvironment loads in plain Node.
+import { EMULATOR_PROJECT_ID } from '../../../dev/emulatorAddresses.js';
+import { buildPriceListDocument } from '../../../functions/priceLists/buildPriceListDocument.js';
+import { saveProducts } from '../../../functions/products/saveProduct.js';
+import { firestore, mediaStore, seedDocuments } from '../backend.js';
+import { buildCompanySettings } from '../builders.js';
+import { TEST_PORTS } from '../testEnvironment.js';
+
+export * from '../backend.js';
+
+export function seedProducts(products) {
+  return saveProducts(
+    { firestore, mediaStore },
+    products.map((product) => ({ product, images: [] })),
+  );
+}
+
+export function seedPriceLists(priceLists) {
+  const { timeZone } = buildCompanySettings();
+  const records = priceLists.map((list) => ({ id: list.id, ...buildPriceListDocument(list, timeZone) }));
+  return seedDocuments('PriceList', records);
+}
+
+export async function listDocuments(collectionName) {
+  const { docs } = await firestore.collection(collectionName).get();
+  return docs.map((snapshot) => ({ id: snapshot.id, ...snapshot.data() }));
+}
+
+/** Returns { email, requestType } for each email that Auth has sent since the emulator started. */
+export async function listAuthEmails() {
+  const url = `http://127.0.0.1:${TEST_PORTS.auth}/emulator/v1/projects/${EMULATOR_PROJECT_ID}/oobCodes`;
+  const { oobCodes } = await (await fetch(url)).json();
+  return oobCodes.map(({ email, requestType }) => ({ email, requestType }));
+}

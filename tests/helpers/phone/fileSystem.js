@@ -1,0 +1,101 @@
+// A stand-in for expo-file-system over a temporary directory, with each platform's documented errors.
+import fs from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+import { Platform } from 'react-native';
+
+const ROOT_PATH = path.join(tmpdir(), `tilecase-phone-${process.pid}`);
+const CACHE_PATH = path.join(ROOT_PATH, 'cache');
+const PICKED_PATH = path.join(ROOT_PATH, 'picked');
+const CANCELLATION_CODES = { android: 'ERR_PICKER_CANCELLED', ios: 'ERR_FILE_PICKING_CANCELLED' };
+
+class Entry {
+  /** parent is an Entry or a file: URI. */
+  constructor(parent, ...names) {
+    this.path = path.join(parent.path ?? fileURLToPath(parent), ...names);
+    this.uri = pathToFileURL(this.path).href;
+    this.name = path.basename(this.path);
+  }
+
+  get exists() {
+    return fs.existsSync(this.path);
+  }
+
+  delete() {
+    fs.rmSync(this.path, { recursive: true });
+  }
+}
+
+class File extends Entry {
+  static async downloadFileAsync(url, destination, { headers } = {}) {
+    const response = await fetch(url, { headers });
+    const bytes = Buffer.from(await response.arrayBuffer());
+    if (!response.ok) {
+      const message = `Unable to download a file: response has status ${response.status}`;
+      throw Object.assign(new Error(message), { code: 'ERR_UNABLE_TO_DOWNLOAD' });
+    }
+    fs.writeFileSync(destination.path, bytes, { flag: 'wx' });
+    return destination;
+  }
+
+  async bytes() {
+    return fs.readFileSync(this.path);
+  }
+
+  write(bytes) {
+    fs.writeFileSync(this.path, bytes);
+  }
+}
+
+class Directory extends Entry {
+  static pickDirectoryAsync = jest.fn();
+
+  create({ intermediates = false } = {}) {
+    if (this.exists) throw new Error(`Directory ${this.uri} already exists`);
+    fs.mkdirSync(this.path, { recursive: intermediates });
+  }
+
+  list() {
+    const entries = fs.readdirSync(this.path, { withFileTypes: true });
+    return entries.map((entry) => new (entry.isDirectory() ? Directory : File)(this, entry.name));
+  }
+
+  /** For an existing fileName, iOS throws and Android's document provider appends a number. */
+  createFile(fileName) {
+    const { name, ext } = path.parse(fileName);
+    let file = new File(this, fileName);
+    for (let copyNumber = 1; file.exists && Platform.OS === 'android'; copyNumber += 1) {
+      file = new File(this, `${name} (${copyNumber})${ext}`);
+    }
+    fs.writeFileSync(file.path, '', { flag: 'wx' });
+    return file;
+  }
+}
+
+export const fileSystemMock = { Directory, File, Paths: { cache: new Directory({ path: CACHE_PATH }) } };
+
+/** The directory that the system picker returns. */
+export const pickedDirectory = new Directory({ path: PICKED_PATH });
+
+export function createFileSystem() {
+  [CACHE_PATH, PICKED_PATH].forEach((directoryPath) => fs.mkdirSync(directoryPath, { recursive: true }));
+  Directory.pickDirectoryAsync.mockResolvedValue(pickedDirectory);
+}
+
+export function deleteFileSystem() {
+  fs.rmSync(ROOT_PATH, { recursive: true, force: true });
+}
+
+/** Makes the user cancel the directory picker. Returns the picker's mock function. */
+export function cancelDirectoryPicker() {
+  const error = Object.assign(new Error('The picker was cancelled'), {
+    code: CANCELLATION_CODES[Platform.OS],
+  });
+  return Directory.pickDirectoryAsync.mockRejectedValue(error);
+}
+
+export function listCachedFileNames() {
+  const entries = fs.readdirSync(CACHE_PATH, { recursive: true, withFileTypes: true });
+  return entries.filter((entry) => entry.isFile()).map((entry) => entry.name);
+}

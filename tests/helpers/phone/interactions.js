@@ -1,0 +1,44 @@
+// Presses and typing wait until their element is visible to a screen reader.
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+const POLLING_OPTIONS = { interval: 15 };
+
+export async function pressElement(role, name) {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }, POLLING_OPTIONS));
+}
+
+export const pressButton = (name) => pressElement('button', name);
+
+export const pressTab = (name) => pressElement('tab', name);
+
+/** Replaces the text of each field, in order. */
+export async function fillFields(textByLabel) {
+  for (const [label, text] of Object.entries(textByLabel)) {
+    fireEvent.changeText(await findTextInput(label), text);
+  }
+}
+
+function findTextInput(label) {
+  return waitFor(() => {
+    const inputs = screen.queryAllByLabelText(label).filter((element) => element.type === 'TextInput');
+    if (inputs.length !== 1) throw new Error(`Found ${inputs.length} text inputs with label ${label}`);
+    return inputs[0];
+  }, POLLING_OPTIONS);
+}
+
+export function waitForTextRemoval(text) {
+  return waitFor(() => {
+    if (screen.queryAllByText(text).length > 0) throw new Error(`Text ${text} is still on the screen`);
+  });
+}
+
+/** Waits for the share sheet. Returns { fileName, mimeType, bytes } of the last shared file. */
+export async function findSharedFile() {
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  const [uri, { mimeType }] = shareAsync.mock.lastCall;
+  shareAsync.mockClear();
+  const file = new File(uri);
+  return { fileName: file.name, mimeType, bytes: await file.bytes() };
+}

@@ -1,0 +1,45 @@
+import { screen } from '@testing-library/react-native';
+import { buildLead } from '../builders.js';
+import { renderApp } from './app.js';
+import { seedDocuments, seedQuote } from './backend.js';
+import { fillFields, pressButton, pressTab } from './interactions.js';
+
+/** Seeds the builders' lead and its draft Q-2627-0042, by default with 16 boxes at ₹1,000. */
+export function seedDraft(overrides) {
+  return Promise.all([
+    seedDocuments('Lead', [buildLead()]),
+    seedQuote({ number: 'Q-2627-0042', ...overrides }),
+  ]);
+}
+
+/** Opens the app on the draft of seedDraft(quote). Other options go to renderApp. */
+export async function openDraft({ quote, ...appOptions } = {}) {
+  await Promise.all([seedDraft(quote), renderApp(appOptions)]);
+  await pressTab('Quotes');
+  await pressButton('Q-2627-0042');
+  await screen.findByLabelText('Overall discount');
+}
+
+export async function openNewQuote(appOptions) {
+  await renderApp(appOptions);
+  await pressTab('Quotes');
+  await pressButton('New');
+}
+
+/** Fills and submits the open line sheet. */
+export async function submitLine(textByLabel) {
+  await fillFields(textByLabel);
+  await pressButton(/^(Add to quote|Update line) · /);
+}
+
+export async function addLine(productName, textByLabel) {
+  await pressButton('Add product');
+  await screen.findByLabelText('Search products');
+  await pressButton(productName);
+  await submitLine(textByLabel);
+}
+
+export async function saveQuote() {
+  await pressButton('Save');
+  await screen.findByText('Quote saved');
+}

@@ -1,0 +1,29 @@
+import './failOnConsoleOutput.js';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
+import { setLogLevel } from 'firebase/firestore/lite';
+import { setUpTests } from 'react-native-reanimated';
+import { closeApp } from './app.js';
+import { resetBackend } from './backend.js';
+import { createFileSystem, deleteFileSystem } from './fileSystem.js';
+import { setAirplaneMode } from './network.js';
+
+setUpTests();
+// The timeout covers the first call of a function, which starts the emulator's worker.
+configure({ asyncUtilTimeout: 20_000 });
+// The SDK logs each denied or failed request, which the app handles.
+setLogLevel('silent');
+
+beforeEach(async () => {
+  // Real responses update the app at any time, so they cannot be wrapped in act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  jest.clearAllMocks();
+  setAirplaneMode(false);
+  createFileSystem();
+  await Promise.all([resetBackend(), AsyncStorage.clear()]);
+});
+
+afterEach(async () => {
+  await closeApp();
+  deleteFileSystem();
+});

@@ -1,0 +1,74 @@
+import { extractPdfText } from '../../helpers/pdfText.js';
+import {
+  addLine,
+  buildProduct,
+  fillFields,
+  findSharedFile,
+  launchApp,
+  openDraft,
+  openNewQuote,
+  pressButton,
+  pressTab,
+  renderApp,
+  screen,
+  setAirplaneMode,
+  setBackendReachable,
+  submitLine,
+} from '../../helpers/phone/index.js';
+
+test('acceptance check 1: a fresh install shows only Sign-in, with no sign-up option', async () => {
+  launchApp();
+
+  await screen.findByRole('button', { name: 'Sign in' });
+  const buttonLabels = screen.getAllByRole('button').map((button) => button.props.accessibilityLabel);
+  expect(buttonLabels).toEqual(['Show password', 'Sign in', 'Forgot password']);
+  expect(screen.queryByRole('tab')).not.toBeOnTheScreen();
+  expect(screen.queryByText(/sign.?up|register|create/i)).not.toBeOnTheScreen();
+});
+
+test('acceptance check 4: 20 m² with 10% waste at 1.44 m² a box shows 16 boxes', async () => {
+  await openNewQuote({ products: [buildProduct({ boxCoverageM2: '1.44' })] });
+
+  await addLine('Statuario Gold', { Area: '20', Waste: '10' });
+
+  expect(await screen.findByText('16 boxes')).toBeOnTheScreen();
+});
+
+test('acceptance check 5: an executive’s 35% line discount is rejected with the 30% limit', async () => {
+  await openDraft({ role: 'executive' });
+  await pressButton('Statuario Gold');
+
+  await fillFields({ Discount: '35' });
+  await pressButton('Update line');
+
+  await screen.findByRole('button', { name: 'Update line', busy: false });
+  expect(await screen.findByRole('alert', { name: 'Your discount limit is 30%' })).toBeOnTheScreen();
+});
+
+test('acceptance check 6: Generate PDF shares a PDF whose totals match the editor', async () => {
+  await openDraft();
+  await pressButton('Statuario Gold');
+  await submitLine({ Area: '30', Discount: '5' });
+  await fillFields({ 'Overall discount': '10' });
+  await screen.findByLabelText('Total ₹19,665.00');
+  expect(screen.root).toHaveTextContent(/Subtotal₹21,850\.00.*− ₹2,185\.00/);
+
+  await pressButton('Generate PDF');
+
+  const { mimeType, bytes } = await findSharedFile();
+  expect(mimeType).toBe('application/pdf');
+  expect(extractPdfText(bytes)).toMatch(/Subtotal ₹21,850\.00.*₹2,185\.00.*Total ₹19,665\.00/);
+});
+
+test('acceptance check 10: the Quotes list shows the offline banner in airplane mode', async () => {
+  await renderApp();
+  await screen.findByText('₹1,000');
+
+  // The banner blocks the tabs, so the tab is pressed before NetInfo reports the change.
+  setBackendReachable(false);
+  await pressTab('Quotes');
+  setAirplaneMode(true);
+
+  expect(await screen.findByText('Offline — reconnect to continue')).toBeOnTheScreen();
+  expect(screen.getByText('Your quotations', { includeHiddenElements: true })).toBeOnTheScreen();
+});
