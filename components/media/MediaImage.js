@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { useServices } from '../../hooks/useServices.js';
 import { createThemedStyles, radii } from '../../theme/index.js';
 import { Icon } from '../ui/index.js';
@@ -10,26 +11,34 @@ function useImageSource(url) {
   const { mediaStore } = useServices();
   const initialSource = useMemo(() => (url ? mediaStore.getImageSource(url) : null), [mediaStore, url]);
   const [retry, setRetry] = useState(null);
+  // A failure while offline is forgotten on reconnection.
+  const isOffline = useSelector((state) => state.connection.isOffline);
   const hasRetried = retry !== null && retry.url === url;
+  if (isOffline && hasRetried) setRetry(null);
 
   async function handleError() {
+    if (isOffline) return;
     const source = hasRetried ? null : await mediaStore.renewImageSource(url).catch(() => null);
     setRetry({ url, source });
   }
 
-  return { source: hasRetried ? retry.source : initialSource, hasRetried, handleError };
+  return {
+    source: hasRetried ? retry.source : initialSource,
+    attemptKey: `${hasRetried}-${isOffline}`,
+    handleError,
+  };
 }
 
 /** An image from the media store, or a placeholder when there is none. */
 export function MediaImage({ url, label, contentFit = 'cover', style }) {
   const styles = useStyles();
-  const { source, hasRetried, handleError } = useImageSource(url);
+  const { source, attemptKey, handleError } = useImageSource(url);
 
   return (
     <View style={[styles.frame, style]}>
       {source ? (
         <Image
-          key={hasRetried}
+          key={attemptKey}
           source={source}
           recyclingKey={url}
           accessible={Boolean(label)}

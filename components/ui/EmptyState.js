@@ -39,7 +39,11 @@ export function EmptyState({ icon, title, message, action, isCompact }) {
       >
         {message}
       </Text>
-      {action && <Button variant={isCompact ? 'tinted' : 'solid'} {...action} />}
+      {action && (
+        <View style={styles.action}>
+          <Button variant={isCompact ? 'tinted' : 'solid'} {...action} />
+        </View>
+      )}
     </Column>
   );
 }
@@ -60,5 +64,6 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  action: { minWidth: 148 },
   message: { maxWidth: 320, marginBottom: spacing.sm },
 }));

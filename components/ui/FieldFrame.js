@@ -10,7 +10,7 @@ export function FieldError({ message }) {
   return (
     <Row role="alert" accessible aria-live="polite" gap="xs">
       <Icon name="alert-circle" size={14} color="error" />
-      <Text variant="detail" color="error" fill>
+      <Text variant="captionStrong" color="error" fill>
         {message}
       </Text>
     </Row>

@@ -5,6 +5,14 @@ import { signIn } from '../preview/signIn.js';
 import { TEST_LOGINS } from '../seed/testLogins.js';
 import { captureStableScreenshot, trackPendingDownloads } from './stableScreenshot.js';
 
+const SAFE_AREA_INSETS = { top: 44, bottom: 24 };
+
+/** Reserves the space of a phone's status bar and home indicator. */
+async function emulateSafeArea(page) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
+}
+
 /** Returns runScenario(scenario), which saves a PNG per colour scheme and returns the error messages. */
 export function createScenarioRunner({
   browser,
@@ -34,6 +42,7 @@ export function createScenarioRunner({
       storageStateByLogin[login] ??= createStorageState(login);
       await context.setStorageState(await storageStateByLogin[login]);
     }
+    await emulateSafeArea(page);
     const pendingDownloads = trackPendingDownloads(page);
     await page.goto(previewUrl);
     await arrange({ page, context, backend });

@@ -1,23 +1,17 @@
 // Access to the test emulators through the Admin SDK, for the Node test projects.
-import { rm } from 'node:fs/promises';
-import { initializeApp } from 'firebase-admin/app';
-import { getAuth } from 'firebase-admin/auth';
-import { getFirestore } from 'firebase-admin/firestore';
 import { EMULATOR_PROJECT_ID } from '../../dev/emulatorAddresses.js';
-import { FakeMediaStore } from '../../dev/FakeMediaStore.js';
+import { connectEmulatorBackend, resetEmulatorData } from '../../dev/seed/emulatorBackend.js';
+import { writeDocuments } from '../../dev/seed/writeDocuments.js';
 import { COMPANY_SETTINGS_PATH } from '../../domain/companySettings.js';
 import { buildCompanySettings, buildQuote, buildQuoteLine, buildUser } from './builders.js';
-import { TEST_MEDIA_DIRECTORY, TEST_PORTS } from './testEnvironment.js';
+import { TEST_BASE_PORT, TEST_MEDIA_DIRECTORY, TEST_PORTS } from './testEnvironment.js';
 
 const AUTH_ORIGIN = `http://127.0.0.1:${TEST_PORTS.auth}`;
-const FIRESTORE_ORIGIN = `http://127.0.0.1:${TEST_PORTS.firestore}`;
 export const FUNCTIONS_URL = `http://127.0.0.1:${TEST_PORTS.functions}/${EMULATOR_PROJECT_ID}/us-central1`;
 export const TEST_PASSWORD = 'test-password';
 
-const app = initializeApp({ projectId: EMULATOR_PROJECT_ID }, 'tests');
-export const auth = getAuth(app);
-export const firestore = getFirestore(app);
-export const mediaStore = new FakeMediaStore(TEST_MEDIA_DIRECTORY);
+const BACKEND_OPTIONS = { basePort: TEST_BASE_PORT, mediaDirectory: TEST_MEDIA_DIRECTORY };
+export const { auth, firestore, mediaStore } = connectEmulatorBackend(BACKEND_OPTIONS);
 
 async function postJson(url, body, headers = {}) {
   const response = await fetch(url, {
@@ -28,29 +22,17 @@ async function postJson(url, body, headers = {}) {
   return response.json();
 }
 
-async function clearEmulator(origin, resourcePath) {
-  const url = `${origin}/emulator/v1/projects/${EMULATOR_PROJECT_ID}/${resourcePath}`;
-  const response = await fetch(url, { method: 'DELETE' });
-  if (!response.ok) throw new Error(`DELETE ${url} returned status ${response.status}`);
-}
-
 function buildAuthorizationHeaders(user) {
   return user ? { Authorization: `Bearer ${user.idToken}` } : {};
 }
 
 /** Deletes every account, document and media file, and clears the media store's fault. */
-export async function resetBackend() {
-  await Promise.all([
-    clearEmulator(AUTH_ORIGIN, 'accounts'),
-    clearEmulator(FIRESTORE_ORIGIN, 'databases/(default)/documents'),
-    rm(TEST_MEDIA_DIRECTORY, { recursive: true, force: true }),
-  ]);
+export function resetBackend() {
+  return resetEmulatorData(BACKEND_OPTIONS);
 }
 
-export async function seedDocuments(collectionName, records) {
-  const batch = firestore.batch();
-  for (const { id, ...fields } of records) batch.set(firestore.collection(collectionName).doc(id), fields);
-  await batch.commit();
+export function seedDocuments(collectionName, records) {
+  return writeDocuments(firestore, collectionName, records);
 }
 
 export async function readDocument(documentPath) {

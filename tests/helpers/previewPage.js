@@ -1,0 +1,28 @@
+import { createPhoneContext, launchBrowser } from '../../dev/preview/browser.js';
+import { exportPreview } from '../../dev/preview/exportPreview.js';
+import { servePreview } from '../../dev/preview/servePreview.js';
+import { signIn } from '../../dev/preview/signIn.js';
+import { seedDemoData } from '../../dev/seed/seedDemoData.js';
+import { TEST_LOGINS } from '../../dev/seed/testLogins.js';
+import { auth, firestore, mediaStore, resetBackend } from './backend.js';
+import { TEST_BASE_PORT } from './testEnvironment.js';
+
+/** A cold Metro cache and a cold tile image cache take minutes on two cores. */
+export const PREVIEW_START_TIMEOUT_MS = 600_000;
+
+/** Serves the browser preview over the demo data. Returns { openPage(login), stop() }. */
+export async function startPreview() {
+  await resetBackend();
+  await Promise.all([seedDemoData({ firestore, auth, mediaStore }), exportPreview(TEST_BASE_PORT)]);
+  const [browser, server] = await Promise.all([launchBrowser(), servePreview(TEST_BASE_PORT)]);
+
+  return {
+    async openPage(login) {
+      const page = await (await createPhoneContext(browser)).newPage();
+      await page.goto(server.url);
+      await signIn(page, TEST_LOGINS[login]);
+      return page;
+    },
+    stop: () => Promise.all([browser.close(), server.stop()]),
+  };
+}
