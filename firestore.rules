@@ -148,6 +148,10 @@ service cloud.firestore {
       allow read: if isActiveUser() && canAccessPriceList(priceListId);
     }
 
+    match /Order/{orderId} {
+      allow read: if canReadOwnedDocument();
+    }
+
     // Collections that their owner writes
 
     match /Lead/{leadId} {
@@ -217,8 +221,9 @@ service cloud.firestore {
       }
 
       // A chain of revisions yields one order, so a revision cannot be the root of another chain.
-      function isOwnedRootQuote(quote) {
-        return isOwner(quote) && quote.rootQuoteId == null;
+      // A draft cannot be a root, because it can be deleted.
+      function isValidRootQuote(quote) {
+        return isOwner(quote) && quote.rootQuoteId == null && quote.status != 'draft';
       }
 
       function isValidNewDraft(quote) {
@@ -228,7 +233,7 @@ service cloud.firestore {
           && (quote.taxRatePct == null || isPercentage(quote.taxRatePct, 100))
           && isOwner(getData('Lead', quote.leadId))
           && hasUsablePriceList(quote)
-          && (quote.rootQuoteId == null || isOwnedRootQuote(getData('Quote', quote.rootQuoteId)));
+          && (quote.rootQuoteId == null || isValidRootQuote(getData('Quote', quote.rootQuoteId)));
       }
 
       // A draft stays editable after its price list expires or is unassigned.
@@ -243,10 +248,48 @@ service cloud.firestore {
           && (areUnchanged(['priceListId', 'currency']) || hasUsablePriceList(quote));
       }
 
+      // A date ends last in UTC-12, 36 hours after it starts in UTC.
+      function isUnexpiredInAnyTimeZone(quote) {
+        let dateParts = quote.validUntil.split('-');
+        let startOfDay = timestamp.date(int(dateParts[0]), int(dateParts[1]), int(dateParts[2]));
+        return request.time < startOfDay + duration.value(36, 'h');
+      }
+
+      function isTransition(fromStatus, toStatus, transitionKeys) {
+        return resource.data.status == fromStatus
+          && request.resource.data.status == toStatus
+          && getChangedKeys().hasOnly(transitionKeys.concat(['status', 'updatedAt']));
+      }
+
+      function isValidSend(quote) {
+        return isTransition('draft', 'sent', ['sentAt'])
+          && quote.sentAt == request.time
+          && quote.lineIds.size() > 0
+          && quote.number != null;
+      }
+
+      function isValidApproval(quote) {
+        return isTransition('sent', 'approved', ['approvedAt']) && quote.approvedAt == request.time;
+      }
+
+      function isValidRejection(quote) {
+        return isTransition('sent', 'rejected', ['rejectedAt', 'rejectionReason'])
+          && quote.rejectedAt == request.time
+          && isNullableText(quote.rejectionReason, 5000);
+      }
+
+      function isValidStatusChange(quote) {
+        return (isValidSend(quote) || isValidApproval(quote) || isValidRejection(quote))
+          && quote.updatedAt == request.time
+          && isUnexpiredInAnyTimeZone(quote);
+      }
+
       allow read: if canReadOwnedDocument();
       allow get: if canGetMissingDocument();
       allow create: if canCreateOwnedDocument() && isValidNewDraft(request.resource.data);
-      allow update: if canUpdateOwnedDocument() && isValidDraftEdit(request.resource.data);
+      allow update: if canUpdateOwnedDocument()
+        && (isValidDraftEdit(request.resource.data) || isValidStatusChange(request.resource.data));
+      allow delete: if canDeleteOwnedDocument() && resource.data.status == 'draft';
     }
 
     // A batch may read 20 distinct documents, so these rules read only documents that all lines share.
@@ -259,9 +302,10 @@ service cloud.firestore {
           ])
           && (line.previousUnitPrice == null || isMoney(line.previousUnitPrice))
           && isText(line.roomName, 0, 200)
-          && hasExactKeys(line.measurement, ['unit', 'area'])
+          && hasExactKeys(line.measurement, ['unit', 'area', 'surfaces'])
           && line.measurement.unit in ['m2', 'sqft']
           && isPositiveDecimal(line.measurement.area)
+          && line.measurement.surfaces is list && line.measurement.surfaces.size() <= 30
           && isAreaM2(line.areaM2)
           && isPercentage(line.wastePct, 30)
           && isAllowedDiscount(line.discountPct)
@@ -290,6 +334,11 @@ service cloud.firestore {
           && hasValidLineFields(line);
       }
 
+      // Only a draft can be deleted, so this never holds for a line of a quote in another status.
+      function isQuoteDeleted(line) {
+        return !existsAfter(/databases/$(database)/documents/Quote/$(line.quoteId));
+      }
+
       function isRemovedFromDraft(line) {
         let quote = getDataAfterBatch('Quote', line.quoteId);
         return isDraftSavedInBatch(quote) && !(lineId in quote.lineIds);
@@ -301,7 +350,8 @@ service cloud.firestore {
       allow update: if canUpdateOwnedDocument()
         && areUnchanged(['quoteId', 'productId'])
         && isValidLine(request.resource.data, areUnchanged(['priceListId', 'unitPrice']));
-      allow delete: if canDeleteOwnedDocument() && isRemovedFromDraft(resource.data);
+      allow delete: if canDeleteOwnedDocument()
+        && (isQuoteDeleted(resource.data) || isRemovedFromDraft(resource.data));
     }
   }
 }
