@@ -29,7 +29,7 @@ function buildQuoteLine(fields, product, priceList) {
     priceListId: priceList.id,
     unitPrice: getUnitPrice(priceList, product.id),
     previousUnitPrice: null,
-    measurement: { unit: 'm2', area: fields.areaM2 },
+    measurement: { unit: 'm2', area: fields.areaM2, surfaces: [] },
     wastePct: DEFAULT_WASTE_PCT,
     boxCoverageM2: product.boxCoverageM2,
     piecesPerBox: product.piecesPerBox,

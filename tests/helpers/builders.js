@@ -1,4 +1,5 @@
 // Each builder returns a record with its id. The default IDs refer to each other, and timestamps are Dates.
+import { calculateBrandTotals } from '../../domain/brandTotals.js';
 import { DEFAULT_COMPANY_SETTINGS } from '../../domain/companySettings.js';
 import { calculateLineTotals, calculateQuoteTotals } from '../../domain/pricing.js';
 import { buildLeadSearchTokens, buildQuoteSearchTokens } from '../../domain/searchTokens.js';
@@ -100,7 +101,7 @@ export function buildQuoteLine({ areaM2 = '20', ...overrides } = {}) {
     unitPrice: '1000.00',
     previousUnitPrice: null,
     roomName: '',
-    measurement: { unit: 'm2', area: areaM2 },
+    measurement: { unit: 'm2', area: areaM2, surfaces: [] },
     areaM2,
     wastePct: '10',
     discountPct: '0',
@@ -147,4 +148,37 @@ export function buildQuote({ lines = [buildQuoteLine()], discountPct = '0', ...o
     ...overrides,
   };
   return { searchTokens: buildQuoteSearchTokens(quote), ...quote };
+}
+
+/** A line without a product gets the default one. The totals follow from lines unless overridden. */
+export function buildOrder({ lines = [buildQuoteLine()], discountPct = '0', ...overrides } = {}) {
+  const { subtotal, total, previewProductIds } = buildQuote({ lines, discountPct });
+  const orderLines = lines.map((line) => ({ product: buildProduct({ id: line.productId }), ...line }));
+  return {
+    id: 'order-1',
+    number: 'SO-2627-0001',
+    status: 'confirmed',
+    quoteId: 'quote-1',
+    quoteNumber: 'Q-2627-0001',
+    ownerId: 'user-1',
+    leadId: 'lead-1',
+    clientName: 'Banyan Design Studio',
+    siteName: 'Lake House',
+    currency: 'INR',
+    region: 'West',
+    channel: 'Architect',
+    lines: orderLines,
+    previewProductIds,
+    discountPct,
+    subtotal,
+    total,
+    taxLabel: null,
+    taxRatePct: null,
+    brandTotals: calculateBrandTotals({ lines: orderLines, total }),
+    confirmedAt: new Date(),
+    cancelledAt: null,
+    cancellationReason: null,
+    documentUrl: null,
+    ...overrides,
+  };
 }
