@@ -3,6 +3,7 @@ import { doc, serverTimestamp, setDoc, updateDoc, writeBatch } from 'firebase/fi
 import { buildLead, buildQuote, buildQuoteLine } from './builders.js';
 
 const CREATION_TIMESTAMPS = { createdAt: serverTimestamp(), updatedAt: serverTimestamp() };
+const TIMESTAMP_FIELD_BY_STATUS = { sent: 'sentAt', approved: 'approvedAt', rejected: 'rejectedAt' };
 
 /** Drops id, and each field whose override is undefined. */
 function getStoredFields(record) {
@@ -13,6 +14,10 @@ function getStoredFields(record) {
 
 function setLines(batch, firestore, lines) {
   lines.forEach((line) => batch.set(doc(firestore, 'QuoteLine', line.id), getStoredFields(line)));
+}
+
+function deleteLines(batch, firestore, lineIds) {
+  lineIds.forEach((lineId) => batch.delete(doc(firestore, 'QuoteLine', lineId)));
 }
 
 export function createLead({ firestore }, overrides = {}) {
@@ -38,7 +43,25 @@ export function updateDraft(
   const fields = { version: 2, saveId: 'save-2', updatedAt: serverTimestamp(), ...changes };
   const batch = writeBatch(firestore).update(doc(firestore, 'Quote', id), fields);
   setLines(batch, firestore, lines);
-  deletedLineIds.forEach((lineId) => batch.delete(doc(firestore, 'QuoteLine', lineId)));
+  deleteLines(batch, firestore, deletedLineIds);
+  return batch.commit();
+}
+
+/** Sending also requires quote-1 to have a number. */
+export function changeQuoteStatus({ firestore }, status, overrides = {}) {
+  const timestampField = TIMESTAMP_FIELD_BY_STATUS[status];
+  const fields = {
+    status,
+    updatedAt: serverTimestamp(),
+    ...(timestampField && { [timestampField]: serverTimestamp() }),
+    ...overrides,
+  };
+  return updateDoc(doc(firestore, 'Quote/quote-1'), getStoredFields(fields));
+}
+
+export function deleteQuote({ firestore }, { lineIds = ['line-1'] } = {}) {
+  const batch = writeBatch(firestore).delete(doc(firestore, 'Quote/quote-1'));
+  deleteLines(batch, firestore, lineIds);
   return batch.commit();
 }
 

@@ -9,7 +9,13 @@ import {
   updateDoc,
   where,
 } from 'firebase/firestore/lite';
-import { buildCompanySettings, buildPriceList, buildProduct, buildUser } from '../helpers/builders.js';
+import {
+  buildCompanySettings,
+  buildOrder,
+  buildPriceList,
+  buildProduct,
+  buildUser,
+} from '../helpers/builders.js';
 import {
   callers,
   listAllowedCallers,
@@ -23,6 +29,7 @@ import {
   createLead,
   createLine,
   deleteLine,
+  deleteQuote,
   updateDraft,
   updateLead,
   updateLine,
@@ -48,6 +55,7 @@ describe.each([
   ['Product', buildProduct(), ACTIVE_CALLERS, ACTIVE_CALLERS],
   ['CatalogueShard', { id: '0', productsJson: '[]' }, ACTIVE_CALLERS, ACTIVE_CALLERS],
   ['PriceList', buildPriceList(), ACTIVE_CALLERS, ['superAdmin']],
+  ['Order', buildOrder(), ['owner', 'superAdmin'], ['superAdmin']],
   ['Counter', { id: 'Q-2026-27', lastSequenceNumber: 1 }, [], []],
   ['UnknownCollection', { id: 'document-1', ownerId: callers.owner.uid }, [], []],
 ])('%s', (collectionName, record, expectedGetCallers, expectedListCallers) => {
@@ -96,6 +104,12 @@ test('allows only a super admin to read an unassigned price list', async () => {
   expect(await listAllowedForDocument(getDoc, 'PriceList/dealer')).toEqual(['superAdmin']);
 });
 
+test('allows an Order query by ownerId to that owner and a super admin', async () => {
+  const ownerConstraint = where('ownerId', '==', callers.owner.uid);
+
+  expect(await listAllowedForQuery('Order', ownerConstraint)).toEqual(['owner', 'superAdmin']);
+});
+
 describe.each([
   ['Lead', 'Lead/lead-1', []],
   ['Quote', 'Quote/quote-1', [where('status', '==', 'draft')]],
@@ -132,11 +146,16 @@ describe.each([
   test('allows a query across owners only to a super admin', async () => {
     expect(await listAllowedForQuery(collectionName, ...constraints)).toEqual(['superAdmin']);
   });
-
-  test('denies every caller a delete outside a save', async () => {
-    expect(await listAllowedForDocument(deleteDoc, documentPath)).toEqual([]);
-  });
 });
+
+test.each(['Lead/lead-1', 'QuoteLine/line-1'])(
+  'denies every caller deleting only %s',
+  async (documentPath) => {
+    await seedDraft();
+
+    expect(await listAllowedForDocument(deleteDoc, documentPath)).toEqual([]);
+  },
+);
 
 describe.each(Object.entries({ createLead, createDraft, createLine }))('%s', (_, createRecord) => {
   test('is allowed only to the user in ownerId', async () => {
@@ -155,7 +174,7 @@ describe.each(Object.entries({ createLead, createDraft, createLine }))('%s', (_,
   });
 });
 
-describe.each(Object.entries({ updateLead, updateDraft, updateLine, deleteLine }))(
+describe.each(Object.entries({ updateLead, updateDraft, updateLine, deleteLine, deleteQuote }))(
   '%s',
   (_, changeRecord) => {
     test('is allowed only to the owner', async () => {

@@ -39,15 +39,33 @@ test.each([
   ['lineTotal', '16000', '16000.00'],
   ['previousUnitPrice', 950, '950.00'],
   ['previousUnitPrice', undefined, null],
-  ['measurement', { unit: 'acre', area: '155' }, { unit: 'sqft', area: '155' }],
-  ['measurement', { unit: 'sqft', area: '1e6' }, { unit: 'sqft', area: '1076391.0416' }],
-  ['measurement', { unit: 'm2', area: '20', note: '' }, { unit: 'm2', area: '20' }],
   ['ownerId', otherExecutive.uid, owner.uid],
   ['quoteId', 'missing-quote', 'quote-1'],
   ['unknownField', true, undefined],
 ])('denies a line whose %s is %j, and allows %j', async (fieldName, invalidValue, validValue) => {
   await assertFails(createLine(owner, { [fieldName]: invalidValue }));
   await assertSucceeds(createLine(owner, { [fieldName]: validValue }));
+});
+
+describe('measurement', () => {
+  function createMeasuredLine(overrides) {
+    return createLine(owner, { measurement: { ...buildQuoteLine().measurement, ...overrides } });
+  }
+
+  test.each([
+    [{ unit: 'acre' }, { unit: 'sqft' }],
+    [{ area: '1e6' }, { area: '1076391.0416' }],
+    [{ surfaces: 'floor' }, { surfaces: [] }],
+    [{ note: '' }, {}],
+  ])('denies %j, and allows %j', async (invalidFields, validFields) => {
+    await assertFails(createMeasuredLine(invalidFields));
+    await assertSucceeds(createMeasuredLine(validFields));
+  });
+
+  test('limits surfaces to 30 items', async () => {
+    await assertFails(createMeasuredLine({ surfaces: Array(31).fill({}) }));
+    await assertSucceeds(createMeasuredLine({ surfaces: Array(30).fill({}) }));
+  });
 });
 
 test('limits the length of roomName', async () => {

@@ -15,6 +15,7 @@ describe.each(Object.entries({ createDraft, updateDraft }))('%s', (_, saveDraft)
     ['number', 'Q-2627-0001'],
     ['pdfUrl', 'quotes/user-2/quote-2.pdf'],
     ['orderId', 'order-1'],
+    ['convertedOrderId', null],
     ['orderedAt', new Date(0)],
     ['status', 'ordered'],
     ['status', 'approved'],
@@ -79,8 +80,11 @@ test.each([
 test.each([
   ["another user's quote", { ownerId: otherExecutive.uid }],
   ['a revision', { rootQuoteId: 'quote-1' }],
+  ['a draft', { status: 'draft' }],
 ])('denies a revision whose root is %s', async (_, rootOverrides) => {
-  await seedRecords({ Quote: [buildQuote({ id: 'quote-2', ...rootOverrides })] });
+  await seedRecords({
+    Quote: [buildQuote({ status: 'sent' }), buildQuote({ id: 'quote-2', status: 'sent', ...rootOverrides })],
+  });
   const tax = { taxLabel: 'GST', taxRatePct: '18' };
 
   await assertFails(createDraft(owner, { ...tax, rootQuoteId: 'quote-2' }));
