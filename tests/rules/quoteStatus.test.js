@@ -68,10 +68,10 @@ describe.each([
     await assertSucceeds(changeQuoteStatus(owner, toStatus));
   });
 
-  test("must keep a root quote's convertedOrderId", async () => {
-    await seedQuote(fromStatus, { convertedOrderId: 'order-1' });
+  test("must keep a root quote's confirmedOrderId", async () => {
+    await seedQuote(fromStatus, { confirmedOrderId: 'order-1' });
 
-    await assertFails(changeQuoteStatus(owner, toStatus, { convertedOrderId: deleteField() }));
+    await assertFails(changeQuoteStatus(owner, toStatus, { confirmedOrderId: deleteField() }));
     await assertSucceeds(changeQuoteStatus(owner, toStatus));
   });
 });

@@ -15,7 +15,7 @@ describe.each(Object.entries({ createDraft, updateDraft }))('%s', (_, saveDraft)
     ['number', 'Q-2627-0001'],
     ['pdfUrl', 'quotes/user-2/quote-2.pdf'],
     ['orderId', 'order-1'],
-    ['convertedOrderId', null],
+    ['confirmedOrderId', null],
     ['orderedAt', new Date(0)],
     ['status', 'ordered'],
     ['status', 'approved'],
