@@ -1,9 +1,9 @@
-import { Decimal } from './decimal.js';
+import { Decimal, sumDecimals } from './decimal.js';
 
 const MINOR_UNITS_PER_UNIT = 100;
 
 function sumLineTotals(lines) {
-  return Decimal.sum(0, ...lines.map((line) => line.lineTotal));
+  return sumDecimals(lines.map((line) => line.lineTotal));
 }
 
 /**
@@ -27,7 +27,7 @@ export function calculateBrandTotals({ lines, total }) {
     };
   });
   const unallocatedCount = totalMinorUnits
-    .minus(Decimal.sum(...shares.map((share) => share.minorUnits)))
+    .minus(sumDecimals(shares.map((share) => share.minorUnits)))
     .toNumber();
   const roundedUpShares = [...shares]
     .sort((first, second) => second.remainder.comparedTo(first.remainder))

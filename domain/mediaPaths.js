@@ -18,6 +18,11 @@ const MEDIA_PATH_RULES = [
     contentType: 'application/pdf',
     isImmutable: false,
   },
+  {
+    pattern: `documents/(${ID})/orders/${ID}-(?:confirmed|cancelled)\\.pdf`,
+    contentType: 'application/pdf',
+    isImmutable: false,
+  },
 ];
 
 /** Returns { contentType, isImmutable, ownerId }, or null for an invalid path. A shared file has a null ownerId. */
@@ -48,4 +53,8 @@ export function buildLogoPath(contentHash) {
 
 export function buildQuotePdfPath({ id, ownerId, version }) {
   return `documents/${ownerId}/quotes/${id}-v${version}.pdf`;
+}
+
+export function buildOrderPdfPath({ id, ownerId, status }) {
+  return `documents/${ownerId}/orders/${id}-${status}.pdf`;
 }

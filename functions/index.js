@@ -22,6 +22,7 @@ function getMediaStoreConfig() {
 setGlobalOptions({ secrets: [mediaStoreAuthorization] });
 onInit(getMediaStoreConfig);
 
-export const { assignQuoteNumber, exportQuotePdf, serveMedia } = createFunctions({
-  mediaStore: new HttpMediaStore(getMediaStoreConfig),
-});
+export const { assignQuoteNumber, cancelOrder, convertQuote, exportOrderPdf, exportQuotePdf, serveMedia } =
+  createFunctions({
+    mediaStore: new HttpMediaStore(getMediaStoreConfig),
+  });

@@ -1,4 +1,4 @@
-function buildLine(productId, roomName, areaM2, discountPct = '0') {
+export function buildLine(productId, roomName, areaM2, discountPct = '0') {
   return { productId, roomName, areaM2, discountPct };
 }
 

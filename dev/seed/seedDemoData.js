@@ -1,8 +1,10 @@
 import { seedCompany } from './seedCompany.js';
 import { seedLeads } from './seedLeads.js';
+import { seedOrders } from './seedOrders.js';
 import { seedPriceLists } from './seedPriceLists.js';
 import { seedProducts } from './seedProducts.js';
 import { seedQuotes } from './seedQuotes.js';
+import { seedRevision } from './seedRevision.js';
 import { seedUsers } from './seedUsers.js';
 
 /** Fills an empty backend with the demo company's data. onProgress receives one message per step. */
@@ -17,6 +19,9 @@ export async function seedDemoData({ firestore, auth, mediaStore, onProgress = (
     seedUsers(context),
   ]);
   const products = await seedProducts(context, onProgress);
-  onProgress('Saving quotes');
-  await seedQuotes(context, { leads, products, priceLists });
+  onProgress('Saving quotes and orders');
+  const seededRecords = { leads, products, priceLists };
+  await seedQuotes(context, seededRecords);
+  await seedOrders(context, seededRecords);
+  await seedRevision(context, seededRecords);
 }

@@ -9,9 +9,9 @@ import { writeDocuments } from './writeDocuments.js';
 
 const PREVIEW_PRODUCT_COUNT = 4;
 
-function findRecord(records, id) {
+export function findRecord(records, id) {
   const record = records.find((candidate) => candidate.id === id);
-  if (!record) throw new Error(`DEMO_QUOTES refers to id "${id}", which is not in the demo data`);
+  if (!record) throw new Error(`A demo quote refers to id "${id}", which is not in the demo data`);
   return record;
 }
 
@@ -25,10 +25,10 @@ function buildStatusFields({ status, rejectionReason = null }, createdAt) {
 
 function buildQuoteLine(fields, product, priceList) {
   const line = {
-    ...fields,
-    priceListId: priceList.id,
     unitPrice: getUnitPrice(priceList, product.id),
     previousUnitPrice: null,
+    ...fields,
+    priceListId: priceList.id,
     measurement: { unit: 'm2', area: fields.areaM2, surfaces: [] },
     wastePct: DEFAULT_WASTE_PCT,
     boxCoverageM2: product.boxCoverageM2,
@@ -37,8 +37,9 @@ function buildQuoteLine(fields, product, priceList) {
   return { ...line, ...calculateLineTotals(line) };
 }
 
-async function seedQuote(firestore, demoQuote, { leads, products, priceLists }) {
-  const { id, leadId, siteName, priceListId, discountPct = '0' } = demoQuote;
+/** Returns the ID of the quote's owner. */
+export async function seedQuote(firestore, demoQuote, { leads, products, priceLists }) {
+  const { id, leadId, siteName, priceListId, discountPct = '0', rootQuoteId = null } = demoQuote;
   const { ownerId, name: clientName } = findRecord(leads, leadId);
   const priceList = findRecord(priceLists, priceListId);
   const lines = demoQuote.lines.map((line, index) =>
@@ -78,11 +79,12 @@ async function seedQuote(firestore, demoQuote, { leads, products, priceLists }) 
     version: 1,
     saveId: `${id}-save`,
     searchTokens: buildQuoteSearchTokens({ number, clientName, siteName }),
-    rootQuoteId: null,
+    rootQuoteId,
     pdfUrl: null,
     orderId: null,
     orderedAt: null,
   });
+  return ownerId;
 }
 
 /** Saves the oldest quote first, so numbers follow creation dates. */

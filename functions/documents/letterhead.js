@@ -1,4 +1,5 @@
 import { joinDetails } from '../../domain/formatting.js';
+import { formatPhoneNumber } from '../../domain/phoneNumbers.js';
 import { addBackground, arrangeColumns, createRule, createSpacer, padBlock, stackBlocks } from './blocks.js';
 import { appendBlock, appendGap, CONTENT_WIDTH, FOOTER_TOP, PAGE_MARGIN } from './page.js';
 import { COLORS, TEXT_STYLES } from './styles.js';
@@ -6,7 +7,7 @@ import { createSingleLine, createText, createTextLines } from './text.js';
 
 const GAP = 14;
 const MAX_LOGO_SIZE = { width: 110, height: 52 };
-const TITLE_WIDTH = 124;
+const TITLE_WIDTH = 150;
 const PAGE_NUMBER_WIDTH = 80;
 
 function createLogo(pdf, logoBytes) {
@@ -17,7 +18,11 @@ function createLogo(pdf, logoBytes) {
 }
 
 function createCompanyDetails(pdf, { name, address, phone, email, taxId }, width) {
-  const details = [address, joinDetails(phone, email), taxId && `Tax ID ${taxId}`];
+  const details = [
+    address,
+    joinDetails(phone && formatPhoneNumber(phone), email),
+    taxId && `Tax ID ${taxId}`,
+  ];
   return stackBlocks([
     createText(pdf, name, { ...TEXT_STYLES.heading, width }),
     ...details.map((detail) => createText(pdf, detail, { ...TEXT_STYLES.caption, width })),
@@ -48,14 +53,21 @@ function createTitleBlock(pdf, title, fields) {
   ]);
 }
 
-/** logo is PNG bytes or null. dates is a list of { label, value }. */
-export function drawLetterhead(pdf, { company, logo, title, number, dates }) {
+/** logo is PNG bytes or null. fields is a list of { label, value }. */
+export function drawLetterhead(pdf, { company, logo, title, number, fields }) {
   const companyWidth = CONTENT_WIDTH - TITLE_WIDTH - 2 * GAP;
   const companyBlock = padBlock(createCompanyBlock(pdf, company, logo, companyWidth), 8);
-  const titleBlock = createTitleBlock(pdf, title, [{ label: 'Number', value: number }, ...dates]);
+  const titleBlock = createTitleBlock(pdf, title, [{ label: 'Number', value: number }, ...fields]);
   pdf.rect(0, 0, pdf.page.width, 6).fill(COLORS.accent);
   appendBlock(pdf, arrangeColumns([companyBlock, titleBlock], [companyWidth, TITLE_WIDTH], 2 * GAP));
   appendGap(pdf, 18);
+}
+
+export function drawBanner(pdf, text) {
+  const style = { ...TEXT_STYLES.heading, color: COLORS.onAccent, width: CONTENT_WIDTH - 2 * GAP };
+  const content = padBlock(createText(pdf, text, style), 8, GAP);
+  appendBlock(pdf, addBackground(pdf, content, { width: CONTENT_WIDTH, color: COLORS.accent }));
+  appendGap(pdf, GAP);
 }
 
 /** Draws a panel with a column for each { label, name, details } that has any text. */

@@ -1,4 +1,5 @@
 import { AREA_UNIT_LABELS } from '../../domain/area.js';
+import { sumDecimals } from '../../domain/decimal.js';
 import {
   formatArea,
   formatCount,
@@ -9,31 +10,34 @@ import {
   joinDetails,
 } from '../../domain/formatting.js';
 import { calculateAreaRate, calculateSuppliedQuantity } from '../../domain/pricing.js';
-import { arrangeColumns, stackBlocks } from './blocks.js';
+import { arrangeColumns, createSpacer, stackBlocks } from './blocks.js';
+import { groupLinesByRoom } from './groupLinesByRoom.js';
 import { CONTENT_WIDTH } from './page.js';
-import { TEXT_STYLES } from './styles.js';
+import { COLORS, TEXT_STYLES } from './styles.js';
 import { COLUMN_GAP, drawTable } from './table.js';
 import { createSingleLine, createText } from './text.js';
 import { createThumbnail } from './thumbnail.js';
 
 const THUMBNAIL_SIZE = 40;
 const MAX_TYPED_FRACTION_DIGITS = 12;
+const MEASURED_FRACTION_DIGITS = 2;
+const ROOM_SUBTOTAL_WIDTH = 160;
 
-function createProductCell(pdf, { line: { product, roomName }, thumbnail }, layout) {
+function createProductCell(pdf, { line: { product }, thumbnail }, layout) {
   const width = layout.width - THUMBNAIL_SIZE - COLUMN_GAP;
   const captionStyle = { ...TEXT_STYLES.caption, width };
   const description = stackBlocks([
     createText(pdf, product.name, { ...TEXT_STYLES.strong, width }),
     createText(pdf, joinDetails(product.brand, product.code), captionStyle),
     createText(pdf, joinDetails(formatTileSize(product.sizeMm), product.finish), captionStyle),
-    createText(pdf, roomName, { ...captionStyle, weight: 'bold' }),
   ]);
   const image = createThumbnail(pdf, thumbnail, THUMBNAIL_SIZE);
   return arrangeColumns([image, description], [THUMBNAIL_SIZE, width], COLUMN_GAP);
 }
 
 function formatMeasured({ line: { measurement, wastePct }, locale }) {
-  const area = formatNumber(measurement.area, locale, MAX_TYPED_FRACTION_DIGITS);
+  const fractionDigits = measurement.surfaces?.length ? MEASURED_FRACTION_DIGITS : MAX_TYPED_FRACTION_DIGITS;
+  const area = formatNumber(measurement.area, locale, fractionDigits);
   return [`${area} ${AREA_UNIT_LABELS[measurement.unit]}`, `+ ${formatPercent(wastePct, locale)} waste`];
 }
 
@@ -85,12 +89,36 @@ const PRODUCT_COLUMN = {
   createCell: createProductCell,
 };
 
+function createRoomHeading(pdf, { roomName, lines }, { currency, locale }) {
+  const subtotal = sumDecimals(lines.map((line) => line.lineTotal)).toFixed(2);
+  const subtotalText = `Room subtotal ${formatCurrency(subtotal, currency, locale)}`;
+  const nameWidth = CONTENT_WIDTH - ROOM_SUBTOTAL_WIDTH;
+  const cells = [
+    createText(pdf, roomName || 'Other areas', {
+      ...TEXT_STYLES.strong,
+      color: COLORS.accent,
+      width: nameWidth,
+    }),
+    createSingleLine(pdf, subtotalText, {
+      ...TEXT_STYLES.secondary,
+      width: ROOM_SUBTOTAL_WIDTH,
+      align: 'right',
+    }),
+  ];
+  return stackBlocks([createSpacer(8), arrangeColumns(cells, [nameWidth, ROOM_SUBTOTAL_WIDTH])]);
+}
+
 export function drawLineTable(pdf, { lines, thumbnails, totalsBlock, currency, locale }) {
-  const records = lines.map((line) => ({
-    line,
-    thumbnail: thumbnails.get(line.productId),
-    currency,
-    locale,
+  const rooms = groupLinesByRoom(lines);
+  const hasNamedRoom = rooms.some((room) => room.roomName);
+  const sections = rooms.map((room) => ({
+    headingBlock: hasNamedRoom ? createRoomHeading(pdf, room, { currency, locale }) : null,
+    records: room.lines.map((line) => ({
+      line,
+      thumbnail: thumbnails.get(line.productId),
+      currency,
+      locale,
+    })),
   }));
-  drawTable(pdf, { columns: [PRODUCT_COLUMN, ...FIGURE_COLUMNS], records, footerBlock: totalsBlock });
+  drawTable(pdf, { columns: [PRODUCT_COLUMN, ...FIGURE_COLUMNS], sections, footerBlock: totalsBlock });
 }

@@ -14,18 +14,24 @@ function createRow(pdf, columns, cells, ruleStyle) {
   ]);
 }
 
+function createRecordRow(pdf, columns, record) {
+  const cells = columns.map(({ createCell, width, align }) => createCell(pdf, record, { width, align }));
+  return createRow(pdf, columns, cells, { color: COLORS.border });
+}
+
 /**
  * Draws a row per record, and the header on each page. A column is { title, width, align, createCell },
- * where createCell(pdf, record, { width, align }) returns a block. footerBlock stays with the last row.
+ * where createCell(pdf, record, { width, align }) returns a block. A section is { headingBlock, records }.
+ * headingBlock may be null, and stays with the section's first row. footerBlock stays with the last row.
  */
-export function drawTable(pdf, { columns, records, footerBlock }) {
+export function drawTable(pdf, { columns, sections, footerBlock }) {
   const titles = columns.map(({ title, width, align }) =>
     createText(pdf, title, { ...TEXT_STYLES.label, width, align }),
   );
   const header = createRow(pdf, columns, titles, { color: COLORS.accent, thickness: 1 });
-  const rows = records.map((record) => {
-    const cells = columns.map(({ createCell, width, align }) => createCell(pdf, record, { width, align }));
-    return createRow(pdf, columns, cells, { color: COLORS.border });
+  const rows = sections.flatMap(({ headingBlock, records }) => {
+    const [firstRow, ...otherRows] = records.map((record) => createRecordRow(pdf, columns, record));
+    return [headingBlock ? stackBlocks([headingBlock, firstRow]) : firstRow, ...otherRows];
   });
   const rowGroups = [...rows.slice(0, -1), stackBlocks([rows.at(-1), footerBlock])];
 

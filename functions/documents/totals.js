@@ -35,8 +35,8 @@ function createTotalRow(pdf, [label, amount], style, rowWidth) {
   return padBlock(arrangeColumns(cells, [width, width]), 2);
 }
 
-export function createTotalsBlock(pdf, { quote, totals, company }) {
-  const rows = listTotalRows(quote, totals, company.locale);
+export function createTotalsBlock(pdf, { sale, totals, company }) {
+  const rows = listTotalRows(sale, totals, company.locale);
   const payableRow = createTotalRow(pdf, rows.at(-1), PAYABLE_STYLE, TOTALS_WIDTH - 2 * PAYABLE_PADDING);
   const amounts = stackBlocks([
     ...rows.slice(0, -1).map((row) => createTotalRow(pdf, row, TEXT_STYLES.body, TOTALS_WIDTH)),

@@ -1,6 +1,9 @@
 import { getCalendarDate } from '../../domain/calendarDates.js';
 import { formatDocumentNumber, getFinancialPeriod } from '../../domain/financialYear.js';
 
+/** Transactions contend for one counter, so the default of 5 attempts can run out in a burst. */
+export const COUNTER_TRANSACTION_OPTIONS = { maxAttempts: 10 };
+
 /**
  * Returns the next number for prefix in the financial year of instant in timeZone. It writes the counter,
  * so call it after the transaction's other reads.

@@ -1,10 +1,7 @@
 import { buildQuoteSearchTokens } from '../../domain/searchTokens.js';
 import { loadCompanySettings } from '../company/loadCompanySettings.js';
-import { allocateDocumentNumber } from '../numbers/allocateDocumentNumber.js';
+import { allocateDocumentNumber, COUNTER_TRANSACTION_OPTIONS } from '../numbers/allocateDocumentNumber.js';
 import { loadQuote, requireQuoteOwner } from './quoteAccess.js';
-
-// Every quote contends for one counter, so the default of 5 attempts can run out in a burst.
-const TRANSACTION_OPTIONS = { maxAttempts: 10 };
 
 /** Returns the quote's number, assigning one if needed. version is unchanged, so an open editor can still save. */
 export function ensureQuoteNumber({ firestore }, quoteId, timeZone) {
@@ -17,7 +14,7 @@ export function ensureQuoteNumber({ firestore }, quoteId, timeZone) {
     const searchTokens = buildQuoteSearchTokens({ ...quote, number });
     transaction.update(firestore.collection('Quote').doc(quoteId), { number, searchTokens });
     return number;
-  }, TRANSACTION_OPTIONS);
+  }, COUNTER_TRANSACTION_OPTIONS);
 }
 
 export async function assignQuoteNumber(context, { quoteId }) {

@@ -13,7 +13,11 @@ import {
 import { downloadQuotePdf, seedQuotePrerequisites } from '../helpers/quoteExport.js';
 
 const THREE_BOXES = { areaM2: '4.32', wastePct: '0', unitPrice: '840.05', discountPct: '10' };
-const SQUARE_FEET = { areaM2: '14.3999712', wastePct: '0', measurement: { unit: 'sqft', area: '155' } };
+const SQUARE_FEET = {
+  areaM2: '14.3999712',
+  wastePct: '0',
+  measurement: { unit: 'sqft', area: '155', surfaces: [] },
+};
 
 function buildOneBoxLine(unitPrice) {
   return buildQuoteLine({ areaM2: '1', unitPrice });

@@ -19,8 +19,16 @@ export async function seedQuotePrerequisites() {
   return seedUser();
 }
 
-export async function downloadQuotePdf(user) {
-  const { url } = await callFunction('exportQuotePdf', { quoteId: 'quote-1' }, user);
+async function downloadExport(functionName, data, user) {
+  const { url } = await callFunction(functionName, data, user);
   const response = await fetchMedia(url, user);
   return Buffer.from(await response.arrayBuffer());
+}
+
+export function downloadQuotePdf(user) {
+  return downloadExport('exportQuotePdf', { quoteId: 'quote-1' }, user);
+}
+
+export function downloadOrderPdf(orderId, user) {
+  return downloadExport('exportOrderPdf', { orderId }, user);
 }

@@ -1,0 +1,51 @@
+import { joinDetails } from '../../domain/formatting.js';
+import { formatPhoneNumber } from '../../domain/phoneNumbers.js';
+import { drawBanner, drawLetterhead, drawPageFooters, drawParties } from './letterhead.js';
+import { drawLineTable } from './lineTable.js';
+import { drawNotes } from './notes.js';
+import { renderPdf } from './page.js';
+import { createTotalsBlock } from './totals.js';
+
+function listContactDetails({ phone, email }) {
+  return [phone && formatPhoneNumber(phone), email];
+}
+
+function listParties({ sale, lead, salesperson }) {
+  const clientDetails = [lead.name, lead.company, ...listContactDetails(lead)];
+  return [
+    {
+      label: 'Prepared for',
+      name: sale.clientName,
+      details: clientDetails.filter((detail) => detail !== sale.clientName),
+    },
+    { label: 'Site', name: sale.siteName, details: [lead.siteAddress] },
+    { label: 'Prepared by', name: salesperson.name, details: listContactDetails(salesperson) },
+  ];
+}
+
+export function listCompanyNotes(company) {
+  return [
+    { label: 'Tax', text: company.taxNote },
+    { label: 'Terms', text: company.quoteTerms },
+    { label: 'Bank details', text: company.bankDetails },
+  ];
+}
+
+/**
+ * Returns the bytes of a PDF. records.sale is a Quote or an Order, and its logo and thumbnails come from
+ * loadDocumentImages. fields is a list of { label, value }, and notes a list of { label, text }.
+ */
+export function renderSalesDocument(records, { title, fields, notes, bannerText }) {
+  const { sale, lines, totals, company, logo, thumbnails } = records;
+  const numberedTitle = `${title} ${sale.number}`;
+
+  return renderPdf({ title: numberedTitle, author: company.name }, (pdf) => {
+    drawLetterhead(pdf, { company, logo, title, number: sale.number, fields });
+    if (bannerText) drawBanner(pdf, bannerText);
+    drawParties(pdf, listParties(records));
+    const totalsBlock = createTotalsBlock(pdf, { sale, totals, company });
+    drawLineTable(pdf, { lines, thumbnails, totalsBlock, currency: sale.currency, locale: company.locale });
+    drawNotes(pdf, notes);
+    drawPageFooters(pdf, joinDetails(numberedTitle, company.name));
+  });
+}

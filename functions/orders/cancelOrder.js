@@ -1,0 +1,30 @@
+import { FieldValue } from 'firebase-admin/firestore';
+import { warn as logWarning } from 'firebase-functions/logger';
+import { loadQuote } from '../quotes/quoteAccess.js';
+import { loadOrder, requireOrderOwner } from './orderAccess.js';
+
+/** Cancels the order at instant (a Date). An order that is already cancelled is left unchanged. */
+export async function recordCancellation({ firestore, mediaStore, caller }, { orderId, reason, instant }) {
+  const obsoleteUrl = await firestore.runTransaction(async (transaction) => {
+    const order = await loadOrder({ firestore, transaction }, orderId);
+    requireOrderOwner(caller, order);
+    if (order.status === 'cancelled') return null;
+
+    const quote = await loadQuote({ firestore, transaction }, order.quoteId);
+    const rootQuoteReference = firestore.collection('Quote').doc(quote.rootQuoteId ?? quote.id);
+    transaction.update(rootQuoteReference, { confirmedOrderId: FieldValue.delete() });
+    transaction.update(firestore.collection('Order').doc(orderId), {
+      status: 'cancelled',
+      cancelledAt: instant,
+      cancellationReason: reason.trim(),
+      documentUrl: null,
+    });
+    return order.documentUrl;
+  });
+  if (obsoleteUrl) await mediaStore.remove(obsoleteUrl).catch(logWarning);
+}
+
+export async function cancelOrder(context, { orderId, reason }) {
+  await recordCancellation(context, { orderId, reason, instant: new Date() });
+  return { orderId };
+}

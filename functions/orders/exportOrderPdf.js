@@ -1,0 +1,55 @@
+import { warn as logWarning } from 'firebase-functions/logger';
+import { buildOrderPdfPath } from '../../domain/mediaPaths.js';
+import { isSuperAdmin } from '../../domain/roles.js';
+import { loadCompanySettings } from '../company/loadCompanySettings.js';
+import { buildFileName } from '../documents/buildFileName.js';
+import { loadDocumentImages } from '../documents/loadDocumentImages.js';
+import { readRecord } from '../readRecords.js';
+import { loadOrder, requireOrderOwner } from './orderAccess.js';
+
+async function storeOrderPdf(context, order) {
+  const { mediaStore } = context;
+  const [company, lead, salesperson] = await Promise.all([
+    loadCompanySettings(context),
+    readRecord(context, 'Lead', order.leadId),
+    readRecord(context, 'User', order.ownerId),
+  ]);
+  const images = await loadDocumentImages(mediaStore, company, order.lines);
+  // Imported on first use, so that other functions start without loading pdfkit.
+  const { renderOrderPdf } = await import('./renderOrderPdf.js');
+  const bytes = await renderOrderPdf({ order, lead, salesperson, company, ...images });
+  const { url } = await mediaStore.put({ bytes, contentType: 'application/pdf' }, buildOrderPdfPath(order));
+  return url;
+}
+
+/** Returns false, and writes nothing, if the stored status is no longer order.status. */
+function setDocumentUrl({ firestore }, order, documentUrl) {
+  return firestore.runTransaction(async (transaction) => {
+    const storedOrder = await loadOrder({ firestore, transaction }, order.id);
+    const isCurrent = storedOrder.status === order.status;
+    if (isCurrent) transaction.update(firestore.collection('Order').doc(order.id), { documentUrl });
+    return isCurrent;
+  });
+}
+
+/** Returns the URL of the document for the order's current status, generating the file if it is missing. */
+export async function ensureOrderPdf(context, orderId) {
+  const order = await loadOrder(context, orderId);
+  if (order.documentUrl && (await context.mediaStore.get(order.documentUrl))) return order.documentUrl;
+
+  const url = await storeOrderPdf(context, order);
+  if (await setDocumentUrl(context, order, url)) return url;
+  // The order was cancelled during rendering. Cancellation is final, so this recurses at most once.
+  await context.mediaStore.remove(url).catch(logWarning);
+  return ensureOrderPdf(context, orderId);
+}
+
+export async function exportOrderPdf(context, { orderId }) {
+  const order = await loadOrder(context, orderId);
+  if (!isSuperAdmin(context.caller)) requireOrderOwner(context.caller, order);
+  const prefix = order.status === 'cancelled' ? `${order.number} Cancelled` : order.number;
+  return {
+    url: await ensureOrderPdf(context, orderId),
+    fileName: buildFileName(`${prefix} ${order.clientName}`, 'pdf'),
+  };
+}

@@ -1,0 +1,131 @@
+import { cancelOrder } from '../../functions/orders/cancelOrder.js';
+import { confirmOrder } from '../../functions/orders/convertQuote.js';
+import { firestore, mediaStore, readDocument, seedDocuments, seedQuote } from '../helpers/backend.js';
+import { buildProduct, buildQuoteLine } from '../helpers/builders.js';
+import { seedQuotePrerequisites } from '../helpers/quoteExport.js';
+
+const OWNER_CONTEXT = { firestore, mediaStore, caller: { id: 'user-1' } };
+// 23:59 on validUntil in Asia/Kolkata
+const LAST_VALID_MINUTE = new Date('2026-06-15T18:29:00Z');
+
+beforeEach(() => seedQuotePrerequisites());
+
+function seedApprovedQuote(overrides) {
+  return seedQuote({ status: 'approved', number: 'Q-2627-0007', validUntil: '2026-06-15', ...overrides });
+}
+
+function seedApprovedRevision() {
+  const lines = [buildQuoteLine({ id: 'line-2', quoteId: 'quote-2' })];
+  return seedApprovedQuote({ id: 'quote-2', rootQuoteId: 'quote-1', lines });
+}
+
+function runConversion(overrides, context = OWNER_CONTEXT) {
+  return confirmOrder(context, { quoteId: 'quote-1', instant: LAST_VALID_MINUTE, ...overrides });
+}
+
+async function countOrders() {
+  return (await firestore.collection('Order').get()).size;
+}
+
+test('confirms an order in the last valid minute, and marks the quote ordered and the lead won', async () => {
+  await seedApprovedQuote();
+
+  const orderId = await runConversion();
+
+  expect(await readDocument(`Order/${orderId}`)).toMatchObject({
+    number: 'SO-2627-0001',
+    status: 'confirmed',
+    quoteNumber: 'Q-2627-0007',
+    region: 'West',
+    channel: 'Architect',
+    total: '16000.00',
+    lines: [{ id: 'line-1', boxes: 16, product: { name: 'Statuario Gold' } }],
+  });
+  expect(await readDocument('Quote/quote-1')).toMatchObject({
+    status: 'ordered',
+    orderId,
+    confirmedOrderId: orderId,
+  });
+  expect(await readDocument('Lead/lead-1')).toMatchObject({ status: 'won' });
+});
+
+test('refuses a quote at midnight after validUntil in the company time zone', async () => {
+  await seedApprovedQuote();
+
+  await expect(runConversion({ instant: new Date('2026-06-15T18:30:00Z') })).rejects.toThrow(
+    'status expired',
+  );
+});
+
+test('gives 20 simultaneous conversions and a retry one order', async () => {
+  await seedApprovedQuote();
+
+  const orderIds = await Promise.all(Array.from({ length: 20 }, () => runConversion()));
+  const retryOrderId = await runConversion();
+
+  expect([...new Set(orderIds)]).toEqual([retryOrderId]);
+  expect(await countOrders()).toBe(1);
+});
+
+test.each([
+  ['status draft', { status: 'draft' }],
+  ['status sent', { status: 'sent' }],
+  ['status rejected', { status: 'rejected' }],
+  ['boxes 30', { lines: [buildQuoteLine({ boxes: 30 })] }],
+  ['lineTotal 1.00', { lines: [buildQuoteLine({ lineTotal: '1.00' })] }],
+  ['total 1.00', { total: '1.00' }],
+  ['priceListId dealer', { lines: [buildQuoteLine({ priceListId: 'dealer' })] }],
+])('refuses a quote with %s', async (expectedMessage, overrides) => {
+  await seedApprovedQuote(overrides);
+
+  await expect(runConversion()).rejects.toThrow(expectedMessage);
+  expect(await countOrders()).toBe(0);
+});
+
+test("refuses a super admin another user's quote", async () => {
+  await seedApprovedQuote();
+  const adminContext = { firestore, caller: { id: 'user-2', role: 'super_admin' } };
+
+  await expect(runConversion({}, adminContext)).rejects.toMatchObject({ code: 'permission-denied' });
+});
+
+test('stores brand totals that sum to the total for any brand text', async () => {
+  await seedDocuments('Product', [
+    buildProduct({ id: 'first', brand: '__proto__' }),
+    buildProduct({ id: 'second', brand: 'A.B' }),
+  ]);
+  const lines = ['first', 'second'].map((id) =>
+    buildQuoteLine({ id, productId: id, areaM2: '1', unitPrice: '1000.05' }),
+  );
+  await seedApprovedQuote({ lines, discountPct: '10' });
+
+  const order = await readDocument(`Order/${await runConversion()}`);
+
+  expect(order.total).toBe('1800.09');
+  expect(order.brandTotals).toEqual({ '~__proto__': '900.05', 'A.B': '900.04' });
+});
+
+test.each([
+  ['quote-1', 'quote-2'],
+  ['quote-2', 'quote-1'],
+])('after %s is ordered, refuses %s of the same revision chain', async (firstId, secondId) => {
+  await Promise.all([seedApprovedQuote(), seedApprovedRevision()]);
+  await runConversion({ quoteId: firstId });
+
+  await expect(runConversion({ quoteId: secondId })).rejects.toThrow('has confirmedOrderId');
+});
+
+test('converts a revision after a cancellation, and a repeated cancellation changes nothing', async () => {
+  await Promise.all([seedApprovedQuote(), seedApprovedRevision()]);
+  const orderId = await runConversion();
+  await cancelOrder(OWNER_CONTEXT, { orderId, reason: 'Wrong shade' });
+
+  const confirmedOrderId = await runConversion({ quoteId: 'quote-2' });
+  await cancelOrder(OWNER_CONTEXT, { orderId, reason: 'Retry' });
+
+  expect(await readDocument('Quote/quote-1')).toMatchObject({ status: 'ordered', orderId, confirmedOrderId });
+  expect(await readDocument(`Order/${orderId}`)).toMatchObject({
+    status: 'cancelled',
+    cancellationReason: 'Wrong shade',
+  });
+});

@@ -1,0 +1,115 @@
+import {
+  callFunction,
+  mediaStore,
+  readDocument,
+  seedDocuments,
+  seedQuote,
+  seedUser,
+} from '../helpers/backend.js';
+import { buildLead, buildOrder, buildQuoteLine } from '../helpers/builders.js';
+import { extractPdfPages, extractPdfText } from '../helpers/pdfText.js';
+import { downloadOrderPdf, seedQuotePrerequisites } from '../helpers/quoteExport.js';
+
+const THREE_BOXES = { areaM2: '4.32', wastePct: '0', unitPrice: '840.05', discountPct: '10' };
+
+let owner;
+
+beforeEach(async () => {
+  owner = await seedQuotePrerequisites();
+});
+
+async function convertApprovedQuote(overrides) {
+  await seedQuote({ status: 'approved', ...overrides });
+  const { orderId } = await callFunction('convertQuote', { quoteId: 'quote-1' }, owner);
+  return orderId;
+}
+
+test('conversion stores a confirmation with room subtotals, tax and formatted phone numbers', async () => {
+  await seedDocuments('Lead', [buildLead({ phone: '+919000000011' })]);
+  const lines = ['Bath', 'bath '].map((roomName, index) =>
+    buildQuoteLine({ ...THREE_BOXES, id: `line-${index}`, roomName }),
+  );
+
+  const orderId = await convertApprovedQuote({ lines, taxLabel: 'GST', taxRatePct: '18' });
+
+  const { documentUrl, total } = await readDocument(`Order/${orderId}`);
+  const text = extractPdfText((await mediaStore.get(documentUrl)).bytes);
+  expect(total).toBe('4536.28');
+  expect(text).toMatch(/Quotation Q-\d{4}-0001/);
+  expect(text).toContain('+91 90000 00011');
+  expect(text).toContain('Bath Room subtotal ₹4,536.28');
+  expect(text.match(/₹2,268\.14/g)).toHaveLength(2);
+  expect(text).toContain('Total ₹4,536.28 GST 18% ₹816.53 Total with tax ₹5,352.81');
+});
+
+test('keeps the order when the media store fails, and generates the document on download', async () => {
+  await mediaStore.setFault({ isFailing: true });
+  const orderId = await convertApprovedQuote();
+  await mediaStore.setFault({});
+
+  expect(await readDocument(`Order/${orderId}`)).toMatchObject({ status: 'confirmed', documentUrl: null });
+  expect(extractPdfText(await downloadOrderPdf(orderId, owner))).toContain('Order confirmation');
+});
+
+test('replaces the confirmation with a document that states the cancellation', async () => {
+  const orderId = await convertApprovedQuote();
+
+  await callFunction('cancelOrder', { orderId, reason: 'Wrong shade' }, owner);
+
+  const text = extractPdfText(await downloadOrderPdf(orderId, owner));
+  expect(text).toMatch(/This order was cancelled on .* Wrong shade/);
+  expect(text).not.toContain('Order confirmation');
+});
+
+test('keeps each room heading on the page of its first line', async () => {
+  const lines = Array.from({ length: 30 }, (_, index) => buildQuoteLine({ roomName: `Suite ${index}` }));
+  await seedDocuments('Order', [buildOrder({ lines })]);
+
+  const pages = extractPdfPages(await downloadOrderPdf('order-1', owner));
+
+  const headedRows = pages.flatMap((page) => [...page.matchAll(/Room subtotal ₹16,000\.00 Statuario Gold/g)]);
+  expect(headedRows).toHaveLength(30);
+});
+
+test('prints a measured area with two decimals', async () => {
+  const surfaces = [
+    { kind: 'floor', length: '3.25', lengthInches: '0', width: '2.15', widthInches: '0', count: '1' },
+  ];
+  const line = buildQuoteLine({ areaM2: '6.9875', measurement: { unit: 'm2', area: '6.9875', surfaces } });
+  await seedDocuments('Order', [buildOrder({ lines: [line] })]);
+
+  expect(extractPdfText(await downloadOrderPdf('order-1', owner))).toContain('Statuario Gold 6.99 m²');
+});
+
+describe('an existing order', () => {
+  beforeEach(() => seedDocuments('Order', [buildOrder()]));
+
+  test('is exported for a super admin', async () => {
+    const admin = await seedUser({ id: 'user-2', role: 'super_admin' });
+
+    expect(await callFunction('exportOrderPdf', { orderId: 'order-1' }, admin)).toEqual({
+      url: 'documents/user-1/orders/order-1-confirmed.pdf',
+      fileName: 'SO-2627-0001 Banyan Design Studio.pdf',
+    });
+  });
+
+  test.each([
+    ['exportOrderPdf', 'partner', {}],
+    ['cancelOrder', 'super_admin', { reason: 'Wrong shade' }],
+  ])('denies %s to a %s who is not its owner', async (functionName, role, data) => {
+    const otherUser = await seedUser({ id: 'user-2', role });
+
+    await expect(
+      callFunction(functionName, { orderId: 'order-1', ...data }, otherUser),
+    ).rejects.toMatchObject({ code: 'permission-denied' });
+  });
+
+  test.each([
+    ['blank', ' '],
+    ['5001 characters', 'a'.repeat(5001)],
+  ])('is not cancelled when reason is %s', async (_name, reason) => {
+    await expect(callFunction('cancelOrder', { orderId: 'order-1', reason }, owner)).rejects.toMatchObject({
+      code: 'invalid-argument',
+    });
+  });
+});
