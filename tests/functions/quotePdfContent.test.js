@@ -154,7 +154,7 @@ describe('60 lines with long names and long terms', () => {
   });
 
   test('ends each row on the page where it starts', () => {
-    expect(countPerPage('Terrace')).toEqual(countPerPage('Statuario'));
+    expect(countPerPage('mm · Polished')).toEqual(countPerPage('Statuario'));
   });
 
   test('repeats the header on each page that has rows', () => {
