@@ -84,6 +84,7 @@ export default defineConfig([
   globalIgnores(['dist/', 'android/', 'ios/', '**/.expo/', 'dev/.cache/', 'dev/.data/']),
   expoConfig,
   importRestrictions,
+  { rules: { 'import/named': 'error' }, settings: { 'import/ignore': ['node_modules'] } },
   {
     files: ['{benchmarks,dev,functions,scripts,tests}/**', '*.config.{js,cjs}'],
     languageOptions: { globals: globals.node },

@@ -28,6 +28,12 @@ export function buildQueryTokens(searchText) {
   return tokens.reverse().sort((first, second) => second.length - first.length);
 }
 
+/** The same match as a token query, for records that are already in memory. */
+export function matchesSearchText(texts, searchText) {
+  const tokens = buildSearchTokens(texts);
+  return buildQueryTokens(searchText).every((token) => tokens.includes(token));
+}
+
 export function buildQuoteSearchTokens({ number, clientName, siteName }) {
   const unpaddedSequenceNumber = number?.replace(/^.*-0*/, '');
   return buildSearchTokens([number, unpaddedSequenceNumber, clientName, siteName]);

@@ -3,6 +3,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { MoreScreen } from '../screens/account/MoreScreen.js';
 import { CatalogueScreen } from '../screens/catalogue/CatalogueScreen.js';
 import { ProductDetailScreen } from '../screens/catalogue/ProductDetailScreen.js';
+import { OrderDetailScreen } from '../screens/orders/OrderDetailScreen.js';
+import { OrdersScreen } from '../screens/orders/OrdersScreen.js';
 import { NewQuoteScreen } from '../screens/quotes/NewQuoteScreen.js';
 import { QuoteScreen } from '../screens/quotes/QuoteScreen.js';
 import { QuotesScreen } from '../screens/quotes/QuotesScreen.js';
@@ -13,6 +15,7 @@ const Stack = createStackNavigator();
 /** Every tab's stack has these screens, so Back always returns to where the user came from. */
 const DETAIL_SCREENS = {
   NewQuote: NewQuoteScreen,
+  OrderDetail: OrderDetailScreen,
   ProductDetail: ProductDetailScreen,
   Quote: QuoteScreen,
 };
@@ -34,4 +37,4 @@ function createTabStack(ownScreens) {
 
 export const CatalogueStack = createTabStack({ Catalogue: CatalogueScreen });
 export const QuotesStack = createTabStack({ Quotes: QuotesScreen });
-export const MoreStack = createTabStack({ More: MoreScreen });
+export const MoreStack = createTabStack({ More: MoreScreen, Orders: OrdersScreen });

@@ -1,7 +1,7 @@
-import { where } from 'firebase/firestore/lite';
-import { EXPIRABLE_STATUSES } from '../domain/quoteStatus.js';
-import { fetchPage } from './paging.js';
-import { filterByOwner, findRecord, listRecords } from './records.js';
+import { orderBy, where } from 'firebase/firestore/lite';
+import { EXPIRABLE_STATUSES, QUOTE_STATUS_LABELS } from '../domain/quoteStatus.js';
+import { searchPage } from './paging.js';
+import { countRecords, filterByOwner, findRecord, listRecords } from './records.js';
 
 /** Mirrors getQuoteStatus, so each quote is in exactly one tab. */
 function buildStatusQuery(status, currentDate) {
@@ -16,14 +16,23 @@ function buildStatusQuery(status, currentDate) {
   return { filters: [where('status', '==', status)], orderField: 'updatedAt', direction: 'desc' };
 }
 
-export function readQuotePage(firestore, { ownerId, status, currentDate, cursor }) {
-  const { filters, ...ordering } = buildStatusQuery(status, currentDate);
-  return fetchPage(firestore, {
-    collectionName: 'Quote',
-    filters: [...filterByOwner(ownerId), ...filters],
-    ...ordering,
-    cursor,
+const ANY_STATUS_QUERY = { filters: [], orderField: 'updatedAt' };
+
+/** Reads the quotes in one status, or those of any status that match searchText. */
+export function readQuotePage(firestore, { ownerId, status, currentDate, searchText = '', cursor }) {
+  const statusQuery = status ? buildStatusQuery(status, currentDate) : ANY_STATUS_QUERY;
+  const filters = [...filterByOwner(ownerId), ...statusQuery.filters];
+  return searchPage(firestore, { ...statusQuery, collectionName: 'Quote', filters, searchText, cursor });
+}
+
+export async function countQuotesByStatus(firestore, { ownerId, currentDate }) {
+  const countEntries = Object.keys(QUOTE_STATUS_LABELS).map(async (status) => {
+    const { filters, orderField, direction } = buildStatusQuery(status, currentDate);
+    // With the list's ordering, the count uses the list's index.
+    const constraints = [...filterByOwner(ownerId), ...filters, orderBy(orderField, direction)];
+    return [status, await countRecords(firestore, 'Quote', ...constraints)];
   });
+  return Object.fromEntries(await Promise.all(countEntries));
 }
 
 /** Returns the quote with `lines` in order, or null. ownerId lets both reads run at once. */

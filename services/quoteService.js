@@ -1,6 +1,7 @@
 import { generateId } from '../domain/ids.js';
-import { findQuoteWithLines, readQuotePage } from './quoteQueries.js';
-import { commitDraft } from './quoteWrites.js';
+import { countQuotesByStatus, findQuoteWithLines, readQuotePage } from './quoteQueries.js';
+import { commitDeletion, commitDraft, commitStatus } from './quoteWrites.js';
+import { getRecord } from './records.js';
 import { ServiceError } from './ServiceError.js';
 
 export function createQuoteService({ firestore, callBackend, callFunction }) {
@@ -43,8 +44,31 @@ export function createQuoteService({ firestore, callBackend, callFunction }) {
     return { ...quote, number };
   }
 
+  const getQuoteSummary = (quoteId) => callBackend(() => getRecord(firestore, 'Quote', quoteId));
+
+  async function changeStatus({ quote, ...statusFields }) {
+    if (quote.number === null) await callFunction('assignQuoteNumber', { quoteId: quote.id });
+    try {
+      await callBackend(() => commitStatus(firestore, quote.id, statusFields));
+    } catch (error) {
+      // Rules deny the retry of a change whose response was lost.
+      const isCommitted =
+        error.code !== 'offline' && (await getQuoteSummary(quote.id)).status === statusFields.status;
+      if (!isCommitted) throw error;
+    }
+  }
+
+  async function deleteDraft(quoteKey) {
+    const quote = await findQuoteWithLines(firestore, quoteKey);
+    if (quote) await commitDeletion(firestore, quote);
+  }
+
   return {
     getQuote,
+    getQuoteSummary,
+    changeStatus,
+    deleteDraft: (quoteKey) => callBackend(() => deleteDraft(quoteKey)),
+    countQuotes: (options) => callBackend(() => countQuotesByStatus(firestore, options)),
     saveDraft,
     listQuotes: (options) => callBackend(() => readQuotePage(firestore, options)),
     exportPdf: (quoteId) => callFunction('exportQuotePdf', { quoteId }, { isLongRunning: true }),

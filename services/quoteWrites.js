@@ -1,9 +1,10 @@
 import isEqual from 'fast-deep-equal';
-import { doc, serverTimestamp, writeBatch } from 'firebase/firestore/lite';
+import { doc, serverTimestamp, updateDoc, writeBatch } from 'firebase/firestore/lite';
 import { calculateLineTotals, calculateQuoteTotals } from '../domain/pricing.js';
 import { buildQuoteSearchTokens } from '../domain/searchTokens.js';
 
 const PREVIEW_PRODUCT_COUNT = 4;
+const STATUS_TIMESTAMP_FIELDS = { sent: 'sentAt', approved: 'approvedAt', rejected: 'rejectedAt' };
 
 function buildEditableFields(draft, savedQuote, saveId) {
   const { leadId, clientName, siteName, priceListId, currency, validUntil, discountPct, lines } = draft;
@@ -72,4 +73,19 @@ export async function commitDraft(firestore, { draft, savedQuote, saveId }) {
   await batch.commit();
 
   return { ...creationFields, ...savedQuote, ...editableFields, id: draft.id, lines: draft.lines };
+}
+
+/** statusFields are status and, for a rejection, rejectionReason. */
+export function commitStatus(firestore, quoteId, statusFields) {
+  return updateDoc(doc(firestore, 'Quote', quoteId), {
+    ...statusFields,
+    [STATUS_TIMESTAMP_FIELDS[statusFields.status]]: serverTimestamp(),
+    updatedAt: serverTimestamp(),
+  });
+}
+
+export function commitDeletion(firestore, quote) {
+  const batch = writeBatch(firestore).delete(doc(firestore, 'Quote', quote.id));
+  for (const line of quote.lines) batch.delete(doc(firestore, 'QuoteLine', line.id));
+  return batch.commit();
 }

@@ -17,7 +17,7 @@ async function runServiceCall(serviceCall, { extra: services, dispatch }) {
 /** Each area injects its own endpoints. */
 export const api = createApi({
   baseQuery: runServiceCall,
-  tagTypes: ['FailedQuery', 'Lead', 'PriceList', 'Product', 'Quote', 'Session'],
+  tagTypes: ['FailedQuery', 'Lead', 'Order', 'PriceList', 'Product', 'Quote', 'Session', 'User'],
   endpoints: () => ({}),
 });
 

@@ -1,13 +1,36 @@
 import { useNavigation } from '@react-navigation/native';
+import { countDaysBetween } from '../../domain/calendarDates.js';
+import { formatCalendarDate, formatCount } from '../../domain/formatting.js';
+import { EXPIRABLE_STATUSES } from '../../domain/quoteStatus.js';
+import { useSession } from '../../hooks/useSession.js';
+import { Badge } from '../ui/index.js';
 import { QuoteStatusBadge } from './QuoteStatusBadge.js';
 import { SalesDocumentCard } from './SalesDocumentCard.js';
 
-export function QuoteCard({ quote }) {
+const EXPIRY_WARNING_DAY_COUNT = 3;
+
+function ValidityBadge({ validUntil }) {
+  const remainingDayCount = countDaysBetween(useSession().currentDate, validUntil);
+  const dateLabel = formatCalendarDate(validUntil, 'd MMM');
+
+  if (remainingDayCount < 0)
+    return <Badge tone="warning" label={`Expired ${formatCalendarDate(validUntil)}`} />;
+  if (remainingDayCount === 0) return <Badge tone="warning" label="Expires today" />;
+  if (remainingDayCount > EXPIRY_WARNING_DAY_COUNT) return <Badge label={`Valid until ${dateLabel}`} />;
+  return <Badge tone="warning" label={`Expires in ${formatCount(remainingDayCount, 'day')}`} />;
+}
+
+/** In a status tab the status is known, so the badge shows the validity where that matters. */
+export function QuoteCard({ quote, isInStatusTab }) {
   const navigation = useNavigation();
+  const showsValidity = isInStatusTab && EXPIRABLE_STATUSES.includes(quote.status);
+
   return (
     <SalesDocumentCard
       record={quote}
-      badge={<QuoteStatusBadge quote={quote} />}
+      badge={
+        showsValidity ? <ValidityBadge validUntil={quote.validUntil} /> : <QuoteStatusBadge quote={quote} />
+      }
       onPress={() => navigation.navigate('Quote', { quoteId: quote.id })}
     />
   );

@@ -2,6 +2,7 @@ import { useProductsById } from '../../hooks/useCatalogue.js';
 import { ListCard } from '../ui/index.js';
 import { QuoteLineRow } from './QuoteLineRow.js';
 
+/** An order's line carries its product as it was when ordered. */
 export function QuoteLineList({ lines, currency, onPressLine }) {
   const productsById = useProductsById();
 
@@ -11,7 +12,7 @@ export function QuoteLineList({ lines, currency, onPressLine }) {
         <QuoteLineRow
           key={line.id}
           line={line}
-          product={productsById.get(line.productId)}
+          product={line.product ?? productsById.get(line.productId)}
           currency={currency}
           onPress={onPressLine}
         />

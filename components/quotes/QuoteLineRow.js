@@ -12,7 +12,7 @@ import { calculateLineTotals } from '../../domain/pricing.js';
 import { useSession } from '../../hooks/useSession.js';
 import { spacing } from '../../theme/index.js';
 import { Thumbnail } from '../media/MediaImage.js';
-import { Column, Row, SecondaryText, Text, Touchable } from '../ui/index.js';
+import { Badge, Column, Row, SecondaryText, Text, Touchable } from '../ui/index.js';
 
 /** product is undefined until the catalogue loads. Without onPress the row is read-only. */
 export const QuoteLineRow = memo(function QuoteLineRow({ line, product, currency, onPress }) {
@@ -39,6 +39,14 @@ export const QuoteLineRow = memo(function QuoteLineRow({ line, product, currency
           <Text variant="detailStrong">{formatCount(boxes, 'box', 'boxes')}</Text>
           {` × ${joinDetails(formatPrice(line.unitPrice, currency, locale), discount)}`}
         </SecondaryText>
+        {line.previousUnitPrice !== null && (
+          <Row>
+            <Badge
+              tone="warning"
+              label={`Was ${formatPrice(line.previousUnitPrice, currency, locale)} / box`}
+            />
+          </Row>
+        )}
       </Column>
     </Container>
   );

@@ -1,19 +1,11 @@
-import { AREA_UNIT_LABELS } from '../../domain/area.js';
 import { formatCurrency, formatNumber, formatPrice, joinDetails } from '../../domain/formatting.js';
 import { calculateLineTotals } from '../../domain/pricing.js';
 import { useProductsById } from '../../hooks/useCatalogue.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useSession } from '../../hooks/useSession.js';
 import { Thumbnail } from '../media/MediaImage.js';
-import {
-  ConfirmSheet,
-  FormSheet,
-  IconButton,
-  Row,
-  SegmentedControl,
-  TextField,
-  useOpenSheet,
-} from '../ui/index.js';
+import { ConfirmSheet, FormSheet, IconButton, Row, TextField, useOpenSheet } from '../ui/index.js';
+import { AreaFields } from './AreaFields.js';
 import { SuppliedQuantity } from './SuppliedQuantity.js';
 import { useQuoteLineForm } from './useQuoteLineForm.js';
 
@@ -44,11 +36,6 @@ export function QuoteLineSheet({ line, currency, onSubmit, onRemove, onClose }) 
     onRemove();
   }
 
-  function changeUnit(unit) {
-    form.setValue('unit', unit, { shouldDirty: true });
-    if (input.area !== '') form.trigger('area');
-  }
-
   return (
     <FormSheet
       title={product?.name ?? 'Product'}
@@ -59,24 +46,7 @@ export function QuoteLineSheet({ line, currency, onSubmit, onRemove, onClose }) 
       submitLabel={joinDetails(onRemove ? 'Update line' : 'Add to quote', lineTotal)}
       onSubmit={submitLine}
     >
-      <SegmentedControl
-        label="Area unit"
-        labelsByValue={AREA_UNIT_LABELS}
-        value={input.unit}
-        onChange={changeUnit}
-      />
-      <Row align="flex-start">
-        <TextField
-          form={form}
-          name="area"
-          label="Area"
-          type="decimal"
-          unit={AREA_UNIT_LABELS[input.unit]}
-          autoFocus={!onRemove}
-          fill
-        />
-        <TextField form={form} name="roomName" label="Room" placeholder="Optional" fill />
-      </Row>
+      <AreaFields form={form} input={input} measuredLine={measuredLine} autoFocus={!onRemove} />
       <Row align="flex-start">
         <TextField form={form} name="wastePct" label="Waste" type="decimal" unit="%" fill />
         <TextField form={form} name="discountPct" label="Discount" type="decimal" unit="%" fill />

@@ -1,10 +1,11 @@
 import { formatCurrency } from '../../domain/formatting.js';
 import { useProductsById } from '../../hooks/useCatalogue.js';
 import { useSession } from '../../hooks/useSession.js';
+import { OwnerName } from '../account/OwnerName.js';
 import { Thumbnail } from '../media/MediaImage.js';
 import { Card, Column, Divider, Row, SecondaryText, Text } from '../ui/index.js';
 
-/** The list card of a numbered record with a client, products and a total. */
+/** The list card of a quote or an order. */
 export function SalesDocumentCard({ record, badge, onPress }) {
   const { locale } = useSession().company;
   const productsById = useProductsById();
@@ -22,6 +23,7 @@ export function SalesDocumentCard({ record, badge, onPress }) {
           {record.clientName}
         </Text>
         {record.siteName !== '' && <SecondaryText numberOfLines={1}>{record.siteName}</SecondaryText>}
+        <OwnerName ownerId={record.ownerId} />
       </Column>
       <Divider />
       <Row justify="space-between" wrap>

@@ -1,18 +1,20 @@
 import { StyleSheet } from 'react-native';
 import { formatCount, formatCurrency, joinDetails } from '../../domain/formatting.js';
 import { useSession } from '../../hooks/useSession.js';
-import { Column, SecondaryText, Text } from '../ui/index.js';
+import { Column, Row, SecondaryText, Text } from '../ui/index.js';
 
-/** The total at the start of an ActionBar. */
-export function TotalSummary({ totals, currency }) {
+/** The total in an ActionBar: beside its buttons or, with isInline, on one line above them. */
+export function TotalSummary({ totals, currency, isInline }) {
   const { locale } = useSession().company;
   const amount = formatCurrency(totals.total, currency, locale);
+  const label = totals.taxAmount === null ? 'Total' : 'Before tax';
+  const Container = isInline ? Row : Column;
 
   return (
-    <Column accessible aria-label={`Total ${amount}`} style={styles.summary}>
-      <SecondaryText>{joinDetails('Total', formatCount(totals.boxCount, 'box', 'boxes'))}</SecondaryText>
+    <Container accessible aria-label={`${label} ${amount}`} justify="space-between" style={styles.summary}>
+      <SecondaryText>{joinDetails(label, formatCount(totals.boxCount, 'box', 'boxes'))}</SecondaryText>
       <Text variant="heading">{amount}</Text>
-    </Column>
+    </Container>
   );
 }
 

@@ -42,6 +42,15 @@ export function TotalsCard({ quote, totals, discountField }) {
       )}
       <Divider />
       <AmountRow label="Total" amount={formatAmount(totals.total)} isTotal />
+      {quote.taxRatePct !== null && (
+        <>
+          <AmountRow
+            label={`${quote.taxLabel ?? 'Tax'} ${formatPercent(quote.taxRatePct, locale)}`}
+            amount={formatAmount(totals.taxAmount)}
+          />
+          <AmountRow label="Total with tax" amount={formatAmount(totals.totalWithTax)} isTotal />
+        </>
+      )}
     </Card>
   );
 }

@@ -3,29 +3,44 @@ import { useMemo } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { convertAreaToM2 } from '../../domain/area.js';
 import { formatDecimalInput } from '../../domain/decimalInput.js';
+import { calculateRoomArea } from '../../domain/roomMeasurement.js';
 import { castIfValid } from '../../domain/schemas/fields.js';
 import { buildQuoteLineSchema } from '../../domain/schemas/quoteSchemas.js';
 import { useSession } from '../../hooks/useSession.js';
 
+const SIDE_FIELD_NAMES = ['length', 'lengthInches', 'width', 'widthInches'];
+
+export function buildSurfaceInput(kind) {
+  return { kind, length: '', lengthInches: '', width: '', widthInches: '', count: '1' };
+}
+
+function formatSurfaceInput(surface, locale) {
+  const sideEntries = SIDE_FIELD_NAMES.map((name) => [name, formatDecimalInput(surface[name], locale)]);
+  return { ...surface, ...Object.fromEntries(sideEntries) };
+}
+
 function buildInput(line, { areaUnit, locale }) {
+  const { unit, area, surfaces } = line.measurement ?? { unit: areaUnit, area: '', surfaces: [] };
+  const isMeasured = surfaces.length > 0;
+
   return {
     roomName: line.roomName,
-    unit: line.measurement?.unit ?? areaUnit,
-    area: formatDecimalInput(line.measurement?.area ?? '', locale),
+    unit,
+    isMeasured,
+    area: formatDecimalInput(area, locale),
+    surfaces: isMeasured
+      ? surfaces.map((surface) => formatSurfaceInput(surface, locale))
+      : [buildSurfaceInput('floor')],
     wastePct: formatDecimalInput(line.wastePct, locale),
     discountPct: formatDecimalInput(line.discountPct, locale),
   };
 }
 
-function applyValues(line, { roomName, unit, area, wastePct, discountPct }) {
-  return {
-    ...line,
-    roomName,
-    measurement: { unit, area },
-    areaM2: convertAreaToM2(area, unit),
-    wastePct,
-    discountPct,
-  };
+function applyValues(line, values) {
+  const { roomName, unit, surfaces, wastePct, discountPct } = values;
+  const area = values.isMeasured ? calculateRoomArea(surfaces, unit) : values.area;
+  const areaM2 = convertAreaToM2(area, unit);
+  return { ...line, roomName, measurement: { unit, area, surfaces }, areaM2, wastePct, discountPct };
 }
 
 /** measuredLine is null until the area and waste are valid, and pricedLine until the discount is too. */

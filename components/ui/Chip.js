@@ -20,6 +20,20 @@ export function Chip({ label, isSelected, hasMenu, ...touchableProps }) {
   );
 }
 
+/** One chip per entry of labelsByValue, followed by its count when that is not zero. */
+export function ChipTabs({ labelsByValue, countsByValue = {}, value, onChange }) {
+  return Object.entries(labelsByValue).map(([tabValue, label]) => (
+    <Chip
+      key={tabValue}
+      role="tab"
+      aria-selected={tabValue === value}
+      label={countsByValue[tabValue] ? `${label} ${countsByValue[tabValue]}` : label}
+      isSelected={tabValue === value}
+      onPress={() => onChange(tabValue)}
+    />
+  ));
+}
+
 /** A horizontally scrolling row of chips below a header. */
 export function ChipBar({ children }) {
   const styles = useStyles();

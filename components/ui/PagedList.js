@@ -20,8 +20,8 @@ export function RefreshErrorNotice({ query }) {
 }
 
 /** A List over an RTK Query infinite query whose pages are { items, nextCursor }. */
-export function PagedList({ query, ...listProps }) {
-  const refreshControl = useRefreshControl(query.refetch);
+export function PagedList({ query, onRefresh, ...listProps }) {
+  const refreshControl = useRefreshControl(() => Promise.all([query.refetch(), onRefresh?.()]));
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetching) query.fetchNextPage();

@@ -38,6 +38,7 @@ export * from './sheets/Sheet.js';
 export * from './sheets/sheetRequests.js';
 export * from './sheets/SheetScreen.js';
 export * from './sheets/useDiscardGuard.js';
+export * from './Stepper.js';
 export * from './Text.js';
 export * from './TextField.js';
 export * from './TextInput.js';

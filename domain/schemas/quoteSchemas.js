@@ -1,43 +1,31 @@
-import { object, string } from 'yup';
-import { convertAreaToM2 } from '../area.js';
-import { formatArea } from '../formatting.js';
-import { MAX_AREA_M2, MAX_WASTE_PCT } from '../limits.js';
+import { boolean, lazy, object, string } from 'yup';
+import { MAX_NOTE_LENGTH, MAX_WASTE_PCT } from '../limits.js';
 import { getDiscountLimitPct } from '../roles.js';
-import { Decimal } from '../decimal.js';
-import { buildDecimalSchema, buildPercentSchema, buildTextSchema } from './fields.js';
+import { buildPercentSchema, buildTextSchema, makeOptional } from './fields.js';
+import { buildAreaSchema, buildConstantSchema, buildSurfacesSchema } from './measurementSchemas.js';
 
 function buildDiscountSchema({ role, locale }) {
   const maxPct = getDiscountLimitPct(role);
   return buildPercentSchema({ locale, maxPct, limitMessage: `Your discount limit is ${maxPct}%` });
 }
 
-function findAreaError(areaM2, locale) {
-  if (!new Decimal(areaM2).greaterThan(0)) return 'Area must be more than 0';
-  const isTooLarge = new Decimal(areaM2).greaterThan(MAX_AREA_M2);
-  return isTooLarge ? `The limit is ${formatArea(MAX_AREA_M2, 'm2', locale)}` : null;
-}
-
-function buildAreaSchema(unit, locale) {
-  return buildDecimalSchema({
-    locale,
-    maxDecimalPlaces: 4,
-    requiredMessage: 'Enter the area',
-    findRangeError: (area) => findAreaError(convertAreaToM2(area, unit), locale),
-  });
-}
-
+/** The input gives either a typed area or, with isMeasured, surfaces. */
 export function buildQuoteLineSchema({ role, locale }) {
-  return object({
-    roomName: buildTextSchema(),
-    unit: string(),
-    area: string().when('unit', ([unit]) => buildAreaSchema(unit, locale)),
-    wastePct: buildPercentSchema({
-      locale,
-      maxPct: MAX_WASTE_PCT,
-      limitMessage: `The limit is ${MAX_WASTE_PCT}%`,
+  return lazy(({ unit, isMeasured }) =>
+    object({
+      roomName: buildTextSchema(),
+      unit: string(),
+      isMeasured: boolean(),
+      area: isMeasured ? buildConstantSchema(null) : buildAreaSchema({ unit, locale }),
+      surfaces: isMeasured ? buildSurfacesSchema({ unit, locale }) : buildConstantSchema([]),
+      wastePct: buildPercentSchema({
+        locale,
+        maxPct: MAX_WASTE_PCT,
+        limitMessage: `The limit is ${MAX_WASTE_PCT}%`,
+      }),
+      discountPct: buildDiscountSchema({ role, locale }),
     }),
-    discountPct: buildDiscountSchema({ role, locale }),
-  });
+  );
 }
 
 export function buildQuoteSchema({ role, locale }) {
@@ -47,3 +35,9 @@ export function buildQuoteSchema({ role, locale }) {
     discountPct: buildDiscountSchema({ role, locale }),
   });
 }
+
+export const rejectionSchema = object({ reason: makeOptional(buildTextSchema(MAX_NOTE_LENGTH)) });
+
+export const cancellationSchema = object({
+  reason: buildTextSchema(MAX_NOTE_LENGTH).required('Enter a reason'),
+});

@@ -43,7 +43,7 @@ function ProfileCard({ user }) {
   );
 }
 
-export function MoreScreen() {
+export function MoreScreen({ navigation }) {
   const dispatch = useDispatch();
   const openSheet = useOpenSheet();
   const paddingBottom = useTabBarClearance();
@@ -64,6 +64,9 @@ export function MoreScreen() {
       <BrandHeader title="More" subtitle={company.name} />
       <ScrollContent contentStyle={{ paddingBottom }}>
         <ProfileCard user={user} />
+        <ListCard>
+          <MenuRow icon="package" title="Orders" onPress={() => navigation.navigate('Orders')} />
+        </ListCard>
         <SectionHeader title="Appearance" />
         <SegmentedControl
           label="Appearance"

@@ -1,47 +1,94 @@
 import { useState } from 'react';
+import { useOwnerFilter } from '../../components/account/useOwnerFilter.js';
 import { QuoteCard } from '../../components/quotes/QuoteCard.js';
-import { BrandHeader, Chip, ChipBar, Column, EmptyState, PagedList } from '../../components/ui/index.js';
+import {
+  BrandHeader,
+  ChipBar,
+  ChipTabs,
+  Column,
+  EmptyState,
+  PagedList,
+  SearchField,
+} from '../../components/ui/index.js';
+import { formatCount } from '../../domain/formatting.js';
 import { QUOTE_STATUS_LABELS } from '../../domain/quoteStatus.js';
+import { useSearchText } from '../../hooks/useSearchText.js';
 import { useSession } from '../../hooks/useSession.js';
-import { useListQuotesInfiniteQuery } from '../../store/quoteApi.js';
+import { useCountQuotesQuery, useListQuotesInfiniteQuery } from '../../store/quoteApi.js';
+
+const EMPTY_MESSAGES = {
+  draft: 'Choose tiles, enter areas and share a PDF on the spot.',
+  sent: 'Quotes you mark sent wait here for a reply.',
+  approved: 'Approved quotes wait here to become orders.',
+  ordered: 'Quotes that became orders appear here.',
+  rejected: 'Quotes that a client turns down appear here.',
+  expired: 'Quotes appear here when their validity date passes.',
+};
+
+function formatSubtitle(counts) {
+  if (!counts) return 'Your quotations';
+  return counts.sent === 0
+    ? 'None awaiting a reply'
+    : `${formatCount(counts.sent, 'quote')} awaiting a reply`;
+}
 
 export function QuotesScreen({ navigation }) {
-  const { user, currentDate } = useSession();
+  const { currentDate } = useSession();
   const [status, setStatus] = useState('draft');
-  const quotesQuery = useListQuotesInfiniteQuery({ ownerId: user.id, status, currentDate });
-  const createQuote = () => navigation.navigate('NewQuote');
+  const { searchText, fieldProps, clearSearch } = useSearchText();
+  const { ownerId, ownerChip } = useOwnerFilter();
+  const countsQuery = useCountQuotesQuery({ ownerId, currentDate });
+  const quotesQuery = useListQuotesInfiniteQuery(
+    searchText ? { ownerId, searchText } : { ownerId, status, currentDate },
+  );
+  const newAction = { icon: 'plus', onPress: () => navigation.navigate('NewQuote') };
+
+  function selectStatus(value) {
+    setStatus(value);
+    clearSearch();
+  }
+
+  const emptyState = searchText ? (
+    <EmptyState
+      icon="search"
+      title="No quotations match"
+      message="Try another number, client or site."
+      action={{ label: 'Clear', onPress: clearSearch }}
+    />
+  ) : (
+    <EmptyState
+      icon="file-text"
+      title="No quotations yet"
+      message={EMPTY_MESSAGES[status]}
+      action={{ ...newAction, label: 'New quote' }}
+    />
+  );
 
   return (
     <Column fill>
       <BrandHeader
         title="Quotes"
-        subtitle="Your quotations"
-        action={{ label: 'New', icon: 'plus', onPress: createQuote }}
-      />
+        subtitle={formatSubtitle(countsQuery.currentData)}
+        action={{ ...newAction, label: 'New' }}
+      >
+        <SearchField label="Search quotes" placeholder="Number, client or site" {...fieldProps} />
+      </BrandHeader>
       <ChipBar>
-        {Object.entries(QUOTE_STATUS_LABELS).map(([value, label]) => (
-          <Chip
-            key={value}
-            role="tab"
-            aria-selected={value === status}
-            label={label}
-            isSelected={value === status}
-            onPress={() => setStatus(value)}
-          />
-        ))}
+        {ownerChip}
+        {/* A search covers every status, so no tab is selected during one. */}
+        <ChipTabs
+          labelsByValue={QUOTE_STATUS_LABELS}
+          countsByValue={countsQuery.currentData}
+          value={searchText ? null : status}
+          onChange={selectStatus}
+        />
       </ChipBar>
       <PagedList
         key={status}
         query={quotesQuery}
-        renderItem={(quote) => <QuoteCard quote={quote} />}
-        emptyState={
-          <EmptyState
-            icon="file-text"
-            title="No quotations yet"
-            message="Choose tiles, enter areas and share a PDF on the spot."
-            action={{ label: 'New quote', icon: 'plus', onPress: createQuote }}
-          />
-        }
+        onRefresh={countsQuery.refetch}
+        renderItem={(quote) => <QuoteCard quote={quote} isInStatusTab={!searchText} />}
+        emptyState={emptyState}
       />
     </Column>
   );

@@ -138,6 +138,7 @@ describe('session', () => {
     await openDraft();
     await pressButton('Generate PDF');
     await findSharedFile();
+    await pressButton('Keep as draft');
     await pressButton('Back');
     expect(listCachedFileNames()).toEqual(['Q-2627-0042 Banyan Design Studio.pdf']);
 

@@ -27,6 +27,7 @@ test('two lines of 3 boxes × 840.05 at 10% off total 4,536.28 in the editor, PD
   expect(screen.getAllByText('₹2,268.14')).toHaveLength(2);
   await pressButton('Generate PDF');
   expect(extractPdfText((await findSharedFile()).bytes)).toContain('Total ₹4,536.28');
+  await pressButton('Keep as draft');
   await pressButton('Back');
   expect(await screen.findByRole('button', { name: '₹4,536.28' })).toHaveTextContent(/Q-2627-0042/);
 });
@@ -113,4 +114,10 @@ describe('price list sheet', () => {
     expect(option).toBeDisabled();
     expect(option).toHaveTextContent(/Ended 30 Sep 2020/);
   });
+});
+
+test('adds a tax row that leaves the total unchanged when the company sets a rate', async () => {
+  await openDraft({ quote: { taxLabel: 'GST', taxRatePct: '18' } });
+
+  expect(screen.root).toHaveTextContent(/Total₹16,000\.00GST 18%₹2,880\.00Total with tax₹18,880\.00/);
 });

@@ -1,56 +1,92 @@
 import { formatCalendarDate, formatCount } from '../../../domain/formatting.js';
 import { calculateQuoteTotals } from '../../../domain/pricing.js';
+import { getQuoteStatus } from '../../../domain/quoteStatus.js';
+import { useSession } from '../../../hooks/useSession.js';
 import {
   ActionBar,
-  Avatar,
   Button,
-  Card,
   DetailLayout,
-  ListRow,
+  MenuSheet,
   ScrollContent,
   SectionHeader,
-  useCommands,
+  useOpenSheet,
+  useRefreshControl,
 } from '../../ui/index.js';
 import { QuoteLineList } from '../QuoteLineList.js';
-import { QuoteStatusBadge } from '../QuoteStatusBadge.js';
+import { RevisionNotice } from '../RevisionNotice.js';
 import { TotalsCard } from '../TotalsCard.js';
 import { TotalSummary } from '../TotalSummary.js';
-import { useQuotePdf } from '../useQuotePdf.js';
+import { QuoteStatusCard } from './QuoteStatusCard.js';
+import { useDetailCommands } from './useDetailCommands.js';
 
-export function QuoteDetail({ quote }) {
-  const { commands, pendingName, errorMessage } = useCommands(useQuotePdf());
+const NEXT_ACTIONS = {
+  sent: { label: 'Mark approved', icon: 'check', commandName: 'markApproved' },
+  approved: { label: 'Convert to order', icon: 'package', commandName: 'convertToOrder' },
+  ordered: { label: 'View order', icon: 'package', commandName: 'openOrder' },
+  rejected: { label: 'Revise', icon: 'edit-2', commandName: 'reviseQuote' },
+  expired: { label: 'Revise', icon: 'edit-2', commandName: 'reviseQuote' },
+};
+
+export function QuoteDetail({ quote, refetch }) {
+  const openSheet = useOpenSheet();
+  const refreshControl = useRefreshControl(refetch);
+  const { user, currentDate } = useSession();
+  const { commands, pendingName, errorMessage } = useDetailCommands(quote);
   const totals = calculateQuoteTotals(quote);
+  const status = getQuoteStatus(quote, currentDate);
+  const isOwner = quote.ownerId === user.id;
+  const nextAction = isOwner && NEXT_ACTIONS[status];
+  const title = quote.number ?? 'Quote';
+
+  function openMenu() {
+    const actions = [
+      isOwner && {
+        label: 'Edit',
+        description: 'Starts a revision at current prices',
+        icon: 'edit-2',
+        onPress: commands.reviseQuote,
+      },
+      { label: 'Duplicate for another client', icon: 'copy', onPress: commands.duplicateQuote },
+      { label: 'Save PDF to files', icon: 'download', onPress: commands.savePdf },
+    ];
+    openSheet(MenuSheet, { title, actions });
+  }
 
   return (
     <DetailLayout
-      title={quote.number ?? 'Quote'}
+      title={title}
       subtitle={`Valid until ${formatCalendarDate(quote.validUntil)}`}
-      action={{ icon: 'download', label: 'Save PDF to files', onPress: () => commands.savePdf(quote) }}
+      action={{ icon: 'more-horizontal', label: 'More actions', onPress: openMenu }}
     >
-      <ScrollContent>
-        <Card>
-          <ListRow
-            title={quote.clientName}
-            subtitle={quote.siteName}
-            leading={<Avatar name={quote.clientName} />}
-            trailing={<QuoteStatusBadge quote={quote} />}
-            padding="none"
-          />
-        </Card>
+      <ScrollContent refreshControl={refreshControl}>
+        {quote.rootQuoteId && <RevisionNotice quote={quote} />}
+        <QuoteStatusCard quote={quote} status={status} isOwner={isOwner} onReject={commands.markRejected} />
         <SectionHeader title={formatCount(quote.lines.length, 'product')} />
         <QuoteLineList lines={quote.lines} currency={quote.currency} />
         <TotalsCard quote={quote} totals={totals} />
       </ScrollContent>
-      <ActionBar errorMessage={errorMessage}>
-        <TotalSummary totals={totals} currency={quote.currency} />
+      <ActionBar
+        errorMessage={errorMessage}
+        header={<TotalSummary totals={totals} currency={quote.currency} isInline />}
+      >
         <Button
           label="PDF"
           aria-label="Generate PDF"
           icon="file-text"
+          variant="tinted"
           fill
-          isLoading={pendingName !== null}
-          onPress={() => commands.sharePdf(quote)}
+          isLoading={['sharePdf', 'savePdf'].includes(pendingName)}
+          onPress={commands.sharePdf}
         />
+        {nextAction && (
+          <Button
+            label={nextAction.label}
+            icon={nextAction.icon}
+            fill
+            isLoading={pendingName === nextAction.commandName}
+            onPress={commands[nextAction.commandName]}
+          />
+        )}
       </ActionBar>
     </DetailLayout>
   );

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { joinDetails } from '../../../domain/formatting.js';
 import { calculateQuoteTotals } from '../../../domain/pricing.js';
 import {
@@ -8,9 +7,9 @@ import {
   MenuSheet,
   ScrollContent,
   TextField,
-  useDiscardGuard,
   useOpenSheet,
 } from '../../ui/index.js';
+import { RevisionNotice } from '../RevisionNotice.js';
 import { TotalsCard } from '../TotalsCard.js';
 import { TotalSummary } from '../TotalSummary.js';
 import { QuoteDetailsCard } from './QuoteDetailsCard.js';
@@ -19,25 +18,33 @@ import { useEditorCommands } from './useEditorCommands.js';
 import { useQuoteDraft } from './useQuoteDraft.js';
 
 export function QuoteEditor({ initialDraft, isNew }) {
-  const navigation = useNavigation();
   const openSheet = useOpenSheet();
   const editor = useQuoteDraft({ initialDraft, isNew });
   const { form, draft, savedQuote, hasUnsavedChanges } = editor;
-  const disableDiscardGuard = useDiscardGuard(hasUnsavedChanges);
-  const { commands, pendingName, errorMessage } = useEditorCommands({ editor, onReload: reloadQuote });
+  const { commands, pendingName, errorMessage } = useEditorCommands(editor);
+  const isExporting = ['sharePdf', 'savePdf'].includes(pendingName);
   const totals = calculateQuoteTotals(draft);
-  const title = savedQuote?.number ?? 'New quote';
-
-  function reloadQuote() {
-    disableDiscardGuard();
-    navigation.replace('Quote', { quoteId: draft.id });
-  }
+  const title = savedQuote?.number ?? (draft.rootQuoteId ? 'New revision' : 'New quote');
 
   function openMenu() {
-    openSheet(MenuSheet, {
-      title,
-      actions: [{ label: 'Save PDF to files', icon: 'download', onPress: commands.savePdf }],
-    });
+    const actions = [
+      { label: 'Mark sent', icon: 'send', onPress: commands.markSent },
+      {
+        label: 'Convert to order',
+        description: 'Available once the quote is approved',
+        icon: 'package',
+        isDisabled: true,
+      },
+      { label: 'Save PDF to files', icon: 'download', onPress: commands.savePdf },
+      { label: 'Duplicate for another client', icon: 'copy', onPress: commands.duplicateQuote },
+      savedQuote && {
+        label: 'Delete draft',
+        icon: 'trash-2',
+        isDestructive: true,
+        onPress: commands.deleteDraft,
+      },
+    ];
+    openSheet(MenuSheet, { title, actions });
   }
 
   return (
@@ -47,6 +54,7 @@ export function QuoteEditor({ initialDraft, isNew }) {
       action={{ icon: 'more-horizontal', label: 'More actions', onPress: openMenu }}
     >
       <ScrollContent>
+        {draft.rootQuoteId && <RevisionNotice quote={draft} />}
         <QuoteDetailsCard editor={editor} />
         <QuoteLinesSection editor={editor} />
         <TotalsCard
@@ -65,10 +73,15 @@ export function QuoteEditor({ initialDraft, isNew }) {
           icon="file-text"
           variant="tinted"
           fill
-          isLoading={['sharePdf', 'savePdf'].includes(pendingName)}
+          isLoading={isExporting}
           onPress={commands.sharePdf}
         />
-        <Button label="Save" fill isLoading={pendingName === 'saveQuote'} onPress={commands.saveQuote} />
+        <Button
+          label="Save"
+          fill
+          isLoading={pendingName !== null && !isExporting}
+          onPress={commands.saveQuote}
+        />
       </ActionBar>
     </DetailLayout>
   );

@@ -1,36 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
 import { UserError } from '../../../domain/UserError.js';
-import { ConfirmSheet, useCommands, useOpenSheet, useShowToast } from '../../ui/index.js';
+import { useSession } from '../../../hooks/useSession.js';
+import { useChangeQuoteStatusMutation, useDeleteDraftMutation } from '../../../store/quoteApi.js';
+import { ConfirmSheet, useCommands, useDiscardGuard, useOpenSheet, useShowToast } from '../../ui/index.js';
+import { useCopyQuote } from '../useCopyQuote.js';
 import { useQuotePdf } from '../useQuotePdf.js';
 
-/** The editor's buttons. Each saves the draft first. */
-export function useEditorCommands({ editor, onReload }) {
+const RELOAD_PROMPT = {
+  title: 'Changed on another device',
+  message:
+    'Your changes were not saved. Reload to see the latest version, which replaces what is on this screen.',
+  confirmLabel: 'Reload',
+  cancelLabel: 'Not now',
+};
+const MARK_SENT_PROMPT = {
+  title: 'Mark as sent?',
+  message: 'A sent quote is locked. Later changes go into a revision.',
+  confirmLabel: 'Mark sent',
+  cancelLabel: 'Keep as draft',
+};
+const DELETE_PROMPT = {
+  title: 'Delete this draft?',
+  message: 'This can’t be undone.',
+  confirmLabel: 'Delete',
+};
+
+/** The editor's buttons. All but deleteDraft save the draft first. */
+export function useEditorCommands(editor) {
+  const { draft } = editor;
+  const navigation = useNavigation();
   const openSheet = useOpenSheet();
   const showToast = useShowToast();
+  const disableDiscardGuard = useDiscardGuard(editor.hasUnsavedChanges);
+  const isPastValidity = draft.validUntil < useSession().currentDate;
   const { sharePdf, savePdf } = useQuotePdf();
+  const { duplicateQuote } = useCopyQuote();
+  const [changeStatus] = useChangeQuoteStatusMutation();
+  const [deleteDraft] = useDeleteDraftMutation();
 
-  async function offerReload() {
-    const isConfirmed = await openSheet(ConfirmSheet, {
-      title: 'Changed on another device',
-      message:
-        'Your changes were not saved. Reload to see the latest version, which replaces what is on this screen.',
-      confirmLabel: 'Reload',
-      cancelLabel: 'Not now',
-    });
-    if (isConfirmed) onReload();
+  function reloadQuote() {
+    disableDiscardGuard();
+    navigation.replace('Quote', { quoteId: draft.id });
   }
 
   async function saveDraft() {
     try {
       return await editor.saveDraft();
     } catch (error) {
-      if (error.code === 'conflict') offerReload();
+      if (error.code === 'conflict' && (await openSheet(ConfirmSheet, RELOAD_PROMPT))) reloadQuote();
       throw error;
     }
   }
 
   function saveDraftWithLines() {
-    if (editor.draft.lines.length === 0) throw new UserError('draft.lines is empty', 'Add a product first');
+    if (draft.lines.length === 0) throw new UserError('draft.lines is empty', 'Add a product first');
     return saveDraft();
+  }
+
+  async function offerMarkSent(quote) {
+    if (!(await openSheet(ConfirmSheet, MARK_SENT_PROMPT))) return;
+    await changeStatus({ quote, status: 'sent' }).unwrap();
+    showToast({ message: 'Marked sent' });
+    reloadQuote();
   }
 
   return useCommands({
@@ -38,7 +69,24 @@ export function useEditorCommands({ editor, onReload }) {
       await saveDraft();
       showToast({ message: 'Quote saved' });
     },
-    sharePdf: async () => sharePdf(await saveDraftWithLines()),
+    async sharePdf() {
+      const quote = await saveDraftWithLines();
+      await sharePdf(quote);
+      if (!isPastValidity) await offerMarkSent(quote);
+    },
     savePdf: async () => savePdf(await saveDraftWithLines()),
+    async markSent() {
+      if (isPastValidity)
+        throw new UserError(`validUntil ${draft.validUntil} has passed`, 'Choose a new validity date first');
+      await offerMarkSent(await saveDraftWithLines());
+    },
+    duplicateQuote: async () => duplicateQuote(await saveDraft()),
+    async deleteDraft() {
+      if (!(await openSheet(ConfirmSheet, DELETE_PROMPT))) return;
+      await deleteDraft({ quoteId: draft.id, ownerId: draft.ownerId }).unwrap();
+      showToast({ message: 'Draft deleted' });
+      disableDiscardGuard();
+      navigation.goBack();
+    },
   });
 }

@@ -2,7 +2,12 @@ import { Column } from '../Flex.js';
 import { MenuRow } from '../ListRow.js';
 import { Sheet } from './Sheet.js';
 
-/** actions are { label, description, icon, isDestructive, onPress }; falsy entries are skipped. */
+function getRowColors({ isDisabled, isDestructive }) {
+  if (isDisabled) return { tone: 'neutral', titleColor: 'secondaryText' };
+  return isDestructive ? { tone: 'error', titleColor: 'error' } : { tone: 'primary', titleColor: 'text' };
+}
+
+/** actions are { label, description, icon, isDestructive, isDisabled, onPress }; falsy entries are skipped. */
 export function MenuSheet({ title, subtitle, actions, onClose }) {
   function runAction(action) {
     onClose();
@@ -17,9 +22,9 @@ export function MenuSheet({ title, subtitle, actions, onClose }) {
             key={action.label}
             aria-label={action.label}
             icon={action.icon}
-            tone={action.isDestructive ? 'error' : 'primary'}
+            {...getRowColors(action)}
             title={action.label}
-            titleColor={action.isDestructive ? 'error' : 'text'}
+            disabled={action.isDisabled}
             subtitle={action.description}
             trailing={null}
             onPress={() => runAction(action)}

@@ -1,4 +1,12 @@
-import { fillField, pressButton, selectTab, waitForText } from '../../preview/pageActions.js';
+import {
+  fillField,
+  fillSearch,
+  pressButton,
+  pressControl,
+  selectTab,
+  waitForText,
+} from '../../preview/pageActions.js';
+import { buildScenario, emptyCollection } from '../buildScenario.js';
 
 const login = 'executive';
 
@@ -18,15 +26,6 @@ async function openNewQuote(page) {
   await pressButton(page, 'New');
 }
 
-/** Returns a scenario that runs openScreen, then presses each of buttonNames. */
-function buildScenario(name, openScreen, ...buttonNames) {
-  async function arrange({ page }) {
-    await openScreen(page);
-    for (const buttonName of buttonNames) await pressButton(page, buttonName);
-  }
-  return { name, login, arrange };
-}
-
 export const scenarios = [
   buildScenario('quotes--sent', (page) => openQuotes(page, 'Sent')),
   {
@@ -40,7 +39,15 @@ export const scenarios = [
       await waitForText(page, 'Offline');
     },
   },
-  buildScenario('quotes--empty', (page) => openQuotes(page, 'Ordered')),
+  buildScenario('quotes--empty', async (page) => {
+    await emptyCollection(page, 'Quote');
+    await selectTab(page, 'Quotes');
+  }),
+  buildScenario('quotes--no-match', async (page) => {
+    await selectTab(page, 'Quotes');
+    await fillSearch(page, 'airport');
+    await waitForText(page, 'No quotations match');
+  }),
   buildScenario('quote-editor--new', openNewQuote),
   buildScenario('quote-editor--missing-client', openNewQuote, 'Save'),
   buildScenario('quote-editor--draft', openDraft),
@@ -56,4 +63,35 @@ export const scenarios = [
     await fillField(page, 'Discount', '35');
   }),
   buildScenario('quote-detail--sent', (page) => openQuotes(page, 'Sent'), /Banyan/),
+  buildScenario('quote-detail--menu', (page) => openQuotes(page, 'Sent'), /Banyan/, 'More actions'),
+  buildScenario('quote-detail--reject', (page) => openQuotes(page, 'Sent'), /Banyan/, 'Mark rejected'),
+  buildScenario('quote-detail--approved', (page) => openQuotes(page, 'Approved'), /Kulkarni/),
+  buildScenario(
+    'quote-detail--convert',
+    (page) => openQuotes(page, 'Approved'),
+    /Kulkarni/,
+    'Convert to order',
+  ),
+  buildScenario('quote-detail--rejected', (page) => openQuotes(page, 'Rejected'), /Joshi/),
+  buildScenario('quote-detail--expired', (page) => openQuotes(page, 'Expired'), /Sunrise/),
+  buildScenario('quote-detail--ordered', (page) => openQuotes(page, 'Ordered'), /^Q-/),
+  buildScenario('quote-editor--revision', (page) => openQuotes(page, 'Expired'), /Sunrise/, 'Revise'),
+  buildScenario('line-sheet--measure-room', async (page) => {
+    await openDraft(page);
+    await pressButton(page, /^Kyoto Moss/);
+    await selectTab(page, 'Measure room');
+    await pressControl(page, 'radio', 'Feet and inches');
+    await fillField(page, 'Floor 1 length', '12');
+    await fillField(page, 'Floor 1 length inches', '6');
+    await fillField(page, 'Floor 1 width', '10');
+    await pressButton(page, 'Add door or window');
+    await fillField(page, 'Door or window 2 width', '3');
+    await fillField(page, 'Door or window 2 height', '7');
+  }),
+  { ...buildScenario('quotes--everyone', (page) => openQuotes(page, 'Sent')), login: 'admin' },
+  { ...buildScenario('owner-sheet--loaded', (page) => openQuotes(page, 'Sent'), /^Owner/), login: 'admin' },
+  {
+    ...buildScenario('quote-detail--read-only', (page) => openQuotes(page, 'Sent'), /Banyan/),
+    login: 'admin',
+  },
 ];

@@ -12,12 +12,17 @@ export function seedDraft(overrides) {
   ]);
 }
 
-/** Opens the app on the draft of seedDraft(quote). Other options go to renderApp. */
-export async function openDraft({ quote, ...appOptions } = {}) {
+/** Opens the app on the quote of seedDraft(quote), from the tab statusLabel. Other options go to renderApp. */
+export async function openQuote(statusLabel, { quote, ...appOptions } = {}) {
   await Promise.all([seedDraft(quote), renderApp(appOptions)]);
   await pressTab('Quotes');
+  await pressTab(new RegExp(`^${statusLabel}`));
   await pressButton('Q-2627-0042');
-  await screen.findByLabelText('Overall discount');
+  await screen.findByText('Subtotal');
+}
+
+export function openDraft(options) {
+  return openQuote('Draft', options);
 }
 
 export async function openNewQuote(appOptions) {

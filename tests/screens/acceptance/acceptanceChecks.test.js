@@ -7,6 +7,8 @@ import {
   launchApp,
   openDraft,
   openNewQuote,
+  openQuote,
+  pickedDirectory,
   pressButton,
   pressTab,
   renderApp,
@@ -58,6 +60,26 @@ test('acceptance check 6: Generate PDF shares a PDF whose totals match the edito
   const { mimeType, bytes } = await findSharedFile();
   expect(mimeType).toBe('application/pdf');
   expect(extractPdfText(bytes)).toMatch(/Subtotal ₹21,850\.00.*₹2,185\.00.*Total ₹19,665\.00/);
+});
+
+test('acceptance check 7: Convert is unavailable on a sent quote', async () => {
+  await openQuote('Sent', { quote: { status: 'sent' } });
+
+  expect(screen.getByRole('button', { name: 'Convert to order' })).toBeDisabled();
+});
+
+test('acceptance check 7: once approved, Convert creates an order with a downloadable document', async () => {
+  await openQuote('Sent', { quote: { status: 'sent' } });
+
+  await pressButton('Mark approved');
+  await screen.findByText('Marked approved');
+  await pressButton('Convert to order');
+  await pressButton('Confirm order');
+  await pressButton('Download confirmation');
+
+  await screen.findByText('Saved to your files');
+  const [savedFile] = pickedDirectory.list();
+  expect(extractPdfText(await savedFile.bytes())).toMatch(/SO-\d{4}-0001.*Total ₹16,000\.00/);
 });
 
 test('acceptance check 10: the Quotes list shows the offline banner in airplane mode', async () => {

@@ -1,0 +1,20 @@
+import { joinDetails } from '../../domain/formatting.js';
+import { useSession } from '../../hooks/useSession.js';
+import { useListUsersQuery } from '../../store/userApi.js';
+import { Icon, Row, SecondaryText } from '../ui/index.js';
+
+/** Names the owner of someone else's record, which only a super admin sees. */
+export function OwnerName({ ownerId, suffix }) {
+  const isOwnRecord = ownerId === useSession().user.id;
+  const { data: users } = useListUsersQuery(undefined, { skip: isOwnRecord });
+  if (isOwnRecord) return null;
+
+  return (
+    <Row gap="xs">
+      <Icon name="user" size={14} color="secondaryText" />
+      <SecondaryText numberOfLines={1} fill>
+        {joinDetails(users?.find(({ id }) => id === ownerId)?.name, suffix)}
+      </SecondaryText>
+    </Row>
+  );
+}

@@ -1,0 +1,24 @@
+import { Button, Card, Divider, Notice, Row, SecondaryText } from '../../ui/index.js';
+import { ClientSummary } from '../ClientSummary.js';
+import { QuoteStatusBadge } from '../QuoteStatusBadge.js';
+import { StatusTimeline } from './StatusTimeline.js';
+
+export function QuoteStatusCard({ quote, status, isOwner, onReject }) {
+  return (
+    <Card>
+      <ClientSummary record={quote} badge={<QuoteStatusBadge quote={quote} />} />
+      <Divider />
+      <StatusTimeline quote={quote} status={status} />
+      <Notice tone="neutral" message={quote.rejectionReason} />
+      {isOwner && status === 'sent' && (
+        <>
+          <Row wrap>
+            <Button label="Mark rejected" variant="outline" fill onPress={onReject} />
+            <Button label="Convert to order" variant="outline" fill isDisabled />
+          </Row>
+          <SecondaryText align="center">Convert is available once the quote is approved.</SecondaryText>
+        </>
+      )}
+    </Card>
+  );
+}

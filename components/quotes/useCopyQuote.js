@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { buildDuplicateFields, buildRevisionFields, copyLines } from '../../domain/quoteCopies.js';
+import { UserError } from '../../domain/UserError.js';
+import { useProductsById } from '../../hooks/useCatalogue.js';
+import { usePriceLists } from '../../hooks/usePriceLists.js';
+import { PriceListSheet } from '../catalogue/PriceListSheet.js';
+import { ClientPickerSheet } from '../crm/ClientPickerSheet.js';
+import { ConfirmSheet, useOpenSheet } from '../ui/index.js';
+
+/** Returns confirmOmissions(products, priceList), which resolves with true if the user goes on without them. */
+export function useConfirmOmissions() {
+  const openSheet = useOpenSheet();
+
+  return async (products, priceList) =>
+    products.length === 0 ||
+    openSheet(ConfirmSheet, {
+      title: 'Leave out some products?',
+      message: `No longer sold, or not in ${priceList.name}: ${products.map(({ name }) => name).join(', ')}.`,
+      confirmLabel: 'Continue',
+    });
+}
+
+/** Both functions open an unsaved draft at current prices, and leave quote unchanged. */
+export function useCopyQuote() {
+  const navigation = useNavigation();
+  const openSheet = useOpenSheet();
+  const confirmOmissions = useConfirmOmissions();
+  const productsById = useProductsById();
+  const { priceListsQuery, findValidPriceList } = usePriceLists();
+
+  async function openCopy(quote, buildFields) {
+    if (!priceListsQuery.data || !quote.lines.every((line) => productsById.has(line.productId))) {
+      throw new UserError(
+        `The products or price lists of Quote ${quote.id} are not loaded`,
+        'Refresh the catalogue, then try again.',
+      );
+    }
+    const priceList = findValidPriceList(quote.priceListId) ?? (await openSheet(PriceListSheet));
+    if (!priceList) return;
+    const { lines, omittedProducts } = copyLines(quote, { priceList, productsById });
+    if (!(await confirmOmissions(omittedProducts, priceList))) return;
+    navigation.push('NewQuote', { priceListId: priceList.id, initialFields: buildFields(lines) });
+  }
+
+  return {
+    reviseQuote: (quote) => openCopy(quote, (lines) => buildRevisionFields(quote, lines)),
+    async duplicateQuote(quote) {
+      const lead = await openSheet(ClientPickerSheet);
+      if (lead) await openCopy(quote, (lines) => buildDuplicateFields(quote, lines, lead));
+    },
+  };
+}

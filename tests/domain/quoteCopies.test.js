@@ -1,0 +1,34 @@
+import { buildRevisionFields, copyLines } from '../../domain/quoteCopies.js';
+import { buildPriceList, buildProduct, buildQuote, buildQuoteLine } from '../helpers/builders.js';
+
+function copyOneLine({ priceList = buildPriceList(), product = buildProduct() }) {
+  const quote = { ...buildQuote(), lines: [buildQuoteLine()] };
+  return copyLines(quote, { priceList, productsById: new Map([[product.id, product]]) });
+}
+
+test('takes the current price and records the previous one', () => {
+  const { lines } = copyOneLine({ priceList: buildPriceList({ prices: { 'product-1': '1100.00' } }) });
+
+  expect(lines).toMatchObject([{ unitPrice: '1100.00', previousUnitPrice: '1000.00' }]);
+});
+
+test('records no previous price in another currency', () => {
+  const { lines } = copyOneLine({
+    priceList: buildPriceList({ currency: 'USD', prices: { 'product-1': '14.00' } }),
+  });
+
+  expect(lines).toMatchObject([{ unitPrice: '14.00', previousUnitPrice: null }]);
+});
+
+test.each([
+  ['an unpriced', { priceList: buildPriceList({ prices: {} }) }],
+  ['an inactive', { product: buildProduct({ active: false }) }],
+])('omits %s product', (description, options) => {
+  expect(copyOneLine(options)).toMatchObject({ lines: [], omittedProducts: [{ id: 'product-1' }] });
+});
+
+test('a revision of a revision names the first quote', () => {
+  const revision = buildQuote({ id: 'quote-2', rootQuoteId: 'quote-1' });
+
+  expect(buildRevisionFields(revision, []).rootQuoteId).toBe('quote-1');
+});
