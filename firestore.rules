@@ -44,8 +44,9 @@ service cloud.firestore {
       return isActiveUser() && (hasRole('super_admin') || isOwner(resource.data));
     }
 
-    // After a lost response, the app reads its generated ID to learn whether the write committed.
-    function canGetMissingDocument() {
+    // After a lost response, the app reads its generated ID to learn whether the write committed, or
+    // repeats a delete.
+    function canAccessMissingDocument() {
       return isActiveUser() && resource == null;
     }
 
@@ -174,13 +175,85 @@ service cloud.firestore {
       }
 
       allow read: if canReadOwnedDocument();
-      allow get: if canGetMissingDocument();
+      allow get: if canAccessMissingDocument();
       allow create: if canCreateOwnedDocument()
         && request.resource.data.createdAt == request.time
         && isValidLead(request.resource.data);
       allow update: if canUpdateOwnedDocument()
         && areUnchanged(['createdAt'])
         && isValidLead(request.resource.data);
+    }
+
+    // The app retries a create by writing every field again, so one check covers creates and updates.
+    function canWriteChildOfLead() {
+      return resource == null
+        ? canCreateOwnedDocument() && isOwner(getData('Lead', request.resource.data.leadId))
+        : canUpdateOwnedDocument() && areUnchanged(['leadId']);
+    }
+
+    match /Activity/{activityId} {
+      function isValidActivity(activity) {
+        return hasExactKeys(activity, ['ownerId', 'leadId', 'type', 'at', 'notes', 'outcome'])
+          && isId(activity.leadId)
+          && activity.type in ['call', 'meeting', 'site_visit']
+          && activity.at is timestamp
+          && isText(activity.notes, 0, 5000)
+          && isNullableText(activity.outcome, 200);
+      }
+
+      allow read: if canReadOwnedDocument();
+      allow get: if canAccessMissingDocument();
+      allow create, update: if canWriteChildOfLead() && isValidActivity(request.resource.data);
+      allow delete: if canDeleteOwnedDocument() || canAccessMissingDocument();
+    }
+
+    match /Task/{taskId} {
+      function isValidTask(task) {
+        return hasExactKeys(task, ['ownerId', 'leadId', 'leadName', 'title', 'dueAt', 'done', 'doneAt'])
+          && isId(task.leadId)
+          && isText(task.leadName, 1, 200)
+          && isText(task.title, 1, 200)
+          && task.dueAt is timestamp
+          && task.done is bool
+          && (task.done ? task.doneAt is timestamp : task.doneAt == null);
+      }
+
+      allow read: if canReadOwnedDocument();
+      allow get: if canAccessMissingDocument();
+      allow create, update: if canWriteChildOfLead() && isValidTask(request.resource.data);
+      allow delete: if canDeleteOwnedDocument() || canAccessMissingDocument();
+    }
+
+    match /Attachment/{attachmentId} {
+      // An activity has its lead's owner, so a matching leadId also proves ownership.
+      function hasParentInLead(attachment) {
+        return (attachment.parentType == 'lead' && attachment.parentId == attachment.leadId)
+          || (attachment.parentType == 'activity'
+            && getDataAfterBatch('Activity', attachment.parentId).leadId == attachment.leadId);
+      }
+
+      function isValidAttachment(attachment) {
+        return hasExactKeys(attachment, [
+            'ownerId', 'leadId', 'parentType', 'parentId', 'kind', 'url', 'fileName', 'sizeBytes',
+            'uploadedAt'
+          ])
+          && isId(attachment.leadId)
+          && isId(attachment.parentId)
+          && hasParentInLead(attachment)
+          && attachment.kind in ['image', 'document']
+          && attachmentId.matches('[A-Za-z0-9_-]{1,128}')
+          && attachment.url == 'attachments/' + request.auth.uid + '/' + attachmentId
+          && isText(attachment.fileName, 1, 255)
+          && attachment.sizeBytes is int
+          && attachment.sizeBytes > 0
+          && attachment.sizeBytes <= 20 * 1024 * 1024
+          && attachment.uploadedAt == request.time;
+      }
+
+      allow read: if canReadOwnedDocument();
+      allow get: if canAccessMissingDocument();
+      allow create, update: if canWriteChildOfLead() && isValidAttachment(request.resource.data);
+      allow delete: if canDeleteOwnedDocument() || canAccessMissingDocument();
     }
 
     match /Quote/{quoteId} {
@@ -285,7 +358,7 @@ service cloud.firestore {
       }
 
       allow read: if canReadOwnedDocument();
-      allow get: if canGetMissingDocument();
+      allow get: if canAccessMissingDocument();
       allow create: if canCreateOwnedDocument() && isValidNewDraft(request.resource.data);
       allow update: if canUpdateOwnedDocument()
         && (isValidDraftEdit(request.resource.data) || isValidStatusChange(request.resource.data));
@@ -345,7 +418,7 @@ service cloud.firestore {
       }
 
       allow read: if canReadOwnedDocument();
-      allow get: if canGetMissingDocument();
+      allow get: if canAccessMissingDocument();
       allow create: if canCreateOwnedDocument() && isValidLine(request.resource.data, false);
       allow update: if canUpdateOwnedDocument()
         && areUnchanged(['quoteId', 'productId'])

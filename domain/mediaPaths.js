@@ -23,13 +23,18 @@ const MEDIA_PATH_RULES = [
     contentType: 'application/pdf',
     isImmutable: false,
   },
+  { pattern: `attachments/(${ID})/${ID}`, contentType: null, isImmutable: false, isWritable: true },
+  { pattern: `attachments/(${ID})/${ID}-thumbnail\\.jpg`, contentType: 'image/jpeg', isImmutable: false },
 ];
 
-/** Returns { contentType, isImmutable, ownerId }, or null for an invalid path. A shared file has a null ownerId. */
+/**
+ * Returns { contentType, isImmutable, isWritable, ownerId }, or null for an invalid path. ownerId is null for
+ * a shared file, and contentType when the path does not determine it. isWritable applies to the owner.
+ */
 export function parseMediaPath(mediaPath) {
-  for (const { pattern, contentType, isImmutable } of MEDIA_PATH_RULES) {
+  for (const { pattern, contentType, isImmutable, isWritable = false } of MEDIA_PATH_RULES) {
     const match = new RegExp(`^${pattern}$`).exec(mediaPath);
-    if (match) return { contentType, isImmutable, ownerId: match[1] ?? null };
+    if (match) return { contentType, isImmutable, isWritable, ownerId: match[1] ?? null };
   }
   return null;
 }
@@ -57,4 +62,13 @@ export function buildQuotePdfPath({ id, ownerId, version }) {
 
 export function buildOrderPdfPath({ id, ownerId, status }) {
   return `documents/${ownerId}/orders/${id}-${status}.pdf`;
+}
+
+export function buildAttachmentPath(ownerId, attachmentId) {
+  return `attachments/${ownerId}/${attachmentId}`;
+}
+
+/** An ID has no dot, so this is never the path of another attachment. */
+export function buildAttachmentThumbnailPath(url) {
+  return `${url}-thumbnail.jpg`;
 }

@@ -1,6 +1,7 @@
 // Each builder returns a record with its id. The default IDs refer to each other, and timestamps are Dates.
 import { calculateBrandTotals } from '../../domain/brandTotals.js';
 import { DEFAULT_COMPANY_SETTINGS } from '../../domain/companySettings.js';
+import { buildAttachmentPath } from '../../domain/mediaPaths.js';
 import { calculateLineTotals, calculateQuoteTotals } from '../../domain/pricing.js';
 import { buildLeadSearchTokens, buildQuoteSearchTokens } from '../../domain/searchTokens.js';
 
@@ -88,6 +89,51 @@ export function buildLead(overrides = {}) {
     ...overrides,
   };
   return { searchTokens: buildLeadSearchTokens(lead), ...lead };
+}
+
+export function buildActivity(overrides = {}) {
+  return {
+    id: 'activity-1',
+    ownerId: 'user-1',
+    leadId: 'lead-1',
+    type: 'call',
+    at: new Date(),
+    notes: 'Budget agreed for three rooms.',
+    outcome: null,
+    ...overrides,
+  };
+}
+
+/** doneAt follows from done unless overridden. */
+export function buildTask({ done = false, ...overrides } = {}) {
+  return {
+    id: 'task-1',
+    ownerId: 'user-1',
+    leadId: 'lead-1',
+    leadName: 'Banyan Design Studio',
+    title: 'Drop off the zellige sample',
+    dueAt: new Date('2099-06-15T10:30:00Z'),
+    done,
+    doneAt: done ? new Date() : null,
+    ...overrides,
+  };
+}
+
+/** url follows from ownerId and id, and parentId from leadId, unless overridden. */
+export function buildAttachment(overrides = {}) {
+  const attachment = {
+    id: 'attachment-1',
+    ownerId: 'user-1',
+    leadId: 'lead-1',
+    parentType: 'lead',
+    kind: 'document',
+    fileName: 'Floor plan.pdf',
+    sizeBytes: 2048,
+    uploadedAt: new Date(),
+    ...overrides,
+  };
+  const url = buildAttachmentPath(attachment.ownerId, attachment.id);
+  return { url, parentId: attachment.leadId, ...attachment };
 }
 
 /** measurement, boxes and lineTotal follow from the other fields unless overridden. */
