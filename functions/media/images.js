@@ -23,3 +23,12 @@ export async function convertImage(bytes, configurePipeline) {
 export function limitLongEdge(image, longEdgePx) {
   return image.resize(longEdgePx, longEdgePx, { fit: 'inside', withoutEnlargement: true });
 }
+
+export function encodeJpeg(image, quality) {
+  return image.flatten({ background: 'white' }).jpeg({ quality });
+}
+
+/** Returns a square JPEG of the image's centre. */
+export function createThumbnail(bytes, { edgePx = 400, quality = 80 } = {}) {
+  return convertImage(bytes, (image) => encodeJpeg(image.resize(edgePx, edgePx, { fit: 'cover' }), quality));
+}

@@ -1,6 +1,9 @@
 import { HttpsError } from 'firebase-functions/https';
 import { parseMediaPath } from '../../domain/mediaPaths.js';
 import { isSuperAdmin } from '../../domain/roles.js';
+import { removeAttachmentFile, storeAttachmentFile } from '../attachments/attachmentFiles.js';
+import { detectAttachmentType } from '../attachments/detectAttachmentType.js';
+import { parseAttachmentFile } from '../attachments/parseAttachmentFile.js';
 import { authenticateCaller } from '../requests/authenticateCaller.js';
 import { convertToHttpsError } from '../requests/convertToHttpsError.js';
 
@@ -13,30 +16,56 @@ async function verifyBearerToken(auth, request) {
   }
 }
 
-async function getReadableFile({ mediaStore, caller }, mediaPath) {
-  const media = parseMediaPath(mediaPath);
-  if (!media) throw new HttpsError('not-found', 'The request path is not a media path');
-  if (media.ownerId !== null && media.ownerId !== caller.id && !isSuperAdmin(caller)) {
-    throw new HttpsError('permission-denied', `User ${caller.id} does not own ${mediaPath}`);
-  }
-  const file = await mediaStore.get(mediaPath);
-  if (!file) throw new HttpsError('not-found', `No file exists at ${mediaPath}`);
-  return { ...media, bytes: file.bytes };
+function canAccessMedia(caller, { ownerId }, method) {
+  return ownerId === caller.id || (method === 'GET' && (ownerId === null || isSuperAdmin(caller)));
 }
 
-/** Handles GET /<media path> with a Firebase ID token as the bearer token. */
-export async function serveMedia(services, request, response) {
-  response.set({ 'Cache-Control': 'private, no-store', 'X-Content-Type-Options': 'nosniff' });
-  if (request.method !== 'GET') {
-    response.set('Allow', 'GET').sendStatus(405);
+async function sendFile({ mediaStore, media, response }) {
+  const file = await mediaStore.get(media.path);
+  if (!file) throw new HttpsError('not-found', `No file exists at ${media.path}`);
+  // A store need not keep content types, so its own is never sent.
+  const contentType = media.contentType ?? (await detectAttachmentType(file.bytes));
+  if (media.isImmutable) response.set('Cache-Control', 'private, max-age=31536000, immutable');
+  // Cloud Functions limit a streamed response to 10 MB, and a buffered one to 32 MB.
+  response.type(contentType ?? 'application/octet-stream').send(file.bytes);
+}
+
+async function putAttachment({ mediaStore, media, request, response }) {
+  const file = await parseAttachmentFile(request.rawBody);
+  response.json(await storeAttachmentFile(mediaStore, file, media.path));
+}
+
+async function deleteAttachment({ mediaStore, media, response }) {
+  await removeAttachmentFile(mediaStore, media.path);
+  response.sendStatus(204);
+}
+
+const HANDLERS_BY_METHOD = { GET: sendFile, PUT: putAttachment, DELETE: deleteAttachment };
+
+async function routeRequest(services, request, response) {
+  const caller = await authenticateCaller(services, await verifyBearerToken(services.auth, request));
+  const { method } = request;
+  const path = request.path.slice(1);
+  const media = parseMediaPath(path);
+  if (!media) throw new HttpsError('not-found', 'The request path is not a media path');
+  const allowedMethods = media.isWritable ? Object.keys(HANDLERS_BY_METHOD) : ['GET'];
+  if (!allowedMethods.includes(method)) {
+    response.set('Allow', allowedMethods.join(', ')).sendStatus(405);
     return;
   }
+  if (!canAccessMedia(caller, media, method)) {
+    throw new HttpsError('permission-denied', `User ${caller.id} does not own ${path}`, {
+      userMessage: 'This file belongs to someone else.',
+    });
+  }
+  await HANDLERS_BY_METHOD[method]({ ...services, media: { ...media, path }, request, response });
+}
+
+/** Handles GET /<media path>, and PUT and DELETE of an attachment. The bearer token is a Firebase ID token. */
+export async function serveMedia(services, request, response) {
+  response.set({ 'Cache-Control': 'private, no-store', 'X-Content-Type-Options': 'nosniff' });
   try {
-    const caller = await authenticateCaller(services, await verifyBearerToken(services.auth, request));
-    const file = await getReadableFile({ ...services, caller }, request.path.slice(1));
-    if (file.isImmutable) response.set('Cache-Control', 'private, max-age=31536000, immutable');
-    // Cloud Functions limit a streamed response to 10 MB, and a buffered one to 32 MB.
-    response.type(file.contentType).send(file.bytes);
+    await routeRequest(services, request, response);
   } catch (error) {
     const httpsError = convertToHttpsError(error);
     response.status(httpsError.httpErrorCode.status).json({ error: httpsError });

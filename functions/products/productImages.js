@@ -5,23 +5,20 @@ import {
   buildProductImagePath,
   buildThumbnailPath,
 } from '../../domain/mediaPaths.js';
-import { calculateContentHash, convertImage, limitLongEdge } from '../media/images.js';
+import {
+  calculateContentHash,
+  convertImage,
+  createThumbnail,
+  encodeJpeg,
+  limitLongEdge,
+} from '../media/images.js';
 
 const LONG_EDGE_PX = 2000;
-const THUMBNAIL_OPTIONS = { edgePx: 400, quality: 80 };
 // A quote embeds up to 100 of these, and is shared over mobile data.
 const PRINT_THUMBNAIL_OPTIONS = { edgePx: 128, quality: 70 };
 
-function encodeJpeg(image, quality) {
-  return image.flatten({ background: 'white' }).jpeg({ quality });
-}
-
 function createGalleryImage(bytes) {
   return convertImage(bytes, (image) => encodeJpeg(limitLongEdge(image, LONG_EDGE_PX), 85));
-}
-
-function createThumbnail(bytes, { edgePx, quality }) {
-  return convertImage(bytes, (image) => encodeJpeg(image.resize(edgePx, edgePx, { fit: 'cover' }), quality));
 }
 
 /** Stores images and the thumbnails of the first one. Returns { imageUrls, thumbnailUrl }. */
@@ -43,7 +40,7 @@ export async function storeProductImages(mediaStore, productId, images) {
   }
 
   const galleryImages = await Promise.all(images.map(createGalleryImage));
-  const thumbnail = await createThumbnail(galleryImages[0], THUMBNAIL_OPTIONS);
+  const thumbnail = await createThumbnail(galleryImages[0]);
   const printThumbnail = await createThumbnail(thumbnail, PRINT_THUMBNAIL_OPTIONS);
 
   const imageUrls = await Promise.all(

@@ -76,3 +76,8 @@ export async function callFunction(name, data, user) {
 export function fetchMedia(url, user, method = 'GET') {
   return fetch(`${FUNCTIONS_URL}/serveMedia/${url}`, { method, headers: buildAuthorizationHeaders(user) });
 }
+
+export function putMedia(url, user, { bytes, contentType = 'application/octet-stream' }) {
+  const headers = { ...buildAuthorizationHeaders(user), 'Content-Type': contentType };
+  return fetch(`${FUNCTIONS_URL}/serveMedia/${url}`, { method: 'PUT', headers, body: bytes });
+}

@@ -1,6 +1,13 @@
 // The app's writes without its validation. With no overrides, each is valid for the records of seedDraft.
 import { doc, serverTimestamp, setDoc, updateDoc, writeBatch } from 'firebase/firestore/lite';
-import { buildLead, buildQuote, buildQuoteLine } from './builders.js';
+import {
+  buildActivity,
+  buildAttachment,
+  buildLead,
+  buildQuote,
+  buildQuoteLine,
+  buildTask,
+} from './builders.js';
 
 const CREATION_TIMESTAMPS = { createdAt: serverTimestamp(), updatedAt: serverTimestamp() };
 const TIMESTAMP_FIELD_BY_STATUS = { sent: 'sentAt', approved: 'approvedAt', rejected: 'rejectedAt' };
@@ -10,6 +17,10 @@ function getStoredFields(record) {
   return Object.fromEntries(
     Object.entries(record).filter(([key, value]) => key !== 'id' && value !== undefined),
   );
+}
+
+function setRecord(firestore, collectionName, record) {
+  return setDoc(doc(firestore, collectionName, record.id), getStoredFields(record));
 }
 
 function setLines(batch, firestore, lines) {
@@ -22,11 +33,27 @@ function deleteLines(batch, firestore, lineIds) {
 
 export function createLead({ firestore }, overrides = {}) {
   const lead = { ...buildLead({ id: 'new-lead' }), ...CREATION_TIMESTAMPS, ...overrides };
-  return setDoc(doc(firestore, 'Lead', lead.id), getStoredFields(lead));
+  return setRecord(firestore, 'Lead', lead);
 }
 
 export function updateLead({ firestore }, changes = {}) {
   return updateDoc(doc(firestore, 'Lead/lead-1'), { updatedAt: serverTimestamp(), ...changes });
+}
+
+export function saveActivity({ firestore }, overrides) {
+  return setRecord(firestore, 'Activity', buildActivity(overrides));
+}
+
+export function saveTask({ firestore }, overrides) {
+  return setRecord(firestore, 'Task', buildTask(overrides));
+}
+
+export function updateTask({ firestore }, changes) {
+  return updateDoc(doc(firestore, 'Task/task-1'), changes);
+}
+
+export function saveAttachment({ firestore }, overrides) {
+  return setRecord(firestore, 'Attachment', buildAttachment({ uploadedAt: serverTimestamp(), ...overrides }));
 }
 
 export function createDraft({ firestore }, { lines = [], ...overrides } = {}) {
