@@ -1,4 +1,6 @@
+import { tz } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
+import { parseISO } from 'date-fns/parseISO';
 import { addCalendarDays, getCalendarDate } from '../../domain/calendarDates.js';
 
 export const DEMO_TIME_ZONE = 'Asia/Kolkata';
@@ -9,4 +11,9 @@ export function getRelativeInstant(dayOffset) {
 
 export function getRelativeDate(dayOffset) {
   return addCalendarDays(getCalendarDate(new Date(), DEMO_TIME_ZONE), dayOffset);
+}
+
+/** Returns the instant of time (HH:mm) in DEMO_TIME_ZONE, dayOffset days from today. */
+export function getRelativeDateTime(dayOffset, time) {
+  return new Date(parseISO(`${getRelativeDate(dayOffset)}T${time}`, { in: tz(DEMO_TIME_ZONE) }).getTime());
 }

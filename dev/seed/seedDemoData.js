@@ -1,3 +1,5 @@
+import { seedActivities } from './seedActivities.js';
+import { seedAttachments } from './seedAttachments.js';
 import { seedCompany } from './seedCompany.js';
 import { seedLeads } from './seedLeads.js';
 import { seedOrders } from './seedOrders.js';
@@ -5,6 +7,7 @@ import { seedPriceLists } from './seedPriceLists.js';
 import { seedProducts } from './seedProducts.js';
 import { seedQuotes } from './seedQuotes.js';
 import { seedRevision } from './seedRevision.js';
+import { seedTasks } from './seedTasks.js';
 import { seedUsers } from './seedUsers.js';
 
 /** Fills an empty backend with the demo company's data. onProgress receives one message per step. */
@@ -24,4 +27,10 @@ export async function seedDemoData({ firestore, auth, mediaStore, onProgress = (
   await seedQuotes(context, seededRecords);
   await seedOrders(context, seededRecords);
   await seedRevision(context, seededRecords);
+  onProgress('Saving activities, tasks and attachments');
+  await Promise.all([
+    seedActivities(context, leads),
+    seedTasks(context, leads),
+    seedAttachments(context, leads),
+  ]);
 }
