@@ -1,0 +1,73 @@
+import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
+import { collection, deleteDoc, doc, getDoc, getDocs, query, where } from 'firebase/firestore/lite';
+import { buildLead } from '../helpers/builders.js';
+import { callers, listAllowedCallers, seedRecords, setUpRulesTests } from '../helpers/rulesEnvironment.js';
+import { saveActivity, saveAttachment, saveTask } from '../helpers/rulesWrites.js';
+
+const { owner, otherExecutive } = callers;
+
+setUpRulesTests();
+beforeEach(() =>
+  seedRecords({
+    Lead: [
+      buildLead(),
+      buildLead({ id: 'lead-2' }),
+      buildLead({ id: 'other-lead', ownerId: otherExecutive.uid }),
+    ],
+  }),
+);
+
+describe.each([
+  ['Activity', 'activity-1', saveActivity],
+  ['Task', 'task-1', saveTask],
+  ['Attachment', 'attachment-1', saveAttachment],
+])('%s', (collectionName, id, saveRecord) => {
+  const getRecord = ({ firestore }) => getDoc(doc(firestore, collectionName, id));
+  const deleteRecord = ({ firestore }) => deleteDoc(doc(firestore, collectionName, id));
+  const listRecords = ({ firestore }, ...constraints) =>
+    getDocs(query(collection(firestore, collectionName), ...constraints));
+  const listOwnerRecords = (caller) => listRecords(caller, where('ownerId', '==', owner.uid));
+
+  test('allows create only to the user in ownerId', async () => {
+    expect(await listAllowedCallers(saveRecord)).toEqual(['owner']);
+  });
+
+  test('allows create under their own lead only to active users', async () => {
+    const allowedCallers = await listAllowedCallers(async (caller) => {
+      await seedRecords({ Lead: [buildLead({ ownerId: caller.uid })] });
+      await saveRecord(caller, { id: `record-of-${caller.uid}`, ownerId: caller.uid });
+    });
+
+    expect(allowedCallers).toEqual(['owner', 'otherExecutive', 'partner', 'superAdmin']);
+  });
+
+  test.each([
+    ['get', ['owner', 'superAdmin'], getRecord],
+    ['a query by ownerId', ['owner', 'superAdmin'], listOwnerRecords],
+    ['a query across owners', ['superAdmin'], listRecords],
+    ['update', ['owner'], saveRecord],
+    ['delete', ['owner'], deleteRecord],
+  ])('allows %s to %j', async (_, expected, sendRequest) => {
+    await saveRecord(owner);
+
+    expect(await listAllowedCallers(sendRequest)).toEqual(expected);
+  });
+
+  test('allows get and delete of a missing document', async () => {
+    await assertSucceeds(getRecord(owner));
+    await assertSucceeds(deleteRecord(owner));
+  });
+
+  test.each(['other-lead', 'missing-lead'])('denies create under %s', async (leadId) => {
+    await assertFails(saveRecord(owner, { leadId }));
+    await assertSucceeds(saveRecord(owner, { leadId: 'lead-2' }));
+  });
+
+  test('denies a change of leadId or ownerId', async () => {
+    await saveRecord(owner);
+
+    await assertFails(saveRecord(owner, { leadId: 'lead-2' }));
+    await assertFails(saveRecord(owner, { ownerId: otherExecutive.uid }));
+    await assertFails(saveRecord(otherExecutive, { ownerId: otherExecutive.uid }));
+  });
+});
