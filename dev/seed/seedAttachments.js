@@ -1,11 +1,12 @@
+import { readFile } from 'node:fs/promises';
 import { buildAttachmentPath } from '../../domain/mediaPaths.js';
 import { storeAttachmentFile } from '../../functions/attachments/attachmentFiles.js';
 import { loadTileImages } from '../tiles/tileImageCache.js';
 import { DEMO_PRODUCTS } from './demoProducts.js';
 import { getRelativeDateTime } from './relativeDates.js';
-import { renderFloorPlan } from './renderFloorPlan.js';
 import { writeDocuments } from './writeDocuments.js';
 
+const FLOOR_PLAN_URL = new URL('./floorPlan.pdf', import.meta.url);
 const LEAD_ID = 'banyan';
 const SITE_VISIT_ID = 'banyan-activity-1';
 const SITE_PHOTOS = [
@@ -34,7 +35,7 @@ async function buildFloorPlan() {
     kind: 'document',
     fileName: 'Ground floor plan.pdf',
     uploadedAt: getRelativeDateTime(-10, '10:20'),
-    file: { bytes: await renderFloorPlan(), contentType: 'application/pdf' },
+    file: { bytes: await readFile(FLOOR_PLAN_URL), contentType: 'application/pdf' },
   };
 }
 
