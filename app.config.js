@@ -1,5 +1,6 @@
 const BRAND_COLOR = '#A3121F';
 const APPLICATION_ID = 'com.tilecase.app';
+const CAMERA_REASON = 'Tilecase uses the camera to attach site photos to your leads.';
 
 export default {
   name: 'Tilecase',
@@ -22,6 +23,15 @@ export default {
     },
   },
   plugins: [
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: CAMERA_REASON,
+        photosPermission: 'Tilecase attaches the photos you choose to your leads.',
+        microphonePermission: false,
+      },
+    ],
+    ['expo-notifications', { icon: './assets/monochrome-icon.png', color: BRAND_COLOR }],
     [
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BRAND_COLOR },

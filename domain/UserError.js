@@ -6,3 +6,7 @@ export class UserError extends Error {
     this.userMessage = userMessage;
   }
 }
+
+export function getUserMessage(error) {
+  return error.userMessage ?? 'Something went wrong. Try again.';
+}

@@ -1,21 +1,26 @@
-const FILE_TYPES_BY_EXTENSION = new Map([['pdf', { mimeType: 'application/pdf', uti: 'com.adobe.pdf' }]]);
+import { splitFileName } from './fileNames.js';
 
-export function splitFileName(fileName) {
-  const [, baseName, extension = ''] = fileName.match(/^(.*?)(?:\.([^.]*))?$/s);
-  return { baseName, extension };
-}
+const OFFICE_MIME_PREFIX = 'application/vnd.openxmlformats-officedocument';
 
-/** Returns { mimeType, uti }, or undefined for a type that the app does not handle. */
+/** uti is the type's identifier on iOS. */
+export const FILE_TYPES = {
+  pdf: { mimeType: 'application/pdf', uti: 'com.adobe.pdf' },
+  docx: {
+    mimeType: `${OFFICE_MIME_PREFIX}.wordprocessingml.document`,
+    uti: 'org.openxmlformats.wordprocessingml.document',
+  },
+  xlsx: {
+    mimeType: `${OFFICE_MIME_PREFIX}.spreadsheetml.sheet`,
+    uti: 'org.openxmlformats.spreadsheetml.sheet',
+  },
+  jpg: { mimeType: 'image/jpeg', uti: 'public.jpeg' },
+  jpeg: { mimeType: 'image/jpeg', uti: 'public.jpeg' },
+  png: { mimeType: 'image/png', uti: 'public.png' },
+};
+
+const UNKNOWN_FILE_TYPE = { mimeType: 'application/octet-stream', uti: 'public.data' };
+
 export function getFileType(fileName) {
-  return FILE_TYPES_BY_EXTENSION.get(splitFileName(fileName).extension.toLowerCase());
-}
-
-/** Returns fileName, or the first of 'name (2).pdf', 'name (3).pdf', ... that is not in existingNames. */
-export function findAvailableFileName(fileName, existingNames) {
-  const { baseName, extension } = splitFileName(fileName);
-  let candidateName = fileName;
-  for (let copyNumber = 2; existingNames.includes(candidateName); copyNumber += 1) {
-    candidateName = `${baseName} (${copyNumber}).${extension}`;
-  }
-  return candidateName;
+  const extension = splitFileName(fileName).extension.toLowerCase();
+  return Object.hasOwn(FILE_TYPES, extension) ? FILE_TYPES[extension] : UNKNOWN_FILE_TYPE;
 }

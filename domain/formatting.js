@@ -1,6 +1,11 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
 import { AREA_UNIT_LABELS, convertAreaFromM2 } from './area.js';
+import { BYTES_PER_MEGABYTE } from './limits.js';
+
+const DAY_LABELS_BY_OFFSET = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
 // Constructing an Intl.NumberFormat costs far more than formatting with it.
 const numberFormatCache = new Map();
@@ -45,6 +50,22 @@ export function formatTileSize({ w, h }) {
 
 export function formatCalendarDate(calendarDate, pattern = 'd MMM yyyy') {
   return format(parseISO(calendarDate), pattern);
+}
+
+/** Formats an instant's day in the device's time zone. */
+export function formatRelativeDay(instant, currentTime) {
+  const dayLabel = DAY_LABELS_BY_OFFSET[differenceInCalendarDays(instant, currentTime)];
+  return dayLabel ?? format(instant, isSameYear(instant, currentTime) ? 'd MMM' : 'd MMM yyyy');
+}
+
+export function formatTime(instant) {
+  return format(instant, 'h:mm aaa').replace(':00', '');
+}
+
+/** Rounds up, so a file just past a limit never reads as equal to it. */
+export function formatFileSize(sizeBytes) {
+  if (sizeBytes < BYTES_PER_MEGABYTE) return `${Math.ceil(sizeBytes / 1024)} KB`;
+  return `${Math.ceil((sizeBytes * 10) / BYTES_PER_MEGABYTE) / 10} MB`;
 }
 
 export function formatCount(count, singularNoun, pluralNoun = `${singularNoun}s`) {

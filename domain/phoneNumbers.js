@@ -9,3 +9,8 @@ export function normalizePhoneNumber(text, phoneCountry) {
 export function formatPhoneNumber(phone) {
   return parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
 }
+
+/** Returns the digit strings that people search a number by: in full, without the country code, and its ending. */
+export function listPhoneSearchTexts(phone) {
+  return [phone, parsePhoneNumberFromString(phone)?.nationalNumber, phone.slice(-5), phone.slice(-4)];
+}

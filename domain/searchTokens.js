@@ -1,5 +1,6 @@
 // Firestore has no text search, so a record stores the prefixes of its words for array-contains.
 import { MAX_SEARCH_TOKEN_COUNT } from './limits.js';
+import { listPhoneSearchTexts } from './phoneNumbers.js';
 
 const MAX_TOKEN_LENGTH = 15;
 const LATIN_ACCENTS_AND_APOSTROPHES = /[\u0300-\u036f'’]/g;
@@ -40,5 +41,11 @@ export function buildQuoteSearchTokens({ number, clientName, siteName }) {
 }
 
 export function buildLeadSearchTokens({ name, company, phone }) {
-  return buildSearchTokens([phone, name, company]);
+  return buildSearchTokens([...(phone ? listPhoneSearchTexts(phone) : []), name, company]);
+}
+
+/** Joins the groups of a typed phone number into one word, without a trunk or international prefix. */
+export function normalizeLeadSearchText(searchText) {
+  if (!/^[\d\s+()-]{6,}$/.test(searchText)) return searchText;
+  return searchText.replace(/\D/g, '').replace(/^0+(?=\d)/, '');
 }

@@ -2,13 +2,16 @@ import { useShowToast } from '../components/ui/index.js';
 import { useDownloadFileMutation } from '../store/mediaApi.js';
 import { useServices } from './useServices.js';
 
-/** Both functions take a stored file, { url, fileName }. */
+/** Each function takes a stored file, { url, fileName }. */
 export function useFileActions() {
   const { files } = useServices().device;
   const [downloadFile] = useDownloadFileMutation();
   const showToast = useShowToast();
 
   return {
+    async openFile(storedFile) {
+      await files.openFile(await downloadFile(storedFile).unwrap());
+    },
     async shareFile(storedFile) {
       await files.shareFile(await downloadFile(storedFile).unwrap());
     },

@@ -3,6 +3,10 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { MoreScreen } from '../screens/account/MoreScreen.js';
 import { CatalogueScreen } from '../screens/catalogue/CatalogueScreen.js';
 import { ProductDetailScreen } from '../screens/catalogue/ProductDetailScreen.js';
+import { CrmScreen } from '../screens/crm/CrmScreen.js';
+import { LeadDetailScreen } from '../screens/crm/LeadDetailScreen.js';
+import { LeadFormScreen } from '../screens/crm/LeadFormScreen.js';
+import { TasksScreen } from '../screens/crm/TasksScreen.js';
 import { OrderDetailScreen } from '../screens/orders/OrderDetailScreen.js';
 import { OrdersScreen } from '../screens/orders/OrdersScreen.js';
 import { NewQuoteScreen } from '../screens/quotes/NewQuoteScreen.js';
@@ -14,10 +18,13 @@ const Stack = createStackNavigator();
 
 /** Every tab's stack has these screens, so Back always returns to where the user came from. */
 const DETAIL_SCREENS = {
+  LeadDetail: LeadDetailScreen,
+  LeadForm: LeadFormScreen,
   NewQuote: NewQuoteScreen,
   OrderDetail: OrderDetailScreen,
   ProductDetail: ProductDetailScreen,
   Quote: QuoteScreen,
+  Tasks: TasksScreen,
 };
 
 /** The first entry of ownScreens is the tab's first screen. */
@@ -37,4 +44,5 @@ function createTabStack(ownScreens) {
 
 export const CatalogueStack = createTabStack({ Catalogue: CatalogueScreen });
 export const QuotesStack = createTabStack({ Quotes: QuotesScreen });
+export const CrmStack = createTabStack({ Crm: CrmScreen });
 export const MoreStack = createTabStack({ More: MoreScreen, Orders: OrdersScreen });

@@ -8,6 +8,7 @@ const USER_MESSAGES = {
   'permission-denied': 'You don’t have permission to do this.',
   'not-found': 'This record no longer exists.',
   conflict: 'This was changed on another device.',
+  cancelled: 'Cancelled.',
   refused: 'This request was refused.',
   'server-error': 'Something went wrong on the server. Try again.',
 };
@@ -18,9 +19,5 @@ export class ServiceError extends UserError {
     super(message, userMessage);
     this.name = 'ServiceError';
     this.code = code;
-  }
-
-  toJSON() {
-    return { code: this.code, message: this.message, userMessage: this.userMessage };
   }
 }

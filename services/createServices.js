@@ -1,4 +1,6 @@
 import { createAccountService } from './accountService.js';
+import { createActivityService } from './activityService.js';
+import { createAttachmentService } from './attachmentService.js';
 import { createBackend } from './backend.js';
 import { createCatalogueService } from './catalogueService.js';
 import { createConnectionService } from './connectionService.js';
@@ -7,22 +9,28 @@ import { createMediaStore } from './mediaStore.js';
 import { createOrderService } from './orderService.js';
 import { preferenceService } from './preferenceService.js';
 import { createQuoteService } from './quoteService.js';
+import { createTaskService } from './taskService.js';
 import { createUserService } from './userService.js';
 
 /** device holds the adapters of device/nativeDevice.js, or stand-ins with the same shape. */
 export function createServices({ firebase, functionsOrigin, device, timeouts }) {
   const backend = createBackend({ ...firebase, timeouts });
+  const mediaStore = createMediaStore(backend, { functionsOrigin, files: device.files });
+  const attachments = createAttachmentService(backend, { mediaStore, images: device.images });
 
   return {
     device,
     account: createAccountService(backend),
+    activities: createActivityService(backend, attachments),
+    attachments,
     catalogue: createCatalogueService(backend),
     connection: createConnectionService(backend),
     leads: createLeadService(backend),
-    mediaStore: createMediaStore(backend, { functionsOrigin, files: device.files }),
+    mediaStore,
     orders: createOrderService(backend),
     preferences: preferenceService,
     quotes: createQuoteService(backend),
+    tasks: createTaskService(backend),
     users: createUserService(backend),
   };
 }

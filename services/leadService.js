@@ -1,30 +1,86 @@
-import { doc, serverTimestamp, setDoc, updateDoc } from 'firebase/firestore/lite';
-import { buildLeadSearchTokens } from '../domain/searchTokens.js';
+import { doc, limit, serverTimestamp, setDoc, updateDoc, where, writeBatch } from 'firebase/firestore/lite';
+import { buildLeadSearchTokens, normalizeLeadSearchText } from '../domain/searchTokens.js';
+import { readLeadRecordPage } from './leadRecords.js';
 import { searchPage } from './paging.js';
-import { filterByOwner, findRecord } from './records.js';
+import { filterByOwner, findRecord, getRecord, listRecords } from './records.js';
 
 export function createLeadService({ auth, firestore, callBackend }) {
-  /** Creates or updates, so a retry after a lost response leaves one lead. */
-  async function writeLead({ id, ...fields }) {
-    const leadReference = doc(firestore, 'Lead', id);
-    const data = { ...fields, searchTokens: buildLeadSearchTokens(fields), updatedAt: serverTimestamp() };
-    if (await findRecord(firestore, 'Lead', id)) return updateDoc(leadReference, data);
-    return setDoc(leadReference, { ...data, ownerId: auth.currentUser.uid, createdAt: serverTimestamp() });
+  async function updateLead(storedLead, data) {
+    const batch = writeBatch(firestore).update(doc(firestore, 'Lead', storedLead.id), data);
+    if (data.name !== storedLead.name) {
+      const tasks = await listOpenTasks(storedLead.ownerId, [storedLead.id]);
+      tasks.forEach((task) => batch.update(doc(firestore, 'Task', task.id), { leadName: data.name }));
+    }
+    return batch.commit();
   }
 
-  function readLeadPage({ ownerId, searchText, cursor }) {
-    const filters = filterByOwner(ownerId);
-    return searchPage(firestore, {
+  /** Creates or updates, so a retry after a lost response leaves one lead. */
+  async function writeLead({ id, ...fields }) {
+    const data = { ...fields, searchTokens: buildLeadSearchTokens(fields), updatedAt: serverTimestamp() };
+    const storedLead = await findRecord(firestore, 'Lead', id);
+    if (storedLead) return updateLead(storedLead, data);
+    const creationFields = { ownerId: auth.currentUser.uid, createdAt: serverTimestamp() };
+    return setDoc(doc(firestore, 'Lead', id), { ...data, ...creationFields });
+  }
+
+  /** Returns the open tasks of up to 30 leads, the earliest first. */
+  async function listOpenTasks(ownerId, leadIds) {
+    if (leadIds.length === 0) return [];
+    const filters = [...filterByOwner(ownerId), where('leadId', 'in', leadIds), where('done', '==', false)];
+    const tasks = await listRecords(firestore, 'Task', ...filters);
+    return tasks.sort((first, second) => first.dueAt - second.dueAt);
+  }
+
+  const addNextTask = (lead, openTasks) => ({
+    ...lead,
+    nextTask: openTasks.find((task) => task.leadId === lead.id) ?? null,
+  });
+
+  async function readLeadPage({ ownerId, status, searchText, includesNextTask, cursor }) {
+    const page = await searchPage(firestore, {
       collectionName: 'Lead',
-      filters,
+      filters: [...filterByOwner(ownerId), ...(status ? [where('status', '==', status)] : [])],
       orderField: 'updatedAt',
-      searchText,
+      searchText: normalizeLeadSearchText(searchText),
       cursor,
     });
+    if (!includesNextTask) return page;
+    const openTasks = await listOpenTasks(
+      ownerId,
+      page.items.map(({ id }) => id),
+    );
+    return { ...page, items: page.items.map((lead) => addNextTask(lead, openTasks)) };
+  }
+
+  async function readLead({ leadId, ownerId }) {
+    const [lead, openTasks] = await Promise.all([
+      getRecord(firestore, 'Lead', leadId),
+      listOpenTasks(ownerId, [leadId]),
+    ]);
+    return addNextTask(lead, openTasks);
+  }
+
+  function readLeadsWithPhone(phone) {
+    // Two, because one may be the lead that is being edited.
+    return listRecords(
+      firestore,
+      'Lead',
+      ...filterByOwner(auth.currentUser.uid),
+      where('phone', '==', phone),
+      limit(2),
+    );
+  }
+
+  function writeStatus({ leadId, status }) {
+    return updateDoc(doc(firestore, 'Lead', leadId), { status, updatedAt: serverTimestamp() });
   }
 
   return {
     listLeads: (options) => callBackend(() => readLeadPage(options)),
+    listLeadRecords: (options) => callBackend(() => readLeadRecordPage(firestore, options)),
+    listLeadsWithPhone: (phone) => callBackend(() => readLeadsWithPhone(phone)),
+    getLead: (leadKey) => callBackend(() => readLead(leadKey)),
     saveLead: (lead) => callBackend(() => writeLead(lead)),
+    changeStatus: (change) => callBackend(() => writeStatus(change)),
   };
 }

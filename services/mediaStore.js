@@ -1,3 +1,14 @@
+import { findSizeRefusal } from '../domain/attachments.js';
+import { sanitizeFileName } from '../domain/fileNames.js';
+import { ServiceError } from './ServiceError.js';
+
+/** Throws serveMedia's error in the shape of a callable function's, for callBackend to convert. */
+function assertSuccess({ status, body }) {
+  if (status < 300) return;
+  const { message, details } = JSON.parse(body).error;
+  throw Object.assign(new Error(`serveMedia returned status ${status}: ${message}`), { details });
+}
+
 /** The app's MediaStore. Every file passes through the serveMedia function with the user's ID token. */
 export function createMediaStore({ auth, callBackend }, { functionsOrigin, files }) {
   let latestIdToken = null;
@@ -11,9 +22,36 @@ export function createMediaStore({ auth, callBackend }, { functionsOrigin, files
   });
 
   return {
+    /** Uploads the local file { uri, mimeType, fileName } to path. Returns { url, sizeBytes }. */
+    async put(file, path, { signal, onProgress }) {
+      const sizeBytes = await files.getFileSize(file.uri);
+      const sizeRefusal = findSizeRefusal({ ...file, sizeBytes });
+      if (sizeRefusal)
+        throw new ServiceError('refused', `sizeBytes ${sizeBytes} exceeds MAX_FILE_SIZE_BYTES`, sizeRefusal);
+
+      async function uploadFile(idToken) {
+        try {
+          assertSuccess(await files.uploadFile(buildRequest(path, idToken), file, { signal, onProgress }));
+        } catch (error) {
+          throw signal.aborted ? new ServiceError('cancelled', `The upload to ${path} was aborted`) : error;
+        }
+      }
+      await callBackend(uploadFile, { isLongRunning: true });
+      return { url: path, sizeBytes };
+    },
+
+    remove(url) {
+      return callBackend(async (idToken) => {
+        const { uri, headers } = buildRequest(url, idToken);
+        const response = await fetch(uri, { method: 'DELETE', headers });
+        assertSuccess({ status: response.status, body: await response.text() });
+      });
+    },
+
     /** Downloads url to the private cache. Returns the local file { uri, fileName }. */
     get(url, fileName) {
-      const downloadFile = (idToken) => files.downloadFile(buildRequest(url, idToken), fileName);
+      const downloadFile = (idToken) =>
+        files.downloadFile(buildRequest(url, idToken), sanitizeFileName(fileName));
       return callBackend(downloadFile, { isLongRunning: true });
     },
 

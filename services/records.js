@@ -1,5 +1,15 @@
 // A record is a document's data with its `id`, and with timestamps as epoch milliseconds.
-import { collection, doc, getCount, getDoc, getDocs, query, Timestamp, where } from 'firebase/firestore/lite';
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getCount,
+  getDoc,
+  getDocs,
+  query,
+  Timestamp,
+  where,
+} from 'firebase/firestore/lite';
 import { ServiceError } from './ServiceError.js';
 
 export function convertToRecord(snapshot) {
@@ -30,6 +40,11 @@ export async function listRecords(firestore, collectionName, ...constraints) {
 export async function countRecords(firestore, collectionName, ...constraints) {
   const snapshot = await getCount(query(collection(firestore, collectionName), ...constraints));
   return snapshot.data().count;
+}
+
+/** Rules deny deleting a missing document, so the read lets a retry after a lost response succeed. */
+export async function deleteRecord(firestore, collectionName, id) {
+  if (await findRecord(firestore, collectionName, id)) await deleteDoc(doc(firestore, collectionName, id));
 }
 
 /** Returns the constraints that select ownerId's records. A null ownerId selects everyone's. */

@@ -1,4 +1,5 @@
 import { createApi } from '@reduxjs/toolkit/query/react';
+import { getUserMessage } from '../domain/UserError.js';
 import { revokeSession } from './authSlice.js';
 import { backendLost } from './connectionSlice.js';
 
@@ -7,17 +8,28 @@ async function runServiceCall(serviceCall, { extra: services, dispatch }) {
   try {
     return { data: (await serviceCall(services)) ?? null };
   } catch (error) {
-    if (error.name !== 'ServiceError') throw error;
     if (error.code === 'offline') dispatch(backendLost());
     if (error.code === 'account-disabled') await dispatch(revokeSession());
-    return { error: error.toJSON() };
+    return { error: { code: error.code, message: error.message, userMessage: getUserMessage(error) } };
   }
 }
 
 /** Each area injects its own endpoints. */
 export const api = createApi({
   baseQuery: runServiceCall,
-  tagTypes: ['FailedQuery', 'Lead', 'Order', 'PriceList', 'Product', 'Quote', 'Session', 'User'],
+  tagTypes: [
+    'Activity',
+    'Attachment',
+    'FailedQuery',
+    'Lead',
+    'Order',
+    'PriceList',
+    'Product',
+    'Quote',
+    'Session',
+    'Task',
+    'User',
+  ],
   endpoints: () => ({}),
 });
 

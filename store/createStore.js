@@ -25,6 +25,7 @@ export function startSubscriptions() {
       if (userId !== null) return;
       dispatch(api.util.resetApiState());
       services.device.files.clearCache();
+      services.device.reminders.clearAll();
     }
 
     services.preferences.loadAppearance().then((appearance) => dispatch(appearanceChanged(appearance)));

@@ -5,6 +5,7 @@ import { useCurrentTime } from '../../hooks/useCurrentTime.js';
 import { useForegroundEffect } from '../../hooks/useForegroundEffect.js';
 import { SessionContext } from '../../hooks/useSession.js';
 import { useGetSessionQuery } from '../../store/accountApi.js';
+import { api } from '../../store/api.js';
 import { signOut } from '../../store/authSlice.js';
 import { useListProductsQuery } from '../../store/catalogueApi.js';
 import { Button, CenteredScreen, ErrorState, Spinner } from '../ui/index.js';
@@ -16,7 +17,7 @@ export function SessionProvider({ children }) {
   const currentTime = useCurrentTime();
   const currentDate = data && getCalendarDate(currentTime, data.company.timeZone);
   const session = useMemo(() => ({ ...data, currentDate }), [data, currentDate]);
-  useForegroundEffect(refetch);
+  useForegroundEffect(() => dispatch(api.util.invalidateTags(['Session', 'Task'])));
   // The catalogue loads beside the session and stays cached until sign-out.
   useListProductsQuery();
 

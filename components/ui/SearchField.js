@@ -33,7 +33,7 @@ const useStyles = createThemedStyles((colors) => ({
   field: {
     paddingLeft: spacing.md,
     paddingRight: spacing.xxs,
-    borderRadius: radii.lg,
+    borderRadius: radii.xl,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,

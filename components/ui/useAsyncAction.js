@@ -1,7 +1,6 @@
 import { useRef, useState } from 'react';
+import { getUserMessage } from '../../domain/UserError.js';
 import { useShowToast } from './Toast.js';
-
-const UNEXPECTED_ERROR_MESSAGE = 'Something went wrong. Try again.';
 
 /**
  * Tracks an async function for a button. run(...args) ignores calls while one is pending and never
@@ -20,7 +19,7 @@ export function useAsyncAction(action, onError) {
     try {
       await action(...args);
     } catch (error) {
-      errorMessage = error.userMessage ?? UNEXPECTED_ERROR_MESSAGE;
+      errorMessage = getUserMessage(error);
       onError?.(errorMessage);
     }
     isPendingRef.current = false;

@@ -1,11 +1,24 @@
 import { browserLocalPersistence } from 'firebase/auth';
+import { nativeImages } from '../../services/device/nativeImages.js';
+import { nativePickers } from '../../services/device/nativePickers.js';
 import { BrowserDatePicker } from './BrowserDatePicker.js';
 import { browserFiles } from './browserFiles.js';
 
-/** Stand-ins for the native adapters that do not work in the browser preview. */
+const doNothing = () => {};
+
+/** The device adapters for the browser preview. Expo's pickers and image manipulator work there unchanged. */
 export const browserDevice = {
   getAuthPersistence: () => browserLocalPersistence,
+  openSettings: () => window.alert('Allow the camera in this site’s browser settings.'),
   datePicker: { InlinePicker: BrowserDatePicker },
   files: browserFiles,
-  haptics: { playSuccess() {} },
+  haptics: { playSuccess: doNothing },
+  images: nativeImages,
+  pickers: nativePickers,
+  reminders: {
+    requestPermission: doNothing,
+    replaceAll: doNothing,
+    clearAll: doNothing,
+    subscribeToTaps: () => doNothing,
+  },
 };

@@ -8,7 +8,23 @@ async function downloadFile({ uri, headers }, fileName) {
   return { uri: objectUrl, fileName };
 }
 
-/** The browser's download stands in for both the share sheet and the directory picker. */
+const readBlob = async (uri) => (await fetch(uri)).blob();
+
+/** fetch reports no upload progress. */
+async function uploadFile({ uri, headers }, file, { signal }) {
+  const body = await readBlob(file.uri);
+  const response = await fetch(uri, {
+    method: 'PUT',
+    headers: { ...headers, 'Content-Type': file.mimeType },
+    body,
+    signal,
+  });
+  return { status: response.status, body: await response.text() };
+}
+
+const getFileSize = async (uri) => (await readBlob(uri)).size;
+
+/** The browser's download stands in for the viewer, the share sheet and the directory picker. */
 async function saveFile({ uri, fileName }) {
   Object.assign(document.createElement('a'), { href: uri, download: fileName }).click();
   return true;
@@ -18,4 +34,12 @@ async function clearCache() {
   objectUrls.splice(0).forEach((objectUrl) => URL.revokeObjectURL(objectUrl));
 }
 
-export const browserFiles = { downloadFile, shareFile: saveFile, saveFile, clearCache };
+export const browserFiles = {
+  downloadFile,
+  uploadFile,
+  getFileSize,
+  openFile: saveFile,
+  shareFile: saveFile,
+  saveFile,
+  clearCache,
+};

@@ -1,18 +1,7 @@
-import { object } from 'yup';
+import { object, string } from 'yup';
+import { MAX_NOTE_LENGTH } from '../limits.js';
 import { normalizePhoneNumber } from '../phoneNumbers.js';
 import { buildTextSchema, emailSchema, makeOptional } from './fields.js';
-
-export const EMPTY_LEAD_INPUT = {
-  name: '',
-  company: '',
-  phone: '',
-  email: '',
-  siteAddress: '',
-  source: '',
-  channel: '',
-  region: '',
-  status: 'new',
-};
 
 export function buildPhoneSchema(phoneCountry) {
   return makeOptional(buildTextSchema())
@@ -29,3 +18,14 @@ export function buildLeadSchema({ phoneCountry }) {
     siteAddress: makeOptional(buildTextSchema()),
   });
 }
+
+const taskTitleSchema = buildTextSchema().required('Enter what to do');
+
+export const taskSchema = object({ title: taskTitleSchema });
+
+/** title belongs to the optional follow-up task. */
+export const activitySchema = object({
+  notes: buildTextSchema(MAX_NOTE_LENGTH),
+  outcome: makeOptional(buildTextSchema()),
+  title: string().when('hasFollowUp', { is: true, then: () => taskTitleSchema }),
+});

@@ -2,7 +2,7 @@ import { warn as logWarning } from 'firebase-functions/logger';
 import { buildOrderPdfPath } from '../../domain/mediaPaths.js';
 import { isSuperAdmin } from '../../domain/roles.js';
 import { loadCompanySettings } from '../company/loadCompanySettings.js';
-import { buildFileName } from '../documents/buildFileName.js';
+import { buildFileName } from '../../domain/fileNames.js';
 import { loadDocumentImages } from '../documents/loadDocumentImages.js';
 import { readRecord } from '../readRecords.js';
 import { loadOrder, requireOrderOwner } from './orderAccess.js';

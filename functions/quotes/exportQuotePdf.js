@@ -1,7 +1,7 @@
 import { buildQuotePdfPath } from '../../domain/mediaPaths.js';
 import { isSuperAdmin } from '../../domain/roles.js';
 import { loadCompanySettings } from '../company/loadCompanySettings.js';
-import { buildFileName } from '../documents/buildFileName.js';
+import { buildFileName } from '../../domain/fileNames.js';
 import { loadDocumentImages } from '../documents/loadDocumentImages.js';
 import { readRecord } from '../readRecords.js';
 import { ensureQuoteNumber } from './assignQuoteNumber.js';

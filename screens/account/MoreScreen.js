@@ -65,6 +65,7 @@ export function MoreScreen({ navigation }) {
       <ScrollContent contentStyle={{ paddingBottom }}>
         <ProfileCard user={user} />
         <ListCard>
+          <MenuRow icon="check-square" title="My tasks" onPress={() => navigation.navigate('Tasks')} />
           <MenuRow icon="package" title="Orders" onPress={() => navigation.navigate('Orders')} />
         </ListCard>
         <SectionHeader title="Appearance" />

@@ -1,24 +1,62 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
+import { startActivityAsync } from 'expo-intent-launcher';
 import * as Sharing from 'expo-sharing';
-import { findAvailableFileName, getFileType } from '../../domain/fileTypes.js';
+import { Platform } from 'react-native';
+import { findAvailableFileName } from '../../domain/fileNames.js';
+import { getFileType } from '../../domain/fileTypes.js';
 import { generateId } from '../../domain/ids.js';
 
 const PICKER_CANCELLED_CODES = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
 
-const getDownloadDirectory = () => new Directory(Paths.cache, 'downloads');
+const FLAG_GRANT_READ_URI_PERMISSION = 1;
+const DOWNLOAD_DIRECTORY_NAME = 'downloads';
+// The Expo modules keep their copies of picked and compressed files in these cache directories.
+const PRIVATE_DIRECTORY_NAMES = [
+  DOWNLOAD_DIRECTORY_NAME,
+  'DocumentPicker',
+  'ImageManipulator',
+  'ImagePicker',
+];
 
 /** Each download has its own directory, so the shared file keeps its exact name. */
 async function downloadFile({ uri, headers }, fileName) {
-  const directory = new Directory(getDownloadDirectory(), generateId());
+  const directory = new Directory(Paths.cache, DOWNLOAD_DIRECTORY_NAME, generateId());
   directory.create({ intermediates: true });
   const file = await File.downloadFileAsync(uri, new File(directory, fileName), { headers });
   return { uri: file.uri, fileName };
 }
 
+/** Resolves with { status, body }, whatever the status. */
+function uploadFile({ uri, headers }, file, { signal, onProgress }) {
+  return new File(file.uri).upload(uri, {
+    httpMethod: 'PUT',
+    headers: { ...headers, 'Content-Type': file.mimeType },
+    // A background session on iOS would wait for the network and send the file later.
+    sessionType: 'foreground',
+    signal,
+    onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
+  });
+}
+
+async function getFileSize(uri) {
+  return new File(uri).size;
+}
+
 function shareFile({ uri, fileName }) {
   const { mimeType, uti } = getFileType(fileName);
   return Sharing.shareAsync(uri, { mimeType, UTI: uti, dialogTitle: fileName });
+}
+
+/** iOS previews a file from its share sheet. Android starts a viewer, or shares when it has none. */
+function openFile(file) {
+  if (Platform.OS === 'ios') return shareFile(file);
+  const intent = {
+    data: new File(file.uri).contentUri,
+    type: getFileType(file.fileName).mimeType,
+    flags: FLAG_GRANT_READ_URI_PERMISSION,
+  };
+  return startActivityAsync('android.intent.action.VIEW', intent).catch(() => shareFile(file));
 }
 
 async function pickDirectory() {
@@ -43,9 +81,19 @@ async function saveFile({ uri, fileName }) {
 }
 
 async function clearCache() {
-  const directory = getDownloadDirectory();
-  if (directory.exists) directory.delete();
+  for (const directoryName of PRIVATE_DIRECTORY_NAMES) {
+    const directory = new Directory(Paths.cache, directoryName);
+    if (directory.exists) directory.delete();
+  }
   await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
 }
 
-export const nativeFiles = { downloadFile, shareFile, saveFile, clearCache };
+export const nativeFiles = {
+  downloadFile,
+  uploadFile,
+  getFileSize,
+  openFile,
+  shareFile,
+  saveFile,
+  clearCache,
+};

@@ -1,11 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
+import { buildTask } from '../../../domain/tasks.js';
 import { UserError } from '../../../domain/UserError.js';
 import { useSession } from '../../../hooks/useSession.js';
 import { useChangeQuoteStatusMutation, useDeleteDraftMutation } from '../../../store/quoteApi.js';
-import { ConfirmSheet, useCommands, useDiscardGuard, useOpenSheet, useShowToast } from '../../ui/index.js';
+import { TaskSheet } from '../../tasks/TaskSheet.js';
+import {
+  ConfirmSheet,
+  useCommands,
+  useConfirmDeletion,
+  useDiscardGuard,
+  useOpenSheet,
+  useShowToast,
+} from '../../ui/index.js';
 import { useCopyQuote } from '../useCopyQuote.js';
 import { useQuotePdf } from '../useQuotePdf.js';
 
+const FOLLOW_UP_DAY_COUNT = 3;
 const RELOAD_PROMPT = {
   title: 'Changed on another device',
   message:
@@ -19,17 +29,13 @@ const MARK_SENT_PROMPT = {
   confirmLabel: 'Mark sent',
   cancelLabel: 'Keep as draft',
 };
-const DELETE_PROMPT = {
-  title: 'Delete this draft?',
-  message: 'This can’t be undone.',
-  confirmLabel: 'Delete',
-};
 
 /** The editor's buttons. All but deleteDraft save the draft first. */
 export function useEditorCommands(editor) {
   const { draft } = editor;
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
+  const confirmDeletion = useConfirmDeletion();
   const showToast = useShowToast();
   const disableDiscardGuard = useDiscardGuard(editor.hasUnsavedChanges);
   const isPastValidity = draft.validUntil < useSession().currentDate;
@@ -60,7 +66,11 @@ export function useEditorCommands(editor) {
   async function offerMarkSent(quote) {
     if (!(await openSheet(ConfirmSheet, MARK_SENT_PROMPT))) return;
     await changeStatus({ quote, status: 'sent' }).unwrap();
-    showToast({ message: 'Marked sent' });
+    const task = buildTask(
+      { id: draft.leadId, name: draft.clientName },
+      { title: `Follow up on ${quote.number ?? 'the quote'}`, dayCount: FOLLOW_UP_DAY_COUNT },
+    );
+    await openSheet(TaskSheet, { task, newTaskHeading: 'Sent. Add a follow-up?' });
     reloadQuote();
   }
 
@@ -82,7 +92,7 @@ export function useEditorCommands(editor) {
     },
     duplicateQuote: async () => duplicateQuote(await saveDraft()),
     async deleteDraft() {
-      if (!(await openSheet(ConfirmSheet, DELETE_PROMPT))) return;
+      if (!(await confirmDeletion('draft'))) return;
       await deleteDraft({ quoteId: draft.id, ownerId: draft.ownerId }).unwrap();
       showToast({ message: 'Draft deleted' });
       disableDiscardGuard();

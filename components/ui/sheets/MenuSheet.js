@@ -7,11 +7,14 @@ function getRowColors({ isDisabled, isDestructive }) {
   return isDestructive ? { tone: 'error', titleColor: 'error' } : { tone: 'primary', titleColor: 'text' };
 }
 
-/** actions are { label, description, icon, isDestructive, isDisabled, onPress }; falsy entries are skipped. */
+/**
+ * actions are { label, description, icon, isDestructive, isDisabled, onPress }; falsy entries are skipped.
+ * Closes with the result of the chosen onPress.
+ */
 export function MenuSheet({ title, subtitle, actions, onClose }) {
   function runAction(action) {
-    onClose();
-    action.onPress();
+    // Deferred, so this sheet closes before the action opens another.
+    onClose(Promise.resolve().then(() => action.onPress()));
   }
 
   return (

@@ -1,4 +1,4 @@
-import { buildFileName } from '../../functions/documents/buildFileName.js';
+import { buildFileName } from '../../domain/fileNames.js';
 
 test.each([
   ['Q-1 M/s "Shah": Sons & Co.', 'Q-1 M s Shah Sons & Co.pdf'],

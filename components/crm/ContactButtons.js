@@ -1,0 +1,59 @@
+import { Linking, Platform } from 'react-native';
+import { buildContactUrls } from '../../domain/leads.js';
+import { createThemedStyles, radii, spacing } from '../../theme/index.js';
+import { Icon, Row, Text, Touchable, useShowToast } from '../ui/index.js';
+
+const CONTACT_METHODS = [
+  { name: 'call', label: 'Call', icon: 'phone' },
+  { name: 'whatsApp', label: 'WhatsApp', icon: 'message-circle' },
+  { name: 'email', label: 'Email', icon: 'mail' },
+  { name: 'directions', label: 'Directions', icon: 'map-pin' },
+];
+
+/** Links to the phone's own apps. onCall runs once the dialler has opened. */
+export function ContactButtons({ lead, onCall }) {
+  const styles = useStyles();
+  const showToast = useShowToast();
+  const urls = buildContactUrls(lead, Platform.OS);
+
+  async function openContactMethod(name) {
+    try {
+      await Linking.openURL(urls[name]);
+      if (name === 'call') onCall();
+    } catch {
+      showToast({ message: 'No app on this phone opened this link.', isError: true });
+    }
+  }
+
+  return (
+    <Row>
+      {CONTACT_METHODS.map(({ name, label, icon }) => (
+        <Touchable
+          key={name}
+          aria-label={label}
+          disabled={!urls[name]}
+          onPress={() => openContactMethod(name)}
+          style={[styles.button, !urls[name] && styles.disabled]}
+        >
+          <Icon name={icon} size={18} color="primary" />
+          <Text variant="captionStrong" color="primary" numberOfLines={1} adjustsFontSizeToFit>
+            {label}
+          </Text>
+        </Touchable>
+      ))}
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  button: {
+    flex: 1,
+    minHeight: 56,
+    gap: spacing.xs,
+    borderRadius: radii.md,
+    backgroundColor: colors.primaryTint,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  disabled: { opacity: 0.4 },
+}));

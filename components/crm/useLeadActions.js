@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { generateId } from '../../domain/ids.js';
+import { buildTask } from '../../domain/tasks.js';
+import { usePickAttachments } from '../attachments/usePickAttachments.js';
+import { TaskSheet } from '../tasks/TaskSheet.js';
+import { useOpenSheet, useShowToast } from '../ui/index.js';
+import { ActivitySheet } from './ActivitySheet.js';
+
+/** What the owner can add to lead. addUploads comes from useUploadQueue. */
+export function useLeadActions(lead, addUploads) {
+  const navigation = useNavigation();
+  const openSheet = useOpenSheet();
+  const showToast = useShowToast();
+  const pickAttachments = usePickAttachments();
+
+  async function editActivity(activity, isNew = false) {
+    const result = await openSheet(ActivitySheet, { lead, activity, isNew });
+    if (!result) return;
+    showToast({ message: 'Activity saved' });
+    addUploads(result.pickedFiles, { leadId: lead.id, parentType: 'activity', parentId: activity.id });
+  }
+
+  function logActivity() {
+    const activity = {
+      id: generateId(),
+      leadId: lead.id,
+      type: 'call',
+      at: Date.now(),
+      notes: '',
+      outcome: null,
+    };
+    return editActivity(activity, true);
+  }
+
+  async function attachFiles() {
+    addUploads(await pickAttachments(), { leadId: lead.id, parentType: 'lead', parentId: lead.id });
+  }
+
+  return {
+    logActivity,
+    editActivity,
+    attachFiles,
+    addTask: () => openSheet(TaskSheet, { task: buildTask(lead), newTaskHeading: 'New task' }),
+    createQuote: () =>
+      navigation.navigate('NewQuote', { initialFields: { leadId: lead.id, clientName: lead.name } }),
+  };
+}

@@ -1,0 +1,33 @@
+import { getDefaultDueTime } from '../../domain/tasks.js';
+import { useCurrentTime } from '../../hooks/useCurrentTime.js';
+import { useWatch } from 'react-hook-form';
+import { DateTimeFields } from '../forms/DateTimeFields.js';
+import { Chip, Row, TextField } from '../ui/index.js';
+
+const DAY_COUNTS_BY_SHORTCUT = { Tomorrow: 1, 'In 3 days': 3, 'Next week': 7 };
+
+/** Edits the form fields title and dueAt. */
+export function TaskFields({ form }) {
+  const currentTime = useCurrentTime();
+  const dueAt = useWatch({ control: form.control, name: 'dueAt' });
+
+  return (
+    <>
+      <TextField form={form} name="title" label="Task" placeholder="Call back, send samples…" />
+      <DateTimeFields form={form} name="dueAt" dateLabel="Due date" timeLabel="Due time" />
+      <Row wrap>
+        {Object.entries(DAY_COUNTS_BY_SHORTCUT).map(([label, dayCount]) => {
+          const shortcutTime = getDefaultDueTime(currentTime, dayCount);
+          return (
+            <Chip
+              key={label}
+              label={label}
+              isSelected={shortcutTime === dueAt}
+              onPress={() => form.setValue('dueAt', shortcutTime, { shouldDirty: true })}
+            />
+          );
+        })}
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm } from 'react-hook-form';
+import { taskSchema } from '../../domain/schemas/leadSchemas.js';
+import { useSaveTask } from '../../hooks/useSaveTask.js';
+import { useDeleteTaskMutation } from '../../store/taskApi.js';
+import { DeleteButton, FormSheet, useShowToast } from '../ui/index.js';
+import { TaskFields } from './TaskFields.js';
+
+/** Edits a stored task or, with newTaskHeading, saves one made by buildTask. */
+export function TaskSheet({ task, newTaskHeading, onClose }) {
+  const showToast = useShowToast();
+  const saveTask = useSaveTask();
+  const [deleteTask] = useDeleteTaskMutation();
+  const form = useForm({
+    defaultValues: { title: task.title, dueAt: task.dueAt },
+    resolver: yupResolver(taskSchema),
+  });
+
+  async function submitTask(values) {
+    await saveTask({ ...task, ...values });
+    showToast({ message: 'Task saved' });
+    onClose();
+  }
+
+  return (
+    <FormSheet
+      title={newTaskHeading ?? 'Edit task'}
+      subtitle={task.leadName}
+      headerAction={
+        !newTaskHeading && (
+          <DeleteButton noun="task" onDelete={() => deleteTask(task.id).unwrap().then(onClose)} />
+        )
+      }
+      form={form}
+      submitLabel="Save task"
+      onSubmit={submitTask}
+    >
+      <TaskFields form={form} />
+    </FormSheet>
+  );
+}

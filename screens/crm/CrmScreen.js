@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { useOwnerFilter } from '../../components/account/useOwnerFilter.js';
+import { LeadCard } from '../../components/crm/LeadCard.js';
+import {
+  BrandHeader,
+  ChipBar,
+  ChipTabs,
+  Column,
+  EmptyState,
+  IconButton,
+  PagedList,
+  SearchField,
+} from '../../components/ui/index.js';
+import { formatCount } from '../../domain/formatting.js';
+import { LEAD_STATUS_LABELS } from '../../domain/leads.js';
+import { useDueTaskCount } from '../../hooks/useDueTaskCount.js';
+import { useSearchText } from '../../hooks/useSearchText.js';
+import { useListLeadsInfiniteQuery } from '../../store/leadApi.js';
+
+const STATUS_FILTER_LABELS = { '': 'All', ...LEAD_STATUS_LABELS };
+
+export function CrmScreen({ navigation }) {
+  const [status, setStatus] = useState('');
+  const { searchText, fieldProps, clearSearch } = useSearchText();
+  const { ownerId, ownerChip } = useOwnerFilter();
+  const leadsQuery = useListLeadsInfiniteQuery({ ownerId, status, searchText, includesNextTask: true });
+  const dueTaskCount = useDueTaskCount();
+  const addLead = () => navigation.navigate('LeadForm');
+
+  function clearFilters() {
+    setStatus('');
+    clearSearch();
+  }
+
+  const emptyState =
+    searchText || status ? (
+      <EmptyState
+        icon="search"
+        title="No leads match"
+        message="Try another name, number or status."
+        action={{ label: 'Clear', onPress: clearFilters }}
+      />
+    ) : (
+      <EmptyState
+        icon="user-plus"
+        title="Add your first lead"
+        message="Keep each client’s calls, site visits and quotes together."
+        action={{ label: 'Add lead', icon: 'plus', onPress: addLead }}
+      />
+    );
+
+  return (
+    <Column fill>
+      <BrandHeader
+        title="CRM"
+        subtitle={dueTaskCount > 0 ? `${formatCount(dueTaskCount, 'follow-up')} due` : 'No follow-ups due'}
+        action={{ label: 'My tasks', icon: 'check-square', onPress: () => navigation.navigate('Tasks') }}
+      >
+        <SearchField
+          label="Search leads"
+          placeholder="Name, company or phone"
+          trailing={<IconButton icon="user-plus" label="New lead" variant="tinted" onPress={addLead} />}
+          {...fieldProps}
+        />
+      </BrandHeader>
+      <ChipBar>
+        {ownerChip}
+        <ChipTabs labelsByValue={STATUS_FILTER_LABELS} value={status} onChange={setStatus} />
+      </ChipBar>
+      <PagedList
+        key={status}
+        query={leadsQuery}
+        renderItem={(lead) => <LeadCard lead={lead} />}
+        emptyState={emptyState}
+      />
+    </Column>
+  );
+}

@@ -1,0 +1,41 @@
+import { doc, serverTimestamp, setDoc } from 'firebase/firestore/lite';
+import { describeAttachment, MAX_IMAGE_EDGE_PX } from '../domain/attachments.js';
+import { buildAttachmentPath } from '../domain/mediaPaths.js';
+import { deleteRecord } from './records.js';
+
+export function createAttachmentService({ auth, firestore, callBackend }, { mediaStore, images }) {
+  const getUrl = (attachmentId) => buildAttachmentPath(auth.currentUser?.uid, attachmentId);
+
+  /** The record is written after the file, so a failed upload leaves none. A retry with the same id replaces both. */
+  async function uploadAttachment({ id, parent, pickedFile, signal, onProgress }) {
+    const { kind, mimeType, fileName } = describeAttachment(pickedFile);
+    const { uri } =
+      kind === 'image'
+        ? await images.compressImage(pickedFile.uri, { maxEdgePx: MAX_IMAGE_EDGE_PX, mimeType })
+        : pickedFile;
+    const { url, sizeBytes } = await mediaStore.put({ uri, mimeType, fileName }, getUrl(id), {
+      signal,
+      onProgress,
+    });
+
+    await callBackend(() =>
+      setDoc(doc(firestore, 'Attachment', id), {
+        ...parent,
+        ownerId: auth.currentUser.uid,
+        kind,
+        url,
+        fileName,
+        sizeBytes,
+        uploadedAt: serverTimestamp(),
+      }),
+    );
+  }
+
+  /** The file is removed first, so a failure leaves the record for a retry. */
+  async function removeAttachment({ id }) {
+    await mediaStore.remove(getUrl(id));
+    await callBackend(() => deleteRecord(firestore, 'Attachment', id));
+  }
+
+  return { uploadAttachment, removeAttachment };
+}

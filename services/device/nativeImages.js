@@ -1,0 +1,34 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { UserError } from '../../domain/UserError.js';
+
+const JPEG_QUALITY = 0.8;
+
+/** Decoding applies the EXIF orientation, so width and height are those of the upright image. */
+async function decodeImage(uri) {
+  try {
+    return await ImageManipulator.manipulate(uri).renderAsync();
+  } catch (error) {
+    throw new UserError(
+      `Decoding ${uri} failed: ${error.message}`,
+      'This image can’t be opened. Choose another.',
+    );
+  }
+}
+
+/** Returns { uri } of an upright copy whose long edge is at most maxEdgePx. It is never enlarged. */
+async function compressImage(uri, { maxEdgePx, mimeType }) {
+  const sourceImage = await decodeImage(uri);
+  const { width, height } = sourceImage;
+  const context = ImageManipulator.manipulate(sourceImage);
+  if (Math.max(width, height) > maxEdgePx)
+    context.resize(width >= height ? { width: maxEdgePx } : { height: maxEdgePx });
+
+  const image = await context.renderAsync();
+  const format = mimeType === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG;
+  const savedImage = await image.saveAsync({ format, compress: JPEG_QUALITY });
+  // A decoded photo holds about 50 MB of native memory until it is released.
+  [sourceImage, context, image].forEach((sharedObject) => sharedObject.release());
+  return savedImage;
+}
+
+export const nativeImages = { compressImage };
