@@ -5,18 +5,14 @@ export function UploadList({ uploads, retryUpload, cancelUpload }) {
   return uploads.map((upload) => {
     const { pickedFile, progress, errorMessage } = upload;
     return (
-      <Card key={upload.id}>
+      <Card key={upload.id} gap="sm">
         <Row>
           <PickedFileThumbnail pickedFile={pickedFile} />
           <Column gap="xs" fill>
             <Text variant="detailStrong" numberOfLines={1}>
               {pickedFile.fileName}
             </Text>
-            {errorMessage ? (
-              <FieldError message={errorMessage} />
-            ) : (
-              <ProgressBar fraction={progress} label={`Uploading ${pickedFile.fileName}`} />
-            )}
+            {!errorMessage && <ProgressBar fraction={progress} label={`Uploading ${pickedFile.fileName}`} />}
           </Column>
           {errorMessage && (
             <IconButton
@@ -28,6 +24,7 @@ export function UploadList({ uploads, retryUpload, cancelUpload }) {
           )}
           <IconButton icon="x" label="Cancel upload" onPress={() => cancelUpload(upload)} />
         </Row>
+        <FieldError message={errorMessage} />
       </Card>
     );
   });

@@ -21,7 +21,6 @@ export function FormScreen({
 }) {
   const { isDirty, errors } = useFormState({ control: form.control });
   const disableDiscardGuard = useDiscardGuard(isDirty || hasUnsavedInput);
-  const submission = useAsyncAction(() => form.handleSubmit(submitValues)());
   const validationMessage = Object.keys(errors).length > 0 ? 'Check the highlighted fields.' : null;
 
   async function submitValues(values) {
@@ -29,6 +28,8 @@ export function FormScreen({
     disableDiscardGuard();
     onSaved(result);
   }
+
+  const submission = useAsyncAction(() => form.handleSubmit(submitValues)());
 
   return (
     <DetailLayout {...layoutProps}>

@@ -23,3 +23,9 @@ export function fillSearch(page, text) {
 export function waitForText(page, text) {
   return page.getByText(text).filter({ visible: true }).first().waitFor();
 }
+
+/** Presses buttonName and answers the file chooser with files, each { name, mimeType, buffer }. */
+export async function chooseFiles(page, buttonName, files) {
+  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, buttonName)]);
+  await fileChooser.setFiles(files);
+}

@@ -1,5 +1,7 @@
 import { readFile } from 'node:fs/promises';
-import { fillField, fillSearch, pressButton } from '../../dev/preview/pageActions.js';
+import sharp from 'sharp';
+import { chooseFiles, fillField, fillSearch, pressButton, selectTab } from '../../dev/preview/pageActions.js';
+import { firestore, mediaStore } from '../helpers/backend.js';
 import { extractPdfText } from '../helpers/pdfText.js';
 import { PREVIEW_START_TIMEOUT_MS, startPreview } from '../helpers/previewPage.js';
 
@@ -32,4 +34,21 @@ test('a salesperson finds a tile, quotes it for a new client and shares the PDF'
   const pdfText = extractPdfText(await downloadWithButton(page, 'Generate PDF'));
 
   expect(pdfText).toMatch(/Ravi Deshmukh.*Calacatta Oro.*16 boxes.*Total ₹23,680\.00/);
+});
+
+test('a 4000 × 3000 photo with EXIF orientation 6 is attached upright at 1500 × 2000', async () => {
+  const image = sharp({ create: { width: 4000, height: 3000, channels: 3, background: 'tan' } });
+  const buffer = await image.withMetadata({ orientation: 6 }).jpeg().toBuffer();
+  const page = await preview.openPage('executive');
+  await selectTab(page, 'CRM');
+  await pressButton(page, /Nisha Shah/);
+  await selectTab(page, 'Attachments');
+  await pressButton(page, 'Attach');
+
+  await chooseFiles(page, 'Photo library', { name: 'site.jpg', mimeType: 'image/jpeg', buffer });
+
+  await page.getByRole('button', { name: 'Actions for site.jpg' }).waitFor();
+  const { docs } = await firestore.collection('Attachment').where('fileName', '==', 'site.jpg').get();
+  const { bytes } = await mediaStore.get(docs[0].get('url'));
+  expect(await sharp(bytes).metadata()).toMatchObject({ width: 1500, height: 2000 });
 });

@@ -1,0 +1,86 @@
+import {
+  chooseFiles,
+  fillField,
+  fillSearch,
+  pressButton,
+  pressControl,
+  selectTab,
+  waitForText,
+} from '../../preview/pageActions.js';
+import { buildScenario, emptyCollection } from '../buildScenario.js';
+
+const ATTACHMENT_URL_PATTERN = /serveMedia\/attachments\/[^.]+$/;
+
+const openCrm = (page) => selectTab(page, 'CRM');
+
+async function openLead(page, tabLabel = 'Activity', leadName = 'Banyan') {
+  await openCrm(page);
+  await fillSearch(page, leadName);
+  await page.waitForResponse((response) => response.request().postData()?.includes('searchTokens'));
+  await pressButton(page, new RegExp(leadName));
+  await selectTab(page, tabLabel);
+}
+
+async function attachPdf(page, sizeBytes) {
+  await openLead(page, 'Attachments');
+  await pressButton(page, 'Attach');
+  await chooseFiles(page, 'Files', {
+    name: 'Elevations.pdf',
+    mimeType: 'application/pdf',
+    buffer: Buffer.alloc(sizeBytes),
+  });
+}
+
+export const scenarios = [
+  buildScenario('crm--loaded', openCrm),
+  buildScenario('crm--empty', async (page) => {
+    await emptyCollection(page, 'Lead');
+    await openCrm(page);
+  }),
+  buildScenario('crm--no-match', async (page) => {
+    await openCrm(page);
+    await fillSearch(page, 'airport');
+    await waitForText(page, 'No leads match');
+  }),
+  buildScenario('lead-form--duplicate-phone', async (page) => {
+    await openCrm(page);
+    await pressButton(page, 'New lead');
+    await fillField(page, 'Name', 'Ravi Deshmukh');
+    await fillField(page, 'Phone', '090000 00011');
+    await waitForText(page, 'You already have a lead');
+  }),
+  buildScenario('lead-detail--activity', openLead),
+  buildScenario('lead-detail--tasks', (page) => openLead(page, 'Tasks')),
+  buildScenario('lead-detail--attachments', (page) => openLead(page, 'Attachments')),
+  buildScenario('lead-detail--quotes', (page) => openLead(page, 'Quotes')),
+  buildScenario('lead-detail--empty', (page) => openLead(page, 'Activity', 'Nisha')),
+  { ...buildScenario('lead-detail--read-only', openLead), login: 'admin' },
+  buildScenario('lead-detail--attach-menu', (page) => openLead(page, 'Attachments'), 'Attach'),
+  buildScenario('lead-detail--file-too-large', async (page) => {
+    await attachPdf(page, 25 * 1024 * 1024);
+    await waitForText(page, 'The limit is 20 MB');
+  }),
+  buildScenario('lead-detail--uploading', async (page) => {
+    await page.route(ATTACHMENT_URL_PATTERN, () => {});
+    await attachPdf(page, 1024);
+  }),
+  {
+    ...buildScenario('lead-detail--upload-failed', async (page) => {
+      await attachPdf(page, 1024);
+      await page.getByRole('button', { name: 'Retry upload' }).waitFor();
+    }),
+    expectedConsoleErrors: /status of 4/,
+  },
+  buildScenario('activity-sheet--follow-up', async (page) => {
+    await openLead(page);
+    await pressButton(page, 'Log activity');
+    await pressControl(page, 'checkbox', 'Schedule a follow-up');
+  }),
+  buildScenario('task-sheet--new', (page) => openLead(page, 'Tasks'), 'Add task'),
+  buildScenario('tasks--loaded', openCrm, 'My tasks'),
+  buildScenario('tasks--empty', async (page) => {
+    await emptyCollection(page, 'Task');
+    await openCrm(page);
+    await pressButton(page, 'My tasks');
+  }),
+];
