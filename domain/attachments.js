@@ -23,7 +23,9 @@ function findStoredExtension({ fileName, mimeType }) {
   if (mimeType.startsWith('image/')) return mimeType === 'image/png' ? 'png' : 'jpg';
   // Some Android document providers report a generic type, and others a name with no extension.
   const reportedTypes = [mimeType, getFileType(fileName).mimeType];
-  return DOCUMENT_EXTENSIONS.find((extension) => reportedTypes.includes(FILE_TYPES[extension].mimeType));
+  return [...DOCUMENT_EXTENSIONS, 'jpg', 'png'].find((extension) =>
+    reportedTypes.includes(FILE_TYPES[extension].mimeType),
+  );
 }
 
 /** Returns why pickedFile cannot be attached, in the user's words, or null. */
@@ -37,13 +39,11 @@ export function findAttachmentRefusal(pickedFile) {
 export function describeAttachment(pickedFile) {
   const extension = findStoredExtension(pickedFile);
   const { mimeType } = FILE_TYPES[extension];
-  const hasMatchingExtension = getFileType(pickedFile.fileName).mimeType === mimeType;
+  const kind = DOCUMENT_EXTENSIONS.includes(extension) ? 'document' : 'image';
+  const { fileName } = pickedFile;
+  if (getFileType(fileName).mimeType === mimeType) return { kind, mimeType, fileName };
 
-  return {
-    kind: DOCUMENT_EXTENSIONS.includes(extension) ? 'document' : 'image',
-    mimeType,
-    fileName: hasMatchingExtension
-      ? pickedFile.fileName
-      : `${splitFileName(pickedFile.fileName).baseName}.${extension}`,
-  };
+  // Only an image is converted, so the text after a document's last dot is part of its name.
+  const baseName = kind === 'image' ? splitFileName(fileName).baseName : fileName;
+  return { kind, mimeType, fileName: `${baseName}.${extension}` };
 }

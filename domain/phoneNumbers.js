@@ -10,7 +10,9 @@ export function formatPhoneNumber(phone) {
   return parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
 }
 
-/** Returns the digit strings that people search a number by: in full, without the country code, and its ending. */
+/** Returns the digit strings that people search a number by: international, national, and its ending. */
 export function listPhoneSearchTexts(phone) {
-  return [phone, parsePhoneNumberFromString(phone)?.nationalNumber, phone.slice(-5), phone.slice(-4)];
+  const phoneNumber = parsePhoneNumberFromString(phone);
+  const digitsWithTrunkPrefix = phoneNumber?.formatNational().replace(/\D/g, '');
+  return [phone, phoneNumber?.nationalNumber, digitsWithTrunkPrefix, phone.slice(-5), phone.slice(-4)];
 }

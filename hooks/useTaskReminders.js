@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useListFutureTasksQuery } from '../store/taskApi.js';
 import { useServices } from './useServices.js';
 
@@ -12,17 +12,22 @@ export function useTaskReminders() {
   const navigation = useNavigation();
   const { reminders } = useServices().device;
   const { data: tasks, fulfilledTimeStamp } = useListFutureTasksQuery();
+  const [tappedReminder, setTappedReminder] = useState(null);
 
   // fulfilledTimeStamp also reschedules unchanged tasks, in case permission has been granted since.
   useEffect(() => {
     if (tasks) reminders.replaceAll(tasks.map(buildReminder));
   }, [reminders, tasks, fulfilledTimeStamp]);
 
+  const openLead = useEffectEvent((leadId) => {
+    const leadRoute = { screen: 'LeadDetail', params: { leadId }, initial: false };
+    navigation.navigate('Tabs', { screen: 'CrmTab', params: leadRoute }, { pop: true });
+  });
+
+  // A tap that launched the app arrives while the navigators mount, when navigate() has no effect.
+  // Passing it through state defers it by one render.
+  useEffect(() => reminders.subscribeToTaps((leadId) => setTappedReminder({ leadId })), [reminders]);
   useEffect(() => {
-    function openLead(leadId) {
-      const leadRoute = { screen: 'LeadDetail', params: { leadId }, initial: false };
-      navigation.navigate('Tabs', { screen: 'CrmTab', params: leadRoute }, { pop: true });
-    }
-    return reminders.subscribeToTaps(openLead);
-  }, [navigation, reminders]);
+    if (tappedReminder) openLead(tappedReminder.leadId);
+  }, [tappedReminder]);
 }

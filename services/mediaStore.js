@@ -21,22 +21,37 @@ export function createMediaStore({ auth, callBackend }, { functionsOrigin, files
     headers: { Authorization: `Bearer ${idToken}` },
   });
 
+  /** The server stores a fully sent file even after an abort, so that response is awaited before any removal. */
+  async function uploadFile(request, file, { signal, onProgress }) {
+    const transferController = new AbortController();
+    const abortTransfer = () => transferController.abort();
+
+    function assertNotAborted() {
+      if (signal.aborted) throw new ServiceError('cancelled', `The upload to ${request.uri} was aborted`);
+    }
+
+    function reportProgress(fraction) {
+      if (fraction >= 1) signal.removeEventListener('abort', abortTransfer);
+      onProgress(fraction);
+    }
+
+    assertNotAborted();
+    signal.addEventListener('abort', abortTransfer);
+    const transferOptions = { signal: transferController.signal, onProgress: reportProgress };
+    assertSuccess(await files.uploadFile(request, file, transferOptions).finally(assertNotAborted));
+  }
+
   return {
     /** Uploads the local file { uri, mimeType, fileName } to path. Returns { url, sizeBytes }. */
-    async put(file, path, { signal, onProgress }) {
+    async put(file, path, uploadOptions) {
       const sizeBytes = await files.getFileSize(file.uri);
       const sizeRefusal = findSizeRefusal({ ...file, sizeBytes });
       if (sizeRefusal)
         throw new ServiceError('refused', `sizeBytes ${sizeBytes} exceeds MAX_FILE_SIZE_BYTES`, sizeRefusal);
 
-      async function uploadFile(idToken) {
-        try {
-          assertSuccess(await files.uploadFile(buildRequest(path, idToken), file, { signal, onProgress }));
-        } catch (error) {
-          throw signal.aborted ? new ServiceError('cancelled', `The upload to ${path} was aborted`) : error;
-        }
-      }
-      await callBackend(uploadFile, { isLongRunning: true });
+      await callBackend((idToken) => uploadFile(buildRequest(path, idToken), file, uploadOptions), {
+        isLongRunning: true,
+      });
       return { url: path, sizeBytes };
     },
 

@@ -5,13 +5,17 @@ const JPEG_QUALITY = 0.8;
 
 /** Decoding applies the EXIF orientation, so width and height are those of the upright image. */
 async function decodeImage(uri) {
+  const context = ImageManipulator.manipulate(uri);
   try {
-    return await ImageManipulator.manipulate(uri).renderAsync();
+    return await context.renderAsync();
   } catch (error) {
     throw new UserError(
       `Decoding ${uri} failed: ${error.message}`,
       'This image can’t be opened. Choose another.',
     );
+  } finally {
+    // The context keeps its own reference to the decoded bitmap.
+    context.release();
   }
 }
 

@@ -3,6 +3,7 @@ import {
   buildQueryTokens,
   buildQuoteSearchTokens,
   buildSearchTokens,
+  normalizeLeadSearchText,
   splitSearchWords,
 } from '../../domain/searchTokens.js';
 
@@ -53,3 +54,15 @@ test.each(['meh', 'studio asha', '90000 00001'])('finds a lead by %j', (searchTe
 
   expect(buildLeadSearchTokens(lead)).toEqual(expect.arrayContaining(buildQueryTokens(searchText)));
 });
+
+test.each(['098765 43210', '+91 98765-43210', '9876543210', '43210'])(
+  'finds a lead after each keystroke of %j',
+  (text) => {
+    const tokens = buildLeadSearchTokens({ name: 'Asha', company: null, phone: '+919876543210' });
+    const prefixes = [...text].map((_, index) => text.slice(0, index + 1).trim());
+
+    const queryTokens = prefixes.map(normalizeLeadSearchText).flatMap(buildQueryTokens);
+
+    expect(queryTokens.filter((token) => !tokens.includes(token))).toEqual([]);
+  },
+);

@@ -20,6 +20,7 @@ import {
   buildUser,
   setAirplaneMode,
   setBackendReachable,
+  signOut,
   TEST_PASSWORD,
   waitForTextRemoval,
 } from '../helpers/phone/index.js';
@@ -30,14 +31,6 @@ const REVOKED_MESSAGE = /You were signed out because your account was disabled/;
 async function submitCredentials({ email = 'user-1@example.com', password = TEST_PASSWORD } = {}) {
   await fillFields({ Email: email, Password: password });
   await pressButton('Sign in');
-}
-
-async function signOut() {
-  await pressTab('More');
-  await pressButton('Sign out');
-  await screen.findByText('Sign out?');
-  await pressButton('Sign out');
-  await screen.findByRole('button', { name: 'Sign in' });
 }
 
 describe('sign-in', () => {

@@ -71,8 +71,24 @@ describe('status changes', () => {
 
     await pressButton('Generate PDF');
     await pressButton('Mark sent');
+    await screen.findByText('Sent. Add a follow-up?');
+    await pressButton('Close');
 
     expect(await screen.findByRole('button', { name: 'Mark approved' })).toBeOnTheScreen();
+    expect(await listDocuments('Task')).toHaveLength(0);
+  });
+
+  test('saves the follow-up that is offered after Mark sent', async () => {
+    await openDraft();
+    await pressButton('Generate PDF');
+    await pressButton('Mark sent');
+
+    await pressButton('Save task');
+
+    await screen.findByRole('button', { name: 'Mark approved' });
+    expect(await listDocuments('Task')).toMatchObject([
+      { leadId: 'lead-1', title: 'Follow up on Q-2627-0042' },
+    ]);
   });
 
   test('refuses to send a draft that is past its date', async () => {

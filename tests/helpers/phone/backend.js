@@ -3,10 +3,20 @@ import { EMULATOR_PROJECT_ID } from '../../../dev/emulatorAddresses.js';
 import { buildPriceListDocument } from '../../../functions/priceLists/buildPriceListDocument.js';
 import { saveProducts } from '../../../functions/products/saveProduct.js';
 import { firestore, mediaStore, seedDocuments } from '../backend.js';
-import { buildCompanySettings } from '../builders.js';
+import { buildAttachment, buildCompanySettings } from '../builders.js';
 import { TEST_PORTS } from '../testEnvironment.js';
 
 export * from '../backend.js';
+export * from '../images.js';
+export * from './imageCodec.js';
+
+/** Stores the builders' attachment and its file. Returns the record. */
+export async function seedAttachment(overrides) {
+  const attachment = buildAttachment(overrides);
+  await mediaStore.put({ bytes: Buffer.from('%PDF-1.7'), contentType: 'application/pdf' }, attachment.url);
+  await seedDocuments('Attachment', [attachment]);
+  return attachment;
+}
 
 export function seedProducts(products) {
   return saveProducts(

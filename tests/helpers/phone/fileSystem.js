@@ -1,4 +1,5 @@
 // A stand-in for expo-file-system over a temporary directory, with each platform's documented errors.
+import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -37,6 +38,23 @@ class File extends Entry {
     }
     fs.writeFileSync(destination.path, bytes, { flag: 'wx' });
     return destination;
+  }
+
+  get size() {
+    return this.exists ? fs.statSync(this.path).size : 0;
+  }
+
+  get contentUri() {
+    return Platform.select({ android: this.uri.replace('file://', 'content://tilecase') });
+  }
+
+  /** Resolves for every HTTP status, and rejects with an AbortError when signal aborts. */
+  async upload(url, { httpMethod = 'POST', headers, signal, onProgress }) {
+    const body = await this.bytes();
+    const responsePromise = fetch(url, { method: httpMethod, headers, signal, body });
+    onProgress?.({ bytesSent: body.length, totalBytes: body.length });
+    const response = await responsePromise;
+    return { status: response.status, body: await response.text() };
   }
 
   async bytes() {
@@ -93,6 +111,14 @@ export function cancelDirectoryPicker() {
     code: CANCELLATION_CODES[Platform.OS],
   });
   return Directory.pickDirectoryAsync.mockRejectedValue(error);
+}
+
+/** Writes bytes under a generated name, as the Expo modules do. Returns the file's URI. */
+export function writeCacheFile(directoryName, bytes) {
+  const file = new File({ path: CACHE_PATH }, directoryName, randomUUID());
+  fs.mkdirSync(path.dirname(file.path), { recursive: true });
+  file.write(bytes);
+  return file.uri;
 }
 
 export function listCachedFileNames() {

@@ -1,9 +1,13 @@
 export { screen, waitFor, within } from '@testing-library/react-native';
 export * from '../builders.js';
-export { launchApp, renderApp, restartApp } from './app.js';
+export { closeApp, launchApp, renderApp, restartApp } from './app.js';
 export * from './backend.js';
+export * from './crm.js';
 export { pickDate } from './datePicker.js';
 export { cancelDirectoryPicker, listCachedFileNames, pickedDirectory } from './fileSystem.js';
+export { unreleasedImageObjects } from './imageManipulator.js';
 export * from './interactions.js';
-export { setAirplaneMode, setBackendReachable } from './network.js';
+export { listQueryLimits, listUploadPaths, setAirplaneMode, setBackendReachable } from './network.js';
+export * from './notifications.js';
+export * from './pickers.js';
 export * from './quoteEditor.js';

@@ -2,6 +2,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { AppState } from 'react-native';
 
 const POLLING_OPTIONS = { interval: 15 };
 
@@ -32,6 +33,22 @@ export function waitForTextRemoval(text) {
   return waitFor(() => {
     if (screen.queryAllByText(text).length > 0) throw new Error(`Text ${text} is still on the screen`);
   });
+}
+
+/** Calls each AppState change listener whose subscription has not been removed. */
+export function emitAppState(appState) {
+  const { calls, results } = AppState.addEventListener.mock;
+  calls
+    .filter(([type], index) => type === 'change' && results[index].value.remove.mock.calls.length === 0)
+    .forEach(([, listener]) => listener(appState));
+}
+
+export async function signOut() {
+  await pressTab('More');
+  await pressButton('Sign out');
+  await screen.findByText('Sign out?');
+  await pressButton('Sign out');
+  await screen.findByRole('button', { name: 'Sign in' });
 }
 
 /** Waits for the share sheet. Returns { fileName, mimeType, bytes } of the last shared file. */

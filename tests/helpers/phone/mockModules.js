@@ -19,6 +19,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
 }));
 
+jest.mock('expo-document-picker', () => jest.requireActual('./pickers.js').documentPickerMock);
+
 jest.mock('expo-file-system', () => jest.requireActual('./fileSystem.js').fileSystemMock);
 
 jest.mock('expo-font', () => ({ isLoaded: () => true }));
@@ -34,6 +36,14 @@ jest.mock('expo-image', () => ({
     clearMemoryCache: jest.fn(async () => true),
   }),
 }));
+
+jest.mock('expo-image-manipulator', () => jest.requireActual('./imageManipulator.js').imageManipulatorMock);
+
+jest.mock('expo-image-picker', () => jest.requireActual('./pickers.js').imagePickerMock);
+
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => ({ resultCode: 0 })) }));
+
+jest.mock('expo-notifications', () => jest.requireActual('./notifications.js').notificationsMock);
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 

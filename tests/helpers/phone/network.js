@@ -4,13 +4,28 @@ const nodeFetch = globalThis.fetch;
 const listeners = new Set();
 let isConnected = true;
 
-globalThis.fetch = async (...args) => {
+globalThis.fetch = jest.fn(async (...args) => {
   if (!isConnected) throw new TypeError('Network request failed');
   const response = await nodeFetch(...args);
   // Node's json() creates arrays outside the test's realm, which fail Firestore's `instanceof Array`.
   response.json = async () => JSON.parse(await response.text());
   return response;
-};
+});
+
+/** Returns the media path of each upload that the app has started. */
+export function listUploadPaths() {
+  const uploadCalls = fetch.mock.calls.filter(([, options]) => options?.method === 'PUT');
+  return uploadCalls.map(([url]) => url.split('/serveMedia/')[1]);
+}
+
+/** Returns the limit of each Firestore query that the app has sent for collectionName. */
+export function listQueryLimits(collectionName) {
+  return fetch.mock.calls
+    .filter(([url]) => url.includes(':runQuery'))
+    .map(([, { body }]) => JSON.parse(body).structuredQuery)
+    .filter(({ from }) => from[0].collectionId === collectionName)
+    .map(({ limit }) => limit);
+}
 
 export const netInfoMock = {
   configure: jest.fn(),

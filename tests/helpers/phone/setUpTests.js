@@ -6,7 +6,9 @@ import { setUpTests } from 'react-native-reanimated';
 import { closeApp } from './app.js';
 import { resetBackend } from './backend.js';
 import { createFileSystem, deleteFileSystem } from './fileSystem.js';
+import { unreleasedImageObjects } from './imageManipulator.js';
 import { setAirplaneMode } from './network.js';
+import { resetNotifications } from './notifications.js';
 
 setUpTests();
 // The timeout covers the first call of a function, which starts the emulator's worker.
@@ -20,6 +22,8 @@ beforeEach(async () => {
   jest.clearAllMocks();
   setAirplaneMode(false);
   createFileSystem();
+  resetNotifications();
+  unreleasedImageObjects.clear();
   await Promise.all([resetBackend(), AsyncStorage.clear()]);
 });
 

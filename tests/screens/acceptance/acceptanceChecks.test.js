@@ -1,13 +1,18 @@
 import { extractPdfText } from '../../helpers/pdfText.js';
 import {
   addLine,
+  buildPdfFile,
   buildProduct,
   fillFields,
   findSharedFile,
   launchApp,
+  listDocuments,
+  openCrm,
   openDraft,
+  openLead,
   openNewQuote,
   openQuote,
+  pickDocument,
   pickedDirectory,
   pressButton,
   pressTab,
@@ -26,6 +31,18 @@ test('acceptance check 1: a fresh install shows only Sign-in, with no sign-up op
   expect(buttonLabels).toEqual(['Show password', 'Sign in', 'Forgot password']);
   expect(screen.queryByRole('tab')).not.toBeOnTheScreen();
   expect(screen.queryByText(/sign.?up|register|create/i)).not.toBeOnTheScreen();
+});
+
+test('acceptance check 3: an empty CRM shows "Add your first lead", and an added lead is listed', async () => {
+  await openCrm({ leads: [] });
+  await screen.findByText('Add your first lead');
+
+  await pressButton('Add lead');
+  await fillFields({ Name: 'Meera Shah' });
+  await pressButton('Save lead');
+
+  expect(await screen.findByRole('button', { name: 'Meera Shah' })).toBeOnTheScreen();
+  expect(screen.queryByText('Add your first lead')).not.toBeOnTheScreen();
 });
 
 test('acceptance check 4: 20 m² with 10% waste at 1.44 m² a box shows 16 boxes', async () => {
@@ -93,4 +110,15 @@ test('acceptance check 10: the Quotes list shows the offline banner in airplane 
 
   expect(await screen.findByText('Offline — reconnect to continue')).toBeOnTheScreen();
   expect(screen.getByText('Your quotations', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+test('acceptance check 12: a 25 MB attachment is rejected with a size message', async () => {
+  await openLead();
+  await pressTab('Attachments');
+  await pressButton('Attach');
+
+  await pickDocument(buildPdfFile({ sizeBytes: 25 * 1024 * 1024 }));
+
+  expect(await screen.findByText('Floor plan.pdf is 25 MB. The limit is 20 MB.')).toBeOnTheScreen();
+  expect(await listDocuments('Attachment')).toHaveLength(0);
 });

@@ -1,0 +1,25 @@
+import { describeAttachment, findAttachmentRefusal } from '../../domain/attachments.js';
+
+test.each([
+  [20_971_520, null],
+  [20_971_521, 'Plan.pdf is 20.1 MB. The limit is 20 MB.'],
+])('the refusal for %d bytes is %j', (sizeBytes, expectedRefusal) => {
+  expect(findAttachmentRefusal({ fileName: 'Plan.pdf', mimeType: 'application/pdf', sizeBytes })).toBe(
+    expectedRefusal,
+  );
+});
+
+test.each([
+  ['IMG_1.HEIC', 'image/heic', 'image', 'IMG_1.jpg'],
+  ['Site.jpeg', 'image/jpeg', 'image', 'Site.jpeg'],
+  ['Logo.png', 'image/png', 'image', 'Logo.png'],
+  ['Site.jpg', 'application/octet-stream', 'image', 'Site.jpg'],
+  ['BOQ.XLSX', 'application/octet-stream', 'document', 'BOQ.XLSX'],
+  ['Plan v1.2', 'application/pdf', 'document', 'Plan v1.2.pdf'],
+  ['../"नक्शा".pdf', 'application/pdf', 'document', '../"नक्शा".pdf'],
+])('stores %j of type %s as the %s %j', (fileName, mimeType, expectedKind, expectedName) => {
+  expect(describeAttachment({ fileName, mimeType })).toMatchObject({
+    kind: expectedKind,
+    fileName: expectedName,
+  });
+});

@@ -1,0 +1,58 @@
+// A stand-in for expo-image-manipulator that transforms real pixels.
+import { fileURLToPath } from 'node:url';
+import { decodeBitmap, encodeBitmap, resizeBitmap } from './backend.js';
+import { writeCacheFile } from './fileSystem.js';
+
+/** The contexts and images that would still hold native memory. */
+export const unreleasedImageObjects = new Set();
+
+class SharedObject {
+  constructor() {
+    unreleasedImageObjects.add(this);
+  }
+
+  assertNotReleased() {
+    if (!unreleasedImageObjects.has(this)) throw new Error('Cannot use a shared object after release()');
+  }
+
+  release() {
+    unreleasedImageObjects.delete(this);
+  }
+}
+
+class ImageRef extends SharedObject {
+  constructor(bitmap) {
+    super();
+    Object.assign(this, { bitmap, width: bitmap.width, height: bitmap.height });
+  }
+
+  async saveAsync({ format }) {
+    this.assertNotReleased();
+    const uri = writeCacheFile('ImageManipulator', await encodeBitmap(this.bitmap, format));
+    return { uri, width: this.width, height: this.height };
+  }
+}
+
+class Context extends SharedObject {
+  /** source is a file: URI or an ImageRef. */
+  constructor(source) {
+    super();
+    this.bitmapPromise = Promise.resolve(source.bitmap ?? decodeBitmap(fileURLToPath(source)));
+  }
+
+  resize(size) {
+    this.bitmapPromise = this.bitmapPromise.then((bitmap) => resizeBitmap(bitmap, size));
+    return this;
+  }
+
+  async renderAsync() {
+    const bitmap = await this.bitmapPromise;
+    this.assertNotReleased();
+    return new ImageRef(bitmap);
+  }
+}
+
+export const imageManipulatorMock = {
+  ImageManipulator: { manipulate: (source) => new Context(source) },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
+};

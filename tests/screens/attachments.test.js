@@ -1,0 +1,137 @@
+import { startActivityAsync } from 'expo-intent-launcher';
+import { shareAsync } from 'expo-sharing';
+import { Linking, Platform } from 'react-native';
+import {
+  buildPdfFile,
+  createImage,
+  findSharedFile,
+  listCachedFileNames,
+  listDocuments,
+  listUploadPaths,
+  mediaStore,
+  openLead,
+  pickDocument,
+  pickPhoto,
+  pressButton,
+  pressTab,
+  readImageProperties,
+  screen,
+  seedAttachment,
+  setCameraPermission,
+  unreleasedImageObjects,
+  waitFor,
+} from '../helpers/phone/index.js';
+
+async function openAttachments() {
+  await openLead();
+  await pressTab('Attachments');
+}
+
+describe('attaching', () => {
+  beforeEach(async () => {
+    await openAttachments();
+    await pressButton('Attach');
+  });
+
+  test.each([
+    [
+      { width: 4000, height: 3000, orientation: 6 },
+      { width: 1500, height: 2000 },
+    ],
+    [
+      { width: 800, height: 600 },
+      { width: 800, height: 600 },
+    ],
+  ])('stores a photo of %j at %j', async (imageOptions, expectedSize) => {
+    await pickPhoto({ fileName: 'Lobby.jpg', bytes: await createImage(imageOptions) });
+
+    await screen.findByLabelText('Actions for Lobby.jpg');
+    const [{ url }] = await listDocuments('Attachment');
+    expect(await readImageProperties(await mediaStore.get(url))).toMatchObject(expectedSize);
+    expect(unreleasedImageObjects.size).toBe(0);
+  });
+
+  test('refuses a file of another type', async () => {
+    await pickDocument({ fileName: 'Plans.zip', mimeType: 'application/zip', bytes: Buffer.from('PK') });
+
+    expect(await screen.findByText(/^Plans\.zip can’t be attached/)).toBeOnTheScreen();
+  });
+
+  test('explains a denied camera and links to Settings', async () => {
+    setCameraPermission('denied');
+
+    await pressButton('Take a photo');
+    await screen.findByText('Camera access is off');
+    await pressButton('Open Settings');
+
+    await waitFor(() => expect(Linking.openSettings).toHaveBeenCalled());
+  });
+
+  test('leaves no record while the store fails, and succeeds on retry', async () => {
+    await mediaStore.setFault({ isFailing: true });
+    await pickDocument(buildPdfFile());
+    await screen.findByRole('alert', { name: /try again/i });
+    expect(await listDocuments('Attachment')).toHaveLength(0);
+
+    await mediaStore.setFault({});
+    await pressButton('Retry upload');
+
+    await screen.findByLabelText('Actions for Floor plan.pdf');
+    expect(await listDocuments('Attachment')).toMatchObject([{ kind: 'document', sizeBytes: 2048 }]);
+  });
+
+  test('leaves no record or file when cancelled while the store is delayed', async () => {
+    await mediaStore.setFault({ delayMs: 3000 });
+    await pickDocument(buildPdfFile({ fileName: 'Cancelled.pdf' }));
+    await screen.findByRole('progressbar', { name: 'Uploading Cancelled.pdf', value: { now: 100 } });
+
+    await pressButton('Cancel upload');
+
+    // Uploads are sequential, so the cancelled one has settled once a later one is listed.
+    await mediaStore.setFault({});
+    await pressButton('Attach');
+    await pickDocument(buildPdfFile());
+    await screen.findByLabelText('Actions for Floor plan.pdf');
+    expect(screen.queryByText('Cancelled.pdf')).not.toBeOnTheScreen();
+    expect(await listDocuments('Attachment')).toMatchObject([{ fileName: 'Floor plan.pdf' }]);
+    expect(await mediaStore.get(listUploadPaths()[0])).toBeNull();
+  });
+
+  test('shows a name with ../, quotes and Devanagari as given, and downloads it under a safe name', async () => {
+    const file = buildPdfFile({ fileName: '../../"रसोई" plan.pdf' });
+    await pickDocument(file);
+    await screen.findByRole('button', { name: '../../"रसोई" plan.pdf' });
+
+    await pressButton(/^Actions for /);
+    await pressButton('Share');
+
+    expect(await findSharedFile()).toEqual({ ...file, fileName: 'रसोई plan.pdf' });
+    expect(listCachedFileNames()).toContain('रसोई plan.pdf');
+  });
+});
+
+test('opens a document in the platform’s viewer', async () => {
+  const expectedIntent = { data: expect.stringMatching(/^content:/), type: 'application/pdf', flags: 1 };
+  const [openViewer, ...expectedArguments] = Platform.select({
+    android: [startActivityAsync, 'android.intent.action.VIEW', expectedIntent],
+    ios: [shareAsync, expect.stringMatching(/^file:/), expect.objectContaining({ UTI: 'com.adobe.pdf' })],
+  });
+  await seedAttachment();
+  await openAttachments();
+
+  await pressButton('Floor plan.pdf');
+
+  await waitFor(() => expect(openViewer).toHaveBeenCalledWith(...expectedArguments));
+});
+
+test('removal deletes the record and the file', async () => {
+  const { url } = await seedAttachment();
+  await openAttachments();
+
+  await pressButton('Actions for Floor plan.pdf');
+  await pressButton('Remove');
+  await pressButton('Delete');
+
+  await screen.findByText('No attachments yet');
+  expect(await mediaStore.get(url)).toBeNull();
+});
