@@ -27,6 +27,9 @@ const DETAIL_SCREENS = {
   Tasks: TasksScreen,
 };
 
+/** A reminder for another lead pushes a new screen instead of reusing the open lead's. */
+const getRouteId = ({ params }) => params?.leadId;
+
 /** The first entry of ownScreens is the tab's first screen. */
 function createTabStack(ownScreens) {
   return function TabStack() {
@@ -35,7 +38,7 @@ function createTabStack(ownScreens) {
     return (
       <Stack.Navigator screenOptions={screenOptions}>
         {Object.entries({ ...ownScreens, ...DETAIL_SCREENS }).map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} />
+          <Stack.Screen key={name} name={name} component={component} getId={getRouteId} />
         ))}
       </Stack.Navigator>
     );

@@ -42,9 +42,8 @@ export async function countRecords(firestore, collectionName, ...constraints) {
   return snapshot.data().count;
 }
 
-/** Rules deny deleting a missing document, so the read lets a retry after a lost response succeed. */
-export async function deleteRecord(firestore, collectionName, id) {
-  if (await findRecord(firestore, collectionName, id)) await deleteDoc(doc(firestore, collectionName, id));
+export function deleteRecord(firestore, collectionName, id) {
+  return deleteDoc(doc(firestore, collectionName, id));
 }
 
 /** Returns the constraints that select ownerId's records. A null ownerId selects everyone's. */
