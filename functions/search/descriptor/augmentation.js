@@ -1,0 +1,61 @@
+import Alea from 'alea';
+import { addNoise, applyLighting, blurView, drawGroutLine } from './photoEffects.js';
+import { renderView, VIEW_SIZE_PX } from './renderView.js';
+
+const FREE_ROTATION_PROBABILITY = 0.4;
+const GROUT_PROBABILITY = 0.3;
+const GLARE_PROBABILITY = 0.5;
+
+/** Returns sampleUniform(min, max), which repeats its sequence for the same seed. */
+export function createUniformSampler(seed) {
+  const generateRandom = new Alea(seed);
+  return (min, max) => min + (max - min) * generateRandom();
+}
+
+function sampleGeometry({ width, height }, sampleUniform) {
+  const step = sampleUniform(0.8, 1.15);
+  const marginPx = (step * VIEW_SIZE_PX) / 2;
+  const maxSkewAngle = sampleUniform(0, 1) < FREE_ROTATION_PROBABILITY ? Math.PI / 4 : 0.1;
+  const quarterTurnCount = Math.floor(sampleUniform(0, 4));
+  return {
+    centreX: sampleUniform(marginPx, width - marginPx),
+    centreY: sampleUniform(marginPx, height - marginPx),
+    stepX: step,
+    stepY: step * sampleUniform(0.88, 1.14),
+    angle: (quarterTurnCount * Math.PI) / 2 + sampleUniform(-maxSkewAngle, maxSkewAngle),
+  };
+}
+
+function sampleLighting(sampleUniform) {
+  const exposure = Math.exp(sampleUniform(-0.3, 0.18));
+  const warmth = sampleUniform(-0.06, 0.06);
+  return {
+    gains: [warmth, 0, -warmth].map((cast) => exposure * (1 + cast + sampleUniform(-0.02, 0.02))),
+    shadingX: sampleUniform(-0.25, 0.25),
+    shadingY: sampleUniform(-0.25, 0.25),
+    glare: {
+      opacity: sampleUniform(0, 1) < GLARE_PROBABILITY ? sampleUniform(0, 0.35) : 0,
+      x: sampleUniform(-0.5, 0.5),
+      y: sampleUniform(-0.5, 0.5),
+      radius: sampleUniform(0.2, 0.7),
+    },
+  };
+}
+
+/** Returns a random view of image as a phone might photograph the laid tile. */
+export function renderAugmentedView(image, sampleUniform) {
+  const view = renderView(image, sampleGeometry(image, sampleUniform));
+  for (const isVertical of [true, false]) {
+    if (sampleUniform(0, 1) >= GROUT_PROBABILITY) continue;
+    drawGroutLine(view, {
+      isVertical,
+      offsetPx: Math.floor(sampleUniform(0.05, 0.95) * view.size),
+      widthPx: Math.floor(sampleUniform(1, 4)),
+      intensity: sampleUniform(70, 230),
+    });
+  }
+  applyLighting(view, sampleLighting(sampleUniform));
+  blurView(view, sampleUniform(-0.4, 0.8));
+  addNoise(view, { amplitude: sampleUniform(0, 4), phase: sampleUniform(0, 1) });
+  return view;
+}

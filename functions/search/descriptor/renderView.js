@@ -1,0 +1,37 @@
+export const VIEW_SIZE_PX = 160;
+
+/** Reflects coordinate into [0, length - 1), so that a view may extend past the image's edge. */
+export function reflectCoordinate(coordinate, length) {
+  const limit = length - 1.001;
+  let reflected = coordinate;
+  while (reflected < 0 || reflected > limit) reflected = reflected < 0 ? -reflected : 2 * limit - reflected;
+  return reflected;
+}
+
+/**
+ * Resamples a square RGB view bilinearly. centreX and centreY are in image pixels, stepX and stepY are image
+ * pixels per view pixel, and angle is in radians.
+ */
+export function renderView(image, { centreX, centreY, stepX, stepY, angle }, size = VIEW_SIZE_PX) {
+  const { width, height, pixels: source } = image;
+  const pixels = new Uint8ClampedArray(3 * size * size);
+  const [cosine, sine] = [Math.cos(angle), Math.sin(angle)];
+  for (let y = 0; y < size; y++) {
+    for (let x = 0; x < size; x++) {
+      const offsetX = (x - size / 2) * stepX;
+      const offsetY = (y - size / 2) * stepY;
+      const sourceX = reflectCoordinate(centreX + offsetX * cosine - offsetY * sine, width);
+      const sourceY = reflectCoordinate(centreY + offsetX * sine + offsetY * cosine, height);
+      const column = sourceX | 0;
+      const row = sourceY | 0;
+      for (let channel = 0; channel < 3; channel++) {
+        const top = 3 * (row * width + column) + channel;
+        const bottom = top + 3 * width;
+        const upper = source[top] + (source[top + 3] - source[top]) * (sourceX - column);
+        const lower = source[bottom] + (source[bottom + 3] - source[bottom]) * (sourceX - column);
+        pixels[3 * (y * size + x) + channel] = upper + (lower - upper) * (sourceY - row);
+      }
+    }
+  }
+  return { size, pixels };
+}

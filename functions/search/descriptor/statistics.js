@@ -1,0 +1,29 @@
+// Sorting every pixel would dominate the descriptor's cost.
+const MAX_QUANTILE_SAMPLE_COUNT = 1000;
+
+/** Returns the quantiles of an evenly spaced sample of values at the given fractions. */
+export function estimateQuantiles(values, fractions) {
+  // An odd stride does not stay in the same columns of an even-sized plane.
+  const stride = Math.floor(values.length / MAX_QUANTILE_SAMPLE_COUNT) | 1;
+  const sample = new Float32Array(Math.floor(values.length / stride));
+  for (let index = 0; index < sample.length; index++) sample[index] = values[index * stride];
+  sample.sort();
+  return fractions.map((fraction) => sample[Math.round(fraction * (sample.length - 1))]);
+}
+
+/** Returns the dot product of vector with the same number of otherValues, starting at offset. */
+export function calculateDotProduct(vector, otherValues, offset = 0) {
+  let sum = 0;
+  for (let index = 0; index < vector.length; index++) sum += vector[index] * otherValues[offset + index];
+  return sum;
+}
+
+export function calculateRootMeanSquare(values) {
+  return Math.sqrt(calculateDotProduct(values, values) / values.length);
+}
+
+/** Returns the square roots of the bin fractions, which gives rare and common bins a similar variance. */
+export function normaliseHistogram(counts) {
+  const totalCount = counts.reduce((sum, count) => sum + count, 0);
+  return Array.from(counts, (count) => Math.sqrt(count / totalCount));
+}
