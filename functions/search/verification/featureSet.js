@@ -1,0 +1,62 @@
+import { calculateHammingDistance, DESCRIPTOR_WORD_COUNT } from './binaryDescriptor.js';
+import { calculateDescriptor, calculateOrientation } from './describeKeypoint.js';
+
+const POSE_LENGTH = 4;
+const MAX_HAMMING_DISTANCE = 40;
+const MAX_DISTANCE_RATIO = 0.9;
+
+/** Returns flat typed arrays: x, y, sigma and angle per keypoint in poses, and its words in descriptors. */
+export function createFeatureSet(keypoints) {
+  const poses = new Float32Array(keypoints.length * POSE_LENGTH);
+  const descriptors = new Int32Array(keypoints.length * DESCRIPTOR_WORD_COUNT);
+  keypoints.forEach((keypoint, index) => {
+    const angle = calculateOrientation(keypoint);
+    poses.set([keypoint.x, keypoint.y, keypoint.sigma, angle], index * POSE_LENGTH);
+    descriptors.set(calculateDescriptor(keypoint, angle), index * DESCRIPTOR_WORD_COUNT);
+  });
+  return { poses, descriptors };
+}
+
+function getPose({ poses }, descriptorOffset) {
+  const offset = (descriptorOffset / DESCRIPTOR_WORD_COUNT) * POSE_LENGTH;
+  return { x: poses[offset], y: poses[offset + 1], sigma: poses[offset + 2], angle: poses[offset + 3] };
+}
+
+function findNearestDescriptor(queryWords, queryOffset, productWords) {
+  let productOffset = 0;
+  let distance = Infinity;
+  let secondDistance = Infinity;
+  for (let offset = 0; offset < productWords.length; offset += DESCRIPTOR_WORD_COUNT) {
+    const candidateDistance = calculateHammingDistance(queryWords, queryOffset, productWords, offset);
+    if (candidateDistance >= secondDistance) continue;
+    secondDistance = Math.max(distance, candidateDistance);
+    if (candidateDistance < distance) {
+      distance = candidateDistance;
+      productOffset = offset;
+    }
+  }
+  return { productOffset, distance, secondDistance };
+}
+
+/**
+ * Returns { query, product, distance } for each query keypoint whose nearest product descriptor is clearly
+ * nearer than the second (the ratio test). query and product are poses.
+ */
+export function matchFeatureSets(querySet, productSet) {
+  const matches = [];
+  for (let offset = 0; offset < querySet.descriptors.length; offset += DESCRIPTOR_WORD_COUNT) {
+    const { productOffset, distance, secondDistance } = findNearestDescriptor(
+      querySet.descriptors,
+      offset,
+      productSet.descriptors,
+    );
+    if (distance <= MAX_HAMMING_DISTANCE && distance < MAX_DISTANCE_RATIO * secondDistance) {
+      matches.push({
+        query: getPose(querySet, offset),
+        product: getPose(productSet, productOffset),
+        distance,
+      });
+    }
+  }
+  return matches;
+}

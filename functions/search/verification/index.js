@@ -1,0 +1,47 @@
+import { deserialize, serialize } from 'node:v8';
+import { countInliers } from './countInliers.js';
+import { detectKeypoints } from './detectKeypoints.js';
+import { createFeatureSet, matchFeatureSets } from './featureSet.js';
+import { decodeLuminance } from './luminanceImage.js';
+
+const PRODUCT_PIXEL_COUNT = 384 ** 2;
+const QUERY_PIXEL_COUNT = 288 ** 2;
+// A keypoint takes 32 bytes, so a product stays under 60 KB.
+const MAX_PRODUCT_KEYPOINT_COUNT = 1800;
+const MAX_QUERY_KEYPOINT_COUNT = 350;
+
+/** A bright blob never matches a dark one, so separate sets halve the comparisons. */
+async function extractImageFeatures(imageBuffer, pixelCount, maxKeypointCount) {
+  const keypoints = detectKeypoints(await decodeLuminance(imageBuffer, pixelCount), maxKeypointCount);
+  return {
+    bright: createFeatureSet(keypoints.filter(({ isBright }) => isBright)),
+    dark: createFeatureSet(keypoints.filter(({ isBright }) => !isBright)),
+  };
+}
+
+/** Returns a Buffer to store with the product. The images share the product's keypoint limit equally. */
+export async function extractProductFeatures(imageBuffers) {
+  const maxKeypointCount = Math.floor(MAX_PRODUCT_KEYPOINT_COUNT / imageBuffers.length);
+  const faces = await Promise.all(
+    imageBuffers.map((buffer) => extractImageFeatures(buffer, PRODUCT_PIXEL_COUNT, maxKeypointCount)),
+  );
+  return serialize(faces);
+}
+
+export function extractQueryFeatures(imageBuffer) {
+  return extractImageFeatures(imageBuffer, QUERY_PIXEL_COUNT, MAX_QUERY_KEYPOINT_COUNT);
+}
+
+/**
+ * Returns the number of geometrically consistent matches with the product's best face. Colour is ignored, so
+ * all shades of one printed design get similar counts.
+ */
+export function countMatchingFeatures(queryFeatures, productFeatures) {
+  const inlierCounts = deserialize(productFeatures).map((face) =>
+    countInliers([
+      ...matchFeatureSets(queryFeatures.bright, face.bright),
+      ...matchFeatureSets(queryFeatures.dark, face.dark),
+    ]),
+  );
+  return Math.max(0, ...inlierCounts);
+}
