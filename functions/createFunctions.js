@@ -1,7 +1,9 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
+import { onDocumentCreated } from 'firebase-functions/firestore';
 import { onRequest } from 'firebase-functions/https';
+import { string } from 'yup';
 import { serveMedia } from './media/serveMedia.js';
 import { cancelOrder } from './orders/cancelOrder.js';
 import { convertQuote } from './orders/convertQuote.js';
@@ -10,14 +12,22 @@ import { assignQuoteNumber } from './quotes/assignQuoteNumber.js';
 import { exportQuotePdf } from './quotes/exportQuotePdf.js';
 import { createCallable } from './requests/createCallable.js';
 import { idSchema, reasonSchema } from './requests/schemas.js';
+import { findSimilarProducts } from './search/findSimilarProducts.js';
+import { refitSearchIndex } from './search/indexing/refitSearchIndex.js';
+import { matchTile } from './search/matchTile.js';
+import { SearchIndexCache } from './search/SearchIndexCache.js';
 
 const DEFAULT_RUNTIME = { memory: '256MiB', timeoutSeconds: 60 };
 // Each request holds whole files in memory, so an instance takes fewer than the default 80 at once.
 const MEDIA_RUNTIME = { memory: '1GiB', timeoutSeconds: 120, concurrency: 20 };
+// A search is CPU-bound, so concurrent requests on one instance delay each other.
+const SEARCH_RUNTIME = { memory: '1GiB', timeoutSeconds: 60, concurrency: 4 };
+const REFIT_RUNTIME = { memory: '4GiB', timeoutSeconds: 540, concurrency: 1, retry: true };
 
 export function createFunctions({ mediaStore }) {
   const app = initializeApp();
   const services = { firestore: getFirestore(app), auth: getAuth(app), mediaStore };
+  const searchServices = { ...services, searchIndexCache: new SearchIndexCache() };
 
   return {
     assignQuoteNumber: createCallable(services, assignQuoteNumber, { quoteId: idSchema }, DEFAULT_RUNTIME),
@@ -30,6 +40,22 @@ export function createFunctions({ mediaStore }) {
     convertQuote: createCallable(services, convertQuote, { quoteId: idSchema }, MEDIA_RUNTIME),
     exportOrderPdf: createCallable(services, exportOrderPdf, { orderId: idSchema }, MEDIA_RUNTIME),
     exportQuotePdf: createCallable(services, exportQuotePdf, { quoteId: idSchema }, MEDIA_RUNTIME),
+    findSimilarProducts: createCallable(
+      searchServices,
+      findSimilarProducts,
+      { productId: idSchema },
+      SEARCH_RUNTIME,
+    ),
+    matchTile: createCallable(
+      searchServices,
+      matchTile,
+      { imageBase64: string().required() },
+      SEARCH_RUNTIME,
+    ),
+    refitSearchIndex: onDocumentCreated(
+      { ...REFIT_RUNTIME, document: 'SearchRefitRequest/{refitId}' },
+      (event) => refitSearchIndex(services, event.params.refitId),
+    ),
     serveMedia: onRequest({ ...MEDIA_RUNTIME, cors: true }, (request, response) =>
       serveMedia(services, request, response),
     ),

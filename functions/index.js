@@ -22,7 +22,16 @@ function getMediaStoreConfig() {
 setGlobalOptions({ secrets: [mediaStoreAuthorization] });
 onInit(getMediaStoreConfig);
 
-export const { assignQuoteNumber, cancelOrder, convertQuote, exportOrderPdf, exportQuotePdf, serveMedia } =
-  createFunctions({
-    mediaStore: new HttpMediaStore(getMediaStoreConfig),
-  });
+export const {
+  assignQuoteNumber,
+  cancelOrder,
+  convertQuote,
+  exportOrderPdf,
+  exportQuotePdf,
+  findSimilarProducts,
+  matchTile,
+  refitSearchIndex,
+  serveMedia,
+} = createFunctions({
+  mediaStore: new HttpMediaStore(getMediaStoreConfig),
+});

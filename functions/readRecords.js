@@ -1,7 +1,8 @@
 /** Returns each document as { id, ...fields }, or null where it is missing. Reads in context.transaction if set. */
-export async function readRecords({ firestore, transaction }, collectionName, ids) {
+export async function readRecords({ firestore, transaction }, collectionName, ids, readOptions = {}) {
+  if (ids.length === 0) return [];
   const references = ids.map((id) => firestore.collection(collectionName).doc(id));
-  const snapshots = await (transaction ?? firestore).getAll(...references);
+  const snapshots = await (transaction ?? firestore).getAll(...references, readOptions);
   return snapshots.map((snapshot) => (snapshot.exists ? { ...snapshot.data(), id: snapshot.id } : null));
 }
 

@@ -5,7 +5,16 @@ import { FakeMediaStore } from '../FakeMediaStore.js';
 // cloud metadata address. FAKE_MEDIA_DIRECTORY is absent there too, but that process runs no function.
 process.env.METADATA_SERVER_DETECTION = 'none';
 
-export const { assignQuoteNumber, cancelOrder, convertQuote, exportOrderPdf, exportQuotePdf, serveMedia } =
-  createFunctions({
-    mediaStore: new FakeMediaStore(process.env.FAKE_MEDIA_DIRECTORY),
-  });
+export const {
+  assignQuoteNumber,
+  cancelOrder,
+  convertQuote,
+  exportOrderPdf,
+  exportQuotePdf,
+  findSimilarProducts,
+  matchTile,
+  refitSearchIndex,
+  serveMedia,
+} = createFunctions({
+  mediaStore: new FakeMediaStore(process.env.FAKE_MEDIA_DIRECTORY),
+});

@@ -4,16 +4,15 @@ import { seedCompany } from './seedCompany.js';
 import { seedLeads } from './seedLeads.js';
 import { seedOrders } from './seedOrders.js';
 import { seedPriceLists } from './seedPriceLists.js';
-import { seedProducts } from './seedProducts.js';
+import { loadDemoProductInputs, seedProducts } from './seedProducts.js';
 import { seedQuotes } from './seedQuotes.js';
 import { seedRevision } from './seedRevision.js';
+import { seedSearchIndex } from './seedSearchIndex.js';
 import { seedTasks } from './seedTasks.js';
 import { seedUsers } from './seedUsers.js';
 
-/** Fills an empty backend with the demo company's data. onProgress receives one message per step. */
-export async function seedDemoData({ firestore, auth, mediaStore, onProgress = () => {} }) {
-  const context = { firestore, auth, mediaStore };
-
+/** Seeds everything but the search index. */
+export async function seedDemoRecords({ onProgress, ...context }) {
   onProgress('Saving the company, logins, price lists and leads');
   const [priceLists, leads] = await Promise.all([
     seedPriceLists(context),
@@ -33,4 +32,16 @@ export async function seedDemoData({ firestore, auth, mediaStore, onProgress = (
     seedTasks(context, leads),
     seedAttachments(context, leads),
   ]);
+}
+
+export async function seedDemoSearchIndex({ onProgress, ...context }) {
+  onProgress('Indexing the tile images for visual search');
+  await seedSearchIndex(context, await loadDemoProductInputs(onProgress));
+  onProgress('Visual search is ready');
+}
+
+/** Fills an empty backend with the demo company's data. onProgress receives one message per step. */
+export async function seedDemoData({ onProgress = () => {}, ...context }) {
+  await seedDemoRecords({ ...context, onProgress });
+  await seedDemoSearchIndex({ ...context, onProgress });
 }

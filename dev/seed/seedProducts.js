@@ -1,11 +1,11 @@
-import { saveProducts } from '../../functions/products/saveProduct.js';
+import { storeProducts } from '../../functions/products/storeProducts.js';
 import { loadTileImages } from '../tiles/tileImageCache.js';
 import { DEMO_PRODUCTS } from './demoProducts.js';
 
 const PROGRESS_INTERVAL_MS = 3000;
 
-/** Returns a Map from image spec to JPEG. A cached set loads without a progress message. */
-export async function loadProductImages(onProgress) {
+/** Returns { product, images } for each demo product. A cached set loads without a progress message. */
+export async function loadDemoProductInputs(onProgress) {
   const imageSpecs = DEMO_PRODUCTS.flatMap((product) => product.imageSpecs);
   let lastProgressAt = Date.now();
   const images = await loadTileImages(imageSpecs, (completedCount, totalCount) => {
@@ -13,18 +13,16 @@ export async function loadProductImages(onProgress) {
     lastProgressAt = Date.now();
     onProgress(`Rendering tile images: ${completedCount} of ${totalCount}`);
   });
-  return new Map(imageSpecs.map((imageSpec, index) => [imageSpec, images[index]]));
+  const imagesBySpec = new Map(imageSpecs.map((imageSpec, index) => [imageSpec, images[index]]));
+  return DEMO_PRODUCTS.map((product) => ({
+    product,
+    images: product.imageSpecs.map((imageSpec) => imagesBySpec.get(imageSpec)),
+  }));
 }
 
 /** Returns the saved products. */
 export async function seedProducts(context, onProgress) {
-  const imagesBySpec = await loadProductImages(onProgress);
-  onProgress(`Saving ${DEMO_PRODUCTS.length} products and their thumbnails`);
-  return saveProducts(
-    context,
-    DEMO_PRODUCTS.map((product) => ({
-      product,
-      images: product.imageSpecs.map((imageSpec) => imagesBySpec.get(imageSpec)),
-    })),
-  );
+  const productInputs = await loadDemoProductInputs(onProgress);
+  onProgress(`Saving ${productInputs.length} products and their thumbnails`);
+  return storeProducts(context, productInputs);
 }

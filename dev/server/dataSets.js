@@ -1,19 +1,24 @@
-import { connectEmulatorBackend, resetEmulatorData } from '../seed/emulatorBackend.js';
-import { seedDemoData } from '../seed/seedDemoData.js';
-import { loadProductImages } from '../seed/seedProducts.js';
+import { resetEmulatorData } from '../seed/emulatorBackend.js';
+import { seedDemoRecords, seedDemoSearchIndex } from '../seed/seedDemoData.js';
+import { loadDemoProductInputs } from '../seed/seedProducts.js';
 import { seedUser } from '../seed/seedUsers.js';
 import { TEST_LOGINS } from '../seed/testLogins.js';
 import { logProgress } from './progress.js';
 
 const SEED_MARKER_PATH = 'DevServer/seed';
+const DEFERRED_SEED_MARKER_PATH = 'DevServer/deferredSeed';
 
-/** prepare is optional work that fills a cache while the emulators start. */
+/**
+ * prepare is optional work that fills a cache while the emulators start.
+ * seedDeferred is optional work that runs once the app is usable.
+ */
 export const DATA_SETS = {
   demo: {
     directory: 'dev/.data/demo',
     logins: Object.values(TEST_LOGINS),
-    prepare: loadProductImages,
-    seed: seedDemoData,
+    prepare: loadDemoProductInputs,
+    seed: seedDemoRecords,
+    seedDeferred: seedDemoSearchIndex,
   },
   empty: {
     directory: 'dev/.data/empty',
@@ -23,8 +28,7 @@ export const DATA_SETS = {
 };
 
 /** The marker is written last and exported with the data, so an interrupted seed is redone. */
-export async function seedIfIncomplete(dataSet, backendOptions) {
-  const backend = connectEmulatorBackend(backendOptions);
+export async function seedIfIncomplete(dataSet, backend, backendOptions) {
   const markerReference = backend.firestore.doc(SEED_MARKER_PATH);
   if ((await markerReference.get()).exists) {
     logProgress(`Restored the data in ${dataSet.directory}`);
@@ -32,5 +36,12 @@ export async function seedIfIncomplete(dataSet, backendOptions) {
   }
   await resetEmulatorData(backendOptions);
   await dataSet.seed({ ...backend, onProgress: logProgress });
+  await markerReference.set({ completedAt: new Date() });
+}
+
+export async function seedDeferredIfIncomplete(dataSet, backend) {
+  const markerReference = backend.firestore.doc(DEFERRED_SEED_MARKER_PATH);
+  if ((await markerReference.get()).exists) return;
+  await dataSet.seedDeferred?.({ ...backend, onProgress: logProgress });
   await markerReference.set({ completedAt: new Date() });
 }

@@ -2,7 +2,8 @@ import { mkdir } from 'node:fs/promises';
 import pTimeout from 'p-timeout';
 import { DEV_BASE_PORT, getEmulatorPorts } from '../emulatorAddresses.js';
 import { LOOPBACK_HOST, startEmulators } from '../emulators.js';
-import { DATA_SETS, seedIfIncomplete } from './dataSets.js';
+import { connectEmulatorBackend } from '../seed/emulatorBackend.js';
+import { DATA_SETS, seedDeferredIfIncomplete, seedIfIncomplete } from './dataSets.js';
 import { compilePreviewBundle, EXPO_PORT, startExpoServer } from './expoServer.js';
 import { formatInstructions } from './instructions.js';
 import { getLanAddress } from './lanAddress.js';
@@ -18,7 +19,7 @@ async function waitForExit(serverName, server) {
   if (exitCode !== 0) throw new Error(`${serverName} exited with ${signalName ?? `code ${exitCode}`}.`);
 }
 
-async function serveApp({ emulators, host, isLanEnabled, logins, signal }) {
+async function serveApp({ emulators, host, isLanEnabled, logins, signal, onReady }) {
   logProgress('Starting Expo and compiling the app');
   const expoServer = startExpoServer({ host, isLanEnabled });
   // In a terminal Expo reads Ctrl-C as a key press and exits, so no signal arrives here.
@@ -26,11 +27,12 @@ async function serveApp({ emulators, host, isLanEnabled, logins, signal }) {
     waitForExit('Expo', expoServer),
     waitForExit('The Firebase CLI', emulators),
   ]);
-  const servePromise = compilePreviewBundle(signal).then((isCompiled) => {
+  const servePromise = compilePreviewBundle(signal).then(async (isCompiled) => {
     logProgress(
       isCompiled ? 'Tilecase is ready' : 'The app failed to compile. Fix the error above and reload.',
     );
     console.log(formatInstructions({ host, isLanEnabled, logins }));
+    await onReady();
     return exitPromise;
   });
   await rejectOnAbort(Promise.race([servePromise, exitPromise]), signal).finally(expoServer.stop);
@@ -59,8 +61,10 @@ export async function runDevServer({ isLanEnabled, isEmpty, signal }) {
       Promise.all([emulatorsPromise, dataSet.prepare?.(logProgress)]),
       signal,
     );
-    await rejectOnAbort(seedIfIncomplete(dataSet, backendOptions), signal);
-    await serveApp({ emulators, host, isLanEnabled, logins: dataSet.logins, signal });
+    const backend = connectEmulatorBackend(backendOptions);
+    await rejectOnAbort(seedIfIncomplete(dataSet, backend, backendOptions), signal);
+    const onReady = () => seedDeferredIfIncomplete(dataSet, backend);
+    await serveApp({ emulators, host, isLanEnabled, logins: dataSet.logins, signal, onReady });
   } finally {
     // A CLI that is interrupted during start-up can leave its Java process running.
     const emulators = await emulatorsPromise;

@@ -23,5 +23,17 @@ export function mergeShardProducts(shard, products) {
   const entries = shard ? JSON.parse(shard.productsJson) : [];
   const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
   for (const product of products) entriesById.set(product.id, { ...product, imageUrls: undefined });
-  return { productsJson: JSON.stringify([...entriesById.values()]) };
+  const mergedEntries = [...entriesById.values()];
+  return {
+    productsJson: JSON.stringify(mergedEntries),
+    hasInactiveProducts: mergedEntries.some(({ active }) => !active),
+  };
+}
+
+/** Returns a Set, at a cost of at most SHARD_COUNT reads. */
+export async function readInactiveProductIds({ firestore, transaction }) {
+  const query = firestore.collection('CatalogueShard').where('hasInactiveProducts', '==', true);
+  const { docs } = await transaction.get(query);
+  const entries = docs.flatMap((shard) => JSON.parse(shard.get('productsJson')));
+  return new Set(entries.filter(({ active }) => !active).map(({ id }) => id));
 }

@@ -1,42 +1,14 @@
-import { groupProductsByShard, mergeShardProducts } from './catalogueShards.js';
-import { storeProductImages } from './productImages.js';
-
-async function prepareProduct(mediaStore, { product, images }) {
-  const { id, code, name, brand, finish, sizeMm, colour, boxCoverageM2, piecesPerBox, active } = product;
-  const imageFields = await storeProductImages(mediaStore, id, images);
-  return {
-    id,
-    code,
-    name,
-    brand,
-    finish,
-    sizeMm,
-    colour,
-    boxCoverageM2,
-    piecesPerBox,
-    active,
-    ...imageFields,
-  };
-}
-
-function writeShardProducts(firestore, shardId, products) {
-  const shardReference = firestore.collection('CatalogueShard').doc(shardId);
-  return firestore.runTransaction(async (transaction) => {
-    const shardSnapshot = await transaction.get(shardReference);
-    transaction.set(shardReference, mergeShardProducts(shardSnapshot.data(), products));
-    for (const { id, ...fields } of products)
-      transaction.set(firestore.collection('Product').doc(id), fields);
-  });
-}
+import { updateSearchIndex } from '../search/indexing/updateSearchIndex.js';
+import { storeProducts } from './storeProducts.js';
 
 /**
- * Saves each { product, images } with one transaction per shard, so a Product and its catalogue entry
- * always agree. images (Buffers) replace the product's images. Returns the saved products in input order.
+ * Saves each { product, images } and updates the search index. images (Buffers) replace the product's images;
+ * without images, the product keeps those it has. Returns the saved products in input order.
  */
-export async function saveProducts({ firestore, mediaStore }, productInputs) {
-  const products = await Promise.all(productInputs.map((input) => prepareProduct(mediaStore, input)));
-  const shardGroups = [...groupProductsByShard(products)];
-  await Promise.all(shardGroups.map(([shardId, group]) => writeShardProducts(firestore, shardId, group)));
+export async function saveProducts(context, productInputs) {
+  const products = await storeProducts(context, productInputs);
+  const productsWithReplacedImages = products.filter((_, index) => productInputs[index].images);
+  await updateSearchIndex(context, productsWithReplacedImages);
   return products;
 }
 

@@ -1,5 +1,5 @@
 import { saveCompanyLogo } from '../../functions/company/saveCompanyLogo.js';
-import { saveProduct } from '../../functions/products/saveProduct.js';
+import { storeProducts } from '../../functions/products/storeProducts.js';
 import { firestore, mediaStore, seedCompanySettings, seedDocuments, seedQuote } from '../helpers/backend.js';
 import { buildLead, buildProduct, buildQuoteLine } from '../helpers/builders.js';
 import { createImage } from '../helpers/images.js';
@@ -106,7 +106,7 @@ describe('a short quote', () => {
   test('embeds the logo and the thumbnail', async () => {
     const image = await createImage({ format: 'webp' });
     await seedCompanySettings({ logoUrl: await saveCompanyLogo({ mediaStore }, image) });
-    await saveProduct({ firestore, mediaStore }, { product: buildProduct(), images: [image] });
+    await storeProducts({ firestore, mediaStore }, [{ product: buildProduct(), images: [image] }]);
 
     expect(countPdfImages(await exportQuote())).toBe(2);
   });

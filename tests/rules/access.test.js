@@ -57,6 +57,11 @@ describe.each([
   ['PriceList', buildPriceList(), ACTIVE_CALLERS, ['superAdmin']],
   ['Order', buildOrder(), ['owner', 'superAdmin'], ['superAdmin']],
   ['Counter', { id: 'Q-2026-27', lastSequenceNumber: 1 }, [], []],
+  ['SearchDescriptor', { id: 'product-1', descriptorRevision: 1 }, [], []],
+  ['SearchIndex', { id: 'manifest', descriptorRevision: 1 }, [], []],
+  ['SearchChunk', { id: 'chunk-1', generationNumber: 1 }, [], []],
+  ['SearchProjection', { id: 'projection-1', generationNumber: 1 }, [], []],
+  ['SearchRefitRequest', { id: 'refit-1' }, [], []],
   ['UnknownCollection', { id: 'document-1', ownerId: callers.owner.uid }, [], []],
 ])('%s', (collectionName, record, expectedGetCallers, expectedListCallers) => {
   const { id, ...fields } = record;

@@ -1,4 +1,4 @@
-import { saveProduct, saveProducts } from '../../functions/products/saveProduct.js';
+import { storeProducts } from '../../functions/products/storeProducts.js';
 import { firestore, mediaStore, readDocument, resetBackend } from '../helpers/backend.js';
 import { buildProduct } from '../helpers/builders.js';
 import { createImage, readImageProperties } from '../helpers/images.js';
@@ -6,6 +6,11 @@ import { createImage, readImageProperties } from '../helpers/images.js';
 const context = { firestore, mediaStore };
 
 beforeEach(resetBackend);
+
+async function storeProduct(productInput) {
+  const [product] = await storeProducts(context, [productInput]);
+  return product;
+}
 
 async function readCatalogue() {
   const { docs } = await firestore.collection('CatalogueShard').get();
@@ -16,7 +21,7 @@ test.each([
   [{ width: 4000, height: 3000, orientation: 6 }, 1500, 2000],
   [{ width: 200, height: 1200, format: 'webp' }, 200, 1200],
 ])('stores the image %j as a JPEG of %i × %i', async (imageOptions, width, height) => {
-  const { imageUrls } = await saveProduct(context, {
+  const { imageUrls } = await storeProduct({
     product: buildProduct(),
     images: [await createImage(imageOptions)],
   });
@@ -31,7 +36,7 @@ test.each([
 test('stores a square thumbnail of a plank', async () => {
   const images = [await createImage({ width: 200, height: 1200 })];
 
-  const { thumbnailUrl } = await saveProduct(context, { product: buildProduct(), images });
+  const { thumbnailUrl } = await storeProduct({ product: buildProduct(), images });
 
   expect(await readImageProperties(await mediaStore.get(thumbnailUrl))).toEqual({
     format: 'jpeg',
@@ -41,12 +46,24 @@ test('stores a square thumbnail of a plank', async () => {
 });
 
 test('replaces the Product and its catalogue entry, which has no imageUrls', async () => {
-  await saveProduct(context, { product: buildProduct(), images: [] });
-  await saveProduct(context, { product: buildProduct({ active: false }), images: [await createImage()] });
+  await storeProduct({ product: buildProduct(), images: [] });
+  await storeProduct({ product: buildProduct({ active: false }), images: [await createImage()] });
 
   const { imageUrls, ...catalogueFields } = await readDocument('Product/product-1');
   expect(imageUrls).toEqual([expect.stringMatching(/^products\/product-1\/[0-9a-f]{16}\.jpg$/)]);
   expect(await readCatalogue()).toEqual([{ ...catalogueFields, id: 'product-1', active: false }]);
+});
+
+test('keeps the stored images when images is not given', async () => {
+  const savedProduct = await storeProduct({ product: buildProduct(), images: [await createImage()] });
+
+  const products = await storeProducts(context, [
+    { product: buildProduct({ name: 'Renamed' }) },
+    { product: buildProduct({ id: 'product-2' }) },
+  ]);
+
+  expect(products).toEqual([{ ...savedProduct, name: 'Renamed' }, buildProduct({ id: 'product-2' })]);
+  expect(await readDocument('Product/product-1')).toMatchObject({ imageUrls: savedProduct.imageUrls });
 });
 
 test('keeps the other products of a shard', async () => {
@@ -55,8 +72,8 @@ test('keeps the other products of a shard', async () => {
     images: [],
   }));
 
-  await saveProducts(context, inputs.slice(0, 60));
-  await saveProducts(context, inputs.slice(60));
+  await storeProducts(context, inputs.slice(0, 60));
+  await storeProducts(context, inputs.slice(60));
 
   expect(await readCatalogue()).toHaveLength(120);
 });
@@ -68,6 +85,6 @@ test.each([
 ])('refuses %s and saves nothing', async (_, createImages) => {
   const input = { product: buildProduct(), images: await createImages() };
 
-  await expect(saveProduct(context, input)).rejects.toMatchObject({ code: 'invalid-argument' });
+  await expect(storeProduct(input)).rejects.toMatchObject({ code: 'invalid-argument' });
   expect(await readCatalogue()).toEqual([]);
 });

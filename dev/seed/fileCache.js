@@ -1,0 +1,22 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+const CACHE_DIRECTORY = path.join(path.dirname(fileURLToPath(import.meta.url)), '../.cache');
+
+/** Returns the bytes cached for key (any JSON value), and calls createBytes on a cache miss. */
+export async function loadCachedBytes(directoryName, key, createBytes) {
+  const fileName = createHash('sha256').update(JSON.stringify(key)).digest('hex');
+  const cachePath = path.join(CACHE_DIRECTORY, directoryName, fileName);
+  if (existsSync(cachePath)) return readFile(cachePath);
+
+  const bytes = await createBytes();
+  // The rename is atomic, so an interrupted run cannot cache a truncated file.
+  const temporaryPath = `${cachePath}.${randomUUID()}.tmp`;
+  await mkdir(path.dirname(cachePath), { recursive: true });
+  await writeFile(temporaryPath, bytes);
+  await rename(temporaryPath, cachePath);
+  return bytes;
+}

@@ -1,0 +1,7 @@
+/** Returns { ext, mime } of bytes, or undefined if their type is unknown. */
+export async function detectFileType(bytes) {
+  // Imported on first use, so that the other functions start faster.
+  const { fileTypeFromBuffer } = await import('file-type');
+  // The parser rejects some damaged files, which have no usable type either.
+  return fileTypeFromBuffer(bytes).catch(() => undefined);
+}

@@ -1,0 +1,11 @@
+import { loadMatching } from './loadMatching.js';
+
+const MAX_SIMILAR_PRODUCT_COUNT = 10;
+
+export async function findSimilarProducts(context, { productId }) {
+  const activeIndex = await context.searchIndexCache.loadActiveIndex(context);
+  if (!activeIndex?.productIds.has(productId)) return { productIds: [] };
+
+  const { findSimilarProductIds } = await loadMatching();
+  return { productIds: findSimilarProductIds(activeIndex.searchIndex, productId, MAX_SIMILAR_PRODUCT_COUNT) };
+}

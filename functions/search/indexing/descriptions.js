@@ -1,0 +1,62 @@
+import isEqual from 'fast-deep-equal';
+import { calculateContentHash } from '../../media/images.js';
+import { readRecord, readRecords } from '../../readRecords.js';
+import { loadMatching } from '../loadMatching.js';
+import { appendEntries } from './chunks.js';
+import { runManifestTransaction, updateManifest } from './manifest.js';
+import { projectEntry } from './projectEntry.js';
+import { requestRefitIfDue } from './refitRequests.js';
+
+/** A concurrent save may have replaced the images while they were being described. */
+async function excludeSupersededDescriptions(context, descriptions) {
+  const productIds = descriptions.map(({ productId }) => productId);
+  const products = await readRecords(context, 'Product', productIds);
+  return descriptions.filter(({ imageUrls }, index) => isEqual(imageUrls, products[index]?.imageUrls));
+}
+
+async function appendDescriptions(context, generation, descriptions) {
+  const { projection } = await readRecord(context, 'SearchProjection', generation.projectionId);
+  const entries = await Promise.all(
+    descriptions.map(({ productId, descriptors }) => projectEntry(projection, productId, descriptors)),
+  );
+  return appendEntries(context, generation, entries);
+}
+
+/**
+ * Stores each { productId, imageUrls, descriptors, features } and its index entry in one transaction, which
+ * Firestore limits to 10 MiB. Without a usable projection, the requested refit creates the entries.
+ */
+export async function saveDescriptions(context, descriptions) {
+  const { DESCRIPTOR_VERSION } = await loadMatching();
+
+  await runManifestTransaction(context, async (transactionContext, manifest) => {
+    const { firestore, transaction } = transactionContext;
+    const currentDescriptions = await excludeSupersededDescriptions(transactionContext, descriptions);
+    if (currentDescriptions.length === 0) return;
+    const descriptorRevision = manifest.descriptorRevision + 1;
+    const generation =
+      manifest.generation?.descriptorVersion === DESCRIPTOR_VERSION
+        ? await appendDescriptions(transactionContext, manifest.generation, currentDescriptions)
+        : manifest.generation;
+
+    for (const { productId, ...fields } of currentDescriptions) {
+      transaction.set(firestore.collection('SearchDescriptor').doc(productId), {
+        ...fields,
+        descriptorVersion: DESCRIPTOR_VERSION,
+        descriptorRevision,
+        ...(fields.descriptors && { sampleKey: calculateContentHash(productId) }),
+      });
+    }
+    const pendingRefit = requestRefitIfDue(
+      transactionContext,
+      { ...manifest, generation },
+      DESCRIPTOR_VERSION,
+    );
+    updateManifest(transactionContext, { descriptorRevision, generation, pendingRefit });
+  });
+}
+
+/** Selects the descriptors of the products that have images, in a stable pseudo-random order. */
+export function buildDescriptorQuery(firestore) {
+  return firestore.collection('SearchDescriptor').orderBy('sampleKey').select('descriptors', 'sampleKey');
+}

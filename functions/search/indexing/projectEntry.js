@@ -1,0 +1,7 @@
+import { loadMatching } from '../loadMatching.js';
+
+/** Returns a chunk entry. descriptors, and so vectors, are null for a product whose images were removed. */
+export async function projectEntry(projection, productId, descriptors) {
+  const { projectProduct } = await loadMatching();
+  return { productId, vectors: descriptors && projectProduct(projection, descriptors) };
+}

@@ -1,0 +1,58 @@
+import { countDocumentReads } from '../../benchmarks/helpers/countDocumentReads.js';
+import { SearchIndexCache } from '../../functions/search/SearchIndexCache.js';
+import { callFunction, firestore, resetBackend, seedUser } from '../helpers/backend.js';
+import { seedIndexedProducts } from '../helpers/searchIndex.js';
+import { buildProductInputs, loadImage } from './searchFixtures.js';
+
+let user;
+
+beforeAll(async () => {
+  await resetBackend();
+  user = await seedUser();
+  await seedIndexedProducts(await buildProductInputs('marble', 'oak', 'terrazzo'));
+});
+
+test('matchTile ranks the photographed product first', async () => {
+  const imageBase64 = (await loadImage('oak')).toString('base64');
+
+  const { matches } = await callFunction('matchTile', { imageBase64 }, user);
+
+  expect(matches[0]).toEqual({ productId: 'oak', score: expect.any(Number) });
+});
+
+test.each([
+  ['text', async () => Buffer.from('text'), "isn't a photo"],
+  ['an SVG', async () => Buffer.from('<svg width="9" height="9"/>'), "isn't a photo"],
+  ['a truncated JPEG', async () => (await loadImage('oak')).subarray(0, 3000), "can't be used"],
+  ['a payload over 2 MB', async () => Buffer.alloc(2 * 1024 * 1024 + 1), 'The limit is 2 MB'],
+])('matchTile rejects %s', async (_, createBytes, expectedMessage) => {
+  const imageBase64 = (await createBytes()).toString('base64');
+
+  await expect(callFunction('matchTile', { imageBase64 }, user)).rejects.toMatchObject({
+    code: 'invalid-argument',
+    details: { userMessage: expect.stringContaining(expectedMessage) },
+  });
+});
+
+test.each([
+  ['oak', ['marble', 'terrazzo']],
+  ['unindexed-product', []],
+])('findSimilarProducts for %s returns %j', async (productId, expectedProductIds) => {
+  const { productIds } = await callFunction('findSimilarProducts', { productId }, user);
+
+  expect(productIds.sort()).toEqual(expectedProductIds);
+});
+
+test.each([
+  ['matchTile', { imageBase64: 'AAAA' }],
+  ['findSimilarProducts', { productId: 'oak' }],
+])('%s rejects a signed-out caller', async (functionName, data) => {
+  await expect(callFunction(functionName, data)).rejects.toMatchObject({ code: 'unauthenticated' });
+});
+
+test('an instance loads the index in five reads and revalidates it in one', async () => {
+  const cache = new SearchIndexCache();
+  const loadIndex = () => cache.loadActiveIndex({ firestore });
+
+  expect([await countDocumentReads(loadIndex), await countDocumentReads(loadIndex)]).toEqual([5, 1]);
+});
