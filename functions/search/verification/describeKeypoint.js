@@ -2,8 +2,8 @@ import { packBits } from './binaryDescriptor.js';
 import { sampleImage } from './luminanceImage.js';
 
 const GRID_SIZE = 8;
-const ORIENTATION_CELL_SIGMAS = 1;
-const DESCRIPTOR_CELL_SIGMAS = 1.5;
+const ORIENTATION_CELL_SIGMAS = 0.7;
+const DESCRIPTOR_CELL_SIGMAS = 1.6;
 const ORIENTATION_WINDOW_CELLS = 4.5;
 
 /** Returns the gradient of each cell in a GRID_SIZE² grid, centred on the keypoint and rotated by angle. */

@@ -1,7 +1,7 @@
 import { blurImage, downsampleImage, subtractImages } from './luminanceImage.js';
 
 // The difference-of-Gaussians detector of Lowe, "Distinctive Image Features from Scale-Invariant Keypoints".
-const BASE_SIGMA = 1.4;
+const BASE_SIGMA = 1.1;
 const LEVELS_PER_OCTAVE = 3;
 const MIN_OCTAVE_SIZE_PX = 20;
 const BORDER_PX = 5;
@@ -9,7 +9,7 @@ const MAX_CURVATURE_RATIO = 20;
 // Below this response, in luminance levels, an extremum is rounding error.
 const MIN_RESPONSE = 0.03;
 // Coarse blobs survive blur, noise and distance, so they outrank fine blobs of equal contrast.
-const SCALE_WEIGHT_EXPONENT = 0.5;
+const SCALE_WEIGHT_EXPONENT = 0.25;
 
 function getLevelSigma(level) {
   return BASE_SIGMA * 2 ** (level / LEVELS_PER_OCTAVE);

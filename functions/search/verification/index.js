@@ -4,11 +4,11 @@ import { detectKeypoints } from './detectKeypoints.js';
 import { createFeatureSet, matchFeatureSets } from './featureSet.js';
 import { decodeLuminance } from './luminanceImage.js';
 
-const PRODUCT_PIXEL_COUNT = 384 ** 2;
-const QUERY_PIXEL_COUNT = 288 ** 2;
+const PRODUCT_PIXEL_COUNT = 320 ** 2;
+const QUERY_PIXEL_COUNT = 256 ** 2;
 // A keypoint takes 32 bytes, so a product stays under 60 KB.
 const MAX_PRODUCT_KEYPOINT_COUNT = 1800;
-const MAX_QUERY_KEYPOINT_COUNT = 350;
+const MAX_QUERY_KEYPOINT_COUNT = 320;
 
 /** A bright blob never matches a dark one, so separate sets halve the comparisons. */
 async function extractImageFeatures(imageBuffer, pixelCount, maxKeypointCount) {

@@ -1,0 +1,64 @@
+import { Buffer } from 'node:buffer';
+import alea from 'alea';
+import sharp from 'sharp';
+import { createDesignProducts, renderFace } from '../../../../benchmarks/searchAccuracy/hardSet/designs.js';
+import { simulatePhoto } from '../../../../benchmarks/searchAccuracy/hardSet/simulatePhoto.js';
+import {
+  countMatchingFeatures,
+  extractProductFeatures,
+  extractQueryFeatures,
+} from '../../../../functions/search/verification/index.js';
+
+const [paleMarble] = createDesignProducts(0);
+let faces;
+let productFeatures;
+let queryFeatures;
+
+beforeAll(async () => {
+  faces = [await renderFace(paleMarble, 0), await renderFace(paleMarble, 1)];
+  productFeatures = await extractProductFeatures(faces);
+  queryFeatures = await extractQueryFeatures(await simulatePhoto(faces[1], alea('photo')));
+});
+
+test("recognises a photograph of a product's second face", () => {
+  expect(countMatchingFeatures(queryFeatures, productFeatures)).toBeGreaterThanOrEqual(15);
+});
+
+test('recognises a blurred close-up of a third of the tile width', async () => {
+  const closeUp = await sharp(faces[0])
+    .extract({ left: 200, top: 500, width: 200, height: 200 })
+    .resize(512)
+    .blur(2)
+    .toBuffer();
+
+  expect(countMatchingFeatures(await extractQueryFeatures(closeUp), productFeatures)).toBeGreaterThanOrEqual(
+    6,
+  );
+});
+
+test('finds only chance matches with another face of the same marble', async () => {
+  expect(countMatchingFeatures(queryFeatures, await extractProductFeatures([faces[0]]))).toBeLessThan(5);
+});
+
+test.each([
+  [64, 64],
+  [1, 4000],
+])('finds no match with a plain %d × %d image', async (width, height) => {
+  const plainImage = await sharp({ create: { width, height, channels: 3, background: 'white' } })
+    .png()
+    .toBuffer();
+
+  expect(countMatchingFeatures(queryFeatures, await extractProductFeatures([plainImage]))).toBe(0);
+});
+
+test('finds no match with a product that has no images', async () => {
+  expect(countMatchingFeatures(queryFeatures, await extractProductFeatures([]))).toBe(0);
+});
+
+test('stores a product in under 60 KB', () => {
+  expect(productFeatures.length).toBeLessThan(60_000);
+});
+
+test('rejects a buffer that is not an image', async () => {
+  await expect(extractQueryFeatures(Buffer.from('text'))).rejects.toThrow('unsupported image format');
+});
