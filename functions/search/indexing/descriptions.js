@@ -1,4 +1,5 @@
 import isEqual from 'fast-deep-equal';
+import { FieldValue } from 'firebase-admin/firestore';
 import { calculateContentHash } from '../../media/images.js';
 import { readRecord, readRecords } from '../../readRecords.js';
 import { loadMatching } from '../loadMatching.js';
@@ -40,12 +41,13 @@ export async function saveDescriptions(context, descriptions) {
         : manifest.generation;
 
     for (const { productId, ...fields } of currentDescriptions) {
-      transaction.set(firestore.collection('SearchDescriptor').doc(productId), {
+      const data = {
         ...fields,
         descriptorVersion: DESCRIPTOR_VERSION,
         descriptorRevision,
-        ...(fields.descriptors && { sampleKey: calculateContentHash(productId) }),
-      });
+        sampleKey: fields.descriptors ? calculateContentHash(productId) : FieldValue.delete(),
+      };
+      transaction.set(firestore.collection('SearchDescriptor').doc(productId), data, { merge: true });
     }
     const pendingRefit = requestRefitIfDue(
       transactionContext,

@@ -4,7 +4,8 @@ import { loadMatching } from '../loadMatching.js';
 import { saveDescriptions } from './descriptions.js';
 import { updateManifest } from './manifest.js';
 
-const EMPTY_DESCRIPTION = { descriptors: null, features: null };
+// The stored features remain, because a search in progress may still read them.
+const EMPTY_DESCRIPTION = { descriptors: null };
 
 /** Returns the products whose imageUrls differ from those that were last described. */
 export async function listProductsWithChangedImages(context, products) {
