@@ -1,6 +1,7 @@
 const BRAND_COLOR = '#A3121F';
 const APPLICATION_ID = 'com.tilecase.app';
-const CAMERA_REASON = 'Tilecase uses the camera to attach site photos to your leads.';
+const CAMERA_REASON =
+  'Tilecase uses the camera to find a tile in the catalogue and to attach site photos to your leads.';
 
 export default {
   name: 'Tilecase',
@@ -23,6 +24,15 @@ export default {
     },
   },
   plugins: [
+    [
+      'expo-camera',
+      {
+        cameraPermission: CAMERA_REASON,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
     [
       'expo-image-picker',
       {

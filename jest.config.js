@@ -5,6 +5,8 @@ function createNodeProject(directoryName) {
   return {
     displayName: directoryName,
     testEnvironment: 'node',
+    // Global lookups are slow in Jest's sandbox, and the image code calls Math for every pixel.
+    sandboxInjectedGlobals: ['Math'],
     testMatch: [`<rootDir>/tests/${directoryName}/**/*.test.js`],
     transform: {
       '\\.js$': [

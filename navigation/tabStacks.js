@@ -3,6 +3,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { MoreScreen } from '../screens/account/MoreScreen.js';
 import { CatalogueScreen } from '../screens/catalogue/CatalogueScreen.js';
 import { ProductDetailScreen } from '../screens/catalogue/ProductDetailScreen.js';
+import { VisualSearchScreen } from '../screens/catalogue/VisualSearchScreen.js';
 import { CrmScreen } from '../screens/crm/CrmScreen.js';
 import { LeadDetailScreen } from '../screens/crm/LeadDetailScreen.js';
 import { LeadFormScreen } from '../screens/crm/LeadFormScreen.js';
@@ -45,7 +46,10 @@ function createTabStack(ownScreens) {
   };
 }
 
-export const CatalogueStack = createTabStack({ Catalogue: CatalogueScreen });
+export const CatalogueStack = createTabStack({
+  Catalogue: CatalogueScreen,
+  VisualSearch: VisualSearchScreen,
+});
 export const QuotesStack = createTabStack({ Quotes: QuotesScreen });
 export const CrmStack = createTabStack({ Crm: CrmScreen });
 export const MoreStack = createTabStack({ More: MoreScreen, Orders: OrdersScreen });

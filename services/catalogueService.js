@@ -1,7 +1,7 @@
 import { isSuperAdmin } from '../domain/roles.js';
 import { findRecord, getRecord, listRecords } from './records.js';
 
-export function createCatalogueService({ firestore, callBackend }) {
+export function createCatalogueService({ firestore, callBackend, callFunction }) {
   async function readProducts() {
     const shards = await listRecords(firestore, 'CatalogueShard');
     return shards.flatMap((shard) => JSON.parse(shard.productsJson));
@@ -19,6 +19,10 @@ export function createCatalogueService({ firestore, callBackend }) {
     /** Includes inactive products, which older quotes still show. */
     listProducts: () => callBackend(readProducts, { isLongRunning: true }),
     getProduct: (productId) => callBackend(() => getRecord(firestore, 'Product', productId)),
+    matchTile: async (imageBase64) =>
+      (await callFunction('matchTile', { imageBase64 }, { isLongRunning: true })).matches,
+    findSimilarProducts: async (productId) =>
+      (await callFunction('findSimilarProducts', { productId })).productIds,
     listPriceLists: (user) => callBackend(() => readPriceLists(user), { isLongRunning: true }),
   };
 }

@@ -1,5 +1,6 @@
 import { chromium } from 'playwright-core';
 import which from 'which';
+import { prepareFakeCamera } from './fakeCamera.js';
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 const CHROMIUM_ARGUMENTS = [
@@ -8,6 +9,7 @@ const CHROMIUM_ARGUMENTS = [
   '--disable-quic',
   '--disable-sync',
   '--disable-gpu',
+  '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
   // Android's system font, unhinted as on a phone. Chromium falls back where it is not installed.
   '--system-font-family=Roboto',
   '--font-render-hinting=none',
@@ -29,8 +31,9 @@ function findChromiumPath() {
   return executablePath;
 }
 
-export function launchBrowser() {
-  return chromium.launch({ executablePath: findChromiumPath(), args: CHROMIUM_ARGUMENTS });
+export async function launchBrowser() {
+  const args = [...CHROMIUM_ARGUMENTS, ...(await prepareFakeCamera())];
+  return chromium.launch({ executablePath: findChromiumPath(), args });
 }
 
 /** contextOptions are Playwright's, and override the phone defaults. */

@@ -29,3 +29,11 @@ export async function chooseFiles(page, buttonName, files) {
   const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, buttonName)]);
   await fileChooser.setFiles(files);
 }
+
+export async function openCamera(page) {
+  await page.context().grantPermissions(['camera']);
+  await pressButton(page, 'Search by photo');
+  await page.waitForFunction(
+    () => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA,
+  );
+}

@@ -6,6 +6,7 @@ import {
   BrandHeader,
   Column,
   EmptyState,
+  IconButton,
   QueryBoundary,
   RefreshErrorNotice,
   SearchField,
@@ -61,7 +62,19 @@ export function CatalogueScreen({ navigation }) {
         title="Catalogue"
         subtitle={productsQuery.data ? formatMatchCount(products.length, productCount) : 'Tiles and surfaces'}
       >
-        <SearchField label="Search the catalogue" placeholder="Name, code or size" {...fieldProps} />
+        <SearchField
+          label="Search the catalogue"
+          placeholder="Name, code or size"
+          trailing={
+            <IconButton
+              icon="camera"
+              label="Search by photo"
+              variant="tinted"
+              onPress={() => navigation.navigate('VisualSearch')}
+            />
+          }
+          {...fieldProps}
+        />
       </BrandHeader>
       <FilterChips
         catalogueIndex={catalogueIndex}

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { ProductAttributes } from '../../components/catalogue/ProductAttributes.js';
 import { ProductGallery } from '../../components/catalogue/ProductGallery.js';
 import { ProductPriceCard } from '../../components/catalogue/ProductPriceCard.js';
+import { SimilarProducts } from '../../components/catalogue/SimilarProducts.js';
 import { useAddToQuote } from '../../components/quotes/useAddToQuote.js';
 import {
   ActionBar,
@@ -50,6 +51,7 @@ export function ProductDetailScreen({ navigation, route }) {
             {!product.active && <Notice tone="warning" message="This product is no longer sold." />}
             <ProductPriceCard product={product} />
             <ProductAttributes product={product} />
+            <SimilarProducts productId={product.id} />
           </Column>
         </View>
       </ScrollContent>

@@ -14,6 +14,7 @@ const DOWNLOAD_DIRECTORY_NAME = 'downloads';
 // The Expo modules keep their copies of picked and compressed files in these cache directories.
 const PRIVATE_DIRECTORY_NAMES = [
   DOWNLOAD_DIRECTORY_NAME,
+  'Camera',
   'DocumentPicker',
   'ImageManipulator',
   'ImagePicker',

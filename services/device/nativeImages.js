@@ -19,17 +19,23 @@ async function decodeImage(uri) {
   }
 }
 
-/** Returns { uri } of an upright copy whose long edge is at most maxEdgePx. It is never enlarged. */
-async function compressImage(uri, { maxEdgePx, mimeType }) {
+/**
+ * Returns { uri, base64 } of an upright copy whose long edge is at most maxEdgePx. It is never enlarged.
+ * calculateCrop({ width, height }), if given, returns the rectangle to keep.
+ */
+async function compressImage(uri, { maxEdgePx, mimeType, calculateCrop, includesBase64 = false }) {
   const sourceImage = await decodeImage(uri);
-  const { width, height } = sourceImage;
   const context = ImageManipulator.manipulate(sourceImage);
-  if (Math.max(width, height) > maxEdgePx)
+  const crop = calculateCrop?.(sourceImage);
+  if (crop) context.crop(crop);
+  const { width, height } = crop ?? sourceImage;
+  if (Math.max(width, height) > maxEdgePx) {
     context.resize(width >= height ? { width: maxEdgePx } : { height: maxEdgePx });
+  }
 
   const image = await context.renderAsync();
   const format = mimeType === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG;
-  const savedImage = await image.saveAsync({ format, compress: JPEG_QUALITY });
+  const savedImage = await image.saveAsync({ format, compress: JPEG_QUALITY, base64: includesBase64 });
   // A decoded photo holds about 50 MB of native memory until it is released.
   [sourceImage, context, image].forEach((sharedObject) => sharedObject.release());
   return savedImage;

@@ -18,8 +18,12 @@ async function takePhoto() {
 }
 
 /** The system photo picker needs no permission. */
-async function pickPhotos({ isMultiple }) {
-  const { assets } = await ImagePicker.launchImageLibraryAsync({ allowsMultipleSelection: isMultiple });
+async function pickPhotos({ isMultiple = false, allowsSquareCrop = false }) {
+  const { assets } = await ImagePicker.launchImageLibraryAsync({
+    allowsMultipleSelection: isMultiple,
+    allowsEditing: allowsSquareCrop,
+    aspect: [1, 1],
+  });
   return (assets ?? []).map(convertImageAsset);
 }
 

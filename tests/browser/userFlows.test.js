@@ -1,6 +1,13 @@
 import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
-import { chooseFiles, fillField, fillSearch, pressButton, selectTab } from '../../dev/preview/pageActions.js';
+import {
+  chooseFiles,
+  fillField,
+  fillSearch,
+  openCamera,
+  pressButton,
+  selectTab,
+} from '../../dev/preview/pageActions.js';
 import { firestore, mediaStore } from '../helpers/backend.js';
 import { extractPdfText } from '../helpers/pdfText.js';
 import { PREVIEW_START_TIMEOUT_MS, startPreview } from '../helpers/previewPage.js';
@@ -51,4 +58,14 @@ test('a 4000 Ã— 3000 photo with EXIF orientation 6 is attached upright at 1500 Ã
   const { docs } = await firestore.collection('Attachment').where('fileName', '==', 'site.jpg').get();
   const { bytes } = await mediaStore.get(docs[0].get('url'));
   expect(await sharp(bytes).metadata()).toMatchObject({ width: 1500, height: 2000 });
+});
+
+test('visual search finds the demo tile in front of the camera', async () => {
+  const page = await preview.openPage('executive');
+  await openCamera(page);
+
+  await pressButton(page, 'Take photo');
+
+  const firstResult = page.getByRole('button', { name: /% match/ }).first();
+  expect(await firstResult.textContent()).toContain('Calacatta Oro');
 });

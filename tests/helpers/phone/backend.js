@@ -1,9 +1,12 @@
 // Screen tests reach the emulators only through this module, which PhoneEnvironment loads in plain Node.
 import { EMULATOR_PROJECT_ID } from '../../../dev/emulatorAddresses.js';
+import { DEMO_PRODUCTS } from '../../../dev/seed/demoProducts.js';
+import { loadTileImages } from '../../../dev/tiles/tileImageCache.js';
 import { buildPriceListDocument } from '../../../functions/priceLists/buildPriceListDocument.js';
 import { saveProducts } from '../../../functions/products/saveProduct.js';
 import { firestore, mediaStore, seedDocuments } from '../backend.js';
 import { buildAttachment, buildCompanySettings } from '../builders.js';
+import { seedIndexedProducts } from '../searchIndex.js';
 import { TEST_PORTS } from '../testEnvironment.js';
 
 export * from '../backend.js';
@@ -23,6 +26,14 @@ export function seedProducts(products) {
     { firestore, mediaStore },
     products.map((product) => ({ product, images: [] })),
   );
+}
+
+/** Seeds and indexes the demo products with productIds. Returns the image of each. */
+export async function seedDemoTiles(productIds) {
+  const products = productIds.map((productId) => DEMO_PRODUCTS.find(({ id }) => id === productId));
+  const images = await loadTileImages(products.map(({ imageSpecs }) => imageSpecs[0]));
+  await seedIndexedProducts(products.map((product, index) => ({ product, images: [images[index]] })));
+  return images;
 }
 
 export function seedPriceLists(priceLists) {

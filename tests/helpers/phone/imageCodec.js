@@ -15,6 +15,10 @@ export function resizeBitmap({ pixels, ...raw }, size) {
   return renderBitmap(sharp(pixels, { raw }).resize(size));
 }
 
+export function cropBitmap({ pixels, ...raw }, { originX, originY, width, height }) {
+  return renderBitmap(sharp(pixels, { raw }).extract({ left: originX, top: originY, width, height }));
+}
+
 export function encodeBitmap({ pixels, ...raw }, format) {
   return sharp(pixels, { raw }).toFormat(format).toBuffer();
 }

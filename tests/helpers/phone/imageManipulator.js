@@ -1,6 +1,6 @@
 // A stand-in for expo-image-manipulator that transforms real pixels.
 import { fileURLToPath } from 'node:url';
-import { decodeBitmap, encodeBitmap, resizeBitmap } from './backend.js';
+import { cropBitmap, decodeBitmap, encodeBitmap, resizeBitmap } from './backend.js';
 import { writeCacheFile } from './fileSystem.js';
 
 /** The contexts and images that would still hold native memory. */
@@ -26,10 +26,16 @@ class ImageRef extends SharedObject {
     Object.assign(this, { bitmap, width: bitmap.width, height: bitmap.height });
   }
 
-  async saveAsync({ format }) {
+  async saveAsync({ format, base64 }) {
     this.assertNotReleased();
-    const uri = writeCacheFile('ImageManipulator', await encodeBitmap(this.bitmap, format));
-    return { uri, width: this.width, height: this.height };
+    const bytes = await encodeBitmap(this.bitmap, format);
+    const uri = writeCacheFile('ImageManipulator', bytes);
+    return {
+      uri,
+      width: this.width,
+      height: this.height,
+      base64: base64 ? bytes.toString('base64') : undefined,
+    };
   }
 }
 
@@ -38,6 +44,11 @@ class Context extends SharedObject {
   constructor(source) {
     super();
     this.bitmapPromise = Promise.resolve(source.bitmap ?? decodeBitmap(fileURLToPath(source)));
+  }
+
+  crop(rectangle) {
+    this.bitmapPromise = this.bitmapPromise.then((bitmap) => cropBitmap(bitmap, rectangle));
+    return this;
   }
 
   resize(size) {

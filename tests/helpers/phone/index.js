@@ -2,12 +2,19 @@ export { screen, waitFor, within } from '@testing-library/react-native';
 export * from '../builders.js';
 export { closeApp, launchApp, renderApp, restartApp } from './app.js';
 export * from './backend.js';
+export { configureCamera } from './camera.js';
 export * from './crm.js';
 export { pickDate } from './datePicker.js';
 export { cancelDirectoryPicker, listCachedFileNames, pickedDirectory } from './fileSystem.js';
 export { unreleasedImageObjects } from './imageManipulator.js';
 export * from './interactions.js';
-export { listQueryLimits, listUploadPaths, setAirplaneMode, setBackendReachable } from './network.js';
+export {
+  failRequests,
+  listQueryLimits,
+  listUploadPaths,
+  setAirplaneMode,
+  setBackendReachable,
+} from './network.js';
 export * from './notifications.js';
 export * from './pickers.js';
 export * from './quoteEditor.js';

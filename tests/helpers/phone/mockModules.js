@@ -19,6 +19,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
 }));
 
+jest.mock('expo-camera', () => jest.requireActual('./camera.js').cameraMock);
+
 jest.mock('expo-document-picker', () => jest.requireActual('./pickers.js').documentPickerMock);
 
 jest.mock('expo-file-system', () => jest.requireActual('./fileSystem.js').fileSystemMock);

@@ -3,9 +3,10 @@ import { act } from '@testing-library/react-native';
 const nodeFetch = globalThis.fetch;
 const listeners = new Set();
 let isConnected = true;
+let failingUrlPattern = null;
 
 globalThis.fetch = jest.fn(async (...args) => {
-  if (!isConnected) throw new TypeError('Network request failed');
+  if (!isConnected || failingUrlPattern?.test(args[0])) throw new TypeError('Network request failed');
   const response = await nodeFetch(...args);
   // Node's json() creates arrays outside the test's realm, which fail Firestore's `instanceof Array`.
   response.json = async () => JSON.parse(await response.text());
@@ -44,4 +45,9 @@ export function setBackendReachable(isReachable) {
 export function setAirplaneMode(isEnabled) {
   setBackendReachable(!isEnabled);
   act(() => listeners.forEach((listener) => listener({ isConnected })));
+}
+
+/** Makes the requests whose URL matches urlPattern fail. null restores them. */
+export function failRequests(urlPattern) {
+  failingUrlPattern = urlPattern;
 }

@@ -7,7 +7,7 @@ import { closeApp } from './app.js';
 import { resetBackend } from './backend.js';
 import { createFileSystem, deleteFileSystem } from './fileSystem.js';
 import { unreleasedImageObjects } from './imageManipulator.js';
-import { setAirplaneMode } from './network.js';
+import { failRequests, setAirplaneMode } from './network.js';
 import { resetNotifications } from './notifications.js';
 
 setUpTests();
@@ -21,6 +21,7 @@ beforeEach(async () => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   jest.clearAllMocks();
   setAirplaneMode(false);
+  failRequests(null);
   createFileSystem();
   resetNotifications();
   unreleasedImageObjects.clear();

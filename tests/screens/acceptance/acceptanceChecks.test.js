@@ -3,6 +3,7 @@ import {
   addLine,
   buildPdfFile,
   buildProduct,
+  configureCamera,
   fillFields,
   findSharedFile,
   launchApp,
@@ -97,6 +98,16 @@ test('acceptance check 7: once approved, Convert creates an order with a downloa
   await screen.findByText('Saved to your files');
   const [savedFile] = pickedDirectory.list();
   expect(extractPdfText(await savedFile.bytes())).toMatch(/SO-\d{4}-0001.*Total ₹16,000\.00/);
+});
+
+test('acceptance check 8: with the camera denied, Visual search explains why and links to Settings', async () => {
+  configureCamera({ status: 'denied' });
+  await renderApp();
+
+  await pressButton('Search by photo');
+
+  expect(await screen.findByText(/needs the camera to photograph a tile/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
 });
 
 test('acceptance check 10: the Quotes list shows the offline banner in airplane mode', async () => {

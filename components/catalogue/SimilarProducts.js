@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { ScrollView, StyleSheet } from 'react-native';
+import { formatTileSize } from '../../domain/formatting.js';
+import { useProductsById } from '../../hooks/useCatalogue.js';
+import { useFindSimilarProductsQuery } from '../../store/catalogueApi.js';
+import { spacing } from '../../theme/index.js';
+import { Thumbnail } from '../media/MediaImage.js';
+import { SectionHeader, Text, Touchable } from '../ui/index.js';
+
+const THUMBNAIL_SIZE = 104;
+
+/** A suggestion, so it shows nothing while loading or after a failure. */
+export function SimilarProducts({ productId }) {
+  const navigation = useNavigation();
+  const productsById = useProductsById();
+  const { currentData: productIds = [] } = useFindSimilarProductsQuery(productId);
+  const products = productIds.map((id) => productsById.get(id)).filter(Boolean);
+  if (products.length === 0) return null;
+
+  return (
+    <>
+      <SectionHeader title="Similar tiles" />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.strip}
+        contentContainerStyle={styles.content}
+      >
+        {products.map(({ id, name, sizeMm, thumbnailUrl }) => (
+          <Touchable
+            key={id}
+            onPress={() => navigation.push('ProductDetail', { productId: id })}
+            style={styles.product}
+          >
+            <Thumbnail url={thumbnailUrl} size={THUMBNAIL_SIZE} />
+            <Text variant="detailStrong" numberOfLines={1}>
+              {name}
+            </Text>
+            <Text variant="caption" color="secondaryText" numberOfLines={1}>
+              {formatTileSize(sizeMm)}
+            </Text>
+          </Touchable>
+        ))}
+      </ScrollView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { marginHorizontal: -spacing.lg },
+  content: { paddingHorizontal: spacing.lg, gap: spacing.md },
+  product: { width: THUMBNAIL_SIZE, gap: spacing.xxs },
+});

@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { MIN_CONFIDENT_SCORE } from '../../domain/visualSearch.js';
+import { useProductsById } from '../../hooks/useCatalogue.js';
+import { ProductRow } from '../catalogue/ProductRow.js';
+import { Badge, Button, Column, EmptyState, LoadingState, Row, ScrollContent, Text } from '../ui/index.js';
+
+function ScoreBadge({ score }) {
+  const percentage = `${Math.floor(score * 100)}%`;
+  if (score >= MIN_CONFIDENT_SCORE) return <Badge tone="success" label={`${percentage} match`} />;
+
+  return (
+    <Column gap="xxs" align="flex-end">
+      <Badge tone="warning" label="Low confidence" />
+      <Text variant="caption" color="secondaryText">
+        {percentage} match
+      </Text>
+    </Column>
+  );
+}
+
+function MatchList({ matches }) {
+  const navigation = useNavigation();
+  const productsById = useProductsById();
+  const knownMatches = matches.filter(({ productId }) => productsById.has(productId));
+
+  if (knownMatches.length === 0) {
+    return (
+      <EmptyState
+        icon="search"
+        title="No matching tiles"
+        message="Only products with images can be found by photo."
+        isCompact
+      />
+    );
+  }
+  return (
+    <Column>
+      {knownMatches.map(({ productId, score }) => (
+        <ProductRow
+          key={productId}
+          product={productsById.get(productId)}
+          trailing={<ScoreBadge score={score} />}
+          onPress={() => navigation.navigate('ProductDetail', { productId })}
+        />
+      ))}
+    </Column>
+  );
+}
+
+/** matchRequest is the state of the matchTile mutation. */
+export function MatchResults({ matchRequest: { data: matches, isError }, onRetry, onRetake }) {
+  const isSearching = !matches && !isError;
+
+  return (
+    <ScrollContent>
+      <Row>
+        <Text role="heading" aria-live="polite" variant="heading" fill>
+          {isSearching ? 'Searching…' : 'Closest matches'}
+        </Text>
+        <Button label="Retake" icon="camera" variant="outline" onPress={onRetake} />
+      </Row>
+      {isSearching && <LoadingState />}
+      {matches && <MatchList matches={matches} />}
+      {isError && (
+        <EmptyState
+          icon="alert-triangle"
+          title="Search unavailable, try again"
+          message="Your photo is still here."
+          action={{ label: 'Try again', icon: 'refresh-cw', onPress: onRetry }}
+          isCompact
+        />
+      )}
+    </ScrollContent>
+  );
+}

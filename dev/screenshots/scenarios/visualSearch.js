@@ -1,0 +1,36 @@
+import { openCamera, pressButton, waitForText } from '../../preview/pageActions.js';
+import { buildScenario } from '../buildScenario.js';
+
+/** handleRequest, if given, answers the matchTile request in place of the server. */
+function buildSearchScenario(name, expectedText, handleRequest) {
+  async function arrange({ page }) {
+    if (handleRequest) await page.route(/matchTile/, handleRequest);
+    await openCamera(page);
+    await pressButton(page, 'Take photo');
+    await waitForText(page, expectedText);
+  }
+  return { name, login: 'executive', arrange };
+}
+
+export const scenarios = [
+  buildScenario('visual-search--permission', (page) => pressButton(page, 'Search by photo')),
+  buildScenario('visual-search--denied', async (page) => {
+    await page.context().grantPermissions([]);
+    await pressButton(page, 'Search by photo');
+    await waitForText(page, 'Camera access is off');
+  }),
+  buildScenario('visual-search--camera', openCamera),
+  buildSearchScenario('visual-search--results', '% match'),
+  buildSearchScenario('visual-search--searching', 'Searching', () => {}),
+  buildSearchScenario('visual-search--no-candidates', 'No matching tiles', (route) =>
+    route.fulfill({ json: { result: { matches: [] } } }),
+  ),
+  buildSearchScenario('visual-search--unavailable', 'Search unavailable', (route) =>
+    route.fulfill({ json: { error: { status: 'INTERNAL' } } }),
+  ),
+  buildScenario('product-detail--similar-tiles', async (page) => {
+    await pressButton(page, /Alpine Oak \d/);
+    await waitForText(page, 'Similar tiles');
+    await page.getByRole('button', { name: /mm$/ }).first().scrollIntoViewIfNeeded();
+  }),
+];

@@ -1,0 +1,73 @@
+import { Linking } from 'react-native';
+import {
+  configureCamera,
+  pressButton,
+  renderApp,
+  emitAppState,
+  screen,
+  seedDemoTiles,
+  failRequests,
+} from '../helpers/phone/index.js';
+
+async function openVisualSearch(cameraOptions) {
+  configureCamera(cameraOptions);
+  await renderApp();
+  await pressButton('Search by photo');
+}
+
+async function photographZellige() {
+  const [zelligeImage] = await seedDemoTiles(['zellige-lagoon', 'natural-oak']);
+  await openVisualSearch({ bytes: zelligeImage });
+  await pressButton('Take photo');
+  await screen.findByText('Closest matches');
+}
+
+test('starts the camera once permission is given', async () => {
+  await openVisualSearch({ status: 'undetermined' });
+
+  await pressButton('Allow camera');
+
+  expect(await screen.findByTestId('camera')).toBeOnTheScreen();
+});
+
+test('checks the permission again on returning from Settings', async () => {
+  await openVisualSearch({ status: 'denied' });
+  await pressButton('Open Settings');
+
+  configureCamera({ status: 'granted' });
+  emitAppState('active');
+
+  expect(Linking.openSettings).toHaveBeenCalled();
+  expect(await screen.findByTestId('camera')).toBeOnTheScreen();
+});
+
+test('turns the torch on', async () => {
+  await openVisualSearch();
+
+  await pressButton('Turn torch on');
+
+  expect(screen.getByTestId('camera')).toHaveProp('enableTorch', true);
+});
+
+test('lists the photographed tile first and labels the other Low confidence', async () => {
+  await photographZellige();
+
+  expect(screen.root).toHaveTextContent(/Zellige Lagoon[^%]*mm\d+% match.*Natural Oak.*Low confidence/);
+});
+
+test('opens a result in Product detail, with similar tiles and the camera off', async () => {
+  await photographZellige();
+
+  await pressButton('Zellige Lagoon');
+
+  expect(await screen.findByText('Similar tiles')).toBeOnTheScreen();
+  expect(screen.queryByTestId('camera', { includeHiddenElements: true })).not.toBeOnTheScreen();
+});
+
+test('says that search is unavailable when the service fails', async () => {
+  failRequests(/matchTile/);
+
+  await photographZellige();
+
+  expect(screen.getByText('Search unavailable, try again')).toBeOnTheScreen();
+});
