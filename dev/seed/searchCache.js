@@ -1,6 +1,6 @@
 import { calculateContentHash } from '../../functions/media/images.js';
 import { describeProduct, DESCRIPTOR_VERSION, fitProjection } from '../../functions/search/matching/index.js';
-import { loadCachedBytes } from './fileCache.js';
+import { loadCachedBytes } from '../fileCache.js';
 
 function loadCachedResult(resultName, inputBuffers, createBytes) {
   const key = [DESCRIPTOR_VERSION, resultName, inputBuffers.map(calculateContentHash)];

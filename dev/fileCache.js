@@ -4,7 +4,7 @@ import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-const CACHE_DIRECTORY = path.join(path.dirname(fileURLToPath(import.meta.url)), '../.cache');
+const CACHE_DIRECTORY = path.join(path.dirname(fileURLToPath(import.meta.url)), '.cache');
 
 /** Returns the bytes cached for key (any JSON value), and calls createBytes on a cache miss. */
 export async function loadCachedBytes(directoryName, key, createBytes) {
