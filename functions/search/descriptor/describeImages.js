@@ -3,10 +3,10 @@ import { decodeImage } from './decodeImage.js';
 import { describeView } from './describeView.js';
 import { renderView, VIEW_SIZE_PX } from './renderView.js';
 
-const VIEW_COUNT = 36;
+const VIEW_COUNT = 30;
 const MAX_PRODUCT_ASPECT_RATIO = 8;
 // A zoom is the image's short edge divided by the view's edge.
-const PRODUCT_ZOOMS = [1.15, 1.55, 2.1];
+const PRODUCT_ZOOMS = [1.1, 1.6, 2.3];
 const MAX_IMAGE_COUNT = VIEW_COUNT / PRODUCT_ZOOMS.length;
 const QUERY_CORNER_ZOOM = 1.4;
 

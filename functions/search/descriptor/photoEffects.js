@@ -53,3 +53,15 @@ export function addNoise({ size, pixels }, { amplitude, phase }) {
     for (let channel = 0; channel < 3; channel++) pixels[3 * index + channel] += noise;
   }
 }
+
+/** Multiplies each pixel's difference from its channel's mean by factor. */
+export function scaleContrast({ size, pixels }, factor) {
+  for (let channel = 0; channel < 3; channel++) {
+    let sum = 0;
+    for (let index = channel; index < pixels.length; index += 3) sum += pixels[index];
+    const mean = sum / (size * size);
+    for (let index = channel; index < pixels.length; index += 3) {
+      pixels[index] = mean + factor * (pixels[index] - mean);
+    }
+  }
+}

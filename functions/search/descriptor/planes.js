@@ -45,7 +45,7 @@ export function downsamplePlane({ size, values }) {
   return half;
 }
 
-/** Returns levelCount levels of { smoothed, bandPass } planes, each half the size of the previous one. */
+/** Returns levelCount levels of { plane, smoothed, bandPass }, each half the size of the previous one. */
 export function buildPyramid(plane, levelCount) {
   const smoothed = blurPlane(plane);
   const level = { plane, smoothed, bandPass: subtractPlanes(plane, smoothed) };

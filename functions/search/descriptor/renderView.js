@@ -1,4 +1,4 @@
-export const VIEW_SIZE_PX = 160;
+export const VIEW_SIZE_PX = 128;
 
 /** Reflects coordinate into [0, length - 1), so that a view may extend past the image's edge. */
 export function reflectCoordinate(coordinate, length) {

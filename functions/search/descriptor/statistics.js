@@ -1,5 +1,5 @@
 // Sorting every pixel would dominate the descriptor's cost.
-const MAX_QUANTILE_SAMPLE_COUNT = 1000;
+const MAX_QUANTILE_SAMPLE_COUNT = 500;
 
 /** Returns the quantiles of an evenly spaced sample of values at the given fractions. */
 export function estimateQuantiles(values, fractions) {
@@ -11,10 +11,9 @@ export function estimateQuantiles(values, fractions) {
   return fractions.map((fraction) => sample[Math.round(fraction * (sample.length - 1))]);
 }
 
-/** Returns the dot product of vector with the same number of otherValues, starting at offset. */
-export function calculateDotProduct(vector, otherValues, offset = 0) {
+export function calculateDotProduct(first, second) {
   let sum = 0;
-  for (let index = 0; index < vector.length; index++) sum += vector[index] * otherValues[offset + index];
+  for (let index = 0; index < first.length; index++) sum += first[index] * second[index];
   return sum;
 }
 

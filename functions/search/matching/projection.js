@@ -1,8 +1,11 @@
 import { DESCRIPTOR_LENGTH } from '../descriptor/describeView.js';
 import { calculateDotProduct } from '../descriptor/statistics.js';
-import { decodeFloatRows, encodeFloatRows } from './serialisation.js';
+import { decodeFloatRows, encodeFloatRows, splitRows } from './serialisation.js';
 
 export const VECTOR_LENGTH = 96;
+// A projected value counts standard deviations of one product's views, so a byte spans 64 either way.
+const QUANTISATION_STEP = 0.5;
+const MAX_VALUE = 127 * QUANTISATION_STEP;
 
 export function encodeProjection({ mean, axes }) {
   return encodeFloatRows([mean, ...axes]);
@@ -13,15 +16,29 @@ export function decodeProjection(projection) {
   return { mean, axes };
 }
 
+/** Returns descriptor's coordinates on axes, clamped to the range that encodeVectors can store. */
 export function projectDescriptor({ mean, axes }, descriptor) {
   const centred = mean.map((value, index) => descriptor[index] - value);
-  const vector = axes.map((axis) => calculateDotProduct(axis, centred));
-  const norm = Math.hypot(...vector);
-  return vector.map((value) => Math.round((127 * value) / norm));
+  return axes.map((axis) => Math.max(-MAX_VALUE, Math.min(MAX_VALUE, calculateDotProduct(axis, centred))));
 }
 
+export function encodeVectors(vectors) {
+  return Buffer.from(Int8Array.from(vectors.flat(), (value) => Math.round(value / QUANTISATION_STEP)).buffer);
+}
+
+export function decodeVectors(bytes) {
+  if (bytes.length === 0 || bytes.length % VECTOR_LENGTH !== 0) {
+    throw new RangeError(`bytes.length ${bytes.length} is not a positive multiple of ${VECTOR_LENGTH}`);
+  }
+  const steps = new Int8Array(bytes.buffer, bytes.byteOffset, bytes.length);
+  const values = new Float32Array(steps.length);
+  for (let index = 0; index < steps.length; index++) values[index] = steps[index] * QUANTISATION_STEP;
+  return splitRows(values, VECTOR_LENGTH);
+}
+
+/** Returns one quantised vector per view in descriptors. */
 export function projectProduct(projection, descriptors) {
-  const decoded = decodeProjection(projection);
+  const decodedProjection = decodeProjection(projection);
   const views = decodeFloatRows(descriptors, DESCRIPTOR_LENGTH);
-  return Buffer.from(Int8Array.from(views.flatMap((view) => projectDescriptor(decoded, view))).buffer);
+  return encodeVectors(views.map((view) => projectDescriptor(decodedProjection, view)));
 }

@@ -1,37 +1,30 @@
-import { describeQueryViews } from '../descriptor/describeImages.js';
-import { calculateDotProduct } from '../descriptor/statistics.js';
-import { decodeProjection, projectDescriptor, VECTOR_LENGTH } from './projection.js';
+import { calculateCentroid, calculateSquaredDistance } from './distances.js';
+import { decodeProjection, decodeVectors } from './projection.js';
 
+/** Entries keep their vectors quantised; a search decodes only those of the nearest centroids. */
 export function createSearchIndex({ projection, entries }) {
   return {
     projection: decodeProjection(projection),
-    entries: entries.map(({ productId, vectors }) => ({ productId, vectors: new Int8Array(vectors) })),
+    entries: entries.map(({ productId, vectors }) => ({
+      productId,
+      vectors,
+      centroid: calculateCentroid(decodeVectors(vectors)),
+    })),
   };
 }
 
-function rankProducts(entries, vector) {
-  const candidates = entries.map(({ productId, vectors }) => {
-    let score = 0;
-    for (let offset = 0; offset < vectors.length; offset += VECTOR_LENGTH) {
-      score = Math.max(score, calculateDotProduct(vector, vectors, offset) / 127 ** 2);
-    }
-    return { productId, score: Math.min(score, 1) };
-  });
-  return candidates.sort((first, second) => second.score - first.score);
-}
-
-export async function matchPhoto({ projection, entries }, imageBuffer) {
-  const [descriptor] = await describeQueryViews(imageBuffer);
-  return rankProducts(entries, projectDescriptor(projection, descriptor)).slice(0, 10);
-}
-
-export function findSimilarProductIds({ entries }, productId, count) {
-  const entry = entries.find((candidate) => candidate.productId === productId);
-  if (!entry) return [];
-  return rankProducts(
-    entries.filter((other) => other !== entry),
-    entry.vectors.subarray(0, VECTOR_LENGTH),
-  )
+export function findNearestEntries(entries, vector, count) {
+  return entries
+    .map((entry) => ({ entry, distance: calculateSquaredDistance(entry.centroid, vector) }))
+    .sort((first, second) => first.distance - second.distance)
     .slice(0, count)
-    .map((candidate) => candidate.productId);
+    .map(({ entry }) => entry);
+}
+
+/** Returns up to count other products, most similar first, or none when productId is not indexed. */
+export function findSimilarProductIds({ entries }, productId, count) {
+  const productEntry = entries.find((entry) => entry.productId === productId);
+  if (!productEntry) return [];
+  const otherEntries = entries.filter((entry) => entry !== productEntry);
+  return findNearestEntries(otherEntries, productEntry.centroid, count).map((entry) => entry.productId);
 }

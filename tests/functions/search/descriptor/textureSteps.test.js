@@ -1,0 +1,96 @@
+import {
+  describeBinaryPatterns,
+  getCanonicalCode,
+} from '../../../../functions/search/descriptor/binaryPatterns.js';
+import { convertToOpponentPlanes } from '../../../../functions/search/descriptor/colour.js';
+import {
+  describeChromaContrast,
+  describeLuminanceContrast,
+} from '../../../../functions/search/descriptor/contrast.js';
+import { describeView, DESCRIPTOR_LENGTH } from '../../../../functions/search/descriptor/describeView.js';
+import {
+  calculateStructureTensor,
+  describeLocalStructure,
+  describeOrientations,
+} from '../../../../functions/search/descriptor/gradients.js';
+import { blurPlane, buildPyramid, downsamplePlane } from '../../../../functions/search/descriptor/planes.js';
+import { estimateQuantiles, normaliseHistogram } from '../../../../functions/search/descriptor/statistics.js';
+
+function buildPlane(size, getValue) {
+  return {
+    size,
+    values: Float32Array.from({ length: size * size }, (_, index) =>
+      getValue(index % size, Math.floor(index / size)),
+    ),
+  };
+}
+
+test('blurPlane spreads an impulse into the binomial kernel', () => {
+  const { values } = blurPlane({ size: 3, values: [0, 0, 0, 0, 16, 0, 0, 0, 0] });
+
+  expect([...values]).toEqual([1, 2, 1, 2, 4, 2, 1, 2, 1]);
+});
+
+test('downsamplePlane averages 2 x 2 blocks', () => {
+  expect([...downsamplePlane(buildPlane(4, (x, y) => x + 4 * y)).values]).toEqual([2.5, 4.5, 10.5, 12.5]);
+});
+
+test('buildPyramid halves the size at each level', () => {
+  const pyramid = buildPyramid({ size: 8, values: new Float32Array(64) }, 3);
+
+  expect(pyramid.map(({ bandPass }) => bandPass.size)).toEqual([8, 4, 2]);
+});
+
+test('estimateQuantiles orders values numerically', () => {
+  expect(estimateQuantiles([10, -1, 2, 30, 9], [0, 0.5, 1])).toEqual([-1, 9, 30]);
+});
+
+test('normaliseHistogram returns square roots of fractions', () => {
+  expect(normaliseHistogram([9, 16])).toEqual([0.6, 0.8]);
+});
+
+test.each([0b00001011, 0b01100001, 0b11010000])(
+  'getCanonicalCode maps rotated or reflected %i to 11',
+  (code) => {
+    expect(getCanonicalCode(code)).toBe(11);
+  },
+);
+
+test('describeBinaryPatterns counts a peak in the first bin', () => {
+  expect(describeBinaryPatterns({ size: 3, values: [1, 2, 3, 4, 9, 5, 6, 7, 8] }, 1)[0]).toBe(1);
+});
+
+test.each([
+  ['a ramp', (x, y) => x + 2 * y, 1],
+  ['a bowl', (x, y) => (x - 7.5) ** 2 + (y - 7.5) ** 2, 0],
+])('describeOrientations measures the directionality of %s', (_, getValue, expectedMagnitude) => {
+  expect(describeOrientations(calculateStructureTensor(buildPlane(16, getValue)))[0]).toBeCloseTo(
+    expectedMagnitude,
+  );
+});
+
+test('describeLocalStructure finds a ramp fully coherent', () => {
+  expect(describeLocalStructure(calculateStructureTensor(buildPlane(16, (x) => x)))[0]).toBeCloseTo(1);
+});
+
+test('describeLuminanceContrast keeps the sign of a dark vein', () => {
+  expect(describeLuminanceContrast({ values: [-0.1, 0, 0, 0] })[0]).toBeCloseTo(-5.3);
+});
+
+test('describeChromaContrast finds chroma that opposes luminance', () => {
+  const [, correlation] = describeChromaContrast({ values: [1, -1] }, { values: [-2, 2] });
+
+  expect(correlation).toBeCloseTo(-1);
+});
+
+test('convertToOpponentPlanes gives grey no chroma', () => {
+  const { chromaPlanes } = convertToOpponentPlanes({ size: 2, pixels: new Uint8ClampedArray(12).fill(90) });
+
+  expect(chromaPlanes.map(({ values }) => values[0])).toEqual([0, 0]);
+});
+
+test('describeView returns DESCRIPTOR_LENGTH finite values for a black view', () => {
+  const descriptor = describeView({ size: 128, pixels: new Uint8ClampedArray(3 * 128 * 128) });
+
+  expect(descriptor.filter(Number.isFinite)).toHaveLength(DESCRIPTOR_LENGTH);
+});

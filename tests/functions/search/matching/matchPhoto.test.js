@@ -1,0 +1,59 @@
+import Alea from 'alea';
+import sharp from 'sharp';
+import {
+  createSearchIndex,
+  describeProduct,
+  fitProjection,
+  matchPhoto,
+  projectProduct,
+} from '../../../../functions/search/matching/index.js';
+
+function createTexture(width, height) {
+  const generateRandom = new Alea(width);
+  const pixels = Uint8Array.from({ length: width * height }, () => 150 + 80 * generateRandom());
+  return sharp(pixels, { raw: { width, height, channels: 1 } })
+    .resize(384, 384, { fit: 'fill' })
+    .png()
+    .toBuffer();
+}
+
+const descriptions = {};
+const loadFeatures = async (productIds) => productIds.map((productId) => descriptions[productId].features);
+let searchIndex;
+
+beforeAll(async () => {
+  descriptions.striped = await describeProduct([await createTexture(4, 90)]);
+  descriptions.speckled = await describeProduct([await createTexture(50, 50)]);
+  const projection = fitProjection(Object.values(descriptions).map(({ descriptors }) => descriptors));
+  const entries = Object.entries(descriptions).map(([productId, { descriptors }]) => ({
+    productId,
+    vectors: projectProduct(projection, descriptors),
+  }));
+  searchIndex = createSearchIndex({ projection, entries });
+});
+
+test.each([
+  ['with', loadFeatures],
+  ['without', async () => []],
+])('matchPhoto finds a rotated, darker crop %s keypoint features', async (_, featureLoader) => {
+  const photo = await sharp(await createTexture(50, 50))
+    .extract({ left: 40, top: 60, width: 280, height: 280 })
+    .rotate(90)
+    .linear(0.8)
+    .jpeg()
+    .toBuffer();
+
+  const matches = await matchPhoto(searchIndex, photo, { loadFeatures: featureLoader });
+
+  expect(matches.map(({ productId }) => productId)).toEqual(['speckled', 'striped']);
+});
+
+test('describeProduct is deterministic', async () => {
+  const { descriptors } = await describeProduct([await createTexture(4, 90)]);
+
+  expect(descriptors.equals(descriptions.striped.descriptors)).toBe(true);
+});
+
+test('describeProduct rejects an empty image list', async () => {
+  await expect(describeProduct([])).rejects.toThrow('imageBuffers must contain at least one image');
+});

@@ -1,0 +1,119 @@
+import { Matrix } from 'ml-matrix';
+import { summariseKnownResults } from '../../../../benchmarks/searchAccuracy/metrics.js';
+import { calculateMahalanobisDistances } from '../../../../functions/search/matching/distances.js';
+import {
+  calculateCovariances,
+  calculateWhitening,
+  findPrincipalAxes,
+} from '../../../../functions/search/matching/fitProjection.js';
+import {
+  decodeVectors,
+  encodeVectors,
+  projectDescriptor,
+} from '../../../../functions/search/matching/projection.js';
+import { scoreCandidates } from '../../../../functions/search/matching/scoring.js';
+import { findSimilarProductIds } from '../../../../functions/search/matching/searchIndex.js';
+import { decodeFloatRows, encodeFloatRows } from '../../../../functions/search/matching/serialisation.js';
+
+test('calculateCovariances separates variance within and between products', () => {
+  const { mean, within, between } = calculateCovariances([
+    [[0], [2]],
+    [[10], [12]],
+  ]);
+
+  expect([mean[0], within.get(0, 0), between.get(0, 0)]).toEqual([6, 1, 25]);
+});
+
+test('calculateWhitening divides by the regularised standard deviation', () => {
+  expect(calculateWhitening(Matrix.diag([8]), 1).get(0, 0)).toBeCloseTo(0.25);
+});
+
+test('findPrincipalAxes returns the axis of largest variance first', () => {
+  expect(
+    findPrincipalAxes(Matrix.diag([1, 9, 4]), 1)
+      .getRow(0)
+      .map(Math.abs),
+  ).toEqual([0, 1, 0]);
+});
+
+test('projectDescriptor centres, projects and clamps', () => {
+  expect(projectDescriptor({ mean: [1], axes: [[2], [-100]] }, [4])).toEqual([6, -63.5]);
+});
+
+test('vectors are stored to the nearest half', () => {
+  expect(decodeVectors(encodeVectors([Array(96).fill(-1.4)]))[0][95]).toBe(-1.5);
+});
+
+test('decodeFloatRows reads an unaligned Buffer', () => {
+  const bytes = Buffer.concat([Buffer.alloc(1), encodeFloatRows([[1.5], [-2]])]).subarray(1);
+
+  expect(decodeFloatRows(bytes, 1).map((row) => [...row])).toEqual([[1.5], [-2]]);
+});
+
+test('decodeFloatRows rejects a truncated Buffer', () => {
+  expect(() => decodeFloatRows(Buffer.alloc(7), 2)).toThrow('bytes.length 7');
+});
+
+test.each([
+  [[5, 0], 5],
+  [[0, 5], 25],
+])('calculateMahalanobisDistances puts %j at %i from views that vary along x', (vector, expected) => {
+  expect(
+    calculateMahalanobisDistances(
+      [vector],
+      [
+        [-2, 0],
+        [2, 0],
+      ],
+      1,
+    )[0],
+  ).toBeCloseTo(expected);
+});
+
+test.each([
+  [5, 'nearer'],
+  [20, 'verified'],
+])('with %i keypoint matches, scoreCandidates ranks the %s product first', (matchCount, expectedId) => {
+  const candidates = [
+    { productId: 'nearer', distance: 40, matchCount: 0 },
+    { productId: 'verified', distance: 60, matchCount },
+  ];
+
+  expect(scoreCandidates(candidates)[0].productId).toBe(expectedId);
+});
+
+test.each([
+  [42, false],
+  [200, true],
+])('with a runner-up at distance %i, confidence is %s', (distance, isConfident) => {
+  const candidates = [
+    { productId: 'first', distance: 40, matchCount: 0 },
+    { productId: 'second', distance, matchCount: 0 },
+  ];
+
+  expect(scoreCandidates(candidates)[0].score >= 0.5).toBe(isConfident);
+});
+
+test.each([
+  ['white', ['ivory', 'black']],
+  ['absent', []],
+])('findSimilarProductIds of %s returns %j', (productId, expectedIds) => {
+  const entries = [
+    { productId: 'black', centroid: [0] },
+    { productId: 'white', centroid: [9] },
+    { productId: 'ivory', centroid: [8] },
+  ];
+
+  expect(findSimilarProductIds({ entries }, productId, 5)).toEqual(expectedIds);
+});
+
+test('summariseKnownResults takes truePositiveRate over correct top matches only', () => {
+  const matches = [
+    { productId: 'first', score: 0.5 },
+    { productId: 'second', score: 0.1 },
+  ];
+
+  const summary = summariseKnownResults(['first', 'second'].map((productId) => ({ productId, matches })));
+
+  expect(summary).toEqual({ top1Accuracy: 0.5, top10Accuracy: 1, truePositiveRate: 1 });
+});
