@@ -256,6 +256,27 @@ service cloud.firestore {
       allow delete: if canDeleteOwnedDocument() || canAccessMissingDocument();
     }
 
+    // A deck stores no price. An export validates the items, and the caller's access to the price list.
+    match /Deck/{deckId} {
+      function isValidDeck(deck) {
+        return hasExactKeys(deck, [
+            'ownerId', 'leadId', 'clientName', 'title', 'items', 'priceListId', 'updatedAt'
+          ])
+          && (deck.leadId == null || (isId(deck.leadId) && isOwner(getData('Lead', deck.leadId))))
+          && isNullableText(deck.clientName, 200)
+          && isText(deck.title, 1, 200)
+          && deck.items is list && deck.items.size() <= 100
+          && (deck.priceListId == null || isId(deck.priceListId))
+          && deck.updatedAt == request.time;
+      }
+
+      allow read: if canReadOwnedDocument();
+      allow get: if canAccessMissingDocument();
+      allow create: if canCreateOwnedDocument() && isValidDeck(request.resource.data);
+      allow update: if canUpdateOwnedDocument() && isValidDeck(request.resource.data);
+      allow delete: if canDeleteOwnedDocument() || canAccessMissingDocument();
+    }
+
     match /Quote/{quoteId} {
       function listEditableKeys() {
         return [

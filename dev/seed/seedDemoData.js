@@ -1,6 +1,7 @@
 import { seedActivities } from './seedActivities.js';
 import { seedAttachments } from './seedAttachments.js';
 import { seedCompany } from './seedCompany.js';
+import { seedDecks } from './seedDecks.js';
 import { seedLeads } from './seedLeads.js';
 import { seedOrders } from './seedOrders.js';
 import { seedPriceLists } from './seedPriceLists.js';
@@ -26,11 +27,12 @@ export async function seedDemoRecords({ onProgress, ...context }) {
   await seedQuotes(context, seededRecords);
   await seedOrders(context, seededRecords);
   await seedRevision(context, seededRecords);
-  onProgress('Saving activities, tasks and attachments');
+  onProgress('Saving activities, tasks, attachments and decks');
   await Promise.all([
     seedActivities(context, leads),
     seedTasks(context, leads),
     seedAttachments(context, leads),
+    seedDecks(context, seededRecords),
   ]);
 }
 

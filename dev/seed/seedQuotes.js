@@ -11,7 +11,7 @@ const PREVIEW_PRODUCT_COUNT = 4;
 
 export function findRecord(records, id) {
   const record = records.find((candidate) => candidate.id === id);
-  if (!record) throw new Error(`A demo quote refers to id "${id}", which is not in the demo data`);
+  if (!record) throw new Error(`A demo record refers to id "${id}", which is not in the demo data`);
   return record;
 }
 

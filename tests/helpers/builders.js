@@ -136,6 +136,20 @@ export function buildAttachment(overrides = {}) {
   return { url, parentId: attachment.leadId, ...attachment };
 }
 
+export function buildDeck(overrides = {}) {
+  return {
+    id: 'deck-1',
+    ownerId: 'user-1',
+    leadId: 'lead-1',
+    clientName: 'Banyan Design Studio',
+    title: 'Lakeview villa selection',
+    items: [{ productId: 'product-1', note: '', position: 0 }],
+    priceListId: null,
+    updatedAt: new Date(),
+    ...overrides,
+  };
+}
+
 /** measurement, boxes and lineTotal follow from the other fields unless overridden. */
 export function buildQuoteLine({ areaM2 = '20', ...overrides } = {}) {
   const line = {

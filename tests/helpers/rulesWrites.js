@@ -3,6 +3,7 @@ import { doc, serverTimestamp, setDoc, updateDoc, writeBatch } from 'firebase/fi
 import {
   buildActivity,
   buildAttachment,
+  buildDeck,
   buildLead,
   buildQuote,
   buildQuoteLine,
@@ -54,6 +55,10 @@ export function updateTask({ firestore }, changes) {
 
 export function saveAttachment({ firestore }, overrides) {
   return setRecord(firestore, 'Attachment', buildAttachment({ uploadedAt: serverTimestamp(), ...overrides }));
+}
+
+export function saveDeck({ firestore }, overrides) {
+  return setRecord(firestore, 'Deck', buildDeck({ updatedAt: serverTimestamp(), ...overrides }));
 }
 
 export function createDraft({ firestore }, { lines = [], ...overrides } = {}) {

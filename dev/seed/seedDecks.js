@@ -1,0 +1,28 @@
+import { DEMO_DECKS } from './demoDecks.js';
+import { getRelativeInstant } from './relativeDates.js';
+import { findRecord } from './seedQuotes.js';
+import { writeDocuments } from './writeDocuments.js';
+
+function buildDeck({ leadId, title, ageDays, priceListId = null, notesByProductId }, { leads, products }) {
+  const lead = findRecord(leads, leadId);
+  const items = Object.entries(notesByProductId).map(([productId, note], position) => ({
+    productId: findRecord(products, productId).id,
+    note,
+    position,
+  }));
+  return {
+    id: `${leadId}-deck`,
+    ownerId: lead.ownerId,
+    leadId,
+    clientName: lead.name,
+    title,
+    items,
+    priceListId,
+    updatedAt: getRelativeInstant(-ageDays),
+  };
+}
+
+export function seedDecks({ firestore }, seededRecords) {
+  const decks = DEMO_DECKS.map((demoDeck) => buildDeck(demoDeck, seededRecords));
+  return writeDocuments(firestore, 'Deck', decks);
+}
