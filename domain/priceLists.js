@@ -15,3 +15,7 @@ export function describePriceListValidity({ validFrom, validTo }, currentDate) {
   if (validTo === null) return 'No end date';
   return `${validTo < currentDate ? 'Ended' : 'Valid until'} ${formatCalendarDate(validTo)}`;
 }
+
+export function isQuotable(product, priceList) {
+  return product.active && getUnitPrice(priceList, product.id) !== null;
+}

@@ -1,4 +1,4 @@
-import { getUnitPrice } from './priceLists.js';
+import { isQuotable } from './priceLists.js';
 import { buildLine } from './quoteDrafts.js';
 
 /**
@@ -11,7 +11,7 @@ export function copyLines(quote, { priceList, productsById }) {
 
   for (const { productId, unitPrice, roomName, measurement, areaM2, wastePct, discountPct } of quote.lines) {
     const product = productsById.get(productId);
-    if (!product.active || getUnitPrice(priceList, productId) === null) {
+    if (!isQuotable(product, priceList)) {
       omittedProducts.add(product);
       continue;
     }

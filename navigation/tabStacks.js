@@ -8,6 +8,8 @@ import { CrmScreen } from '../screens/crm/CrmScreen.js';
 import { LeadDetailScreen } from '../screens/crm/LeadDetailScreen.js';
 import { LeadFormScreen } from '../screens/crm/LeadFormScreen.js';
 import { TasksScreen } from '../screens/crm/TasksScreen.js';
+import { DeckEditorScreen } from '../screens/decks/DeckEditorScreen.js';
+import { DecksScreen } from '../screens/decks/DecksScreen.js';
 import { OrderDetailScreen } from '../screens/orders/OrderDetailScreen.js';
 import { OrdersScreen } from '../screens/orders/OrdersScreen.js';
 import { NewQuoteScreen } from '../screens/quotes/NewQuoteScreen.js';
@@ -19,6 +21,8 @@ const Stack = createStackNavigator();
 
 /** Every tab's stack has these screens, so Back always returns to where the user came from. */
 const DETAIL_SCREENS = {
+  DeckEditor: DeckEditorScreen,
+  Decks: DecksScreen,
   LeadDetail: LeadDetailScreen,
   LeadForm: LeadFormScreen,
   NewQuote: NewQuoteScreen,

@@ -4,6 +4,7 @@ import { createAttachmentService } from './attachmentService.js';
 import { createBackend } from './backend.js';
 import { createCatalogueService } from './catalogueService.js';
 import { createConnectionService } from './connectionService.js';
+import { createDeckService } from './deckService.js';
 import { createLeadService } from './leadService.js';
 import { createMediaStore } from './mediaStore.js';
 import { createOrderService } from './orderService.js';
@@ -25,6 +26,7 @@ export function createServices({ firebase, functionsOrigin, device, timeouts }) 
     attachments,
     catalogue: createCatalogueService(backend),
     connection: createConnectionService(backend),
+    decks: createDeckService(backend),
     leads: createLeadService(backend),
     mediaStore,
     orders: createOrderService(backend),

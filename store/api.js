@@ -20,6 +20,7 @@ export const api = createApi({
   tagTypes: [
     'Activity',
     'Attachment',
+    'Deck',
     'FailedQuery',
     'Lead',
     'Order',

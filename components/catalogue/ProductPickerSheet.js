@@ -1,47 +1,74 @@
-import { formatPrice } from '../../domain/formatting.js';
-import { getUnitPrice } from '../../domain/priceLists.js';
-import { useCatalogueSearch } from '../../hooks/useCatalogue.js';
+import { useState } from 'react';
+import { toggleValue } from '../../domain/arrays.js';
+import { formatCount } from '../../domain/formatting.js';
+import { useCatalogueSearch, useProductsById } from '../../hooks/useCatalogue.js';
 import { useSearchText } from '../../hooks/useSearchText.js';
-import { useSession } from '../../hooks/useSession.js';
 import {
-  Badge,
+  Button,
+  CheckMark,
   EmptyState,
   FULL_LIST_HEIGHT,
   List,
   QueryBoundary,
   SearchField,
   Sheet,
-  Text,
 } from '../ui/index.js';
+import { FilterChips, NO_FILTERS } from './FilterChips.js';
 import { ProductRow } from './ProductRow.js';
 
-/** Closes with the chosen product. A product with no price in priceList cannot be chosen. */
-export function ProductPickerSheet({ priceList, onClose }) {
-  const { locale } = useSession().company;
+/**
+ * Closes with up to maxCount products, in the order they were ticked.
+ * findRefusal(product) returns why a product cannot be chosen, or null.
+ */
+export function ProductPickerSheet({ findRefusal, maxCount, onClose }) {
+  const [selectedIds, setSelectedIds] = useState([]);
+  const [filters, setFilters] = useState(NO_FILTERS);
   const { searchText, fieldProps } = useSearchText();
-  const { productsQuery, products } = useCatalogueSearch({ searchText });
+  const { productsQuery, catalogueIndex, products } = useCatalogueSearch({ searchText, filters });
+  const productsById = useProductsById();
+  const isOverLimit = selectedIds.length > maxCount;
 
   function renderProduct(product) {
-    const unitPrice = getUnitPrice(priceList, product.id);
-    if (unitPrice === null) {
-      return (
-        <ProductRow
-          product={product}
-          subtitle={`No price in ${priceList.name}`}
-          trailing={<Badge label="Unavailable" />}
-        />
-      );
-    }
-    const price = <Text variant="detailStrong">{formatPrice(unitPrice, priceList.currency, locale)}</Text>;
-    return <ProductRow product={product} trailing={price} onPress={() => onClose(product)} />;
+    const refusal = findRefusal(product);
+    if (refusal) return <ProductRow product={product} titleColor="secondaryText" subtitle={refusal} />;
+    const isChecked = selectedIds.includes(product.id);
+    return (
+      <ProductRow
+        role="checkbox"
+        aria-checked={isChecked}
+        product={product}
+        trailing={<CheckMark isChecked={isChecked} />}
+        onPress={() => setSelectedIds((ids) => toggleValue(ids, product.id))}
+      />
+    );
   }
+
+  const addButton = (
+    <Button
+      label={
+        selectedIds.length === 0 ? 'Choose products' : `Add ${formatCount(selectedIds.length, 'product')}`
+      }
+      fill
+      isDisabled={selectedIds.length === 0 || isOverLimit}
+      onPress={() => onClose(selectedIds.map((id) => productsById.get(id)))}
+    />
+  );
 
   return (
     <Sheet
-      title="Add product"
+      title="Add products"
       listHeight={FULL_LIST_HEIGHT}
       toolbar={<SearchField label="Search products" placeholder="Name, code or size" {...fieldProps} />}
+      hasUnsavedInput={selectedIds.length > 1}
+      errorMessage={isOverLimit && `There is room for ${formatCount(maxCount, 'more product')}.`}
+      footer={addButton}
     >
+      <FilterChips
+        catalogueIndex={catalogueIndex}
+        searchText={searchText}
+        filters={filters}
+        onChange={setFilters}
+      />
       <QueryBoundary query={productsQuery} isCompact>
         {() => (
           <List
@@ -52,7 +79,7 @@ export function ProductPickerSheet({ priceList, onClose }) {
               <EmptyState
                 icon="search"
                 title="No products match"
-                message="Try another name, code or size."
+                message="Try fewer words or filters."
                 isCompact
               />
             }

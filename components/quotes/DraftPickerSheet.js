@@ -14,10 +14,9 @@ import {
   PagedList,
   QueryBoundary,
   Sheet,
+  SHORT_LIST_HEIGHT,
   useAsyncAction,
 } from '../ui/index.js';
-
-const LIST_HEIGHT = 280;
 
 /** Closes with { draft, priceList }, where draft is a stored draft with its lines, or null for a new quote. */
 export function DraftPickerSheet({ product, onClose }) {
@@ -73,7 +72,7 @@ export function DraftPickerSheet({ product, onClose }) {
     <Sheet
       title="Add to quote"
       subtitle={product.name}
-      listHeight={LIST_HEIGHT}
+      listHeight={SHORT_LIST_HEIGHT}
       errorMessage={selection.errorMessage ?? (priceListsQuery.data && newQuoteRefusal)}
       footer={
         <Button

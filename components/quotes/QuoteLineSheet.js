@@ -4,13 +4,24 @@ import { useProductsById } from '../../hooks/useCatalogue.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useSession } from '../../hooks/useSession.js';
 import { Thumbnail } from '../media/MediaImage.js';
-import { ConfirmSheet, FormSheet, IconButton, Row, TextField, useOpenSheet } from '../ui/index.js';
+import {
+  ConfirmSheet,
+  FormSheet,
+  IconButton,
+  Row,
+  SectionHeader,
+  TextField,
+  useOpenSheet,
+} from '../ui/index.js';
 import { AreaFields } from './AreaFields.js';
 import { SuppliedQuantity } from './SuppliedQuantity.js';
 import { useQuoteLineForm } from './useQuoteLineForm.js';
 
-/** Closes with the edited line, after the optional onSubmit(line) resolves. A new line has no onRemove. */
-export function QuoteLineSheet({ line, currency, onSubmit, onRemove, onClose }) {
+/**
+ * Closes with the edited line, after the optional onSubmit(line) resolves. A new line has no onRemove.
+ * With stepLabel the line is one of a series, and Skip closes with null.
+ */
+export function QuoteLineSheet({ line, currency, stepLabel, onSubmit, onRemove, onClose }) {
   const openSheet = useOpenSheet();
   const { haptics } = useServices().device;
   const { locale } = useSession().company;
@@ -46,6 +57,9 @@ export function QuoteLineSheet({ line, currency, onSubmit, onRemove, onClose }) 
       submitLabel={joinDetails(onRemove ? 'Update line' : 'Add to quote', lineTotal)}
       onSubmit={submitLine}
     >
+      {stepLabel && (
+        <SectionHeader title={stepLabel} action={{ label: 'Skip', onPress: () => onClose(null) }} />
+      )}
       <AreaFields form={form} input={input} measuredLine={measuredLine} autoFocus={!onRemove} />
       <Row align="flex-start">
         <TextField form={form} name="wastePct" label="Waste" type="decimal" unit="%" fill />

@@ -11,6 +11,7 @@ export function ListRow({
   title,
   titleColor,
   subtitle,
+  subtitleColor = 'secondaryText',
   leading,
   trailing,
   padding = 'md',
@@ -26,7 +27,11 @@ export function ListRow({
         <Text variant="bodyStrong" color={titleColor} numberOfLines={2}>
           {title}
         </Text>
-        {Boolean(subtitle) && <SecondaryText numberOfLines={2}>{subtitle}</SecondaryText>}
+        {Boolean(subtitle) && (
+          <SecondaryText color={subtitleColor} numberOfLines={2}>
+            {subtitle}
+          </SecondaryText>
+        )}
       </Column>
       {trailing}
     </Container>

@@ -12,7 +12,7 @@ export const browserDevice = {
   openSettings: () => window.alert('Allow the camera in this site’s browser settings.'),
   datePicker: { InlinePicker: BrowserDatePicker },
   files: browserFiles,
-  haptics: { playSuccess: doNothing },
+  haptics: { playImpact: doNothing, playSuccess: doNothing },
   images: nativeImages,
   pickers: nativePickers,
   reminders: {

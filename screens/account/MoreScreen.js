@@ -66,6 +66,7 @@ export function MoreScreen({ navigation }) {
         <ProfileCard user={user} />
         <ListCard>
           <MenuRow icon="check-square" title="My tasks" onPress={() => navigation.navigate('Tasks')} />
+          <MenuRow icon="layers" title="Decks" onPress={() => navigation.navigate('Decks')} />
           <MenuRow icon="package" title="Orders" onPress={() => navigation.navigate('Orders')} />
         </ListCard>
         <SectionHeader title="Appearance" />

@@ -60,6 +60,7 @@ export function CatalogueScreen({ navigation }) {
     <Column fill>
       <BrandHeader
         title="Catalogue"
+        action={{ label: 'Decks', icon: 'layers', onPress: () => navigation.navigate('Decks') }}
         subtitle={productsQuery.data ? formatMatchCount(products.length, productCount) : 'Tiles and surfaces'}
       >
         <SearchField

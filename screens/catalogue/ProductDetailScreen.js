@@ -3,6 +3,7 @@ import { ProductAttributes } from '../../components/catalogue/ProductAttributes.
 import { ProductGallery } from '../../components/catalogue/ProductGallery.js';
 import { ProductPriceCard } from '../../components/catalogue/ProductPriceCard.js';
 import { SimilarProducts } from '../../components/catalogue/SimilarProducts.js';
+import { useAddToDeck } from '../../components/decks/useAddToDeck.js';
 import { useAddToQuote } from '../../components/quotes/useAddToQuote.js';
 import {
   ActionBar,
@@ -23,6 +24,7 @@ import { createThemedStyles, radii, readableWidth, spacing } from '../../theme/i
 
 export function ProductDetailScreen({ navigation, route }) {
   const styles = useStyles();
+  const addToDeck = useAddToDeck();
   const addToQuote = useAddToQuote();
   const productQuery = useGetProductQuery(route.params.productId);
   // The catalogue entry has every field but imageUrls, so the screen opens without waiting.
@@ -59,6 +61,14 @@ export function ProductDetailScreen({ navigation, route }) {
         <IconButton icon="arrow-left" label="Back" variant="overlay" onPress={() => navigation.goBack()} />
       </OverlayHeader>
       <ActionBar>
+        <Button
+          label="Add to deck"
+          icon="layers"
+          variant="tinted"
+          fill
+          isDisabled={!product.active}
+          onPress={() => addToDeck(product)}
+        />
         <Button
           label="Add to quote"
           icon="plus"

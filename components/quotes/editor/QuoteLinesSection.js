@@ -5,8 +5,8 @@ import { useLineActions } from './useLineActions.js';
 
 export function QuoteLinesSection({ editor }) {
   const { lines, currency } = editor.draft;
-  const { addProduct, editLine } = useLineActions(editor);
-  const addAction = { label: 'Add product', icon: 'plus', onPress: addProduct };
+  const { addProducts, editLine } = useLineActions(editor);
+  const addAction = { label: 'Add product', icon: 'plus', onPress: addProducts };
 
   if (lines.length === 0) {
     return (

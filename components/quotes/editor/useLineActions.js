@@ -1,32 +1,37 @@
-import { buildLine, findAddLineRefusal, upsertLine } from '../../../domain/quoteDrafts.js';
+import { MAX_QUOTE_LINE_COUNT } from '../../../domain/limits.js';
+import { isQuotable } from '../../../domain/priceLists.js';
+import { findAddLineRefusal, upsertLine } from '../../../domain/quoteDrafts.js';
 import { usePriceLists } from '../../../hooks/usePriceLists.js';
 import { ProductPickerSheet } from '../../catalogue/ProductPickerSheet.js';
 import { useOpenSheet, useShowToast, useStableCallback } from '../../ui/index.js';
 import { QuoteLineSheet } from '../QuoteLineSheet.js';
+import { useMeasureProducts } from '../useMeasureProducts.js';
 
 export function useLineActions({ draft, setLines }) {
   const openSheet = useOpenSheet();
   const showToast = useShowToast();
+  const measureProducts = useMeasureProducts();
   const priceList = usePriceLists().findValidPriceList(draft.priceListId);
 
-  async function openLineSheet(line, onRemove) {
-    const editedLine = await openSheet(QuoteLineSheet, { line, currency: draft.currency, onRemove });
-    if (editedLine) setLines((lines) => upsertLine(lines, editedLine));
-  }
-
-  async function addProduct() {
+  async function addProducts() {
     const refusal = findAddLineRefusal({ lineCount: draft.lines.length, priceList });
     if (refusal) {
       showToast({ message: refusal, isError: true });
       return;
     }
-    const product = await openSheet(ProductPickerSheet, { priceList });
-    if (product) await openLineSheet(buildLine(product, priceList));
+    const products = await openSheet(ProductPickerSheet, {
+      findRefusal: (product) => (isQuotable(product, priceList) ? null : `No price in ${priceList.name}`),
+      maxCount: MAX_QUOTE_LINE_COUNT - draft.lines.length,
+    });
+    const addedLines = await measureProducts(products ?? [], priceList);
+    setLines((lines) => [...lines, ...addedLines]);
   }
 
-  const editLine = useStableCallback((line) =>
-    openLineSheet(line, () => setLines((lines) => lines.filter(({ id }) => id !== line.id))),
-  );
+  const editLine = useStableCallback(async (line) => {
+    const onRemove = () => setLines((lines) => lines.filter(({ id }) => id !== line.id));
+    const editedLine = await openSheet(QuoteLineSheet, { line, currency: draft.currency, onRemove });
+    if (editedLine) setLines((lines) => upsertLine(lines, editedLine));
+  });
 
-  return { addProduct, editLine };
+  return { addProducts, editLine };
 }

@@ -13,6 +13,7 @@ import { ScrollContent } from '../ScrollContent.js';
 import { SecondaryText, Text } from '../Text.js';
 
 export const FULL_LIST_HEIGHT = 520;
+export const SHORT_LIST_HEIGHT = 280;
 
 const DISMISS_DISTANCE = 96;
 const DISMISS_VELOCITY = 900;

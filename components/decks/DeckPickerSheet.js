@@ -1,0 +1,64 @@
+import { findAddItemRefusal } from '../../domain/decks.js';
+import { formatCount, joinDetails } from '../../domain/formatting.js';
+import { useSession } from '../../hooks/useSession.js';
+import { useAddToDeckMutation, useListDecksInfiniteQuery } from '../../store/deckApi.js';
+import {
+  Button,
+  Chevron,
+  EmptyState,
+  LoadingState,
+  MenuRow,
+  PagedList,
+  Sheet,
+  SHORT_LIST_HEIGHT,
+  useAsyncAction,
+} from '../ui/index.js';
+
+/** Adds product to the chosen deck and closes with that deck, or closes with null to ask for a new deck. */
+export function DeckPickerSheet({ product, onClose }) {
+  const decksQuery = useListDecksInfiniteQuery({ ownerId: useSession().user.id });
+  const [addToDeck] = useAddToDeckMutation();
+  const addition = useAsyncAction(async (deck) => {
+    await addToDeck({ deckId: deck.id, product }).unwrap();
+    onClose(deck);
+  });
+
+  function renderDeck(deck) {
+    const refusal = findAddItemRefusal(deck, product);
+    const summary = joinDetails(formatCount(deck.items.length, 'product'), deck.clientName);
+    return (
+      <MenuRow
+        icon="layers"
+        tone={refusal ? 'neutral' : 'primary'}
+        title={deck.title}
+        subtitle={refusal ?? summary}
+        trailing={!refusal && <Chevron />}
+        disabled={refusal !== null}
+        onPress={() => addition.run(deck)}
+      />
+    );
+  }
+
+  return (
+    <Sheet
+      title="Add to deck"
+      subtitle={product.name}
+      listHeight={SHORT_LIST_HEIGHT}
+      errorMessage={addition.errorMessage}
+      footer={<Button label="New deck" icon="plus" fill onPress={() => onClose(null)} />}
+    >
+      {addition.isPending ? (
+        <LoadingState />
+      ) : (
+        <PagedList
+          query={decksQuery}
+          renderItem={renderDeck}
+          isInSheet
+          emptyState={
+            <EmptyState icon="layers" title="No decks" message="Start a new deck with this tile." isCompact />
+          }
+        />
+      )}
+    </Sheet>
+  );
+}

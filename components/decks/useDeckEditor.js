@@ -1,0 +1,63 @@
+import isEqual from 'fast-deep-equal';
+import { useState } from 'react';
+import { buildDeckItem, findAddItemRefusal } from '../../domain/decks.js';
+import { MAX_DECK_ITEM_COUNT } from '../../domain/limits.js';
+import { useSaveDeckMutation } from '../../store/deckApi.js';
+import { ProductPickerSheet } from '../catalogue/ProductPickerSheet.js';
+import { useOpenSheet, useShowToast } from '../ui/index.js';
+import { DeckDetailsSheet } from './DeckDetailsSheet.js';
+
+const omitItem = (items, { productId }) => items.filter((other) => other.productId !== productId);
+
+/** The edited copy of storedDeck, and the functions that change it. */
+export function useDeckEditor(storedDeck) {
+  const openSheet = useOpenSheet();
+  const showToast = useShowToast();
+  const [writeDeck] = useSaveDeckMutation();
+  const [savedDeck, setSavedDeck] = useState(storedDeck);
+  const [deck, setDeck] = useState(storedDeck);
+  const hasUnsavedChanges = !isEqual(deck, savedDeck);
+  const updateItems = (transformItems) =>
+    setDeck((current) => ({ ...current, items: transformItems(current.items) }));
+
+  function moveItem(item, index) {
+    updateItems((items) => {
+      const otherItems = omitItem(items, item);
+      return [...otherItems.slice(0, index), item, ...otherItems.slice(index)];
+    });
+  }
+
+  function removeItem(item) {
+    const index = deck.items.indexOf(item);
+    updateItems((items) => omitItem(items, item));
+    showToast({
+      message: 'Product removed',
+      action: { label: 'Undo', onPress: () => moveItem(item, index) },
+    });
+  }
+
+  function setNote(item, note) {
+    updateItems((items) => items.map((other) => (other === item ? { ...item, note } : other)));
+  }
+
+  async function addProducts() {
+    const products = await openSheet(ProductPickerSheet, {
+      findRefusal: (product) => findAddItemRefusal(deck, product),
+      maxCount: MAX_DECK_ITEM_COUNT - deck.items.length,
+    });
+    if (products) updateItems((items) => [...items, ...products.map(buildDeckItem)]);
+  }
+
+  async function editDetails() {
+    const details = await openSheet(DeckDetailsSheet, { deck });
+    setDeck((current) => ({ ...current, ...details }));
+  }
+
+  async function saveDeck() {
+    if (!hasUnsavedChanges) return;
+    await writeDeck(deck).unwrap();
+    setSavedDeck(deck);
+  }
+
+  return { deck, hasUnsavedChanges, moveItem, removeItem, setNote, addProducts, editDetails, saveDeck };
+}

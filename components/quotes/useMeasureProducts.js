@@ -1,0 +1,26 @@
+import { buildLine } from '../../domain/quoteDrafts.js';
+import { useOpenSheet } from '../ui/index.js';
+import { QuoteLineSheet } from './QuoteLineSheet.js';
+
+/**
+ * Returns measureProducts(products, priceList), which asks for each product's area in turn and resolves
+ * with the lines. Dismissing a sheet keeps the lines entered so far.
+ */
+export function useMeasureProducts() {
+  const openSheet = useOpenSheet();
+
+  return async function measureProducts(products, priceList) {
+    const lines = [];
+    for (const [index, product] of products.entries()) {
+      const stepLabel = products.length > 1 ? `Product ${index + 1} of ${products.length}` : null;
+      const line = await openSheet(QuoteLineSheet, {
+        line: buildLine(product, priceList),
+        currency: priceList.currency,
+        stepLabel,
+      });
+      if (line === undefined) break;
+      if (line !== null) lines.push(line);
+    }
+    return lines;
+  };
+}

@@ -1,0 +1,51 @@
+import { doc, serverTimestamp, setDoc } from 'firebase/firestore/lite';
+import { buildDeckItem } from '../domain/decks.js';
+import { fetchPage } from './paging.js';
+import { deleteRecord, filterByOwner, getRecord } from './records.js';
+
+export function createDeckService({ auth, firestore, callBackend, callFunction }) {
+  function readDeckPage({ ownerId, cursor }) {
+    return fetchPage(firestore, {
+      collectionName: 'Deck',
+      filters: filterByOwner(ownerId),
+      orderField: 'updatedAt',
+      cursor,
+    });
+  }
+
+  function writeDeck({ id, title, leadId, clientName, priceListId, items }) {
+    return setDoc(doc(firestore, 'Deck', id), {
+      ownerId: auth.currentUser.uid,
+      title,
+      leadId,
+      clientName,
+      priceListId,
+      items: items.map(({ productId, note }, position) => ({ productId, note, position })),
+      updatedAt: serverTimestamp(),
+    });
+  }
+
+  /** Rereads the deck, so a cached list cannot overwrite newer edits and a retry adds nothing twice. */
+  async function appendProduct({ deckId, product }) {
+    const deck = await getRecord(firestore, 'Deck', deckId);
+    if (deck.items.some(({ productId }) => productId === product.id)) return;
+    await writeDeck({ ...deck, items: [...deck.items, buildDeckItem(product)] });
+  }
+
+  function exportDeck({ deckId, format }) {
+    return callFunction(
+      format === 'pdf' ? 'exportDeckPdf' : 'exportDeckPptx',
+      { deckId },
+      { isLongRunning: true },
+    );
+  }
+
+  return {
+    listDecks: (options) => callBackend(() => readDeckPage(options)),
+    getDeck: (deckId) => callBackend(() => getRecord(firestore, 'Deck', deckId)),
+    saveDeck: (deck) => callBackend(() => writeDeck(deck)),
+    addProduct: (addition) => callBackend(() => appendProduct(addition)),
+    deleteDeck: (deckId) => callBackend(() => deleteRecord(firestore, 'Deck', deckId)),
+    exportDeck,
+  };
+}
