@@ -8,7 +8,7 @@ export const ID_PATTERN = new RegExp(`^${ID}$`);
 /** The only capturing group of a pattern is the ID of the user who owns the file. */
 const MEDIA_PATH_RULES = [
   {
-    pattern: `products/${ID}/${HASH}(?:-thumbnail|-print)?\\.jpg`,
+    pattern: `products/${ID}/${HASH}(?:-thumbnail|-print|-slide)?\\.jpg`,
     contentType: 'image/jpeg',
     isImmutable: true,
   },
@@ -21,6 +21,12 @@ const MEDIA_PATH_RULES = [
   {
     pattern: `documents/(${ID})/orders/${ID}-(?:confirmed|cancelled)\\.pdf`,
     contentType: 'application/pdf',
+    isImmutable: false,
+  },
+  { pattern: `documents/(${ID})/decks/${ID}\\.pdf`, contentType: 'application/pdf', isImmutable: false },
+  {
+    pattern: `documents/(${ID})/decks/${ID}\\.pptx`,
+    contentType: 'application/vnd.openxmlformats-officedocument.presentationml.presentation',
     isImmutable: false,
   },
   { pattern: `attachments/(${ID})/${ID}`, contentType: null, isImmutable: false, isWritable: true },
@@ -52,6 +58,11 @@ export function buildPrintThumbnailPath(thumbnailUrl) {
   return thumbnailUrl.replace(/-thumbnail\.jpg$/, '-print.jpg');
 }
 
+/** Decks embed this smaller copy of an image without resizing it. */
+export function buildSlideImagePath(imageUrl) {
+  return imageUrl.replace(/\.jpg$/, '-slide.jpg');
+}
+
 export function buildLogoPath(contentHash) {
   return `company/logo-${contentHash}.png`;
 }
@@ -62,6 +73,11 @@ export function buildQuotePdfPath({ id, ownerId, version }) {
 
 export function buildOrderPdfPath({ id, ownerId, status }) {
   return `documents/${ownerId}/orders/${id}-${status}.pdf`;
+}
+
+/** The path has no version, so a user's export replaces their previous one. */
+export function buildDeckExportPath(userId, deckId, extension) {
+  return `documents/${userId}/decks/${deckId}.${extension}`;
 }
 
 export function buildAttachmentPath(ownerId, attachmentId) {

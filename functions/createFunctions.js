@@ -4,6 +4,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { onDocumentCreated } from 'firebase-functions/firestore';
 import { onRequest } from 'firebase-functions/https';
 import { string } from 'yup';
+import { exportDeckPdf, exportDeckPptx } from './decks/exportDeck.js';
 import { serveMedia } from './media/serveMedia.js';
 import { cancelOrder } from './orders/cancelOrder.js';
 import { convertQuote } from './orders/convertQuote.js';
@@ -20,6 +21,8 @@ import { SearchIndexCache } from './search/SearchIndexCache.js';
 const DEFAULT_RUNTIME = { memory: '256MiB', timeoutSeconds: 60 };
 // Each request holds whole files in memory, so an instance takes fewer than the default 80 at once.
 const MEDIA_RUNTIME = { memory: '1GiB', timeoutSeconds: 120, concurrency: 20 };
+// A deck export holds several copies of up to 100 images in memory.
+const DECK_RUNTIME = { ...MEDIA_RUNTIME, concurrency: 4 };
 // A search is CPU-bound, so concurrent requests on one instance delay each other.
 const SEARCH_RUNTIME = { memory: '1GiB', timeoutSeconds: 60, concurrency: 4 };
 const REFIT_RUNTIME = { memory: '4GiB', timeoutSeconds: 540, concurrency: 1, retry: true };
@@ -38,6 +41,8 @@ export function createFunctions({ mediaStore }) {
       DEFAULT_RUNTIME,
     ),
     convertQuote: createCallable(services, convertQuote, { quoteId: idSchema }, MEDIA_RUNTIME),
+    exportDeckPdf: createCallable(services, exportDeckPdf, { deckId: idSchema }, DECK_RUNTIME),
+    exportDeckPptx: createCallable(services, exportDeckPptx, { deckId: idSchema }, DECK_RUNTIME),
     exportOrderPdf: createCallable(services, exportOrderPdf, { orderId: idSchema }, MEDIA_RUNTIME),
     exportQuotePdf: createCallable(services, exportQuotePdf, { quoteId: idSchema }, MEDIA_RUNTIME),
     findSimilarProducts: createCallable(

@@ -26,6 +26,8 @@ export const {
   assignQuoteNumber,
   cancelOrder,
   convertQuote,
+  exportDeckPdf,
+  exportDeckPptx,
   exportOrderPdf,
   exportQuotePdf,
   findSimilarProducts,

@@ -9,6 +9,8 @@ export const {
   assignQuoteNumber,
   cancelOrder,
   convertQuote,
+  exportDeckPdf,
+  exportDeckPptx,
   exportOrderPdf,
   exportQuotePdf,
   findSimilarProducts,

@@ -1,6 +1,6 @@
 import { buildPrintThumbnailPath } from '../../domain/mediaPaths.js';
 
-async function loadImage(mediaStore, url) {
+export async function loadImage(mediaStore, url) {
   const file = url ? await mediaStore.get(url) : null;
   return file?.bytes ?? null;
 }

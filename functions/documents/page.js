@@ -7,10 +7,10 @@ export const CONTENT_WIDTH = A4_SIZE.width - 2 * PAGE_MARGIN;
 export const FOOTER_TOP = A4_SIZE.height - 48;
 const CONTENT_BOTTOM = FOOTER_TOP - 12;
 
-/** Calls drawContent(pdf) on a new A4 document, and resolves to the document's bytes. */
-export function renderPdf({ title, author }, drawContent) {
+/** Calls drawContent(pdf) on a new document, and resolves to the document's bytes. */
+export function renderPdf({ title, author, size = 'A4' }, drawContent) {
   const pdf = new PDFDocument({
-    size: 'A4',
+    size,
     margin: PAGE_MARGIN,
     bufferPages: true,
     font: null,

@@ -1,18 +1,19 @@
-// A style is one of TEXT_STYLES with a width, and optionally align: 'right'.
+// A style is one of TEXT_STYLES with a width, and optionally align: 'center' or 'right'.
 import { stackBlocks } from './blocks.js';
 import { splitScriptRuns } from './fonts.js';
+import { wrapText } from './wrapText.js';
 
 const LINE_HEIGHT_RATIO = 1.45;
 const BASELINE_RATIO = 1.08;
+const OFFSET_RATIO_BY_ALIGNMENT = { left: 0, center: 0.5, right: 1 };
 const MAX_BLOCK_LINE_COUNT = 16;
 const UNPRINTABLE_CHARACTERS = /[\p{Bidi_Control}\p{Emoji_Presentation}\p{Variation_Selector}]/gu;
-const graphemeSegmenter = new Intl.Segmenter();
 
-function splitWords(text) {
+export function convertToPrintableLine(text) {
   return text
     .replace(UNPRINTABLE_CHARACTERS, '')
-    .split(/[\s\p{Cc}]+/u)
-    .filter(Boolean);
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
 }
 
 function measureRuns(pdf, text, { size, weight }) {
@@ -26,29 +27,9 @@ function measureText(pdf, text, style) {
   return measureRuns(pdf, text, style).reduce((sum, run) => sum + run.width, 0);
 }
 
-/** Joins consecutive parts with separator into the fewest lines that fit style.width. */
-function fillLines(pdf, parts, separator, style) {
-  const lines = parts.slice(0, 1);
-  for (const part of parts.slice(1)) {
-    const extendedLine = lines.at(-1) + separator + part;
-    if (measureText(pdf, extendedLine, style) <= style.width) lines[lines.length - 1] = extendedLine;
-    else lines.push(part);
-  }
-  return lines;
-}
-
-function breakLongWord(pdf, word, style) {
-  if (measureText(pdf, word, style) <= style.width) return [word];
-  const graphemes = Array.from(graphemeSegmenter.segment(word), ({ segment }) => segment);
-  return fillLines(pdf, graphemes, '', style);
-}
-
 function wrapParagraph(pdf, paragraph, style) {
-  const words = splitWords(paragraph);
-  const singleLine = words.join(' ');
-  if (measureText(pdf, singleLine, style) <= style.width) return [singleLine];
-  const parts = words.flatMap((word) => breakLongWord(pdf, word, style));
-  return fillLines(pdf, parts, ' ', style);
+  const fitsLine = (line) => measureText(pdf, line, style) <= style.width;
+  return wrapText(convertToPrintableLine(paragraph), fitsLine).map((line) => line.trimEnd());
 }
 
 /** Returns a block of one line, scaled down if it exceeds style.width, because a figure must not wrap. */
@@ -60,7 +41,7 @@ export function createSingleLine(pdf, text, style) {
       const textWidth = runs.reduce((sum, run) => sum + run.width, 0);
       const scale = Math.min(1, style.width / textWidth);
       const baselineY = y + style.size * BASELINE_RATIO;
-      let runX = style.align === 'right' ? x + style.width - textWidth * scale : x;
+      let runX = x + (style.width - textWidth * scale) * OFFSET_RATIO_BY_ALIGNMENT[style.align ?? 'left'];
       pdf.fillColor(style.color);
       for (const run of runs) {
         pdf.font(run.font, style.size * scale);

@@ -20,6 +20,12 @@ export async function convertImage(bytes, configurePipeline) {
   }
 }
 
+export async function readImageSize(bytes) {
+  const { default: sharp } = await import('sharp');
+  const { width, height } = await sharp(bytes).metadata();
+  return { width, height };
+}
+
 export function limitLongEdge(image, longEdgePx) {
   return image.resize(longEdgePx, longEdgePx, { fit: 'inside', withoutEnlargement: true });
 }

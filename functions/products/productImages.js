@@ -3,6 +3,7 @@ import { MAX_PRODUCT_IMAGE_COUNT } from '../../domain/limits.js';
 import {
   buildPrintThumbnailPath,
   buildProductImagePath,
+  buildSlideImagePath,
   buildThumbnailPath,
 } from '../../domain/mediaPaths.js';
 import {
@@ -12,6 +13,7 @@ import {
   encodeJpeg,
   limitLongEdge,
 } from '../media/images.js';
+import { createSlideImage } from './createSlideImage.js';
 
 const LONG_EDGE_PX = 2000;
 // A quote embeds up to 100 of these, and is shared over mobile data.
@@ -21,7 +23,7 @@ function createGalleryImage(bytes) {
   return convertImage(bytes, (image) => encodeJpeg(limitLongEdge(image, LONG_EDGE_PX), 85));
 }
 
-/** Stores images and the thumbnails of the first one. Returns { imageUrls, thumbnailUrl }. */
+/** Stores images and the smaller copies of the first one. Returns { imageUrls, thumbnailUrl }. */
 export async function storeProductImages(mediaStore, productId, images) {
   if (images.length > MAX_PRODUCT_IMAGE_COUNT) {
     throw new HttpsError(
@@ -42,6 +44,7 @@ export async function storeProductImages(mediaStore, productId, images) {
   const galleryImages = await Promise.all(images.map(createGalleryImage));
   const thumbnail = await createThumbnail(galleryImages[0]);
   const printThumbnail = await createThumbnail(thumbnail, PRINT_THUMBNAIL_OPTIONS);
+  const slideImage = await createSlideImage(galleryImages[0]);
 
   const imageUrls = await Promise.all(
     galleryImages.map((bytes) =>
@@ -50,5 +53,6 @@ export async function storeProductImages(mediaStore, productId, images) {
   );
   const thumbnailUrl = await putJpeg(thumbnail, buildThumbnailPath(imageUrls[0]));
   await putJpeg(printThumbnail, buildPrintThumbnailPath(thumbnailUrl));
+  await putJpeg(slideImage, buildSlideImagePath(imageUrls[0]));
   return { imageUrls, thumbnailUrl };
 }

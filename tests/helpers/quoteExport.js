@@ -19,7 +19,7 @@ export async function seedQuotePrerequisites() {
   return seedUser();
 }
 
-async function downloadExport(functionName, data, user) {
+export async function downloadExport(functionName, data, user) {
   const { url } = await callFunction(functionName, data, user);
   const response = await fetchMedia(url, user);
   return Buffer.from(await response.arrayBuffer());

@@ -1,0 +1,32 @@
+import { HttpsError } from 'firebase-functions/https';
+import { buildFileName } from '../../domain/fileNames.js';
+import { MAX_FILE_SIZE_BYTES } from '../../domain/limits.js';
+import { buildDeckExportPath, parseMediaPath } from '../../domain/mediaPaths.js';
+import { loadDeckContent } from './loadDeckContent.js';
+
+async function exportDeck(context, deckId, extension, renderDeck) {
+  const content = await loadDeckContent(context, deckId);
+  const bytes = await renderDeck(content);
+  if (bytes.length > MAX_FILE_SIZE_BYTES) {
+    throw new HttpsError('failed-precondition', `sizeBytes ${bytes.length} exceeds MAX_FILE_SIZE_BYTES`, {
+      userMessage: 'This deck is too large to export. Shorten its notes or split it in two.',
+    });
+  }
+  // The file belongs to the caller, because a super admin's export may show prices that the owner cannot read.
+  const mediaPath = buildDeckExportPath(context.caller.id, deckId, extension);
+  const { contentType } = parseMediaPath(mediaPath);
+  const { url } = await context.mediaStore.put({ bytes, contentType }, mediaPath);
+  return { url, fileName: buildFileName(content.deck.title, extension) };
+}
+
+// Each renderer is imported on first use, so that other functions start without loading its library.
+
+export async function exportDeckPdf(context, { deckId }) {
+  const { renderDeckPdf } = await import('./renderDeckPdf.js');
+  return exportDeck(context, deckId, 'pdf', renderDeckPdf);
+}
+
+export async function exportDeckPptx(context, { deckId }) {
+  const { renderDeckPptx } = await import('./renderDeckPptx.js');
+  return exportDeck(context, deckId, 'pptx', renderDeckPptx);
+}

@@ -1,0 +1,89 @@
+import { HttpsError } from 'firebase-functions/https';
+import { array, number, object, string } from 'yup';
+import { getCalendarDate } from '../../domain/calendarDates.js';
+import { MAX_NOTE_LENGTH } from '../../domain/limits.js';
+import { isPriceListValid } from '../../domain/priceLists.js';
+import { isSuperAdmin } from '../../domain/roles.js';
+import { loadCompanySettings } from '../company/loadCompanySettings.js';
+import { readRecord, readRecords } from '../readRecords.js';
+import { idSchema } from '../requests/schemas.js';
+import { loadLogo, loadSlideImage } from './deckImages.js';
+
+const INVALID_ITEM_MESSAGE = "A product in this deck can't be read. Remove it and try again.";
+
+// Security rules cannot iterate, so they limit only the number of items.
+const itemsSchema = array(
+  object({
+    productId: idSchema,
+    note: string().defined().max(MAX_NOTE_LENGTH),
+    position: number().required().integer().min(0),
+  }),
+).strict();
+
+async function loadDeck(context, deckId) {
+  const { caller } = context;
+  const deck = await readRecord(context, 'Deck', deckId);
+  if (!deck) {
+    throw new HttpsError('not-found', `Deck ${deckId} does not exist`, {
+      userMessage: "This deck wasn't found. Save it and try again.",
+    });
+  }
+  if (deck.ownerId !== caller.id && !isSuperAdmin(caller)) {
+    throw new HttpsError('permission-denied', `User ${caller.id} does not own Deck ${deckId}`, {
+      userMessage: 'This deck belongs to someone else.',
+    });
+  }
+  return deck;
+}
+
+function assertPrecondition(isSatisfied, message, userMessage) {
+  if (!isSatisfied) throw new HttpsError('failed-precondition', message, { userMessage });
+}
+
+async function loadPriceList(context, priceListId, timeZone) {
+  if (priceListId === null) return null;
+  const { caller } = context;
+  assertPrecondition(
+    isSuperAdmin(caller) || caller.priceListIds.includes(priceListId),
+    `PriceList ${priceListId} is not assigned to User ${caller.id}`,
+    "This deck's price list isn't assigned to you. Choose another or turn prices off.",
+  );
+  const priceList = await readRecord(context, 'PriceList', priceListId);
+  const currentDate = getCalendarDate(Date.now(), timeZone);
+  assertPrecondition(
+    priceList && isPriceListValid(priceList, currentDate),
+    `PriceList ${priceListId} is missing or not valid on ${currentDate}`,
+    "This deck's price list isn't valid today. Choose another or turn prices off.",
+  );
+  return priceList;
+}
+
+async function loadItems(context, { id, items }) {
+  assertPrecondition(items.length > 0, `Deck ${id} has no items`, 'Add a product to this deck first.');
+  assertPrecondition(itemsSchema.isValidSync(items), `Deck ${id} has a malformed item`, INVALID_ITEM_MESSAGE);
+  const sortedItems = items.toSorted((first, second) => first.position - second.position);
+  const productIds = sortedItems.map(({ productId }) => productId);
+  const products = await readRecords(context, 'Product', productIds);
+  const missingId = productIds.find((_, index) => products[index] === null);
+  assertPrecondition(!missingId, `Product ${missingId} does not exist`, INVALID_ITEM_MESSAGE);
+
+  return Promise.all(
+    products.map(async (product, index) => ({
+      product,
+      note: sortedItems[index].note,
+      image: await loadSlideImage(context.mediaStore, product),
+    })),
+  );
+}
+
+/** Returns all that the slides show. items are { product, note, image } in slide order. */
+export async function loadDeckContent(context, deckId) {
+  const [deck, company] = await Promise.all([loadDeck(context, deckId), loadCompanySettings(context)]);
+  const [items, priceList, salesperson, logo] = await Promise.all([
+    loadItems(context, deck),
+    loadPriceList(context, deck.priceListId, company.timeZone),
+    readRecord(context, 'User', deck.ownerId),
+    loadLogo(context.mediaStore, company),
+  ]);
+  return { deck, company, items, priceList, salesperson, logo };
+}
