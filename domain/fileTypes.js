@@ -13,6 +13,10 @@ export const FILE_TYPES = {
     mimeType: `${OFFICE_MIME_PREFIX}.spreadsheetml.sheet`,
     uti: 'org.openxmlformats.spreadsheetml.sheet',
   },
+  pptx: {
+    mimeType: `${OFFICE_MIME_PREFIX}.presentationml.presentation`,
+    uti: 'org.openxmlformats.presentationml.presentation',
+  },
   jpg: { mimeType: 'image/jpeg', uti: 'public.jpeg' },
   jpeg: { mimeType: 'image/jpeg', uti: 'public.jpeg' },
   png: { mimeType: 'image/png', uti: 'public.png' },
