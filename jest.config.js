@@ -47,6 +47,8 @@ function createPhoneProject(platform) {
     testEnvironment: '<rootDir>/tests/helpers/phone/PhoneEnvironment.mjs',
     testMatch: ['<rootDir>/tests/screens/**/*.test.js'],
     resolver: 'react-native-worklets/jest/resolver.js',
+    // Metro reads the package's react-native field, but Jest reads main.
+    moduleNameMapper: { '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src' },
     setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/tests/helpers/phone/mockModules.js'],
     setupFilesAfterEnv: ['<rootDir>/tests/helpers/phone/setUpTests.js'],
     transform: { '\\.mjs$': 'babel-jest' },

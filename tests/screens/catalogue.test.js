@@ -132,6 +132,6 @@ test('the editor’s product picker refuses an unpriced product and says why', a
   await pressButton('Add product');
 
   await screen.findByText('No price in Retail');
-  expect(screen.queryByRole('button', { name: 'Nordic Ash' })).not.toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Crème Marfil' })).toBeEnabled();
+  expect(screen.queryByRole('checkbox', { name: 'Nordic Ash' })).not.toBeOnTheScreen();
+  expect(screen.getByRole('checkbox', { name: 'Crème Marfil' })).toBeEnabled();
 });

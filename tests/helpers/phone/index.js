@@ -5,6 +5,8 @@ export * from './backend.js';
 export { configureCamera } from './camera.js';
 export * from './crm.js';
 export { pickDate } from './datePicker.js';
+export * from './decks.js';
+export { dragRow } from './dragGesture.js';
 export { cancelDirectoryPicker, listCachedFileNames, pickedDirectory } from './fileSystem.js';
 export { unreleasedImageObjects } from './imageManipulator.js';
 export * from './interactions.js';

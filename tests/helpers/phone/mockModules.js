@@ -29,6 +29,7 @@ jest.mock('expo-font', () => ({ isLoaded: () => true }));
 
 jest.mock('expo-haptics', () => ({
   NotificationFeedbackType: { Success: 'success' },
+  impactAsync: jest.fn(async () => {}),
   notificationAsync: jest.fn(async () => {}),
 }));
 

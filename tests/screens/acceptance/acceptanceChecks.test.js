@@ -1,14 +1,17 @@
+import { impactAsync } from 'expo-haptics';
 import { extractPdfText } from '../../helpers/pdfText.js';
 import {
   addLine,
   buildPdfFile,
   buildProduct,
   configureCamera,
+  dragRow,
   fillFields,
   findSharedFile,
   launchApp,
   listDocuments,
   openCrm,
+  openDeck,
   openDraft,
   openLead,
   openNewQuote,
@@ -21,8 +24,10 @@ import {
   screen,
   setAirplaneMode,
   setBackendReachable,
+  shareDeck,
   submitLine,
 } from '../../helpers/phone/index.js';
+import { extractSlideTexts } from '../../helpers/pptxText.js';
 
 test('acceptance check 1: a fresh install shows only Sign-in, with no sign-up option', async () => {
   launchApp();
@@ -108,6 +113,20 @@ test('acceptance check 8: with the camera denied, Visual search explains why and
 
   expect(await screen.findByText(/needs the camera to photograph a tile/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+});
+
+test('acceptance check 9: after a drag reorders 3 products, the PPTX slides follow the new order', async () => {
+  await openDeck({ productIds: ['statuario', 'nordic', 'basalt'] });
+
+  await dragRow('Move or remove Basalt Grey', { fromIndex: 2, toIndex: 0 });
+  const { bytes } = await shareDeck('PowerPoint');
+
+  expect(impactAsync).toHaveBeenCalledTimes(2);
+  expect((await extractSlideTexts(bytes)).slice(1, -1)).toEqual([
+    expect.stringContaining('Basalt Grey'),
+    expect.stringContaining('Statuario Gold'),
+    expect.stringContaining('Nordic Ash'),
+  ]);
 });
 
 test('acceptance check 10: the Quotes list shows the offline banner in airplane mode', async () => {
