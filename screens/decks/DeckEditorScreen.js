@@ -21,8 +21,8 @@ import { useSession } from '../../hooks/useSession.js';
 import { useGetDeckQuery } from '../../store/deckApi.js';
 import { spacing } from '../../theme/index.js';
 
-// The list's pan gesture waits for vertical movement, so swiping back still works.
-const DRAG_ACTIVATION_DISTANCE = 10;
+// Above the scroll view's touch slop, so the list still scrolls when no row is held.
+const DRAG_ACTIVATION_DISTANCE = 20;
 
 function DeckEditor({ storedDeck, navigation }) {
   const { haptics } = useServices().device;
@@ -38,6 +38,7 @@ function DeckEditor({ storedDeck, navigation }) {
   const stateLabel = hasUnsavedChanges ? 'unsaved changes' : deck.priceListId && 'with prices';
 
   function dropItem({ from, to }) {
+    if (from === to) return;
     haptics.playImpact();
     editor.moveItem(deck.items[from], to);
   }
