@@ -1,10 +1,12 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
-import { onDocumentCreated } from 'firebase-functions/firestore';
+import { onDocumentCreated, onDocumentUpdated } from 'firebase-functions/firestore';
 import { onRequest } from 'firebase-functions/https';
 import { string } from 'yup';
 import { exportDeckPdf, exportDeckPptx } from './decks/exportDeck.js';
+import { getSalesFigures } from './figures/getSalesFigures.js';
+import { recordSentQuote } from './figures/recordSentQuote.js';
 import { serveMedia } from './media/serveMedia.js';
 import { cancelOrder } from './orders/cancelOrder.js';
 import { convertQuote } from './orders/convertQuote.js';
@@ -12,7 +14,7 @@ import { exportOrderPdf } from './orders/exportOrderPdf.js';
 import { assignQuoteNumber } from './quotes/assignQuoteNumber.js';
 import { exportQuotePdf } from './quotes/exportQuotePdf.js';
 import { createCallable } from './requests/createCallable.js';
-import { idSchema, reasonSchema } from './requests/schemas.js';
+import { financialYearSchema, idSchema, reasonSchema } from './requests/schemas.js';
 import { findSimilarProducts } from './search/findSimilarProducts.js';
 import { refitSearchIndex } from './search/indexing/refitSearchIndex.js';
 import { matchTile } from './search/matchTile.js';
@@ -57,10 +59,15 @@ export function createFunctions({ mediaStore }) {
       { imageBase64: string().required() },
       SEARCH_RUNTIME,
     ),
+    recordSentQuote: onDocumentUpdated(
+      { ...DEFAULT_RUNTIME, retry: true, document: 'Quote/{quoteId}' },
+      (event) => recordSentQuote(services, event.data),
+    ),
     refitSearchIndex: onDocumentCreated(
       { ...REFIT_RUNTIME, document: 'SearchRefitRequest/{refitId}' },
       (event) => refitSearchIndex(services, event.params.refitId),
     ),
+    salesFigures: createCallable(services, getSalesFigures, { fy: financialYearSchema }, DEFAULT_RUNTIME),
     serveMedia: onRequest({ ...MEDIA_RUNTIME, cors: true }, (request, response) =>
       serveMedia(services, request, response),
     ),

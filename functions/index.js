@@ -32,7 +32,9 @@ export const {
   exportQuotePdf,
   findSimilarProducts,
   matchTile,
+  recordSentQuote,
   refitSearchIndex,
+  salesFigures,
   serveMedia,
 } = createFunctions({
   mediaStore: new HttpMediaStore(getMediaStoreConfig),

@@ -15,7 +15,9 @@ export const {
   exportQuotePdf,
   findSimilarProducts,
   matchTile,
+  recordSentQuote,
   refitSearchIndex,
+  salesFigures,
   serveMedia,
 } = createFunctions({
   mediaStore: new FakeMediaStore(process.env.FAKE_MEDIA_DIRECTORY),

@@ -1,3 +1,4 @@
+import { rebuildSalesFigures } from '../../functions/figures/rebuildSalesFigures.js';
 import { seedActivities } from './seedActivities.js';
 import { seedAttachments } from './seedAttachments.js';
 import { seedCompany } from './seedCompany.js';
@@ -8,6 +9,7 @@ import { seedPriceLists } from './seedPriceLists.js';
 import { loadDemoProductInputs, seedProducts } from './seedProducts.js';
 import { seedQuotes } from './seedQuotes.js';
 import { seedRevision } from './seedRevision.js';
+import { seedSalesHistory } from './seedSalesHistory.js';
 import { seedSearchIndex } from './seedSearchIndex.js';
 import { seedTasks } from './seedTasks.js';
 import { seedUsers } from './seedUsers.js';
@@ -27,6 +29,9 @@ export async function seedDemoRecords({ onProgress, ...context }) {
   await seedQuotes(context, seededRecords);
   await seedOrders(context, seededRecords);
   await seedRevision(context, seededRecords);
+  onProgress('Saving three years of sales');
+  await seedSalesHistory(context, seededRecords);
+  await rebuildSalesFigures(context);
   onProgress('Saving activities, tasks, attachments and decks');
   await Promise.all([
     seedActivities(context, leads),

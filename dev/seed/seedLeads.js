@@ -6,7 +6,7 @@ import { writeDocuments } from './writeDocuments.js';
 
 const FIRST_PHONE_SUFFIX = 11;
 
-function buildLead({ ageDays, ...fields }, index) {
+export function buildLead({ ageDays, ...fields }, index) {
   const createdAt = getRelativeInstant(-ageDays);
   const lead = {
     company: null,

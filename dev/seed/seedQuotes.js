@@ -37,9 +37,9 @@ function buildQuoteLine(fields, product, priceList) {
   return { ...line, ...calculateLineTotals(line) };
 }
 
-/** Returns the ID of the quote's owner. */
-export async function seedQuote(firestore, demoQuote, { leads, products, priceLists }) {
-  const { id, leadId, siteName, priceListId, discountPct = '0', rootQuoteId = null } = demoQuote;
+/** Returns { quote, lines } for a demoQuote that has a number. */
+export function buildQuoteRecords(demoQuote, { leads, products, priceLists }) {
+  const { id, number, leadId, siteName, priceListId, discountPct = '0', rootQuoteId = null } = demoQuote;
   const { ownerId, name: clientName } = findRecord(leads, leadId);
   const priceList = findRecord(priceLists, priceListId);
   const lines = demoQuote.lines.map((line, index) =>
@@ -51,15 +51,9 @@ export async function seedQuote(firestore, demoQuote, { leads, products, priceLi
   );
   const { subtotal, total } = calculateQuoteTotals({ lines, discountPct });
   const createdAt = getRelativeInstant(-demoQuote.ageDays);
-  const number = await firestore.runTransaction((transaction) =>
-    allocateDocumentNumber(
-      { firestore, transaction },
-      { prefix: 'Q', instant: createdAt, timeZone: DEMO_TIME_ZONE },
-    ),
-  );
 
-  await writeDocuments(firestore, 'QuoteLine', lines);
-  await firestore.doc(`Quote/${id}`).set({
+  const quote = {
+    id,
     ...buildStatusFields(demoQuote, createdAt),
     ownerId,
     number,
@@ -75,7 +69,7 @@ export async function seedQuote(firestore, demoQuote, { leads, products, priceLi
     taxLabel: null,
     taxRatePct: null,
     lineIds: lines.map((line) => line.id),
-    previewProductIds: lines.slice(0, PREVIEW_PRODUCT_COUNT).map((line) => line.productId),
+    previewProductIds: [...new Set(lines.map((line) => line.productId))].slice(0, PREVIEW_PRODUCT_COUNT),
     version: 1,
     saveId: `${id}-save`,
     searchTokens: buildQuoteSearchTokens({ number, clientName, siteName }),
@@ -83,8 +77,22 @@ export async function seedQuote(firestore, demoQuote, { leads, products, priceLi
     pdfUrl: null,
     orderId: null,
     orderedAt: null,
-  });
-  return ownerId;
+  };
+  return { quote, lines };
+}
+
+/** Returns the ID of the quote's owner. */
+export async function seedQuote(firestore, demoQuote, seededRecords) {
+  const number = await firestore.runTransaction((transaction) =>
+    allocateDocumentNumber(
+      { firestore, transaction },
+      { prefix: 'Q', instant: getRelativeInstant(-demoQuote.ageDays), timeZone: DEMO_TIME_ZONE },
+    ),
+  );
+  const { quote, lines } = buildQuoteRecords({ ...demoQuote, number }, seededRecords);
+  await writeDocuments(firestore, 'QuoteLine', lines);
+  await writeDocuments(firestore, 'Quote', [quote]);
+  return quote.ownerId;
 }
 
 /** Saves the oldest quote first, so numbers follow creation dates. */

@@ -1,20 +1,19 @@
 import { calculateBrandTotals } from '../../domain/brandTotals.js';
-
-/** Firestore refuses an empty map key and one that matches __.*__. Removing one leading ~ restores the brand. */
-function escapeBrandKey(brand) {
-  return /^($|__|~)/.test(brand) ? `~${brand}` : brand;
-}
+import { getCalendarDate } from '../../domain/calendarDates.js';
+import { escapeBrandKey } from './brandKeys.js';
 
 function buildOrderLine({ product, ...line }) {
   const { id, code, name, brand, finish, sizeMm, thumbnailUrl } = product;
   return { ...line, product: { id, code, name, brand, finish, sizeMm, thumbnailUrl } };
 }
 
-/** lines come from verifyQuote. The order copies them, so a later product or lead edit does not change it. */
-export function buildOrderDocument({ number, quote, lines, lead, confirmedAt }) {
+/**
+ * Returns every Order field but number. lines come from verifyQuote. The order copies them, so a later product
+ * or lead edit does not change it.
+ */
+export function buildOrderDocument({ quote, lines, lead, confirmedAt, timeZone }) {
   const brandEntries = Object.entries(calculateBrandTotals({ lines, total: quote.total }));
   return {
-    number,
     status: 'confirmed',
     quoteId: quote.id,
     quoteNumber: quote.number,
@@ -34,6 +33,7 @@ export function buildOrderDocument({ number, quote, lines, lead, confirmedAt }) 
     taxRatePct: quote.taxRatePct,
     brandTotals: Object.fromEntries(brandEntries.map(([brand, amount]) => [escapeBrandKey(brand), amount])),
     confirmedAt,
+    confirmedOn: getCalendarDate(confirmedAt, timeZone),
     cancelledAt: null,
     cancellationReason: null,
     documentUrl: null,

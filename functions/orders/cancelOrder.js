@@ -1,16 +1,23 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { warn as logWarning } from 'firebase-functions/logger';
+import { calculateUpdatedFigures, writeFigures } from '../figures/figureDocuments.js';
+import { buildCancellationEntry } from '../figures/figureEntries.js';
 import { loadQuote } from '../quotes/quoteAccess.js';
 import { loadOrder, requireOrderOwner } from './orderAccess.js';
 
 /** Cancels the order at instant (a Date). An order that is already cancelled is left unchanged. */
 export async function recordCancellation({ firestore, mediaStore, caller }, { orderId, reason, instant }) {
   const obsoleteUrl = await firestore.runTransaction(async (transaction) => {
-    const order = await loadOrder({ firestore, transaction }, orderId);
+    const context = { firestore, transaction };
+    const order = await loadOrder(context, orderId);
     requireOrderOwner(caller, order);
     if (order.status === 'cancelled') return null;
 
-    const quote = await loadQuote({ firestore, transaction }, order.quoteId);
+    const quote = await loadQuote(context, order.quoteId);
+    // An order without confirmedOn is not in the figures.
+    if (order.confirmedOn) {
+      writeFigures(context, await calculateUpdatedFigures(context, buildCancellationEntry(order)));
+    }
     const rootQuoteReference = firestore.collection('Quote').doc(quote.rootQuoteId ?? quote.id);
     transaction.update(rootQuoteReference, { confirmedOrderId: FieldValue.delete() });
     transaction.update(firestore.collection('Order').doc(orderId), {

@@ -3,6 +3,8 @@ import { warn as logWarning } from 'firebase-functions/logger';
 import { getCalendarDate } from '../../domain/calendarDates.js';
 import { getQuoteStatus } from '../../domain/quoteStatus.js';
 import { loadCompanySettings } from '../company/loadCompanySettings.js';
+import { calculateUpdatedFigures, writeFigures } from '../figures/figureDocuments.js';
+import { buildOrderEntry } from '../figures/figureEntries.js';
 import { allocateDocumentNumber, COUNTER_TRANSACTION_OPTIONS } from '../numbers/allocateDocumentNumber.js';
 import { assignQuoteNumber } from '../quotes/assignQuoteNumber.js';
 import { loadQuote, requireQuoteOwner } from '../quotes/quoteAccess.js';
@@ -40,15 +42,15 @@ async function writeOrder(context, { quoteId, instant, timeZone }) {
   requireNoConfirmedOrder(rootQuote);
   const { lines } = await verifyQuote(context, quote);
   const lead = await readRecord(context, 'Lead', quote.leadId);
+  const order = buildOrderDocument({ quote, lines, lead, confirmedAt: instant, timeZone });
+  const figures = await calculateUpdatedFigures(context, buildOrderEntry(order));
   const number = await allocateDocumentNumber(context, { prefix: 'SO', instant, timeZone });
 
   const orderReference = firestore.collection('Order').doc();
   const orderId = orderReference.id;
   const quotes = firestore.collection('Quote');
-  transaction.create(
-    orderReference,
-    buildOrderDocument({ number, quote, lines, lead, confirmedAt: instant }),
-  );
+  transaction.create(orderReference, { ...order, number });
+  writeFigures(context, figures);
   transaction.update(quotes.doc(quoteId), {
     status: 'ordered',
     orderId,

@@ -3,6 +3,7 @@ import { EMULATOR_PROJECT_ID } from '../../dev/emulatorAddresses.js';
 import { connectEmulatorBackend, resetEmulatorData } from '../../dev/seed/emulatorBackend.js';
 import { writeDocuments } from '../../dev/seed/writeDocuments.js';
 import { COMPANY_SETTINGS_PATH } from '../../domain/companySettings.js';
+import { countSentQuote } from '../../functions/figures/recordSentQuote.js';
 import { buildCompanySettings, buildQuote, buildQuoteLine, buildUser } from './builders.js';
 import { TEST_BASE_PORT, TEST_MEDIA_DIRECTORY, TEST_PORTS } from './testEnvironment.js';
 
@@ -26,9 +27,25 @@ function buildAuthorizationHeaders(user) {
   return user ? { Authorization: `Bearer ${user.idToken}` } : {};
 }
 
+/** Counts each quote that was sent by an update, so that its pending trigger writes nothing after a reset. */
+async function flushSentQuotes() {
+  const { docs } = await firestore
+    .collection('Quote')
+    .where('rootQuoteId', '==', null)
+    .select('sentAt')
+    .get();
+  const sentSnapshots = docs.filter(
+    (snapshot) => snapshot.get('sentAt') && !snapshot.updateTime.isEqual(snapshot.createTime),
+  );
+  for (const snapshot of sentSnapshots) {
+    await countSentQuote({ firestore }, { quoteId: snapshot.id, sentAt: snapshot.get('sentAt') });
+  }
+}
+
 /** Deletes every account, document and media file, and clears the media store's fault. */
-export function resetBackend() {
-  return resetEmulatorData(BACKEND_OPTIONS);
+export async function resetBackend() {
+  await flushSentQuotes();
+  await resetEmulatorData(BACKEND_OPTIONS);
 }
 
 export function seedDocuments(collectionName, records) {

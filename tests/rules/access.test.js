@@ -57,6 +57,8 @@ describe.each([
   ['PriceList', buildPriceList(), ACTIVE_CALLERS, ['superAdmin']],
   ['Order', buildOrder(), ['owner', 'superAdmin'], ['superAdmin']],
   ['Counter', { id: 'Q-2026-27', lastSequenceNumber: 1 }, [], []],
+  ['SalesFigures', { id: '2026-27-Q1-INR-0', fy: '2026-27', quarter: 1 }, [], []],
+  ['SentQuote', { id: 'quote-1', ownerId: callers.owner.uid }, [], []],
   ['SearchDescriptor', { id: 'product-1', descriptorRevision: 1 }, [], []],
   ['SearchIndex', { id: 'manifest', descriptorRevision: 1 }, [], []],
   ['SearchChunk', { id: 'chunk-1', generationNumber: 1 }, [], []],

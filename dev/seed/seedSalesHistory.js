@@ -1,0 +1,81 @@
+import { addDays } from 'date-fns/addDays';
+import { getCalendarDate } from '../../domain/calendarDates.js';
+import { formatDocumentNumber, getFinancialPeriod } from '../../domain/financialYear.js';
+import { buildOrderDocument } from '../../functions/orders/buildOrderDocument.js';
+import { generateHistoryLeads, generateHistoryQuotes } from './demoSalesHistory.js';
+import { DEMO_SALESPEOPLE } from './demoSalespeople.js';
+import { DEMO_TIME_ZONE, getRelativeInstant } from './relativeDates.js';
+import { buildLead } from './seedLeads.js';
+import { buildQuoteRecords, findRecord } from './seedQuotes.js';
+import { seedUser } from './seedUsers.js';
+import { writeDocuments } from './writeDocuments.js';
+
+const PRICE_LIST_IDS = ['retail', 'dealer', 'project'];
+const APPROVAL_TO_ORDER_DAYS = 1;
+
+/** Increments sequenceNumbers (a Map by Counter ID) in memory, because a transaction per number is slow. */
+function allocateNumber(sequenceNumbers, prefix, instant) {
+  const { fy } = getFinancialPeriod(getCalendarDate(instant, DEMO_TIME_ZONE));
+  const counterId = `${prefix}-${fy}`;
+  const sequenceNumber = (sequenceNumbers.get(counterId) ?? 0) + 1;
+  sequenceNumbers.set(counterId, sequenceNumber);
+  return formatDocumentNumber({ prefix, fy, sequenceNumber });
+}
+
+/** Returns { quote, lines }, and the order of an approved demoQuote. */
+function buildSale(demoQuote, seededRecords, sequenceNumbers) {
+  const number = allocateNumber(sequenceNumbers, 'Q', getRelativeInstant(-demoQuote.ageDays));
+  const { quote, lines } = buildQuoteRecords({ ...demoQuote, number }, seededRecords);
+  if (quote.status !== 'approved') return { quote, lines };
+
+  const orderId = `${quote.id}-order`;
+  const orderedAt = addDays(quote.approvedAt, APPROVAL_TO_ORDER_DAYS);
+  const order = buildOrderDocument({
+    quote,
+    lines: lines.map((line) => ({ ...line, product: findRecord(seededRecords.products, line.productId) })),
+    lead: findRecord(seededRecords.leads, quote.leadId),
+    confirmedAt: orderedAt,
+    timeZone: DEMO_TIME_ZONE,
+  });
+  return {
+    quote: {
+      ...quote,
+      status: 'ordered',
+      orderId,
+      confirmedOrderId: orderId,
+      orderedAt,
+      updatedAt: orderedAt,
+    },
+    lines,
+    order: { ...order, id: orderId, number: allocateNumber(sequenceNumbers, 'SO', orderedAt) },
+  };
+}
+
+/** Quotes are created in their final status, so no trigger runs. Rebuild the figures afterwards. */
+export async function seedSalesHistory(context, { products, priceLists }) {
+  const { firestore } = context;
+  const { docs: counterSnapshots } = await firestore.collection('Counter').get();
+  const sequenceNumbers = new Map(
+    counterSnapshots.map((snapshot) => [snapshot.id, snapshot.get('lastSequenceNumber')]),
+  );
+  const leads = generateHistoryLeads().map(buildLead);
+  // Every list prices the products of the project list.
+  const productIds = Object.keys(findRecord(priceLists, 'project').prices);
+  const sales = generateHistoryQuotes(productIds).map((demoQuote) =>
+    buildSale(demoQuote, { leads, products, priceLists }, sequenceNumbers),
+  );
+  const orders = sales.flatMap((sale) => sale.order ?? []);
+  const wonLeadIds = new Set(orders.map((order) => order.leadId));
+  const recordsByCollection = {
+    Lead: leads.map((lead) => ({ ...lead, status: wonLeadIds.has(lead.id) ? 'won' : 'qualified' })),
+    Quote: sales.map((sale) => sale.quote),
+    QuoteLine: sales.flatMap((sale) => sale.lines),
+    Order: orders,
+    Counter: [...sequenceNumbers].map(([id, lastSequenceNumber]) => ({ id, lastSequenceNumber })),
+  };
+
+  await Promise.all([
+    ...DEMO_SALESPEOPLE.map(({ profile }) => seedUser(context, { ...profile, priceListIds: PRICE_LIST_IDS })),
+    ...Object.entries(recordsByCollection).map(([name, records]) => writeDocuments(firestore, name, records)),
+  ]);
+}

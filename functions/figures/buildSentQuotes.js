@@ -1,0 +1,40 @@
+import { getCalendarDate } from '../../domain/calendarDates.js';
+import { loadCompanySettings } from '../company/loadCompanySettings.js';
+import { readRecords } from '../readRecords.js';
+import { idSchema } from '../requests/schemas.js';
+
+/** Omits malformed IDs and missing documents, because the rules cannot validate the items of lineIds. */
+async function readRecordsById(context, collectionName, ids, fieldMask) {
+  const validIds = [...new Set(ids)].filter((id) => idSchema.isValidSync(id, { strict: true }));
+  const records = await readRecords(context, collectionName, validIds, { fieldMask });
+  return new Map(records.filter(Boolean).map((record) => [record.id, record]));
+}
+
+/** Returns the SentQuote record of each quote, from the current state of its lead and products. */
+export async function buildSentQuotes(context, quotes) {
+  const leadIds = quotes.map((quote) => quote.leadId);
+  const lineIds = quotes.flatMap((quote) => quote.lineIds);
+  const [{ timeZone }, leadsById, linesById] = await Promise.all([
+    loadCompanySettings(context),
+    readRecordsById(context, 'Lead', leadIds, ['region', 'channel']),
+    readRecordsById(context, 'QuoteLine', lineIds, ['productId']),
+  ]);
+  const productIds = [...linesById.values()].map((line) => line.productId);
+  const productsById = await readRecordsById(context, 'Product', productIds, ['brand']);
+
+  return quotes.map((quote) => {
+    const lead = leadsById.get(quote.leadId);
+    const products = quote.lineIds
+      .map((id) => productsById.get(linesById.get(id)?.productId))
+      .filter(Boolean);
+    return {
+      id: quote.id,
+      ownerId: quote.ownerId,
+      sentOn: getCalendarDate(quote.sentAt.toDate(), timeZone),
+      currency: quote.currency,
+      region: lead?.region ?? '',
+      channel: lead?.channel ?? '',
+      brands: [...new Set(products.map((product) => product.brand))],
+    };
+  });
+}

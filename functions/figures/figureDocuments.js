@@ -1,0 +1,37 @@
+import { createHash } from 'node:crypto';
+import { getFinancialPeriod } from '../../domain/financialYear.js';
+import { readRecord } from '../readRecords.js';
+import { addEntries, groupItems } from './figureRows.js';
+
+// A document sustains about one write a second. Changing SHARD_COUNT requires a rebuild.
+const SHARD_COUNT = 4;
+
+function getDocumentKey({ date, currency, executiveId }) {
+  const { fy, quarter } = getFinancialPeriod(date);
+  const shardIndex = createHash('sha256').update(executiveId).digest()[0] % SHARD_COUNT;
+  return { id: `${fy}-Q${quarter}-${currency}-${shardIndex}`, fy, quarter, currency };
+}
+
+/** Returns the SalesFigures records that hold exactly entries. */
+export function buildFigures(entries) {
+  return groupItems(entries, (entry) => getDocumentKey(entry).id).map((group) => ({
+    ...getDocumentKey(group[0]),
+    groupings: addEntries({}, group),
+  }));
+}
+
+/**
+ * Returns the stored SalesFigures record with entry added. It is separate from writeFigures because a
+ * transaction's reads must precede all of its writes.
+ */
+export async function calculateUpdatedFigures(context, entry) {
+  const documentKey = getDocumentKey(entry);
+  const figures = await readRecord(context, 'SalesFigures', documentKey.id);
+  return { ...documentKey, groupings: addEntries(figures?.groupings ?? {}, [entry]) };
+}
+
+export function writeFigures({ firestore, transaction }, { id, ...fields }) {
+  const reference = firestore.collection('SalesFigures').doc(id);
+  if (fields.groupings.days.length === 0) transaction.delete(reference);
+  else transaction.set(reference, fields);
+}

@@ -1,0 +1,51 @@
+// An entry is what one order or sent quote adds to the figures:
+// { date, currency, region, channel, executiveId, revenue, orders, quotes, brands: [{ brand, revenue }] }.
+import { sumDecimals } from '../../domain/decimal.js';
+
+/** Storing these groupings, and not every combination of dimensions, keeps a document to a few hundred rows. */
+const DIMENSIONS_BY_GROUPING = {
+  days: ['date'],
+  regions: ['region'],
+  brands: ['brand'],
+  channels: ['channel'],
+  channelBrands: ['channel', 'brand'],
+  executives: ['executiveId'],
+};
+
+/** Returns an array of the items for each distinct getKey(item). */
+export function groupItems(items, getKey) {
+  const itemsByKey = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    if (!itemsByKey.has(key)) itemsByKey.set(key, []);
+    itemsByKey.get(key).push(item);
+  }
+  return [...itemsByKey.values()];
+}
+
+export function sumTotals(rows) {
+  return {
+    revenue: sumDecimals(rows.map((row) => row.revenue)).toFixed(2),
+    orders: rows.reduce((sum, row) => sum + row.orders, 0),
+    quotes: rows.reduce((sum, row) => sum + row.quotes, 0),
+  };
+}
+
+/** Returns one row per combination of dimensions, omitting a row that cancellations reduced to zero. */
+function mergeRows(rows, dimensions) {
+  const getDimensionEntries = (row) => dimensions.map((dimension) => [dimension, row[dimension]]);
+  return groupItems(rows, (row) => JSON.stringify(getDimensionEntries(row)))
+    .map((group) => ({ ...Object.fromEntries(getDimensionEntries(group[0])), ...sumTotals(group) }))
+    .filter((row) => row.orders !== 0 || row.quotes !== 0);
+}
+
+/** Returns groupings (rows by grouping name; {} for none) with entries added. */
+export function addEntries(groupings, entries) {
+  const brandEntries = entries.flatMap((entry) => entry.brands.map((share) => ({ ...entry, ...share })));
+  return Object.fromEntries(
+    Object.entries(DIMENSIONS_BY_GROUPING).map(([name, dimensions]) => {
+      const addedRows = dimensions.includes('brand') ? brandEntries : entries;
+      return [name, mergeRows([...(groupings[name] ?? []), ...addedRows], dimensions)];
+    }),
+  );
+}

@@ -1,0 +1,53 @@
+import { HttpsError } from 'firebase-functions/https';
+import { getCalendarDate } from '../../domain/calendarDates.js';
+import { buildFinancialYear, getFinancialPeriod } from '../../domain/financialYear.js';
+import { canViewDashboard } from '../../domain/roles.js';
+import { loadCompanySettings } from '../company/loadCompanySettings.js';
+import { readRecords } from '../readRecords.js';
+import { listRows, summariseFigures } from './summariseFigures.js';
+
+function listFinancialYears(currentFy, earliestFy = currentFy) {
+  const startYear = parseInt(currentFy, 10);
+  const yearCount = Math.max(1, startYear - parseInt(earliestFy, 10) + 1);
+  return Array.from({ length: yearCount }, (_, index) => buildFinancialYear(startYear - index));
+}
+
+async function queryFigures(query) {
+  const { docs } = await query.get();
+  return docs.map((snapshot) => snapshot.data());
+}
+
+async function loadUserNames(context, records) {
+  const userIds = new Set(listRows(records, 'executives').map((row) => row.executiveId));
+  const users = await readRecords(context, 'User', [...userIds], { fieldMask: ['name'] });
+  return new Map(users.filter(Boolean).map(({ id, name }) => [id, name]));
+}
+
+/** instant (a Date) sets the current financial year and the cutoff date of comparableQuarters. */
+export async function loadSalesFigures(context, { fy, instant }) {
+  const collection = context.firestore.collection('SalesFigures');
+  const previousFy = buildFinancialYear(parseInt(fy, 10) - 1);
+  const [{ timeZone }, records, previousRecords, [earliestRecord]] = await Promise.all([
+    loadCompanySettings(context),
+    queryFigures(collection.where('fy', '==', fy)),
+    queryFigures(
+      collection.where('fy', '==', previousFy).select('fy', 'quarter', 'currency', 'groupings.days'),
+    ),
+    queryFigures(collection.orderBy('fy').limit(1).select('fy')),
+  ]);
+  const currentDate = getCalendarDate(instant, timeZone);
+  const userNamesById = await loadUserNames(context, records);
+  return {
+    financialYears: listFinancialYears(getFinancialPeriod(currentDate).fy, earliestRecord?.fy),
+    currencies: summariseFigures([...records, ...previousRecords], { fy, currentDate, userNamesById }),
+  };
+}
+
+export function getSalesFigures(context, { fy }) {
+  if (!canViewDashboard(context.caller)) {
+    throw new HttpsError('permission-denied', `Role ${context.caller.role} cannot read SalesFigures`, {
+      userMessage: 'Only partners and super admins can see the dashboard.',
+    });
+  }
+  return loadSalesFigures(context, { fy, instant: new Date() });
+}

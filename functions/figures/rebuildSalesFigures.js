@@ -1,0 +1,96 @@
+import { isDeepStrictEqual } from 'node:util';
+import { getCalendarDate } from '../../domain/calendarDates.js';
+import { loadCompanySettings } from '../company/loadCompanySettings.js';
+import { readRecords } from '../readRecords.js';
+import { buildSentQuotes } from './buildSentQuotes.js';
+import { buildFigures, writeFigures } from './figureDocuments.js';
+import { buildOrderEntry, buildSentQuoteEntry, ORDER_ENTRY_FIELDS } from './figureEntries.js';
+
+const PAGE_SIZE = 2000;
+const MAX_ATTEMPTS = 3;
+
+/** Returns the concatenated results of mapPage(records) for each page of query. */
+async function mapPages(query, mapPage) {
+  const results = [];
+  const pageQuery = query.limit(PAGE_SIZE);
+  let { docs } = await pageQuery.get();
+  while (docs.length > 0) {
+    results.push(...(await mapPage(docs.map((snapshot) => ({ ...snapshot.data(), id: snapshot.id })))));
+    ({ docs } = await pageQuery.startAfter(docs.at(-1)).get());
+  }
+  return results;
+}
+
+/** Returns orders, after storing confirmedOn in those that lack it. */
+async function ensureConfirmationDates({ firestore }, orders) {
+  const { timeZone } = await loadCompanySettings({ firestore });
+  const batch = firestore.batch();
+  const datedOrders = orders.map((order) => {
+    if (order.confirmedOn) return order;
+    const confirmedOn = getCalendarDate(order.confirmedAt.toDate(), timeZone);
+    batch.update(firestore.collection('Order').doc(order.id), { confirmedOn });
+    return { ...order, confirmedOn };
+  });
+  await batch.commit();
+  return datedOrders;
+}
+
+/** Returns the SentQuote record of each sent quote in rootQuotes, after creating the missing ones. */
+function ensureSentQuotes({ firestore }, rootQuotes) {
+  const quotes = rootQuotes.filter((quote) => quote.sentAt);
+  const quoteIds = quotes.map((quote) => quote.id);
+  return firestore.runTransaction(async (transaction) => {
+    const storedRecords = await readRecords({ firestore, transaction }, 'SentQuote', quoteIds);
+    const unrecordedQuotes = quotes.filter((_, index) => !storedRecords[index]);
+    const newRecords = await buildSentQuotes({ firestore }, unrecordedQuotes);
+    for (const { id, ...fields } of newRecords) {
+      transaction.create(firestore.collection('SentQuote').doc(id), fields);
+    }
+    return [...storedRecords.filter(Boolean), ...newRecords];
+  });
+}
+
+function listVersions({ docs }) {
+  return docs.map(({ id, updateTime }) => `${id}@${updateTime.valueOf()}`);
+}
+
+/** Returns null, and leaves SalesFigures unchanged, if a sale changed them during the scan. */
+async function attemptRebuild({ firestore }) {
+  const figuresQuery = firestore.collection('SalesFigures').select();
+  const ordersQuery = firestore
+    .collection('Order')
+    .where('status', '==', 'confirmed')
+    .select('confirmedAt', ...ORDER_ENTRY_FIELDS);
+  const quotesQuery = firestore
+    .collection('Quote')
+    .where('rootQuoteId', '==', null)
+    .select('ownerId', 'leadId', 'lineIds', 'currency', 'sentAt');
+
+  const initialVersions = listVersions(await figuresQuery.get());
+  const orders = await mapPages(ordersQuery, (page) => ensureConfirmationDates({ firestore }, page));
+  const sentQuotes = await mapPages(quotesQuery, (page) => ensureSentQuotes({ firestore }, page));
+  const records = buildFigures([...orders.map(buildOrderEntry), ...sentQuotes.map(buildSentQuoteEntry)]);
+
+  return firestore.runTransaction(async (transaction) => {
+    const storedFigures = await transaction.get(figuresQuery);
+    if (!isDeepStrictEqual(listVersions(storedFigures), initialVersions)) return null;
+
+    const obsoleteSnapshots = storedFigures.docs.filter(
+      ({ id }) => !records.some((record) => record.id === id),
+    );
+    for (const snapshot of obsoleteSnapshots) transaction.delete(snapshot.ref);
+    for (const record of records) writeFigures({ firestore, transaction }, record);
+    return { orderCount: orders.length, quoteCount: sentQuotes.length };
+  });
+}
+
+/** Atomically replaces SalesFigures with the totals of all quotes and orders. Returns { orderCount, quoteCount }. */
+export async function rebuildSalesFigures(context) {
+  for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPTS; attemptIndex += 1) {
+    const counts = await attemptRebuild(context);
+    if (counts) return counts;
+  }
+  throw new Error(
+    `SalesFigures changed during each of ${MAX_ATTEMPTS} attempts; rerun at a lower write rate`,
+  );
+}

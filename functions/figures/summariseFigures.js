@@ -1,0 +1,73 @@
+import { sumDecimals } from '../../domain/decimal.js';
+import { groupItems, sumTotals } from './figureRows.js';
+
+const QUARTERS = [1, 2, 3, 4];
+
+/** Returns the rows of groupingName in every SalesFigures record, each with its quarter. */
+export function listRows(records, groupingName) {
+  return records.flatMap(({ quarter, groupings }) =>
+    groupings[groupingName].map((row) => ({ ...row, quarter })),
+  );
+}
+
+function sumByQuarter(rows) {
+  return QUARTERS.map((quarter) => sumTotals(rows.filter((row) => row.quarter === quarter)));
+}
+
+function sumRevenue({ quarters }) {
+  return sumDecimals(quarters.map((totals) => totals.revenue));
+}
+
+/** Returns { key, label, quarters } per value of dimension, highest revenue first. */
+function buildPanel(rows, dimension, getLabel = (key) => key) {
+  return groupItems(rows, (row) => row[dimension])
+    .map((group) => {
+      const key = group[0][dimension];
+      return { key, label: getLabel(key), quarters: sumByQuarter(group) };
+    })
+    .sort(
+      (first, second) =>
+        sumRevenue(second).comparedTo(sumRevenue(first)) || (first.key < second.key ? -1 : 1),
+    );
+}
+
+function summariseCurrency(records, { fy, currentDate, userNamesById }) {
+  const yearRecords = records.filter((record) => record.fy === fy);
+  const previousRecords = records.filter((record) => record.fy !== fy);
+  const previousDays = listRows(previousRecords, 'days');
+  const channelBrands = listRows(yearRecords, 'channelBrands');
+  // For a completed fy, cutoffDate is later than every date in previousDays.
+  const cutoffDate = currentDate.replace(/^\d{4}/, (year) => Number(year) - 1);
+
+  return {
+    currency: records[0].currency,
+    quarters: sumByQuarter(listRows(yearRecords, 'days')),
+    previousQuarters: sumByQuarter(previousDays),
+    comparableQuarters: sumByQuarter(previousDays.filter((row) => row.date <= cutoffDate)),
+    regions: buildPanel(listRows(yearRecords, 'regions'), 'region'),
+    brands: buildPanel(listRows(yearRecords, 'brands'), 'brand'),
+    channels: buildPanel(listRows(yearRecords, 'channels'), 'channel').map((channelRow) => {
+      const brandRows = channelBrands.filter((row) => row.channel === channelRow.key);
+      return { ...channelRow, brands: buildPanel(brandRows, 'brand') };
+    }),
+    executives: buildPanel(
+      listRows(yearRecords, 'executives'),
+      'executiveId',
+      (id) => userNamesById.get(id) ?? '',
+    ),
+  };
+}
+
+/**
+ * Returns one summary per currency, highest order count first. records are the SalesFigures of options.fy and
+ * of the year before.
+ */
+export function summariseFigures(records, options) {
+  const countOrders = (summary) => sumTotals(summary.quarters).orders;
+  return groupItems(records, (record) => record.currency)
+    .map((group) => summariseCurrency(group, options))
+    .sort(
+      (first, second) =>
+        countOrders(second) - countOrders(first) || first.currency.localeCompare(second.currency),
+    );
+}
