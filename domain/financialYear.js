@@ -7,6 +7,10 @@ export function buildFinancialYear(startYear) {
   return `${startYear}-${String(startYear + 1).slice(-2)}`;
 }
 
+export function formatFinancialYear(fy) {
+  return `FY ${fy.replace('-', '–')}`;
+}
+
 /** Returns { fy, quarter } for a calendar date. Quarter 1 is April to June. */
 export function getFinancialPeriod(calendarDate) {
   const shiftedDate = subQuarters(parseISO(calendarDate), 1);

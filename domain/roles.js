@@ -17,3 +17,7 @@ export function isSuperAdmin(user) {
 export function getReadableOwnerId(user) {
   return isSuperAdmin(user) ? null : user.id;
 }
+
+export function canViewDashboard(user) {
+  return user.role === 'partner' || isSuperAdmin(user);
+}

@@ -1,12 +1,15 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { FloatingTabBar } from '../components/ui/index.js';
+import { canViewDashboard } from '../domain/roles.js';
 import { useDueTaskCount } from '../hooks/useDueTaskCount.js';
+import { useSession } from '../hooks/useSession.js';
 import { useTaskReminders } from '../hooks/useTaskReminders.js';
-import { CatalogueStack, CrmStack, MoreStack, QuotesStack } from './tabStacks.js';
+import { CatalogueStack, CrmStack, DashboardStack, MoreStack, QuotesStack } from './tabStacks.js';
 
 const Tab = createBottomTabNavigator();
 
 export function TabNavigator() {
+  const { user } = useSession();
   const dueTaskCount = useDueTaskCount();
   useTaskReminders();
 
@@ -27,6 +30,13 @@ export function TabNavigator() {
         component={CrmStack}
         options={{ title: 'CRM', tabBarIconName: 'users', tabBarBadge: dueTaskCount }}
       />
+      {canViewDashboard(user) && (
+        <Tab.Screen
+          name="DashboardTab"
+          component={DashboardStack}
+          options={{ title: 'Dashboard', tabBarIconName: 'bar-chart-2' }}
+        />
+      )}
       <Tab.Screen
         name="MoreTab"
         component={MoreStack}

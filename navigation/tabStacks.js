@@ -8,6 +8,7 @@ import { CrmScreen } from '../screens/crm/CrmScreen.js';
 import { LeadDetailScreen } from '../screens/crm/LeadDetailScreen.js';
 import { LeadFormScreen } from '../screens/crm/LeadFormScreen.js';
 import { TasksScreen } from '../screens/crm/TasksScreen.js';
+import { DashboardScreen } from '../screens/dashboard/DashboardScreen.js';
 import { DeckEditorScreen } from '../screens/decks/DeckEditorScreen.js';
 import { DecksScreen } from '../screens/decks/DecksScreen.js';
 import { OrderDetailScreen } from '../screens/orders/OrderDetailScreen.js';
@@ -56,4 +57,5 @@ export const CatalogueStack = createTabStack({
 });
 export const QuotesStack = createTabStack({ Quotes: QuotesScreen });
 export const CrmStack = createTabStack({ Crm: CrmScreen });
+export const DashboardStack = createTabStack({ Dashboard: DashboardScreen });
 export const MoreStack = createTabStack({ More: MoreScreen, Orders: OrdersScreen });

@@ -4,6 +4,7 @@ import { createAttachmentService } from './attachmentService.js';
 import { createBackend } from './backend.js';
 import { createCatalogueService } from './catalogueService.js';
 import { createConnectionService } from './connectionService.js';
+import { createDashboardService } from './dashboardService.js';
 import { createDeckService } from './deckService.js';
 import { createLeadService } from './leadService.js';
 import { createMediaStore } from './mediaStore.js';
@@ -26,6 +27,7 @@ export function createServices({ firebase, functionsOrigin, device, timeouts }) 
     attachments,
     catalogue: createCatalogueService(backend),
     connection: createConnectionService(backend),
+    dashboard: createDashboardService(backend),
     decks: createDeckService(backend),
     leads: createLeadService(backend),
     mediaStore,

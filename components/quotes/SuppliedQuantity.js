@@ -2,8 +2,7 @@ import { AREA_UNIT_LABELS, convertAreaFromM2 } from '../../domain/area.js';
 import { formatNumber } from '../../domain/formatting.js';
 import { calculateBoxCount, calculateSuppliedQuantity } from '../../domain/pricing.js';
 import { useSession } from '../../hooks/useSession.js';
-import { createThemedStyles, radii, spacing } from '../../theme/index.js';
-import { Column, Row, SecondaryText, Text } from '../ui/index.js';
+import { Column, InsetCard, Row, SecondaryText, Text } from '../ui/index.js';
 
 function Figure({ value, label }) {
   const { locale } = useSession().company;
@@ -21,22 +20,19 @@ function Figure({ value, label }) {
 
 /** The boxes, pieces and area that line needs. Shows dashes while line is null. */
 export function SuppliedQuantity({ line, areaUnit }) {
-  const styles = useStyles();
   const boxes = line && calculateBoxCount(line);
   const quantity = line && calculateSuppliedQuantity({ ...line, boxes });
 
   return (
-    <Row gap="xs" align="flex-start" style={styles.panel}>
-      <Figure value={boxes} label={boxes === 1 ? 'box' : 'boxes'} />
-      <Figure value={quantity && quantity.pieceCount} label="pieces" />
-      <Figure
-        value={quantity && convertAreaFromM2(quantity.suppliedAreaM2, areaUnit)}
-        label={`${AREA_UNIT_LABELS[areaUnit]} supplied`}
-      />
-    </Row>
+    <InsetCard>
+      <Row gap="xs" align="flex-start">
+        <Figure value={boxes} label={boxes === 1 ? 'box' : 'boxes'} />
+        <Figure value={quantity && quantity.pieceCount} label="pieces" />
+        <Figure
+          value={quantity && convertAreaFromM2(quantity.suppliedAreaM2, areaUnit)}
+          label={`${AREA_UNIT_LABELS[areaUnit]} supplied`}
+        />
+      </Row>
+    </InsetCard>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  panel: { padding: spacing.md, borderRadius: radii.lg, backgroundColor: colors.background },
-}));

@@ -10,6 +10,11 @@ export function Card({ gap = 'md', style, ...containerProps }) {
   return <Container style={[styles.card, { gap: spacing[gap] }, style]} {...containerProps} />;
 }
 
+/** A recessed block inside a card or a sheet. */
+export function InsetCard({ children }) {
+  return <View style={useStyles().insetCard}>{children}</View>;
+}
+
 export function Divider() {
   return <View style={useStyles().divider} />;
 }
@@ -36,6 +41,12 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.lg,
     backgroundColor: colors.card,
     boxShadow: shadows.card,
+  },
+  insetCard: {
+    padding: spacing.md,
+    gap: spacing.md,
+    borderRadius: radii.lg,
+    backgroundColor: colors.background,
   },
   listCard: { paddingVertical: spacing.xs },
   divider: { height: 1, backgroundColor: colors.border },

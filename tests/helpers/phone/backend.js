@@ -11,6 +11,7 @@ import { TEST_PORTS } from '../testEnvironment.js';
 
 export * from '../backend.js';
 export * from '../images.js';
+export { seedSalesFigures } from '../salesFigures.js';
 export * from './imageCodec.js';
 
 /** Stores the builders' attachment and its file. Returns the record. */

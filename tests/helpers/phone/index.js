@@ -4,6 +4,7 @@ export { closeApp, launchApp, renderApp, restartApp } from './app.js';
 export * from './backend.js';
 export { configureCamera } from './camera.js';
 export * from './crm.js';
+export * from './dashboard.js';
 export { pickDate } from './datePicker.js';
 export * from './decks.js';
 export { dragRow } from './dragGesture.js';

@@ -12,6 +12,7 @@ import {
   listDocuments,
   openCrm,
   openDeck,
+  openDashboard,
   openDraft,
   openLead,
   openNewQuote,
@@ -19,7 +20,9 @@ import {
   pickDocument,
   pickedDirectory,
   pressButton,
+  pressElement,
   pressTab,
+  PREVIOUS_YEAR_LABEL,
   renderApp,
   screen,
   setAirplaneMode,
@@ -37,6 +40,18 @@ test('acceptance check 1: a fresh install shows only Sign-in, with no sign-up op
   expect(buttonLabels).toEqual(['Show password', 'Sign in', 'Forgot password']);
   expect(screen.queryByRole('tab')).not.toBeOnTheScreen();
   expect(screen.queryByText(/sign.?up|register|create/i)).not.toBeOnTheScreen();
+});
+
+test('acceptance check 2: an executive has no Dashboard tab', async () => {
+  await renderApp({ role: 'executive' });
+
+  expect(screen.queryByRole('tab', { name: 'Dashboard' })).not.toBeOnTheScreen();
+});
+
+test('acceptance check 2: a partner has the Dashboard tab', async () => {
+  await renderApp({ role: 'partner' });
+
+  expect(screen.getByRole('tab', { name: 'Dashboard' })).toBeOnTheScreen();
 });
 
 test('acceptance check 3: an empty CRM shows "Add your first lead", and an added lead is listed', async () => {
@@ -140,6 +155,27 @@ test('acceptance check 10: the Quotes list shows the offline banner in airplane 
 
   expect(await screen.findByText('Offline — reconnect to continue')).toBeOnTheScreen();
   expect(screen.getByText('Your quotations', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+test('acceptance check 11: switching the financial year updates the KPI cards and the pulse', async () => {
+  await openDashboard([{ total: '500000.00' }, { total: '400000.00', yearOffset: -1 }]);
+  await screen.findByLabelText('Revenue ₹5 L, up 25% on last year');
+
+  await pressButton(/^FY /);
+  await pressElement('radio', PREVIOUS_YEAR_LABEL);
+
+  expect(await screen.findByLabelText('Revenue ₹4 L')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Q1: ₹4 L, last year ₹0')).toBeOnTheScreen();
+});
+
+test('acceptance check 11: the Channel panel shows the brand-split card', async () => {
+  await openDashboard([{ total: '400.00', brandTotals: { Aurelia: '300.00', Stonara: '100.00' } }]);
+
+  await pressButton('Channel');
+
+  await screen.findByRole('button', { name: 'Close' });
+  expect(screen.getByText('Brand split · Architect')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Aurelia 75%')).toBeOnTheScreen();
 });
 
 test('acceptance check 12: a 25 MB attachment is rejected with a size message', async () => {

@@ -1,0 +1,19 @@
+export function formatWholePercent(percentage) {
+  return `${Math.round(percentage)}%`;
+}
+
+/** Returns { name, label, text } for each KPI. period is the dashboard's, with its formatters. */
+export function describeKpis(kpis, period) {
+  const describeKpi = (name, label, formatValue) => ({
+    name,
+    label,
+    text: kpis[name] === null ? '—' : formatValue(kpis[name]),
+  });
+
+  return [
+    describeKpi('revenue', 'Revenue', period.formatAmount),
+    describeKpi('orders', 'Orders', period.formatInteger),
+    describeKpi('averageOrderValue', 'Average order', period.formatAmount),
+    describeKpi('conversionPct', 'Conversion', formatWholePercent),
+  ];
+}

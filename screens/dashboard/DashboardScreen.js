@@ -1,0 +1,108 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BreakdownPanels, NoSalesState } from '../../components/dashboard/BreakdownPanels.js';
+import { KpiTiles } from '../../components/dashboard/KpiTiles.js';
+import { QuarterlyPulseCard } from '../../components/dashboard/QuarterlyPulseCard.js';
+import {
+  BrandHeader,
+  Column,
+  ListItem,
+  OptionSheet,
+  QueryBoundary,
+  RefreshErrorNotice,
+  ScrollContent,
+  SegmentedControl,
+  useOpenSheet,
+  useRefreshControl,
+  useTabBarClearance,
+} from '../../components/ui/index.js';
+import { formatCompactAmount } from '../../domain/compactAmounts.js';
+import { formatFinancialYear, getFinancialPeriod } from '../../domain/financialYear.js';
+import { formatNumber } from '../../domain/formatting.js';
+import { useSession } from '../../hooks/useSession.js';
+import { useGetSalesFiguresQuery } from '../../store/dashboardApi.js';
+import { spacing, useTheme } from '../../theme/index.js';
+
+function buildPeriod({ fy, quarter, currency, locale }) {
+  return {
+    quarter,
+    label: quarter === null ? formatFinancialYear(fy) : `Q${quarter} of ${formatFinancialYear(fy)}`,
+    formatAmount: (amount) => formatCompactAmount(amount, currency, locale),
+    formatInteger: (count) => formatNumber(count, locale),
+  };
+}
+
+export function DashboardScreen() {
+  const openSheet = useOpenSheet();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const paddingBottom = useTabBarClearance();
+  const { company, currentDate } = useSession();
+  const [{ fy, quarter }, setSelection] = useState({ fy: getFinancialPeriod(currentDate).fy, quarter: null });
+  const [selectedCurrency, setSelectedCurrency] = useState(null);
+  const figuresQuery = useGetSalesFiguresQuery(fy);
+  const refreshControl = useRefreshControl(figuresQuery.refetch);
+  const currencies = figuresQuery.currentData?.currencies ?? [];
+  const figures = currencies.find(({ currency }) => currency === selectedCurrency) ?? currencies[0];
+  const period = buildPeriod({ fy, quarter, currency: figures?.currency, locale: company.locale });
+
+  async function changeYear() {
+    const years = figuresQuery.data?.financialYears ?? [fy];
+    const options = years.map((value) => ({ value, label: formatFinancialYear(value) }));
+    const chosenYear = await openSheet(OptionSheet, { title: 'Financial year', options, selectedValue: fy });
+    if (chosenYear) setSelection({ fy: chosenYear, quarter: null });
+  }
+
+  const renderFigures = () => (
+    <Column gap="md">
+      {currencies.length > 1 && (
+        <SegmentedControl
+          label="Currency"
+          labelsByValue={Object.fromEntries(currencies.map(({ currency }) => [currency, currency]))}
+          value={figures.currency}
+          onChange={setSelectedCurrency}
+        />
+      )}
+      <QuarterlyPulseCard
+        figures={figures}
+        period={period}
+        onSelectQuarter={(chosenQuarter) => setSelection({ fy, quarter: chosenQuarter })}
+      />
+      <BreakdownPanels figures={figures} period={period} />
+    </Column>
+  );
+
+  return (
+    <Column fill>
+      {/* The header scrolls, because with its tiles it would fill half of a small phone. */}
+      <ScrollContent
+        isFullBleed
+        refreshControl={refreshControl}
+        contentStyle={{ gap: spacing.md, paddingBottom }}
+      >
+        <BrandHeader
+          title="Dashboard"
+          subtitle={quarter === null ? 'Against last year' : `Q${quarter} against last year`}
+          action={{ label: formatFinancialYear(fy), icon: 'calendar', onPress: changeYear }}
+        >
+          {figures && <KpiTiles figures={figures} period={period} />}
+        </BrandHeader>
+        <RefreshErrorNotice query={figuresQuery} />
+        <ListItem gap="none">
+          <QueryBoundary query={figuresQuery}>
+            {() => (figures ? renderFigures() : <NoSalesState period={period} />)}
+          </QueryBoundary>
+        </ListItem>
+      </ScrollContent>
+      <View
+        style={{
+          position: 'absolute',
+          width: '100%',
+          height: insets.top,
+          backgroundColor: colors.headerGradient[0],
+        }}
+      />
+    </Column>
+  );
+}

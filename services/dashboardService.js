@@ -1,0 +1,3 @@
+export function createDashboardService({ callFunction }) {
+  return { getSalesFigures: (fy) => callFunction('salesFigures', { fy }) };
+}
