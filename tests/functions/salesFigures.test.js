@@ -1,0 +1,97 @@
+import { loadSalesFigures } from '../../functions/figures/getSalesFigures.js';
+import { callFunction, firestore, seedUser } from '../helpers/backend.js';
+import { buildOrder, buildProduct, buildQuoteLine } from '../helpers/builders.js';
+import { seedQuotePrerequisites } from '../helpers/quoteExport.js';
+import { seedSalesFigures } from '../helpers/salesFigures.js';
+
+const confirmedAt = new Date('2026-06-15T06:00:00Z');
+let executive;
+
+beforeEach(async () => {
+  executive = await seedQuotePrerequisites();
+});
+
+function loadYear(fy = '2026-27', instant = confirmedAt) {
+  return loadSalesFigures({ firestore }, { fy, instant });
+}
+
+test('splits an order between two brands and counts it once', async () => {
+  const lines = ['Aurelia', 'Basalt'].map((brand) =>
+    buildQuoteLine({ areaM2: '1', unitPrice: '1000.05', product: buildProduct({ brand }) }),
+  );
+  await seedSalesFigures([buildOrder({ lines, discountPct: '10', confirmedAt })]);
+
+  const [figures] = (await loadYear()).currencies;
+
+  expect(figures.quarters[0]).toEqual({ revenue: '1800.09', orders: 1, quotes: 0 });
+  expect(figures.brands.map((row) => row.quarters[0].revenue)).toEqual(['900.05', '900.04']);
+  expect(figures.executives).toMatchObject([{ key: 'user-1', label: 'Asha Mehta' }]);
+});
+
+test('totals each currency separately, highest order count first', async () => {
+  await seedSalesFigures([
+    buildOrder({ confirmedAt, total: '50000.00' }),
+    buildOrder({ confirmedAt, id: 'order-2', currency: 'USD', total: '400.00' }),
+    buildOrder({ confirmedAt, id: 'order-3', currency: 'USD', total: '200.00' }),
+  ]);
+
+  const { currencies } = await loadYear();
+
+  expect(currencies.map(({ currency, quarters }) => [currency, quarters[0].revenue])).toEqual([
+    ['USD', '600.00'],
+    ['INR', '50000.00'],
+  ]);
+});
+
+test('assigns an order to its quarter in the company time zone', async () => {
+  await seedSalesFigures([buildOrder({ confirmedAt: new Date('2027-03-31T19:00:00Z') })]);
+
+  const [figures] = (await loadYear('2027-28')).currencies;
+
+  expect(figures.quarters.map((totals) => totals.orders)).toEqual([1, 0, 0, 0]);
+  expect((await loadYear('2026-27')).currencies).toEqual([]);
+});
+
+test.each([
+  ['2026-06-15T06:00:00Z', 1, ['2026-27', '2025-26']],
+  ['2027-04-01T06:00:00Z', 2, ['2027-28', '2026-27', '2025-26']],
+])('at %s, compares FY 2026-27 with %i previous orders', async (instant, expectedCount, expectedYears) => {
+  await seedSalesFigures([
+    buildOrder({ confirmedAt: new Date('2025-06-15T18:29:00Z') }),
+    buildOrder({ confirmedAt: new Date('2025-06-15T18:30:00Z'), id: 'order-2' }),
+  ]);
+
+  const { financialYears, currencies } = await loadYear('2026-27', new Date(instant));
+
+  expect(financialYears).toEqual(expectedYears);
+  expect(currencies[0].previousQuarters[0].orders).toBe(2);
+  expect(currencies[0].comparableQuarters[0].orders).toBe(expectedCount);
+});
+
+test('deletes figures that have no confirmed order in a rebuild', async () => {
+  await seedSalesFigures([buildOrder({ confirmedAt })]);
+
+  await seedSalesFigures([buildOrder({ confirmedAt, status: 'cancelled' })]);
+
+  expect(await loadYear()).toEqual({ financialYears: ['2026-27'], currencies: [] });
+});
+
+test.each(['partner', 'super_admin'])('allows role %s', async (role) => {
+  const user = await seedUser({ id: 'user-2', role });
+
+  expect(await callFunction('salesFigures', { fy: '2026-27' }, user)).toMatchObject({ currencies: [] });
+});
+
+test('denies an executive', async () => {
+  await expect(callFunction('salesFigures', { fy: '2026-27' }, executive)).rejects.toMatchObject({
+    code: 'permission-denied',
+  });
+});
+
+test.each(['2026-28', '2026', undefined])('rejects fy %s', async (fy) => {
+  const partner = await seedUser({ id: 'user-2', role: 'partner' });
+
+  await expect(callFunction('salesFigures', { fy }, partner)).rejects.toMatchObject({
+    code: 'invalid-argument',
+  });
+});

@@ -1,0 +1,102 @@
+import * as fc from 'fast-check';
+import { Timestamp } from 'firebase-admin/firestore';
+import { sumDecimals } from '../../domain/decimal.js';
+import { buildFigures } from '../../functions/figures/figureDocuments.js';
+import { buildOrderEntry } from '../../functions/figures/figureEntries.js';
+import { loadSalesFigures } from '../../functions/figures/getSalesFigures.js';
+import { rebuildSalesFigures } from '../../functions/figures/rebuildSalesFigures.js';
+import { countSentQuote } from '../../functions/figures/recordSentQuote.js';
+import { summariseFigures } from '../../functions/figures/summariseFigures.js';
+import { cancelOrder } from '../../functions/orders/cancelOrder.js';
+import { confirmOrder } from '../../functions/orders/convertQuote.js';
+import { firestore, mediaStore, seedDocuments, seedQuote } from '../helpers/backend.js';
+import { buildLead, buildOrder, buildProduct, buildQuoteLine } from '../helpers/builders.js';
+import { seedQuotePrerequisites } from '../helpers/quoteExport.js';
+
+const LABELS = ['', 'West', '__proto__', '~West', 'a/b.c', 'पश्चिम'];
+const PRODUCTS = LABELS.map((brand, index) => buildProduct({ id: `product-${index}`, brand }));
+
+const lineArbitrary = fc.record({
+  product: fc.constantFrom(...PRODUCTS),
+  unitPrice: fc.integer({ min: 1, max: 999_999_999 }).map((minorUnits) => (minorUnits / 100).toFixed(2)),
+});
+const SALE_ARBITRARIES = {
+  ownerId: fc.constantFrom('user-1', 'user-2', 'user-3'),
+  region: fc.constantFrom(...LABELS),
+  channel: fc.constantFrom(...LABELS),
+  discountPct: fc.constantFrom('0', '10', '12.37'),
+  lines: fc.array(lineArbitrary.map(buildQuoteLine), { minLength: 1, maxLength: 4 }),
+};
+
+function sumRevenue(rows) {
+  return sumDecimals(rows.flatMap((row) => row.quarters.map((totals) => totals.revenue))).toFixed(2);
+}
+
+async function recordSale({ ownerId, region, channel, lines, instant, outcome, ...quoteFields }, quoteId) {
+  const context = { firestore, mediaStore, caller: { id: ownerId } };
+  await seedDocuments('Lead', [buildLead({ ownerId, region, channel })]);
+  await seedQuote({
+    ...quoteFields,
+    id: quoteId,
+    ownerId,
+    number: 'Q-2627-0001',
+    status: 'approved',
+    sentAt: instant,
+    lines: lines.map(({ product, unitPrice }, index) =>
+      buildQuoteLine({ id: `${quoteId}-${index}`, quoteId, ownerId, productId: product.id, unitPrice }),
+    ),
+  });
+  await countSentQuote(context, { quoteId, sentAt: Timestamp.fromDate(instant) });
+  if (outcome === 'sent') return;
+  const orderId = await confirmOrder(context, { quoteId, instant });
+  if (outcome === 'cancelled') await cancelOrder(context, { orderId, reason: 'Postponed' });
+}
+
+test('sums the quarters and every panel exactly to the total of the orders', () => {
+  const confirmedOn = fc.constantFrom('2026-04-01', '2026-09-30', '2026-10-01', '2027-03-31');
+  const orderArbitrary = fc.record({ ...SALE_ARBITRARIES, confirmedOn }).map(buildOrder);
+  const options = { fy: '2026-27', currentDate: '2027-03-31', userNamesById: new Map() };
+
+  fc.assert(
+    fc.property(fc.array(orderArbitrary, { minLength: 1, maxLength: 30 }), (orders) => {
+      const [figures] = summariseFigures(buildFigures(orders.map(buildOrderEntry)), options);
+
+      const { regions, brands, channels, executives } = figures;
+      const expectedRevenue = sumDecimals(orders.map((order) => order.total)).toFixed(2);
+      expect([[figures], regions, brands, channels, executives].map(sumRevenue)).toEqual(
+        Array(5).fill(expectedRevenue),
+      );
+      expect(channels.map((row) => sumRevenue(row.brands))).toEqual(channels.map((row) => sumRevenue([row])));
+      expect(figures.quarters.reduce((sum, totals) => sum + totals.orders, 0)).toBe(orders.length);
+    }),
+    { seed: 2627, numRuns: 200 },
+  );
+});
+
+test('gives the same figures incrementally and in a rebuild', async () => {
+  const saleArbitrary = fc.record({
+    ...SALE_ARBITRARIES,
+    currency: fc.constantFrom('INR', 'USD'),
+    instant: fc
+      .constantFrom('2026-03-31T18:29Z', '2026-03-31T18:30Z', '2026-05-10T06:00Z')
+      .map((text) => new Date(text)),
+    outcome: fc.constantFrom('sent', 'confirmed', 'cancelled'),
+  });
+  const loadYear = () => loadSalesFigures({ firestore }, { fy: '2026-27', instant: new Date('2027-01-01') });
+
+  await fc.assert(
+    fc.asyncProperty(fc.array(saleArbitrary, { minLength: 12, maxLength: 16 }), async (sales) => {
+      await seedQuotePrerequisites();
+      await seedDocuments('Product', PRODUCTS);
+      for (const [index, sale] of sales.entries()) await recordSale(sale, `quote-${index}`);
+      const incrementalFigures = await loadYear();
+
+      await firestore.recursiveDelete(firestore.collection('SalesFigures'));
+      const { quoteCount } = await rebuildSalesFigures({ firestore });
+
+      expect(quoteCount).toBe(sales.length);
+      expect(await loadYear()).toEqual(incrementalFigures);
+    }),
+    { seed: 2627, numRuns: 3, endOnFailure: true },
+  );
+});
