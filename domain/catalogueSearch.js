@@ -43,10 +43,9 @@ function buildFacet(products, facetName) {
   return { facetName, options, optionIndexes: productValues.map((value) => indexByValue.get(value)) };
 }
 
-/** Indexes the active products. The result's `products` lists them by name, then by code. */
-export function buildCatalogueIndex(allProducts) {
+/** The result's `products` lists allProducts by name, then by code. */
+export function buildProductIndex(allProducts) {
   const entries = allProducts
-    .filter((product) => product.active)
     .map((product) => {
       const nameText = joinWords(splitCatalogueWords(product.name));
       return { product, sortKey: `${nameText} ${joinWords(listCodeWords(product.code))}` };
@@ -59,6 +58,11 @@ export function buildCatalogueIndex(allProducts) {
     return [nameAndCodeText, ...facetTexts].join('');
   });
   return { products, productIndexes: [...products.keys()], facets, indexedTexts };
+}
+
+/** Indexes only the active products. */
+export function buildCatalogueIndex(allProducts) {
+  return buildProductIndex(allProducts.filter((product) => product.active));
 }
 
 /** Returns the indexes of the products in which every word of searchText starts a word. */

@@ -12,3 +12,5 @@ export const MAX_WASTE_PCT = 30;
 export const MAX_NAME_LENGTH = 200;
 export const MAX_NOTE_LENGTH = 5000;
 export const MAX_SEARCH_TOKEN_COUNT = 400;
+export const MAX_IMPORT_SIZE_BYTES = 10 * BYTES_PER_MEGABYTE;
+export const IMPORT_BATCH_SIZE = 2000;

@@ -1,4 +1,4 @@
-import { formatCalendarDate } from './formatting.js';
+import { formatCalendarDate, joinDetails } from './formatting.js';
 
 /** validFrom and validTo are inclusive; a null validTo never expires. */
 export function isPriceListValid({ validFrom, validTo }, currentDate) {
@@ -10,10 +10,14 @@ export function getUnitPrice(priceList, productId) {
   return priceList?.prices[productId] ?? null;
 }
 
-export function describePriceListValidity({ validFrom, validTo }, currentDate) {
+function describeValidity({ validFrom, validTo }, currentDate) {
   if (currentDate < validFrom) return `Starts ${formatCalendarDate(validFrom)}`;
   if (validTo === null) return 'No end date';
   return `${validTo < currentDate ? 'Ended' : 'Valid until'} ${formatCalendarDate(validTo)}`;
+}
+
+export function describePriceList(priceList, currentDate) {
+  return joinDetails(priceList.currency, describeValidity(priceList, currentDate));
 }
 
 export function isQuotable(product, priceList) {

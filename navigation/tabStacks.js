@@ -16,6 +16,7 @@ import { OrdersScreen } from '../screens/orders/OrdersScreen.js';
 import { NewQuoteScreen } from '../screens/quotes/NewQuoteScreen.js';
 import { QuoteScreen } from '../screens/quotes/QuoteScreen.js';
 import { QuotesScreen } from '../screens/quotes/QuotesScreen.js';
+import { ADMIN_SCREENS } from './adminScreens.js';
 import { STACK_SCREEN_OPTIONS } from './screenOptions.js';
 
 const Stack = createStackNavigator();
@@ -54,8 +55,9 @@ function createTabStack(ownScreens) {
 export const CatalogueStack = createTabStack({
   Catalogue: CatalogueScreen,
   VisualSearch: VisualSearchScreen,
+  ...ADMIN_SCREENS,
 });
 export const QuotesStack = createTabStack({ Quotes: QuotesScreen });
 export const CrmStack = createTabStack({ Crm: CrmScreen });
 export const DashboardStack = createTabStack({ Dashboard: DashboardScreen });
-export const MoreStack = createTabStack({ More: MoreScreen, Orders: OrdersScreen });
+export const MoreStack = createTabStack({ More: MoreScreen, Orders: OrdersScreen, ...ADMIN_SCREENS });

@@ -1,5 +1,6 @@
 import { createAccountService } from './accountService.js';
 import { createActivityService } from './activityService.js';
+import { createAdminService } from './adminService.js';
 import { createAttachmentService } from './attachmentService.js';
 import { createBackend } from './backend.js';
 import { createCatalogueService } from './catalogueService.js';
@@ -24,6 +25,7 @@ export function createServices({ firebase, functionsOrigin, device, timeouts }) 
     device,
     account: createAccountService(backend),
     activities: createActivityService(backend, attachments),
+    admin: createAdminService(backend, device),
     attachments,
     catalogue: createCatalogueService(backend),
     connection: createConnectionService(backend),

@@ -1,59 +1,26 @@
 import { useState } from 'react';
 import { joinDetails } from '../../domain/formatting.js';
 import { isSuperAdmin, ROLE_LABELS } from '../../domain/roles.js';
-import { matchesSearchText } from '../../domain/searchTokens.js';
-import { useSearchText } from '../../hooks/useSearchText.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useListUsersQuery } from '../../store/userApi.js';
-import {
-  Avatar,
-  Button,
-  Chip,
-  EmptyState,
-  FULL_LIST_HEIGHT,
-  List,
-  ListRow,
-  QueryBoundary,
-  SearchField,
-  Sheet,
-  useOpenSheet,
-} from '../ui/index.js';
+import { SearchableOptionSheet } from '../forms/SearchableOptionSheet.js';
+import { Chip, useOpenSheet } from '../ui/index.js';
 
-const EVERYONE = { id: null, name: 'Everyone' };
+const EVERYONE_OPTION = { value: null, label: 'Everyone' };
 
 function OwnerSheet({ onClose }) {
-  const usersQuery = useListUsersQuery();
-  const { searchText, fieldProps } = useSearchText();
-  const renderUser = (user) => (
-    <ListRow
-      title={user.name}
-      subtitle={joinDetails(ROLE_LABELS[user.role], user.region)}
-      leading={<Avatar name={user.name} />}
-      padding="sm"
-      onPress={() => onClose(user)}
-    />
-  );
-
+  const { data: users = [] } = useListUsersQuery();
+  const userOptions = users.map(({ id, name, role, region }) => ({
+    value: id,
+    label: name,
+    description: joinDetails(ROLE_LABELS[role], region),
+  }));
   return (
-    <Sheet
+    <SearchableOptionSheet
       title="Whose records?"
-      listHeight={FULL_LIST_HEIGHT}
-      toolbar={<SearchField label="Search people" placeholder="Name" {...fieldProps} />}
-      footer={<Button label="Show everyone’s" variant="tinted" fill onPress={() => onClose(EVERYONE)} />}
-    >
-      <QueryBoundary query={usersQuery} isCompact>
-        {(users) => (
-          <List
-            items={users.filter(({ name }) => matchesSearchText([name], searchText))}
-            renderItem={renderUser}
-            isInSheet
-            emptyState={
-              <EmptyState icon="search" title="No one matches" message="Try another name." isCompact />
-            }
-          />
-        )}
-      </QueryBoundary>
-    </Sheet>
+      options={[EVERYONE_OPTION, ...userOptions]}
+      onClose={onClose}
+    />
   );
 }
 
@@ -61,21 +28,19 @@ function OwnerSheet({ onClose }) {
 export function useOwnerFilter() {
   const openSheet = useOpenSheet();
   const { user } = useSession();
-  const [owner, setOwner] = useState(EVERYONE);
+  const [ownerOption, setOwnerOption] = useState(EVERYONE_OPTION);
   if (!isSuperAdmin(user)) return { ownerId: user.id, ownerChip: null };
 
-  async function changeOwner() {
-    setOwner((await openSheet(OwnerSheet)) ?? owner);
-  }
-
+  const { value: ownerId, label } = ownerOption;
+  const changeOwner = async () => setOwnerOption((await openSheet(OwnerSheet)) ?? ownerOption);
   const ownerChip = (
     <Chip
-      label={owner.name}
-      aria-label={`Owner: ${owner.name}`}
-      isSelected={owner.id !== null}
+      label={label}
+      aria-label={`Owner: ${label}`}
+      isSelected={ownerId !== null}
       hasMenu
       onPress={changeOwner}
     />
   );
-  return { ownerId: owner.id, ownerChip };
+  return { ownerId, ownerChip };
 }

@@ -1,5 +1,4 @@
-import { joinDetails } from '../../domain/formatting.js';
-import { describePriceListValidity, isPriceListValid } from '../../domain/priceLists.js';
+import { describePriceList, isPriceListValid } from '../../domain/priceLists.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { useSession } from '../../hooks/useSession.js';
 import { OptionSheet } from '../ui/index.js';
@@ -13,7 +12,7 @@ export function PriceListSheet({ selectedId, onClose }) {
   const options = priceLists.map((priceList) => ({
     value: priceList.id,
     label: priceList.name,
-    description: joinDetails(priceList.currency, describePriceListValidity(priceList, currentDate)),
+    description: describePriceList(priceList, currentDate),
     isDisabled: !isPriceListValid(priceList, currentDate),
   }));
 

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/index.js';
+import { Card } from './Card.js';
 import { Column } from './Flex.js';
 import { Icon } from './Icon.js';
 import { IconTile } from './IconTile.js';
@@ -38,6 +39,15 @@ export function ListRow({
   );
 }
 
+/** A ListRow on a card of its own. */
+export function RowCard({ onPress, ...rowProps }) {
+  return (
+    <Card onPress={onPress} style={styles.rowCard}>
+      <ListRow padding="none" {...rowProps} />
+    </Card>
+  );
+}
+
 export function Chevron() {
   return <Icon name="chevron-right" color="secondaryText" />;
 }
@@ -47,6 +57,7 @@ export function MenuRow({ icon, tone, ...rowProps }) {
 }
 
 const styles = StyleSheet.create({
+  rowCard: { padding: spacing.md },
   row: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

@@ -1,5 +1,5 @@
-import { createThemedStyles, radii, spacing } from '../../theme/index.js';
-import { Row } from './Flex.js';
+import { createThemedStyles, radii, readableWidth, spacing } from '../../theme/index.js';
+import { Column, Row } from './Flex.js';
 import { Icon } from './Icon.js';
 import { IconButton } from './IconButton.js';
 import { TextInput } from './TextInput.js';
@@ -29,6 +29,15 @@ export function SearchField({ label, placeholder, value, onChangeText, trailing 
   );
 }
 
+/** A SearchField below the header of a DetailLayout. */
+export function SearchBar(fieldProps) {
+  return (
+    <Column style={useStyles().bar}>
+      <SearchField {...fieldProps} />
+    </Column>
+  );
+}
+
 const useStyles = createThemedStyles((colors) => ({
   field: {
     paddingLeft: spacing.md,
@@ -38,5 +47,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  bar: { ...readableWidth, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
   input: { minHeight: 48, marginLeft: spacing.sm },
 }));

@@ -24,6 +24,8 @@ async function uploadFile({ uri, headers }, file, { signal }) {
 
 const getFileSize = async (uri) => (await readBlob(uri)).size;
 
+const readBase64 = async (uri) => (await (await fetch(uri)).bytes()).toBase64();
+
 /** The browser's download stands in for the viewer, the share sheet and the directory picker. */
 async function saveFile({ uri, fileName }) {
   Object.assign(document.createElement('a'), { href: uri, download: fileName }).click();
@@ -38,6 +40,7 @@ export const browserFiles = {
   downloadFile,
   uploadFile,
   getFileSize,
+  readBase64,
   openFile: saveFile,
   shareFile: saveFile,
   saveFile,

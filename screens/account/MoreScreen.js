@@ -17,7 +17,7 @@ import {
   useOpenSheet,
   useTabBarClearance,
 } from '../../components/ui/index.js';
-import { getDiscountLimitPct, ROLE_LABELS } from '../../domain/roles.js';
+import { getDiscountLimitPct, isSuperAdmin, ROLE_LABELS } from '../../domain/roles.js';
 import { useSession } from '../../hooks/useSession.js';
 import { signOut } from '../../store/authSlice.js';
 import { saveAppearance } from '../../store/preferencesSlice.js';
@@ -68,6 +68,9 @@ export function MoreScreen({ navigation }) {
           <MenuRow icon="check-square" title="My tasks" onPress={() => navigation.navigate('Tasks')} />
           <MenuRow icon="layers" title="Decks" onPress={() => navigation.navigate('Decks')} />
           <MenuRow icon="package" title="Orders" onPress={() => navigation.navigate('Orders')} />
+          {isSuperAdmin(user) && (
+            <MenuRow icon="settings" title="Admin" onPress={() => navigation.navigate('Admin')} />
+          )}
         </ListCard>
         <SectionHeader title="Appearance" />
         <SegmentedControl

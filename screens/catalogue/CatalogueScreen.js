@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { SetupChecklist } from '../../components/admin/SetupChecklist.js';
 import { FilterChips, NO_FILTERS } from '../../components/catalogue/FilterChips.js';
 import { ProductGrid } from '../../components/catalogue/ProductGrid.js';
 import { useAddToQuote } from '../../components/quotes/useAddToQuote.js';
@@ -9,14 +10,18 @@ import {
   IconButton,
   QueryBoundary,
   RefreshErrorNotice,
+  ScrollContent,
   SearchField,
   useRefreshControl,
   useStableCallback,
+  useTabBarClearance,
 } from '../../components/ui/index.js';
 import { formatCount } from '../../domain/formatting.js';
+import { isSuperAdmin } from '../../domain/roles.js';
 import { useCatalogueSearch } from '../../hooks/useCatalogue.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { useSearchText } from '../../hooks/useSearchText.js';
+import { useSession } from '../../hooks/useSession.js';
 
 function formatMatchCount(matchCount, productCount) {
   const totalLabel = formatCount(productCount, 'product');
@@ -24,6 +29,8 @@ function formatMatchCount(matchCount, productCount) {
 }
 
 export function CatalogueScreen({ navigation }) {
+  const { user } = useSession();
+  const tabBarClearance = useTabBarClearance();
   const [filters, setFilters] = useState(NO_FILTERS);
   const { searchText, fieldProps, clearSearch } = useSearchText();
   const { productsQuery, catalogueIndex, products } = useCatalogueSearch({ searchText, filters });
@@ -38,6 +45,17 @@ export function CatalogueScreen({ navigation }) {
   function clearFilters() {
     setFilters(NO_FILTERS);
     clearSearch();
+  }
+
+  if (isSuperAdmin(user) && productsQuery.data?.length === 0) {
+    return (
+      <Column fill>
+        <BrandHeader title="Catalogue" subtitle="No products yet" />
+        <ScrollContent contentStyle={{ paddingBottom: tabBarClearance }}>
+          <SetupChecklist />
+        </ScrollContent>
+      </Column>
+    );
   }
 
   const emptyState =

@@ -44,6 +44,10 @@ async function getFileSize(uri) {
   return new File(uri).size;
 }
 
+function readBase64(uri) {
+  return new File(uri).base64();
+}
+
 function shareFile({ uri, fileName }) {
   const { mimeType, uti } = getFileType(fileName);
   return Sharing.shareAsync(uri, { mimeType, UTI: uti, dialogTitle: fileName });
@@ -93,6 +97,7 @@ export const nativeFiles = {
   downloadFile,
   uploadFile,
   getFileSize,
+  readBase64,
   openFile,
   shareFile,
   saveFile,

@@ -26,7 +26,7 @@ export function OptionField({ form, name, label, options, fill }) {
   return (
     <PickerField
       label={label}
-      valueLabel={value && (options.find((option) => option.value === value)?.label ?? value)}
+      valueLabel={value === '' ? '' : (options.find((option) => option.value === value)?.label ?? value)}
       icon="chevron-down"
       errorMessage={fieldState.error?.message}
       fill={fill}

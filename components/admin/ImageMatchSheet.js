@@ -1,0 +1,96 @@
+import { useMemo, useState } from 'react';
+import { formatCount, joinDetails } from '../../domain/formatting.js';
+import { matchFileNames } from '../../domain/imageFileMatching.js';
+import { useAddProductImageMutation } from '../../store/adminApi.js';
+import { PickedFileThumbnail } from '../attachments/PickedFileList.js';
+import {
+  Badge,
+  Button,
+  FULL_LIST_HEIGHT,
+  List,
+  ListRow,
+  ProgressBar,
+  Sheet,
+  useAsyncAction,
+} from '../ui/index.js';
+import { useBatchWrite } from './useBatchWrite.js';
+
+const ADDED = 'added';
+
+function MatchRow({ match: { pickedFile, product }, outcome }) {
+  const errorMessage = outcome?.userMessage;
+  const target = product
+    ? joinDetails(product.name, product.code)
+    : 'The name must contain one product’s code';
+
+  return (
+    <ListRow
+      title={pickedFile.fileName}
+      subtitle={errorMessage ?? target}
+      subtitleColor={errorMessage ? 'error' : 'secondaryText'}
+      leading={<PickedFileThumbnail pickedFile={pickedFile} />}
+      trailing={
+        (outcome === ADDED && <Badge tone="success" label="Added" />) ||
+        (!product && <Badge tone="warning" label="No match" />)
+      }
+      padding="sm"
+    />
+  );
+}
+
+/** Adds each picked image to the product whose code is in its file name. A refused image does not stop the rest. */
+export function ImageMatchSheet({ pickedFiles, products, onClose }) {
+  const [addProductImage] = useAddProductImageMutation();
+  // Maps a file's uri to ADDED or to its error.
+  const [outcomes, setOutcomes] = useState({});
+  const matches = useMemo(() => {
+    const matchedProducts = matchFileNames(
+      pickedFiles.map(({ fileName }) => fileName),
+      products,
+    );
+    return pickedFiles.map((pickedFile, index) => ({
+      id: pickedFile.uri,
+      pickedFile,
+      product: matchedProducts[index],
+    }));
+  }, [pickedFiles, products]);
+  const pendingMatches = matches.filter(({ id, product }) => product && outcomes[id] !== ADDED);
+
+  async function uploadMatch({ id, pickedFile, product }) {
+    const { error } = await addProductImage({ productId: product.id, pickedFile });
+    if (error?.code === 'offline') throw error;
+    setOutcomes((current) => ({ ...current, [id]: error ?? ADDED }));
+  }
+
+  const { progress, writeAll } = useBatchWrite(uploadMatch);
+  const upload = useAsyncAction(() => writeAll(pendingMatches));
+
+  return (
+    <Sheet
+      title="Match images"
+      subtitle="By the product code in each file name"
+      listHeight={FULL_LIST_HEIGHT}
+      toolbar={progress !== null && <ProgressBar fraction={progress} label="Adding images" />}
+      hasUnsavedInput={upload.isPending}
+      errorMessage={upload.errorMessage}
+      footer={
+        pendingMatches.length > 0 ? (
+          <Button
+            label={`Add ${formatCount(pendingMatches.length, 'image')}`}
+            fill
+            isLoading={upload.isPending}
+            onPress={upload.run}
+          />
+        ) : (
+          <Button label="Done" fill onPress={() => onClose()} />
+        )
+      }
+    >
+      <List
+        items={matches}
+        renderItem={(match) => <MatchRow match={match} outcome={outcomes[match.id]} />}
+        isInSheet
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,76 @@
+import { describePriceList } from '../../domain/priceLists.js';
+import { usePriceLists } from '../../hooks/usePriceLists.js';
+import { useSession } from '../../hooks/useSession.js';
+import { Card, OptionSheet, PickerField, SegmentedControl, useOpenSheet } from '../ui/index.js';
+import { IMPORT_FIELD_LABELS, ImportColumnsSheet } from './ImportColumnsSheet.js';
+
+const PRICE_BASIS_LABELS = { box: 'Per box', m2: 'Per m²', sqft: 'Per sq ft' };
+const NO_PRICES_OPTION = { value: null, label: 'Don’t import prices' };
+
+/** priceListId is undefined until the admin chooses, and null for no prices. onChange receives the changed options. */
+export function ImportOptionsCard({
+  preview: { columns, columnMapping, priceBasis },
+  priceListId,
+  onChange,
+}) {
+  const openSheet = useOpenSheet();
+  const { currentDate } = useSession();
+  const priceListOptions = [
+    ...usePriceLists().priceLists.map((priceList) => ({
+      value: priceList.id,
+      label: priceList.name,
+      description: describePriceList(priceList, currentDate),
+    })),
+    NO_PRICES_OPTION,
+  ];
+  const mappedLabels = Object.entries(IMPORT_FIELD_LABELS)
+    .filter(([name]) => columnMapping[name] !== null)
+    .map(([, label]) => label);
+
+  async function changeColumns() {
+    const correctedMapping = await openSheet(ImportColumnsSheet, { columns, columnMapping });
+    if (!correctedMapping) return;
+    // Another price column may have another basis, which the server reads from its header.
+    onChange({
+      columnMapping: correctedMapping,
+      priceBasis: correctedMapping.price === columnMapping.price ? priceBasis : null,
+    });
+  }
+
+  async function changePriceList() {
+    const chosenId = await openSheet(OptionSheet, {
+      title: 'Prices go to',
+      options: priceListOptions,
+      selectedValue: priceListId,
+    });
+    if (chosenId !== undefined) onChange({ priceListId: chosenId });
+  }
+
+  return (
+    <Card gap="sm">
+      <PickerField
+        label="Columns found"
+        valueLabel={mappedLabels.join(', ')}
+        icon="chevron-down"
+        onPress={changeColumns}
+      />
+      {columnMapping.price !== null && (
+        <>
+          <PickerField
+            label="Prices go to"
+            valueLabel={priceListOptions.find(({ value }) => value === priceListId)?.label}
+            placeholder="Choose a price list"
+            icon="chevron-down"
+            onPress={changePriceList}
+          />
+          <SegmentedControl
+            label="Prices in the file are"
+            labelsByValue={PRICE_BASIS_LABELS}
+            value={priceBasis}
+            onChange={(basis) => onChange({ priceBasis: basis })}
+          />
+        </>
+      )}
+    </Card>
+  );
+}

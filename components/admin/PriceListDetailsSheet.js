@@ -1,0 +1,60 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm, useWatch } from 'react-hook-form';
+import { priceListDetailsSchema } from '../../domain/schemas/adminSchemas.js';
+import { useSavePriceListMutation } from '../../store/adminApi.js';
+import { CalendarDateField } from '../forms/CalendarDateField.js';
+import { Button, FormSheet, Notice, Row, TextField, useShowToast } from '../ui/index.js';
+
+/** Saves priceList's name, currency and dates. A duplicate passes its prices as priceChanges. */
+export function PriceListDetailsSheet({ title, priceList, priceChanges = {}, onClose }) {
+  const { id, name, currency, validFrom, validTo, prices } = priceList;
+  const showToast = useShowToast();
+  const [savePriceList] = useSavePriceListMutation();
+  const form = useForm({
+    defaultValues: { name, currency, validFrom, validTo },
+    resolver: yupResolver(priceListDetailsSchema),
+  });
+  const input = useWatch({ control: form.control });
+  const isCurrencyChanged = input.currency !== currency && Object.keys(prices).length > 0;
+
+  async function submitDetails(details) {
+    await savePriceList({ ...details, id, priceChanges }).unwrap();
+    showToast({ message: `${details.name} saved` });
+    onClose();
+  }
+
+  return (
+    <FormSheet title={title} form={form} submitLabel="Save price list" onSubmit={submitDetails}>
+      <TextField form={form} name="name" label="Name" placeholder="Retail" nextFieldName="currency" />
+      <TextField
+        form={form}
+        name="currency"
+        label="Currency"
+        placeholder="A code like INR or USD"
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      {isCurrencyChanged && (
+        <Notice tone="warning" message="Prices keep their numbers. They are not converted." />
+      )}
+      <Row align="flex-start">
+        <CalendarDateField form={form} name="validFrom" label="Valid from" fill />
+        <CalendarDateField
+          form={form}
+          name="validTo"
+          label="Valid to"
+          placeholder="No end date"
+          minimumDate={input.validFrom}
+          fill
+        />
+      </Row>
+      {input.validTo !== null && (
+        <Button
+          label="Remove the end date"
+          variant="text"
+          onPress={() => form.setValue('validTo', null, { shouldDirty: true })}
+        />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,101 @@
+import { MAX_PRODUCT_IMAGE_COUNT } from '../../domain/limits.js';
+import { UserError } from '../../domain/UserError.js';
+import { useServices } from '../../hooks/useServices.js';
+import { useAddProductImageMutation, useSetProductImagesMutation } from '../../store/adminApi.js';
+import { useGetProductQuery } from '../../store/catalogueApi.js';
+import { Thumbnail } from '../media/MediaImage.js';
+import {
+  Button,
+  Card,
+  MenuSheet,
+  Notice,
+  QueryBoundary,
+  Row,
+  SecondaryText,
+  Touchable,
+  useCommands,
+  useConfirmDeletion,
+  useOpenSheet,
+} from '../ui/index.js';
+import { useBatchWrite } from './useBatchWrite.js';
+
+/** A stored product's images. Each change is saved at once. */
+export function ProductImagesCard({ productId }) {
+  const openSheet = useOpenSheet();
+  const confirmDeletion = useConfirmDeletion();
+  const { pickers } = useServices().device;
+  const productQuery = useGetProductQuery(productId);
+  const imageUrls = productQuery.data?.imageUrls ?? [];
+  const [addProductImage] = useAddProductImageMutation();
+  const [setProductImages] = useSetProductImagesMutation();
+  const { writeAll } = useBatchWrite((pickedFile) => addProductImage({ productId, pickedFile }).unwrap());
+
+  async function addImages() {
+    const pickedFiles = await pickers.pickPhotos({ isMultiple: true });
+    const imageCount = imageUrls.length + pickedFiles.length;
+    if (imageCount > MAX_PRODUCT_IMAGE_COUNT) {
+      throw new UserError(
+        `imageCount ${imageCount} exceeds MAX_PRODUCT_IMAGE_COUNT`,
+        `A product can have up to ${MAX_PRODUCT_IMAGE_COUNT} images.`,
+      );
+    }
+    if (pickedFiles.length > 0) await writeAll(pickedFiles);
+  }
+
+  function changeImage(url) {
+    const otherUrls = imageUrls.filter((other) => other !== url);
+    const saveUrls = (urls) => setProductImages({ productId, imageUrls: urls }).unwrap();
+    const actions = [
+      {
+        label: 'Make it the first image',
+        icon: 'star',
+        isDisabled: url === imageUrls[0],
+        onPress: () => saveUrls([url, ...otherUrls]),
+      },
+      {
+        label: 'Delete image',
+        icon: 'trash-2',
+        isDestructive: true,
+        onPress: async () => (await confirmDeletion('image')) && saveUrls(otherUrls),
+      },
+    ];
+    return openSheet(MenuSheet, { title: 'Image', actions });
+  }
+
+  const { commands, pendingName, errorMessage } = useCommands({ addImages, changeImage });
+
+  return (
+    <Card>
+      <QueryBoundary query={productQuery} isCompact>
+        {() =>
+          imageUrls.length > 0 && (
+            <Row wrap>
+              {imageUrls.map((url, index) => (
+                // A change sends the whole list, so it must not start from one that is being refreshed.
+                <Touchable
+                  key={url}
+                  aria-label={`Image ${index + 1}`}
+                  disabled={productQuery.isFetching}
+                  onPress={() => commands.changeImage(url)}
+                >
+                  <Thumbnail url={url} size={68} />
+                </Touchable>
+              ))}
+            </Row>
+          )
+        }
+      </QueryBoundary>
+      <SecondaryText>
+        The first image shows in the catalogue. Flat photos of each face work best for visual search.
+      </SecondaryText>
+      <Notice message={errorMessage} />
+      <Button
+        label="Add images"
+        icon="image"
+        variant="outline"
+        isLoading={pendingName !== null}
+        onPress={commands.addImages}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,26 @@
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { api } from '../../store/api.js';
+
+/**
+ * writeAll(requests) awaits sendRequest(request) for each request in turn, stops at the first
+ * failure, and reloads the catalogue. progress is from 0 to 1 meanwhile, and otherwise null.
+ */
+export function useBatchWrite(sendRequest) {
+  const dispatch = useDispatch();
+  const [progress, setProgress] = useState(null);
+
+  async function sendAll(requests) {
+    for (const [index, request] of requests.entries()) {
+      setProgress(index / requests.length);
+      await sendRequest(request);
+    }
+  }
+
+  function finishWriting() {
+    setProgress(null);
+    dispatch(api.util.invalidateTags(['Product', 'PriceList']));
+  }
+
+  return { progress, writeAll: (requests) => sendAll(requests).finally(finishWriting) };
+}

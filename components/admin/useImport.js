@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { splitIntoChunks } from '../../domain/arrays.js';
+import { findSizeRefusal } from '../../domain/attachments.js';
+import { IMPORT_BATCH_SIZE, MAX_IMPORT_SIZE_BYTES } from '../../domain/limits.js';
+import { UserError } from '../../domain/UserError.js';
+import { usePriceLists } from '../../hooks/usePriceLists.js';
+import { useServices } from '../../hooks/useServices.js';
+import { useApplyImportMutation, usePreviewImportQuery } from '../../store/adminApi.js';
+import { useBatchWrite } from './useBatchWrite.js';
+
+/** options is null until a file is chosen. Nothing is written before applyChanges(). */
+export function useImport() {
+  const { pickers } = useServices().device;
+  const { priceLists } = usePriceLists();
+  const [options, setOptions] = useState(null);
+  const priceListId = options?.priceListId ?? null;
+  const previewQuery = usePreviewImportQuery({ ...options, priceListId }, { skip: options === null });
+  const [applyImport] = useApplyImportMutation();
+  const { progress, writeAll } = useBatchWrite((products) => applyImport({ products, priceListId }).unwrap());
+
+  async function chooseFile() {
+    // Providers report CSV files under many MIME types, so the server decides what it can read.
+    const [pickedFile] = await pickers.pickFiles({ mimeTypes: ['*/*'], isMultiple: false });
+    if (!pickedFile) return;
+    const sizeRefusal = findSizeRefusal(pickedFile, MAX_IMPORT_SIZE_BYTES);
+    if (sizeRefusal)
+      throw new UserError(`sizeBytes ${pickedFile.sizeBytes} exceeds MAX_IMPORT_SIZE_BYTES`, sizeRefusal);
+    // With several lists a default could overwrite the wrong one, so the admin must choose.
+    const onlyPriceListId = priceLists.length === 1 ? priceLists[0].id : undefined;
+    setOptions({ pickedFile, priceListId: onlyPriceListId, columnMapping: null, priceBasis: null });
+  }
+
+  async function applyChanges() {
+    const { changes, columnMapping } = previewQuery.currentData;
+    if (columnMapping.price !== null && options.priceListId === undefined) {
+      throw new UserError(
+        'options.priceListId is not chosen',
+        'Choose the price list that the prices go to.',
+      );
+    }
+    const products = changes.map(({ product }) => product);
+    await writeAll(splitIntoChunks(products, IMPORT_BATCH_SIZE));
+  }
+
+  const changeOptions = (changes) => setOptions((current) => ({ ...current, ...changes }));
+  return { options, previewQuery, progress, chooseFile, changeOptions, applyChanges };
+}

@@ -1,0 +1,89 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm } from 'react-hook-form';
+import { LogoField } from '../../components/admin/LogoField.js';
+import { RegionalFields } from '../../components/admin/RegionalFields.js';
+import { Card, FormScreen, Row, SectionHeader, TextField, useShowToast } from '../../components/ui/index.js';
+import { formatDecimalInput } from '../../domain/decimalInput.js';
+import { buildCompanySchema } from '../../domain/schemas/adminSchemas.js';
+import { useSession } from '../../hooks/useSession.js';
+import { useSaveCompanySettingsMutation } from '../../store/adminApi.js';
+
+function buildInput(company) {
+  return {
+    ...company,
+    pickedLogo: null,
+    taxLabel: company.taxLabel ?? '',
+    taxRatePct: formatDecimalInput(company.taxRatePct ?? '', company.locale),
+    defaultValidityDays: String(company.defaultValidityDays),
+    regions: company.regions.join('\n'),
+    channels: company.channels.join('\n'),
+    leadSources: company.leadSources.join('\n'),
+  };
+}
+
+export function CompanySettingsScreen({ navigation }) {
+  const showToast = useShowToast();
+  const { company } = useSession();
+  const [saveCompanySettings] = useSaveCompanySettingsMutation();
+  const form = useForm({
+    defaultValues: buildInput(company),
+    resolver: yupResolver(buildCompanySchema(company)),
+  });
+
+  function submitSettings({ pickedLogo, defaultValidityDays, ...fields }) {
+    const settings = { ...fields, defaultValidityDays: Number(defaultValidityDays) };
+    return saveCompanySettings({ settings, pickedLogo }).unwrap();
+  }
+
+  function finishEditing() {
+    showToast({ message: 'Company saved' });
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen
+      title="Company"
+      form={form}
+      submitLabel="Save company"
+      onSubmit={submitSettings}
+      onSaved={finishEditing}
+    >
+      <SectionHeader title="Letterhead" />
+      <Card gap="sm">
+        <LogoField form={form} />
+        <TextField form={form} name="name" label="Company name" type="name" nextFieldName="address" />
+        <TextField form={form} name="address" label="Address" type="multiline" />
+        <TextField form={form} name="phone" label="Phone" type="phone" nextFieldName="email" />
+        <TextField form={form} name="email" label="Email" type="email" nextFieldName="taxId" />
+        <TextField form={form} name="taxId" label="Tax ID" autoCapitalize="characters" autoCorrect={false} />
+      </Card>
+      <SectionHeader title="Country and units" />
+      <RegionalFields form={form} />
+      <SectionHeader title="Quotes" />
+      <Card gap="sm">
+        <TextField form={form} name="defaultValidityDays" label="Valid for" type="integer" unit="days" />
+        <Row align="flex-start">
+          <TextField form={form} name="taxLabel" label="Tax name" placeholder="GST, VAT…" fill />
+          <TextField
+            form={form}
+            name="taxRatePct"
+            label="Tax rate"
+            type="decimal"
+            unit="%"
+            placeholder="No tax row"
+            fill
+          />
+        </Row>
+        <TextField form={form} name="taxNote" label="Tax note" type="multiline" />
+        <TextField form={form} name="quoteTerms" label="Terms" type="multiline" />
+        <TextField form={form} name="bankDetails" label="Bank details" type="multiline" />
+      </Card>
+      <SectionHeader title="Choices for leads, one per line" />
+      <Card gap="sm">
+        <TextField form={form} name="regions" label="Regions" type="multiline" />
+        <TextField form={form} name="channels" label="Channels" type="multiline" />
+        <TextField form={form} name="leadSources" label="Lead sources" type="multiline" />
+      </Card>
+    </FormScreen>
+  );
+}

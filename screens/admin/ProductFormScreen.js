@@ -1,0 +1,126 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { ProductImagesCard } from '../../components/admin/ProductImagesCard.js';
+import {
+  Card,
+  CheckboxRow,
+  FormScreen,
+  Row,
+  SectionHeader,
+  TextField,
+  useShowToast,
+} from '../../components/ui/index.js';
+import { formatDecimalInput } from '../../domain/decimalInput.js';
+import { generateId } from '../../domain/ids.js';
+import { buildProductSchema } from '../../domain/schemas/adminSchemas.js';
+import { useSession } from '../../hooks/useSession.js';
+import { useSaveProductMutation } from '../../store/adminApi.js';
+
+const EMPTY_PRODUCT = {
+  code: '',
+  name: '',
+  brand: '',
+  finish: '',
+  colour: '',
+  sizeMm: { w: '', h: '' },
+  piecesPerBox: '',
+  boxCoverageM2: '',
+  active: true,
+};
+
+function buildInput(
+  { code, name, brand, finish, colour, sizeMm, piecesPerBox, boxCoverageM2, active },
+  locale,
+) {
+  const numberTexts = {
+    widthMm: String(sizeMm.w),
+    heightMm: String(sizeMm.h),
+    piecesPerBox: String(piecesPerBox),
+    boxCoverageM2: formatDecimalInput(boxCoverageM2, locale),
+  };
+  return { code, name, brand, finish, colour, active, ...numberTexts };
+}
+
+function buildProduct(id, { widthMm, heightMm, piecesPerBox, ...fields }) {
+  return {
+    ...fields,
+    id,
+    sizeMm: { w: Number(widthMm), h: Number(heightMm) },
+    piecesPerBox: Number(piecesPerBox),
+  };
+}
+
+/** Edits route.params.product, or creates a product when there is none. */
+export function ProductFormScreen({ navigation, route }) {
+  const storedProduct = route.params?.product;
+  const showToast = useShowToast();
+  const { company } = useSession();
+  const [saveProduct] = useSaveProductMutation();
+  const [productId] = useState(() => storedProduct?.id ?? generateId());
+  const form = useForm({
+    defaultValues: buildInput(storedProduct ?? EMPTY_PRODUCT, company.locale),
+    resolver: yupResolver(buildProductSchema(company)),
+  });
+  const isActive = useWatch({ control: form.control, name: 'active' });
+
+  async function submitProduct(values) {
+    const product = buildProduct(productId, values);
+    await saveProduct(product).unwrap();
+    return product;
+  }
+
+  function finishEditing(product) {
+    showToast({ message: storedProduct ? 'Product saved' : 'Product saved. Add its images next.' });
+    if (storedProduct) navigation.goBack();
+    else navigation.replace('ProductForm', { product });
+  }
+
+  return (
+    <FormScreen
+      title={storedProduct ? 'Edit product' : 'New product'}
+      form={form}
+      submitLabel="Save product"
+      onSubmit={submitProduct}
+      onSaved={finishEditing}
+    >
+      {storedProduct && <ProductImagesCard productId={productId} />}
+      <Card gap="sm">
+        <TextField form={form} name="name" label="Name" type="name" nextFieldName="code" />
+        <Row align="flex-start">
+          <TextField
+            form={form}
+            name="code"
+            label="Code"
+            autoCapitalize="characters"
+            autoCorrect={false}
+            nextFieldName="brand"
+            fill
+          />
+          <TextField form={form} name="brand" label="Brand" type="name" nextFieldName="finish" fill />
+        </Row>
+        <Row align="flex-start">
+          <TextField form={form} name="finish" label="Finish" type="name" nextFieldName="colour" fill />
+          <TextField form={form} name="colour" label="Colour" type="name" nextFieldName="widthMm" fill />
+        </Row>
+        <CheckboxRow
+          title="On sale"
+          subtitle="Untick to hide it. Existing quotes keep it."
+          isChecked={isActive}
+          onChange={(value) => form.setValue('active', value, { shouldDirty: true })}
+        />
+      </Card>
+      <SectionHeader title="Size and packing" />
+      <Card gap="sm">
+        <Row align="flex-start">
+          <TextField form={form} name="widthMm" label="Width" type="integer" unit="mm" fill />
+          <TextField form={form} name="heightMm" label="Length" type="integer" unit="mm" fill />
+        </Row>
+        <Row align="flex-start">
+          <TextField form={form} name="piecesPerBox" label="Pieces per box" type="integer" fill />
+          <TextField form={form} name="boxCoverageM2" label="Box covers" type="decimal" unit="m²" fill />
+        </Row>
+      </Card>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,140 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { AccountActions } from '../../components/admin/AccountActions.js';
+import {
+  Card,
+  CheckboxRow,
+  FormScreen,
+  ListCard,
+  listNameOptions,
+  listOptions,
+  Notice,
+  OptionField,
+  SectionHeader,
+  TextField,
+  useShowToast,
+} from '../../components/ui/index.js';
+import { toggleValue } from '../../domain/arrays.js';
+import { generateId } from '../../domain/ids.js';
+import { formatPhoneNumber } from '../../domain/phoneNumbers.js';
+import { describePriceList } from '../../domain/priceLists.js';
+import { isSuperAdmin, ROLE_LABELS } from '../../domain/roles.js';
+import { buildUserSchema } from '../../domain/schemas/adminSchemas.js';
+import { usePriceLists } from '../../hooks/usePriceLists.js';
+import { useSession } from '../../hooks/useSession.js';
+import { useSendPasswordResetMutation } from '../../store/accountApi.js';
+import { useCreateUserMutation, useUpdateUserMutation } from '../../store/userApi.js';
+
+function buildInput({
+  name = '',
+  email = '',
+  phone,
+  role = 'executive',
+  region = '',
+  priceListIds = [],
+} = {}) {
+  return { name, email, phone: formatPhoneNumber(phone ?? ''), role, region, priceListIds };
+}
+
+function PriceListChoices({ form }) {
+  const { currentDate } = useSession();
+  const { priceLists } = usePriceLists();
+  const [role, selectedIds] = useWatch({ control: form.control, name: ['role', 'priceListIds'] });
+  const toggleId = (id) => form.setValue('priceListIds', toggleValue(selectedIds, id), { shouldDirty: true });
+  if (isSuperAdmin({ role })) return <Notice tone="info" message="A super admin can use every price list." />;
+
+  return (
+    <>
+      {priceLists.length > 0 && (
+        <ListCard>
+          {priceLists.map((priceList) => (
+            <CheckboxRow
+              key={priceList.id}
+              title={priceList.name}
+              subtitle={describePriceList(priceList, currentDate)}
+              padding="md"
+              isChecked={selectedIds.includes(priceList.id)}
+              onChange={() => toggleId(priceList.id)}
+            />
+          ))}
+        </ListCard>
+      )}
+      {selectedIds.length === 0 && (
+        <Notice tone="warning" message="Without a price list they can browse but not quote." />
+      )}
+    </>
+  );
+}
+
+/** Edits route.params.user, or creates an account when there is none. */
+export function UserFormScreen({ navigation, route }) {
+  const storedUser = route.params?.user;
+  const showToast = useShowToast();
+  const { company } = useSession();
+  const [createUser] = useCreateUserMutation();
+  const [updateUser] = useUpdateUserMutation();
+  const [sendPasswordReset] = useSendPasswordResetMutation();
+  const [id] = useState(() => storedUser?.id ?? generateId());
+  const form = useForm({
+    defaultValues: buildInput(storedUser),
+    resolver: yupResolver(buildUserSchema(company)),
+  });
+
+  /** Resolves with the toast to show. */
+  async function saveUser({ email, ...fields }) {
+    if (storedUser) {
+      await updateUser({ ...fields, id }).unwrap();
+      return { message: 'User saved' };
+    }
+    await createUser({ ...fields, id, email }).unwrap();
+    const { error } = await sendPasswordReset(email);
+    if (error)
+      return {
+        message: 'The account was created, but its email wasn’t sent. Open the user to send it.',
+        isError: true,
+      };
+    return { message: `A set-password email went to ${email}` };
+  }
+
+  function finishEditing(toast) {
+    showToast(toast);
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen
+      title={storedUser ? 'Edit user' : 'New user'}
+      subtitle={storedUser?.email}
+      form={form}
+      submitLabel={storedUser ? 'Save user' : 'Create and send email'}
+      onSubmit={saveUser}
+      onSaved={finishEditing}
+    >
+      <Card gap="sm">
+        <TextField
+          form={form}
+          name="name"
+          label="Name"
+          type="name"
+          nextFieldName={storedUser ? 'phone' : 'email'}
+        />
+        {!storedUser && (
+          <TextField form={form} name="email" label="Email" type="email" nextFieldName="phone" />
+        )}
+        <TextField
+          form={form}
+          name="phone"
+          label="Phone"
+          type="phone"
+          placeholder="Printed on their quotes"
+        />
+        <OptionField form={form} name="role" label="Role" options={listOptions(ROLE_LABELS)} />
+        <OptionField form={form} name="region" label="Region" options={listNameOptions(company.regions)} />
+      </Card>
+      <SectionHeader title="Price lists" />
+      <PriceListChoices form={form} />
+      {storedUser && <AccountActions user={storedUser} />}
+    </FormScreen>
+  );
+}
