@@ -4,6 +4,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { onDocumentCreated, onDocumentUpdated } from 'firebase-functions/firestore';
 import { onRequest } from 'firebase-functions/https';
 import { string } from 'yup';
+import { createAdminFunctions } from './createAdminFunctions.js';
 import { exportDeckPdf, exportDeckPptx } from './decks/exportDeck.js';
 import { getSalesFigures } from './figures/getSalesFigures.js';
 import { recordSentQuote } from './figures/recordSentQuote.js';
@@ -14,20 +15,18 @@ import { exportOrderPdf } from './orders/exportOrderPdf.js';
 import { assignQuoteNumber } from './quotes/assignQuoteNumber.js';
 import { exportQuotePdf } from './quotes/exportQuotePdf.js';
 import { createCallable } from './requests/createCallable.js';
+import {
+  DECK_RUNTIME,
+  DEFAULT_RUNTIME,
+  MEDIA_RUNTIME,
+  REFIT_RUNTIME,
+  SEARCH_RUNTIME,
+} from './requests/runtimeOptions.js';
 import { financialYearSchema, idSchema, reasonSchema } from './requests/schemas.js';
 import { findSimilarProducts } from './search/findSimilarProducts.js';
 import { refitSearchIndex } from './search/indexing/refitSearchIndex.js';
 import { matchTile } from './search/matchTile.js';
 import { SearchIndexCache } from './search/SearchIndexCache.js';
-
-const DEFAULT_RUNTIME = { memory: '256MiB', timeoutSeconds: 60 };
-// Each request holds whole files in memory, so an instance takes fewer than the default 80 at once.
-const MEDIA_RUNTIME = { memory: '1GiB', timeoutSeconds: 120, concurrency: 20 };
-// A deck export holds several copies of up to 100 images in memory.
-const DECK_RUNTIME = { ...MEDIA_RUNTIME, concurrency: 4 };
-// A search is CPU-bound, so concurrent requests on one instance delay each other.
-const SEARCH_RUNTIME = { memory: '1GiB', timeoutSeconds: 60, concurrency: 4 };
-const REFIT_RUNTIME = { memory: '4GiB', timeoutSeconds: 540, concurrency: 1, retry: true };
 
 export function createFunctions({ mediaStore }) {
   const app = initializeApp();
@@ -35,6 +34,7 @@ export function createFunctions({ mediaStore }) {
   const searchServices = { ...services, searchIndexCache: new SearchIndexCache() };
 
   return {
+    ...createAdminFunctions(services),
     assignQuoteNumber: createCallable(services, assignQuoteNumber, { quoteId: idSchema }, DEFAULT_RUNTIME),
     cancelOrder: createCallable(
       services,

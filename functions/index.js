@@ -23,9 +23,11 @@ setGlobalOptions({ secrets: [mediaStoreAuthorization] });
 onInit(getMediaStoreConfig);
 
 export const {
+  addProductImage,
   assignQuoteNumber,
   cancelOrder,
   convertQuote,
+  createUser,
   exportDeckPdf,
   exportDeckPptx,
   exportOrderPdf,
@@ -35,7 +37,13 @@ export const {
   recordSentQuote,
   refitSearchIndex,
   salesFigures,
+  saveCompanySettings,
+  savePriceList,
+  saveProduct,
   serveMedia,
+  setProductImages,
+  setUserActive,
+  updateUser,
 } = createFunctions({
   mediaStore: new HttpMediaStore(getMediaStoreConfig),
 });

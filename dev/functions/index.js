@@ -6,9 +6,11 @@ import { FakeMediaStore } from '../FakeMediaStore.js';
 process.env.METADATA_SERVER_DETECTION = 'none';
 
 export const {
+  addProductImage,
   assignQuoteNumber,
   cancelOrder,
   convertQuote,
+  createUser,
   exportDeckPdf,
   exportDeckPptx,
   exportOrderPdf,
@@ -18,7 +20,13 @@ export const {
   recordSentQuote,
   refitSearchIndex,
   salesFigures,
+  saveCompanySettings,
+  savePriceList,
+  saveProduct,
   serveMedia,
+  setProductImages,
+  setUserActive,
+  updateUser,
 } = createFunctions({
   mediaStore: new FakeMediaStore(process.env.FAKE_MEDIA_DIRECTORY),
 });

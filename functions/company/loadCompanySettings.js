@@ -1,6 +1,7 @@
 import { COMPANY_SETTINGS_PATH, DEFAULT_COMPANY_SETTINGS } from '../../domain/companySettings.js';
 
-export async function loadCompanySettings({ firestore }) {
-  const snapshot = await firestore.doc(COMPANY_SETTINGS_PATH).get();
+/** Reads in context.transaction if set. */
+export async function loadCompanySettings({ firestore, transaction }) {
+  const [snapshot] = await (transaction ?? firestore).getAll(firestore.doc(COMPANY_SETTINGS_PATH));
   return { ...DEFAULT_COMPANY_SETTINGS, ...snapshot.data() };
 }

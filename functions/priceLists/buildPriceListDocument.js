@@ -6,9 +6,14 @@ function getStartOfDay(calendarDate, timeZone) {
   return new Date(parseISO(calendarDate, { in: tz(timeZone) }).getTime());
 }
 
-/** Returns the PriceList fields, with the valid days in timeZone also as startsAt and endsAt (exclusive). */
-export function buildPriceListDocument({ name, currency, prices, validFrom, validTo }, timeZone) {
+/** Returns the valid days in timeZone as instants. endsAt is exclusive. */
+export function calculateValidityRange({ validFrom, validTo }, timeZone) {
   const startsAt = getStartOfDay(validFrom, timeZone);
   const endsAt = validTo === null ? null : getStartOfDay(addCalendarDays(validTo, 1), timeZone);
-  return { name, currency, prices, validFrom, validTo, startsAt, endsAt };
+  return { startsAt, endsAt };
+}
+
+export function buildPriceListDocument({ name, currency, prices, validFrom, validTo }, timeZone) {
+  const validityRange = calculateValidityRange({ validFrom, validTo }, timeZone);
+  return { name, currency, prices, validFrom, validTo, ...validityRange };
 }

@@ -2,9 +2,13 @@ import { createHash } from 'node:crypto';
 
 const SHARD_COUNT = 32;
 
-function getShardId(productId) {
+export function getShardId(productId) {
   const shardIndex = createHash('sha256').update(productId).digest()[0] % SHARD_COUNT;
   return String(shardIndex).padStart(2, '0');
+}
+
+function parseShardProducts(shardSnapshot) {
+  return JSON.parse(shardSnapshot.get('productsJson'));
 }
 
 /** Returns a Map from shard ID to the products that belong to that shard. */
@@ -30,10 +34,17 @@ export function mergeShardProducts(shard, products) {
   };
 }
 
+/** Returns every product without its imageUrls. In a transaction, this blocks all other product writes. */
+export async function readCatalogueProducts({ firestore, transaction }) {
+  const query = firestore.collection('CatalogueShard');
+  const { docs } = await (transaction ? transaction.get(query) : query.get());
+  return docs.flatMap(parseShardProducts);
+}
+
 /** Returns a Set, at a cost of at most SHARD_COUNT reads. */
 export async function readInactiveProductIds({ firestore, transaction }) {
   const query = firestore.collection('CatalogueShard').where('hasInactiveProducts', '==', true);
   const { docs } = await transaction.get(query);
-  const entries = docs.flatMap((shard) => JSON.parse(shard.get('productsJson')));
+  const entries = docs.flatMap(parseShardProducts);
   return new Set(entries.filter(({ active }) => !active).map(({ id }) => id));
 }

@@ -19,40 +19,55 @@ const LONG_EDGE_PX = 2000;
 // A quote embeds up to 100 of these, and is shared over mobile data.
 const PRINT_THUMBNAIL_OPTIONS = { edgePx: 128, quality: 70 };
 
-function createGalleryImage(bytes) {
-  return convertImage(bytes, (image) => encodeJpeg(limitLongEdge(image, LONG_EDGE_PX), 85));
+export function assertImageCount(imageCount) {
+  if (imageCount <= MAX_PRODUCT_IMAGE_COUNT) return;
+  throw new HttpsError('invalid-argument', `imageCount ${imageCount} exceeds MAX_PRODUCT_IMAGE_COUNT`, {
+    userMessage: `A product can have up to ${MAX_PRODUCT_IMAGE_COUNT} images.`,
+  });
+}
+
+/** Returns { bytes, url }. The same sourceBytes always give the same url. */
+export async function createGalleryImage(productId, sourceBytes) {
+  const bytes = await convertImage(sourceBytes, (image) =>
+    encodeJpeg(limitLongEdge(image, LONG_EDGE_PX), 85),
+  );
+  return { bytes, url: buildProductImagePath(productId, calculateContentHash(bytes)) };
+}
+
+export function putJpeg(mediaStore, { bytes, url }) {
+  return mediaStore.put({ bytes, contentType: 'image/jpeg' }, url);
+}
+
+export function buildDerivedImageUrls(imageUrl) {
+  const thumbnailUrl = buildThumbnailPath(imageUrl);
+  return {
+    thumbnailUrl,
+    printUrl: buildPrintThumbnailPath(thumbnailUrl),
+    slideUrl: buildSlideImagePath(imageUrl),
+  };
+}
+
+/** Stores the smaller copies that a product's first image needs. */
+export async function storeDerivedImages(mediaStore, { bytes, url }) {
+  const { thumbnailUrl, printUrl, slideUrl } = buildDerivedImageUrls(url);
+  const thumbnail = await createThumbnail(bytes);
+  const derivedImages = [
+    { url: thumbnailUrl, bytes: thumbnail },
+    { url: printUrl, bytes: await createThumbnail(thumbnail, PRINT_THUMBNAIL_OPTIONS) },
+    { url: slideUrl, bytes: await createSlideImage(bytes) },
+  ];
+  await Promise.all(derivedImages.map((image) => putJpeg(mediaStore, image)));
+}
+
+export function buildImageFields(imageUrls) {
+  return { imageUrls, thumbnailUrl: imageUrls.length > 0 ? buildThumbnailPath(imageUrls[0]) : null };
 }
 
 /** Stores images and the smaller copies of the first one. Returns { imageUrls, thumbnailUrl }. */
 export async function storeProductImages(mediaStore, productId, images) {
-  if (images.length > MAX_PRODUCT_IMAGE_COUNT) {
-    throw new HttpsError(
-      'invalid-argument',
-      `images.length ${images.length} exceeds MAX_PRODUCT_IMAGE_COUNT`,
-      {
-        userMessage: `A product can have up to ${MAX_PRODUCT_IMAGE_COUNT} images.`,
-      },
-    );
-  }
-  if (images.length === 0) return { imageUrls: [], thumbnailUrl: null };
-
-  async function putJpeg(bytes, mediaPath) {
-    const { url } = await mediaStore.put({ bytes, contentType: 'image/jpeg' }, mediaPath);
-    return url;
-  }
-
-  const galleryImages = await Promise.all(images.map(createGalleryImage));
-  const thumbnail = await createThumbnail(galleryImages[0]);
-  const printThumbnail = await createThumbnail(thumbnail, PRINT_THUMBNAIL_OPTIONS);
-  const slideImage = await createSlideImage(galleryImages[0]);
-
-  const imageUrls = await Promise.all(
-    galleryImages.map((bytes) =>
-      putJpeg(bytes, buildProductImagePath(productId, calculateContentHash(bytes))),
-    ),
-  );
-  const thumbnailUrl = await putJpeg(thumbnail, buildThumbnailPath(imageUrls[0]));
-  await putJpeg(printThumbnail, buildPrintThumbnailPath(thumbnailUrl));
-  await putJpeg(slideImage, buildSlideImagePath(imageUrls[0]));
-  return { imageUrls, thumbnailUrl };
+  assertImageCount(images.length);
+  const galleryImages = await Promise.all(images.map((bytes) => createGalleryImage(productId, bytes)));
+  await Promise.all(galleryImages.map((image) => putJpeg(mediaStore, image)));
+  if (galleryImages.length > 0) await storeDerivedImages(mediaStore, galleryImages[0]);
+  return buildImageFields(galleryImages.map(({ url }) => url));
 }

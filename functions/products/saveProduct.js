@@ -1,5 +1,8 @@
+import { HttpsError } from 'firebase-functions/https';
+import { MAX_PRODUCT_COUNT } from '../../domain/limits.js';
 import { updateSearchIndex } from '../search/indexing/updateSearchIndex.js';
-import { storeProducts } from './storeProducts.js';
+import { getShardId, readCatalogueProducts } from './catalogueShards.js';
+import { storeProducts, writeShardProducts } from './storeProducts.js';
 
 /**
  * Saves each { product, images } and updates the search index. images (Buffers) replace the product's images;
@@ -12,7 +15,31 @@ export async function saveProducts(context, productInputs) {
   return products;
 }
 
-export async function saveProduct(context, productInput) {
-  const [product] = await saveProducts(context, [productInput]);
-  return product;
+function assertUniqueCode(code, otherProducts) {
+  const duplicate = otherProducts.find((product) => product.code.toLowerCase() === code.toLowerCase());
+  if (!duplicate) return;
+  throw new HttpsError('already-exists', `Product ${duplicate.id} already has code ${code}`, {
+    userMessage: `${duplicate.name} already has the code ${duplicate.code}.`,
+  });
+}
+
+function assertProductCount(productCount) {
+  if (productCount <= MAX_PRODUCT_COUNT) return;
+  throw new HttpsError('failed-precondition', `productCount ${productCount} exceeds MAX_PRODUCT_COUNT`, {
+    userMessage: `The catalogue can have up to ${MAX_PRODUCT_COUNT.toLocaleString('en')} products.`,
+  });
+}
+
+/** Creates or edits one product, which keeps its images. */
+export async function saveProduct(context, product) {
+  await context.firestore.runTransaction(async (transaction) => {
+    const transactionContext = { ...context, transaction };
+    const catalogueProducts = await readCatalogueProducts(transactionContext);
+    const otherProducts = catalogueProducts.filter(({ id }) => id !== product.id);
+    assertUniqueCode(product.code, otherProducts);
+    assertProductCount(otherProducts.length + 1);
+    await writeShardProducts(transactionContext, getShardId(product.id), [product]);
+  });
+  await updateSearchIndex(context, []);
+  return { id: product.id };
 }

@@ -35,16 +35,15 @@ async function addStoredImageFields(context, products) {
   }));
 }
 
-function writeShardProducts(firestore, shardId, preparedProducts) {
+/** Writes products of one shard and their catalogue entries in context.transaction. */
+export async function writeShardProducts(context, shardId, preparedProducts) {
+  const { firestore, transaction } = context;
   const shardReference = firestore.collection('CatalogueShard').doc(shardId);
-  return firestore.runTransaction(async (transaction) => {
-    const shardSnapshot = await transaction.get(shardReference);
-    const products = await addStoredImageFields({ firestore, transaction }, preparedProducts);
-    transaction.set(shardReference, mergeShardProducts(shardSnapshot.data(), products));
-    for (const { id, ...fields } of products)
-      transaction.set(firestore.collection('Product').doc(id), fields);
-    return products;
-  });
+  const shardSnapshot = await transaction.get(shardReference);
+  const products = await addStoredImageFields(context, preparedProducts);
+  transaction.set(shardReference, mergeShardProducts(shardSnapshot.data(), products));
+  for (const { id, ...fields } of products) transaction.set(firestore.collection('Product').doc(id), fields);
+  return products;
 }
 
 /**
@@ -55,7 +54,9 @@ export async function storeProducts({ firestore, mediaStore }, productInputs) {
   const products = await Promise.all(productInputs.map((input) => prepareProduct(mediaStore, input)));
   const storedGroups = await Promise.all(
     [...groupProductsByShard(products)].map(([shardId, group]) =>
-      writeShardProducts(firestore, shardId, group),
+      firestore.runTransaction((transaction) =>
+        writeShardProducts({ firestore, transaction }, shardId, group),
+      ),
     ),
   );
   const storedProductsById = new Map(storedGroups.flat().map((product) => [product.id, product]));

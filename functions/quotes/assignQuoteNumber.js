@@ -8,11 +8,12 @@ export function ensureQuoteNumber({ firestore }, quoteId, timeZone) {
   return firestore.runTransaction(async (transaction) => {
     const context = { firestore, transaction };
     const quote = await loadQuote(context, quoteId);
-    if (quote.number) return quote.number;
-
-    const number = await allocateDocumentNumber(context, { prefix: 'Q', instant: Date.now(), timeZone });
+    const number =
+      quote.number ?? (await allocateDocumentNumber(context, { prefix: 'Q', instant: Date.now(), timeZone }));
     const searchTokens = buildQuoteSearchTokens({ ...quote, number });
-    transaction.update(firestore.collection('Quote').doc(quoteId), { number, searchTokens });
+    // An editor that opened before the number was assigned saves searchTokens without it.
+    const isUpToDate = quote.number && searchTokens.every((token) => quote.searchTokens.includes(token));
+    if (!isUpToDate) transaction.update(firestore.collection('Quote').doc(quoteId), { number, searchTokens });
     return number;
   }, COUNTER_TRANSACTION_OPTIONS);
 }

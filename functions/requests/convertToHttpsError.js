@@ -8,7 +8,8 @@ export function convertToHttpsError(error) {
   if (error instanceof HttpsError) return error;
   if (error instanceof ValidationError) {
     return new HttpsError('invalid-argument', error.message, {
-      userMessage: 'Some details are missing or not valid. Check them and try again.',
+      userMessage:
+        error.params?.userMessage ?? 'Some details are missing or not valid. Check them and try again.',
     });
   }
   logError(error);

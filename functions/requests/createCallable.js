@@ -1,18 +1,36 @@
-import { onCall } from 'firebase-functions/https';
+import { HttpsError, onCall } from 'firebase-functions/https';
 import { object } from 'yup';
+import { isSuperAdmin } from '../../domain/roles.js';
 import { authenticateCaller } from './authenticateCaller.js';
 import { convertToHttpsError } from './convertToHttpsError.js';
+
+function requireSuperAdmin(caller) {
+  if (isSuperAdmin(caller)) return;
+  throw new HttpsError(
+    'permission-denied',
+    `User ${caller.id} has role ${caller.role}, expected super_admin`,
+    {
+      userMessage: 'Only a super admin can do this.',
+    },
+  );
+}
 
 /**
  * Returns a callable function that authenticates the caller, validates the data against inputFields (yup
  * schemas by field name) and runs handler({ ...services, caller }, data).
  */
-export function createCallable(services, handler, inputFields, runtimeOptions) {
+export function createCallable(
+  services,
+  handler,
+  inputFields,
+  { isAdminOnly = false, ...runtimeOptions } = {},
+) {
   const inputSchema = object(inputFields).required().noUnknown().strict();
 
   return onCall(runtimeOptions, async (request) => {
     try {
       const caller = await authenticateCaller(services, request.auth?.token);
+      if (isAdminOnly) requireSuperAdmin(caller);
       const data = await inputSchema.validate(request.data);
       return await handler({ ...services, caller }, data);
     } catch (error) {

@@ -1,7 +1,19 @@
 import { string } from 'yup';
 import { buildFinancialYear } from '../../domain/financialYear.js';
-import { MAX_NOTE_LENGTH } from '../../domain/limits.js';
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../domain/limits.js';
 import { ID_PATTERN } from '../../domain/mediaPaths.js';
+
+const FIRESTORE_RESERVED_ID_PATTERN = /^__.*__$/;
+
+export function isDocumentId(id) {
+  return ID_PATTERN.test(id) && !FIRESTORE_RESERVED_ID_PATTERN.test(id);
+}
+
+/** Returns a yup test whose failure shows userMessage instead of the general message. It skips null. */
+export function buildFieldTest(name, isValid, userMessage) {
+  const message = ({ path }) => `${path} fails the ${name} test`;
+  return { name, message, test: isValid, params: { userMessage }, skipAbsent: true };
+}
 
 export const financialYearSchema = string()
   .required()
@@ -11,5 +23,7 @@ export const financialYearSchema = string()
     'fy must name consecutive years',
     (fy) => fy === buildFinancialYear(parseInt(fy, 10)),
   );
-export const idSchema = string().required().matches(ID_PATTERN);
+export const idSchema = string().required().test('document-id', '${path} is not a document ID', isDocumentId);
+export const textSchema = string().defined().max(MAX_NAME_LENGTH);
+export const nameSchema = textSchema.required().matches(/\S/);
 export const reasonSchema = string().required().max(MAX_NOTE_LENGTH).matches(/\S/);

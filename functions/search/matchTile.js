@@ -1,6 +1,9 @@
+import { BYTES_PER_MEGABYTE } from '../../domain/limits.js';
+import { parsePhoto } from '../media/parsePhoto.js';
 import { readRecords } from '../readRecords.js';
 import { loadMatching } from './loadMatching.js';
-import { parsePhoto } from './parsePhoto.js';
+
+const MAX_PHOTO_SIZE_BYTES = 2 * BYTES_PER_MEGABYTE;
 
 async function readFeatures(context, productIds) {
   const records = await readRecords(context, 'SearchDescriptor', productIds, { fieldMask: ['features'] });
@@ -8,7 +11,7 @@ async function readFeatures(context, productIds) {
 }
 
 export async function matchTile(context, { imageBase64 }) {
-  const photo = await parsePhoto(imageBase64);
+  const photo = await parsePhoto(imageBase64, MAX_PHOTO_SIZE_BYTES);
   const activeIndex = await context.searchIndexCache.loadActiveIndex(context);
   if (!activeIndex) return { matches: [] };
 

@@ -1,4 +1,4 @@
-import { saveProduct, saveProducts } from '../../functions/products/saveProduct.js';
+import { saveProducts } from '../../functions/products/saveProduct.js';
 import { packChunks } from '../../functions/search/indexing/chunks.js';
 import { publishGeneration } from '../../functions/search/indexing/publishGeneration.js';
 import { buildPendingRefit } from '../../functions/search/indexing/refitRequests.js';
@@ -49,10 +49,12 @@ describe('with two indexed products and a warm instance', () => {
   });
 
   test('finds a product by its replaced image', async () => {
-    await saveProduct(context, {
-      product: buildProduct({ id: 'oak' }),
-      images: [await loadImage('zellige')],
-    });
+    await saveProducts(context, [
+      {
+        product: buildProduct({ id: 'oak' }),
+        images: [await loadImage('zellige')],
+      },
+    ]);
 
     expect(await findBestMatch('zellige')).toBe('oak');
   });
@@ -61,15 +63,15 @@ describe('with two indexed products and a warm instance', () => {
     ['its images are removed', { product: buildProduct({ id: 'oak' }), images: [] }],
     ['it is deactivated', { product: buildProduct({ id: 'oak', active: false }) }],
   ])('omits a product after %s', async (_, productInput) => {
-    await saveProduct(context, productInput);
+    await saveProducts(context, [productInput]);
 
     expect(await searchProductIds('oak', user)).not.toContain('oak');
   });
 
   test('finds a reactivated product', async () => {
-    await saveProduct(context, { product: buildProduct({ id: 'oak', active: false }) });
+    await saveProducts(context, [{ product: buildProduct({ id: 'oak', active: false }) }]);
     await searchProductIds('oak', user);
-    await saveProduct(context, { product: buildProduct({ id: 'oak' }) });
+    await saveProducts(context, [{ product: buildProduct({ id: 'oak' }) }]);
 
     expect(await findBestMatch('oak')).toBe('oak');
   });

@@ -1,0 +1,91 @@
+// Files are stored before a Product refers to them and removed afterwards, so a failure breaks no reference.
+import { HttpsError } from 'firebase-functions/https';
+import { warn as logWarning } from 'firebase-functions/logger';
+import { parsePhoto } from '../media/parsePhoto.js';
+import { readRecord } from '../readRecords.js';
+import { updateSearchIndex } from '../search/indexing/updateSearchIndex.js';
+import { getShardId } from './catalogueShards.js';
+import {
+  assertImageCount,
+  buildDerivedImageUrls,
+  buildImageFields,
+  createGalleryImage,
+  putJpeg,
+  storeDerivedImages,
+} from './productImages.js';
+import { writeShardProducts } from './storeProducts.js';
+
+async function loadProduct(context, productId) {
+  const product = await readRecord(context, 'Product', productId);
+  if (product) return product;
+  throw new HttpsError('not-found', `Product ${productId} does not exist`, {
+    userMessage: "This product wasn't found. Save it and try again.",
+  });
+}
+
+/** Sets imageUrls to getImageUrls(product) in a transaction. Returns { product, previousImageUrls }. */
+function updateImageUrls({ firestore }, productId, getImageUrls) {
+  return firestore.runTransaction(async (transaction) => {
+    const context = { firestore, transaction };
+    const storedProduct = await loadProduct(context, productId);
+    const product = { ...storedProduct, ...buildImageFields(getImageUrls(storedProduct)) };
+    await writeShardProducts(context, getShardId(productId), [product]);
+    return { product, previousImageUrls: storedProduct.imageUrls };
+  });
+}
+
+function appendImageUrl(product, imageUrl) {
+  const imageUrls = [...new Set([...product.imageUrls, imageUrl])];
+  assertImageCount(imageUrls.length);
+  return imageUrls;
+}
+
+function requireStoredImageUrls(product, imageUrls) {
+  if (imageUrls.every((url) => product.imageUrls.includes(url))) return imageUrls;
+  throw new HttpsError('failed-precondition', `imageUrls has a URL that Product ${product.id} lacks`, {
+    userMessage: "This product's images have changed. Open it again.",
+  });
+}
+
+async function prepareFirstImage(mediaStore, url) {
+  const file = await mediaStore.get(url);
+  if (!file) {
+    throw new HttpsError('not-found', `No file exists at ${url}`, {
+      userMessage: 'The image that would come first is missing. Remove it and add it again.',
+    });
+  }
+  await storeDerivedImages(mediaStore, { bytes: file.bytes, url });
+}
+
+async function removeImageFiles(mediaStore, imageUrls) {
+  const fileUrls = imageUrls.flatMap((url) => [url, ...Object.values(buildDerivedImageUrls(url))]);
+  await Promise.all(fileUrls.map((url) => mediaStore.remove(url).catch(logWarning)));
+}
+
+/** Appends an image unless the product has it. Returns { imageUrls, thumbnailUrl }. */
+export async function addProductImage(context, { productId, imageBase64 }) {
+  const image = await createGalleryImage(productId, await parsePhoto(imageBase64));
+  const getImageUrls = (product) => appendImageUrl(product, image.url);
+  // Also checked before the upload, so that a refusal leaves no file.
+  getImageUrls(await loadProduct(context, productId));
+  await putJpeg(context.mediaStore, image);
+  // A concurrent removal can make any new image the first.
+  await storeDerivedImages(context.mediaStore, image);
+
+  const { product } = await updateImageUrls(context, productId, getImageUrls);
+  await updateSearchIndex(context, [product]);
+  return buildImageFields(product.imageUrls);
+}
+
+/** Reorders or removes stored images. Returns { imageUrls, thumbnailUrl }. */
+export async function setProductImages(context, { productId, imageUrls }) {
+  const getImageUrls = (product) => requireStoredImageUrls(product, imageUrls);
+  const [firstImageUrl] = getImageUrls(await loadProduct(context, productId));
+  if (firstImageUrl) await prepareFirstImage(context.mediaStore, firstImageUrl);
+
+  const { product, previousImageUrls } = await updateImageUrls(context, productId, getImageUrls);
+  const removedImageUrls = previousImageUrls.filter((url) => !imageUrls.includes(url));
+  await removeImageFiles(context.mediaStore, removedImageUrls);
+  await updateSearchIndex(context, [product]);
+  return buildImageFields(imageUrls);
+}
