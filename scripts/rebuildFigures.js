@@ -1,16 +1,9 @@
-import { parseArgs } from 'node:util';
-import { initializeApp } from 'firebase-admin/app';
-import { getFirestore } from 'firebase-admin/firestore';
 import { rebuildSalesFigures } from '../functions/figures/rebuildSalesFigures.js';
+import { runProjectCommand } from './runProjectCommand.js';
 
-try {
-  const { project: projectId } = parseArgs({ options: { project: { type: 'string' } } }).values;
-  if (!projectId) throw new Error('Usage: npm run figures:rebuild -- --project <projectId>');
-
-  const firestore = getFirestore(initializeApp({ projectId }));
-  const { orderCount, quoteCount } = await rebuildSalesFigures({ firestore });
-  console.log(`Rebuilt SalesFigures of ${projectId} from ${orderCount} orders and ${quoteCount} sent quotes`);
-} catch (error) {
-  console.error(error.message);
-  process.exitCode = 1;
+async function rebuildFigures(context, { project }) {
+  const { orderCount, quoteCount } = await rebuildSalesFigures(context);
+  console.log(`Rebuilt SalesFigures of ${project} from ${orderCount} orders and ${quoteCount} sent quotes`);
 }
+
+await runProjectCommand({ scriptName: 'figures:rebuild' }, rebuildFigures);
