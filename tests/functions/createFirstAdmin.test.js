@@ -1,0 +1,29 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
+import { EMULATOR_PROJECT_ID } from '../../dev/emulatorAddresses.js';
+import { auth, readDocument, resetBackend } from '../helpers/backend.js';
+import { ADMIN_SDK_VARIABLES } from '../helpers/testEnvironment.js';
+
+function runCreateFirstAdmin({ email, name }) {
+  return promisify(execFile)(
+    process.execPath,
+    ['scripts/createFirstAdmin.js', '--project', EMULATOR_PROJECT_ID, '--email', email, '--name', name],
+    { env: ADMIN_SDK_VARIABLES },
+  );
+}
+
+beforeEach(resetBackend);
+
+test('admin:create adds an active super admin to an empty project and prints the set-password link', async () => {
+  const { stdout } = await runCreateFirstAdmin({ email: 'Meera@Example.com', name: 'Meera Shah' });
+
+  const account = await auth.getUserByEmail('meera@example.com');
+  expect(account).toMatchObject({ disabled: false, customClaims: { role: 'super_admin', active: true } });
+  expect(await readDocument(`User/${account.uid}`)).toMatchObject({
+    name: 'Meera Shah',
+    email: 'meera@example.com',
+    role: 'super_admin',
+    active: true,
+  });
+  expect(stdout).toMatch(/^http\S+mode=resetPassword\S+oobCode=\S+$/m);
+});
