@@ -1,0 +1,17 @@
+// Spreadsheets show 15 significant digits; the rest is floating-point noise.
+const SIGNIFICANT_DIGIT_COUNT = 15;
+
+/** Returns a cell (string, number, boolean, Date or null) as one trimmed line. */
+export function getCellText(cell) {
+  if (typeof cell === 'number') return String(Number(cell.toPrecision(SIGNIFICANT_DIGIT_COUNT)));
+  if (cell instanceof Date) return cell.toDateString();
+  return String(cell ?? '')
+    .normalize('NFC')
+    .replaceAll('\u200B', '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
+}
+
+export function getFilledTexts(cells) {
+  return cells.map(getCellText).filter(Boolean);
+}

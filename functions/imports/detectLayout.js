@@ -1,0 +1,78 @@
+import { getCellText } from './cellText.js';
+import { findFieldColumns } from './columns.js';
+import { findDecimalSeparators } from './numberCells.js';
+import { getFieldLabel, IMPORT_FIELDS } from './productFields.js';
+import { extractUnit } from './units.js';
+
+const NUMBER_FIELDS = ['piecesPerBox', 'boxCoverage', 'price'];
+
+function describeColumns({ headers, records }) {
+  return headers.map((header, index) => {
+    const sampleRecord = records.find(({ cells }) => getCellText(cells[index]));
+    return { header, sample: getCellText(sampleRecord?.cells[index]) };
+  });
+}
+
+function detectMapping(headers) {
+  const columnMapping = {};
+  const warnings = [];
+  for (const field of Object.keys(IMPORT_FIELDS)) {
+    const [index = null, otherIndex] = findFieldColumns(headers, field);
+    columnMapping[field] = index;
+    if (otherIndex !== undefined) {
+      warnings.push(
+        `${getFieldLabel(field)} is read from “${headers[index]}”, not the later “${headers[otherIndex]}”. Change the column if that is wrong.`,
+      );
+    }
+  }
+  return { columnMapping, warnings };
+}
+
+function findMappingError(columnMapping, headers) {
+  if (columnMapping.code === null) return 'No column is chosen for Code. Choose the one with product codes.';
+  const indexes = Object.values(columnMapping).filter((index) => index !== null);
+  if (indexes.length === 1)
+    return 'Only Code has a column. Choose the columns with prices or product details.';
+  if (indexes.some((index) => index >= headers.length))
+    return 'A chosen column isn’t in this file. Choose again.';
+  const repeatedIndex = indexes.find((index) => indexes.indexOf(index) !== indexes.lastIndexOf(index));
+  if (repeatedIndex === undefined) return null;
+  return `The column “${headers[repeatedIndex]}” is chosen twice. Choose it for one detail only.`;
+}
+
+/** A column's own cells decide. One with no evidence follows the others, and a conflict gives null. */
+function detectDecimalSeparators(records, columnMapping) {
+  const columnSeparators = NUMBER_FIELDS.map((field) => {
+    const distinctCells = new Set(records.map(({ cells }) => cells[columnMapping[field]]));
+    return findDecimalSeparators(field, [...distinctCells]);
+  });
+  const sheetSeparators = [...new Set(columnSeparators.flat())];
+  return Object.fromEntries(
+    NUMBER_FIELDS.map((field, index) => {
+      const separators = columnSeparators[index].length > 0 ? columnSeparators[index] : sheetSeparators;
+      return [field, separators.length === 1 ? separators[0] : null];
+    }),
+  );
+}
+
+/** Returns how to read the table's rows. The admin's choices replace what the headers say. */
+export function detectLayout(table, choices) {
+  const { headers, records, hasPaddedNumbers } = table;
+  const columns = describeColumns(table);
+  const { columnMapping, warnings = [] } = choices.columnMapping ? choices : detectMapping(headers);
+  const findHeaderUnit = (field) => extractUnit(field, headers[columnMapping[field]] ?? '').unit;
+  const samplePriceUnit = extractUnit('price', columns[columnMapping.price]?.sample ?? '').unit;
+
+  return {
+    columns,
+    columnCount: headers.length,
+    columnMapping,
+    mappingError: findMappingError(columnMapping, headers),
+    warnings,
+    hasPaddedNumbers,
+    priceBasis: choices.priceBasis ?? findHeaderUnit('price') ?? samplePriceUnit ?? 'box',
+    sizeUnit: findHeaderUnit('size'),
+    coverageUnit: findHeaderUnit('boxCoverage'),
+    decimalSeparators: detectDecimalSeparators(records, columnMapping),
+  };
+}

@@ -1,0 +1,32 @@
+import { HttpsError } from 'firebase-functions/https';
+import { formatNumber } from '../../domain/formatting.js';
+import { MAX_PRODUCT_COUNT } from '../../domain/limits.js';
+import { readRecord } from '../readRecords.js';
+import { getCodeKey } from './productFields.js';
+
+async function loadPriceList(context, priceListId) {
+  const priceList = await readRecord(context, 'PriceList', priceListId);
+  if (priceList) return priceList;
+  throw new HttpsError('not-found', `PriceList ${priceListId} does not exist`, {
+    userMessage: 'This price list no longer exists. Choose another.',
+  });
+}
+
+/** Returns the catalogue by code key, and the price list (null where priceListId is). */
+export async function loadImportTarget(context, priceListId) {
+  const [shards, priceList] = await Promise.all([
+    context.firestore.collection('CatalogueShard').get(),
+    priceListId && loadPriceList(context, priceListId),
+  ]);
+  const products = shards.docs.flatMap((shard) => JSON.parse(shard.get('productsJson')));
+  return {
+    storedProducts: new Map(products.map((product) => [getCodeKey(product.code), product])),
+    priceList,
+  };
+}
+
+/** Returns the message for the admin, or null within the limit. */
+export function findProductLimitError(productCount) {
+  if (productCount <= MAX_PRODUCT_COUNT) return null;
+  return `This import would bring the catalogue to ${formatNumber(productCount, 'en')} products. The limit is ${formatNumber(MAX_PRODUCT_COUNT, 'en')}. Remove some new rows.`;
+}

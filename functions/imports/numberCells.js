@@ -1,0 +1,63 @@
+import { Decimal } from '../../domain/decimal.js';
+import { parseDecimalWithSeparator } from '../../domain/decimalInput.js';
+import { formatNumber } from '../../domain/formatting.js';
+import { MAX_NAME_LENGTH } from '../../domain/limits.js';
+import { getCellText } from './cellText.js';
+import { RowError } from './importErrors.js';
+import { getFieldLabel, MAX_VALUES } from './productFields.js';
+import { extractUnit } from './units.js';
+
+const CURRENCY_NAMES = ['(US)?\\p{Sc}', 'Rs\\.?', ...Intl.supportedValuesOf('currency')].join('|');
+const CURRENCY_PATTERN = new RegExp(`(?<=^-?)(${CURRENCY_NAMES}) ?|(${CURRENCY_NAMES})$`, 'giu');
+// What "2 pcs/box", "62 per sq ft" and "1,480/-" end with once the unit is removed.
+const SUFFIX_PATTERN = / *(\/|per) *(box|carton|ctn|-)?$/i;
+
+export function createCellError(field, cell, explanation) {
+  return new RowError(`${getFieldLabel(field)} “${getCellText(cell)}” ${explanation}`);
+}
+
+/** Returns the cell's unit, and a { separator, value } for each decimal separator under which it is a number. */
+function listReadings(field, cell) {
+  if (typeof cell === 'number')
+    return { unit: null, readings: [{ separator: null, value: getCellText(cell) }] };
+  const { unit, remainingText } = extractUnit(field, getCellText(cell));
+  const amountText = remainingText.replace(SUFFIX_PATTERN, '');
+  const numberText = field === 'price' ? amountText.replace(CURRENCY_PATTERN, '') : amountText;
+  const readings = ['.', ',']
+    .map((separator) => ({ separator, value: parseDecimalWithSeparator(numberText, separator) }))
+    .filter(({ value }) => value !== null);
+  return { unit, readings };
+}
+
+/** Returns the distinct decimal separators that the unambiguous cells of a column use. */
+export function findDecimalSeparators(field, cells) {
+  const separators = cells
+    .filter((cell) => typeof cell === 'string' && cell.length <= MAX_NAME_LENGTH)
+    .map((cell) => listReadings(field, cell).readings)
+    .filter((readings) => readings.length === 1)
+    .map(([{ separator }]) => separator);
+  return [...new Set(separators)];
+}
+
+/** Returns { value, unit }. decimalSeparator (or null) decides a spelling such as "1,480". */
+export function parseNumberCell(field, cell, decimalSeparator) {
+  const { unit, readings } = listReadings(field, cell);
+  if (readings.length === 0) throw createCellError(field, cell, 'isn’t a number. Enter it in digits.');
+  const values = [...new Set(readings.map(({ value }) => value))];
+  if (values.length === 1) return { unit, value: new Decimal(values[0]) };
+
+  const reading = readings.find(({ separator }) => separator === decimalSeparator);
+  if (reading) return { unit, value: new Decimal(reading.value) };
+  throw createCellError(
+    field,
+    cell,
+    `could mean ${values.join(' or ')}. Remove the thousands separator, or add a 0 after the decimals.`,
+  );
+}
+
+export function assertInRange(field, cell, value) {
+  if (Number(value) <= 0) throw createCellError(field, cell, 'is too low. Enter more than 0.');
+  if (Number(value) > MAX_VALUES[field]) {
+    throw createCellError(field, cell, `is too high. The limit is ${formatNumber(MAX_VALUES[field], 'en')}.`);
+  }
+}

@@ -1,0 +1,119 @@
+import { convertAreaToM2 } from '../../domain/area.js';
+import { Decimal } from '../../domain/decimal.js';
+import { MAX_NAME_LENGTH } from '../../domain/limits.js';
+import { getCellText, getFilledTexts } from './cellText.js';
+import { RowError } from './importErrors.js';
+import { assertInRange, createCellError, parseNumberCell } from './numberCells.js';
+import { getFieldLabel } from './productFields.js';
+import { calculateTileAreaM2, parseSizeCell } from './sizeCells.js';
+
+const TEXT_FIELDS = ['name', 'brand', 'finish', 'colour'];
+const COVERAGE_DECIMAL_PLACES = 4;
+// Nominal sizes differ from real ones by a few percent, and units by a factor of 6 or more in area.
+const UNIT_MATCH_TOLERANCE = 0.1;
+const DAMAGED_CODE_PATTERN = /^\d([.,]\d+)?E\+\d+$/i;
+const FORMULA_ERROR_PATTERN = /^#(N\/A|NAME\?|(REF|VALUE|NUM|NULL|DIV\/0)!)$/;
+
+/** Returns the row's filled cells by field. */
+function selectCells(cells, { columnMapping, columnCount }) {
+  const [extraText] = getFilledTexts(cells.slice(columnCount));
+  if (extraText) {
+    throw new RowError(
+      `“${extraText}” is past the last heading. Put quotes around values that hold a comma.`,
+    );
+  }
+  const cellsByField = {};
+  for (const [field, index] of Object.entries(columnMapping)) {
+    const cell = index === null ? null : cells[index];
+    const text = getCellText(cell);
+    if (text.length > MAX_NAME_LENGTH) {
+      throw createCellError(
+        field,
+        `${text.slice(0, 30)}…`,
+        `is over ${MAX_NAME_LENGTH} characters. Shorten it.`,
+      );
+    }
+    if (cell instanceof Date)
+      throw createCellError(field, cell, 'is a date. Format it as text and retype it.');
+    if (FORMULA_ERROR_PATTERN.test(text))
+      throw createCellError(field, cell, 'is a formula error. Correct it.');
+    if (text) cellsByField[field] = cell;
+  }
+  return cellsByField;
+}
+
+function parseCode(cell, { hasPaddedNumbers }) {
+  // Exporters write ="00417" or '00417 so that a spreadsheet keeps the zeros.
+  const code = getCellText(getCellText(cell).replace(/^="(.*)"$|^'(\d+)$/, '$1$2'));
+  if (!code) throw new RowError(`${getFieldLabel('code')} is empty. Enter one, or delete the row.`);
+  if (DAMAGED_CODE_PATTERN.test(code)) {
+    throw createCellError('code', cell, 'was shortened by the spreadsheet. Format it as text and retype it.');
+  }
+  if (typeof cell === 'number' && hasPaddedNumbers) {
+    throw createCellError(
+      'code',
+      cell,
+      'may have leading zeros. Save the sheet as “CSV UTF-8” to keep them.',
+    );
+  }
+  return code;
+}
+
+function parsePieceCount(cell, { decimalSeparators }) {
+  const { value } = parseNumberCell('piecesPerBox', cell, decimalSeparators.piecesPerBox);
+  assertInRange('piecesPerBox', cell, value);
+  if (!value.isInteger()) throw createCellError('piecesPerBox', cell, 'has decimals. Enter a whole number.');
+  return value.toNumber();
+}
+
+/** Returns the exact areas in m² that the cell can mean: two where nothing names its unit. */
+function listCoverageReadings(cell, { decimalSeparators, coverageUnit }) {
+  const { value, unit } = parseNumberCell('boxCoverage', cell, decimalSeparators.boxCoverage);
+  const namedUnit = unit ?? coverageUnit;
+  return (namedUnit ? [namedUnit] : ['m2', 'sqft']).map((areaUnit) => convertAreaToM2(value, areaUnit));
+}
+
+/** Size, pieces and coverage are parsed together, because each confirms a unit that another leaves out. */
+function parsePacking({ size, piecesPerBox, boxCoverage }, layout) {
+  const packing = {};
+  if (piecesPerBox !== undefined) packing.piecesPerBox = parsePieceCount(piecesPerBox, layout);
+  const coverageReadings = boxCoverage === undefined ? [] : listCoverageReadings(boxCoverage, layout);
+
+  function findMatchingCoverage(sizeMm) {
+    if (!sizeMm || !packing.piecesPerBox) return undefined;
+    const tileAreaM2 = calculateTileAreaM2(sizeMm, packing.piecesPerBox).toNumber();
+    return coverageReadings.find((areaM2) => Math.abs(areaM2 / tileAreaM2 - 1) <= UNIT_MATCH_TOLERANCE);
+  }
+
+  if (size !== undefined) packing.sizeMm = parseSizeCell(size, layout.sizeUnit, findMatchingCoverage);
+  if (boxCoverage === undefined) return { packing };
+
+  const exactCoverageM2 = findMatchingCoverage(packing.sizeMm) ?? coverageReadings[0];
+  packing.boxCoverageM2 = new Decimal(exactCoverageM2).toDecimalPlaces(COVERAGE_DECIMAL_PLACES).toFixed();
+  assertInRange('boxCoverage', boxCoverage, packing.boxCoverageM2);
+  return { packing, exactCoverageM2 };
+}
+
+function parseRate(cell, { decimalSeparators, priceBasis }) {
+  const { value, unit } = parseNumberCell('price', cell, decimalSeparators.price);
+  if (unit && unit !== priceBasis) {
+    throw createCellError('price', cell, 'isn’t in the unit chosen for prices. Use one unit for every row.');
+  }
+  assertInRange('price', cell, value);
+  return value;
+}
+
+/**
+ * Returns { product, rate, exactCoverageM2 }, or throws a RowError. product has only the fields that the row
+ * fills, and rate is the price per layout.priceBasis.
+ */
+export function parseRow(rowCells, layout) {
+  const cells = selectCells(rowCells, layout);
+  const product = { code: parseCode(cells.code, layout) };
+  for (const field of TEXT_FIELDS) {
+    if (field in cells) product[field] = getCellText(cells[field]);
+  }
+  const { packing, exactCoverageM2 } = parsePacking(cells, layout);
+  const rate = 'price' in cells ? parseRate(cells.price, layout) : null;
+  return { product: { ...product, ...packing }, rate, exactCoverageM2 };
+}

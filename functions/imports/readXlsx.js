@@ -1,0 +1,65 @@
+import { Unzip, UnzipInflate } from 'fflate';
+import readExcelFile from 'read-excel-file/node';
+import { BYTES_PER_MEGABYTE } from '../../domain/limits.js';
+import { selectProductTable } from './columns.js';
+import { createImportError } from './importErrors.js';
+
+const MAX_EXPANDED_SIZE_BYTES = 64 * BYTES_PER_MEGABYTE;
+// Deflate expands about 1,000 times at most, so one chunk passes the limit by 16 MB or less.
+const CHUNK_SIZE_BYTES = 16 * 1024;
+// The reader allocates every cell up to the last filled one. Matches one past column ZZ or row 99,999.
+const DISTANT_CELL_PATTERN = /\br="([A-Z]{3,}\d+|[A-Z]+\d{6,})"[^<>/]*>/;
+const PADDED_FORMAT_PATTERN = /formatCode="0{2,}"/;
+
+/** Returns the archive's text, or null past MAX_EXPANDED_SIZE_BYTES. Declared sizes can be wrong, so it counts. */
+function expandArchive(bytes) {
+  const chunks = [];
+  let expandedSizeBytes = 0;
+  const unzip = new Unzip((entry) => {
+    entry.ondata = (error, chunk) => {
+      if (error) throw error;
+      expandedSizeBytes += chunk.length;
+      chunks.push(chunk);
+    };
+    entry.start();
+  });
+  unzip.register(UnzipInflate);
+  for (let offset = 0; offset < bytes.length; offset += CHUNK_SIZE_BYTES) {
+    const endOffset = offset + CHUNK_SIZE_BYTES;
+    unzip.push(bytes.subarray(offset, endOffset), endOffset >= bytes.length);
+    if (expandedSizeBytes > MAX_EXPANDED_SIZE_BYTES) return null;
+  }
+  return Buffer.concat(chunks).toString('latin1');
+}
+
+/** Returns null for a workbook that is too large to hold in memory. */
+async function readWorkbook(bytes) {
+  const archiveText = expandArchive(bytes);
+  if (archiveText === null || DISTANT_CELL_PATTERN.test(archiveText)) return null;
+  const sheets = await readExcelFile(bytes);
+  return {
+    tables: sheets.map(({ sheet, data }) => ({ name: sheet, rows: data })),
+    hasPaddedNumbers: PADDED_FORMAT_PATTERN.test(archiveText),
+  };
+}
+
+/** hasPaddedNumbers means that a number format adds leading zeros, which the cell values lack. */
+export async function readXlsx(bytes) {
+  const workbook = await readWorkbook(bytes).catch((error) => {
+    throw createImportError(
+      error.message,
+      'This workbook can’t be read. Open it in your spreadsheet and save it again as “Excel Workbook (.xlsx)”.',
+    );
+  });
+  if (workbook === null) {
+    throw createImportError(
+      'The workbook exceeds MAX_EXPANDED_SIZE_BYTES or matches DISTANT_CELL_PATTERN',
+      'This workbook is too large once opened. Copy only the product rows and columns into a new one.',
+    );
+  }
+  const { name, rows } = selectProductTable(workbook.tables);
+  const warnings = workbook.tables
+    .filter((table) => table.name !== name && table.rows.length > 0)
+    .map((table) => `Only the sheet “${name}” was read. To import “${table.name}”, save it as its own file.`);
+  return { rows, warnings, hasPaddedNumbers: workbook.hasPaddedNumbers };
+}
