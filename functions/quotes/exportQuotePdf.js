@@ -28,7 +28,7 @@ export async function exportQuotePdf(context, { quoteId }) {
     }),
     loadCompanySettings(context),
   ]);
-  const number = records.quote.number ?? (await ensureQuoteNumber(context, quoteId, company.timeZone));
+  const number = await ensureQuoteNumber(context, quoteId, company.timeZone);
   const quote = { ...records.quote, number };
 
   const images = await loadDocumentImages(mediaStore, company, records.lines);

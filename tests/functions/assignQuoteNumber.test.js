@@ -107,3 +107,12 @@ test.each([
     details: { userMessage: expect.any(String) },
   });
 });
+
+test("restores the number's search tokens when a numbered quote lacks them", async () => {
+  await seedQuote({ number: 'Q-2627-0042', searchTokens: ['banyan'] });
+
+  expect(await requestNumber(owner)).toEqual({ number: 'Q-2627-0042' });
+  expect((await readDocument('Quote/quote-1')).searchTokens).toEqual(
+    expect.arrayContaining(['0042', 'banyan']),
+  );
+});

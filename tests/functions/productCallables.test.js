@@ -1,0 +1,141 @@
+import { readCatalogueProducts } from '../../functions/products/catalogueShards.js';
+import { storeProducts } from '../../functions/products/storeProducts.js';
+import {
+  callFunction,
+  firestore,
+  mediaStore,
+  readDocument,
+  resetBackend,
+  seedDocuments,
+  seedUser,
+} from '../helpers/backend.js';
+import { buildProduct } from '../helpers/builders.js';
+import { createImage } from '../helpers/images.js';
+import { waitForSearchRefit } from '../helpers/searchIndex.js';
+
+const productId = 'product-1';
+
+let admin;
+
+beforeEach(async () => {
+  await resetBackend();
+  admin = await seedUser({ role: 'super_admin' });
+});
+
+afterEach(() => waitForSearchRefit());
+
+async function seedProduct(colors) {
+  const images = await Promise.all(colors.map((color) => createImage({ color })));
+  const [product] = await storeProducts({ firestore, mediaStore }, [{ product: buildProduct(), images }]);
+  return product;
+}
+
+function saveProduct(overrides) {
+  return callFunction(
+    'saveProduct',
+    buildProduct({ imageUrls: undefined, thumbnailUrl: undefined, ...overrides }),
+    admin,
+  );
+}
+
+async function addImage(color) {
+  const imageBase64 = (await createImage({ color })).toString('base64');
+  return callFunction('addProductImage', { productId, imageBase64 }, admin);
+}
+
+function setImages(imageUrls) {
+  return callFunction('setProductImages', { productId, imageUrls }, admin);
+}
+
+describe('saveProduct', () => {
+  test('updates the Product and its shard, and keeps the images', async () => {
+    const { imageUrls, thumbnailUrl } = await seedProduct(['red']);
+
+    await saveProduct({ finish: '', colour: '', active: false });
+
+    expect(await readDocument('Product/product-1')).toMatchObject({ finish: '', active: false, imageUrls });
+    expect(await readCatalogueProducts({ firestore })).toMatchObject([{ active: false, thumbnailUrl }]);
+  });
+
+  test('gives a code to one of two concurrent products, ignoring case', async () => {
+    await Promise.allSettled([saveProduct(), saveProduct({ id: 'product-2', code: 'au-1001' })]);
+
+    expect(await readCatalogueProducts({ firestore })).toHaveLength(1);
+  });
+
+  test('accepts product 20,000 and refuses the next', async () => {
+    const entries = Array.from({ length: 19_999 }, (_, index) => ({ id: `${index}`, code: `${index}` }));
+    await seedDocuments('CatalogueShard', [{ id: '00', productsJson: JSON.stringify(entries) }]);
+    await saveProduct();
+
+    await expect(saveProduct({ id: 'product-2', code: 'AU-1002' })).rejects.toMatchObject({
+      details: { userMessage: 'The catalogue can have up to 20,000 products.' },
+    });
+  });
+
+  test.each([{ boxCoverageM2: '0' }, { piecesPerBox: 1.5 }, { sizeMm: { w: 600 } }, { code: 'AU-1001 ' }])(
+    'refuses %j',
+    async (overrides) => {
+      await expect(saveProduct(overrides)).rejects.toMatchObject({ code: 'invalid-argument' });
+    },
+  );
+});
+
+describe('addProductImage', () => {
+  test('adds and indexes the same image once', async () => {
+    await saveProduct();
+    await addImage('red');
+
+    const { imageUrls, thumbnailUrl } = await addImage('red');
+
+    expect(imageUrls).toHaveLength(1);
+    expect(await mediaStore.get(thumbnailUrl)).not.toBeNull();
+    expect(await readDocument('SearchDescriptor/product-1')).toMatchObject({ imageUrls });
+  });
+
+  test('refuses a ninth image', async () => {
+    await seedProduct(['red', 'green', 'blue', 'black', 'white', 'grey', 'pink', 'teal']);
+
+    await expect(addImage('gold')).rejects.toMatchObject({
+      details: { userMessage: 'A product can have up to 8 images.' },
+    });
+  });
+
+  test('leaves the product unchanged when the upload fails', async () => {
+    await saveProduct();
+    await mediaStore.setFault({ isFailing: true });
+
+    await expect(addImage('red')).rejects.toMatchObject({ code: 'unavailable' });
+    expect(await readDocument('Product/product-1')).toMatchObject({ imageUrls: [] });
+  });
+});
+
+describe('setProductImages', () => {
+  test('derives the thumbnail from the new first image', async () => {
+    const [redUrl, blueUrl] = (await seedProduct(['red', 'blue'])).imageUrls;
+    const thumbnailUrl = blueUrl.replace('.jpg', '-thumbnail.jpg');
+
+    await setImages([blueUrl, redUrl]);
+
+    expect(await readCatalogueProducts({ firestore })).toMatchObject([{ thumbnailUrl }]);
+    expect(await mediaStore.get(thumbnailUrl)).not.toBeNull();
+  });
+
+  test('deletes the files and descriptors of a removed image', async () => {
+    await saveProduct();
+    const { imageUrls, thumbnailUrl } = await addImage('red');
+
+    expect(await setImages([])).toEqual({ imageUrls: [], thumbnailUrl: null });
+    expect(await mediaStore.get(imageUrls[0])).toBeNull();
+    expect(await mediaStore.get(thumbnailUrl)).toBeNull();
+    expect(await readDocument('SearchDescriptor/product-1')).toMatchObject({ descriptors: null });
+  });
+
+  test('refuses a URL that the product lacks', async () => {
+    await saveProduct();
+
+    await expect(setImages(['attachments/user-2/file-1'])).rejects.toMatchObject({
+      code: 'failed-precondition',
+    });
+  });
+});

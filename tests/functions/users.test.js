@@ -1,0 +1,152 @@
+import { createUser } from '../../functions/users/createUser.js';
+import { updateUser } from '../../functions/users/updateUser.js';
+import {
+  auth,
+  callFunction,
+  fetchMedia,
+  firestore,
+  readDocument,
+  resetBackend,
+  seedUser,
+} from '../helpers/backend.js';
+
+const PROFILE = { id: 'ravi', name: 'Ravi Rao', phone: null, role: 'partner', region: '', priceListIds: [] };
+const NEW_USER = { ...PROFILE, email: 'Ravi@example.com' };
+const context = { auth, firestore };
+
+let admin;
+
+beforeEach(async () => {
+  await resetBackend();
+  admin = await seedUser({ id: 'admin', role: 'super_admin' });
+});
+
+async function runWithFailure(service, methodName, runOperation) {
+  const spy = jest.spyOn(service, methodName).mockRejectedValue(new Error('Injected failure'));
+  await expect(runOperation().finally(() => spy.mockRestore())).rejects.toThrow('Injected failure');
+}
+
+describe('createUser', () => {
+  test('creates a User and an account with no password, also when repeated', async () => {
+    await callFunction('createUser', NEW_USER, admin);
+    await callFunction('createUser', NEW_USER, admin);
+
+    expect(await readDocument('User/ravi')).toEqual({
+      ...PROFILE,
+      id: undefined,
+      email: 'ravi@example.com',
+      active: true,
+    });
+    expect(await auth.getUser('ravi')).toMatchObject({
+      disabled: false,
+      passwordHash: undefined,
+      customClaims: { role: 'partner', active: true },
+    });
+  });
+
+  test.each([
+    [{ email: 'ADMIN@example.com' }, 'Someone already has an account with this email.'],
+    [{ id: 'admin' }, 'This user was already created with the email admin@example.com.'],
+  ])("refuses another user's %j", async (overrides, userMessage) => {
+    await expect(callFunction('createUser', { ...NEW_USER, ...overrides }, admin)).rejects.toMatchObject({
+      details: { userMessage },
+    });
+  });
+
+  test.each([
+    { uid: 'ravi', email: 'ravi@example.com' },
+    { uid: 'other', email: 'ravi@example.com' },
+    { uid: 'ravi', email: 'other@example.com' },
+    { uid: 'ravi', email: 'ravi@example.com', disabled: true },
+  ])('does not adopt the self-registered account %j', async (account) => {
+    await auth.createUser({ ...account, password: 'own-password' });
+
+    await expect(createUser(context, NEW_USER)).rejects.toMatchObject({ code: 'already-exists' });
+    expect(await readDocument('User/ravi')).toBeUndefined();
+  });
+
+  test.each([
+    ['createUser', 'ravi', auth],
+    ['runTransaction', 'ravi', firestore],
+    ['runTransaction', 'new-form-id', firestore],
+    ['setCustomUserClaims', 'ravi', auth],
+    ['updateUser', 'ravi', auth],
+  ])('completes after %s failed when retried with id %s', async (methodName, id, service) => {
+    await runWithFailure(service, methodName, () => createUser(context, NEW_USER));
+
+    await createUser(context, { ...NEW_USER, id });
+
+    expect(await readDocument(`User/${id}`)).toMatchObject({ role: 'partner', active: true });
+    expect(await auth.getUser(id)).toMatchObject({ disabled: false, customClaims: { role: 'partner' } });
+  });
+});
+
+test('updateUser changes the User and the role claim', async () => {
+  await seedUser({ id: 'ravi' });
+
+  await callFunction('updateUser', PROFILE, admin);
+
+  expect(await readDocument('User/ravi')).toMatchObject({
+    name: 'Ravi Rao',
+    role: 'partner',
+    priceListIds: [],
+  });
+  expect((await auth.getUser('ravi')).customClaims).toEqual({ role: 'partner', active: true });
+});
+
+test.each([
+  { active: false, disabled: true },
+  { active: true, disabled: false },
+])('setUserActive gives a disabled user %j', async ({ active, disabled }) => {
+  await seedUser({ id: 'ravi' });
+  await callFunction('setUserActive', { id: 'ravi', active: false }, admin);
+
+  await callFunction('setUserActive', { id: 'ravi', active }, admin);
+
+  expect(await readDocument('User/ravi')).toMatchObject({ active });
+  expect(await auth.getUser('ravi')).toMatchObject({ disabled, customClaims: { active } });
+});
+
+test.each([{ active: false }, { role: 'executive' }])(
+  '%j ends access although Auth fails, and a retry updates the claims',
+  async (changes) => {
+    const user = await seedUser({ id: 'ravi', role: 'super_admin' });
+    const applyChanges = () => updateUser(context, { id: 'ravi', ...changes });
+
+    await runWithFailure(auth, 'setCustomUserClaims', applyChanges);
+    expect((await fetchMedia('attachments/ravi/file-1', user)).status).toBe(401);
+
+    await applyChanges();
+    expect((await auth.getUser('ravi')).customClaims).toMatchObject(changes);
+  },
+);
+
+describe('the last active super admin', () => {
+  test.each([{ active: false }, { role: 'partner' }])('cannot be given %j', async (changes) => {
+    await expect(updateUser(context, { id: 'admin', ...changes })).rejects.toMatchObject({
+      code: 'failed-precondition',
+    });
+  });
+
+  test('is not replaced by a user whose promotion failed halfway', async () => {
+    await seedUser({ id: 'ravi' });
+    await runWithFailure(auth, 'setCustomUserClaims', () =>
+      updateUser(context, { id: 'ravi', role: 'super_admin' }),
+    );
+
+    await expect(updateUser(context, { id: 'admin', active: false })).rejects.toMatchObject({
+      code: 'failed-precondition',
+    });
+  });
+
+  test('remains after two concurrent calls', async () => {
+    await seedUser({ id: 'ravi', role: 'super_admin' });
+
+    const results = await Promise.allSettled([
+      updateUser(context, { id: 'admin', active: false }),
+      updateUser(context, { id: 'ravi', role: 'partner' }),
+    ]);
+
+    expect(results.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
+  });
+});
