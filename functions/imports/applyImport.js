@@ -4,7 +4,7 @@ import { savePriceList } from '../priceLists/savePriceList.js';
 import { saveProducts } from '../products/saveProduct.js';
 import { createImportError } from './importErrors.js';
 import { findProductLimitError, loadImportTarget } from './loadImportTarget.js';
-import { findChangedFields, findMissingFields, getCodeKey } from './productFields.js';
+import { findChangedFields, findMissingFields, getCodeKey } from './importFields.js';
 
 const ID_LENGTH = 20;
 const NEW_PRODUCT_DEFAULTS = { finish: '', colour: '', active: true };

@@ -1,7 +1,7 @@
 import { getCellText } from './cellText.js';
 import { findFieldColumns } from './columns.js';
 import { findDecimalSeparators } from './numberCells.js';
-import { getFieldLabel, IMPORT_FIELDS } from './productFields.js';
+import { getFieldLabel, IMPORT_FIELDS } from './importFields.js';
 import { extractUnit } from './units.js';
 
 const NUMBER_FIELDS = ['piecesPerBox', 'boxCoverage', 'price'];

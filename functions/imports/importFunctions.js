@@ -1,36 +1,23 @@
 import { array, number, object, string } from 'yup';
-import { IMPORT_BATCH_SIZE, MAX_NAME_LENGTH } from '../../domain/limits.js';
+import { IMPORT_BATCH_SIZE } from '../../domain/limits.js';
+import { PRODUCT_FIELDS } from '../products/productFields.js';
 import { idSchema } from '../requests/schemas.js';
 import { applyImport } from './applyImport.js';
 import { previewImport } from './previewImport.js';
-import { IMPORT_FIELDS, MAX_VALUES } from './productFields.js';
+import { IMPORT_FIELDS } from './importFields.js';
 
 // A request holds a whole workbook and the catalogue in memory.
 const IMPORT_RUNTIME = { memory: '2GiB', timeoutSeconds: 120, concurrency: 2 };
+const UNIT_PRICE_PATTERN = /^(?!0\.00$)(0|[1-9]\d{0,8})\.\d{2}$/;
 
-const textSchema = string().trim().min(1).max(MAX_NAME_LENGTH);
-const sideSchema = number().required().integer().positive().max(MAX_VALUES.size);
 const priceListIdSchema = idSchema.notRequired().defined();
 const columnIndexSchema = number().integer().min(0).nullable().defined();
 
-function buildAmountSchema(pattern, maxValue) {
-  const isInRange = (value) => value === undefined || (Number(value) > 0 && Number(value) <= maxValue);
-  return string()
-    .matches(pattern)
-    .test('range', ({ path }) => `${path} must be above 0 and at most ${maxValue}`, isInRange);
-}
-
-const productSchema = object({
-  code: textSchema.required(),
-  name: textSchema,
-  brand: textSchema,
-  finish: textSchema,
-  colour: textSchema,
-  sizeMm: object({ w: sideSchema, h: sideSchema }).noUnknown(),
-  piecesPerBox: number().integer().positive().max(MAX_VALUES.piecesPerBox),
-  boxCoverageM2: buildAmountSchema(/^(0|[1-9]\d*)(\.\d{0,3}[1-9])?$/, MAX_VALUES.boxCoverage),
-  unitPrice: buildAmountSchema(/^(0|[1-9]\d*)\.\d{2}$/, MAX_VALUES.price),
-}).noUnknown();
+const productSchema = object(PRODUCT_FIELDS)
+  .omit(['id', 'active'])
+  .partial()
+  .shape({ code: PRODUCT_FIELDS.code, unitPrice: string().matches(UNIT_PRICE_PATTERN) })
+  .noUnknown();
 
 const PREVIEW_INPUT_FIELDS = {
   fileName: string().required(),

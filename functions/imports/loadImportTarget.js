@@ -1,8 +1,9 @@
 import { HttpsError } from 'firebase-functions/https';
 import { formatNumber } from '../../domain/formatting.js';
 import { MAX_PRODUCT_COUNT } from '../../domain/limits.js';
+import { readCatalogueProducts } from '../products/catalogueShards.js';
 import { readRecord } from '../readRecords.js';
-import { getCodeKey } from './productFields.js';
+import { getCodeKey } from './importFields.js';
 
 async function loadPriceList(context, priceListId) {
   const priceList = await readRecord(context, 'PriceList', priceListId);
@@ -14,11 +15,10 @@ async function loadPriceList(context, priceListId) {
 
 /** Returns the catalogue by code key, and the price list (null where priceListId is). */
 export async function loadImportTarget(context, priceListId) {
-  const [shards, priceList] = await Promise.all([
-    context.firestore.collection('CatalogueShard').get(),
+  const [products, priceList] = await Promise.all([
+    readCatalogueProducts(context),
     priceListId && loadPriceList(context, priceListId),
   ]);
-  const products = shards.docs.flatMap((shard) => JSON.parse(shard.get('productsJson')));
   return {
     storedProducts: new Map(products.map((product) => [getCodeKey(product.code), product])),
     priceList,

@@ -4,13 +4,14 @@ import { formatNumber } from '../../domain/formatting.js';
 import { MAX_NAME_LENGTH } from '../../domain/limits.js';
 import { getCellText } from './cellText.js';
 import { RowError } from './importErrors.js';
-import { getFieldLabel, MAX_VALUES } from './productFields.js';
+import { getFieldLabel, MAX_VALUES } from './importFields.js';
 import { extractUnit } from './units.js';
 
 const CURRENCY_NAMES = ['(US)?\\p{Sc}', 'Rs\\.?', ...Intl.supportedValuesOf('currency')].join('|');
 const CURRENCY_PATTERN = new RegExp(`(?<=^-?)(${CURRENCY_NAMES}) ?|(${CURRENCY_NAMES})$`, 'giu');
 // What "2 pcs/box", "62 per sq ft" and "1,480/-" end with once the unit is removed.
 const SUFFIX_PATTERN = / *(\/|per) *(box|carton|ctn|-)?$/i;
+const EXPONENT_PATTERN = /^\d([.,]\d+)?e[+-]?\d{1,2}$/i;
 
 export function createCellError(field, cell, explanation) {
   return new RowError(`${getFieldLabel(field)} “${getCellText(cell)}” ${explanation}`);
@@ -18,9 +19,11 @@ export function createCellError(field, cell, explanation) {
 
 /** Returns the cell's unit, and a { separator, value } for each decimal separator under which it is a number. */
 function listReadings(field, cell) {
-  if (typeof cell === 'number')
-    return { unit: null, readings: [{ separator: null, value: getCellText(cell) }] };
-  const { unit, remainingText } = extractUnit(field, getCellText(cell));
+  const text = getCellText(cell).normalize('NFKC');
+  if (typeof cell === 'number' || EXPONENT_PATTERN.test(text)) {
+    return { unit: null, readings: [{ separator: null, value: text.replace(',', '.') }] };
+  }
+  const { unit, remainingText } = extractUnit(field, text);
   const amountText = remainingText.replace(SUFFIX_PATTERN, '');
   const numberText = field === 'price' ? amountText.replace(CURRENCY_PATTERN, '') : amountText;
   const readings = ['.', ',']
@@ -36,7 +39,7 @@ export function findDecimalSeparators(field, cells) {
     .map((cell) => listReadings(field, cell).readings)
     .filter((readings) => readings.length === 1)
     .map(([{ separator }]) => separator);
-  return [...new Set(separators)];
+  return [...new Set(separators)].filter(Boolean);
 }
 
 /** Returns { value, unit }. decimalSeparator (or null) decides a spelling such as "1,480". */

@@ -4,7 +4,7 @@ import { MAX_NAME_LENGTH } from '../../domain/limits.js';
 import { getCellText, getFilledTexts } from './cellText.js';
 import { RowError } from './importErrors.js';
 import { assertInRange, createCellError, parseNumberCell } from './numberCells.js';
-import { getFieldLabel } from './productFields.js';
+import { getFieldLabel } from './importFields.js';
 import { calculateTileAreaM2, parseSizeCell } from './sizeCells.js';
 
 const TEXT_FIELDS = ['name', 'brand', 'finish', 'colour'];

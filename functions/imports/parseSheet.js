@@ -5,7 +5,7 @@ import { detectLayout } from './detectLayout.js';
 import { RowError } from './importErrors.js';
 import { assertInRange, createCellError } from './numberCells.js';
 import { parseRow } from './parseRow.js';
-import { findMissingFields, getCodeKey, getFieldLabel } from './productFields.js';
+import { findMissingFields, getCodeKey, getFieldLabel } from './importFields.js';
 import { readTable } from './readTable.js';
 import { calculateTileAreaM2 } from './sizeCells.js';
 

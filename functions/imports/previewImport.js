@@ -1,7 +1,7 @@
 import { formatCurrency, formatTileSize, joinDetails } from '../../domain/formatting.js';
 import { loadCompanySettings } from '../company/loadCompanySettings.js';
 import { findProductLimitError, loadImportTarget } from './loadImportTarget.js';
-import { findChangedFields, getFieldLabel } from './productFields.js';
+import { findChangedFields, getFieldLabel } from './importFields.js';
 
 function describePriceChange({ product, storedProduct }, priceList, locale) {
   if (!priceList || !product.unitPrice) return null;

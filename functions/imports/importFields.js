@@ -26,10 +26,10 @@ export function findMissingFields(product) {
     .map(([field]) => field);
 }
 
-/** Returns the keys of the IMPORT_FIELDS, price aside, that product sets to another value. */
+/** Returns the keys of the IMPORT_FIELDS, code and price aside, that product sets to another value. */
 export function findChangedFields(storedProduct, product) {
   return Object.entries(IMPORT_FIELDS)
-    .filter(([field, { property }]) => field !== 'price' && product[property] !== undefined)
+    .filter(([field, { property }]) => !['code', 'price'].includes(field) && product[property] !== undefined)
     .filter(([, { property }]) => !isEqual(product[property], storedProduct[property]))
     .map(([field]) => field);
 }

@@ -1,0 +1,154 @@
+import { buildPriceListDocument } from '../../../functions/priceLists/buildPriceListDocument.js';
+import { storeProducts } from '../../../functions/products/storeProducts.js';
+import { callFunction, firestore, readDocument, resetBackend, seedUser } from '../../helpers/backend.js';
+import { buildPriceList, buildProduct } from '../../helpers/builders.js';
+import { buildCsv, buildPreviewInput, buildRow, HEADERS } from './sheetFiles.js';
+
+const NEW_PRODUCT = {
+  code: 'N-1',
+  name: 'Slate',
+  brand: 'Aurelia',
+  sizeMm: { w: 600, h: 600 },
+  piecesPerBox: 4,
+  boxCoverageM2: '1.44',
+  unitPrice: '900.00',
+};
+
+let admin;
+
+function previewRows(rows, overrides) {
+  return callFunction('previewImport', buildPreviewInput(buildCsv(rows), overrides), admin);
+}
+
+function applyProducts(products, priceListId = 'price-list-1') {
+  return callFunction('applyImport', { products, priceListId }, admin);
+}
+
+async function listProductCodes() {
+  const { docs } = await firestore.collection('Product').orderBy('code').get();
+  return docs.map((snapshot) => snapshot.get('code'));
+}
+
+beforeEach(async () => {
+  await resetBackend();
+  admin = await seedUser({ id: 'admin-1', role: 'super_admin' });
+  await storeProducts({ firestore }, [{ product: buildProduct() }]);
+  await firestore.doc('PriceList/price-list-1').set(buildPriceListDocument(buildPriceList(), 'UTC'));
+});
+
+test('previews new and changed rows without writing', async () => {
+  const changedRow = buildRow({ code: 'au-1001', finish: 'Matt', price: 1520 });
+
+  const { changes } = await previewRows([HEADERS, changedRow, buildRow({ code: 'N-1' })]);
+
+  expect(changes).toMatchObject([
+    { row: 2, isNew: false, summary: 'Price ₹1,000.00 → ₹1,520.00 · Finish' },
+    { row: 3, isNew: true, summary: 'Aurelia · 600 × 1200 mm · Price ₹1,000.00' },
+  ]);
+  expect(await listProductCodes()).toEqual(['AU-1001']);
+});
+
+test('does not compare prices without a price list', async () => {
+  const preview = await previewRows([HEADERS, buildRow({ price: 1520 })], { priceListId: null });
+
+  expect(preview).toMatchObject({ changes: [], unchangedCount: 1 });
+});
+
+test('prices stored products with the chosen columns and basis, and reports unknown codes', async () => {
+  const rows = [
+    ['Artikel', 'Preis'],
+    ['AU-1001', 62],
+    ['N-1', 70],
+  ];
+  const { columnMapping, errors } = await previewRows(rows);
+
+  const preview = await previewRows(rows, {
+    columnMapping: { ...columnMapping, code: 0, price: 1 },
+    priceBasis: 'sqft',
+  });
+
+  expect(errors).toEqual([{ row: null, message: expect.stringContaining('No column is chosen for Code') }]);
+  expect(preview.changes.map(({ product }) => product)).toEqual([{ code: 'AU-1001', unitPrice: '961.00' }]);
+  expect(preview.errors).toEqual([
+    { row: 3, message: expect.stringContaining('“N-1” isn’t in the catalogue') },
+  ]);
+});
+
+test('keeps the code, images, active flag and the values of empty cells', async () => {
+  const storedFields = { active: false, imageUrls: ['products/product-1/a.jpg'], colour: 'Ivory' };
+  await storeProducts({ firestore }, [{ product: buildProduct(storedFields) }]);
+  await firestore.doc('Product/product-1').update(storedFields);
+  const { changes } = await previewRows([
+    HEADERS,
+    buildRow({ code: 'au-1001', name: 'Oro', colour: '', price: '' }),
+  ]);
+
+  await applyProducts([changes[0].product]);
+
+  expect(await readDocument('Product/product-1')).toMatchObject({
+    ...storedFields,
+    code: 'AU-1001',
+    name: 'Oro',
+  });
+  expect((await readDocument('PriceList/price-list-1')).prices).toEqual({ 'product-1': '1000.00' });
+});
+
+test('writes nothing when a batch is repeated', async () => {
+  expect(await applyProducts([NEW_PRODUCT])).toEqual({ productCount: 1, priceCount: 1 });
+  expect(await applyProducts([NEW_PRODUCT])).toEqual({ productCount: 0, priceCount: 0 });
+
+  const { prices } = await readDocument('PriceList/price-list-1');
+  expect(Object.values(prices).sort()).toEqual(['1000.00', '900.00']);
+  expect(await listProductCodes()).toEqual(['AU-1001', 'N-1']);
+});
+
+test('keeps an imported product whose code was edited when its old code is imported again', async () => {
+  await applyProducts([NEW_PRODUCT], null);
+  const { docs } = await firestore.collection('Product').where('code', '==', 'N-1').get();
+  await storeProducts({ firestore }, [{ product: buildProduct({ id: docs[0].id, code: 'N-2' }) }]);
+
+  await applyProducts([NEW_PRODUCT], null);
+
+  expect(await listProductCodes()).toEqual(['AU-1001', 'N-1', 'N-2']);
+});
+
+test.each([
+  ['a zero price', { code: 'AU-1001', unitPrice: '0.00' }],
+  ['an unknown field', { code: 'AU-1001', active: false }],
+  ['an incomplete new product', { code: 'N-2', unitPrice: '900.00' }],
+  ['a repeated code', { ...NEW_PRODUCT, code: 'n-1' }],
+])('refuses a whole batch with %s', async (_, product) => {
+  await expect(applyProducts([NEW_PRODUCT, product])).rejects.toMatchObject({ code: 'invalid-argument' });
+
+  expect(await listProductCodes()).toEqual(['AU-1001']);
+});
+
+test('refuses a missing price list before writing', async () => {
+  await expect(applyProducts([NEW_PRODUCT], 'missing')).rejects.toMatchObject({ code: 'not-found' });
+
+  expect(await listProductCodes()).toEqual(['AU-1001']);
+});
+
+test('reports and refuses product 20,001', async () => {
+  const products = Array.from({ length: 19_999 }, (_, index) => ({ id: `p${index}`, code: `P${index}` }));
+  await firestore.doc('CatalogueShard/extra').set({ productsJson: JSON.stringify(products) });
+  const message = expect.stringContaining('20,001 products. The limit is 20,000.');
+
+  const preview = await previewRows([HEADERS, buildRow({ code: 'N-1' })]);
+
+  expect(preview).toMatchObject({ changes: [], errors: [{ row: null, message }] });
+  await expect(applyProducts([NEW_PRODUCT])).rejects.toMatchObject({ details: { userMessage: message } });
+});
+
+test.each(['executive', 'partner'])('refuses the role %s', async (role) => {
+  const user = await seedUser({ role });
+  const previewInput = buildPreviewInput(buildCsv([HEADERS, buildRow()]));
+  const applyInput = { products: [NEW_PRODUCT], priceListId: null };
+
+  await expect(callFunction('previewImport', previewInput, user)).rejects.toMatchObject({
+    code: 'permission-denied',
+  });
+  await expect(callFunction('applyImport', applyInput, user)).rejects.toMatchObject({
+    code: 'permission-denied',
+  });
+});

@@ -1,0 +1,138 @@
+import { readFileSync } from 'node:fs';
+import { parseSheet } from '../../../functions/imports/parseSheet.js';
+import { buildCsv, buildRow, buildXlsx, HEADERS } from './sheetFiles.js';
+
+const readFixture = (fileName) => readFileSync(`tests/functions/imports/fixtures/${fileName}`);
+
+async function parseBytes(bytes, options) {
+  const { entries, errors, warnings } = await parseSheet({ fileName: 'range.csv', bytes }, options);
+  return { products: entries.map(({ product }) => product), errors, warnings };
+}
+
+test.each(['clean.csv', 'semicolons.csv', 'tabs.tsv', 'title-rows.csv'])('reads %s', async (fileName) => {
+  const { products } = JSON.parse(readFixture('expected.json'));
+
+  expect(await parseBytes(readFixture(fileName))).toEqual({ products, errors: [], warnings: [] });
+});
+
+test('names the cause of each row error and keeps the valid rows', async () => {
+  const { products, errors, warnings } = await parseBytes(readFixture('row-errors.csv'));
+
+  expect(products.map(({ code }) => code)).toEqual(['A-1', 'A-5']);
+  expect(errors).toEqual([
+    { row: 3, message: 'Code “A-1” is repeated from row 2. Keep one row.' },
+    { row: 4, message: 'Box coverage “0” is too low. Enter more than 0.' },
+    { row: 5, message: 'Size “large” can’t be read. Write it like 600 x 1200 mm.' },
+    { row: 6, message: 'Price “-900” is too low. Enter more than 0.' },
+  ]);
+  expect(warnings).toEqual([{ row: 7, message: expect.stringContaining('would cover 0.9375 m²') }]);
+});
+
+test.each([
+  [{ price: '845,50' }, { unitPrice: '845.50' }],
+  [{ price: '1,23,456.50' }, { unitPrice: '123456.50' }],
+  [{ price: 'Rs. 1,480/-' }, { unitPrice: '1480.00' }],
+  [{ price: '1 480,00 €' }, { unitPrice: '1480.00' }],
+  [{ price: '₹62 per sq ft' }, { unitPrice: '961.00' }],
+  [{ price: '1.48E+03' }, { unitPrice: '1480.00' }],
+  [{ price: '１４８０' }, { unitPrice: '1480.00' }],
+  [{ price: '500/m²' }, { unitPrice: '720.00' }],
+  [
+    { price: '62/sft', coverage: '16 sq.ft.' },
+    { unitPrice: '992.00', boxCoverageM2: '1.4864' },
+  ],
+  [{ coverage: '15.5' }, { boxCoverageM2: '1.44' }],
+  [{ code: '="00417"' }, { code: '00417' }],
+  [{ size: '24" x 48"' }, { sizeMm: { w: 610, h: 1219 } }],
+  [{ size: '4x2 ft' }, { sizeMm: { w: 610, h: 1219 } }],
+  [{ size: '60x120' }, { sizeMm: { w: 600, h: 1200 } }],
+  [{ size: '600 x 1,200 x 9 mm' }, { sizeMm: { w: 600, h: 1200 } }],
+])('reads the cells %j', async (cells, expected) => {
+  const { products } = await parseBytes(buildCsv([HEADERS, buildRow(cells)]));
+
+  expect(products).toMatchObject([expected]);
+});
+
+test.each([
+  [{ price: '1,480', coverage: '1' }, 'Price “1,480” could mean 1480 or 1.48.'],
+  [{ price: 'on request' }, 'Price “on request” isn’t a number.'],
+  [{ size: '100x100' }, 'Size “100x100” has no unit.'],
+  [{ pieces: '2.5' }, 'Enter a whole number.'],
+  [{ code: '8.9E+12' }, 'was shortened by the spreadsheet.'],
+  [{ name: '#N/A' }, 'Name “#N/A” is a formula error.'],
+  [{ brand: '' }, 'filling in: Brand.'],
+  [{ price: '1', extraCell: '480' }, '“480” is past the last heading.'],
+])('reports the cells %j as a row error', async (cells, expectedText) => {
+  const { products, errors } = await parseBytes(buildCsv([HEADERS, buildRow(cells)]));
+
+  expect(products).toEqual([]);
+  expect(errors).toEqual([{ row: 2, message: expect.stringContaining(expectedText) }]);
+});
+
+test('reads an ambiguous number as the rest of its column is spelled', async () => {
+  const rows = [HEADERS, buildRow({ price: '1.480' }), buildRow({ code: 'B', price: '845,50' })];
+
+  const { products } = await parseBytes(buildCsv(rows));
+
+  expect(products.map(({ unitPrice }) => unitPrice)).toEqual(['1480.00', '845.50']);
+});
+
+test.each([
+  ['CSV', buildCsv],
+  ['XLSX', buildXlsx],
+])('skips totals and notes in %s, and numbers rows as the spreadsheet does', async (_, buildFile) => {
+  const rows = [[], ['Price list'], HEADERS, buildRow(), [], HEADERS, ['Total', 1000], ['GST extra']];
+
+  expect(await parseBytes(buildFile(rows))).toMatchObject({
+    products: [{ code: 'AU-1001' }],
+    errors: [],
+    warnings: [{ row: 8, message: 'Skipped, because the row holds only “GST extra”.' }],
+  });
+});
+
+test('reads cached formula values and removes floating-point noise', async () => {
+  const row = buildRow({
+    coverage: 1.4400000000000002,
+    price: { formula: 'H2*10', value: 845.5049999999999 },
+  });
+
+  const { products } = await parseBytes(buildXlsx([HEADERS, row]));
+
+  expect(products).toMatchObject([{ boxCoverageM2: '1.44', unitPrice: '845.51' }]);
+});
+
+test('reports a numeric code whose leading zeros are only a number format', async () => {
+  const { errors } = await parseBytes(
+    buildXlsx([HEADERS, buildRow({ code: 417 })], { numberFormat: '00000' }),
+  );
+
+  expect(errors).toEqual([{ row: 2, message: expect.stringContaining('“417” may have leading zeros') }]);
+});
+
+test.each([
+  ['an empty file', () => Buffer.alloc(0), 'has no products'],
+  ['Latin-1 text', () => Buffer.from('Code,Name\nA,Café', 'latin1'), 'save it as “CSV UTF-8”'],
+  ['UTF-16 text', () => Buffer.from('Code,Name\nA,Oak', 'utf16le'), 'save it as “CSV UTF-8”'],
+  [
+    'an unclosed quote',
+    () => Buffer.from('Code,Name\nA,"Oak\nB,Ash'),
+    'Row 2 has a misplaced quotation mark',
+  ],
+  ['an 11 MB file', () => Buffer.alloc(11 * 1024 * 1024), 'This file is 11 MB. The limit is 10 MB.'],
+  ['20,001 rows', () => Buffer.from(`Code,Price\n${'A,1\n'.repeat(20_001)}`), 'The limit is 20,000.'],
+  ['a truncated workbook', () => buildXlsx([HEADERS]).subarray(0, 300), 'can’t be read'],
+  [
+    'a workbook that expands to 70 MB',
+    () => buildXlsx([HEADERS], { trailingXml: ' '.repeat(7e7) }),
+    'too large',
+  ],
+  [
+    'a workbook with a distant cell',
+    () => buildXlsx([HEADERS], { trailingXml: '<row r="90000"><c r="XFD90000"><v>1</v></c></row>' }),
+    'too large',
+  ],
+])('refuses %s', async (_, buildFile, expectedText) => {
+  await expect(parseBytes(buildFile())).rejects.toMatchObject({
+    details: { userMessage: expect.stringContaining(expectedText) },
+  });
+});

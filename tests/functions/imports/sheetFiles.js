@@ -1,0 +1,68 @@
+import { strToU8, zipSync } from 'fflate';
+import Papa from 'papaparse';
+
+const SCHEMA_URL = 'http://schemas.openxmlformats.org';
+const RELATIONSHIPS_URL = `${SCHEMA_URL}/officeDocument/2006/relationships`;
+const NAMESPACES = `xmlns="${SCHEMA_URL}/spreadsheetml/2006/main" xmlns:r="${RELATIONSHIPS_URL}"`;
+
+export const HEADERS = ['Code', 'Name', 'Brand', 'Finish', 'Colour', 'Size', 'Pieces', 'Coverage', 'Price'];
+
+/** The defaults equal those of buildProduct and buildPriceList. */
+export function buildRow(overrides) {
+  return Object.values({
+    code: 'AU-1001',
+    name: 'Statuario Gold',
+    brand: 'Aurelia',
+    finish: 'Polished',
+    colour: 'White',
+    size: '600x1200',
+    pieces: 2,
+    coverage: 1.44,
+    price: 1000,
+    ...overrides,
+  });
+}
+
+export function buildCsv(rows) {
+  return Buffer.from(Papa.unparse(rows));
+}
+
+function buildCellXml(cell, address) {
+  if (typeof cell === 'string') return `<c r="${address}" t="inlineStr"><is><t>${cell}</t></is></c>`;
+  if (typeof cell === 'number') return `<c r="${address}"><v>${cell}</v></c>`;
+  return `<c r="${address}"><f>${cell.formula}</f><v>${cell.value}</v></c>`;
+}
+
+function buildRowXml(cells, rowIndex) {
+  const cellXmls = cells.map((cell, index) =>
+    buildCellXml(cell, `${String.fromCharCode(65 + index)}${rowIndex + 1}`),
+  );
+  return `<row r="${rowIndex + 1}">${cellXmls.join('')}</row>`;
+}
+
+/** A cell is XML-safe text, a number or { formula, value }. trailingXml follows the last row. */
+export function buildXlsx(rows, { trailingXml = '', numberFormat = '0.00' } = {}) {
+  const parts = {
+    'xl/workbook.xml': `<workbook ${NAMESPACES}><sheets><sheet name="Range" sheetId="1" r:id="rId1"/></sheets></workbook>`,
+    'xl/_rels/workbook.xml.rels': `<Relationships xmlns="${SCHEMA_URL}/package/2006/relationships">
+      <Relationship Id="rId1" Type="${RELATIONSHIPS_URL}/worksheet" Target="worksheets/sheet1.xml"/>
+      <Relationship Id="rId2" Type="${RELATIONSHIPS_URL}/styles" Target="styles.xml"/></Relationships>`,
+    'xl/styles.xml': `<styleSheet ${NAMESPACES}><numFmts><numFmt numFmtId="164" formatCode="${numberFormat}"/></numFmts>
+      <cellXfs><xf numFmtId="164"/></cellXfs></styleSheet>`,
+    'xl/worksheets/sheet1.xml': `<worksheet ${NAMESPACES}>
+      <sheetData>${rows.map(buildRowXml).join('')}${trailingXml}</sheetData></worksheet>`,
+  };
+  const entries = Object.entries(parts).map(([partName, xml]) => [partName, strToU8(xml)]);
+  return Buffer.from(zipSync(Object.fromEntries(entries), { level: 1 }));
+}
+
+export function buildPreviewInput(bytes, overrides) {
+  return {
+    fileName: 'range.csv',
+    fileBase64: bytes.toString('base64'),
+    priceListId: 'price-list-1',
+    columnMapping: null,
+    priceBasis: null,
+    ...overrides,
+  };
+}
