@@ -1,5 +1,6 @@
 import { COMPANY_SETTINGS_FIELDS } from './company/companyFields.js';
 import { saveCompanySettings } from './company/saveCompanySettings.js';
+import { createImportFunctions } from './imports/importFunctions.js';
 import { PRICE_LIST_FIELDS } from './priceLists/priceListFields.js';
 import { savePriceList } from './priceLists/savePriceList.js';
 import { addProductImage, setProductImages } from './products/editProductImages.js';
@@ -21,6 +22,7 @@ export function createAdminFunctions(services) {
   }
 
   return {
+    ...createImportFunctions(createAdminCallable),
     addProductImage: createAdminCallable(addProductImage, NEW_IMAGE_FIELDS),
     createUser: createAdminCallable(createUser, NEW_USER_FIELDS, DEFAULT_RUNTIME),
     saveCompanySettings: createAdminCallable(saveCompanySettings, COMPANY_SETTINGS_FIELDS),

@@ -24,6 +24,7 @@ onInit(getMediaStoreConfig);
 
 export const {
   addProductImage,
+  applyImport,
   assignQuoteNumber,
   cancelOrder,
   convertQuote,
@@ -34,6 +35,7 @@ export const {
   exportQuotePdf,
   findSimilarProducts,
   matchTile,
+  previewImport,
   recordSentQuote,
   refitSearchIndex,
   salesFigures,

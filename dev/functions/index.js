@@ -7,6 +7,7 @@ process.env.METADATA_SERVER_DETECTION = 'none';
 
 export const {
   addProductImage,
+  applyImport,
   assignQuoteNumber,
   cancelOrder,
   convertQuote,
@@ -17,6 +18,7 @@ export const {
   exportQuotePdf,
   findSimilarProducts,
   matchTile,
+  previewImport,
   recordSentQuote,
   refitSearchIndex,
   salesFigures,
