@@ -22,6 +22,7 @@ export async function seedQuotePrerequisites() {
 export async function downloadExport(functionName, data, user) {
   const { url } = await callFunction(functionName, data, user);
   const response = await fetchMedia(url, user);
+  if (!response.ok) throw new Error(`GET ${url} returned ${response.status}: ${await response.text()}`);
   return Buffer.from(await response.arrayBuffer());
 }
 
