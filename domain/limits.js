@@ -14,3 +14,8 @@ export const MAX_NOTE_LENGTH = 5000;
 export const MAX_SEARCH_TOKEN_COUNT = 400;
 export const MAX_IMPORT_SIZE_BYTES = 10 * BYTES_PER_MEGABYTE;
 export const IMPORT_BATCH_SIZE = 2000;
+export const MAX_VALIDITY_DAY_COUNT = 365;
+export const MAX_LIST_ITEM_COUNT = 200;
+// Digits before the decimal separator.
+export const MAX_PRICE_DIGIT_COUNT = 12;
+export const MAX_QUANTITY_DIGIT_COUNT = 9;

@@ -1,5 +1,12 @@
 import { array, object, string } from 'yup';
-import { MAX_NOTE_LENGTH } from '../limits.js';
+import {
+  MAX_LIST_ITEM_COUNT,
+  MAX_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
+  MAX_PRICE_DIGIT_COUNT,
+  MAX_QUANTITY_DIGIT_COUNT,
+  MAX_VALIDITY_DAY_COUNT,
+} from '../limits.js';
 import {
   buildDecimalSchema,
   buildPercentSchema,
@@ -9,10 +16,11 @@ import {
 } from './fields.js';
 import { buildPhoneSchema } from './leadSchemas.js';
 
-const MAX_VALIDITY_DAY_COUNT = 365;
-
-function buildPositiveSchema(locale, options) {
-  const findRangeError = (value) => (value.greaterThan(0) ? null : 'Enter more than 0');
+function buildPositiveSchema(locale, { maxDigitCount = MAX_QUANTITY_DIGIT_COUNT, ...options }) {
+  function findRangeError(value) {
+    if (value.lessThanOrEqualTo(0)) return 'Enter more than 0';
+    return value.lessThan(10 ** maxDigitCount) ? null : 'This number is too large';
+  }
   return buildDecimalSchema({ locale, requiredMessage: 'Required', findRangeError, ...options });
 }
 
@@ -50,14 +58,14 @@ export const priceListDetailsSchema = object({
     .nullable()
     .test(
       'date-order',
-      'Must be after the start',
+      'Can’t be before the start',
       (validTo, { parent }) => validTo === null || validTo >= parent.validFrom,
     ),
 });
 
 /** An empty price is cast to null, which removes the product from the list. */
 export function buildPriceSchema(locale) {
-  return buildPositiveSchema(locale, { emptyValue: null });
+  return buildPositiveSchema(locale, { emptyValue: null, maxDigitCount: MAX_PRICE_DIGIT_COUNT });
 }
 
 export function buildAdjustmentSchema(locale) {
@@ -66,15 +74,18 @@ export function buildAdjustmentSchema(locale) {
   return buildDecimalSchema({ locale, requiredMessage: 'Enter a percentage', findRangeError });
 }
 
-/** Casts text with one name per line to its distinct names. */
-const nameListSchema = array(buildTextSchema()).transform((value, text) => [
-  ...new Set(
-    text
-      .split('\n')
-      .map((line) => line.trim())
-      .filter(Boolean),
-  ),
-]);
+function splitDistinctLines(text) {
+  const lines = text.split('\n').map((line) => line.trim());
+  return [...new Set(lines.filter(Boolean))];
+}
+
+// The length test is on the array, because a text field cannot show the error of an element.
+const nameListSchema = array()
+  .transform((value, text) => splitDistinctLines(text))
+  .max(MAX_LIST_ITEM_COUNT, `Use ${MAX_LIST_ITEM_COUNT} lines or fewer`)
+  .test('name-length', `Use ${MAX_NAME_LENGTH} characters or fewer on each line`, (names) =>
+    names.every((name) => name.length <= MAX_NAME_LENGTH),
+  );
 
 export function buildCompanySchema({ locale }) {
   const noteSchema = buildTextSchema(MAX_NOTE_LENGTH);
