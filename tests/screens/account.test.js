@@ -21,17 +21,12 @@ import {
   setAirplaneMode,
   setBackendReachable,
   signOut,
-  TEST_PASSWORD,
+  submitCredentials,
   waitForTextRemoval,
 } from '../helpers/phone/index.js';
 
 const OFFLINE_TITLE = 'Offline — reconnect to continue';
 const REVOKED_MESSAGE = /You were signed out because your account was disabled/;
-
-async function submitCredentials({ email = 'user-1@example.com', password = TEST_PASSWORD } = {}) {
-  await fillFields({ Email: email, Password: password });
-  await pressButton('Sign in');
-}
 
 describe('sign-in', () => {
   beforeEach(async () => {

@@ -12,7 +12,10 @@ import { TEST_PORTS } from '../testEnvironment.js';
 export * from '../backend.js';
 export * from '../images.js';
 export { seedSalesFigures } from '../salesFigures.js';
+export { waitForSearchRefit } from '../searchIndex.js';
 export * from './imageCodec.js';
+
+const AUTH_ORIGIN = `http://127.0.0.1:${TEST_PORTS.auth}`;
 
 /** Stores the builders' attachment and its file. Returns the record. */
 export async function seedAttachment(overrides) {
@@ -48,9 +51,26 @@ export async function listDocuments(collectionName) {
   return docs.map((snapshot) => ({ id: snapshot.id, ...snapshot.data() }));
 }
 
+async function listOobCodes() {
+  const response = await fetch(`${AUTH_ORIGIN}/emulator/v1/projects/${EMULATOR_PROJECT_ID}/oobCodes`);
+  return (await response.json()).oobCodes;
+}
+
 /** Returns { email, requestType } for each email that Auth has sent since the emulator started. */
 export async function listAuthEmails() {
-  const url = `http://127.0.0.1:${TEST_PORTS.auth}/emulator/v1/projects/${EMULATOR_PROJECT_ID}/oobCodes`;
-  const { oobCodes } = await (await fetch(url)).json();
-  return oobCodes.map(({ email, requestType }) => ({ email, requestType }));
+  return (await listOobCodes()).map(({ email, requestType }) => ({ email, requestType }));
+}
+
+/** Submits newPassword with the code last sent to email, as Auth's hosted reset page does. */
+export async function confirmPasswordReset(email, newPassword) {
+  const { oobCode } = (await listOobCodes()).findLast((entry) => entry.email === email);
+  const response = await fetch(
+    `${AUTH_ORIGIN}/identitytoolkit.googleapis.com/v1/accounts:resetPassword?key=test`,
+    {
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json' },
+      body: JSON.stringify({ oobCode, newPassword }),
+    },
+  );
+  if (!response.ok) throw new Error(`resetPassword for ${email} returned status ${response.status}`);
 }

@@ -61,6 +61,10 @@ class File extends Entry {
     return fs.readFileSync(this.path);
   }
 
+  async base64() {
+    return fs.readFileSync(this.path, 'base64');
+  }
+
   write(bytes) {
     fs.writeFileSync(this.path, bytes);
   }

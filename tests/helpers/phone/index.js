@@ -1,5 +1,6 @@
 export { screen, waitFor, within } from '@testing-library/react-native';
 export * from '../builders.js';
+export * from './admin.js';
 export { closeApp, launchApp, renderApp, restartApp } from './app.js';
 export * from './backend.js';
 export { configureCamera } from './camera.js';

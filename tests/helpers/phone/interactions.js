@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { AppState } from 'react-native';
+import { TEST_PASSWORD } from './backend.js';
 
 const POLLING_OPTIONS = { interval: 15 };
 
@@ -13,6 +14,12 @@ export async function pressElement(role, name) {
 export const pressButton = (name) => pressElement('button', name);
 
 export const pressTab = (name) => pressElement('tab', name);
+
+/** Opens the option field with label and chooses optionName. */
+export async function chooseOption(label, optionName) {
+  await pressButton(new RegExp(`^${label}: `));
+  await pressElement('radio', optionName);
+}
 
 /** Replaces the text of each field, in order. */
 export async function fillFields(textByLabel) {
@@ -41,6 +48,11 @@ export function emitAppState(appState) {
   calls
     .filter(([type], index) => type === 'change' && results[index].value.remove.mock.calls.length === 0)
     .forEach(([, listener]) => listener(appState));
+}
+
+export async function submitCredentials({ email = 'user-1@example.com', password = TEST_PASSWORD } = {}) {
+  await fillFields({ Email: email, Password: password });
+  await pressButton('Sign in');
 }
 
 export async function signOut() {

@@ -30,18 +30,20 @@ export function takePhoto(bytes) {
   return pressButton('Take a photo');
 }
 
-export function pickPhoto(file) {
+export function pickPhoto(file, buttonName = 'Photo library') {
   imagePickerMock.launchImageLibraryAsync.mockResolvedValue(buildImageResult(file));
-  return pressButton('Photo library');
+  return pressButton(buttonName);
 }
 
-export function pickDocument({ fileName, mimeType, bytes }) {
-  const asset = {
+export function pickDocuments(files, buttonName) {
+  const assets = files.map(({ fileName, mimeType, bytes }) => ({
     uri: writeCacheFile('DocumentPicker', bytes),
     name: fileName,
     mimeType,
     size: bytes.length,
-  };
-  documentPickerMock.getDocumentAsync.mockResolvedValue({ canceled: false, assets: [asset] });
-  return pressButton('Files');
+  }));
+  documentPickerMock.getDocumentAsync.mockResolvedValue({ canceled: false, assets });
+  return pressButton(buttonName);
 }
+
+export const pickDocument = (file) => pickDocuments([file], 'Files');

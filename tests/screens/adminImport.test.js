@@ -1,0 +1,51 @@
+import {
+  chooseOption,
+  listDocuments,
+  openAdminSection,
+  pickCsvFile,
+  pressButton,
+  pressTab,
+  readDocument,
+  screen,
+} from '../helpers/phone/index.js';
+
+async function importPrices() {
+  await pressButton('Import 1 row');
+  await screen.findByText('1 row imported');
+  return (await readDocument('PriceList/price-list-1')).prices;
+}
+
+beforeEach(() => openAdminSection('Import'));
+
+test('the preview lists errors by row number and writes nothing', async () => {
+  await pickCsvFile([
+    'Code,Name,Brand,Size,Pieces per box,Box coverage,Price',
+    'KH-21,Kota Blue,Kaveri,600x600,4,1.44,800',
+    'KH-22,Kota Brown,Kaveri,large,4,1.44,800',
+  ]);
+
+  await screen.findByText(/^Row 3/);
+  expect(screen.getByRole('button', { name: 'Import 1 row' })).toBeEnabled();
+  expect(await listDocuments('Product')).toMatchObject([{ code: 'AU-1001' }]);
+  expect((await readDocument('PriceList/price-list-1')).prices).toEqual({ 'product-1': '1000.00' });
+});
+
+test('imports prices from the column that the admin chooses', async () => {
+  await pickCsvFile(['Code,Price,Dealer', 'AU-1001,1200,900']);
+  await pressButton('Columns found: Code, Price');
+
+  await chooseOption('Price', 'Dealer');
+  await pressButton('Use these columns');
+
+  await screen.findByText(/900\.00/);
+  expect(await importPrices()).toEqual({ 'product-1': '900.00' });
+});
+
+test('converts a price per m² to a price per box', async () => {
+  await pickCsvFile(['Code,Price', 'AU-1001,500']);
+
+  await pressTab('Per m²');
+
+  await screen.findByRole('tab', { name: 'Per m²', selected: true });
+  expect(await importPrices()).toEqual({ 'product-1': '720.00' });
+});

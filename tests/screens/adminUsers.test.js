@@ -1,0 +1,47 @@
+import {
+  auth,
+  chooseOption,
+  openAdminSection,
+  pressButton,
+  readDocument,
+  screen,
+  seedUser,
+} from '../helpers/phone/index.js';
+
+beforeEach(async () => {
+  await seedUser({ id: 'user-2', name: 'Ravi Nair' });
+  await openAdminSection('Users');
+});
+
+test('a changed role reaches the list and the account’s claims', async () => {
+  await pressButton('Ravi Nair');
+  await chooseOption('Role', 'Partner');
+
+  await pressButton('Save user');
+
+  await screen.findByRole('button', { name: 'Partner · West' });
+  expect((await auth.getUser('user-2')).customClaims).toEqual({ role: 'partner', active: true });
+});
+
+test('disables an account and enables it again', async () => {
+  await pressButton('Ravi Nair');
+  await pressButton('Disable account');
+  await pressButton('Disable');
+  await screen.findByText('Account disabled');
+  expect(await readDocument('User/user-2')).toMatchObject({ active: false });
+
+  await pressButton('Enable account');
+
+  await screen.findByRole('button', { name: 'Disable account' });
+  expect(await readDocument('User/user-2')).toMatchObject({ active: true });
+});
+
+test('refuses to demote the last super admin', async () => {
+  await pressButton('Asha Mehta');
+  await chooseOption('Role', 'Partner');
+
+  await pressButton('Save user');
+
+  await screen.findByRole('alert', { name: /super admin/ });
+  expect(await readDocument('User/user-1')).toMatchObject({ role: 'super_admin' });
+});
