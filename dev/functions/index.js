@@ -1,9 +1,14 @@
+import { subscribe } from 'node:diagnostics_channel';
 import { createFunctions } from '../../functions/createFunctions.js';
 import { FakeMediaStore } from '../FakeMediaStore.js';
 
 // The emulator's discovery process inherits no variables. Without this one, Google's auth library probes a
 // cloud metadata address. FAKE_MEDIA_DIRECTORY is absent there too, but that process runs no function.
 process.env.METADATA_SERVER_DETECTION = 'none';
+
+// The emulator names its single worker's next function over IPC, and a request on a kept-alive socket can
+// overtake that message and run the previous function. A new connection is read only after the message.
+subscribe('http.server.request.start', ({ response }) => response.setHeader('Connection', 'close'));
 
 export const {
   addProductImage,

@@ -1,11 +1,9 @@
 import { isSupportedCountry } from 'libphonenumber-js/min';
 import { array, number, object, string } from 'yup';
 import { AREA_UNIT_LABELS } from '../../domain/area.js';
-import { MAX_NOTE_LENGTH } from '../../domain/limits.js';
+import { MAX_LIST_ITEM_COUNT, MAX_NOTE_LENGTH, MAX_VALIDITY_DAY_COUNT } from '../../domain/limits.js';
 import { buildFieldTest, nameSchema, textSchema } from '../requests/schemas.js';
 
-const MAX_VALIDITY_DAY_COUNT = 365;
-const MAX_LIST_ITEM_COUNT = 200;
 // A quote copies taxRatePct, and firestore.rules requires this form there.
 const PERCENTAGE_PATTERN = /^(100|[1-9]?\d(\.\d?[1-9])?)$/;
 
