@@ -1,15 +1,19 @@
 import { useEffect, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { Provider, useSelector } from 'react-redux';
+import { Provider, useDispatch, useSelector } from 'react-redux';
 import { ConnectionBoundary } from './components/account/ConnectionBoundary.js';
 import { ToastProvider } from './components/ui/index.js';
 import { ServicesContext } from './hooks/useServices.js';
 import { RootNavigator } from './navigation/RootNavigator.js';
+import { RecoveryScreen } from './screens/RecoveryScreen.js';
+import { api } from './store/api.js';
 import { createStore, startSubscriptions } from './store/createStore.js';
 import { ThemeProvider } from './theme/index.js';
 
 function ThemedApp() {
+  const dispatch = useDispatch();
   const appearance = useSelector((state) => state.preferences.appearance);
   const userId = useSelector((state) => state.auth.userId);
 
@@ -18,7 +22,12 @@ function ThemedApp() {
       <ConnectionBoundary>
         {/* The key discards every screen and toast when the user changes. */}
         <ToastProvider key={userId}>
-          <RootNavigator />
+          <ErrorBoundary
+            FallbackComponent={RecoveryScreen}
+            onReset={() => dispatch(api.util.resetApiState())}
+          >
+            <RootNavigator />
+          </ErrorBoundary>
         </ToastProvider>
       </ConnectionBoundary>
     </ThemeProvider>

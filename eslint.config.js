@@ -80,10 +80,33 @@ const importRestrictions = [
   restrictImports(['scripts/**', 'app.config.js'], []),
 ];
 
+// Tests run on Node, which has these APIs, so only the linter can keep them off the phone.
+const hermesRestrictions = {
+  files: ['{components,domain,hooks,navigation,screens,services,store,theme}/**'],
+  rules: {
+    'no-restricted-properties': [
+      'error',
+      ...[
+        ...[
+          'DisplayNames',
+          'ListFormat',
+          'Locale',
+          'PluralRules',
+          'RelativeTimeFormat',
+          'Segmenter',
+          'supportedValuesOf',
+        ].map((property) => ({ object: 'Intl', property })),
+        ...['formatRange', 'formatToParts', 'toSorted'].map((property) => ({ property })),
+      ].map((restriction) => ({ ...restriction, message: 'Hermes lacks it on at least one platform.' })),
+    ],
+  },
+};
+
 export default defineConfig([
   globalIgnores(['dist/', 'android/', 'ios/', '**/.expo/', 'dev/.cache/', 'dev/.data/']),
   expoConfig,
   importRestrictions,
+  hermesRestrictions,
   { rules: { 'import/named': 'error' }, settings: { 'import/ignore': ['node_modules'] } },
   {
     files: ['{benchmarks,dev,functions,scripts,tests}/**', '*.config.{js,cjs}'],

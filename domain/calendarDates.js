@@ -1,4 +1,5 @@
 // A calendar date is a YYYY-MM-DD string, so string comparison is chronological.
+import { getAllTimezones } from 'countries-and-timezones';
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
@@ -6,11 +7,28 @@ import { parseISO } from 'date-fns/parseISO';
 
 const NUMERIC_DATE_OPTIONS = { year: 'numeric', month: '2-digit', day: '2-digit' };
 
+const dateFormatsByTimeZone = new Map();
+
+/** Hermes takes zone names from the OS, which may know only a former one: Asia/Calcutta, Europe/Kiev. */
+function createDateFormat(timeZone) {
+  const aliases = Object.values(getAllTimezones({ deprecated: true })).filter(
+    ({ aliasOf }) => aliasOf === timeZone,
+  );
+  for (const zoneName of [timeZone, ...aliases.map(({ name }) => name)]) {
+    try {
+      return new Intl.DateTimeFormat('en-US', { ...NUMERIC_DATE_OPTIONS, timeZone: zoneName });
+    } catch {
+      continue;
+    }
+  }
+  throw new RangeError(`timeZone ${timeZone} is not supported on this device`);
+}
+
 /** Returns the calendar date of instant (a Date or epoch milliseconds) in an IANA timeZone. */
 export function getCalendarDate(instant, timeZone) {
   // @date-fns/tz needs timeZoneName: 'longOffset', which Hermes does not implement.
-  const dateFormat = new Intl.DateTimeFormat('en-US', { ...NUMERIC_DATE_OPTIONS, timeZone });
-  const [month, day, year] = dateFormat.format(instant).split('/');
+  if (!dateFormatsByTimeZone.has(timeZone)) dateFormatsByTimeZone.set(timeZone, createDateFormat(timeZone));
+  const [month, day, year] = dateFormatsByTimeZone.get(timeZone).format(instant).split('/');
   return `${year}-${month}-${day}`;
 }
 
