@@ -1,0 +1,48 @@
+import { Query } from 'firebase-admin/firestore';
+import { loadSalesFigures } from '../../functions/figures/getSalesFigures.js';
+import { rebuildSalesFigures } from '../../functions/figures/rebuildSalesFigures.js';
+import { SearchIndexCache } from '../../functions/search/SearchIndexCache.js';
+import { createUser } from '../../functions/users/createUser.js';
+import { updateUser } from '../../functions/users/updateUser.js';
+import { auth, firestore, resetBackend, seedUser } from '../helpers/backend.js';
+import { buildProduct, buildUser } from '../helpers/builders.js';
+import { createImage } from '../helpers/images.js';
+import { findExemptFields, getCompositeIndex } from '../helpers/queryIndexes.js';
+import { seedIndexedProducts } from '../helpers/searchIndex.js';
+
+const context = { auth, firestore };
+
+/** Runs each server operation that filters or sorts, and returns the StructuredQuery of each query. */
+async function captureQueries() {
+  const serialiseSpy = jest.spyOn(Query.prototype, 'toProto');
+  await createUser(context, buildUser({ id: 'user-2', role: 'super_admin', priceListIds: [] }));
+  await updateUser(context, { id: 'user-2', active: false });
+  await rebuildSalesFigures(context);
+  await loadSalesFigures(context, { fy: '2026-27', instant: new Date() });
+  await seedIndexedProducts([{ product: buildProduct(), images: [await createImage()] }]);
+  await new SearchIndexCache().loadActiveIndex(context);
+  const queries = serialiseSpy.mock.results.map(({ value }) => value.structuredQuery);
+  serialiseSpy.mockRestore();
+  return queries;
+}
+
+test("single-field indexes serve the server's queries", async () => {
+  await resetBackend();
+  await seedUser({ role: 'super_admin' });
+
+  const queries = await captureQueries();
+
+  expect(queries.map(({ from }) => from[0].collectionId)).toEqual(
+    expect.arrayContaining([
+      'CatalogueShard',
+      'Order',
+      'Quote',
+      'SalesFigures',
+      'SearchChunk',
+      'SearchDescriptor',
+      'User',
+    ]),
+  );
+  expect(queries.map(getCompositeIndex).filter(Boolean)).toEqual([]);
+  expect(queries.flatMap(findExemptFields)).toEqual([]);
+});

@@ -1,0 +1,113 @@
+import { QUOTE_STATUS_LABELS } from '../../domain/quoteStatus.js';
+import { createServices } from '../../services/createServices.js';
+import { buildActivity, buildDeck, buildOrder, buildProduct } from '../helpers/builders.js';
+import {
+  COMPOSITE_INDEXES,
+  EXEMPT_FIELDS,
+  findExemptFields,
+  getCompositeIndex,
+} from '../helpers/queryIndexes.js';
+import { callers, seedDraft, seedRecords, setUpRulesTests } from '../helpers/rulesEnvironment.js';
+
+// The Node projects cannot load these packages.
+jest.mock('p-timeout', () => (promise) => promise);
+jest.mock('@react-native-community/netinfo', () => ({ configure: () => {} }));
+jest.mock('@react-native-async-storage/async-storage', () => ({}));
+
+const { firestore, uid, user } = callers.superAdmin;
+const auth = {
+  currentUser: { uid, getIdToken: async () => 'token' },
+  onAuthStateChanged: () => {},
+  onIdTokenChanged: () => {},
+};
+const services = createServices({ firebase: { auth, firestore }, device: {} });
+const currentDate = '2026-06-15';
+
+function addOwnerFilters(...optionSets) {
+  return optionSets.flatMap((options) => [null, 'user-1'].map((ownerId) => ({ ...options, ownerId })));
+}
+
+/** Each method is called once with each of its arguments. One with none only calls a function. */
+const ARGUMENTS_BY_METHOD = {
+  'account.getSession': [null],
+  'catalogue.getProduct': ['product-1'],
+  'catalogue.listPriceLists': [user],
+  'catalogue.listProducts': [undefined],
+  'catalogue.findSimilarProducts': [],
+  'dashboard.getSalesFigures': [],
+  'decks.getDeck': ['deck-1'],
+  'decks.listDecks': addOwnerFilters({}),
+  'leads.getLead': addOwnerFilters({ leadId: 'lead-1' }),
+  'leads.listLeadRecords': addOwnerFilters(
+    ...['Activity', 'Attachment', 'Quote', 'Task'].map((collectionName) => ({
+      collectionName,
+      leadId: 'lead-1',
+    })),
+  ),
+  'leads.listLeads': addOwnerFilters(
+    { searchText: '', includesNextTask: true },
+    { searchText: '', status: 'new' },
+    { searchText: 'banyan' },
+    { searchText: 'banyan', status: 'new' },
+  ),
+  'leads.listLeadsWithPhone': ['+919000000100'],
+  'orders.getOrder': ['order-1'],
+  'orders.listOrders': addOwnerFilters({ status: 'confirmed' }),
+  'quotes.countQuotes': addOwnerFilters({ currentDate }),
+  'quotes.getQuote': addOwnerFilters({ quoteId: 'quote-1' }),
+  'quotes.getQuoteSummary': ['quote-1'],
+  'quotes.listQuotes': addOwnerFilters(
+    { searchText: 'banyan' },
+    { searchText: '-' },
+    ...Object.keys(QUOTE_STATUS_LABELS).map((status) => ({ status, currentDate })),
+  ),
+  'tasks.countDueTasks': [0],
+  'tasks.listFutureTasks': [null],
+  'tasks.listOpenTasks': [null],
+  'users.listUsers': [null],
+  'activities.deleteActivity': addOwnerFilters({ id: 'missing' }),
+};
+
+/** Returns the StructuredQuery of every query and count that the services send. */
+async function captureQueries() {
+  const fetchSpy = jest.spyOn(globalThis, 'fetch');
+  for (const [methodPath, methodArguments] of Object.entries(ARGUMENTS_BY_METHOD)) {
+    const [serviceName, methodName] = methodPath.split('.');
+    await Promise.all(methodArguments.map((argument) => services[serviceName][methodName](argument)));
+  }
+  const requests = fetchSpy.mock.calls.map(([, { body }]) => JSON.parse(body));
+  fetchSpy.mockRestore();
+  return requests.flatMap((request) => (request.structuredAggregationQuery ?? request).structuredQuery ?? []);
+}
+
+setUpRulesTests();
+
+test('has arguments for every service method that reads records', () => {
+  const readMethodPaths = Object.entries(services)
+    .filter(([serviceName]) => !['mediaStore', 'preferences'].includes(serviceName))
+    .flatMap(([serviceName, service]) => Object.keys(service).map((name) => `${serviceName}.${name}`))
+    .filter((methodPath) => /\.(count|find|get|list|search)/.test(methodPath));
+
+  expect(readMethodPaths.filter((methodPath) => !ARGUMENTS_BY_METHOD[methodPath])).toEqual([]);
+});
+
+test("firestore.indexes.json has exactly the indexes that the app's queries need", async () => {
+  await seedDraft();
+  await seedRecords({
+    Activity: [buildActivity()],
+    Deck: [buildDeck()],
+    Order: [buildOrder()],
+    Product: [buildProduct()],
+  });
+
+  const queries = await captureQueries();
+
+  const requiredIndexes = new Set(queries.map(getCompositeIndex).filter(Boolean));
+  expect(COMPOSITE_INDEXES.toSorted()).toEqual([...requiredIndexes].sort());
+  expect(queries.flatMap(findExemptFields)).toEqual([]);
+});
+
+// A document may have 40,000 index entries, and each map key takes two.
+test('exempts the 20,000 prices of a list from indexing', () => {
+  expect(EXEMPT_FIELDS).toContain('PriceList.prices');
+});
