@@ -1,58 +1,130 @@
-import { createAdminFunctions } from '../../functions/createAdminFunctions.js';
 import { createFunctions } from '../../functions/createFunctions.js';
-import { callFunction, fetchMedia, mediaStore, resetBackend, seedUser } from '../helpers/backend.js';
+import {
+  callFunction,
+  fetchMedia,
+  firestore,
+  mediaStore,
+  putMedia,
+  registerAccount,
+  seedDocuments,
+  seedQuote,
+  seedUser,
+} from '../helpers/backend.js';
+import { buildDeck, buildOrder } from '../helpers/builders.js';
+import { seedQuotePrerequisites } from '../helpers/quoteExport.js';
 
-const NON_CALLABLE_NAMES = ['recordSentQuote', 'refitSearchIndex', 'serveMedia'];
-const CALLABLE_NAMES = Object.keys(createFunctions({ mediaStore })).filter(
-  (name) => !NON_CALLABLE_NAMES.includes(name),
-);
-const ADMIN_CALLABLE_NAMES = Object.keys(createAdminFunctions({}));
+const OK = 'ok';
+const DENIED = 'permission-denied';
+// The data is validated only after the caller is accepted.
+const INVALID = 'invalid-argument';
 
-const callers = {};
+// The last column is the outcome for the owner, another executive, a partner and a super admin.
+const CALLABLE_ROWS = [
+  ['assignQuoteNumber', { quoteId: 'quote-1' }, [OK, DENIED, DENIED, DENIED]],
+  ['convertQuote', { quoteId: 'quote-1' }, [OK, DENIED, DENIED, DENIED]],
+  ['cancelOrder', { orderId: 'order-1', reason: 'Wrong shade' }, [OK, DENIED, DENIED, DENIED]],
+  ['exportQuotePdf', { quoteId: 'quote-1' }, [OK, DENIED, DENIED, OK]],
+  ['exportOrderPdf', { orderId: 'order-1' }, [OK, DENIED, DENIED, OK]],
+  ['exportDeckPdf', { deckId: 'deck-1' }, [OK, DENIED, DENIED, OK]],
+  ['exportDeckPptx', { deckId: 'deck-1' }, [OK, DENIED, DENIED, OK]],
+  ['salesFigures', { fy: '2026-27' }, [DENIED, DENIED, OK, OK]],
+  ['findSimilarProducts', { productId: 'product-1' }, [OK, OK, OK, OK]],
+  ['matchTile', {}, [INVALID, INVALID, INVALID, INVALID]],
+  ['addProductImage', {}, [DENIED, DENIED, DENIED, INVALID]],
+  ['applyImport', {}, [DENIED, DENIED, DENIED, INVALID]],
+  ['createUser', {}, [DENIED, DENIED, DENIED, INVALID]],
+  ['previewImport', {}, [DENIED, DENIED, DENIED, INVALID]],
+  ['saveCompanySettings', {}, [DENIED, DENIED, DENIED, INVALID]],
+  ['savePriceList', {}, [DENIED, DENIED, DENIED, INVALID]],
+  ['saveProduct', {}, [DENIED, DENIED, DENIED, INVALID]],
+  ['setProductImages', {}, [DENIED, DENIED, DENIED, INVALID]],
+  ['setUserActive', {}, [DENIED, DENIED, DENIED, INVALID]],
+  ['updateUser', {}, [DENIED, DENIED, DENIED, INVALID]],
+];
+const MEDIA_ROWS = [
+  ['GET', 'products/product-1/0123456789abcdef.jpg', [200, 200, 200, 200]],
+  ['GET', 'company/logo-0123456789abcdef.png', [200, 200, 200, 200]],
+  ['GET', 'documents/user-1/quotes/quote-2-v1.pdf', [200, 403, 403, 200]],
+  ['GET', 'documents/user-1/orders/order-2-confirmed.pdf', [200, 403, 403, 200]],
+  ['GET', 'documents/user-1/decks/deck-2.pdf', [200, 403, 403, 200]],
+  ['GET', 'documents/user-1/decks/deck-2.pptx', [200, 403, 403, 200]],
+  ['GET', 'attachments/user-1/file-1', [200, 403, 403, 200]],
+  ['GET', 'attachments/user-1/file-1-thumbnail.jpg', [200, 403, 403, 200]],
+  ['PUT', 'attachments/user-1/file-1', [200, 403, 403, 403]],
+  ['DELETE', 'attachments/user-1/file-1', [204, 403, 403, 403]],
+];
+
+const PDF_FILE = { bytes: Buffer.from('%PDF-1.7\n'.padEnd(100)), contentType: 'application/pdf' };
+const MEDIA_REQUESTS_BY_METHOD = {
+  GET: fetchMedia,
+  PUT: (url, caller) => putMedia(url, caller, PDF_FILE),
+  DELETE: (url, caller) => fetchMedia(url, caller, 'DELETE'),
+};
+
+let callers;
 
 beforeAll(async () => {
-  await resetBackend();
-  for (const id of ['admin', 'disabled', 'demoted'])
-    callers[id] = await seedUser({ id, role: 'super_admin' });
-  for (const role of ['executive', 'partner']) callers[role] = await seedUser({ id: role, role });
-  await callFunction('setUserActive', { id: 'disabled', active: false }, callers.admin);
-  const demotion = {
-    id: 'demoted',
-    name: 'Ravi',
-    phone: null,
-    role: 'partner',
-    region: '',
-    priceListIds: [],
+  callers = {
+    owner: await seedQuotePrerequisites(),
+    otherExecutive: await seedUser({ id: 'executive' }),
+    partner: await seedUser({ id: 'partner', role: 'partner' }),
+    superAdmin: await seedUser({ id: 'admin', role: 'super_admin' }),
+    disabled: await seedUser({ id: 'disabled', role: 'super_admin' }),
+    demoted: await seedUser({ id: 'demoted', role: 'super_admin' }),
+    selfRegistered: await registerAccount('self-registered@example.com'),
+    signedOut: null,
   };
-  await callFunction('updateUser', demotion, callers.admin);
+  // The account stays enabled: unlike production, the emulator refuses the token of a disabled account.
+  await firestore.doc('User/disabled').update({ active: false });
+  await firestore.doc('User/demoted').update({ role: 'partner' });
+  await seedQuote({ status: 'approved' });
+  await seedDocuments('Order', [buildOrder()]);
+  await seedDocuments('Deck', [buildDeck()]);
 });
 
-test.each(CALLABLE_NAMES)(
-  '%s accepts the token of an active super admin and validates the data',
-  async (name) => {
-    await expect(callFunction(name, {}, callers.admin)).rejects.toMatchObject({
-      code: 'invalid-argument',
-      details: { userMessage: expect.any(String) },
-    });
+async function collectOutcomes(sendRequest) {
+  const outcomes = {};
+  for (const [callerName, caller] of Object.entries(callers))
+    outcomes[callerName] = await sendRequest(caller);
+  return outcomes;
+}
+
+function buildExpectedOutcomes([owner, otherExecutive, partner, superAdmin], refusal) {
+  const refusals = { disabled: refusal, demoted: refusal, selfRegistered: refusal, signedOut: refusal };
+  return { owner, otherExecutive, partner, superAdmin, ...refusals };
+}
+
+test('has a row for every function but the triggers, which no client can call', () => {
+  const expectedNames = [
+    ...CALLABLE_ROWS.map(([name]) => name),
+    'serveMedia',
+    'recordSentQuote',
+    'refitSearchIndex',
+  ];
+
+  expect(Object.keys(createFunctions({ mediaStore })).sort()).toEqual(expectedNames.sort());
+});
+
+test.each(CALLABLE_ROWS)('%s(%j) answers %j, and refuses inactive callers', async (name, data, expected) => {
+  const outcomes = await collectOutcomes((caller) =>
+    callFunction(name, data, caller).then(
+      () => OK,
+      (error) => error.code,
+    ),
+  );
+
+  expect(outcomes).toEqual(buildExpectedOutcomes(expected, 'unauthenticated'));
+});
+
+test.each(MEDIA_ROWS)(
+  'serveMedia %s %s answers %j, and refuses inactive callers',
+  async (method, url, expected) => {
+    await mediaStore.put(PDF_FILE, url);
+
+    const outcomes = await collectOutcomes(
+      async (caller) => (await MEDIA_REQUESTS_BY_METHOD[method](url, caller)).status,
+    );
+
+    expect(outcomes).toEqual(buildExpectedOutcomes(expected, 401));
   },
 );
-
-describe.each(['executive', 'partner'])('a caller with role %s', (role) => {
-  test.each(ADMIN_CALLABLE_NAMES)('is refused by %s', async (name) => {
-    await expect(callFunction(name, {}, callers[role])).rejects.toMatchObject({ code: 'permission-denied' });
-  });
-});
-
-describe.each(['disabled', 'demoted'])("a %s user's old token", (callerId) => {
-  test.each(CALLABLE_NAMES)('is refused by %s', async (name) => {
-    await expect(callFunction(name, {}, callers[callerId])).rejects.toMatchObject({
-      code: 'unauthenticated',
-    });
-  });
-
-  test.each(['GET', 'PUT', 'DELETE'])('is refused by serveMedia for %s', async (method) => {
-    const response = await fetchMedia(`attachments/${callerId}/file-1`, callers[callerId], method);
-
-    expect(response.status).toBe(401);
-  });
-});

@@ -94,17 +94,6 @@ describe('an existing order', () => {
   });
 
   test.each([
-    ['exportOrderPdf', 'partner', {}],
-    ['cancelOrder', 'super_admin', { reason: 'Wrong shade' }],
-  ])('denies %s to a %s who is not its owner', async (functionName, role, data) => {
-    const otherUser = await seedUser({ id: 'user-2', role });
-
-    await expect(
-      callFunction(functionName, { orderId: 'order-1', ...data }, otherUser),
-    ).rejects.toMatchObject({ code: 'permission-denied' });
-  });
-
-  test.each([
     ['blank', ' '],
     ['5001 characters', 'a'.repeat(5001)],
   ])('is not cancelled when reason is %s', async (_name, reason) => {

@@ -1,35 +1,23 @@
-import { fetchMedia, firestore, mediaStore, resetBackend, seedUser } from '../helpers/backend.js';
+import { fetchMedia, mediaStore, resetBackend, seedUser } from '../helpers/backend.js';
 
 const PDF_URL = 'documents/owner/quotes/quote-1-v1.pdf';
 const IMAGE_URL = 'products/product-1/0123456789abcdef-thumbnail.jpg';
 const LOGO_URL = 'company/logo-0123456789abcdef.png';
 const UNLISTED_URL = 'products/product-1/notes.txt';
-const users = { signedOut: null, invalidToken: { idToken: 'invalid' } };
+const users = { invalidToken: { idToken: 'invalid' } };
 
 beforeAll(async () => {
   await resetBackend();
   users.owner = await seedUser({ id: 'owner' });
   users.partner = await seedUser({ id: 'partner', role: 'partner' });
   users.admin = await seedUser({ id: 'admin', role: 'super_admin' });
-  users.disabled = await seedUser({ id: 'disabled' });
-  users.demoted = await seedUser({ id: 'demoted', role: 'super_admin' });
-  await firestore.doc('User/disabled').update({ active: false });
-  await firestore.doc('User/demoted').update({ role: 'executive' });
   const file = { bytes: Buffer.from('content'), contentType: 'text/html' };
   await Promise.all([PDF_URL, IMAGE_URL, LOGO_URL, UNLISTED_URL].map((url) => mediaStore.put(file, url)));
 });
 afterEach(() => mediaStore.setFault({}));
 
 test.each([
-  [200, 'owner', PDF_URL],
-  [200, 'admin', PDF_URL],
-  [403, 'partner', PDF_URL],
-  [200, 'partner', IMAGE_URL],
-  [200, 'partner', LOGO_URL],
-  [401, 'signedOut', IMAGE_URL],
   [401, 'invalidToken', IMAGE_URL],
-  [401, 'disabled', IMAGE_URL],
-  [401, 'demoted', IMAGE_URL],
   [404, 'owner', 'documents/owner/quotes/missing-v1.pdf'],
   [403, 'partner', 'documents/owner/quotes/missing-v1.pdf'],
   [404, 'admin', UNLISTED_URL],

@@ -7,7 +7,7 @@ import { countSentQuote } from '../../functions/figures/recordSentQuote.js';
 import { buildCompanySettings, buildQuote, buildQuoteLine, buildUser } from './builders.js';
 import { TEST_BASE_PORT, TEST_MEDIA_DIRECTORY, TEST_PORTS } from './testEnvironment.js';
 
-const AUTH_ORIGIN = `http://127.0.0.1:${TEST_PORTS.auth}`;
+const ACCOUNTS_URL = `http://127.0.0.1:${TEST_PORTS.auth}/identitytoolkit.googleapis.com/v1/accounts`;
 export const FUNCTIONS_URL = `http://127.0.0.1:${TEST_PORTS.functions}/${EMULATOR_PROJECT_ID}/us-central1`;
 export const TEST_PASSWORD = 'test-password';
 
@@ -73,9 +73,18 @@ export async function seedUser(overrides) {
   await auth.createUser({ uid: user.id, ...credentials });
   await auth.setCustomUserClaims(user.id, { role: user.role, active: user.active });
   await seedDocuments('User', [user]);
-  const signInUrl = `${AUTH_ORIGIN}/identitytoolkit.googleapis.com/v1/accounts:signInWithPassword?key=test`;
+  const signInUrl = `${ACCOUNTS_URL}:signInWithPassword?key=test`;
   const { idToken } = await postJson(signInUrl, { ...credentials, returnSecureToken: true });
   return { ...user, ...credentials, idToken };
+}
+
+/** Signs up as any client can, so the account has no User and no claims. Resolves to { idToken }. */
+export function registerAccount(email) {
+  return postJson(`${ACCOUNTS_URL}:signUp?key=test`, {
+    email,
+    password: TEST_PASSWORD,
+    returnSecureToken: true,
+  });
 }
 
 /** Resolves to the function's result, or rejects with an Error that has code ('not-found', ...) and details. */

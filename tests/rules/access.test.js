@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import {
   collection,
   deleteDoc,
@@ -49,7 +50,7 @@ function listAllowedForQuery(collectionName, ...constraints) {
   );
 }
 
-describe.each([
+const SERVER_COLLECTION_ROWS = [
   ['User', buildUser(), ['owner', 'superAdmin'], ['superAdmin']],
   ['CompanySettings', buildCompanySettings({ id: 'company' }), ACTIVE_CALLERS, ACTIVE_CALLERS],
   ['Product', buildProduct(), ACTIVE_CALLERS, ACTIVE_CALLERS],
@@ -65,26 +66,40 @@ describe.each([
   ['SearchProjection', { id: 'projection-1', generationNumber: 1 }, [], []],
   ['SearchRefitRequest', { id: 'refit-1' }, [], []],
   ['UnknownCollection', { id: 'document-1', ownerId: callers.owner.uid }, [], []],
-])('%s', (collectionName, record, expectedGetCallers, expectedListCallers) => {
-  const { id, ...fields } = record;
-  const documentPath = `${collectionName}/${id}`;
+];
+// Tested below, in crmAccess.test.js and in decks.test.js.
+const OWNED_COLLECTION_NAMES = ['Lead', 'Quote', 'QuoteLine', 'Activity', 'Task', 'Attachment', 'Deck'];
 
-  beforeEach(() => seedRecords({ [collectionName]: [record] }));
+test('has a row for every collection in firestore.rules', () => {
+  const matches = readFileSync('firestore.rules', 'utf8').matchAll(/match \/(?!databases)([^/\s]+)/g);
+  const testedNames = [...SERVER_COLLECTION_ROWS.map(([name]) => name), ...OWNED_COLLECTION_NAMES];
 
-  test(`allows get to [${expectedGetCallers}]`, async () => {
-    expect(await listAllowedForDocument(getDoc, documentPath)).toEqual(expectedGetCallers);
-  });
-
-  test(`allows list to [${expectedListCallers}]`, async () => {
-    expect(await listAllowedForQuery(collectionName)).toEqual(expectedListCallers);
-  });
-
-  test('denies every client write', async () => {
-    expect(await listAllowedForDocument(setDoc, `${collectionName}/new-document`, fields)).toEqual([]);
-    expect(await listAllowedForDocument(updateDoc, documentPath, fields)).toEqual([]);
-    expect(await listAllowedForDocument(deleteDoc, documentPath)).toEqual([]);
-  });
+  expect(testedNames).toEqual(expect.arrayContaining(Array.from(matches, ([, name]) => name)));
 });
+
+describe.each(SERVER_COLLECTION_ROWS)(
+  '%s',
+  (collectionName, record, expectedGetCallers, expectedListCallers) => {
+    const { id, ...fields } = record;
+    const documentPath = `${collectionName}/${id}`;
+
+    beforeEach(() => seedRecords({ [collectionName]: [record] }));
+
+    test(`allows get to [${expectedGetCallers}]`, async () => {
+      expect(await listAllowedForDocument(getDoc, documentPath)).toEqual(expectedGetCallers);
+    });
+
+    test(`allows list to [${expectedListCallers}]`, async () => {
+      expect(await listAllowedForQuery(collectionName)).toEqual(expectedListCallers);
+    });
+
+    test('denies every client write', async () => {
+      expect(await listAllowedForDocument(setDoc, `${collectionName}/new-document`, fields)).toEqual([]);
+      expect(await listAllowedForDocument(updateDoc, documentPath, fields)).toEqual([]);
+      expect(await listAllowedForDocument(deleteDoc, documentPath)).toEqual([]);
+    });
+  },
+);
 
 test('allows only active users to read their own User document', async () => {
   const allowedCallers = await listAllowedCallers(({ firestore, uid }) =>
