@@ -1,13 +1,14 @@
 import { createHash } from 'node:crypto';
 import { generateId } from '../../domain/ids.js';
 import { savePriceList } from '../priceLists/savePriceList.js';
+import { assertShardSizes } from '../products/catalogueShards.js';
 import { saveProducts } from '../products/saveProduct.js';
 import { createImportError } from './importErrors.js';
 import { findProductLimitError, loadImportTarget } from './loadImportTarget.js';
 import { findChangedFields, findMissingFields, getCodeKey } from './importFields.js';
 
 const ID_LENGTH = 20;
-const NEW_PRODUCT_DEFAULTS = { finish: '', colour: '', active: true };
+const NEW_PRODUCT_DEFAULTS = { finish: '', colour: '', thumbnailUrl: null, active: true };
 
 function validateBatch(products, storedProducts) {
   if (new Set(products.map(({ code }) => getCodeKey(code))).size < products.length) {
@@ -65,6 +66,8 @@ export async function applyImport(context, { products, priceListId }) {
   validateBatch(products, storedProducts);
 
   const entries = mergeProducts(products, storedProducts);
+  // All shards together can exceed Firestore's 10 MiB request limit, so each commits separately.
+  assertShardSizes([...storedProducts.values(), ...entries.map(({ product }) => product)]);
   const productInputs = entries.filter(({ isChanged }) => isChanged).map(({ product }) => ({ product }));
   if (productInputs.length > 0) await saveProducts(context, productInputs);
   const priceCount = priceList ? await savePrices(context, priceList, entries) : 0;

@@ -1,4 +1,5 @@
 import isEqual from 'fast-deep-equal';
+import { MAX_PRICE_DIGIT_COUNT } from '../../domain/limits.js';
 
 /** The keys are those of columnMapping. A new product needs every isRequired field. */
 export const IMPORT_FIELDS = {
@@ -13,7 +14,12 @@ export const IMPORT_FIELDS = {
   price: { label: 'Price', property: 'unitPrice' },
 };
 
-export const MAX_VALUES = { size: 10_000, piecesPerBox: 10_000, boxCoverage: 1000, price: 999_999_999 };
+export const MAX_VALUES = {
+  size: 10_000,
+  piecesPerBox: 10_000,
+  boxCoverage: 1000,
+  price: 10 ** MAX_PRICE_DIGIT_COUNT - 1,
+};
 
 export function getCodeKey(code) {
   return code.toLowerCase();

@@ -1,5 +1,6 @@
 import { array, number, object, string } from 'yup';
 import { IMPORT_BATCH_SIZE } from '../../domain/limits.js';
+import { UNIT_PRICE_PATTERN } from '../priceLists/priceListFields.js';
 import { PRODUCT_FIELDS } from '../products/productFields.js';
 import { idSchema } from '../requests/schemas.js';
 import { applyImport } from './applyImport.js';
@@ -8,7 +9,6 @@ import { IMPORT_FIELDS } from './importFields.js';
 
 // A request holds a whole workbook and the catalogue in memory.
 const IMPORT_RUNTIME = { memory: '2GiB', timeoutSeconds: 120, concurrency: 2 };
-const UNIT_PRICE_PATTERN = /^(?!0\.00$)(0|[1-9]\d{0,8})\.\d{2}$/;
 
 const priceListIdSchema = idSchema.notRequired().defined();
 const columnIndexSchema = number().integer().min(0).nullable().defined();

@@ -1,9 +1,12 @@
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import { object, string } from 'yup';
+import { MAX_PRICE_DIGIT_COUNT } from '../../domain/limits.js';
 import { buildFieldTest, idSchema, isDocumentId, nameSchema } from '../requests/schemas.js';
 
-const POSITIVE_MONEY_PATTERN = /^(?!0\.00$)(0|[1-9]\d{0,11})\.\d{2}$/;
+export const UNIT_PRICE_PATTERN = new RegExp(
+  String.raw`^(?!0\.00$)(0|[1-9]\d{0,${MAX_PRICE_DIGIT_COUNT - 1}})\.\d{2}$`,
+);
 
 function isCalendarDate(text) {
   return /^[12]\d{3}-\d{2}-\d{2}$/.test(text) && isValid(parseISO(text));
@@ -21,7 +24,7 @@ function arePriceChangesValid(priceChanges) {
   return Object.entries(priceChanges).every(
     ([productId, price]) =>
       isDocumentId(productId) &&
-      (price === null || (typeof price === 'string' && POSITIVE_MONEY_PATTERN.test(price))),
+      (price === null || (typeof price === 'string' && UNIT_PRICE_PATTERN.test(price))),
   );
 }
 
@@ -47,7 +50,7 @@ export const PRICE_LIST_FIELDS = {
       buildFieldTest(
         'prices',
         arePriceChangesValid,
-        'Each price must be more than 0, with up to 12 digits and 2 decimals.',
+        `Each price must be more than 0, with up to ${MAX_PRICE_DIGIT_COUNT} digits and 2 decimals.`,
       ),
     ),
 };

@@ -1,6 +1,9 @@
 import { createHash } from 'node:crypto';
+import { HttpsError } from 'firebase-functions/https';
 
 const SHARD_COUNT = 32;
+// Firestore limits a document to 1,048,576 bytes, including its name and other fields.
+const MAX_SHARD_SIZE_BYTES = 1_048_000;
 
 export function getShardId(productId) {
   const shardIndex = createHash('sha256').update(productId).digest()[0] % SHARD_COUNT;
@@ -9,6 +12,15 @@ export function getShardId(productId) {
 
 function parseShardProducts(shardSnapshot) {
   return JSON.parse(shardSnapshot.get('productsJson'));
+}
+
+function serialiseShardEntries(entries) {
+  const productsJson = JSON.stringify(entries);
+  const sizeBytes = Buffer.byteLength(productsJson);
+  if (sizeBytes <= MAX_SHARD_SIZE_BYTES) return productsJson;
+  throw new HttpsError('failed-precondition', `sizeBytes ${sizeBytes} exceeds MAX_SHARD_SIZE_BYTES`, {
+    userMessage: 'The catalogue has too much text. Shorten product names, brands, finishes or colours.',
+  });
 }
 
 /** Returns a Map from shard ID to the products that belong to that shard. */
@@ -29,9 +41,14 @@ export function mergeShardProducts(shard, products) {
   for (const product of products) entriesById.set(product.id, { ...product, imageUrls: undefined });
   const mergedEntries = [...entriesById.values()];
   return {
-    productsJson: JSON.stringify(mergedEntries),
+    productsJson: serialiseShardEntries(mergedEntries),
     hasInactiveProducts: mergedEntries.some(({ active }) => !active),
   };
+}
+
+/** Throws unless products fit in their shards. Of two products with one ID, the later counts. */
+export function assertShardSizes(products) {
+  for (const group of groupProductsByShard(products).values()) mergeShardProducts(undefined, group);
 }
 
 /** Returns every product without its imageUrls. In a transaction, this blocks all other product writes. */

@@ -57,8 +57,9 @@ async function prepareFirstImage(mediaStore, url) {
   await storeDerivedImages(mediaStore, { bytes: file.bytes, url });
 }
 
+/** Keeps both thumbnails, because orders refer to them. */
 async function removeImageFiles(mediaStore, imageUrls) {
-  const fileUrls = imageUrls.flatMap((url) => [url, ...Object.values(buildDerivedImageUrls(url))]);
+  const fileUrls = imageUrls.flatMap((url) => [url, buildDerivedImageUrls(url).slideUrl]);
   await Promise.all(fileUrls.map((url) => mediaStore.remove(url).catch(logWarning)));
 }
 

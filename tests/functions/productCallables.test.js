@@ -93,8 +93,9 @@ describe('addProductImage', () => {
     expect(await readDocument('SearchDescriptor/product-1')).toMatchObject({ imageUrls });
   });
 
-  test('refuses a ninth image', async () => {
-    await seedProduct(['red', 'green', 'blue', 'black', 'white', 'grey', 'pink', 'teal']);
+  test('accepts an eighth image and refuses a ninth', async () => {
+    await seedProduct(['red', 'green', 'blue', 'black', 'white', 'grey', 'pink']);
+    await addImage('teal');
 
     await expect(addImage('gold')).rejects.toMatchObject({
       details: { userMessage: 'A product can have up to 8 images.' },
@@ -121,13 +122,14 @@ describe('setProductImages', () => {
     expect(await mediaStore.get(thumbnailUrl)).not.toBeNull();
   });
 
-  test('deletes the files and descriptors of a removed image', async () => {
+  test('deletes a removed image and its descriptors, but not the thumbnails that orders show', async () => {
     await saveProduct();
     const { imageUrls, thumbnailUrl } = await addImage('red');
 
     expect(await setImages([])).toEqual({ imageUrls: [], thumbnailUrl: null });
     expect(await mediaStore.get(imageUrls[0])).toBeNull();
-    expect(await mediaStore.get(thumbnailUrl)).toBeNull();
+    expect(await mediaStore.get(thumbnailUrl)).not.toBeNull();
+    expect(await mediaStore.get(thumbnailUrl.replace('-thumbnail', '-print'))).not.toBeNull();
     expect(await readDocument('SearchDescriptor/product-1')).toMatchObject({ descriptors: null });
   });
 

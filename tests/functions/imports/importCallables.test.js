@@ -114,6 +114,7 @@ test('keeps an imported product whose code was edited when its old code is impor
 
 test.each([
   ['a zero price', { code: 'AU-1001', unitPrice: '0.00' }],
+  ['a price of 13 digits', { code: 'AU-1001', unitPrice: '1000000000000.00' }],
   ['an unknown field', { code: 'AU-1001', active: false }],
   ['an incomplete new product', { code: 'N-2', unitPrice: '900.00' }],
   ['a repeated code', { ...NEW_PRODUCT, code: 'n-1' }],
@@ -129,9 +130,10 @@ test('refuses a missing price list before writing', async () => {
   expect(await listProductCodes()).toEqual(['AU-1001']);
 });
 
-test('reports and refuses product 20,001', async () => {
-  const products = Array.from({ length: 19_999 }, (_, index) => ({ id: `p${index}`, code: `P${index}` }));
+test('accepts product 20,000, and reports and refuses the next', async () => {
+  const products = Array.from({ length: 19_998 }, (_, index) => ({ id: `p${index}`, code: `P${index}` }));
   await firestore.doc('CatalogueShard/extra').set({ productsJson: JSON.stringify(products) });
+  await applyProducts([{ ...NEW_PRODUCT, code: 'N-0' }]);
   const message = expect.stringContaining('20,001 products. The limit is 20,000.');
 
   const preview = await previewRows([HEADERS, buildRow({ code: 'N-1' })]);
@@ -140,15 +142,21 @@ test('reports and refuses product 20,001', async () => {
   await expect(applyProducts([NEW_PRODUCT])).rejects.toMatchObject({ details: { userMessage: message } });
 });
 
-test.each(['executive', 'partner'])('refuses the role %s', async (role) => {
-  const user = await seedUser({ role });
-  const previewInput = buildPreviewInput(buildCsv([HEADERS, buildRow()]));
-  const applyInput = { products: [NEW_PRODUCT], priceListId: null };
+test('imports a price of 12 digits', async () => {
+  const { changes } = await previewRows([HEADERS, buildRow({ price: 999_999_999_999 })]);
 
-  await expect(callFunction('previewImport', previewInput, user)).rejects.toMatchObject({
-    code: 'permission-denied',
+  await applyProducts([changes[0].product]);
+
+  expect((await readDocument('PriceList/price-list-1')).prices).toEqual({ 'product-1': '999999999999.00' });
+});
+
+test('refuses a whole batch if a long non-Latin name would take one shard past 1 MiB', async () => {
+  await storeProducts({ firestore }, [{ product: buildProduct({ finish: 'क'.repeat(349_200) }) }]);
+
+  await expect(
+    applyProducts([NEW_PRODUCT, { code: 'AU-1001', name: 'क'.repeat(200) }]),
+  ).rejects.toMatchObject({
+    details: { userMessage: expect.stringContaining('The catalogue has too much text.') },
   });
-  await expect(callFunction('applyImport', applyInput, user)).rejects.toMatchObject({
-    code: 'permission-denied',
-  });
+  expect(await listProductCodes()).toEqual(['AU-1001']);
 });

@@ -119,6 +119,7 @@ test.each([
     'Row 2 has a misplaced quotation mark',
   ],
   ['an 11 MB file', () => Buffer.alloc(11 * 1024 * 1024), 'This file is 11 MB. The limit is 10 MB.'],
+  ['a file one byte over 10 MB', () => Buffer.alloc(10_485_761), 'The limit is 10 MB.'],
   ['20,001 rows', () => Buffer.from(`Code,Price\n${'A,1\n'.repeat(20_001)}`), 'The limit is 20,000.'],
   ['a truncated workbook', () => buildXlsx([HEADERS]).subarray(0, 300), 'can’t be read'],
   [
@@ -135,4 +136,15 @@ test.each([
   await expect(parseBytes(buildFile())).rejects.toMatchObject({
     details: { userMessage: expect.stringContaining(expectedText) },
   });
+});
+
+test('reads 20,000 rows from a file of exactly 10 MB', async () => {
+  const rows = Array.from({ length: 20_000 }, (_, index) => [
+    ...buildRow({ code: `A-${index}` }),
+    'x'.repeat(400),
+  ]);
+  const bytes = Buffer.alloc(10_485_760, ' ');
+  buildCsv([[...HEADERS, 'Remarks'], ...rows]).copy(bytes);
+
+  expect((await parseBytes(bytes)).products).toHaveLength(20_000);
 });

@@ -1,0 +1,10 @@
+import { findAddItemRefusal } from '../../domain/decks.js';
+
+test.each([
+  [99, null],
+  [100, 'A deck can have up to 100 products.'],
+])('the refusal to add to a deck of %i products is %j', (itemCount, expectedRefusal) => {
+  const items = Array(itemCount).fill({ productId: 'product-1', note: '' });
+
+  expect(findAddItemRefusal({ items }, { id: 'product-2' })).toBe(expectedRefusal);
+});
