@@ -1,6 +1,6 @@
 import { UserError } from '../domain/UserError.js';
 
-const USER_MESSAGES = {
+export const USER_MESSAGES = {
   offline: 'No connection — the app needs internet',
   'account-disabled': 'Account not found or disabled',
   'wrong-password': 'Wrong password',
@@ -10,7 +10,7 @@ const USER_MESSAGES = {
   conflict: 'This was changed on another device.',
   cancelled: 'Cancelled.',
   refused: 'This request was refused.',
-  'server-error': 'Something went wrong on the server. Try again.',
+  unconfirmed: 'We couldn’t confirm the result. It’s safe to try again.',
 };
 
 /** The only error that services throw. code is a key of USER_MESSAGES. */
@@ -20,4 +20,8 @@ export class ServiceError extends UserError {
     this.name = 'ServiceError';
     this.code = code;
   }
+}
+
+export function assertNotAborted(signal) {
+  if (signal.aborted) throw new ServiceError('cancelled', 'signal was aborted');
 }

@@ -2,7 +2,7 @@ import { doc, getDoc } from 'firebase/firestore/lite';
 import { httpsCallable } from 'firebase/functions';
 import pTimeout from 'p-timeout';
 import { COMPANY_SETTINGS_PATH } from '../domain/companySettings.js';
-import { ServiceError } from './ServiceError.js';
+import { assertNotAborted, ServiceError, USER_MESSAGES } from './ServiceError.js';
 
 export const DEFAULT_TIMEOUTS = { requestMs: 15_000, longRequestMs: 180_000, probeMs: 5000 };
 
@@ -22,17 +22,25 @@ const ERROR_CODES_BY_FIREBASE_CODE = {
 const PERMISSION_DENIED_CODES = ['permission-denied', 'functions/permission-denied'];
 
 export function createBackend({ auth, firestore, functions, timeouts = DEFAULT_TIMEOUTS }) {
-  let pendingTokenRefresh = null;
+  const tokenRefreshesByUser = new Map();
+  const activeControllers = new Set();
 
-  /** Concurrent calls share one refresh. */
+  auth.onAuthStateChanged((authUser) => {
+    if (!authUser) activeControllers.forEach((controller) => controller.abort());
+  });
+
+  /** A user's concurrent calls share one refresh. */
   function refreshIdToken() {
-    if (!auth.currentUser) throw new ServiceError('account-disabled', 'auth.currentUser is null');
-    pendingTokenRefresh ??= pTimeout(auth.currentUser.getIdToken(true), {
-      milliseconds: timeouts.requestMs,
-    }).finally(() => {
-      pendingTokenRefresh = null;
-    });
-    return pendingTokenRefresh;
+    const authUser = auth.currentUser;
+    if (!authUser) throw new ServiceError('account-disabled', 'auth.currentUser is null');
+    if (!tokenRefreshesByUser.has(authUser)) {
+      const tokenRefresh = pTimeout(authUser.getIdToken(true), { milliseconds: timeouts.requestMs });
+      tokenRefreshesByUser.set(
+        authUser,
+        tokenRefresh.finally(() => tokenRefreshesByUser.delete(authUser)),
+      );
+    }
+    return tokenRefreshesByUser.get(authUser);
   }
 
   /** Reads a document that every active user may read. Returns 'allowed', 'denied' or 'unreachable'. */
@@ -54,20 +62,33 @@ export function createBackend({ auth, firestore, functions, timeouts = DEFAULT_T
 
     // The SDKs report a lost connection like a server fault, and a disabled account like any denial.
     const access = await probeAccess();
-    if (access === 'unreachable') return new ServiceError('offline', error.message);
+    if (access === 'unreachable')
+      return new ServiceError('offline', error.message, USER_MESSAGES.unconfirmed);
     if (access === 'denied' && auth.currentUser) return new ServiceError('account-disabled', error.message);
-    const code = PERMISSION_DENIED_CODES.includes(error.code) ? 'permission-denied' : 'server-error';
+    const code = PERMISSION_DENIED_CODES.includes(error.code) ? 'permission-denied' : 'unconfirmed';
     return new ServiceError(code, error.message);
   }
 
-  /** Refreshes the ID token, runs operation(idToken) under a timeout, and rejects only with a ServiceError. */
+  /**
+   * Refreshes the ID token, runs operation({ idToken, signal }), and rejects only with a ServiceError.
+   * signal aborts on a timeout and on sign-out. Firestore Lite and callables accept no signal, so an
+   * operation that reads and then writes must call assertNotAborted(signal) before its write.
+   */
   async function callBackend(operation, { isLongRunning = false, isSignedOut = false } = {}) {
+    const controller = new AbortController();
+    const { signal } = controller;
+    if (!isSignedOut) activeControllers.add(controller);
     try {
       const idToken = isSignedOut ? null : await refreshIdToken();
+      assertNotAborted(signal);
       const milliseconds = isLongRunning ? timeouts.longRequestMs : timeouts.requestMs;
-      return await pTimeout(operation(idToken), { milliseconds });
+      return await pTimeout(operation({ idToken, signal }), { milliseconds, signal });
     } catch (error) {
+      assertNotAborted(signal);
+      controller.abort();
       throw await convertToServiceError(error);
+    } finally {
+      activeControllers.delete(controller);
     }
   }
 

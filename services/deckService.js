@@ -2,6 +2,7 @@ import { doc, serverTimestamp, setDoc } from 'firebase/firestore/lite';
 import { buildDeckItem } from '../domain/decks.js';
 import { fetchPage } from './paging.js';
 import { deleteRecord, filterByOwner, getRecord } from './records.js';
+import { assertNotAborted } from './ServiceError.js';
 
 export function createDeckService({ auth, firestore, callBackend, callFunction }) {
   function readDeckPage({ ownerId, cursor }) {
@@ -26,9 +27,10 @@ export function createDeckService({ auth, firestore, callBackend, callFunction }
   }
 
   /** Rereads the deck, so a cached list cannot overwrite newer edits and a retry adds nothing twice. */
-  async function appendProduct({ deckId, product }) {
+  async function appendProduct({ deckId, product }, signal) {
     const deck = await getRecord(firestore, 'Deck', deckId);
     if (deck.items.some(({ productId }) => productId === product.id)) return;
+    assertNotAborted(signal);
     await writeDeck({ ...deck, items: [...deck.items, buildDeckItem(product)] });
   }
 
@@ -44,7 +46,7 @@ export function createDeckService({ auth, firestore, callBackend, callFunction }
     listDecks: (options) => callBackend(() => readDeckPage(options)),
     getDeck: (deckId) => callBackend(() => getRecord(firestore, 'Deck', deckId)),
     saveDeck: (deck) => callBackend(() => writeDeck(deck)),
-    addProduct: (addition) => callBackend(() => appendProduct(addition)),
+    addProduct: (addition) => callBackend(({ signal }) => appendProduct(addition, signal)),
     deleteDeck: (deckId) => callBackend(() => deleteRecord(firestore, 'Deck', deckId)),
     exportDeck,
   };

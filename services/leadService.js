@@ -3,22 +3,25 @@ import { buildLeadSearchTokens, normalizeLeadSearchText } from '../domain/search
 import { readLeadRecordPage } from './leadRecords.js';
 import { searchPage } from './paging.js';
 import { filterByOwner, findRecord, getRecord, listRecords } from './records.js';
+import { assertNotAborted } from './ServiceError.js';
 
 export function createLeadService({ auth, firestore, callBackend }) {
-  async function updateLead(storedLead, data) {
+  async function updateLead(storedLead, data, signal) {
     const batch = writeBatch(firestore).update(doc(firestore, 'Lead', storedLead.id), data);
     if (data.name !== storedLead.name) {
       const tasks = await listOpenTasks(storedLead.ownerId, [storedLead.id]);
       tasks.forEach((task) => batch.update(doc(firestore, 'Task', task.id), { leadName: data.name }));
     }
+    assertNotAborted(signal);
     return batch.commit();
   }
 
   /** Creates or updates, so a retry after a lost response leaves one lead. */
-  async function writeLead({ id, ...fields }) {
+  async function writeLead({ id, ...fields }, signal) {
     const data = { ...fields, searchTokens: buildLeadSearchTokens(fields), updatedAt: serverTimestamp() };
     const storedLead = await findRecord(firestore, 'Lead', id);
-    if (storedLead) return updateLead(storedLead, data);
+    if (storedLead) return updateLead(storedLead, data, signal);
+    assertNotAborted(signal);
     const creationFields = { ownerId: auth.currentUser.uid, createdAt: serverTimestamp() };
     return setDoc(doc(firestore, 'Lead', id), { ...data, ...creationFields });
   }
@@ -80,7 +83,7 @@ export function createLeadService({ auth, firestore, callBackend }) {
     listLeadRecords: (options) => callBackend(() => readLeadRecordPage(firestore, options)),
     listLeadsWithPhone: (phone) => callBackend(() => readLeadsWithPhone(phone)),
     getLead: (leadKey) => callBackend(() => readLead(leadKey)),
-    saveLead: (lead) => callBackend(() => writeLead(lead)),
+    saveLead: (lead) => callBackend(({ signal }) => writeLead(lead, signal)),
     changeStatus: (change) => callBackend(() => writeStatus(change)),
   };
 }

@@ -1,6 +1,6 @@
 import { findSizeRefusal } from '../domain/attachments.js';
 import { sanitizeFileName } from '../domain/fileNames.js';
-import { ServiceError } from './ServiceError.js';
+import { assertNotAborted, ServiceError } from './ServiceError.js';
 
 /** Throws serveMedia's error in the shape of a callable function's, for callBackend to convert. */
 function assertSuccess({ status, body }) {
@@ -21,24 +21,26 @@ export function createMediaStore({ auth, callBackend }, { functionsOrigin, files
     headers: { Authorization: `Bearer ${idToken}` },
   });
 
-  /** The server stores a fully sent file even after an abort, so that response is awaited before any removal. */
-  async function uploadFile(request, file, { signal, onProgress }) {
+  /**
+   * signal is the user's cancellation, and callSignal is callBackend's. The server stores a fully sent
+   * file even after an abort, so a cancellation awaits that response before any removal.
+   */
+  async function uploadFile(request, file, { signal, callSignal, onProgress }) {
     const transferController = new AbortController();
     const abortTransfer = () => transferController.abort();
-
-    function assertNotAborted() {
-      if (signal.aborted) throw new ServiceError('cancelled', `The upload to ${request.uri} was aborted`);
-    }
 
     function reportProgress(fraction) {
       if (fraction >= 1) signal.removeEventListener('abort', abortTransfer);
       onProgress(fraction);
     }
 
-    assertNotAborted();
+    assertNotAborted(signal);
+    callSignal.addEventListener('abort', abortTransfer);
     signal.addEventListener('abort', abortTransfer);
     const transferOptions = { signal: transferController.signal, onProgress: reportProgress };
-    assertSuccess(await files.uploadFile(request, file, transferOptions).finally(assertNotAborted));
+    assertSuccess(
+      await files.uploadFile(request, file, transferOptions).finally(() => assertNotAborted(signal)),
+    );
   }
 
   return {
@@ -49,24 +51,24 @@ export function createMediaStore({ auth, callBackend }, { functionsOrigin, files
       if (sizeRefusal)
         throw new ServiceError('refused', `sizeBytes ${sizeBytes} exceeds MAX_FILE_SIZE_BYTES`, sizeRefusal);
 
-      await callBackend((idToken) => uploadFile(buildRequest(path, idToken), file, uploadOptions), {
-        isLongRunning: true,
-      });
+      const sendFile = ({ idToken, signal: callSignal }) =>
+        uploadFile(buildRequest(path, idToken), file, { ...uploadOptions, callSignal });
+      await callBackend(sendFile, { isLongRunning: true });
       return { url: path, sizeBytes };
     },
 
     remove(url) {
-      return callBackend(async (idToken) => {
+      return callBackend(async ({ idToken, signal }) => {
         const { uri, headers } = buildRequest(url, idToken);
-        const response = await fetch(uri, { method: 'DELETE', headers });
+        const response = await fetch(uri, { method: 'DELETE', headers, signal });
         assertSuccess({ status: response.status, body: await response.text() });
       });
     },
 
     /** Downloads url to the private cache. Returns the local file { uri, fileName }. */
     get(url, fileName) {
-      const downloadFile = (idToken) =>
-        files.downloadFile(buildRequest(url, idToken), sanitizeFileName(fileName));
+      const downloadFile = ({ idToken, signal }) =>
+        files.downloadFile(buildRequest(url, idToken), sanitizeFileName(fileName), signal);
       return callBackend(downloadFile, { isLongRunning: true });
     },
 

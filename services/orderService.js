@@ -8,10 +8,21 @@ export function createOrderService({ firestore, callBackend, callFunction }) {
     return fetchPage(firestore, { collectionName: 'Order', filters, orderField: 'confirmedAt', cursor });
   }
 
+  async function convertQuote(quoteId) {
+    try {
+      return await callFunction('convertQuote', { quoteId }, { isLongRunning: true });
+    } catch (error) {
+      if (error.code !== 'unconfirmed') throw error;
+      const { orderId } = await callBackend(() => getRecord(firestore, 'Quote', quoteId));
+      if (!orderId) throw error;
+      return { orderId };
+    }
+  }
+
   return {
     listOrders: (options) => callBackend(() => readOrderPage(options)),
     getOrder: (orderId) => callBackend(() => getRecord(firestore, 'Order', orderId)),
-    convertQuote: (quoteId) => callFunction('convertQuote', { quoteId }, { isLongRunning: true }),
+    convertQuote,
     cancelOrder: ({ orderId, reason }) => callFunction('cancelOrder', { orderId, reason }),
     exportPdf: (orderId) => callFunction('exportOrderPdf', { orderId }, { isLongRunning: true }),
   };

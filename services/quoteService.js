@@ -2,7 +2,7 @@ import { generateId } from '../domain/ids.js';
 import { countQuotesByStatus, findQuoteWithLines, readQuotePage } from './quoteQueries.js';
 import { commitDeletion, commitDraft, commitStatus } from './quoteWrites.js';
 import { getRecord } from './records.js';
-import { ServiceError } from './ServiceError.js';
+import { assertNotAborted, ServiceError } from './ServiceError.js';
 
 export function createQuoteService({ firestore, callBackend, callFunction }) {
   // Saves that failed on this phone but may have committed, because the response can be what was lost.
@@ -58,8 +58,9 @@ export function createQuoteService({ firestore, callBackend, callFunction }) {
     }
   }
 
-  async function deleteDraft(quoteKey) {
+  async function deleteDraft(quoteKey, signal) {
     const quote = await findQuoteWithLines(firestore, quoteKey);
+    assertNotAborted(signal);
     if (quote) await commitDeletion(firestore, quote);
   }
 
@@ -67,7 +68,7 @@ export function createQuoteService({ firestore, callBackend, callFunction }) {
     getQuote,
     getQuoteSummary,
     changeStatus,
-    deleteDraft: (quoteKey) => callBackend(() => deleteDraft(quoteKey)),
+    deleteDraft: (quoteKey) => callBackend(({ signal }) => deleteDraft(quoteKey, signal)),
     countQuotes: (options) => callBackend(() => countQuotesByStatus(firestore, options)),
     saveDraft,
     listQuotes: (options) => callBackend(() => readQuotePage(firestore, options)),

@@ -1,16 +1,25 @@
 import { createApi } from '@reduxjs/toolkit/query/react';
 import { getUserMessage } from '../domain/UserError.js';
+import { USER_MESSAGES } from '../services/ServiceError.js';
 import { revokeSession } from './authSlice.js';
 import { backendLost } from './connectionSlice.js';
 
+const QUERY_FAILURE_MESSAGES = {
+  offline: USER_MESSAGES.offline,
+  unconfirmed: 'This didn’t load. Try again.',
+};
+
 /** Each endpoint's `query` returns a function of the services; this runs it and reacts to its failure. */
-async function runServiceCall(serviceCall, { extra: services, dispatch }) {
+async function runServiceCall(serviceCall, { extra: services, dispatch, getState, type }) {
+  const { userId } = getState().auth;
   try {
     return { data: (await serviceCall(services)) ?? null };
   } catch (error) {
-    if (error.code === 'offline') dispatch(backendLost());
-    if (error.code === 'account-disabled') await dispatch(revokeSession());
-    return { error: { code: error.code, message: error.message, userMessage: getUserMessage(error) } };
+    const isSameUser = getState().auth.userId === userId;
+    if (isSameUser && error.code === 'offline') dispatch(backendLost());
+    if (isSameUser && error.code === 'account-disabled') await dispatch(revokeSession());
+    const userMessage = (type === 'query' && QUERY_FAILURE_MESSAGES[error.code]) || getUserMessage(error);
+    return { error: { code: error.code, message: error.message, userMessage } };
   }
 }
 

@@ -12,7 +12,10 @@ import { useBatchWrite } from './useBatchWrite.js';
 export function useImport() {
   const { pickers } = useServices().device;
   const { priceLists } = usePriceLists();
-  const [options, setOptions] = useState(null);
+  const [chosenOptions, setChosenOptions] = useState(null);
+  // With several lists a default could overwrite the wrong one, so the admin must choose.
+  const onlyPriceListId = priceLists.length === 1 ? priceLists[0].id : undefined;
+  const options = chosenOptions && { priceListId: onlyPriceListId, ...chosenOptions };
   const priceListId = options?.priceListId ?? null;
   const previewQuery = usePreviewImportQuery({ ...options, priceListId }, { skip: options === null });
   const [applyImport] = useApplyImportMutation();
@@ -25,9 +28,7 @@ export function useImport() {
     const sizeRefusal = findSizeRefusal(pickedFile, MAX_IMPORT_SIZE_BYTES);
     if (sizeRefusal)
       throw new UserError(`sizeBytes ${pickedFile.sizeBytes} exceeds MAX_IMPORT_SIZE_BYTES`, sizeRefusal);
-    // With several lists a default could overwrite the wrong one, so the admin must choose.
-    const onlyPriceListId = priceLists.length === 1 ? priceLists[0].id : undefined;
-    setOptions({ pickedFile, priceListId: onlyPriceListId, columnMapping: null, priceBasis: null });
+    setChosenOptions({ pickedFile, columnMapping: null, priceBasis: null });
   }
 
   async function applyChanges() {
@@ -42,6 +43,6 @@ export function useImport() {
     await writeAll(splitIntoChunks(products, IMPORT_BATCH_SIZE));
   }
 
-  const changeOptions = (changes) => setOptions((current) => ({ ...current, ...changes }));
+  const changeOptions = (changes) => setChosenOptions((current) => ({ ...current, ...changes }));
   return { options, previewQuery, progress, chooseFile, changeOptions, applyChanges };
 }

@@ -55,6 +55,8 @@ export function useDeckEditor(storedDeck) {
 
   async function saveDeck() {
     if (!hasUnsavedChanges) return;
+    // The stored deck is unknown until a response arrives, because a failed save may have committed.
+    setSavedDeck(null);
     await writeDeck(deck).unwrap();
     setSavedDeck(deck);
   }

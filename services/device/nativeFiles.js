@@ -21,10 +21,10 @@ const PRIVATE_DIRECTORY_NAMES = [
 ];
 
 /** Each download has its own directory, so the shared file keeps its exact name. */
-async function downloadFile({ uri, headers }, fileName) {
+async function downloadFile({ uri, headers }, fileName, signal) {
   const directory = new Directory(Paths.cache, DOWNLOAD_DIRECTORY_NAME, generateId());
   directory.create({ intermediates: true });
-  const file = await File.downloadFileAsync(uri, new File(directory, fileName), { headers });
+  const file = await File.downloadFileAsync(uri, new File(directory, fileName), { headers, signal });
   return { uri: file.uri, fileName };
 }
 

@@ -32,12 +32,13 @@ export function useQuoteDraft({ initialDraft, isNew }) {
     () => buildQuoteSchema({ role: user.role, locale: company.locale }),
     [user, company],
   );
+  const [initialInput] = useState(() => buildInput(initialDraft, company.locale));
   const [lastSave, setLastSave] = useState(() => ({
     quote: isNew ? null : initialDraft,
-    input: buildInput(initialDraft, company.locale),
+    input: initialInput,
     lines: isNew ? [] : initialDraft.lines,
   }));
-  const form = useForm({ defaultValues: lastSave.input, resolver: yupResolver(schema), mode: 'onChange' });
+  const form = useForm({ defaultValues: initialInput, resolver: yupResolver(schema), mode: 'onChange' });
   const input = useWatch({ control: form.control });
   const [lines, setLines] = useState(initialDraft.lines);
 
@@ -52,6 +53,8 @@ export function useQuoteDraft({ initialDraft, isNew }) {
       throw new UserError(`Quote field ${error.path} is invalid`, error.message);
     });
     const draft = { ...initialDraft, ...values, lines };
+    // A failed save may have committed, so restoring the earlier input must still count as a change.
+    setLastSave({ ...lastSave, input: null });
     const quote = await writeDraft({ draft, savedQuote: lastSave.quote }).unwrap();
     setLastSave({ quote, input, lines });
     return quote;

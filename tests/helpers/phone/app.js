@@ -9,8 +9,13 @@ import { seedCompanySettings, seedPriceLists, seedProducts, seedUser } from './b
 
 let renderedApp = null;
 
-function createServices() {
-  return createEmulatorServices({ host: '127.0.0.1', ports: TEST_PORTS, device: nativeDevice });
+function createServices(serviceOptions) {
+  return createEmulatorServices({
+    host: '127.0.0.1',
+    ports: TEST_PORTS,
+    device: nativeDevice,
+    ...serviceOptions,
+  });
 }
 
 /** Renders the app with whatever the phone's storage holds, and seeds nothing. */
@@ -31,12 +36,14 @@ export async function restartApp() {
 
 /**
  * Seeds a company, products, priceLists and a user who has those lists, then opens the app signed in.
+ * serviceOptions go to createEmulatorServices.
  * Other options, such as role, override the user's fields. Returns the user.
  */
 export async function renderApp({
   company,
   products = [buildProduct()],
   priceLists = [buildPriceList()],
+  serviceOptions,
   ...userOverrides
 } = {}) {
   const [user] = await Promise.all([
@@ -45,7 +52,7 @@ export async function renderApp({
     seedProducts(products),
     seedPriceLists(priceLists),
   ]);
-  const services = createServices();
+  const services = createServices(serviceOptions);
   await services.account.signIn(user);
   launchApp(services);
   await renderedApp.findByRole('tab', { name: 'Catalogue' });

@@ -29,8 +29,8 @@ class Entry {
 }
 
 class File extends Entry {
-  static async downloadFileAsync(url, destination, { headers } = {}) {
-    const response = await fetch(url, { headers });
+  static async downloadFileAsync(url, destination, { headers, signal } = {}) {
+    const response = await fetch(url, { headers, signal });
     const bytes = Buffer.from(await response.arrayBuffer());
     if (!response.ok) {
       const message = `Unable to download a file: response has status ${response.status}`;

@@ -1,0 +1,95 @@
+// A loopback HTTP proxy between the app and the test emulators.
+import { once } from 'node:events';
+import http from 'node:http';
+import { buffer } from 'node:stream/consumers';
+import { waitFor } from '@testing-library/react-native';
+import { DEFAULT_TIMEOUTS } from '../../../services/backend.js';
+import { TEST_PORTS } from '../testEnvironment.js';
+
+const HOST = '127.0.0.1';
+const EMULATOR_NAMES = ['auth', 'firestore', 'functions'];
+const SHORT_TIMEOUTS = { requestMs: 1000, longRequestMs: 1000 };
+
+/** Reads request in full, so that it can be forwarded after the app has abandoned it. */
+async function readExchange(request, response, port) {
+  const { method, url, headers, socket } = request;
+  const requestBody = await buffer(request);
+
+  async function forwardRequest() {
+    const upstreamRequest = http.request({ host: HOST, port, method, path: url, headers, agent: false });
+    const [upstreamResponse] = await once(upstreamRequest.end(requestBody), 'response');
+    return { upstreamResponse, body: await buffer(upstreamResponse) };
+  }
+
+  return {
+    isClosed: () => socket.destroyed,
+    refuseRequest: () => socket.destroy(),
+    async dropResponse() {
+      await forwardRequest();
+      socket.destroy();
+    },
+    async deliverResponse() {
+      const { upstreamResponse, body } = await forwardRequest();
+      response.writeHead(upstreamResponse.statusCode, upstreamResponse.headers).end(body);
+    },
+  };
+}
+
+/** Pass the result's appOptions to renderApp. */
+export async function startFaultProxy() {
+  const timeouts = { ...DEFAULT_TIMEOUTS };
+  const ports = {};
+  const requestUrls = [];
+  let interceptor = null;
+  let isReachable = true;
+
+  async function handleRequest(request, response, port) {
+    const exchange = await readExchange(request, response, port);
+    requestUrls.push(request.url);
+    if (!isReachable) return exchange.refuseRequest();
+    if (!interceptor?.urlPattern.test(request.url)) return exchange.deliverResponse();
+    interceptor.onExchange(exchange);
+    interceptor = null;
+  }
+
+  async function startServer(emulatorName) {
+    const server = http.createServer((request, response) => {
+      handleRequest(request, response, TEST_PORTS[emulatorName]).catch(() => response.destroy());
+    });
+    await once(server.listen(0, HOST), 'listening');
+    ports[emulatorName] = server.address().port;
+    return server;
+  }
+
+  /** Runs sendRequest and returns the first exchange that matches urlPattern, not yet forwarded. */
+  async function interceptRequest(urlPattern, sendRequest) {
+    const onExchange = jest.fn();
+    interceptor = { urlPattern, onExchange };
+    await sendRequest();
+    await waitFor(() => expect(onExchange).toHaveBeenCalled());
+    return onExchange.mock.lastCall[0];
+  }
+
+  const servers = await Promise.all(EMULATOR_NAMES.map(startServer));
+
+  return {
+    appOptions: { serviceOptions: { ports, timeouts } },
+    interceptRequest,
+    /** Like interceptRequest, with a short timeout for that call only, so a slow machine fails no other. */
+    async hangRequest(urlPattern, sendRequest) {
+      Object.assign(timeouts, SHORT_TIMEOUTS);
+      const exchange = await interceptRequest(urlPattern, sendRequest);
+      Object.assign(timeouts, DEFAULT_TIMEOUTS);
+      return exchange;
+    },
+    async dropResponse(urlPattern, sendRequest) {
+      const exchange = await interceptRequest(urlPattern, sendRequest);
+      await exchange.dropResponse();
+    },
+    setReachable(value) {
+      isReachable = value;
+    },
+    countRequests: (urlPattern) => requestUrls.filter((url) => urlPattern.test(url)).length,
+    closeServers: () => servers.forEach((server) => server.close().closeAllConnections()),
+  };
+}

@@ -1,0 +1,169 @@
+import {
+  buildPdfFile,
+  chooseOption,
+  fillFields,
+  listDocuments,
+  listUploadPaths,
+  openAdminSection,
+  openLead,
+  openNewQuote,
+  openQuote,
+  pickCsvFile,
+  pickDocument,
+  pressButton,
+  pressTab,
+  renderApp,
+  screen,
+  startFaultProxy,
+  waitFor,
+} from '../../helpers/phone/index.js';
+
+const COMMIT_URL = /:commit/;
+const UNCONFIRMED_MESSAGE = 'We couldn’t confirm the result. It’s safe to try again.';
+
+let proxy;
+
+beforeEach(async () => {
+  proxy = await startFaultProxy();
+});
+
+afterEach(() => proxy.closeServers());
+
+async function openLeadForm() {
+  await openNewQuote(proxy.appOptions);
+  await pressButton('Choose a client');
+  await pressButton('New client');
+  await fillFields({ Phone: '090000 00001' });
+}
+
+async function openActivityForm() {
+  await openLead(proxy.appOptions);
+  await pressButton('Log activity');
+}
+
+async function openTaskForm() {
+  await openLead(proxy.appOptions);
+  await pressTab('Tasks');
+  await pressButton('Add task');
+}
+
+async function openDeckForm() {
+  await renderApp(proxy.appOptions);
+  await pressButton('Decks');
+  await screen.findByText('No decks yet');
+  await pressButton('New deck');
+}
+
+async function openAttachMenu() {
+  await openLead(proxy.appOptions);
+  await pressTab('Attachments');
+  await screen.findByText('No attachments yet');
+  await pressButton('Attach');
+}
+
+describe('a lost response', () => {
+  test.each([
+    ['Lead', openLeadForm, 'Name', 'Add client'],
+    ['Activity', openActivityForm, 'Notes', 'Save activity'],
+    ['Task', openTaskForm, 'Task', 'Save task'],
+    ['Deck', openDeckForm, 'Title', 'Create deck'],
+  ])('keeps the input, and a retry leaves one %s', async (collectionName, openForm, label, buttonName) => {
+    await openForm();
+    await fillFields({ [label]: 'Lotus Hotel' });
+
+    await proxy.dropResponse(COMMIT_URL, () => pressButton(buttonName));
+
+    await screen.findByText(UNCONFIRMED_MESSAGE);
+    expect(screen.getByDisplayValue('Lotus Hotel')).toBeOnTheScreen();
+    await pressButton(buttonName);
+    await waitFor(() => expect(screen.queryAllByDisplayValue('Lotus Hotel').length).toBe(0));
+    expect(await listDocuments(collectionName)).toHaveLength(1);
+    expect(proxy.countRequests(COMMIT_URL)).toBe(2);
+  });
+
+  test('to a status change is reported as a success', async () => {
+    await openQuote('Sent', { quote: { status: 'sent' }, ...proxy.appOptions });
+
+    await proxy.dropResponse(COMMIT_URL, () => pressButton('Mark approved'));
+
+    await screen.findByText('Marked approved');
+    expect(await listDocuments('Quote')).toMatchObject([{ status: 'approved' }]);
+  });
+
+  test('to a conversion opens its one order', async () => {
+    await openQuote('Approved', { quote: { status: 'approved' }, ...proxy.appOptions });
+    await pressButton('Convert to order');
+
+    await proxy.dropResponse(/convertQuote/, () => pressButton('Confirm order'));
+
+    await screen.findByText('Linked quote');
+    expect(await listDocuments('Order')).toHaveLength(1);
+  });
+
+  test('to an attachment’s file, then to its record, leaves one of each after a retry', async () => {
+    await openAttachMenu();
+
+    await proxy.dropResponse(/serveMedia/, () => pickDocument(buildPdfFile()));
+    await proxy.dropResponse(COMMIT_URL, () => pressButton('Retry upload'));
+
+    await screen.findByText(UNCONFIRMED_MESSAGE);
+    await pressButton('Retry upload');
+    await waitFor(() => expect(screen.queryAllByLabelText('Cancel upload').length).toBe(0));
+    expect(await listDocuments('Attachment')).toMatchObject([{ fileName: 'Floor plan.pdf' }]);
+    expect(new Set(listUploadPaths()).size).toBe(1);
+  });
+
+  test('to an import keeps the preview, and a retry leaves one product', async () => {
+    await openAdminSection('Import', { products: [], ...proxy.appOptions });
+    await pickCsvFile([
+      'Code,Name,Brand,Size,Pieces per box,Box coverage,Price',
+      'KH-21,Kota Blue,Kaveri,600x600,4,1.44,800',
+    ]);
+
+    await proxy.dropResponse(/applyImport/, () => pressButton('Import 1 row'));
+
+    await screen.findByText(UNCONFIRMED_MESSAGE);
+    await pressButton('Import 1 row');
+    await screen.findByText('1 row imported');
+    expect(await listDocuments('Product')).toMatchObject([{ code: 'KH-21' }]);
+  });
+
+  test('to a new user keeps the input, and a retry leaves one account', async () => {
+    await openAdminSection('Users', proxy.appOptions);
+    await pressButton(/^(New|Add)/);
+    await fillFields({ Name: 'Ravi Nair', Email: 'ravi@example.com' });
+    await chooseOption('Region', 'West');
+
+    await proxy.dropResponse(/createUser/, () => pressButton('Create and send email'));
+
+    await screen.findByText(UNCONFIRMED_MESSAGE);
+    await pressButton('Create and send email');
+    await screen.findByText('A set-password email went to ravi@example.com');
+    const executives = (await listDocuments('User')).filter(({ role }) => role === 'executive');
+    expect(executives).toMatchObject([{ name: 'Ravi Nair' }]);
+  });
+});
+
+describe('a timeout', () => {
+  test('stops a save from writing when its read is answered late', async () => {
+    await openLeadForm();
+    await fillFields({ Name: 'Lotus Hotel' });
+    const exchange = await proxy.hangRequest(/:batchGet/, () => pressButton('Add client'));
+    await screen.findByText(UNCONFIRMED_MESSAGE);
+
+    await exchange.deliverResponse();
+
+    await pressButton('Add client');
+    await waitFor(() => expect(screen.queryAllByDisplayValue('Lotus Hotel').length).toBe(0));
+    expect(proxy.countRequests(COMMIT_URL)).toBe(1);
+  });
+
+  test('closes the connection of a hung upload', async () => {
+    await openAttachMenu();
+
+    const exchange = await proxy.hangRequest(/serveMedia/, () => pickDocument(buildPdfFile()));
+
+    await screen.findByText(UNCONFIRMED_MESSAGE);
+    await waitFor(() => expect(exchange.isClosed()).toBe(true));
+  });
+});

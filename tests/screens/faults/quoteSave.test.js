@@ -1,0 +1,116 @@
+import { fireEvent } from '@testing-library/react-native';
+import {
+  addLine,
+  buildLead,
+  fillFields,
+  listDocuments,
+  openDraft,
+  openNewQuote,
+  pressButton,
+  saveQuote,
+  screen,
+  seedDocuments,
+  startFaultProxy,
+  waitForTextRemoval,
+} from '../../helpers/phone/index.js';
+
+const COMMIT_URL = /:commit/;
+const UNCONFIRMED_MESSAGE = 'We couldn’t confirm the result. It’s safe to try again.';
+const OFFLINE_TITLE = 'Offline — reconnect to continue';
+
+let proxy;
+
+beforeEach(async () => {
+  proxy = await startFaultProxy();
+});
+
+afterEach(() => proxy.closeServers());
+
+const pressSave = () => pressButton('Save');
+
+async function loseResponseAndReconnect() {
+  const exchange = await proxy.interceptRequest(COMMIT_URL, pressSave);
+  proxy.setReachable(false);
+  await exchange.dropResponse();
+  const retryButton = await screen.findByRole('button', { name: 'Retry' });
+  proxy.setReachable(true);
+  fireEvent.press(retryButton);
+  await waitForTextRemoval(OFFLINE_TITLE);
+}
+
+describe('an edited draft', () => {
+  beforeEach(async () => {
+    await openDraft(proxy.appOptions);
+    await fillFields({ Site: 'Hill House' });
+  });
+
+  test('a refused save keeps the input, and a retry saves it', async () => {
+    const exchange = await proxy.interceptRequest(COMMIT_URL, pressSave);
+
+    exchange.refuseRequest();
+
+    await screen.findByText(UNCONFIRMED_MESSAGE);
+    expect(screen.getByLabelText('Site')).toHaveDisplayValue('Hill House');
+    await saveQuote();
+    expect(await listDocuments('Quote')).toMatchObject([{ siteName: 'Hill House', version: 2 }]);
+  });
+
+  test('a hung save keeps the input, and its late arrival does not overwrite a newer save', async () => {
+    const exchange = await proxy.hangRequest(COMMIT_URL, pressSave);
+    await screen.findByText(UNCONFIRMED_MESSAGE);
+    expect(screen.getByLabelText('Site')).toHaveDisplayValue('Hill House');
+    await fillFields({ Site: 'River House' });
+    await saveQuote();
+
+    await exchange.deliverResponse();
+
+    expect(await listDocuments('Quote')).toMatchObject([{ siteName: 'River House', version: 2 }]);
+  });
+
+  test('a lost response is reported as saved when the quote can be reread', async () => {
+    await proxy.dropResponse(COMMIT_URL, pressSave);
+
+    await screen.findByText('Quote saved');
+    expect(await listDocuments('Quote')).toMatchObject([{ siteName: 'Hill House', version: 2 }]);
+  });
+
+  test.each([
+    ['another edit', 'River House'],
+    ['the restored original', 'Lake House'],
+  ])('after a lost response and an outage, a retry saves %s', async (description, siteName) => {
+    await loseResponseAndReconnect();
+    await fillFields({ Site: siteName });
+
+    await saveQuote();
+
+    expect(await listDocuments('Quote')).toMatchObject([{ siteName, version: 3 }]);
+  });
+
+  test('a double tap sends one write', async () => {
+    const saveButton = screen.getByRole('button', { name: 'Save' });
+
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+
+    await screen.findByText('Quote saved');
+    expect(proxy.countRequests(COMMIT_URL)).toBe(1);
+  });
+});
+
+test('a new quote is not resent on reconnection, and a retry leaves one numbered quote', async () => {
+  await seedDocuments('Lead', [buildLead()]);
+  await openNewQuote(proxy.appOptions);
+  await pressButton('Choose a client');
+  await pressButton('Banyan Design Studio');
+  await addLine('Statuario Gold', { Area: '20' });
+
+  await loseResponseAndReconnect();
+
+  await screen.findByText(UNCONFIRMED_MESSAGE);
+  expect(proxy.countRequests(COMMIT_URL)).toBe(1);
+  await saveQuote();
+  expect(await listDocuments('Quote')).toMatchObject([
+    { number: expect.stringMatching(/-0001$/), total: '16000.00' },
+  ]);
+  expect(await listDocuments('QuoteLine')).toHaveLength(1);
+});
