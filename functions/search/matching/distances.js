@@ -1,4 +1,5 @@
 import { CholeskyDecomposition, Matrix } from 'ml-matrix';
+import { calculateDotProduct } from '../descriptor/statistics.js';
 
 export function calculateCentroid(vectors) {
   const centroid = new Float32Array(vectors[0].length);
@@ -14,6 +15,24 @@ export function calculateSquaredDistance(first, second) {
   return sum;
 }
 
+function subtractVectors(minuend, subtrahend) {
+  const difference = new Float64Array(minuend.length);
+  for (let index = 0; index < minuend.length; index++) difference[index] = minuend[index] - subtrahend[index];
+  return difference;
+}
+
+/** Faster than Matrix.gram here, which needs vectors copied into a matrix and transposed. */
+function calculateGramMatrix(vectors) {
+  const gram = new Matrix(vectors.length, vectors.length);
+  for (let row = 0; row < vectors.length; row++) {
+    for (let column = 0; column <= row; column++) {
+      const dotProduct = calculateDotProduct(vectors[row], vectors[column]);
+      gram.set(row, column, dotProduct).set(column, row, dotProduct);
+    }
+  }
+  return gram;
+}
+
 /**
  * Returns each query vector's squared Mahalanobis distance from the centroid of viewVectors, under the
  * covariance I + cov(viewVectors) / shrinkage. Directions in which the product's own views vary count less.
@@ -21,13 +40,14 @@ export function calculateSquaredDistance(first, second) {
  */
 export function calculateMahalanobisDistances(queryVectors, viewVectors, shrinkage) {
   const centroid = calculateCentroid(viewVectors);
-  const views = new Matrix(viewVectors).subRowVector(centroid);
-  const offsets = new Matrix(queryVectors).subRowVector(centroid).transpose();
-  const gram = views
-    .transpose()
-    .gram()
-    .add(Matrix.eye(views.rows).mul(shrinkage * views.rows));
-  const weights = new CholeskyDecomposition(gram).solve(views.mmul(offsets));
-  const residuals = Matrix.sub(offsets, views.transpose().mmul(weights));
-  return residuals.mul(offsets).sum('column');
+  const views = viewVectors.map((vector) => subtractVectors(vector, centroid));
+  const offsets = queryVectors.map((vector) => subtractVectors(vector, centroid));
+  const gram = calculateGramMatrix(views).add(
+    Matrix.eye(views.length, views.length, shrinkage * views.length),
+  );
+  const projections = new Matrix(
+    views.map((view) => offsets.map((offset) => calculateDotProduct(view, offset))),
+  );
+  const reductions = new CholeskyDecomposition(gram).solve(projections).mul(projections).sum('column');
+  return offsets.map((offset, index) => calculateDotProduct(offset, offset) - reductions[index]);
 }

@@ -11,22 +11,32 @@ export function packBits(bits) {
 }
 
 /**
- * The standard parallel population count (Warren, "Hacker's Delight", 5-1). JavaScript has no built-in one,
- * and a search calls it tens of millions of times, which rules out a loop over the bits.
+ * Replaces each byte with its number of set bits (Warren, "Hacker's Delight", 5-1). JavaScript has no built-in
+ * population count, and a search needs tens of millions, which rules out a loop over the bits.
  */
-function countSetBits(word) {
+function countBitsPerByte(word) {
   const pairCounts = (word - ((word >>> 1) & 0x55555555)) | 0;
   const nibbleCounts = (pairCounts & 0x33333333) + ((pairCounts >>> 2) & 0x33333333);
-  const byteCounts = (nibbleCounts + (nibbleCounts >>> 4)) & 0x0f0f0f0f;
-  return Math.imul(byteCounts, 0x01010101) >>> 24;
+  return (nibbleCounts + (nibbleCounts >>> 4)) & 0x0f0f0f0f;
 }
 
-/** Returns the number of bits that differ between the descriptors that start at the two word offsets. */
-export function calculateHammingDistance(firstWords, firstOffset, secondWords, secondOffset) {
-  return (
-    countSetBits(firstWords[firstOffset] ^ secondWords[secondOffset]) +
-    countSetBits(firstWords[firstOffset + 1] ^ secondWords[secondOffset + 1]) +
-    countSetBits(firstWords[firstOffset + 2] ^ secondWords[secondOffset + 2]) +
-    countSetBits(firstWords[firstOffset + 3] ^ secondWords[secondOffset + 3])
-  );
+/** Returns the descriptor at offset as an object, whose fields a search loop reads faster than elements. */
+export function readDescriptor(words, offset) {
+  return {
+    word0: words[offset],
+    word1: words[offset + 1],
+    word2: words[offset + 2],
+    word3: words[offset + 3],
+  };
+}
+
+/** Returns the number of bits that differ between a readDescriptor result and the descriptor at offset. */
+export function calculateHammingDistance({ word0, word1, word2, word3 }, words, offset) {
+  const byteCounts =
+    countBitsPerByte(word0 ^ words[offset]) +
+    countBitsPerByte(word1 ^ words[offset + 1]) +
+    countBitsPerByte(word2 ^ words[offset + 2]) +
+    countBitsPerByte(word3 ^ words[offset + 3]);
+  // The multiplication sums the four bytes into the highest one.
+  return Math.imul(byteCounts, 0x01010101) >>> 24;
 }

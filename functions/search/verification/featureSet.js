@@ -1,4 +1,4 @@
-import { calculateHammingDistance, DESCRIPTOR_WORD_COUNT } from './binaryDescriptor.js';
+import { calculateHammingDistance, DESCRIPTOR_WORD_COUNT, readDescriptor } from './binaryDescriptor.js';
 import { calculateDescriptor, calculateOrientation } from './describeKeypoint.js';
 
 const POSE_LENGTH = 4;
@@ -22,12 +22,12 @@ function getPose({ poses }, descriptorOffset) {
   return { x: poses[offset], y: poses[offset + 1], sigma: poses[offset + 2], angle: poses[offset + 3] };
 }
 
-function findNearestDescriptor(queryWords, queryOffset, productWords) {
+function findNearestDescriptor(queryDescriptor, productWords) {
   let productOffset = 0;
   let distance = Infinity;
   let secondDistance = Infinity;
   for (let offset = 0; offset < productWords.length; offset += DESCRIPTOR_WORD_COUNT) {
-    const candidateDistance = calculateHammingDistance(queryWords, queryOffset, productWords, offset);
+    const candidateDistance = calculateHammingDistance(queryDescriptor, productWords, offset);
     if (candidateDistance >= secondDistance) continue;
     secondDistance = Math.max(distance, candidateDistance);
     if (candidateDistance < distance) {
@@ -46,8 +46,7 @@ export function matchFeatureSets(querySet, productSet) {
   const matches = [];
   for (let offset = 0; offset < querySet.descriptors.length; offset += DESCRIPTOR_WORD_COUNT) {
     const { productOffset, distance, secondDistance } = findNearestDescriptor(
-      querySet.descriptors,
-      offset,
+      readDescriptor(querySet.descriptors, offset),
       productSet.descriptors,
     );
     if (distance <= MAX_HAMMING_DISTANCE && distance < MAX_DISTANCE_RATIO * secondDistance) {
