@@ -74,10 +74,10 @@ function createFigureColumn(title, width, formatTexts, figureStyle = TEXT_STYLES
       ...captions.map((caption) => createSingleLine(pdf, caption, { ...TEXT_STYLES.caption, ...layout })),
     ]);
   }
-  return { title, width, align: 'right', createCell };
+  return { title, width, align: 'right', formatTexts, createCell };
 }
 
-const FIGURE_COLUMNS = [
+export const FIGURE_COLUMNS = [
   createFigureColumn('Measured', 54, formatMeasured),
   createFigureColumn('Supplied', 56, formatSupplied),
   createFigureColumn('Rate per box', 62, formatRate),
