@@ -1,7 +1,7 @@
 import { generateId } from './ids.js';
-import { MAX_DECK_ITEM_COUNT, MAX_NAME_LENGTH } from './limits.js';
+import { MAX_DECK_ITEM_COUNT, MAX_DECK_ITEMS_BYTES, MAX_NAME_LENGTH } from './limits.js';
 
-export const DECK_LIMIT_MESSAGE = `A deck can have up to ${MAX_DECK_ITEM_COUNT} products.`;
+const DECK_LIMIT_MESSAGE = `A deck can have up to ${MAX_DECK_ITEM_COUNT} products.`;
 
 export function buildDeckItem(product) {
   return { productId: product.id, note: '' };
@@ -27,4 +27,9 @@ export function buildDeckCopy({ title, items }) {
 export function findAddItemRefusal({ items }, product) {
   if (items.some(({ productId }) => productId === product.id)) return 'Already in this deck';
   return items.length >= MAX_DECK_ITEM_COUNT ? DECK_LIMIT_MESSAGE : null;
+}
+
+/** Only long notes in a multi-byte script can pass this limit. */
+export function isDeckTooLarge({ items }) {
+  return new TextEncoder().encode(JSON.stringify(items)).length > MAX_DECK_ITEMS_BYTES;
 }

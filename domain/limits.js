@@ -19,3 +19,5 @@ export const MAX_LIST_ITEM_COUNT = 200;
 // Digits before the decimal separator.
 export const MAX_PRICE_DIGIT_COUNT = 12;
 export const MAX_QUANTITY_DIGIT_COUNT = 9;
+// A Firestore document holds 1 MiB.
+export const MAX_DECK_ITEMS_BYTES = 1_000_000;

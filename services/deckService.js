@@ -1,8 +1,8 @@
 import { doc, serverTimestamp, setDoc } from 'firebase/firestore/lite';
-import { buildDeckItem } from '../domain/decks.js';
+import { buildDeckItem, isDeckTooLarge } from '../domain/decks.js';
 import { fetchPage } from './paging.js';
 import { deleteRecord, filterByOwner, getRecord } from './records.js';
-import { assertNotAborted } from './ServiceError.js';
+import { assertNotAborted, ServiceError } from './ServiceError.js';
 
 export function createDeckService({ auth, firestore, callBackend, callFunction }) {
   function readDeckPage({ ownerId, cursor }) {
@@ -15,6 +15,13 @@ export function createDeckService({ auth, firestore, callBackend, callFunction }
   }
 
   function writeDeck({ id, title, leadId, clientName, priceListId, items }) {
+    if (isDeckTooLarge({ items })) {
+      throw new ServiceError(
+        'refused',
+        `The items of Deck ${id} exceed MAX_DECK_ITEMS_BYTES`,
+        'This deck has too much text. Shorten some notes.',
+      );
+    }
     return setDoc(doc(firestore, 'Deck', id), {
       ownerId: auth.currentUser.uid,
       title,

@@ -1,4 +1,4 @@
-import { findAddItemRefusal } from '../../domain/decks.js';
+import { findAddItemRefusal, isDeckTooLarge } from '../../domain/decks.js';
 
 test.each([
   [99, null],
@@ -7,4 +7,13 @@ test.each([
   const items = Array(itemCount).fill({ productId: 'product-1', note: '' });
 
   expect(findAddItemRefusal({ items }, { id: 'product-2' })).toBe(expectedRefusal);
+});
+
+test.each([
+  ['a', false],
+  ['क', true],
+])('whether 100 notes of 5,000 × %s are too large is %s', (character, expected) => {
+  const items = Array(100).fill({ productId: 'product-1', note: character.repeat(5000) });
+
+  expect(isDeckTooLarge({ items })).toBe(expected);
 });

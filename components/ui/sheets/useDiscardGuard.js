@@ -9,7 +9,7 @@ export function useConfirmDiscard() {
   return () =>
     openSheet(ConfirmSheet, {
       title: 'Discard changes?',
-      message: 'What you entered has not been saved.',
+      message: 'Anything that isn’t saved will be lost.',
       confirmLabel: 'Discard',
       cancelLabel: 'Keep editing',
     });
