@@ -54,8 +54,9 @@ export function buildProductIndex(allProducts) {
   const products = entries.map(({ product }) => product);
   const facets = FACET_NAMES.map((facetName) => buildFacet(products, facetName));
   const indexedTexts = entries.map(({ sortKey: nameAndCodeText }, productIndex) => {
-    const facetTexts = facets.map((facet) => facet.options[facet.optionIndexes[productIndex]].indexedText);
-    return [nameAndCodeText, ...facetTexts].join('');
+    const texts = facets.map((facet) => facet.options[facet.optionIndexes[productIndex]].indexedText);
+    texts.push(nameAndCodeText);
+    return texts.join('');
   });
   return { products, productIndexes: [...products.keys()], facets, indexedTexts };
 }
