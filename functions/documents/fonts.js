@@ -1,6 +1,8 @@
 // pdfkit has no font fallback and shapes a string as one script, so text is split into runs by script.
+import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
-import { openSync } from 'fontkit';
+import { create, openSync } from 'fontkit';
+import subsetFont from 'subset-font';
 
 const DEFAULT_FAMILY = { name: 'NotoSans', packageName: '@expo-google-fonts/noto-sans' };
 const PACKAGE_NAME_BY_SCRIPT = {
@@ -27,19 +29,45 @@ const SCRIPT_RUN_PATTERN = new RegExp(
   'u',
 );
 
+// Most text has only these characters, and a subset with small layout tables shapes it twice as fast.
+const PRINTABLE_ASCII = Array.from({ length: 95 }, (_, index) => String.fromCharCode(32 + index)).join('');
+const SUBSET_SYMBOLS = '₹€£×·²–−';
+const SUBSET_CHARACTERS = PRINTABLE_ASCII + SUBSET_SYMBOLS;
+const SUBSET_TEXT_PATTERN = new RegExp(`^[ -~${SUBSET_SYMBOLS}]+$`);
+const subsetFontsByWeight = {};
+
 const moduleRequire = createRequire(import.meta.url);
 // Parsing a font's layout tables takes longer than drawing a page, so documents share parsed fonts.
 const fontCache = new Map();
 
-function loadFont({ name, packageName }, weight) {
+function resolveFontPath({ name, packageName }, weight) {
   const variant = VARIANT_BY_WEIGHT[weight];
-  const specifier = `${packageName}/${variant}/${name}_${variant}.ttf`;
-  if (!fontCache.has(specifier)) fontCache.set(specifier, openSync(moduleRequire.resolve(specifier)));
-  return fontCache.get(specifier);
+  return moduleRequire.resolve(`${packageName}/${variant}/${name}_${variant}.ttf`);
+}
+
+function loadFont(family, weight) {
+  const cacheKey = `${family.name}-${weight}`;
+  if (!fontCache.has(cacheKey)) fontCache.set(cacheKey, openSync(resolveFontPath(family, weight)));
+  return fontCache.get(cacheKey);
+}
+
+async function createSubsetFont(weight) {
+  const fontBytes = await readFile(resolveFontPath(DEFAULT_FAMILY, weight));
+  return create(
+    await subsetFont(fontBytes, SUBSET_CHARACTERS, { targetFormat: 'sfnt', keepFeatures: ['kern'] }),
+  );
+}
+
+/** Must resolve before the first call of splitScriptRuns. */
+export async function loadSubsetFonts() {
+  for (const weight of Object.keys(VARIANT_BY_WEIGHT)) {
+    subsetFontsByWeight[weight] ??= await createSubsetFont(weight);
+  }
 }
 
 /** Returns text as { text, font } runs. A font file is read when a run first uses it. */
 export function splitScriptRuns(text, weight) {
+  if (SUBSET_TEXT_PATTERN.test(text)) return [{ text, font: subsetFontsByWeight[weight] }];
   const runTexts = text.split(SCRIPT_RUN_PATTERN).filter(Boolean);
   return runTexts.map((runText) => {
     const family = SCRIPT_FAMILIES.find(({ pattern }) => pattern.test(runText)) ?? DEFAULT_FAMILY;
