@@ -58,7 +58,7 @@ async function createSubsetFont(weight) {
   );
 }
 
-/** Must resolve before the first call of splitScriptRuns. */
+/** Until this resolves, splitScriptRuns uses the full fonts. */
 export async function loadSubsetFonts() {
   for (const weight of Object.keys(VARIANT_BY_WEIGHT)) {
     subsetFontsByWeight[weight] ??= await createSubsetFont(weight);
@@ -67,9 +67,10 @@ export async function loadSubsetFonts() {
 
 /** Returns text as { text, font } runs. A font file is read when a run first uses it. */
 export function splitScriptRuns(text, weight) {
-  if (SUBSET_TEXT_PATTERN.test(text)) return [{ text, font: subsetFontsByWeight[weight] }];
   const runTexts = text.split(SCRIPT_RUN_PATTERN).filter(Boolean);
   return runTexts.map((runText) => {
+    const subset = subsetFontsByWeight[weight];
+    if (subset && SUBSET_TEXT_PATTERN.test(runText)) return { text: runText, font: subset };
     const family = SCRIPT_FAMILIES.find(({ pattern }) => pattern.test(runText)) ?? DEFAULT_FAMILY;
     return { text: runText, font: loadFont(family, weight) };
   });

@@ -33,6 +33,12 @@ test('numbers the quote, names the file and sets pdfUrl without changing the ver
   expect(await readDocument('Quote/quote-1')).toMatchObject({ pdfUrl: FIRST_URL, version: 1 });
 });
 
+test('prints accented letters, which the font subset lacks', async () => {
+  await seedQuote({ clientName: 'Café Łódź' });
+
+  expect(extractPdfText(await downloadQuotePdf(owner))).toContain('Café Łódź');
+});
+
 test("names the owner as the salesperson in a super admin's export", async () => {
   const admin = await seedUser({ id: 'admin', name: 'Vikram Rao', role: 'super_admin' });
 
