@@ -12,7 +12,7 @@ export function sumPeriod(quarterTotals, quarter) {
 }
 
 /** Returns a number, or null when whole is zero. */
-export function calculatePercentage(part, whole) {
+function calculatePercentage(part, whole) {
   return new Decimal(whole).isZero() ? null : new Decimal(part).dividedBy(whole).times(100).toNumber();
 }
 

@@ -7,7 +7,7 @@ const PATTERN_BY_DECIMAL_SEPARATOR = {
   ',': /^-?(\d*|[1-9]\d{0,2}([.\s'’]\d{2,3})*[.\s'’]\d{3})(,\d*)?$/,
 };
 
-export function getDecimalSeparator(locale) {
+function getDecimalSeparator(locale) {
   return formatNumber(1.5, locale).includes(',') ? ',' : '.';
 }
 

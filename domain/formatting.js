@@ -44,6 +44,11 @@ export function formatArea(areaM2, areaUnit, locale) {
   return `${formatNumber(convertAreaFromM2(areaM2, areaUnit), locale)} ${AREA_UNIT_LABELS[areaUnit]}`;
 }
 
+/** product is undefined until the catalogue loads. */
+export function formatProductName(product) {
+  return product?.name ?? 'Loading product…';
+}
+
 export function formatTileSize({ w, h }) {
   return `${w} × ${h} mm`;
 }

@@ -1,5 +1,6 @@
 // A draft is a quote's editable fields with its `lines`, as the editor holds them.
 import { addCalendarDays } from './calendarDates.js';
+import { Decimal } from './decimal.js';
 import { generateId } from './ids.js';
 import { MAX_QUOTE_LINE_COUNT } from './limits.js';
 import { getUnitPrice } from './priceLists.js';
@@ -53,6 +54,11 @@ export function buildLine(product, priceList) {
 export function upsertLine(lines, line) {
   const isNew = !lines.some(({ id }) => id === line.id);
   return isNew ? [...lines, line] : lines.map((other) => (other.id === line.id ? line : other));
+}
+
+/** A copied line, or one saved under another role, can have a discount above limitPct. */
+export function findLineOverDiscountLimit(lines, limitPct) {
+  return lines.find(({ discountPct }) => new Decimal(discountPct).greaterThan(limitPct));
 }
 
 export function findUnpricedLines(lines, priceList) {

@@ -1,5 +1,5 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { buildCatalogueIndex, searchCatalogue } from '../domain/catalogueSearch.js';
 import { useListProductsQuery } from '../store/catalogueApi.js';
 
@@ -11,9 +11,20 @@ const getProductsById = weakMapMemoize(
   (products) => new Map(products.map((product) => [product.id, product])),
 );
 
-/** Returns a Map that includes inactive products, and is empty until the catalogue loads. */
-export function useProductsById() {
-  return getProductsById(useListProductsQuery().data ?? NO_PRODUCTS);
+/**
+ * Returns a Map that includes inactive products, and is empty until the catalogue loads.
+ * Products are never deleted, so a catalogue that lacks one of requiredIds is outdated and is reloaded.
+ */
+export function useProductsById(requiredIds = []) {
+  const { data: products, refetch } = useListProductsQuery();
+  const productsById = getProductsById(products ?? NO_PRODUCTS);
+  const isOutdated = products !== undefined && requiredIds.some((id) => !productsById.has(id));
+
+  useEffect(() => {
+    if (isOutdated) refetch();
+  }, [isOutdated, refetch]);
+
+  return productsById;
 }
 
 export function useCatalogueSearch({ searchText, filters }) {

@@ -1,8 +1,23 @@
 import { generateId } from '../domain/ids.js';
 import { countQuotesByStatus, findQuoteWithLines, readQuotePage } from './quoteQueries.js';
 import { commitDeletion, commitDraft, commitStatus } from './quoteWrites.js';
-import { getRecord } from './records.js';
+import { findRecord, getRecord } from './records.js';
 import { assertNotAborted, ServiceError } from './ServiceError.js';
+
+function buildConflictError(quoteId, version) {
+  const message = `Quote ${quoteId} changed since version ${version} was read`;
+  return new ServiceError('conflict', message, 'This quote was changed on another device.');
+}
+
+/** The app validates a draft first, so a denial means that an admin has changed what rules compare it with. */
+function explainDenial(error) {
+  if (error.code !== 'permission-denied') return error;
+  return new ServiceError(
+    error.code,
+    error.message,
+    'Your prices or limits have changed. Check them and try again.',
+  );
+}
 
 export function createQuoteService({ firestore, callBackend, callFunction }) {
   // Saves that failed on this phone but may have committed, because the response can be what was lost.
@@ -26,35 +41,47 @@ export function createQuoteService({ firestore, callBackend, callFunction }) {
 
       const storedQuote = await findQuote({ quoteId: draft.id, ownerId: draft.ownerId });
       if (storedQuote?.saveId === saveId) return storedQuote;
-      if (storedQuote?.saveId === savedQuote?.saveId && storedQuote?.status === savedQuote?.status)
-        throw error;
+      if (storedQuote?.saveId === savedQuote?.saveId && storedQuote?.status === savedQuote?.status) {
+        throw explainDenial(error);
+      }
       if (storedQuote?.status === 'draft' && unconfirmedSaveIds.has(storedQuote.saveId)) {
         return writeDraft(draft, storedQuote);
       }
-      const message = `Quote ${draft.id} changed since version ${savedQuote?.version} was read`;
-      throw new ServiceError('conflict', message, 'This quote was changed on another device.');
+      throw buildConflictError(draft.id, savedQuote?.version);
     }
   }
 
-  async function saveDraft({ draft, savedQuote }) {
-    const quote = await writeDraft(draft, savedQuote);
+  /** The draft is saved even if numbering fails; the next save or export numbers it. */
+  async function assignNumber(quote) {
     if (quote.number !== null) return quote;
-    // The draft is saved even if numbering fails; the next save or export numbers it.
     const { number } = await callFunction('assignQuoteNumber', { quoteId: quote.id }).catch(() => quote);
     return { ...quote, number };
+  }
+
+  async function assertUnchanged(quote) {
+    const storedQuote = await callBackend(() => findRecord(firestore, 'Quote', quote.id));
+    if (storedQuote?.saveId !== quote.saveId) throw buildConflictError(quote.id, quote.version);
+  }
+
+  /** Replaces saveDraft for a draft with no edits: checks that savedQuote is the stored version. */
+  async function verifyDraft(savedQuote) {
+    await assertUnchanged(savedQuote);
+    return assignNumber(savedQuote);
   }
 
   const getQuoteSummary = (quoteId) => callBackend(() => getRecord(firestore, 'Quote', quoteId));
 
   async function changeStatus({ quote, ...statusFields }) {
+    if (quote.status === 'draft') await assertUnchanged(quote);
     if (quote.number === null) await callFunction('assignQuoteNumber', { quoteId: quote.id });
     try {
       await callBackend(() => commitStatus(firestore, quote.id, statusFields));
     } catch (error) {
+      if (error.code === 'offline') throw error;
       // Rules deny the retry of a change whose response was lost.
-      const isCommitted =
-        error.code !== 'offline' && (await getQuoteSummary(quote.id)).status === statusFields.status;
-      if (!isCommitted) throw error;
+      const { status } = await getQuoteSummary(quote.id);
+      if (status === statusFields.status) return;
+      throw status === quote.status ? error : buildConflictError(quote.id, quote.version);
     }
   }
 
@@ -70,7 +97,8 @@ export function createQuoteService({ firestore, callBackend, callFunction }) {
     changeStatus,
     deleteDraft: (quoteKey) => callBackend(({ signal }) => deleteDraft(quoteKey, signal)),
     countQuotes: (options) => callBackend(() => countQuotesByStatus(firestore, options)),
-    saveDraft,
+    saveDraft: async ({ draft, savedQuote }) => assignNumber(await writeDraft(draft, savedQuote)),
+    verifyDraft,
     listQuotes: (options) => callBackend(() => readQuotePage(firestore, options)),
     exportPdf: (quoteId) => callFunction('exportQuotePdf', { quoteId }, { isLongRunning: true }),
   };

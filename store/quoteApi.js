@@ -7,6 +7,7 @@ export const {
   useGetQuoteSummaryQuery,
   useLazyGetQuoteQuery,
   useSaveDraftMutation,
+  useVerifyDraftMutation,
   useChangeQuoteStatusMutation,
   useDeleteDraftMutation,
   useExportQuotePdfMutation,
@@ -36,6 +37,10 @@ export const {
       // Rules deny a price that an admin has changed since the lists were read.
       invalidatesTags: (quote, error) =>
         error?.code === 'permission-denied' ? ['Session', 'PriceList'] : ['Quote'],
+    }),
+    verifyDraft: build.mutation({
+      query: (savedQuote) => (services) => services.quotes.verifyDraft(savedQuote),
+      invalidatesTags: (quote, error, savedQuote) => (quote && savedQuote.number === null ? ['Quote'] : []),
     }),
     changeQuoteStatus: build.mutation({
       query: (change) => (services) => services.quotes.changeStatus(change),

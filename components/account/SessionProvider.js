@@ -1,4 +1,5 @@
-import { useMemo } from 'react';
+import { millisecondsInMinute } from 'date-fns/constants';
+import { useEffect, useMemo } from 'react';
 import { useDispatch } from 'react-redux';
 import { getCalendarDate } from '../../domain/calendarDates.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
@@ -10,6 +11,8 @@ import { signOut } from '../../store/authSlice.js';
 import { useListProductsQuery } from '../../store/catalogueApi.js';
 import { Button, CenteredScreen, ErrorState, Spinner } from '../ui/index.js';
 
+const CATALOGUE_REFRESH_INTERVAL_MS = 15 * millisecondsInMinute;
+
 /** Renders children once the signed-in user and their company have loaded. */
 export function SessionProvider({ children }) {
   const dispatch = useDispatch();
@@ -20,6 +23,13 @@ export function SessionProvider({ children }) {
   useForegroundEffect(() => dispatch(api.util.invalidateTags(['Session', 'Task'])));
   // The catalogue loads beside the session and stays cached until sign-out.
   useListProductsQuery();
+
+  // Firestore Lite has no listeners, and the catalogue is too large to reload on every return to the app.
+  useEffect(() => {
+    const refreshCatalogue = () => dispatch(api.util.invalidateTags(['Session', 'Product', 'PriceList']));
+    const timer = setInterval(refreshCatalogue, CATALOGUE_REFRESH_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [dispatch]);
 
   if (data) return <SessionContext value={session}>{children}</SessionContext>;
 

@@ -10,12 +10,12 @@ export function usePickAttachments() {
 
   async function takePhoto() {
     if (await pickers.requestCameraPermission()) return pickers.takePhoto();
-    const wantsSettings = await openSheet(ConfirmSheet, {
+    const isConfirmed = await openSheet(ConfirmSheet, {
       title: 'Camera access is off',
       message: 'Tilecase needs the camera to photograph the site. You can turn it on in Settings.',
       confirmLabel: 'Open Settings',
     });
-    if (wantsSettings) openSettings();
+    if (isConfirmed) openSettings();
     return [];
   }
 

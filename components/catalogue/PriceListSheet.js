@@ -1,20 +1,36 @@
 import { describePriceList, isPriceListValid } from '../../domain/priceLists.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { useSession } from '../../hooks/useSession.js';
-import { OptionSheet } from '../ui/index.js';
+import { Notice, OptionSheet, QueryBoundary, Sheet } from '../ui/index.js';
 
 export const NO_PRICE_LIST_MESSAGE = 'You have no current price list. Ask your admin to assign one.';
+
+export function NoPriceListNotice({ priceListsQuery }) {
+  return (
+    <QueryBoundary query={priceListsQuery} isCompact>
+      {() => <Notice tone="warning" message={NO_PRICE_LIST_MESSAGE} />}
+    </QueryBoundary>
+  );
+}
 
 /** Closes with the chosen price list. A list outside its dates is shown but cannot be chosen. */
 export function PriceListSheet({ selectedId, onClose }) {
   const { currentDate } = useSession();
-  const { priceLists, findValidPriceList } = usePriceLists();
+  const { priceListsQuery, priceLists, findValidPriceList } = usePriceLists();
   const options = priceLists.map((priceList) => ({
     value: priceList.id,
     label: priceList.name,
     description: describePriceList(priceList, currentDate),
     isDisabled: !isPriceListValid(priceList, currentDate),
   }));
+
+  if (options.length === 0) {
+    return (
+      <Sheet title="Price list">
+        <NoPriceListNotice priceListsQuery={priceListsQuery} />
+      </Sheet>
+    );
+  }
 
   return (
     <OptionSheet

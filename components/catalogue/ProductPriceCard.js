@@ -6,9 +6,9 @@ import { calculateAreaRate } from '../../domain/pricing.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { useSession } from '../../hooks/useSession.js';
 import { priceListSelected } from '../../store/preferencesSlice.js';
-import { Card, Chip, Notice, QueryBoundary, Row, SecondaryText, useOpenSheet } from '../ui/index.js';
+import { Card, Chip, Row, SecondaryText, useOpenSheet } from '../ui/index.js';
 import { BoxPrice } from './BoxPrice.js';
-import { NO_PRICE_LIST_MESSAGE, PriceListSheet } from './PriceListSheet.js';
+import { NoPriceListNotice, PriceListSheet } from './PriceListSheet.js';
 
 function formatAreaRates({ id, boxCoverageM2 }, priceList, locale) {
   const unitPrice = getUnitPrice(priceList, id);
@@ -31,13 +31,7 @@ export function ProductPriceCard({ product }) {
     if (priceList) dispatch(priceListSelected(priceList.id));
   }
 
-  if (!selectedPriceList) {
-    return (
-      <QueryBoundary query={priceListsQuery} isCompact>
-        {() => <Notice tone="warning" message={NO_PRICE_LIST_MESSAGE} />}
-      </QueryBoundary>
-    );
-  }
+  if (!selectedPriceList) return <NoPriceListNotice priceListsQuery={priceListsQuery} />;
 
   return (
     <Card gap="none">

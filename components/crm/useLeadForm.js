@@ -31,8 +31,9 @@ export function useLeadForm(initialLead) {
     resolver: yupResolver(buildLeadSchema(company)),
   });
 
-  async function saveValues(values) {
-    const lead = { ...values, id: leadId };
+  async function saveValues({ status, ...fields }) {
+    // An order can mark the lead won while the form is open, so an untouched status is not written.
+    const lead = { ...fields, ...(status !== initialLead.status && { status }), id: leadId };
     await saveLead(lead).unwrap();
     return lead;
   }

@@ -1,3 +1,4 @@
+import { formatProductName } from '../../domain/formatting.js';
 import { useProductsById } from '../../hooks/useCatalogue.js';
 import { createThemedStyles, shadows, spacing } from '../../theme/index.js';
 import { Thumbnail } from '../media/MediaImage.js';
@@ -10,8 +11,8 @@ const DRAG_DELAY_MS = 200;
 export function DeckItemRow({ item, editor, isDragging, onDragStart }) {
   const styles = useStyles();
   const openSheet = useOpenSheet();
-  const product = useProductsById().get(item.productId);
-  const productName = product?.name ?? 'Product';
+  const product = useProductsById([item.productId]).get(item.productId);
+  const productName = formatProductName(product);
   const dragProps = { onLongPress: onDragStart, delayLongPress: DRAG_DELAY_MS };
 
   async function editNote() {

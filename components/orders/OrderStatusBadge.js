@@ -1,9 +1,7 @@
 import { Badge } from '../ui/index.js';
 
-export function OrderStatusBadge({ order }) {
-  return order.status === 'confirmed' ? (
-    <Badge tone="success" label="Confirmed" />
-  ) : (
-    <Badge tone="error" label="Cancelled" />
-  );
+export const ORDER_STATUS_LABELS = { confirmed: 'Confirmed', cancelled: 'Cancelled' };
+
+export function OrderStatusBadge({ order: { status } }) {
+  return <Badge tone={status === 'confirmed' ? 'success' : 'error'} label={ORDER_STATUS_LABELS[status]} />;
 }

@@ -1,4 +1,6 @@
-import { AREA_UNIT_LABELS } from '../../domain/area.js';
+import { useState } from 'react';
+import { AREA_UNIT_LABELS, convertAreaFromM2 } from '../../domain/area.js';
+import { formatDecimalInput } from '../../domain/decimalInput.js';
 import { formatArea } from '../../domain/formatting.js';
 import { useSession } from '../../hooks/useSession.js';
 import { Chip, Row, SegmentedControl, Text, TextField } from '../ui/index.js';
@@ -7,18 +9,32 @@ import { RoomMeasurementFields } from './RoomMeasurementFields.js';
 const METHOD_LABELS = { ...AREA_UNIT_LABELS, room: 'Measure room' };
 const LENGTH_UNIT_LABELS = { m2: 'Metres', sqft: 'Feet and inches' };
 
+function getLineArea({ measurement, areaM2 }, areaUnit) {
+  return areaUnit === measurement.unit ? measurement.area : convertAreaFromM2(areaM2, areaUnit);
+}
+
 /** The line form's room name and area, typed or measured. measuredLine is null while they are invalid. */
 export function AreaFields({ form, input, measuredLine, autoFocus }) {
   const { locale } = useSession().company;
   const { unit, isMeasured } = input;
+  const [lastRoomUnit, setLastRoomUnit] = useState(null);
   const setField = (name, value) => form.setValue(name, value, { shouldDirty: true });
   const roomFieldProps = { form, name: 'roomName', label: 'Room', placeholder: 'Optional' };
 
+  /** A measured area is converted to areaUnit. A typed one keeps its number, to correct a wrong unit. */
+  function showTypedArea(areaUnit) {
+    if (isMeasured) setLastRoomUnit(unit);
+    if (isMeasured && measuredLine) {
+      setField('area', formatDecimalInput(getLineArea(measuredLine, areaUnit), locale));
+    }
+    setField('unit', areaUnit);
+    if (form.getValues('area') !== '') form.trigger('area');
+  }
+
   function changeMethod(method) {
     setField('isMeasured', method === 'room');
-    if (method === 'room') return;
-    setField('unit', method);
-    if (input.area !== '') form.trigger('area');
+    if (method !== 'room') showTypedArea(method);
+    else if (!isMeasured) setField('unit', lastRoomUnit ?? unit);
   }
 
   return (

@@ -2,7 +2,7 @@ import { formatCount, joinDetails } from '../../domain/formatting.js';
 import { findAddLineRefusal } from '../../domain/quoteDrafts.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { useSession } from '../../hooks/useSession.js';
-import { useLazyGetQuoteQuery, useListQuotesInfiniteQuery } from '../../store/quoteApi.js';
+import { useListQuotesInfiniteQuery } from '../../store/quoteApi.js';
 import { NO_PRICE_LIST_MESSAGE } from '../catalogue/PriceListSheet.js';
 import {
   Avatar,
@@ -10,35 +10,25 @@ import {
   Chevron,
   EmptyState,
   ListRow,
-  LoadingState,
   PagedList,
   QueryBoundary,
   Sheet,
   SHORT_LIST_HEIGHT,
-  useAsyncAction,
 } from '../ui/index.js';
 
-/** Closes with { draft, priceList }, where draft is a stored draft with its lines, or null for a new quote. */
+/** Closes with { draft, priceList }, where draft is a stored draft, or null for a new quote. */
 export function DraftPickerSheet({ product, onClose }) {
   const { user, currentDate } = useSession();
   const { priceListsQuery, selectedPriceList, findValidPriceList } = usePriceLists();
   const draftsQuery = useListQuotesInfiniteQuery({ ownerId: user.id, status: 'draft', currentDate });
-  const [getQuote] = useLazyGetQuoteQuery();
-  const selection = useAsyncAction(async (quote) => {
-    const draft = await getQuote({ quoteId: quote.id, ownerId: user.id }).unwrap();
-    onClose({ draft, priceList: findValidPriceList(quote.priceListId) });
-  });
   const newQuoteRefusal = selectedPriceList
     ? findAddLineRefusal({ lineCount: 0, priceList: selectedPriceList, product })
     : NO_PRICE_LIST_MESSAGE;
 
   function renderDraft(quote) {
     const lineCount = quote.lineIds.length;
-    const refusal = findAddLineRefusal({
-      lineCount,
-      priceList: findValidPriceList(quote.priceListId),
-      product,
-    });
+    const priceList = findValidPriceList(quote.priceListId);
+    const refusal = findAddLineRefusal({ lineCount, priceList, product });
     return (
       <ListRow
         title={quote.clientName}
@@ -47,7 +37,7 @@ export function DraftPickerSheet({ product, onClose }) {
         leading={<Avatar name={quote.clientName} />}
         trailing={!refusal && <Chevron />}
         disabled={refusal !== null}
-        onPress={() => selection.run(quote)}
+        onPress={() => onClose({ draft: quote, priceList })}
       />
     );
   }
@@ -73,7 +63,7 @@ export function DraftPickerSheet({ product, onClose }) {
       title="Add to quote"
       subtitle={product.name}
       listHeight={SHORT_LIST_HEIGHT}
-      errorMessage={selection.errorMessage ?? (priceListsQuery.data && newQuoteRefusal)}
+      errorMessage={priceListsQuery.data && newQuoteRefusal}
       footer={
         <Button
           label="New quote"
@@ -85,7 +75,7 @@ export function DraftPickerSheet({ product, onClose }) {
       }
     >
       <QueryBoundary query={priceListsQuery} isCompact>
-        {() => (selection.isPending ? <LoadingState /> : draftList)}
+        {() => draftList}
       </QueryBoundary>
     </Sheet>
   );

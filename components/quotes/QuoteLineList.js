@@ -4,7 +4,7 @@ import { QuoteLineRow } from './QuoteLineRow.js';
 
 /** An order's line carries its product as it was when ordered. */
 export function QuoteLineList({ lines, currency, onPressLine }) {
-  const productsById = useProductsById();
+  const productsById = useProductsById(lines.map(({ productId }) => productId));
 
   return (
     <ListCard>

@@ -6,6 +6,7 @@ import {
   formatCurrency,
   formatPercent,
   formatPrice,
+  formatProductName,
   joinDetails,
 } from '../../domain/formatting.js';
 import { calculateLineTotals } from '../../domain/pricing.js';
@@ -28,7 +29,7 @@ export const QuoteLineRow = memo(function QuoteLineRow({ line, product, currency
       <Column fill>
         <Row align="flex-start">
           <Text variant="bodyStrong" numberOfLines={2} fill>
-            {product?.name ?? 'Product'}
+            {formatProductName(product)}
           </Text>
           <Text variant="bodyStrong">{formatCurrency(lineTotal, currency, locale)}</Text>
         </Row>

@@ -1,4 +1,10 @@
-import { formatCurrency, formatNumber, formatPrice, joinDetails } from '../../domain/formatting.js';
+import {
+  formatCurrency,
+  formatNumber,
+  formatPrice,
+  formatProductName,
+  joinDetails,
+} from '../../domain/formatting.js';
 import { calculateLineTotals } from '../../domain/pricing.js';
 import { useProductsById } from '../../hooks/useCatalogue.js';
 import { useServices } from '../../hooks/useServices.js';
@@ -49,7 +55,7 @@ export function QuoteLineSheet({ line, currency, stepLabel, onSubmit, onRemove, 
 
   return (
     <FormSheet
-      title={product?.name ?? 'Product'}
+      title={formatProductName(product)}
       subtitle={`${formatPrice(line.unitPrice, currency, locale)} / box of ${formatNumber(line.boxCoverageM2, locale, 4)} m²`}
       leading={<Thumbnail url={product?.thumbnailUrl} />}
       headerAction={onRemove && <IconButton icon="trash-2" label="Remove line" onPress={removeLine} />}

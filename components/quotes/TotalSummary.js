@@ -4,9 +4,9 @@ import { useSession } from '../../hooks/useSession.js';
 import { Column, Row, SecondaryText, Text } from '../ui/index.js';
 
 /** The total in an ActionBar: beside its buttons or, with isInline, on one line above them. */
-export function TotalSummary({ totals, currency, isInline }) {
+export function TotalSummary({ totals, currency, isInline, hasInvalidDiscount }) {
   const { locale } = useSession().company;
-  const amount = formatCurrency(totals.total, currency, locale);
+  const amount = hasInvalidDiscount ? '—' : formatCurrency(totals.total, currency, locale);
   const label = totals.taxAmount === null ? 'Total' : 'Before tax';
   const Container = isInline ? Row : Column;
 

@@ -13,12 +13,13 @@ function AmountRow({ label, amount, isTotal }) {
 }
 
 /** totals is calculateQuoteTotals(quote). The editor passes a discountField in place of the discount's label. */
-export function TotalsCard({ quote, totals, discountField }) {
+export function TotalsCard({ quote, totals, discountField, hasInvalidDiscount }) {
   const { locale } = useSession().company;
   const formatAmount = (amount) => formatCurrency(amount, quote.currency, locale);
+  const formatDiscountedAmount = (amount) => (hasInvalidDiscount ? '—' : formatAmount(amount));
   const hasDiscount = quote.discountPct !== '0';
   const hasLineDiscount = quote.lines.some((line) => line.discountPct !== '0');
-  const discountAmount = `${hasDiscount ? '− ' : ''}${formatAmount(totals.discountAmount)}`;
+  const discountAmount = `${hasDiscount ? '− ' : ''}${formatDiscountedAmount(totals.discountAmount)}`;
 
   return (
     <Card>
@@ -41,14 +42,14 @@ export function TotalsCard({ quote, totals, discountField }) {
         </SecondaryText>
       )}
       <Divider />
-      <AmountRow label="Total" amount={formatAmount(totals.total)} isTotal />
+      <AmountRow label="Total" amount={formatDiscountedAmount(totals.total)} isTotal />
       {quote.taxRatePct !== null && (
         <>
           <AmountRow
             label={`${quote.taxLabel ?? 'Tax'} ${formatPercent(quote.taxRatePct, locale)}`}
-            amount={formatAmount(totals.taxAmount)}
+            amount={formatDiscountedAmount(totals.taxAmount)}
           />
-          <AmountRow label="Total with tax" amount={formatAmount(totals.totalWithTax)} isTotal />
+          <AmountRow label="Total with tax" amount={formatDiscountedAmount(totals.totalWithTax)} isTotal />
         </>
       )}
     </Card>

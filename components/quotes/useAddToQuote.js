@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { buildLine, upsertLine } from '../../domain/quoteDrafts.js';
-import { useSaveDraftMutation } from '../../store/quoteApi.js';
+import { buildLine } from '../../domain/quoteDrafts.js';
 import { useOpenSheet, useShowToast } from '../ui/index.js';
+import { AddToDraftSheet } from './AddToDraftSheet.js';
 import { DraftPickerSheet } from './DraftPickerSheet.js';
 import { QuoteLineSheet } from './QuoteLineSheet.js';
 
@@ -10,21 +10,17 @@ export function useAddToQuote() {
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
   const showToast = useShowToast();
-  const [saveDraft] = useSaveDraftMutation();
 
-  async function addToDraft(product, savedQuote, priceList) {
-    const saveLine = (line) =>
-      saveDraft({ draft: { ...savedQuote, lines: upsertLine(savedQuote.lines, line) }, savedQuote }).unwrap();
-    const line = buildLine(product, priceList);
-    const addedLine = await openSheet(QuoteLineSheet, {
-      line,
-      currency: priceList.currency,
-      onSubmit: saveLine,
+  async function addToDraft(product, draft, priceList) {
+    const addedLine = await openSheet(AddToDraftSheet, {
+      draft,
+      product,
+      line: buildLine(product, priceList),
     });
     if (!addedLine) return;
     showToast({
-      message: `Added to ${savedQuote.number ?? 'the draft'}`,
-      action: { label: 'View', onPress: () => navigation.navigate('Quote', { quoteId: savedQuote.id }) },
+      message: `Added to ${draft.number ?? 'the draft'}`,
+      action: { label: 'View', onPress: () => navigation.navigate('Quote', { quoteId: draft.id }) },
     });
   }
 

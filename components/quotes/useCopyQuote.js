@@ -5,20 +5,8 @@ import { useProductsById } from '../../hooks/useCatalogue.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { PriceListSheet } from '../catalogue/PriceListSheet.js';
 import { ClientPickerSheet } from '../crm/ClientPickerSheet.js';
-import { ConfirmSheet, useOpenSheet } from '../ui/index.js';
-
-/** Returns confirmOmissions(products, priceList), which resolves with true if the user goes on without them. */
-export function useConfirmOmissions() {
-  const openSheet = useOpenSheet();
-
-  return async (products, priceList) =>
-    products.length === 0 ||
-    openSheet(ConfirmSheet, {
-      title: 'Leave out some products?',
-      message: `No longer sold, or not in ${priceList.name}: ${products.map(({ name }) => name).join(', ')}.`,
-      confirmLabel: 'Continue',
-    });
-}
+import { useOpenSheet } from '../ui/index.js';
+import { useConfirmOmissions } from './useConfirmOmissions.js';
 
 /** Both functions open an unsaved draft at current prices, and leave quote unchanged. */
 export function useCopyQuote() {

@@ -27,7 +27,7 @@ function buildInput(line, { areaUnit, locale }) {
     roomName: line.roomName,
     unit,
     isMeasured,
-    area: formatDecimalInput(area, locale),
+    area: isMeasured ? '' : formatDecimalInput(area, locale),
     surfaces: isMeasured
       ? surfaces.map((surface) => formatSurfaceInput(surface, locale))
       : [buildSurfaceInput('floor')],

@@ -20,7 +20,7 @@ function ScoreBadge({ score }) {
 
 function MatchList({ matches }) {
   const navigation = useNavigation();
-  const productsById = useProductsById();
+  const productsById = useProductsById(matches.map(({ productId }) => productId));
   const knownMatches = matches.filter(({ productId }) => productsById.has(productId));
 
   if (knownMatches.length === 0) {

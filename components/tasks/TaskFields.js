@@ -1,6 +1,6 @@
+import { useWatch } from 'react-hook-form';
 import { getDefaultDueTime } from '../../domain/tasks.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
-import { useWatch } from 'react-hook-form';
 import { DateTimeFields } from '../forms/DateTimeFields.js';
 import { Chip, Row, TextField } from '../ui/index.js';
 

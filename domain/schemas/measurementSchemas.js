@@ -30,22 +30,21 @@ export function buildAreaSchema({ unit, locale }) {
 
 function buildSurfaceSchema({ unit, locale }) {
   const findRangeError = (length) => (length.isNegative() ? 'Enter 0 or more' : null);
-  const lengthSchema = buildDecimalSchema({
-    locale,
-    maxDecimalPlaces: 3,
-    requiredMessage: 'Required',
-    findRangeError,
-  });
-  const inchesSchema =
-    unit === 'sqft'
-      ? buildDecimalSchema({ locale, maxDecimalPlaces: 3, emptyValue: '0', findRangeError })
-      : buildConstantSchema('0');
+  const lengthSchema = buildDecimalSchema({ locale, maxDecimalPlaces: 3, emptyValue: '0', findRangeError });
+  const inchesSchema = unit === 'sqft' ? lengthSchema : buildConstantSchema('0');
+  // A side may be given in inches alone, such as a 4-inch skirting.
+  const buildSideSchema = (inchesFieldName) =>
+    lengthSchema.test(
+      'side-length',
+      'Required',
+      (length, { originalValue, parent }) => originalValue.trim() !== '' || parent[inchesFieldName] !== '0',
+    );
 
   return object({
     kind: string(),
-    length: lengthSchema,
+    length: buildSideSchema('lengthInches'),
     lengthInches: inchesSchema,
-    width: lengthSchema,
+    width: buildSideSchema('widthInches'),
     widthInches: inchesSchema,
     count: string(),
   });

@@ -8,6 +8,8 @@ import {
   Column,
   EmptyState,
   IconButton,
+  ListItem,
+  Notice,
   QueryBoundary,
   RefreshErrorNotice,
   ScrollContent,
@@ -105,6 +107,14 @@ export function CatalogueScreen({ navigation }) {
         {() => (
           <>
             <RefreshErrorNotice query={productsQuery} />
+            {priceListsQuery.isError && (
+              <ListItem gap="sm">
+                <Notice
+                  message="Prices didn’t load."
+                  action={{ label: 'Reload prices', onPress: () => priceListsQuery.refetch() }}
+                />
+              </ListItem>
+            )}
             <ProductGrid
               products={products}
               priceList={selectedPriceList}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BreakdownPanels, NoSalesState } from '../../components/dashboard/BreakdownPanels.js';
@@ -33,7 +33,7 @@ function buildPeriod({ fy, quarter, currency, locale }) {
   };
 }
 
-export function DashboardScreen() {
+export function DashboardScreen({ navigation }) {
   const openSheet = useOpenSheet();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -46,6 +46,9 @@ export function DashboardScreen() {
   const currencies = figuresQuery.currentData?.currencies ?? [];
   const figures = currencies.find(({ currency }) => currency === selectedCurrency) ?? currencies[0];
   const period = buildPeriod({ fy, quarter, currency: figures?.currency, locale: company.locale });
+
+  // The tab stays mounted, and the server updates the figures some time after a quote is sent.
+  useEffect(() => navigation.addListener('focus', figuresQuery.refetch), [navigation, figuresQuery.refetch]);
 
   async function changeYear() {
     const years = figuresQuery.data?.financialYears ?? [fy];

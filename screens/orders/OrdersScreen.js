@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useOwnerFilter } from '../../components/account/useOwnerFilter.js';
+import { ORDER_STATUS_LABELS } from '../../components/orders/OrderStatusBadge.js';
 import { SalesDocumentCard } from '../../components/quotes/SalesDocumentCard.js';
 import { Badge, ChipBar, ChipTabs, DetailLayout, EmptyState, PagedList } from '../../components/ui/index.js';
 import { getCalendarDate } from '../../domain/calendarDates.js';
@@ -7,7 +8,6 @@ import { formatCalendarDate } from '../../domain/formatting.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useListOrdersInfiniteQuery } from '../../store/orderApi.js';
 
-const STATUS_LABELS = { confirmed: 'Confirmed', cancelled: 'Cancelled' };
 const EMPTY_STATES = {
   confirmed: { title: 'No orders yet', message: 'Convert an approved quote to create one.' },
   cancelled: { title: 'No cancelled orders', message: 'Orders that are cancelled move here.' },
@@ -31,7 +31,7 @@ export function OrdersScreen({ navigation }) {
     <DetailLayout title="Orders">
       <ChipBar>
         {ownerChip}
-        <ChipTabs labelsByValue={STATUS_LABELS} value={status} onChange={setStatus} />
+        <ChipTabs labelsByValue={ORDER_STATUS_LABELS} value={status} onChange={setStatus} />
       </ChipBar>
       <PagedList
         key={status}

@@ -17,14 +17,19 @@ import { QuoteLinesSection } from './QuoteLinesSection.js';
 import { useEditorCommands } from './useEditorCommands.js';
 import { useQuoteDraft } from './useQuoteDraft.js';
 
+function formatTitle({ draft, savedQuote }) {
+  if (savedQuote) return savedQuote.number ?? 'Not numbered yet';
+  return draft.rootQuoteId ? 'New revision' : 'New quote';
+}
+
 export function QuoteEditor({ initialDraft, isNew }) {
   const openSheet = useOpenSheet();
   const editor = useQuoteDraft({ initialDraft, isNew });
-  const { form, draft, savedQuote, hasUnsavedChanges } = editor;
+  const { form, draft, savedQuote, hasUnsavedChanges, hasInvalidDiscount } = editor;
   const { commands, pendingName, errorMessage } = useEditorCommands(editor);
   const isExporting = ['sharePdf', 'savePdf'].includes(pendingName);
   const totals = calculateQuoteTotals(draft);
-  const title = savedQuote?.number ?? (draft.rootQuoteId ? 'New revision' : 'New quote');
+  const title = formatTitle(editor);
 
   function openMenu() {
     const actions = [
@@ -60,13 +65,14 @@ export function QuoteEditor({ initialDraft, isNew }) {
         <TotalsCard
           quote={draft}
           totals={totals}
+          hasInvalidDiscount={hasInvalidDiscount}
           discountField={
             <TextField form={form} name="discountPct" label="Overall discount" type="decimal" unit="%" />
           }
         />
       </ScrollContent>
       <ActionBar errorMessage={errorMessage}>
-        <TotalSummary totals={totals} currency={draft.currency} />
+        <TotalSummary totals={totals} currency={draft.currency} hasInvalidDiscount={hasInvalidDiscount} />
         <Button
           label="PDF"
           aria-label="Generate PDF"

@@ -6,7 +6,6 @@ import { useChangeQuoteStatusMutation, useDeleteDraftMutation } from '../../../s
 import { TaskSheet } from '../../tasks/TaskSheet.js';
 import {
   ConfirmSheet,
-  useCommands,
   useConfirmDeletion,
   useDiscardGuard,
   useOpenSheet,
@@ -14,12 +13,13 @@ import {
 } from '../../ui/index.js';
 import { useCopyQuote } from '../useCopyQuote.js';
 import { useQuotePdf } from '../useQuotePdf.js';
+import { useInputCommands } from './useInputCommands.js';
 
 const FOLLOW_UP_DAY_COUNT = 3;
 const RELOAD_PROMPT = {
   title: 'Changed on another device',
   message:
-    'Your changes were not saved. Reload to see the latest version, which replaces what is on this screen.',
+    'Nothing was saved or sent. Reload to see the latest version, which replaces what is on this screen.',
   confirmLabel: 'Reload',
   cancelLabel: 'Not now',
 };
@@ -32,7 +32,7 @@ const MARK_SENT_PROMPT = {
 
 /** The editor's buttons. All but deleteDraft save the draft first. */
 export function useEditorCommands(editor) {
-  const { draft } = editor;
+  const { draft, hasInvalidDiscount } = editor;
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
   const confirmDeletion = useConfirmDeletion();
@@ -49,14 +49,12 @@ export function useEditorCommands(editor) {
     navigation.replace('Quote', { quoteId: draft.id });
   }
 
-  async function saveDraft() {
-    try {
-      return await editor.saveDraft();
-    } catch (error) {
-      if (error.code === 'conflict' && (await openSheet(ConfirmSheet, RELOAD_PROMPT))) reloadQuote();
-      throw error;
-    }
+  async function offerReloadOnConflict(error) {
+    if (error.code === 'conflict' && (await openSheet(ConfirmSheet, RELOAD_PROMPT))) reloadQuote();
+    throw error;
   }
+
+  const saveDraft = () => editor.saveDraft().catch(offerReloadOnConflict);
 
   function saveDraftWithLines() {
     if (draft.lines.length === 0) throw new UserError('draft.lines is empty', 'Add a product first');
@@ -65,7 +63,7 @@ export function useEditorCommands(editor) {
 
   async function offerMarkSent(quote) {
     if (!(await openSheet(ConfirmSheet, MARK_SENT_PROMPT))) return;
-    await changeStatus({ quote, status: 'sent' }).unwrap();
+    await changeStatus({ quote, status: 'sent' }).unwrap().catch(offerReloadOnConflict);
     const task = buildTask(
       { id: draft.leadId, name: draft.clientName },
       { title: `Follow up on ${quote.number ?? 'the quote'}`, dayCount: FOLLOW_UP_DAY_COUNT },
@@ -74,7 +72,8 @@ export function useEditorCommands(editor) {
     reloadQuote();
   }
 
-  return useCommands({
+  const input = { draft, hasInvalidDiscount };
+  return useInputCommands(input, {
     async saveQuote() {
       await saveDraft();
       showToast({ message: 'Quote saved' });

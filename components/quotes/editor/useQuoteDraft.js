@@ -1,13 +1,16 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import isEqual from 'fast-deep-equal';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { formatDecimalInput } from '../../../domain/decimalInput.js';
+import { findLineOverDiscountLimit } from '../../../domain/quoteDrafts.js';
+import { getDiscountLimitPct } from '../../../domain/roles.js';
 import { castIfValid } from '../../../domain/schemas/fields.js';
 import { buildQuoteSchema } from '../../../domain/schemas/quoteSchemas.js';
 import { UserError } from '../../../domain/UserError.js';
+import { useProductsById } from '../../../hooks/useCatalogue.js';
 import { useSession } from '../../../hooks/useSession.js';
-import { useSaveDraftMutation } from '../../../store/quoteApi.js';
+import { useSaveDraftMutation, useVerifyDraftMutation } from '../../../store/quoteApi.js';
 
 function buildInput(
   { leadId, clientName, siteName, priceListId, currency, validUntil, discountPct },
@@ -28,6 +31,8 @@ function buildInput(
 export function useQuoteDraft({ initialDraft, isNew }) {
   const { user, company } = useSession();
   const [writeDraft] = useSaveDraftMutation();
+  const [verifyDraft] = useVerifyDraftMutation();
+  const productsById = useProductsById();
   const schema = useMemo(
     () => buildQuoteSchema({ role: user.role, locale: company.locale }),
     [user, company],
@@ -42,12 +47,34 @@ export function useQuoteDraft({ initialDraft, isNew }) {
   const input = useWatch({ control: form.control });
   const [lines, setLines] = useState(initialDraft.lines);
 
-  const discountPct = castIfValid(schema.fields.discountPct, input.discountPct) ?? '0';
+  const discountPct = castIfValid(schema.fields.discountPct, input.discountPct);
+  const hasInvalidDiscount = discountPct === null;
   const hasUnsavedChanges = !isEqual(input, lastSave.input) || !isEqual(lines, lastSave.lines);
+
+  // The form validates a field when it is typed in, and a copied discount was not.
+  useEffect(() => {
+    if (hasInvalidDiscount) form.trigger('discountPct');
+  }, [form, hasInvalidDiscount]);
+
+  function assertLineDiscountsAllowed() {
+    const limitPct = getDiscountLimitPct(user.role);
+    const line = findLineOverDiscountLimit(lines, limitPct);
+    if (!line) return;
+    const productName = productsById.get(line.productId)?.name ?? `line ${lines.indexOf(line) + 1}`;
+    throw new UserError(
+      `discountPct ${line.discountPct} of QuoteLine ${line.id} exceeds limitPct ${limitPct}`,
+      `Your discount limit is ${limitPct}%. Lower the discount on ${productName}.`,
+    );
+  }
 
   /** Resolves with the saved quote. */
   async function saveDraft() {
-    if (lastSave.quote && !hasUnsavedChanges) return lastSave.quote;
+    if (lastSave.quote && !hasUnsavedChanges) {
+      const quote = await verifyDraft(lastSave.quote).unwrap();
+      setLastSave({ ...lastSave, quote });
+      return quote;
+    }
+    assertLineDiscountsAllowed();
     await form.trigger(undefined, { shouldFocus: true });
     const values = await schema.validate(input).catch((error) => {
       throw new UserError(`Quote field ${error.path} is invalid`, error.message);
@@ -62,9 +89,10 @@ export function useQuoteDraft({ initialDraft, isNew }) {
 
   return {
     form,
-    draft: { ...initialDraft, ...input, discountPct, lines },
+    draft: { ...initialDraft, ...input, discountPct: discountPct ?? '0', lines },
     savedQuote: lastSave.quote,
     hasUnsavedChanges,
+    hasInvalidDiscount,
     setLines,
     saveDraft,
   };
