@@ -1,3 +1,5 @@
+import { BLOCKED_ANDROID_PERMISSIONS, withoutPushEntitlement } from './config/permissions.js';
+
 const BRAND_COLOR = '#A3121F';
 const APPLICATION_ID = 'com.tilecase.app';
 const CAMERA_REASON =
@@ -12,11 +14,16 @@ export default {
   userInterfaceStyle: 'automatic',
   primaryColor: BRAND_COLOR,
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
+  },
   android: {
     package: APPLICATION_ID,
     // A backup would copy the signed-in session to another phone.
     allowBackup: false,
+    blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
@@ -24,6 +31,8 @@ export default {
     },
   },
   plugins: [
+    // Plugins edit native files in reverse order, so the first entry runs last.
+    withoutPushEntitlement,
     [
       'expo-camera',
       {
