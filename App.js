@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider, useDispatch, useSelector } from 'react-redux';
 import { ConnectionBoundary } from './components/account/ConnectionBoundary.js';
 import { ToastProvider } from './components/ui/index.js';
-import { ServicesContext } from './hooks/useServices.js';
+import { ServicesContext, useServices } from './hooks/useServices.js';
 import { RootNavigator } from './navigation/RootNavigator.js';
 import { RecoveryScreen } from './screens/RecoveryScreen.js';
 import { api } from './store/api.js';
@@ -16,6 +16,10 @@ function ThemedApp() {
   const dispatch = useDispatch();
   const appearance = useSelector((state) => state.preferences.appearance);
   const userId = useSelector((state) => state.auth.userId);
+  const { device } = useServices();
+  useEffect(() => {
+    device.setAppearance(appearance);
+  }, [appearance, device]);
 
   return (
     <ThemeProvider appearance={appearance}>
@@ -40,7 +44,8 @@ export function App({ services }) {
 
   return (
     <GestureHandlerRootView>
-      <SafeAreaProvider>
+      {/* Without initialMetrics, the first frame after the splash screen is empty. */}
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesContext value={services}>
           <Provider store={store}>
             <ThemedApp />

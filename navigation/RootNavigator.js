@@ -3,7 +3,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 import { SessionProvider } from '../components/account/SessionProvider.js';
-import { CenteredScreen, SHEET_ROUTE_NAME, SheetScreen, Spinner } from '../components/ui/index.js';
+import { LaunchScreen, SHEET_ROUTE_NAME, SheetScreen } from '../components/ui/index.js';
 import { SignInScreen } from '../screens/account/SignInScreen.js';
 import { ImageViewerScreen } from '../screens/media/ImageViewerScreen.js';
 import { useTheme } from '../theme/index.js';
@@ -52,13 +52,7 @@ export function RootNavigator() {
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
 
-  if (isRestoring) {
-    return (
-      <CenteredScreen>
-        <Spinner />
-      </CenteredScreen>
-    );
-  }
+  if (isRestoring) return <LaunchScreen />;
 
   return (
     <NavigationContainer theme={theme}>

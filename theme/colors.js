@@ -7,6 +7,7 @@ const sharedColors = {
   onPrimaryFill: 'rgba(255, 255, 255, 0.16)',
   imageControlFill: 'rgba(0, 0, 0, 0.55)',
   backdrop: 'rgba(0, 0, 0, 0.55)',
+  splashBackground: '#A3121F',
   viewerBackground: '#000000',
 };
 

@@ -1,16 +1,23 @@
+import { useState } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, radii, readableWidth, shadows, spacing } from '../../theme/index.js';
 import { Column, Row } from './Flex.js';
+import { useFooterPadding } from './KeyboardAvoidingScreen.js';
 import { Notice } from './Notice.js';
+import { useToastPosition } from './Toast.js';
 
 /** The fixed bar at the bottom of a detail screen. Its children form one row. */
 export function ActionBar({ errorMessage, header, children }) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const paddingBottom = useFooterPadding();
+  const [barHeight, setBarHeight] = useState(0);
+  useToastPosition('bottom', barHeight);
 
   return (
-    <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom + spacing.xs, spacing.lg) }]}>
+    <View
+      style={[styles.bar, { paddingBottom }]}
+      onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)}
+    >
       <Column gap="sm" style={readableWidth}>
         <Notice message={errorMessage} />
         {header}

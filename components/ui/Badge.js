@@ -8,7 +8,7 @@ export function Badge({ label, tone = 'neutral' }) {
 
   return (
     <View style={[styles.badge, { backgroundColor: colors[`${tone}Tint`] }]}>
-      <Text variant="captionStrong" color={tone} numberOfLines={1}>
+      <Text variant="captionStrong" color={tone} numberOfLines={2}>
         {label}
       </Text>
     </View>

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, MIN_TOUCH_SIZE, spacing } from '../../theme/index.js';
 import { Column, Row } from './Flex.js';
 import { IconButton } from './IconButton.js';
+import { KeyboardAvoidingScreen } from './KeyboardAvoidingScreen.js';
 import { ScreenStatusBar } from './ScreenStatusBar.js';
 import { SecondaryText, Text } from './Text.js';
 
@@ -14,8 +15,7 @@ export function DetailLayout({ title, subtitle, action, children }) {
   const insets = useSafeAreaInsets();
 
   return (
-    // Edge-to-edge Android does not resize the window for the keyboard, so both platforms pad.
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingScreen style={styles.screen}>
       <ScreenStatusBar />
       <Row style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
         <IconButton icon="arrow-left" label="Back" onPress={() => navigation.goBack()} />
@@ -32,12 +32,12 @@ export function DetailLayout({ title, subtitle, action, children }) {
         {action ? <IconButton {...action} /> : <View style={styles.actionSpacer} />}
       </Row>
       {children}
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingScreen>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  screen: { flex: 1, backgroundColor: colors.background },
+  screen: { backgroundColor: colors.background },
   header: {
     paddingHorizontal: spacing.md,
     paddingBottom: spacing.sm,

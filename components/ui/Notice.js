@@ -1,4 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { radii, spacing, useTheme } from '../../theme/index.js';
 import { Button } from './Button.js';
 import { Row } from './Flex.js';
@@ -16,12 +17,26 @@ const TONE_ICONS = {
 /** Renders nothing without a message. action holds the props of an optional text button. */
 export function Notice({ message, tone = 'error', action }) {
   const { colors } = useTheme();
+  const isError = tone === 'error';
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (message && isError) AccessibilityInfo.announceForAccessibility(message);
+  }, [isError, message]);
+
   if (!message) return null;
 
   return (
     <Row style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }]}>
       <Icon name={TONE_ICONS[tone]} size={18} color={tone} />
-      <Text role="alert" aria-live="polite" variant="detail" color={tone} fill style={styles.message}>
+      <Text
+        role="alert"
+        aria-live={isError ? 'off' : 'polite'}
+        variant="detail"
+        color={tone}
+        fill
+        style={styles.message}
+      >
         {message}
       </Text>
       {action && <Button variant="text" {...action} />}

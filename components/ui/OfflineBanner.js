@@ -1,6 +1,8 @@
+import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useServices } from '../../hooks/useServices.js';
 import { createThemedStyles, readableWidth, spacing } from '../../theme/index.js';
 import { Button } from './Button.js';
 import { Card } from './Card.js';
@@ -14,6 +16,10 @@ const OFFLINE_TITLE = 'Offline — reconnect to continue';
 export function OfflineBanner({ isRetrying, onRetry }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { device } = useServices();
+
+  // The back button would otherwise pop the covered screen.
+  useEffect(() => device.blockBackButton(), [device]);
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -25,6 +31,7 @@ export function OfflineBanner({ isRetrying, onRetry }) {
       aria-modal
       style={[StyleSheet.absoluteFill, styles.backdrop, { paddingTop: insets.top + spacing.md }]}
     >
+      <StatusBar style="light" />
       <Card style={readableWidth}>
         <Row gap="md">
           <IconTile icon="wifi-off" tone="warning" size={48} />

@@ -1,3 +1,4 @@
+import { ScrollView } from 'react-native';
 import { EmptyState } from './EmptyState.js';
 import { LoadingState } from './LoadingState.js';
 
@@ -17,7 +18,8 @@ export function ErrorState({ error, onRetry, isCompact }) {
 export function QueryBoundary({ query, skeleton, isCompact, children }) {
   if (query.currentData !== undefined) return children(query.currentData);
   if (query.error && !query.isFetching) {
-    return <ErrorState error={query.error} onRetry={query.refetch} isCompact={isCompact} />;
+    const errorState = <ErrorState error={query.error} onRetry={query.refetch} isCompact={isCompact} />;
+    return isCompact ? errorState : <ScrollView alwaysBounceVertical={false}>{errorState}</ScrollView>;
   }
   return <LoadingState skeleton={skeleton} />;
 }

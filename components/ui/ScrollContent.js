@@ -1,8 +1,10 @@
-import { createContext, useCallback, useRef } from 'react';
+import { createContext, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { readableWidth, spacing } from '../../theme/index.js';
+import { useStableCallback } from './useStableCallback.js';
 
-// Leaves room below the focused input for its error message.
+// Room above the focused input for its label, and below it for its error message.
+const LABEL_MARGIN = 36;
 const DEFAULT_FOCUSED_INPUT_MARGIN = 56;
 
 /** Holds a function that an input calls with itself on focus, and with null on blur. */
@@ -19,23 +21,40 @@ export function ScrollContent({
   const scrollViewRef = useRef(null);
   const contentRef = useRef(null);
   const focusedInputRef = useRef(null);
-  const setFocusedInput = useCallback((input) => {
-    focusedInputRef.current = input;
-  }, []);
+  const scrollOffsetRef = useRef(0);
+  const viewportHeightRef = useRef(Infinity);
 
-  function scrollToFocusedInput({ nativeEvent: { layout } }) {
+  /** Scrolls the shortest distance. If the field is taller than the viewport, its label stays visible. */
+  function scrollToFocusedInput() {
     focusedInputRef.current?.measureLayout(contentRef.current, (left, top, width, height) => {
-      scrollViewRef.current?.scrollTo({
-        y: Math.max(0, top + height + focusedInputMargin - layout.height),
-      });
+      const minOffset = top + height + focusedInputMargin - viewportHeightRef.current;
+      const maxOffset = Math.max(0, top - LABEL_MARGIN);
+      const y = Math.min(Math.max(scrollOffsetRef.current, minOffset), maxOffset);
+      if (y !== scrollOffsetRef.current) scrollViewRef.current?.scrollTo({ y });
     });
+  }
+
+  const setFocusedInput = useStableCallback((input) => {
+    focusedInputRef.current = input;
+    scrollToFocusedInput();
+  });
+
+  function handleLayout({ nativeEvent }) {
+    viewportHeightRef.current = nativeEvent.layout.height;
+    scrollToFocusedInput();
+  }
+
+  function handleScroll({ nativeEvent }) {
+    scrollOffsetRef.current = nativeEvent.contentOffset.y;
   }
 
   return (
     <ScrollView
       ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
-      onLayout={scrollToFocusedInput}
+      scrollEventThrottle={16}
+      onLayout={handleLayout}
+      onScroll={handleScroll}
       {...scrollViewProps}
     >
       <View ref={contentRef} collapsable={false} style={[!isFullBleed && styles.content, contentStyle]}>

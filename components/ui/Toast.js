@@ -1,25 +1,45 @@
-import { createContext, useContext, useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { createContext, useCallback, useContext, useEffect, useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, MIN_TOUCH_SIZE, radii, shadows, spacing } from '../../theme/index.js';
 import { useTabBarClearance } from './FloatingTabBar.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
+import { useKeyboardOverlap } from './useKeyboardOverlap.js';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 7000;
 
 const ToastContext = createContext(null);
+const ToastPositionContext = createContext(null);
 
 /** Returns showToast({ message, isError, action: { label, onPress } }). */
 export function useShowToast() {
   return useContext(ToastContext);
 }
 
-function Toast({ toast: { message, isError, action }, onDismiss }) {
+/** While the calling screen is focused, toasts stay offset away from edge, which is 'top' or 'bottom'. */
+export function useToastPosition(edge, offset) {
+  const setPosition = useContext(ToastPositionContext);
+
+  useFocusEffect(
+    useCallback(() => {
+      const position = { [edge]: offset + spacing.sm };
+      setPosition(position);
+      // The next screen may set its position before this one loses focus.
+      return () => setPosition((currentPosition) => (currentPosition === position ? null : currentPosition));
+    }, [edge, offset, setPosition]),
+  );
+}
+
+function Toast({ toast: { message, isError, action }, position, onDismiss }) {
   const styles = useStyles();
+  const top = useSafeAreaInsets().top + spacing.sm;
   const bottom = useTabBarClearance();
+  const isKeyboardOpen = useKeyboardOverlap() > 0;
 
   function runAction() {
     onDismiss();
@@ -27,7 +47,7 @@ function Toast({ toast: { message, isError, action }, onDismiss }) {
   }
 
   return (
-    <View style={[styles.container, { bottom }]}>
+    <View testID="toast" style={[styles.container, isKeyboardOpen ? { top } : (position ?? { bottom })]}>
       <Animated.View entering={FadeInDown} style={[styles.toast, !action && styles.passive]}>
         <Icon name={isError ? 'alert-circle' : 'check-circle'} color={isError ? 'accent' : 'onPrimary'} />
         <Text role="alert" variant="detail" color="onPrimary" style={styles.message}>
@@ -47,6 +67,7 @@ function Toast({ toast: { message, isError, action }, onDismiss }) {
 
 export function ToastProvider({ children }) {
   const [toast, setToast] = useState(null);
+  const [position, setPosition] = useState(null);
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -58,8 +79,10 @@ export function ToastProvider({ children }) {
 
   return (
     <ToastContext value={setToast}>
-      {children}
-      {toast && <Toast key={toast.message} toast={toast} onDismiss={() => setToast(null)} />}
+      <ToastPositionContext value={setPosition}>{children}</ToastPositionContext>
+      {toast && (
+        <Toast key={toast.message} toast={toast} position={position} onDismiss={() => setToast(null)} />
+      )}
     </ToastContext>
   );
 }

@@ -16,6 +16,7 @@ export * from './FormScreen.js';
 export * from './Icon.js';
 export * from './IconButton.js';
 export * from './IconTile.js';
+export * from './LaunchScreen.js';
 export * from './List.js';
 export * from './ListRow.js';
 export * from './LoadingState.js';

@@ -8,6 +8,8 @@ const doNothing = () => {};
 
 /** The device adapters for the browser preview. Expo's pickers and image manipulator work there unchanged. */
 export const browserDevice = {
+  blockBackButton: () => doNothing,
+  setAppearance: doNothing,
   getAuthPersistence: () => browserLocalPersistence,
   openSettings: () => window.alert('Allow the camera in this site’s browser settings.'),
   datePicker: { InlinePicker: BrowserDatePicker },

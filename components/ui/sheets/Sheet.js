@@ -1,5 +1,5 @@
 import { createContext, useContext, useEffect } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,10 +7,12 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { createThemedStyles, radii, readableWidth, spacing } from '../../../theme/index.js';
 import { Column, Row } from '../Flex.js';
 import { IconButton } from '../IconButton.js';
+import { KeyboardAvoidingScreen, useFooterPadding } from '../KeyboardAvoidingScreen.js';
 import { Notice } from '../Notice.js';
 import { ScreenStatusBar } from '../ScreenStatusBar.js';
 import { ScrollContent } from '../ScrollContent.js';
 import { SecondaryText, Text } from '../Text.js';
+import { useToastPosition } from '../Toast.js';
 
 export const FULL_LIST_HEIGHT = 520;
 export const SHORT_LIST_HEIGHT = 280;
@@ -24,10 +26,11 @@ function useDragToDismiss(dismissSheet, hasUnsavedInput) {
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
   const dragGesture = Gesture.Pan()
+    .withTestId('sheet-drag')
     .activeOffsetY(8)
     .onUpdate(({ translationY }) => dragOffset.set(Math.max(0, translationY)))
-    .onEnd(({ translationY, velocityY }) => {
-      const shouldDismiss = translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY;
+    .onEnd(({ translationY, velocityY }, isCompleted) => {
+      const shouldDismiss = isCompleted && (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY);
       if (shouldDismiss) scheduleOnRN(dismissSheet);
       if (!shouldDismiss || hasUnsavedInput) dragOffset.set(withTiming(0));
     });
@@ -54,12 +57,13 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const { dismissSheet, setHasUnsavedInput } = useContext(SheetContext);
   const { dragGesture, dragStyle } = useDragToDismiss(dismissSheet, hasUnsavedInput);
-  const paddingBottom = Math.max(insets.bottom + spacing.xs, spacing.lg);
+  const paddingBottom = useFooterPadding();
+  useToastPosition('top', insets.top);
 
   useEffect(() => setHasUnsavedInput(hasUnsavedInput), [hasUnsavedInput, setHasUnsavedInput]);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top + spacing.xl }]}>
+    <KeyboardAvoidingScreen style={[styles.screen, { paddingTop: insets.top + spacing.sm }]}>
       <ScreenStatusBar hasDarkBackground />
       <Pressable aria-hidden tabIndex={-1} onPress={dismissSheet} style={StyleSheet.absoluteFill} />
       <Animated.View
@@ -88,7 +92,9 @@ export function Sheet({
         {listHeight ? (
           <View style={[styles.list, { height: listHeight }]}>{children}</View>
         ) : (
-          <ScrollContent contentStyle={styles.content}>{children}</ScrollContent>
+          <ScrollContent alwaysBounceVertical={false} contentStyle={styles.content}>
+            {children}
+          </ScrollContent>
         )}
         {footer && (
           <Column gap="sm" style={styles.footer}>
@@ -97,12 +103,12 @@ export function Sheet({
           </Column>
         )}
       </Animated.View>
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingScreen>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  screen: { flex: 1, justifyContent: 'flex-end' },
+  screen: { justifyContent: 'flex-end' },
   panel: {
     ...readableWidth,
     flexShrink: 1,

@@ -1,0 +1,165 @@
+import { act, fireEvent } from '@testing-library/react-native';
+import { Appearance, BackHandler, DeviceEventEmitter, ScrollView, TextInput } from 'react-native';
+import { PanGestureHandler, State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  buildProduct,
+  fillFields,
+  openCrm,
+  openLead,
+  pressButton,
+  pressTab,
+  renderApp,
+  screen,
+  seedDocuments,
+  setAirplaneMode,
+  waitFor,
+} from '../helpers/phone/index.js';
+
+// The iOS preset has no back button, so both presets use this list.
+let backPressListeners = [];
+
+/** Calls the newest listener first, until one handles the press. */
+function pressBackButton() {
+  act(() => {
+    backPressListeners.findLast((listener) => listener());
+  });
+}
+
+function emitKeyboardEvent(eventName) {
+  act(() => DeviceEventEmitter.emit(eventName, { endCoordinates: { screenY: 340, height: 300 } }));
+}
+
+function dragSheet(translationY, finalState = State.END) {
+  fireGestureHandler(getByGestureTestId('sheet-drag'), [
+    { state: State.BEGAN },
+    { state: State.ACTIVE, translationY },
+    { state: finalState, translationY, velocityY: 0 },
+  ]);
+}
+
+async function swipeBack() {
+  // A card starts its opening animation two frames after mount, which cancels an earlier swipe.
+  await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+  const { onHandlerStateChange } = screen.UNSAFE_getAllByType(PanGestureHandler).at(-1).props;
+  // The swipe is diagonal because the presets' transitions use different axes.
+  const nativeEvent = { state: State.END, translationX: 900, translationY: 900, velocityX: 0, velocityY: 0 };
+  act(() => onHandlerStateChange({ nativeEvent }));
+}
+
+const findHeading = (name) => screen.findByRole('heading', { name });
+
+async function openActivitySheet() {
+  await openLead();
+  await pressButton('Log activity');
+  await screen.findByRole('button', { name: 'Save activity' });
+}
+
+async function openLeadForm() {
+  await openCrm();
+  await pressButton('New lead');
+  await findHeading('New lead');
+}
+
+beforeEach(() => {
+  useSafeAreaFrame.mockReturnValue({ x: 0, y: 0, width: 360, height: 640 });
+  useSafeAreaInsets.mockReturnValue({ top: 24, right: 0, bottom: 48, left: 0 });
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((eventName, listener) => {
+    backPressListeners.push(listener);
+    return { remove: () => (backPressListeners = backPressListeners.filter((entry) => entry !== listener)) };
+  });
+  emitKeyboardEvent('keyboardDidHide');
+});
+
+describe('keyboard', () => {
+  test('a sheet that opens under a visible keyboard moves above it, less its safe-area padding', async () => {
+    emitKeyboardEvent('keyboardDidShow');
+
+    await openActivitySheet();
+
+    expect(screen.getByTestId('keyboard-avoiding-screen')).toHaveStyle({ paddingBottom: 256 });
+  });
+
+  test('a form scrolls a covered field into view', async () => {
+    await openLeadForm();
+    const input = screen.getByLabelText('Email');
+    fireEvent(input, 'focus');
+    TextInput.prototype.measureLayout.mockImplementationOnce((view, onSuccess) => onSuccess(0, 400, 300, 22));
+
+    fireEvent(input, 'layout', { nativeEvent: { layout: { height: 180 } } });
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 298 });
+  });
+
+  test('a toast moves to the top of the screen while the keyboard is open', async () => {
+    await openActivitySheet();
+    await fillFields({ Notes: 'Measured the lobby.' });
+    await pressButton('Save activity');
+    const toast = await screen.findByTestId('toast');
+
+    emitKeyboardEvent('keyboardDidShow');
+
+    expect(toast).toHaveStyle({ top: 32 });
+  });
+});
+
+describe('leaving a screen', () => {
+  test('the back button closes a sheet before its screen', async () => {
+    await openActivitySheet();
+
+    pressBackButton();
+
+    expect(await findHeading('Banyan Design Studio')).toBeOnTheScreen();
+  });
+
+  test('the back button leaves the screen under the offline banner open', async () => {
+    await openLeadForm();
+    setAirplaneMode(true);
+
+    pressBackButton();
+    setAirplaneMode(false);
+
+    expect(await findHeading('New lead')).toBeOnTheScreen();
+  });
+
+  test('a back swipe asks first and keeps unsaved input', async () => {
+    await openLeadForm();
+    await fillFields({ Name: 'Ravi Iyer' });
+
+    await swipeBack();
+    await pressButton('Keep editing');
+
+    expect(await screen.findByDisplayValue('Ravi Iyer')).toBeOnTheScreen();
+  });
+
+  test('dragging down a sheet with unsaved input asks first', async () => {
+    await openActivitySheet();
+    await fillFields({ Notes: 'Measured the lobby.' });
+    await screen.findByDisplayValue('Measured the lobby.');
+
+    dragSheet(200);
+
+    expect(await findHeading('Discard changes?')).toBeOnTheScreen();
+  });
+});
+
+test('the image viewer opens on the first of a product’s images', async () => {
+  await renderApp();
+  await seedDocuments('Product', [buildProduct({ imageUrls: ['products/a.jpg', 'products/b.jpg'] })]);
+  await pressButton(/^Statuario Gold/);
+
+  await pressButton('View the whole tile');
+
+  expect(await screen.findByText('1 of 2')).toBeOnTheScreen();
+});
+
+test('the chosen appearance applies to native dialogs', async () => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  await renderApp();
+  await pressTab('More');
+
+  await pressTab('Dark');
+
+  await waitFor(() => expect(setColorScheme).toHaveBeenLastCalledWith('dark'));
+});
