@@ -10,7 +10,16 @@ async function createFirstAdmin(context, options) {
   // The ID derives from email, so a rerun after a partial failure completes the same account.
   const id = hash('sha256', email).slice(0, 20);
   const { phone = null, region = '', priceListIds = [] } = (await readRecord(context, 'User', id)) ?? {};
-  await createUser(context, { id, name, email, phone, role: 'super_admin', region, priceListIds });
+  await createUser(context, {
+    id,
+    name,
+    email,
+    phone,
+    role: 'super_admin',
+    region,
+    priceListIds,
+    active: true,
+  });
 
   const passwordLink = await context.auth.generatePasswordResetLink(email);
   console.log(`${email} is a super admin of ${options.project}. Set the password at:\n${passwordLink}`);

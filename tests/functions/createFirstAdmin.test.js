@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { EMULATOR_PROJECT_ID } from '../../dev/emulatorAddresses.js';
-import { auth, readDocument, resetBackend } from '../helpers/backend.js';
+import { auth, firestore, readDocument, resetBackend } from '../helpers/backend.js';
 import { ADMIN_SDK_VARIABLES } from '../helpers/testEnvironment.js';
 
 function runCreateFirstAdmin({ email, name }) {
@@ -26,4 +26,15 @@ test('admin:create adds an active super admin to an empty project and prints the
     active: true,
   });
   expect(stdout).toMatch(/^http\S+mode=resetPassword\S+oobCode=\S+$/m);
+});
+
+test('admin:create enables its account again if it was disabled', async () => {
+  const options = { email: 'meera@example.com', name: 'Meera Shah' };
+  await runCreateFirstAdmin(options);
+  const { uid } = await auth.getUserByEmail(options.email);
+  await firestore.doc(`User/${uid}`).update({ active: false });
+
+  await runCreateFirstAdmin(options);
+
+  expect(await auth.getUser(uid)).toMatchObject({ disabled: false, customClaims: { active: true } });
 });
