@@ -24,7 +24,7 @@ service cloud.firestore {
 
     // Callers
 
-    // An ID token stays valid for an hour after its user is disabled or demoted, so User decides.
+    // An ID token stays valid for an hour after its user is disabled or demoted, so User is checked.
     function isActiveUser() {
       return request.auth != null
         && getData('User', request.auth.uid).active == true

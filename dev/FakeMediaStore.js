@@ -1,5 +1,4 @@
-import { randomUUID } from 'node:crypto';
-import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
 import {
@@ -7,6 +6,7 @@ import {
   assertRelativePath,
   MediaStoreError,
 } from '../functions/media/mediaStoreContract.js';
+import { writeFileAtomically } from './writeFileAtomically.js';
 
 // Neither name can collide with a stored file, because assertRelativePath refuses both.
 const FAULT_FILE_NAME = '.fault.json';
@@ -19,14 +19,6 @@ async function readOptionalFile(filePath) {
     if (error.code === 'ENOENT') return null;
     throw error;
   }
-}
-
-/** Another process may be reading filePath, and must not see a partial file. */
-async function writeFileAtomically(filePath, content) {
-  const temporaryPath = `${filePath}~${randomUUID()}`;
-  await mkdir(path.dirname(filePath), { recursive: true });
-  await writeFile(temporaryPath, content);
-  await rename(temporaryPath, filePath);
 }
 
 /** A MediaStore that keeps its files in a local directory. */

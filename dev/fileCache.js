@@ -1,8 +1,9 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { writeFileAtomically } from './writeFileAtomically.js';
 
 const CACHE_DIRECTORY = path.join(path.dirname(fileURLToPath(import.meta.url)), '.cache');
 
@@ -13,10 +14,6 @@ export async function loadCachedBytes(directoryName, key, createBytes) {
   if (existsSync(cachePath)) return readFile(cachePath);
 
   const bytes = await createBytes();
-  // The rename is atomic, so an interrupted run cannot cache a truncated file.
-  const temporaryPath = `${cachePath}.${randomUUID()}.tmp`;
-  await mkdir(path.dirname(cachePath), { recursive: true });
-  await writeFile(temporaryPath, bytes);
-  await rename(temporaryPath, cachePath);
+  await writeFileAtomically(cachePath, bytes);
   return bytes;
 }

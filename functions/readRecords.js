@@ -1,3 +1,5 @@
+import { HttpsError } from 'firebase-functions/https';
+
 /** Returns each document as { id, ...fields }, or null where it is missing. Reads in context.transaction if set. */
 export async function readRecords({ firestore, transaction }, collectionName, ids, readOptions = {}) {
   if (ids.length === 0) return [];
@@ -9,4 +11,11 @@ export async function readRecords({ firestore, transaction }, collectionName, id
 export async function readRecord(context, collectionName, id) {
   const [record] = await readRecords(context, collectionName, [id]);
   return record;
+}
+
+/** Throws a not-found error with userMessage if the document is missing. */
+export async function readRequiredRecord(context, collectionName, id, userMessage) {
+  const record = await readRecord(context, collectionName, id);
+  if (record) return record;
+  throw new HttpsError('not-found', `${collectionName} ${id} does not exist`, { userMessage });
 }

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-// Metro's sources start at the project root ('/dev/…'); esbuild's are relative ('../../dev/…').
+// Metro's source paths start with a slash at the project root; esbuild's are relative to the bundle.
 const DEV_SOURCE_PATTERN = /^(\/|(\.\.\/)*)dev\//;
 // A literal, because the release must build with dev/ deleted.
 const TEST_LOGIN_DOMAIN = '@tilecase.example';

@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '../../domain/arrays.js';
 import { saveDescriptions } from '../../functions/search/indexing/descriptions.js';
 import { runManifestTransaction, updateManifest } from '../../functions/search/indexing/manifest.js';
 import { publishGeneration } from '../../functions/search/indexing/publishGeneration.js';
@@ -11,8 +12,8 @@ export async function buildSearchIndex(context, { descriptions, projection }) {
   await runManifestTransaction(context, (transactionContext) =>
     updateManifest(transactionContext, { pendingRefit }),
   );
-  for (let offset = 0; offset < descriptions.length; offset += DESCRIPTIONS_PER_TRANSACTION) {
-    await saveDescriptions(context, descriptions.slice(offset, offset + DESCRIPTIONS_PER_TRANSACTION));
+  for (const batch of splitIntoChunks(descriptions, DESCRIPTIONS_PER_TRANSACTION)) {
+    await saveDescriptions(context, batch);
   }
   await publishGeneration(context, pendingRefit.id, projection);
 }

@@ -1,5 +1,6 @@
 import { HttpsError } from 'firebase-functions/https';
-import { BYTES_PER_MEGABYTE, MAX_FILE_SIZE_BYTES } from '../../domain/limits.js';
+import { formatFileSize } from '../../domain/formatting.js';
+import { MAX_FILE_SIZE_BYTES } from '../../domain/limits.js';
 import { detectAttachmentType } from './detectAttachmentType.js';
 
 /** Returns { bytes, contentType } for a request body of an allowed size and type, and throws otherwise. */
@@ -13,13 +14,13 @@ export async function parseAttachmentFile(bytes) {
     throw new HttpsError(
       'invalid-argument',
       `sizeBytes ${bytes.length} exceeds MAX_FILE_SIZE_BYTES ${MAX_FILE_SIZE_BYTES}`,
-      { userMessage: `This file is too large. The limit is ${MAX_FILE_SIZE_BYTES / BYTES_PER_MEGABYTE} MB.` },
+      { userMessage: `This file is too large. The limit is ${formatFileSize(MAX_FILE_SIZE_BYTES)}.` },
     );
   }
   const contentType = await detectAttachmentType(bytes);
   if (!contentType) {
     throw new HttpsError('invalid-argument', 'The request body is not a PDF, DOCX, XLSX, JPEG or PNG file', {
-      userMessage: "This file can't be attached. Choose a PDF, DOCX, XLSX or image.",
+      userMessage: 'This file can’t be attached. Choose a PDF, DOCX, XLSX or image.',
     });
   }
   return { bytes, contentType };

@@ -41,11 +41,11 @@ const settingsSchema = object({
   taxRatePct: textSchema.matches(PERCENTAGE_PATTERN).nullable(),
   defaultValidityDays: number().required().integer().min(1).max(MAX_VALIDITY_DAY_COUNT),
   areaUnit: string().required().oneOf(Object.keys(AREA_UNIT_LABELS)),
-  locale: textSchema.test(buildFieldTest('locale', isSupportedLocale, "This number format isn't known.")),
-  timeZone: textSchema.test(buildFieldTest('time-zone', isNamedTimeZone, "This time zone isn't known.")),
+  locale: textSchema.test(buildFieldTest('locale', isSupportedLocale, 'This number format isn’t known.')),
+  timeZone: textSchema.test(buildFieldTest('time-zone', isNamedTimeZone, 'This time zone isn’t known.')),
   phoneCountry: textSchema
     .nullable()
-    .test(buildFieldTest('country', (country) => isSupportedCountry(country), "This country isn't known.")),
+    .test(buildFieldTest('country', (country) => isSupportedCountry(country), 'This country isn’t known.')),
   regions: nameListSchema,
   channels: nameListSchema,
   leadSources: nameListSchema,

@@ -3,6 +3,7 @@ import { buildSlideImagePath } from '../../domain/mediaPaths.js';
 import { loadImage } from '../documents/loadDocumentImages.js';
 import { readImageSize } from '../media/images.js';
 import { createSlideImage } from '../products/createSlideImage.js';
+import { putJpeg } from '../products/productImages.js';
 
 async function parseImage(bytes, format) {
   return bytes && { bytes, format, ...(await readImageSize(bytes)) };
@@ -12,7 +13,7 @@ async function restoreSlideImage(mediaStore, imageUrl) {
   const galleryImage = await loadImage(mediaStore, imageUrl);
   if (!galleryImage) return null;
   const bytes = await createSlideImage(galleryImage);
-  await mediaStore.put({ bytes, contentType: 'image/jpeg' }, buildSlideImagePath(imageUrl));
+  await putJpeg(mediaStore, { bytes, url: buildSlideImagePath(imageUrl) });
   return bytes;
 }
 

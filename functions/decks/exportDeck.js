@@ -8,9 +8,13 @@ async function exportDeck(context, deckId, extension, renderDeck) {
   const content = await loadDeckContent(context, deckId);
   const bytes = await renderDeck(content);
   if (bytes.length > MAX_FILE_SIZE_BYTES) {
-    throw new HttpsError('failed-precondition', `sizeBytes ${bytes.length} exceeds MAX_FILE_SIZE_BYTES`, {
-      userMessage: 'This deck is too large to export. Shorten its notes or split it in two.',
-    });
+    throw new HttpsError(
+      'failed-precondition',
+      `sizeBytes ${bytes.length} exceeds MAX_FILE_SIZE_BYTES ${MAX_FILE_SIZE_BYTES}`,
+      {
+        userMessage: 'This deck is too large to export. Shorten its notes or split it in two.',
+      },
+    );
   }
   // The file belongs to the caller, because a super admin's export may show prices that the owner cannot read.
   const mediaPath = buildDeckExportPath(context.caller.id, deckId, extension);

@@ -5,11 +5,13 @@ import { MAX_NOTE_LENGTH } from '../../domain/limits.js';
 import { isPriceListValid } from '../../domain/priceLists.js';
 import { isSuperAdmin } from '../../domain/roles.js';
 import { loadCompanySettings } from '../company/loadCompanySettings.js';
-import { readRecord, readRecords } from '../readRecords.js';
+import { readRecord, readRecords, readRequiredRecord } from '../readRecords.js';
+import { requireOwnerOrSuperAdmin } from '../requests/requireOwner.js';
 import { idSchema } from '../requests/schemas.js';
 import { loadLogo, loadSlideImage } from './deckImages.js';
 
-const INVALID_ITEM_MESSAGE = "A product in this deck can't be read. Remove it and try again.";
+const MISSING_DECK_MESSAGE = 'This deck wasn’t found. Save it and try again.';
+const INVALID_ITEM_MESSAGE = 'A product in this deck can’t be read. Remove it and try again.';
 
 // Security rules cannot iterate, so they limit only the number of items.
 const itemsSchema = array(
@@ -21,18 +23,8 @@ const itemsSchema = array(
 ).strict();
 
 async function loadDeck(context, deckId) {
-  const { caller } = context;
-  const deck = await readRecord(context, 'Deck', deckId);
-  if (!deck) {
-    throw new HttpsError('not-found', `Deck ${deckId} does not exist`, {
-      userMessage: "This deck wasn't found. Save it and try again.",
-    });
-  }
-  if (deck.ownerId !== caller.id && !isSuperAdmin(caller)) {
-    throw new HttpsError('permission-denied', `User ${caller.id} does not own Deck ${deckId}`, {
-      userMessage: 'This deck belongs to someone else.',
-    });
-  }
+  const deck = await readRequiredRecord(context, 'Deck', deckId, MISSING_DECK_MESSAGE);
+  requireOwnerOrSuperAdmin(context.caller, 'Deck', deck);
   return deck;
 }
 
@@ -46,14 +38,14 @@ async function loadPriceList(context, priceListId, timeZone) {
   assertPrecondition(
     isSuperAdmin(caller) || caller.priceListIds.includes(priceListId),
     `PriceList ${priceListId} is not assigned to User ${caller.id}`,
-    "This deck's price list isn't assigned to you. Choose another or turn prices off.",
+    'This deck’s price list isn’t assigned to you. Choose another or turn prices off.',
   );
   const priceList = await readRecord(context, 'PriceList', priceListId);
   const currentDate = getCalendarDate(Date.now(), timeZone);
   assertPrecondition(
     priceList && isPriceListValid(priceList, currentDate),
     `PriceList ${priceListId} is missing or not valid on ${currentDate}`,
-    "This deck's price list isn't valid today. Choose another or turn prices off.",
+    'This deck’s price list isn’t valid today. Choose another or turn prices off.',
   );
   return priceList;
 }

@@ -1,11 +1,11 @@
 import { getCalendarDate } from '../../domain/calendarDates.js';
 import { loadCompanySettings } from '../company/loadCompanySettings.js';
 import { readRecords } from '../readRecords.js';
-import { idSchema } from '../requests/schemas.js';
+import { isDocumentId } from '../requests/schemas.js';
 
 /** Omits malformed IDs and missing documents, because the rules cannot validate the items of lineIds. */
 async function readRecordsById(context, collectionName, ids, fieldMask) {
-  const validIds = [...new Set(ids)].filter((id) => idSchema.isValidSync(id, { strict: true }));
+  const validIds = [...new Set(ids)].filter(isDocumentId);
   const records = await readRecords(context, collectionName, validIds, { fieldMask });
   return new Map(records.filter(Boolean).map((record) => [record.id, record]));
 }

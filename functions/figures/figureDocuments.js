@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
 import { getFinancialPeriod } from '../../domain/financialYear.js';
+import { groupItems } from '../groupBy.js';
 import { readRecord } from '../readRecords.js';
-import { addEntries, groupItems } from './figureRows.js';
+import { addEntries } from './figureRows.js';
 
 // A document sustains about one write a second. Changing SHARD_COUNT requires a rebuild.
 const SHARD_COUNT = 4;

@@ -1,6 +1,7 @@
 // An entry is what one order or sent quote adds to the figures:
 // { date, currency, region, channel, executiveId, revenue, orders, quotes, brands: [{ brand, revenue }] }.
 import { sumDecimals } from '../../domain/decimal.js';
+import { groupItems } from '../groupBy.js';
 
 /** Storing these groupings, and not every combination of dimensions, keeps a document to a few hundred rows. */
 const DIMENSIONS_BY_GROUPING = {
@@ -11,17 +12,6 @@ const DIMENSIONS_BY_GROUPING = {
   channelBrands: ['channel', 'brand'],
   executives: ['executiveId'],
 };
-
-/** Returns an array of the items for each distinct getKey(item). */
-export function groupItems(items, getKey) {
-  const itemsByKey = new Map();
-  for (const item of items) {
-    const key = getKey(item);
-    if (!itemsByKey.has(key)) itemsByKey.set(key, []);
-    itemsByKey.get(key).push(item);
-  }
-  return [...itemsByKey.values()];
-}
 
 export function sumTotals(rows) {
   return {

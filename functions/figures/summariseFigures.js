@@ -1,5 +1,6 @@
 import { sumDecimals } from '../../domain/decimal.js';
-import { groupItems, sumTotals } from './figureRows.js';
+import { groupItems } from '../groupBy.js';
+import { sumTotals } from './figureRows.js';
 
 const QUARTERS = [1, 2, 3, 4];
 

@@ -2,23 +2,24 @@ import { createHash } from 'node:crypto';
 import { generateId } from '../../domain/ids.js';
 import { savePriceList } from '../priceLists/savePriceList.js';
 import { assertShardSizes } from '../products/catalogueShards.js';
+import { getCodeKey } from '../products/getCodeKey.js';
 import { saveProducts } from '../products/saveProduct.js';
 import { createImportError } from './importErrors.js';
 import { findProductLimitError, loadImportTarget } from './loadImportTarget.js';
-import { findChangedFields, findMissingFields, getCodeKey } from './importFields.js';
+import { findChangedFields, findMissingFields } from './importFields.js';
 
 const ID_LENGTH = 20;
 const NEW_PRODUCT_DEFAULTS = { finish: '', colour: '', thumbnailUrl: null, active: true };
 
 function validateBatch(products, storedProducts) {
   if (new Set(products.map(({ code }) => getCodeKey(code))).size < products.length) {
-    throw createImportError('products repeats a code', 'A code appears twice. Choose the file again.');
+    throw createImportError('products has a duplicate code', 'A code appears twice. Choose the file again.');
   }
   const newProducts = products.filter(({ code }) => !storedProducts.has(getCodeKey(code)));
   const incompleteProduct = newProducts.find((product) => findMissingFields(product).length > 0);
   if (incompleteProduct) {
     throw createImportError(
-      `New product ${incompleteProduct.code} lacks ${findMissingFields(incompleteProduct).join(', ')}`,
+      `New product ${incompleteProduct.code} is missing ${findMissingFields(incompleteProduct).join(', ')}`,
       `Code “${incompleteProduct.code}” isn’t in the catalogue. Choose the file again to see what changed.`,
     );
   }
@@ -27,7 +28,7 @@ function validateBatch(products, storedProducts) {
 }
 
 /**
- * The ID follows from the code, so a retry that overlaps the first attempt writes the same document. A product
+ * The ID is a hash of the code, so a retry that overlaps the first attempt writes the same document. A product
  * whose code was edited keeps its ID, which is then unavailable.
  */
 function createProductId(code, storedIds) {

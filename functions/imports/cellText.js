@@ -12,6 +12,6 @@ export function getCellText(cell) {
     .trim();
 }
 
-export function getFilledTexts(cells) {
+export function getNonEmptyTexts(cells) {
   return cells.map(getCellText).filter(Boolean);
 }

@@ -1,4 +1,4 @@
-import { getCellText, getFilledTexts } from './cellText.js';
+import { getCellText, getNonEmptyTexts } from './cellText.js';
 import { extractUnit } from './units.js';
 
 export const HEADER_SEARCH_ROW_COUNT = 50;
@@ -59,7 +59,7 @@ export function findHeaderRow(rows) {
   const candidates = rows.slice(0, HEADER_SEARCH_ROW_COUNT).map((cells, headerIndex) => ({
     headerIndex,
     fieldCount: countHeaderFields(cells),
-    cellCount: getFilledTexts(cells).length,
+    cellCount: getNonEmptyTexts(cells).length,
   }));
   return candidates.sort(compareHeaderRows)[0] ?? { headerIndex: 0, fieldCount: 0, cellCount: 0 };
 }

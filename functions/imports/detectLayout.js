@@ -40,7 +40,7 @@ function findMappingError(columnMapping, headers) {
   return `The column “${headers[repeatedIndex]}” is chosen twice. Choose it for one detail only.`;
 }
 
-/** A column's own cells decide. One with no evidence follows the others, and a conflict gives null. */
+/** Returns the separator by field. An ambiguous column uses the sheet's, and conflicting cells give null. */
 function detectDecimalSeparators(records, columnMapping) {
   const columnSeparators = NUMBER_FIELDS.map((field) => {
     const distinctCells = new Set(records.map(({ cells }) => cells[columnMapping[field]]));
@@ -55,11 +55,11 @@ function detectDecimalSeparators(records, columnMapping) {
   );
 }
 
-/** Returns how to read the table's rows. The admin's choices replace what the headers say. */
-export function detectLayout(table, choices) {
+/** Returns the layout for parseRow. overrides.columnMapping and priceBasis replace the detected values. */
+export function detectLayout(table, overrides) {
   const { headers, records, hasPaddedNumbers } = table;
   const columns = describeColumns(table);
-  const { columnMapping, warnings = [] } = choices.columnMapping ? choices : detectMapping(headers);
+  const { columnMapping, warnings = [] } = overrides.columnMapping ? overrides : detectMapping(headers);
   const findHeaderUnit = (field) => extractUnit(field, headers[columnMapping[field]] ?? '').unit;
   const samplePriceUnit = extractUnit('price', columns[columnMapping.price]?.sample ?? '').unit;
 
@@ -70,7 +70,7 @@ export function detectLayout(table, choices) {
     mappingError: findMappingError(columnMapping, headers),
     warnings,
     hasPaddedNumbers,
-    priceBasis: choices.priceBasis ?? findHeaderUnit('price') ?? samplePriceUnit ?? 'box',
+    priceBasis: overrides.priceBasis ?? findHeaderUnit('price') ?? samplePriceUnit ?? 'box',
     sizeUnit: findHeaderUnit('size'),
     coverageUnit: findHeaderUnit('boxCoverage'),
     decimalSeparators: detectDecimalSeparators(records, columnMapping),

@@ -21,10 +21,6 @@ export const MAX_VALUES = {
   price: 10 ** MAX_PRICE_DIGIT_COUNT - 1,
 };
 
-export function getCodeKey(code) {
-  return code.toLowerCase();
-}
-
 /** Returns the keys of the IMPORT_FIELDS that product needs before it can be created. */
 export function findMissingFields(product) {
   return Object.entries(IMPORT_FIELDS)

@@ -1,23 +1,16 @@
-import { HttpsError } from 'firebase-functions/https';
 import { formatNumber } from '../../domain/formatting.js';
 import { MAX_PRODUCT_COUNT } from '../../domain/limits.js';
 import { readCatalogueProducts } from '../products/catalogueShards.js';
-import { readRecord } from '../readRecords.js';
-import { getCodeKey } from './importFields.js';
+import { getCodeKey } from '../products/getCodeKey.js';
+import { readRequiredRecord } from '../readRecords.js';
 
-async function loadPriceList(context, priceListId) {
-  const priceList = await readRecord(context, 'PriceList', priceListId);
-  if (priceList) return priceList;
-  throw new HttpsError('not-found', `PriceList ${priceListId} does not exist`, {
-    userMessage: 'This price list no longer exists. Choose another.',
-  });
-}
+const MISSING_PRICE_LIST_MESSAGE = 'This price list no longer exists. Choose another.';
 
 /** Returns the catalogue by code key, and the price list (null where priceListId is). */
 export async function loadImportTarget(context, priceListId) {
   const [products, priceList] = await Promise.all([
     readCatalogueProducts(context),
-    priceListId && loadPriceList(context, priceListId),
+    priceListId && readRequiredRecord(context, 'PriceList', priceListId, MISSING_PRICE_LIST_MESSAGE),
   ]);
   return {
     storedProducts: new Map(products.map((product) => [getCodeKey(product.code), product])),

@@ -18,39 +18,39 @@ export function createCellError(field, cell, explanation) {
 }
 
 /** Returns the cell's unit, and a { separator, value } for each decimal separator under which it is a number. */
-function listReadings(field, cell) {
+function listNumberCandidates(field, cell) {
   const text = getCellText(cell).normalize('NFKC');
   if (typeof cell === 'number' || EXPONENT_PATTERN.test(text)) {
-    return { unit: null, readings: [{ separator: null, value: text.replace(',', '.') }] };
+    return { unit: null, candidates: [{ separator: null, value: text.replace(',', '.') }] };
   }
   const { unit, remainingText } = extractUnit(field, text);
   const amountText = remainingText.replace(SUFFIX_PATTERN, '');
   const numberText = field === 'price' ? amountText.replace(CURRENCY_PATTERN, '') : amountText;
-  const readings = ['.', ',']
+  const candidates = ['.', ',']
     .map((separator) => ({ separator, value: parseDecimalWithSeparator(numberText, separator) }))
     .filter(({ value }) => value !== null);
-  return { unit, readings };
+  return { unit, candidates };
 }
 
 /** Returns the distinct decimal separators that the unambiguous cells of a column use. */
 export function findDecimalSeparators(field, cells) {
   const separators = cells
     .filter((cell) => typeof cell === 'string' && cell.length <= MAX_NAME_LENGTH)
-    .map((cell) => listReadings(field, cell).readings)
-    .filter((readings) => readings.length === 1)
+    .map((cell) => listNumberCandidates(field, cell).candidates)
+    .filter((candidates) => candidates.length === 1)
     .map(([{ separator }]) => separator);
   return [...new Set(separators)].filter(Boolean);
 }
 
 /** Returns { value, unit }. decimalSeparator (or null) decides a spelling such as "1,480". */
 export function parseNumberCell(field, cell, decimalSeparator) {
-  const { unit, readings } = listReadings(field, cell);
-  if (readings.length === 0) throw createCellError(field, cell, 'isn’t a number. Enter it in digits.');
-  const values = [...new Set(readings.map(({ value }) => value))];
+  const { unit, candidates } = listNumberCandidates(field, cell);
+  if (candidates.length === 0) throw createCellError(field, cell, 'isn’t a number. Enter it in digits.');
+  const values = [...new Set(candidates.map(({ value }) => value))];
   if (values.length === 1) return { unit, value: new Decimal(values[0]) };
 
-  const reading = readings.find(({ separator }) => separator === decimalSeparator);
-  if (reading) return { unit, value: new Decimal(reading.value) };
+  const candidate = candidates.find(({ separator }) => separator === decimalSeparator);
+  if (candidate) return { unit, value: new Decimal(candidate.value) };
   throw createCellError(
     field,
     cell,

@@ -1,7 +1,7 @@
 import { convertAreaToM2 } from '../../domain/area.js';
 import { Decimal } from '../../domain/decimal.js';
 import { MAX_NAME_LENGTH } from '../../domain/limits.js';
-import { getCellText, getFilledTexts } from './cellText.js';
+import { getCellText, getNonEmptyTexts } from './cellText.js';
 import { RowError } from './importErrors.js';
 import { assertInRange, createCellError, parseNumberCell } from './numberCells.js';
 import { getFieldLabel } from './importFields.js';
@@ -11,12 +11,12 @@ const TEXT_FIELDS = ['name', 'brand', 'finish', 'colour'];
 const COVERAGE_DECIMAL_PLACES = 4;
 // Nominal sizes differ from real ones by a few percent, and units by a factor of 6 or more in area.
 const UNIT_MATCH_TOLERANCE = 0.1;
-const DAMAGED_CODE_PATTERN = /^\d([.,]\d+)?E\+\d+$/i;
+const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?E\+\d+$/i;
 const FORMULA_ERROR_PATTERN = /^#(N\/A|NAME\?|(REF|VALUE|NUM|NULL|DIV\/0)!)$/;
 
-/** Returns the row's filled cells by field. */
+/** Returns the row's non-empty cells by field. */
 function selectCells(cells, { columnMapping, columnCount }) {
-  const [extraText] = getFilledTexts(cells.slice(columnCount));
+  const [extraText] = getNonEmptyTexts(cells.slice(columnCount));
   if (extraText) {
     throw new RowError(
       `“${extraText}” is past the last heading. Put quotes around values that hold a comma.`,
@@ -46,7 +46,7 @@ function parseCode(cell, { hasPaddedNumbers }) {
   // Exporters write ="00417" or '00417 so that a spreadsheet keeps the zeros.
   const code = getCellText(getCellText(cell).replace(/^="(.*)"$|^'(\d+)$/, '$1$2'));
   if (!code) throw new RowError(`${getFieldLabel('code')} is empty. Enter one, or delete the row.`);
-  if (DAMAGED_CODE_PATTERN.test(code)) {
+  if (SCIENTIFIC_NOTATION_PATTERN.test(code)) {
     throw createCellError('code', cell, 'was shortened by the spreadsheet. Format it as text and retype it.');
   }
   if (typeof cell === 'number' && hasPaddedNumbers) {
@@ -67,28 +67,28 @@ function parsePieceCount(cell, { decimalSeparators }) {
 }
 
 /** Returns the exact areas in m² that the cell can mean: two where nothing names its unit. */
-function listCoverageReadings(cell, { decimalSeparators, coverageUnit }) {
+function listCoverageCandidates(cell, { decimalSeparators, coverageUnit }) {
   const { value, unit } = parseNumberCell('boxCoverage', cell, decimalSeparators.boxCoverage);
   const namedUnit = unit ?? coverageUnit;
   return (namedUnit ? [namedUnit] : ['m2', 'sqft']).map((areaUnit) => convertAreaToM2(value, areaUnit));
 }
 
-/** Size, pieces and coverage are parsed together, because each confirms a unit that another leaves out. */
+/** Size, pieces and coverage are parsed together, because each can determine a unit that another omits. */
 function parsePacking({ size, piecesPerBox, boxCoverage }, layout) {
   const packing = {};
   if (piecesPerBox !== undefined) packing.piecesPerBox = parsePieceCount(piecesPerBox, layout);
-  const coverageReadings = boxCoverage === undefined ? [] : listCoverageReadings(boxCoverage, layout);
+  const coverageCandidates = boxCoverage === undefined ? [] : listCoverageCandidates(boxCoverage, layout);
 
   function findMatchingCoverage(sizeMm) {
     if (!sizeMm || !packing.piecesPerBox) return undefined;
     const tileAreaM2 = calculateTileAreaM2(sizeMm, packing.piecesPerBox).toNumber();
-    return coverageReadings.find((areaM2) => Math.abs(areaM2 / tileAreaM2 - 1) <= UNIT_MATCH_TOLERANCE);
+    return coverageCandidates.find((areaM2) => Math.abs(areaM2 / tileAreaM2 - 1) <= UNIT_MATCH_TOLERANCE);
   }
 
   if (size !== undefined) packing.sizeMm = parseSizeCell(size, layout.sizeUnit, findMatchingCoverage);
   if (boxCoverage === undefined) return { packing };
 
-  const exactCoverageM2 = findMatchingCoverage(packing.sizeMm) ?? coverageReadings[0];
+  const exactCoverageM2 = findMatchingCoverage(packing.sizeMm) ?? coverageCandidates[0];
   packing.boxCoverageM2 = new Decimal(exactCoverageM2).toDecimalPlaces(COVERAGE_DECIMAL_PLACES).toFixed();
   assertInRange('boxCoverage', boxCoverage, packing.boxCoverageM2);
   return { packing, exactCoverageM2 };

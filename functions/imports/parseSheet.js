@@ -1,11 +1,12 @@
 import { convertAreaToM2 } from '../../domain/area.js';
 import { formatCount, formatTileSize } from '../../domain/formatting.js';
-import { getFilledTexts } from './cellText.js';
+import { getCodeKey } from '../products/getCodeKey.js';
+import { getNonEmptyTexts } from './cellText.js';
 import { detectLayout } from './detectLayout.js';
 import { RowError } from './importErrors.js';
 import { assertInRange, createCellError } from './numberCells.js';
 import { parseRow } from './parseRow.js';
-import { findMissingFields, getCodeKey, getFieldLabel } from './importFields.js';
+import { findMissingFields, getFieldLabel } from './importFields.js';
 import { readTable } from './readTable.js';
 import { calculateTileAreaM2 } from './sizeCells.js';
 
@@ -61,7 +62,7 @@ function parseRecords(records, layout, storedProducts) {
   const errors = [];
   const warnings = [];
   for (const { row, cells } of records) {
-    const texts = getFilledTexts(cells);
+    const texts = getNonEmptyTexts(cells);
     if (texts.length === 1) {
       warnings.push({ row, message: `Skipped, because the row holds only “${texts[0]}”.` });
       continue;

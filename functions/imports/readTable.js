@@ -1,6 +1,6 @@
 import { formatFileSize, formatNumber } from '../../domain/formatting.js';
 import { MAX_IMPORT_SIZE_BYTES, MAX_PRODUCT_COUNT } from '../../domain/limits.js';
-import { getCellText, getFilledTexts } from './cellText.js';
+import { getCellText, getNonEmptyTexts } from './cellText.js';
 import { findHeaderRow } from './columns.js';
 import { createImportError } from './importErrors.js';
 import { readCsv } from './readCsv.js';
@@ -10,7 +10,7 @@ const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
 const TOTAL_LABEL_PATTERN = /^(grand|sub)?[ -]?totals?\W*$/i;
 
 function isDataRow(cells, headers) {
-  const [firstText] = getFilledTexts(cells);
+  const [firstText] = getNonEmptyTexts(cells);
   const isRepeatedHeader = headers.every((header, index) => header === getCellText(cells[index]));
   return firstText !== undefined && !TOTAL_LABEL_PATTERN.test(firstText) && !isRepeatedHeader;
 }
@@ -24,7 +24,7 @@ function assertRowCount(fileName, rowCount) {
   }
   if (rowCount > MAX_PRODUCT_COUNT) {
     throw createImportError(
-      `rowCount ${rowCount} exceeds MAX_PRODUCT_COUNT`,
+      `rowCount ${rowCount} exceeds MAX_PRODUCT_COUNT ${MAX_PRODUCT_COUNT}`,
       `This file has ${formatNumber(rowCount, 'en')} rows. The limit is ${formatNumber(MAX_PRODUCT_COUNT, 'en')}.`,
     );
   }
@@ -34,7 +34,7 @@ function assertRowCount(fileName, rowCount) {
 export async function readTable({ fileName, bytes }) {
   if (bytes.length > MAX_IMPORT_SIZE_BYTES) {
     throw createImportError(
-      `bytes.length ${bytes.length} exceeds MAX_IMPORT_SIZE_BYTES`,
+      `bytes.length ${bytes.length} exceeds MAX_IMPORT_SIZE_BYTES ${MAX_IMPORT_SIZE_BYTES}`,
       `This file is ${formatFileSize(bytes.length)}. The limit is ${formatFileSize(MAX_IMPORT_SIZE_BYTES)}.`,
     );
   }

@@ -7,8 +7,8 @@ import { createImportError } from './importErrors.js';
 const MAX_EXPANDED_SIZE_BYTES = 64 * BYTES_PER_MEGABYTE;
 // Deflate expands about 1,000 times at most, so one chunk passes the limit by 16 MB or less.
 const CHUNK_SIZE_BYTES = 16 * 1024;
-// The reader allocates every cell up to the last filled one. Matches one past column ZZ or row 99,999.
-const DISTANT_CELL_PATTERN = /\br="([A-Z]{3,}\d+|[A-Z]+\d{6,})"[^<>/]*>/;
+// The reader allocates every cell up to the last non-empty one. Matches one past column ZZ or row 99,999.
+const OUT_OF_RANGE_CELL_PATTERN = /\br="([A-Z]{3,}\d+|[A-Z]+\d{6,})"[^<>/]*>/;
 const PADDED_FORMAT_PATTERN = /formatCode="0{2,}"/;
 
 /** Returns the archive's text, or null past MAX_EXPANDED_SIZE_BYTES. Declared sizes can be wrong, so it counts. */
@@ -35,7 +35,7 @@ function expandArchive(bytes) {
 /** Returns null for a workbook that is too large to hold in memory. */
 async function readWorkbook(bytes) {
   const archiveText = expandArchive(bytes);
-  if (archiveText === null || DISTANT_CELL_PATTERN.test(archiveText)) return null;
+  if (archiveText === null || OUT_OF_RANGE_CELL_PATTERN.test(archiveText)) return null;
   const sheets = await readExcelFile(bytes);
   return {
     tables: sheets.map(({ sheet, data }) => ({ name: sheet, rows: data })),
@@ -53,7 +53,7 @@ export async function readXlsx(bytes) {
   });
   if (workbook === null) {
     throw createImportError(
-      'The workbook exceeds MAX_EXPANDED_SIZE_BYTES or matches DISTANT_CELL_PATTERN',
+      'The workbook exceeds MAX_EXPANDED_SIZE_BYTES or matches OUT_OF_RANGE_CELL_PATTERN',
       'This workbook is too large once opened. Copy only the product rows and columns into a new one.',
     );
   }

@@ -15,7 +15,7 @@ export async function convertImage(bytes, configurePipeline) {
     return await configurePipeline(image).toBuffer();
   } catch (error) {
     throw new HttpsError('invalid-argument', `Image conversion failed: ${error.message}`, {
-      userMessage: `This image can't be used. Choose a JPEG, PNG or WebP of up to ${MAX_IMAGE_PIXEL_COUNT / 1e6} megapixels.`,
+      userMessage: `This image can’t be used. Choose a JPEG, PNG or WebP of up to ${MAX_IMAGE_PIXEL_COUNT / 1e6} megapixels.`,
     });
   }
 }

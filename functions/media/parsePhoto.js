@@ -1,5 +1,6 @@
 import { HttpsError } from 'firebase-functions/https';
-import { BYTES_PER_MEGABYTE, MAX_FILE_SIZE_BYTES } from '../../domain/limits.js';
+import { formatFileSize } from '../../domain/formatting.js';
+import { MAX_FILE_SIZE_BYTES } from '../../domain/limits.js';
 import { detectFileType } from './detectFileType.js';
 import { convertImage } from './images.js';
 
@@ -10,7 +11,7 @@ export async function parsePhoto(imageBase64, maxSizeBytes = MAX_FILE_SIZE_BYTES
   const sizeBytes = Buffer.byteLength(imageBase64, 'base64');
   if (sizeBytes > maxSizeBytes) {
     throw new HttpsError('invalid-argument', `sizeBytes ${sizeBytes} exceeds maxSizeBytes ${maxSizeBytes}`, {
-      userMessage: `This photo is too large. The limit is ${maxSizeBytes / BYTES_PER_MEGABYTE} MB.`,
+      userMessage: `This photo is too large. The limit is ${formatFileSize(maxSizeBytes)}.`,
     });
   }
 
@@ -18,7 +19,7 @@ export async function parsePhoto(imageBase64, maxSizeBytes = MAX_FILE_SIZE_BYTES
   const contentType = (await detectFileType(bytes))?.mime;
   if (!PHOTO_CONTENT_TYPES.includes(contentType)) {
     throw new HttpsError('invalid-argument', `contentType ${contentType} is not in PHOTO_CONTENT_TYPES`, {
-      userMessage: "This file isn't a photo. Choose a JPEG, PNG or WebP.",
+      userMessage: 'This file isn’t a photo. Choose a JPEG, PNG or WebP.',
     });
   }
   await convertImage(bytes, (image) => image.resize(8, 8, { fit: 'fill' }).raw());

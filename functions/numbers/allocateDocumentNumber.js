@@ -1,7 +1,7 @@
 import { getCalendarDate } from '../../domain/calendarDates.js';
 import { formatDocumentNumber, getFinancialPeriod } from '../../domain/financialYear.js';
 
-/** Transactions contend for one counter, so the default of 5 attempts can run out in a burst. */
+/** Transactions contend for one counter, so the default of 5 attempts can be exhausted under load. */
 export const COUNTER_TRANSACTION_OPTIONS = { maxAttempts: 10 };
 
 /**

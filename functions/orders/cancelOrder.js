@@ -2,15 +2,16 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { warn as logWarning } from 'firebase-functions/logger';
 import { calculateUpdatedFigures, writeFigures } from '../figures/figureDocuments.js';
 import { buildCancellationEntry } from '../figures/figureEntries.js';
-import { loadQuote } from '../quotes/quoteAccess.js';
-import { loadOrder, requireOrderOwner } from './orderAccess.js';
+import { loadQuote } from '../quotes/loadQuote.js';
+import { requireOwner } from '../requests/requireOwner.js';
+import { loadOrder } from './loadOrder.js';
 
 /** Cancels the order at instant (a Date). An order that is already cancelled is left unchanged. */
 export async function recordCancellation({ firestore, mediaStore, caller }, { orderId, reason, instant }) {
   const obsoleteUrl = await firestore.runTransaction(async (transaction) => {
     const context = { firestore, transaction };
     const order = await loadOrder(context, orderId);
-    requireOrderOwner(caller, order);
+    requireOwner(caller, 'Order', order);
     if (order.status === 'cancelled') return null;
 
     const quote = await loadQuote(context, order.quoteId);

@@ -7,9 +7,10 @@ import { calculateUpdatedFigures, writeFigures } from '../figures/figureDocument
 import { buildOrderEntry } from '../figures/figureEntries.js';
 import { allocateDocumentNumber, COUNTER_TRANSACTION_OPTIONS } from '../numbers/allocateDocumentNumber.js';
 import { assignQuoteNumber } from '../quotes/assignQuoteNumber.js';
-import { loadQuote, requireQuoteOwner } from '../quotes/quoteAccess.js';
+import { loadQuote } from '../quotes/loadQuote.js';
 import { verifyQuote } from '../quotes/verifyQuote.js';
 import { readRecord } from '../readRecords.js';
+import { requireOwner } from '../requests/requireOwner.js';
 import { buildOrderDocument } from './buildOrderDocument.js';
 import { ensureOrderPdf } from './exportOrderPdf.js';
 
@@ -19,15 +20,15 @@ function requireApprovedQuote(quote, currentDate) {
   throw new HttpsError('failed-precondition', `Quote ${quote.id} has status ${status}, expected approved`, {
     userMessage:
       status === 'expired'
-        ? 'This quotation has expired. Revise it to quote current prices.'
-        : 'Only an approved quotation can be converted to an order.',
+        ? 'This quote has expired. Revise it to use current prices.'
+        : 'Only an approved quote can be converted to an order.',
   });
 }
 
 function requireNoConfirmedOrder({ id, confirmedOrderId }) {
   if (!confirmedOrderId) return;
   throw new HttpsError('failed-precondition', `Root Quote ${id} has confirmedOrderId ${confirmedOrderId}`, {
-    userMessage: 'Another version of this quotation already has an order. Cancel that order first.',
+    userMessage: 'Another version of this quote already has an order. Cancel that order first.',
   });
 }
 
@@ -38,7 +39,7 @@ async function writeOrder(context, { quoteId, instant, timeZone }) {
   requireApprovedQuote(quote, getCalendarDate(instant, timeZone));
 
   const rootQuote = quote.rootQuoteId ? await loadQuote(context, quote.rootQuoteId) : quote;
-  requireQuoteOwner(caller, rootQuote);
+  requireOwner(caller, 'Quote', rootQuote);
   requireNoConfirmedOrder(rootQuote);
   const { lines } = await verifyQuote(context, quote);
   const lead = await readRecord(context, 'Lead', quote.leadId);
@@ -68,7 +69,7 @@ export async function confirmOrder(context, { quoteId, instant }) {
     loadQuote(context, quoteId),
     loadCompanySettings(context),
   ]);
-  requireQuoteOwner(context.caller, quote);
+  requireOwner(context.caller, 'Quote', quote);
   if (!quote.number) await assignQuoteNumber(context, { quoteId });
 
   return context.firestore.runTransaction(

@@ -1,11 +1,11 @@
 import { warn as logWarning } from 'firebase-functions/logger';
-import { buildOrderPdfPath } from '../../domain/mediaPaths.js';
-import { isSuperAdmin } from '../../domain/roles.js';
-import { loadCompanySettings } from '../company/loadCompanySettings.js';
 import { buildFileName } from '../../domain/fileNames.js';
+import { buildOrderPdfPath } from '../../domain/mediaPaths.js';
+import { loadCompanySettings } from '../company/loadCompanySettings.js';
 import { loadDocumentImages } from '../documents/loadDocumentImages.js';
 import { readRecord } from '../readRecords.js';
-import { loadOrder, requireOrderOwner } from './orderAccess.js';
+import { requireOwnerOrSuperAdmin } from '../requests/requireOwner.js';
+import { loadOrder } from './loadOrder.js';
 
 async function storeOrderPdf(context, order) {
   const { mediaStore } = context;
@@ -46,7 +46,7 @@ export async function ensureOrderPdf(context, orderId) {
 
 export async function exportOrderPdf(context, { orderId }) {
   const order = await loadOrder(context, orderId);
-  if (!isSuperAdmin(context.caller)) requireOrderOwner(context.caller, order);
+  requireOwnerOrSuperAdmin(context.caller, 'Order', order);
   const prefix = order.status === 'cancelled' ? `${order.number} Cancelled` : order.number;
   return {
     url: await ensureOrderPdf(context, orderId),

@@ -38,12 +38,12 @@ export const PRICE_LIST_FIELDS = {
   currency: string()
     .required()
     .test(
-      buildFieldTest('currency', isCurrencyCode, "This currency isn't known. Use a code like INR or USD."),
+      buildFieldTest('currency', isCurrencyCode, 'This currency isn’t known. Use a code like INR or USD.'),
     ),
   validFrom: dateSchema,
   validTo: dateSchema
     .nullable()
-    .test(buildFieldTest('date-order', isOnOrAfterStart, "The end date can't be before the start date.")),
+    .test(buildFieldTest('date-order', isOnOrAfterStart, 'The end date can’t be before the start date.')),
   priceChanges: object()
     .required()
     .test(

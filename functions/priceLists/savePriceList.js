@@ -1,4 +1,5 @@
 import { HttpsError } from 'firebase-functions/https';
+import { formatNumber } from '../../domain/formatting.js';
 import { MAX_PRODUCT_COUNT } from '../../domain/limits.js';
 import { loadCompanySettings } from '../company/loadCompanySettings.js';
 import { readRecord } from '../readRecords.js';
@@ -7,9 +8,13 @@ import { buildPriceListDocument } from './buildPriceListDocument.js';
 function mergePrices(prices, priceChanges) {
   const entries = Object.entries({ ...prices, ...priceChanges }).filter(([, price]) => price !== null);
   if (entries.length > MAX_PRODUCT_COUNT) {
-    throw new HttpsError('invalid-argument', `priceCount ${entries.length} exceeds MAX_PRODUCT_COUNT`, {
-      userMessage: `A price list can have up to ${MAX_PRODUCT_COUNT.toLocaleString('en')} prices.`,
-    });
+    throw new HttpsError(
+      'invalid-argument',
+      `priceCount ${entries.length} exceeds MAX_PRODUCT_COUNT ${MAX_PRODUCT_COUNT}`,
+      {
+        userMessage: `A price list can have up to ${formatNumber(MAX_PRODUCT_COUNT, 'en')} prices.`,
+      },
+    );
   }
   return Object.fromEntries(entries);
 }

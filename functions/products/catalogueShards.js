@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { HttpsError } from 'firebase-functions/https';
+import { groupBy } from '../groupBy.js';
 
 const SHARD_COUNT = 32;
 // Firestore limits a document to 1,048,576 bytes, including its name and other fields.
@@ -18,20 +19,18 @@ function serialiseShardEntries(entries) {
   const productsJson = JSON.stringify(entries);
   const sizeBytes = Buffer.byteLength(productsJson);
   if (sizeBytes <= MAX_SHARD_SIZE_BYTES) return productsJson;
-  throw new HttpsError('failed-precondition', `sizeBytes ${sizeBytes} exceeds MAX_SHARD_SIZE_BYTES`, {
-    userMessage: 'The catalogue has too much text. Shorten product names, brands, finishes or colours.',
-  });
+  throw new HttpsError(
+    'failed-precondition',
+    `sizeBytes ${sizeBytes} exceeds MAX_SHARD_SIZE_BYTES ${MAX_SHARD_SIZE_BYTES}`,
+    {
+      userMessage: 'The catalogue has too much text. Shorten product names, brands, finishes or colours.',
+    },
+  );
 }
 
 /** Returns a Map from shard ID to the products that belong to that shard. */
 export function groupProductsByShard(products) {
-  const productsByShardId = new Map();
-  for (const product of products) {
-    const shardId = getShardId(product.id);
-    if (!productsByShardId.has(shardId)) productsByShardId.set(shardId, []);
-    productsByShardId.get(shardId).push(product);
-  }
-  return productsByShardId;
+  return groupBy(products, ({ id }) => getShardId(id));
 }
 
 /** Returns the shard document with products added or replaced. shard is undefined before its first write. */

@@ -2,7 +2,7 @@
 import { HttpsError } from 'firebase-functions/https';
 import { warn as logWarning } from 'firebase-functions/logger';
 import { parsePhoto } from '../media/parsePhoto.js';
-import { readRecord } from '../readRecords.js';
+import { readRequiredRecord } from '../readRecords.js';
 import { updateSearchIndex } from '../search/indexing/updateSearchIndex.js';
 import { getShardId } from './catalogueShards.js';
 import {
@@ -15,12 +15,9 @@ import {
 } from './productImages.js';
 import { writeShardProducts } from './storeProducts.js';
 
-async function loadProduct(context, productId) {
-  const product = await readRecord(context, 'Product', productId);
-  if (product) return product;
-  throw new HttpsError('not-found', `Product ${productId} does not exist`, {
-    userMessage: "This product wasn't found. Save it and try again.",
-  });
+function loadProduct(context, productId) {
+  const userMessage = 'This product wasn’t found. Save it and try again.';
+  return readRequiredRecord(context, 'Product', productId, userMessage);
 }
 
 /** Sets imageUrls to getImageUrls(product) in a transaction. Returns { product, previousImageUrls }. */
@@ -42,8 +39,8 @@ function appendImageUrl(product, imageUrl) {
 
 function requireStoredImageUrls(product, imageUrls) {
   if (imageUrls.every((url) => product.imageUrls.includes(url))) return imageUrls;
-  throw new HttpsError('failed-precondition', `imageUrls has a URL that Product ${product.id} lacks`, {
-    userMessage: "This product's images have changed. Open it again.",
+  throw new HttpsError('failed-precondition', `imageUrls is not a subset of those of Product ${product.id}`, {
+    userMessage: 'This product’s images have changed. Open it again.',
   });
 }
 

@@ -21,9 +21,13 @@ const PRINT_THUMBNAIL_OPTIONS = { edgePx: 128, quality: 70 };
 
 export function assertImageCount(imageCount) {
   if (imageCount <= MAX_PRODUCT_IMAGE_COUNT) return;
-  throw new HttpsError('invalid-argument', `imageCount ${imageCount} exceeds MAX_PRODUCT_IMAGE_COUNT`, {
-    userMessage: `A product can have up to ${MAX_PRODUCT_IMAGE_COUNT} images.`,
-  });
+  throw new HttpsError(
+    'invalid-argument',
+    `imageCount ${imageCount} exceeds MAX_PRODUCT_IMAGE_COUNT ${MAX_PRODUCT_IMAGE_COUNT}`,
+    {
+      userMessage: `A product can have up to ${MAX_PRODUCT_IMAGE_COUNT} images.`,
+    },
+  );
 }
 
 /** Returns { bytes, url }. The same sourceBytes always give the same url. */

@@ -1,7 +1,9 @@
 import { HttpsError } from 'firebase-functions/https';
+import { formatNumber } from '../../domain/formatting.js';
 import { MAX_PRODUCT_COUNT } from '../../domain/limits.js';
 import { updateSearchIndex } from '../search/indexing/updateSearchIndex.js';
 import { getShardId, readCatalogueProducts } from './catalogueShards.js';
+import { getCodeKey } from './getCodeKey.js';
 import { storeProducts, writeShardProducts } from './storeProducts.js';
 
 /**
@@ -16,7 +18,7 @@ export async function saveProducts(context, productInputs) {
 }
 
 function assertUniqueCode(code, otherProducts) {
-  const duplicate = otherProducts.find((product) => product.code.toLowerCase() === code.toLowerCase());
+  const duplicate = otherProducts.find((product) => getCodeKey(product.code) === getCodeKey(code));
   if (!duplicate) return;
   throw new HttpsError('already-exists', `Product ${duplicate.id} already has code ${code}`, {
     userMessage: `${duplicate.name} already has the code ${duplicate.code}.`,
@@ -25,9 +27,13 @@ function assertUniqueCode(code, otherProducts) {
 
 function assertProductCount(productCount) {
   if (productCount <= MAX_PRODUCT_COUNT) return;
-  throw new HttpsError('failed-precondition', `productCount ${productCount} exceeds MAX_PRODUCT_COUNT`, {
-    userMessage: `The catalogue can have up to ${MAX_PRODUCT_COUNT.toLocaleString('en')} products.`,
-  });
+  throw new HttpsError(
+    'failed-precondition',
+    `productCount ${productCount} exceeds MAX_PRODUCT_COUNT ${MAX_PRODUCT_COUNT}`,
+    {
+      userMessage: `The catalogue can have up to ${formatNumber(MAX_PRODUCT_COUNT, 'en')} products.`,
+    },
+  );
 }
 
 /** Creates or edits one product, which keeps its images. */

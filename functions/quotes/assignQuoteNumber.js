@@ -1,7 +1,8 @@
 import { buildQuoteSearchTokens } from '../../domain/searchTokens.js';
 import { loadCompanySettings } from '../company/loadCompanySettings.js';
 import { allocateDocumentNumber, COUNTER_TRANSACTION_OPTIONS } from '../numbers/allocateDocumentNumber.js';
-import { loadQuote, requireQuoteOwner } from './quoteAccess.js';
+import { requireOwner } from '../requests/requireOwner.js';
+import { loadQuote } from './loadQuote.js';
 
 /** Returns the quote's number, assigning one if needed. version is unchanged, so an open editor can still save. */
 export function ensureQuoteNumber({ firestore }, quoteId, timeZone) {
@@ -20,6 +21,6 @@ export function ensureQuoteNumber({ firestore }, quoteId, timeZone) {
 
 export async function assignQuoteNumber(context, { quoteId }) {
   const [quote, company] = await Promise.all([loadQuote(context, quoteId), loadCompanySettings(context)]);
-  requireQuoteOwner(context.caller, quote);
+  requireOwner(context.caller, 'Quote', quote);
   return { number: await ensureQuoteNumber(context, quoteId, company.timeZone) };
 }

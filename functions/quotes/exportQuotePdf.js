@@ -1,17 +1,17 @@
-import { buildQuotePdfPath } from '../../domain/mediaPaths.js';
-import { isSuperAdmin } from '../../domain/roles.js';
-import { loadCompanySettings } from '../company/loadCompanySettings.js';
 import { buildFileName } from '../../domain/fileNames.js';
+import { buildQuotePdfPath } from '../../domain/mediaPaths.js';
+import { loadCompanySettings } from '../company/loadCompanySettings.js';
 import { loadDocumentImages } from '../documents/loadDocumentImages.js';
 import { readRecord } from '../readRecords.js';
+import { requireOwnerOrSuperAdmin } from '../requests/requireOwner.js';
 import { ensureQuoteNumber } from './assignQuoteNumber.js';
-import { loadQuote, requireQuoteOwner } from './quoteAccess.js';
+import { loadQuote } from './loadQuote.js';
 import { replaceQuotePdf } from './replaceQuotePdf.js';
 import { verifyQuote } from './verifyQuote.js';
 
 async function loadQuoteRecords(context, quoteId) {
   const quote = await loadQuote(context, quoteId);
-  if (!isSuperAdmin(context.caller)) requireQuoteOwner(context.caller, quote);
+  requireOwnerOrSuperAdmin(context.caller, 'Quote', quote);
   const [lead, salesperson] = await Promise.all([
     readRecord(context, 'Lead', quote.leadId),
     readRecord(context, 'User', quote.ownerId),

@@ -1,6 +1,6 @@
 import { HttpsError } from 'firebase-functions/https';
 import { warn as logWarning } from 'firebase-functions/logger';
-import { loadQuote } from './quoteAccess.js';
+import { loadQuote } from './loadQuote.js';
 
 /** Sets pdfUrl unless the quote was saved again during the export, then removes the file left unreferenced. */
 export async function replaceQuotePdf({ firestore, mediaStore }, quote, url) {
@@ -15,7 +15,7 @@ export async function replaceQuotePdf({ firestore, mediaStore }, quote, url) {
   if (unreferencedUrl && previousUrl !== url) await mediaStore.remove(unreferencedUrl).catch(logWarning);
   if (!isCurrent) {
     throw new HttpsError('aborted', `Quote ${quote.id} changed from version ${quote.version} during export`, {
-      userMessage: 'This quotation has just changed. Generate the PDF again.',
+      userMessage: 'This quote has just changed. Generate the PDF again.',
     });
   }
 }

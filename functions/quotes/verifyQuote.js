@@ -2,9 +2,9 @@
 import { HttpsError } from 'firebase-functions/https';
 import { convertAreaToM2 } from '../../domain/area.js';
 import { Decimal } from '../../domain/decimal.js';
-import { ID_PATTERN } from '../../domain/mediaPaths.js';
 import { calculateQuoteTotals } from '../../domain/pricing.js';
 import { readRecords } from '../readRecords.js';
+import { isDocumentId } from '../requests/schemas.js';
 
 const AREA_DECIMAL_PLACES = 12;
 const DECIMAL_PATTERN = /^\d+(\.\d+)?$/;
@@ -12,7 +12,7 @@ const DECIMAL_PATTERN = /^\d+(\.\d+)?$/;
 function assertConsistent(isConsistent, message) {
   if (isConsistent) return;
   throw new HttpsError('failed-precondition', message, {
-    userMessage: "This quotation's figures don't add up. Edit it and save it again.",
+    userMessage: 'This quote’s figures don’t add up. Edit it and save it again.',
   });
 }
 
@@ -26,9 +26,8 @@ function assertFields(collectionName, record, expectedFields) {
   }
 }
 
-async function readRequiredRecords(context, collectionName, ids) {
-  const areIdsValid = ids.every((id) => typeof id === 'string' && ID_PATTERN.test(id));
-  assertConsistent(areIdsValid, `A ${collectionName} ID does not match ID_PATTERN`);
+async function readReferencedRecords(context, collectionName, ids) {
+  assertConsistent(ids.every(isDocumentId), `A ${collectionName} ID is not a valid document ID`);
   const records = await readRecords(context, collectionName, ids);
   const missingIds = ids.filter((_, index) => records[index] === null);
   assertConsistent(missingIds.length === 0, `${collectionName} ${missingIds.join(', ')} does not exist`);
@@ -48,12 +47,12 @@ export async function verifyQuote(context, quote) {
   const { id: quoteId, lineIds, ownerId, priceListId } = quote;
   if (lineIds.length === 0) {
     throw new HttpsError('failed-precondition', `Quote ${quoteId} has no lineIds`, {
-      userMessage: 'Add a product to this quotation first.',
+      userMessage: 'Add a product to this quote first.',
     });
   }
   assertConsistent(new Set(lineIds).size === lineIds.length, `Quote ${quoteId} has duplicate lineIds`);
 
-  const lines = await readRequiredRecords(context, 'QuoteLine', lineIds);
+  const lines = await readReferencedRecords(context, 'QuoteLine', lineIds);
   // Checked first, because the messages below would disclose the figures of another user's line.
   const areLinesOwned = lines.every((line) => line.quoteId === quoteId && line.ownerId === ownerId);
   assertConsistent(areLinesOwned, `Quote ${quoteId} has lineIds of another quote`);
@@ -66,6 +65,6 @@ export async function verifyQuote(context, quote) {
   assertFields('Quote', quote, { subtotal: totals.subtotal, total: totals.total });
 
   const productIds = lines.map((line) => line.productId);
-  const products = await readRequiredRecords(context, 'Product', productIds);
+  const products = await readReferencedRecords(context, 'Product', productIds);
   return { lines: lines.map((line, index) => ({ ...line, product: products[index] })), totals };
 }

@@ -3,7 +3,7 @@ import { readRecord } from '../readRecords.js';
 
 /**
  * Returns the User of a verified ID token. A token stays valid for an hour after its user is disabled or
- * demoted, so the User document decides.
+ * demoted, so the User document is authoritative.
  */
 export async function authenticateCaller(context, decodedToken) {
   const user = decodedToken && (await readRecord(context, 'User', decodedToken.uid));

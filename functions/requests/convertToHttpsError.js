@@ -15,7 +15,7 @@ export function convertToHttpsError(error) {
   logError(error);
   if (error instanceof MediaStoreError) {
     return new HttpsError('unavailable', 'The MediaStore request failed', {
-      userMessage: "File storage isn't responding. Try again in a moment.",
+      userMessage: 'File storage isn’t responding. Try again in a moment.',
     });
   }
   return new HttpsError('internal', 'Unexpected server error');

@@ -1,6 +1,6 @@
 import { HttpsError } from 'firebase-functions/https';
 import { isSuperAdmin } from '../../domain/roles.js';
-import { readRecord } from '../readRecords.js';
+import { readRecord, readRequiredRecord } from '../readRecords.js';
 
 const MAX_ACCOUNT_LOOKUP_COUNT = 100;
 
@@ -8,7 +8,7 @@ function isActiveSuperAdmin(userOrClaims) {
   return userOrClaims?.active === true && isSuperAdmin(userOrClaims);
 }
 
-/** The query runs in the transaction, so two concurrent calls cannot each count on the other's user. */
+/** The query runs in the transaction, so two concurrent calls cannot remove the last two super admins. */
 async function requireOtherSuperAdmin({ firestore, transaction, auth }, userId) {
   const query = firestore.collection('User').where('role', '==', 'super_admin').where('active', '==', true);
   const { docs } = await transaction.get(query.limit(MAX_ACCOUNT_LOOKUP_COUNT));
@@ -39,12 +39,7 @@ function synchronizeAccount({ firestore, auth }, userId) {
 export async function updateUser(context, { id, ...changes }) {
   await context.firestore.runTransaction(async (transaction) => {
     const transactionContext = { ...context, transaction };
-    const user = await readRecord(transactionContext, 'User', id);
-    if (!user) {
-      throw new HttpsError('not-found', `User ${id} does not exist`, {
-        userMessage: "This user wasn't found.",
-      });
-    }
+    const user = await readRequiredRecord(transactionContext, 'User', id, 'This user wasn’t found.');
     if (isActiveSuperAdmin(user) && !isActiveSuperAdmin({ ...user, ...changes })) {
       await requireOtherSuperAdmin(transactionContext, id);
     }

@@ -78,9 +78,9 @@ test('stores an image with a thumbnail', async () => {
 test.each([
   ['an empty file', () => Buffer.alloc(0), 'This file is empty.'],
   ['a file over 20 MB', () => createPdf(MAX_FILE_SIZE_BYTES + 1), 'The limit is 20 MB.'],
-  ['HTML', () => Buffer.from('<html></html>'), "This file can't be attached."],
-  ['a ZIP archive', () => zipSync({ 'notes.txt': new Uint8Array(9) }), "This file can't be attached."],
-  ['a truncated JPEG', async () => (await createImage()).subarray(0, 100), "This image can't be used."],
+  ['HTML', () => Buffer.from('<html></html>'), 'This file can’t be attached.'],
+  ['a ZIP archive', () => zipSync({ 'notes.txt': new Uint8Array(9) }), 'This file can’t be attached.'],
+  ['a truncated JPEG', async () => (await createImage()).subarray(0, 100), 'This image can’t be used.'],
   ['an image over 50 MP', () => createImage({ width: 7100, height: 7100 }), '50 megapixels'],
 ])('refuses %s and stores nothing', async (_, createBytes, expectedMessage) => {
   const response = await putMedia(FILE_URL, owner, { bytes: await createBytes() });

@@ -27,7 +27,7 @@ async function countOrders() {
   return (await firestore.collection('Order').get()).size;
 }
 
-test('confirms an order in the last valid minute, and marks the quote ordered and the lead won', async () => {
+test('confirms an order in the last valid minute', async () => {
   await seedApprovedQuote();
 
   const orderId = await runConversion();
@@ -41,11 +41,25 @@ test('confirms an order in the last valid minute, and marks the quote ordered an
     total: '16000.00',
     lines: [{ id: 'line-1', boxes: 16, product: { name: 'Statuario Gold' } }],
   });
+});
+
+test('marks the quote ordered', async () => {
+  await seedApprovedQuote();
+
+  const orderId = await runConversion();
+
   expect(await readDocument('Quote/quote-1')).toMatchObject({
     status: 'ordered',
     orderId,
     confirmedOrderId: orderId,
   });
+});
+
+test('marks the lead won', async () => {
+  await seedApprovedQuote();
+
+  await runConversion();
+
   expect(await readDocument('Lead/lead-1')).toMatchObject({ status: 'won' });
 });
 
@@ -108,17 +122,34 @@ test.each([
   await expect(runConversion({ quoteId: secondId })).rejects.toThrow('has confirmedOrderId');
 });
 
-test('converts a revision after a cancellation, and a repeated cancellation changes nothing', async () => {
-  await Promise.all([seedApprovedQuote(), seedApprovedRevision()]);
-  const orderId = await runConversion();
-  await cancelOrder(OWNER_CONTEXT, { orderId, reason: 'Wrong shade' });
+describe('after a cancellation', () => {
+  let orderId;
 
-  const confirmedOrderId = await runConversion({ quoteId: 'quote-2' });
-  await cancelOrder(OWNER_CONTEXT, { orderId, reason: 'Retry' });
+  beforeEach(async () => {
+    await Promise.all([seedApprovedQuote(), seedApprovedRevision()]);
+    orderId = await runConversion();
+    await cancelOrder(OWNER_CONTEXT, { orderId, reason: 'Wrong shade' });
+  });
 
-  expect(await readDocument('Quote/quote-1')).toMatchObject({ status: 'ordered', orderId, confirmedOrderId });
-  expect(await readDocument(`Order/${orderId}`)).toMatchObject({
-    status: 'cancelled',
-    cancellationReason: 'Wrong shade',
+  test('converts a revision', async () => {
+    const confirmedOrderId = await runConversion({ quoteId: 'quote-2' });
+
+    expect(await readDocument('Quote/quote-1')).toMatchObject({
+      status: 'ordered',
+      orderId,
+      confirmedOrderId,
+    });
+  });
+
+  test('ignores a repeated cancellation', async () => {
+    const confirmedOrderId = await runConversion({ quoteId: 'quote-2' });
+
+    await cancelOrder(OWNER_CONTEXT, { orderId, reason: 'Retry' });
+
+    expect(await readDocument('Quote/quote-1')).toMatchObject({ confirmedOrderId });
+    expect(await readDocument(`Order/${orderId}`)).toMatchObject({
+      status: 'cancelled',
+      cancellationReason: 'Wrong shade',
+    });
   });
 });

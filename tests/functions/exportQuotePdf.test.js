@@ -23,13 +23,18 @@ function requestExport(user) {
   return callFunction('exportQuotePdf', { quoteId: 'quote-1' }, user);
 }
 
-test('numbers the quote, names the file and sets pdfUrl without changing the version', async () => {
+test('names the file after the new quote number and the client', async () => {
   const result = await requestExport(owner);
 
   expect(result).toEqual({
     url: FIRST_URL,
     fileName: expect.stringMatching(/^Q-\d{4}-0001 Banyan Design Studio\.pdf$/),
   });
+});
+
+test('sets pdfUrl without changing the version', async () => {
+  await requestExport(owner);
+
   expect(await readDocument('Quote/quote-1')).toMatchObject({ pdfUrl: FIRST_URL, version: 1 });
 });
 
@@ -82,7 +87,8 @@ test.each([
   ['has subtotal 1.00', { subtotal: '1.00' }],
   ['has total 1.00', { total: '1.00' }],
   ['QuoteLine missing does not exist', { lineIds: ['missing'] }],
-  ['does not match ID_PATTERN', { lineIds: ['a/b'] }],
+  ['QuoteLine ID is not a valid document ID', { lineIds: ['a/b'] }],
+  ['Product ID is not a valid document ID', { lines: [buildQuoteLine({ productId: '__reserved__' })] }],
   ['has duplicate lineIds', { lineIds: ['line-1', 'line-1'] }],
   ['has no lineIds', { lines: [] }],
 ])('refuses an inconsistent quote: %s', async (expectedMessage, overrides) => {
@@ -100,7 +106,7 @@ test('reports a store failure and leaves pdfUrl unset', async () => {
 
   await expect(requestExport(owner)).rejects.toMatchObject({
     code: 'unavailable',
-    details: { userMessage: "File storage isn't responding. Try again in a moment." },
+    details: { userMessage: 'File storage isn’t responding. Try again in a moment.' },
   });
   expect(await readDocument('Quote/quote-1')).toMatchObject({ pdfUrl: null });
 });

@@ -1,3 +1,4 @@
+import { readCatalogueProducts } from '../../functions/products/catalogueShards.js';
 import { storeProducts } from '../../functions/products/storeProducts.js';
 import { firestore, mediaStore, readDocument, resetBackend } from '../helpers/backend.js';
 import { buildProduct } from '../helpers/builders.js';
@@ -10,11 +11,6 @@ beforeEach(resetBackend);
 async function storeProduct(productInput) {
   const [product] = await storeProducts(context, [productInput]);
   return product;
-}
-
-async function readCatalogue() {
-  const { docs } = await firestore.collection('CatalogueShard').get();
-  return docs.flatMap((shard) => JSON.parse(shard.get('productsJson')));
 }
 
 test.each([
@@ -51,7 +47,9 @@ test('replaces the Product and its catalogue entry, which has no imageUrls', asy
 
   const { imageUrls, ...catalogueFields } = await readDocument('Product/product-1');
   expect(imageUrls).toEqual([expect.stringMatching(/^products\/product-1\/[0-9a-f]{16}\.jpg$/)]);
-  expect(await readCatalogue()).toEqual([{ ...catalogueFields, id: 'product-1', active: false }]);
+  expect(await readCatalogueProducts(context)).toEqual([
+    { ...catalogueFields, id: 'product-1', active: false },
+  ]);
 });
 
 test('keeps the stored images when images is not given', async () => {
@@ -75,7 +73,7 @@ test('keeps the other products of a shard', async () => {
   await storeProducts(context, inputs.slice(0, 60));
   await storeProducts(context, inputs.slice(60));
 
-  expect(await readCatalogue()).toHaveLength(120);
+  expect(await readCatalogueProducts(context)).toHaveLength(120);
 });
 
 test.each([
@@ -86,5 +84,5 @@ test.each([
   const input = { product: buildProduct(), images: await createImages() };
 
   await expect(storeProduct(input)).rejects.toMatchObject({ code: 'invalid-argument' });
-  expect(await readCatalogue()).toEqual([]);
+  expect(await readCatalogueProducts(context)).toEqual([]);
 });

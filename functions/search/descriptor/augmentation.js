@@ -28,9 +28,11 @@ function sampleGeometry({ width, height }, sampleUniform) {
 
 function sampleLighting(sampleUniform) {
   const exposure = Math.exp(sampleUniform(-0.4, 0.2));
-  const warmth = sampleUniform(-0.08, 0.1);
+  const temperatureShift = sampleUniform(-0.08, 0.1);
   return {
-    gains: [warmth, 0, -warmth].map((cast) => exposure * (1 + cast + sampleUniform(-0.025, 0.025))),
+    gains: [temperatureShift, 0, -temperatureShift].map(
+      (cast) => exposure * (1 + cast + sampleUniform(-0.025, 0.025)),
+    ),
     shadingX: sampleUniform(-0.25, 0.25),
     shadingY: sampleUniform(-0.25, 0.25),
     glare: {

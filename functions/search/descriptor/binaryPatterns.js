@@ -17,8 +17,8 @@ const PATTERN_INDEXES = Uint8Array.from(CANONICAL_CODES, (code) => PATTERNS.inde
 export function describeBinaryPatterns({ size, values }, radius) {
   const diagonal = Math.round(radius * Math.SQRT1_2);
   const counts = new Uint32Array(PATTERNS.length);
-  for (let y = radius; y < size - radius; y++) {
-    for (let x = radius; x < size - radius; x++) {
+  for (let y = radius; y < size - radius; y += 1) {
+    for (let x = radius; x < size - radius; x += 1) {
       const index = y * size + x;
       const centre = values[index];
       const code =

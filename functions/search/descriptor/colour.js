@@ -15,7 +15,7 @@ const KNOT_WIDTH = 0.15;
  */
 export function convertToOpponentPlanes({ size, pixels }) {
   const [luminance, redBlue, greenMagenta] = [size, size, size].map(createPlane);
-  for (let index = 0; index < size * size; index++) {
+  for (let index = 0; index < size * size; index += 1) {
     const red = LOG_INTENSITIES[pixels[3 * index]];
     const green = LOG_INTENSITIES[pixels[3 * index + 1]];
     const blue = LOG_INTENSITIES[pixels[3 * index + 2]];

@@ -9,8 +9,8 @@ const COHERENCE_FRACTIONS = [0.2, 0.5, 0.8];
 /** Returns each pixel's squared gradient (energy) and that times the cosine and sine of twice its angle. */
 export function calculateStructureTensor({ size, values }) {
   const [energy, cosine, sine] = [size - 2, size - 2, size - 2].map(createPlane);
-  for (let y = 0; y < energy.size; y++) {
-    for (let x = 0; x < energy.size; x++) {
+  for (let y = 0; y < energy.size; y += 1) {
+    for (let x = 0; x < energy.size; x += 1) {
       const sourceIndex = (y + 1) * size + x + 1;
       const gradientX = values[sourceIndex + 1] - values[sourceIndex - 1];
       const gradientY = values[sourceIndex + size] - values[sourceIndex - size];
@@ -28,7 +28,7 @@ export function describeOrientations({ energy, cosine, sine }) {
   const second = { real: 0, imaginary: 0 };
   const fourth = { real: 0, imaginary: 0 };
   let magnitudeSum = 0;
-  for (let index = 0; index < energy.values.length; index++) {
+  for (let index = 0; index < energy.values.length; index += 1) {
     const magnitude = sqrt(energy.values[index]);
     const real = cosine.values[index] / energy.values[index];
     const imaginary = sine.values[index] / energy.values[index];

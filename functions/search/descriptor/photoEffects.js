@@ -7,8 +7,8 @@ const generateRandom = new Alea('noise');
 const NOISE = Float32Array.from({ length: NOISE_LENGTH }, () => 2 * generateRandom() - 1);
 
 export function drawGroutLine({ size, pixels }, { isVertical, offsetPx, widthPx, intensity }) {
-  for (let across = offsetPx; across < offsetPx + widthPx; across++) {
-    for (let along = 0; along < size; along++) {
+  for (let across = offsetPx; across < offsetPx + widthPx; across += 1) {
+    for (let along = 0; along < size; along += 1) {
       const index = 3 * (isVertical ? along * size + across : across * size + along);
       pixels.fill(intensity, index, index + 3);
     }
@@ -17,14 +17,14 @@ export function drawGroutLine({ size, pixels }, { isVertical, offsetPx, widthPx,
 
 /** Applies per-channel gains, linear shading and a white glare spot. Positions run from -0.5 to 0.5. */
 export function applyLighting({ size, pixels }, { gains, shadingX, shadingY, glare }) {
-  for (let row = 0; row < size; row++) {
-    for (let column = 0; column < size; column++) {
+  for (let row = 0; row < size; row += 1) {
+    for (let column = 0; column < size; column += 1) {
       const x = column / size - 0.5;
       const y = row / size - 0.5;
       const glareFalloff = 1 + ((x - glare.x) ** 2 + (y - glare.y) ** 2) / glare.radius ** 2;
       const glareOpacity = glare.opacity / glareFalloff ** 2;
       const surfaceGain = (1 + shadingX * x + shadingY * y) * (1 - glareOpacity);
-      for (let channel = 0; channel < 3; channel++) {
+      for (let channel = 0; channel < 3; channel += 1) {
         const index = 3 * (row * size + column) + channel;
         pixels[index] = pixels[index] * gains[channel] * surfaceGain + 255 * glareOpacity;
       }
@@ -36,8 +36,8 @@ export function applyLighting({ size, pixels }, { gains, shadingX, shadingY, gla
 export function blurView({ size, pixels }, strength) {
   const source = pixels.slice();
   const rowLength = 3 * size;
-  for (let row = 1; row < size - 1; row++) {
-    for (let index = row * rowLength + 3; index < (row + 1) * rowLength - 3; index++) {
+  for (let row = 1; row < size - 1; row += 1) {
+    for (let index = row * rowLength + 3; index < (row + 1) * rowLength - 3; index += 1) {
       const neighbourSum =
         source[index - 3] + source[index + 3] + source[index - rowLength] + source[index + rowLength];
       pixels[index] = source[index] + strength * (neighbourSum / 4 - source[index]);
@@ -48,15 +48,15 @@ export function blurView({ size, pixels }, strength) {
 /** Adds luminance noise of up to amplitude. phase, from 0 to 1, selects the noise sequence. */
 export function addNoise({ size, pixels }, { amplitude, phase }) {
   const offset = Math.floor(phase * NOISE_LENGTH);
-  for (let index = 0; index < size * size; index++) {
+  for (let index = 0; index < size * size; index += 1) {
     const noise = amplitude * NOISE[(offset + index) % NOISE_LENGTH];
-    for (let channel = 0; channel < 3; channel++) pixels[3 * index + channel] += noise;
+    for (let channel = 0; channel < 3; channel += 1) pixels[3 * index + channel] += noise;
   }
 }
 
 /** Multiplies each pixel's difference from its channel's mean by factor. */
 export function scaleContrast({ size, pixels }, factor) {
-  for (let channel = 0; channel < 3; channel++) {
+  for (let channel = 0; channel < 3; channel += 1) {
     let sum = 0;
     for (let index = channel; index < pixels.length; index += 3) sum += pixels[index];
     const mean = sum / (size * size);

@@ -7,13 +7,13 @@ export function createPlane(size) {
 /** Convolves with the 3 x 3 binomial kernel, repeating the edge pixels. */
 export function blurPlane({ size, values }) {
   const blurred = createPlane(size);
-  for (let y = 0; y < size; y++) {
+  for (let y = 0; y < size; y += 1) {
     const row = y * size;
     const previousRow = y > 0 ? row - size : row;
     const nextRow = y < size - 1 ? row + size : row;
     let centre = values[previousRow] + 2 * values[row] + values[nextRow];
     let left = centre;
-    for (let x = 0; x < size; x++) {
+    for (let x = 0; x < size; x += 1) {
       const nextX = x < size - 1 ? x + 1 : x;
       const right = values[previousRow + nextX] + 2 * values[row + nextX] + values[nextRow + nextX];
       blurred.values[row + x] = (left + 2 * centre + right) / 16;
@@ -24,9 +24,9 @@ export function blurPlane({ size, values }) {
   return blurred;
 }
 
-export function subtractPlanes(minuend, subtrahend) {
+function subtractPlanes(minuend, subtrahend) {
   const difference = createPlane(minuend.size);
-  for (let index = 0; index < difference.values.length; index++) {
+  for (let index = 0; index < difference.values.length; index += 1) {
     difference.values[index] = minuend.values[index] - subtrahend.values[index];
   }
   return difference;
@@ -35,8 +35,8 @@ export function subtractPlanes(minuend, subtrahend) {
 /** Halves the size by averaging 2 x 2 blocks. */
 export function downsamplePlane({ size, values }) {
   const half = createPlane(size / 2);
-  for (let y = 0; y < half.size; y++) {
-    for (let x = 0; x < half.size; x++) {
+  for (let y = 0; y < half.size; y += 1) {
+    for (let x = 0; x < half.size; x += 1) {
       const index = 2 * (y * size + x);
       const blockSum = values[index] + values[index + 1] + values[index + size] + values[index + size + 1];
       half.values[y * half.size + x] = blockSum / 4;

@@ -16,15 +16,15 @@ export function renderView(image, { centreX, centreY, stepX, stepY, angle }, siz
   const { width, height, pixels: source } = image;
   const pixels = new Uint8ClampedArray(3 * size * size);
   const [cosine, sine] = [Math.cos(angle), Math.sin(angle)];
-  for (let y = 0; y < size; y++) {
-    for (let x = 0; x < size; x++) {
+  for (let y = 0; y < size; y += 1) {
+    for (let x = 0; x < size; x += 1) {
       const offsetX = (x - size / 2) * stepX;
       const offsetY = (y - size / 2) * stepY;
       const sourceX = reflectCoordinate(centreX + offsetX * cosine - offsetY * sine, width);
       const sourceY = reflectCoordinate(centreY + offsetX * sine + offsetY * cosine, height);
       const column = sourceX | 0;
       const row = sourceY | 0;
-      for (let channel = 0; channel < 3; channel++) {
+      for (let channel = 0; channel < 3; channel += 1) {
         const top = 3 * (row * width + column) + channel;
         const bottom = top + 3 * width;
         const upper = source[top] + (source[top + 3] - source[top]) * (sourceX - column);

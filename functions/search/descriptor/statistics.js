@@ -6,14 +6,14 @@ export function estimateQuantiles(values, fractions) {
   // An odd stride does not stay in the same columns of an even-sized plane.
   const stride = Math.floor(values.length / MAX_QUANTILE_SAMPLE_COUNT) | 1;
   const sample = new Float32Array(Math.floor(values.length / stride));
-  for (let index = 0; index < sample.length; index++) sample[index] = values[index * stride];
+  for (let index = 0; index < sample.length; index += 1) sample[index] = values[index * stride];
   sample.sort();
   return fractions.map((fraction) => sample[Math.round(fraction * (sample.length - 1))]);
 }
 
 export function calculateDotProduct(first, second) {
   let sum = 0;
-  for (let index = 0; index < first.length; index++) sum += first[index] * second[index];
+  for (let index = 0; index < first.length; index += 1) sum += first[index] * second[index];
   return sum;
 }
 

@@ -4,28 +4,30 @@ import { calculateDotProduct } from '../descriptor/statistics.js';
 export function calculateCentroid(vectors) {
   const centroid = new Float32Array(vectors[0].length);
   for (const vector of vectors) {
-    for (let index = 0; index < centroid.length; index++) centroid[index] += vector[index] / vectors.length;
+    for (let index = 0; index < centroid.length; index += 1)
+      centroid[index] += vector[index] / vectors.length;
   }
   return centroid;
 }
 
 export function calculateSquaredDistance(first, second) {
   let sum = 0;
-  for (let index = 0; index < first.length; index++) sum += (first[index] - second[index]) ** 2;
+  for (let index = 0; index < first.length; index += 1) sum += (first[index] - second[index]) ** 2;
   return sum;
 }
 
 function subtractVectors(minuend, subtrahend) {
   const difference = new Float64Array(minuend.length);
-  for (let index = 0; index < minuend.length; index++) difference[index] = minuend[index] - subtrahend[index];
+  for (let index = 0; index < minuend.length; index += 1)
+    difference[index] = minuend[index] - subtrahend[index];
   return difference;
 }
 
 /** Faster than Matrix.gram here, which needs vectors copied into a matrix and transposed. */
 function calculateGramMatrix(vectors) {
   const gram = new Matrix(vectors.length, vectors.length);
-  for (let row = 0; row < vectors.length; row++) {
-    for (let column = 0; column <= row; column++) {
+  for (let row = 0; row < vectors.length; row += 1) {
+    for (let column = 0; column <= row; column += 1) {
       const dotProduct = calculateDotProduct(vectors[row], vectors[column]);
       gram.set(row, column, dotProduct).set(column, row, dotProduct);
     }

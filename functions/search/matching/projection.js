@@ -32,7 +32,7 @@ export function decodeVectors(bytes) {
   }
   const steps = new Int8Array(bytes.buffer, bytes.byteOffset, bytes.length);
   const values = new Float32Array(steps.length);
-  for (let index = 0; index < steps.length; index++) values[index] = steps[index] * QUANTISATION_STEP;
+  for (let index = 0; index < steps.length; index += 1) values[index] = steps[index] * QUANTISATION_STEP;
   return splitRows(values, VECTOR_LENGTH);
 }
 

@@ -5,11 +5,11 @@ const KEYPOINT_WEIGHT = 2;
 const BACKGROUND_RANK = 10;
 // Logistic coefficients, tuned on the photo sets in docs/visual-search.md.
 const INTERCEPT = -1.4;
-const RUNNER_UP_WEIGHT = 2;
+const BEST_OTHER_WEIGHT = 2;
 const BACKGROUND_WEIGHT = 4;
 
-/** A low matchCount costs nothing, because the photo may show a face that the catalogue lacks. */
-export function calculateSimilarity({ distance, matchCount }) {
+/** A low matchCount has no penalty, because the photo may show a face that the catalogue lacks. */
+function calculateSimilarity({ distance, matchCount }) {
   return KEYPOINT_WEIGHT * Math.log(Math.max(1, matchCount / CHANCE_MATCH_COUNT)) - Math.log1p(distance);
 }
 
@@ -21,14 +21,14 @@ export function scoreCandidates(candidates) {
   const ranked = candidates
     .map((candidate) => ({ productId: candidate.productId, similarity: calculateSimilarity(candidate) }))
     .sort((first, second) => second.similarity - first.similarity);
-  const [best, runnerUp = best] = ranked;
+  const [best, secondBest = best] = ranked;
   const background = ranked.slice(0, BACKGROUND_RANK).at(-1);
   return ranked.map(({ productId, similarity }, index) => {
-    const bestOther = index === 0 ? runnerUp : best;
+    const bestOther = index === 0 ? secondBest : best;
     const logit =
       INTERCEPT +
       similarity +
-      RUNNER_UP_WEIGHT * (similarity - bestOther.similarity) +
+      BEST_OTHER_WEIGHT * (similarity - bestOther.similarity) +
       BACKGROUND_WEIGHT * (similarity - background.similarity);
     return { productId, score: 1 / (1 + Math.exp(-logit)) };
   });

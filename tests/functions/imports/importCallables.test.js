@@ -54,24 +54,34 @@ test('does not compare prices without a price list', async () => {
   expect(preview).toMatchObject({ changes: [], unchangedCount: 1 });
 });
 
-test('prices stored products with the chosen columns and basis, and reports unknown codes', async () => {
-  const rows = [
-    ['Artikel', 'Preis'],
-    ['AU-1001', 62],
-    ['N-1', 70],
-  ];
-  const { columnMapping, errors } = await previewRows(rows);
+describe('a sheet with unrecognised headers', () => {
+  const headers = ['Artikel', 'Preis'];
 
-  const preview = await previewRows(rows, {
-    columnMapping: { ...columnMapping, code: 0, price: 1 },
-    priceBasis: 'sqft',
+  async function previewWithOverrides(row) {
+    const { columnMapping } = await previewRows([headers, row]);
+    return previewRows([headers, row], {
+      columnMapping: { ...columnMapping, code: 0, price: 1 },
+      priceBasis: 'sqft',
+    });
+  }
+
+  test('asks for the code column', async () => {
+    const { errors } = await previewRows([headers, ['AU-1001', 62]]);
+
+    expect(errors).toEqual([{ row: null, message: expect.stringContaining('No column is chosen for Code') }]);
   });
 
-  expect(errors).toEqual([{ row: null, message: expect.stringContaining('No column is chosen for Code') }]);
-  expect(preview.changes.map(({ product }) => product)).toEqual([{ code: 'AU-1001', unitPrice: '961.00' }]);
-  expect(preview.errors).toEqual([
-    { row: 3, message: expect.stringContaining('“N-1” isn’t in the catalogue') },
-  ]);
+  test('prices a stored product with the chosen columns and basis', async () => {
+    const { changes } = await previewWithOverrides(['AU-1001', 62]);
+
+    expect(changes.map(({ product }) => product)).toEqual([{ code: 'AU-1001', unitPrice: '961.00' }]);
+  });
+
+  test('reports an unknown code', async () => {
+    const { errors } = await previewWithOverrides(['N-1', 70]);
+
+    expect(errors).toEqual([{ row: 2, message: expect.stringContaining('“N-1” isn’t in the catalogue') }]);
+  });
 });
 
 test('keeps the code, images, active flag and the values of empty cells', async () => {

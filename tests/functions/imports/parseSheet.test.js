@@ -128,7 +128,7 @@ test.each([
     'too large',
   ],
   [
-    'a workbook with a distant cell',
+    'a workbook with an out-of-range cell',
     () => buildXlsx([HEADERS], { trailingXml: '<row r="90000"><c r="XFD90000"><v>1</v></c></row>' }),
     'too large',
   ],

@@ -85,7 +85,7 @@ test.each([
 test.each([
   [42, false],
   [200, true],
-])('with a runner-up at distance %i, confidence is %s', (distance, isConfident) => {
+])('with the second candidate at distance %i, confidence is %s', (distance, isConfident) => {
   const candidates = [
     { productId: 'first', distance: 40, matchCount: 0 },
     { productId: 'second', distance, matchCount: 0 },

@@ -1,0 +1,14 @@
+import { HttpsError } from 'firebase-functions/https';
+import { isSuperAdmin } from '../../domain/roles.js';
+
+/** collectionName is 'Quote', 'Order' or 'Deck', and in lower case is also the noun in userMessage. */
+export function requireOwner(caller, collectionName, record) {
+  if (record.ownerId === caller.id) return;
+  throw new HttpsError('permission-denied', `User ${caller.id} does not own ${collectionName} ${record.id}`, {
+    userMessage: `This ${collectionName.toLowerCase()} belongs to someone else.`,
+  });
+}
+
+export function requireOwnerOrSuperAdmin(caller, collectionName, record) {
+  if (!isSuperAdmin(caller)) requireOwner(caller, collectionName, record);
+}
