@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import tilesIllustration from '../../assets/empty-state-tiles.png';
 import { createThemedStyles, radii, spacing } from '../../theme/index.js';
 import { Button } from './Button.js';
@@ -8,12 +8,18 @@ import { Icon } from './Icon.js';
 import { IconTile } from './IconTile.js';
 import { Text } from './Text.js';
 
-function Illustration({ icon }) {
+const SHORT_WINDOW_HEIGHT = 700;
+
+function Illustration({ icon, isSmall }) {
   const styles = useStyles();
 
   return (
     <Column aria-hidden align="center">
-      <Image source={tilesIllustration} contentFit="contain" style={styles.tiles} />
+      <Image
+        source={tilesIllustration}
+        contentFit="contain"
+        style={isSmall ? styles.smallTiles : styles.tiles}
+      />
       <View style={styles.iconCircle}>
         <Icon name={icon} color="onPrimary" />
       </View>
@@ -24,10 +30,12 @@ function Illustration({ icon }) {
 /** action holds the props of an optional button. isCompact suits a section or a sheet. */
 export function EmptyState({ icon, title, message, action, isCompact }) {
   const styles = useStyles();
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const paddingTop = isShortWindow ? spacing.sm : spacing.xxxl;
 
   return (
-    <Column align="center" gap="sm" style={[styles.container, !isCompact && styles.spacious]}>
-      {isCompact ? <IconTile icon={icon} size={48} /> : <Illustration icon={icon} />}
+    <Column align="center" gap="sm" style={[styles.container, !isCompact && { paddingTop }]}>
+      {isCompact ? <IconTile icon={icon} size={48} /> : <Illustration icon={icon} isSmall={isShortWindow} />}
       <Text role="heading" variant={isCompact ? 'bodyStrong' : 'heading'} align="center">
         {title}
       </Text>
@@ -50,8 +58,8 @@ export function EmptyState({ icon, title, message, action, isCompact }) {
 
 const useStyles = createThemedStyles((colors) => ({
   container: { padding: spacing.xl },
-  spacious: { paddingTop: spacing.xxxl },
   tiles: { width: 216, height: 136 },
+  smallTiles: { width: 162, height: 102 },
   iconCircle: {
     width: 46,
     height: 46,

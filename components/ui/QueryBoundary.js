@@ -1,5 +1,6 @@
 import { ScrollView } from 'react-native';
 import { EmptyState } from './EmptyState.js';
+import { useTabBarClearance } from './FloatingTabBar.js';
 import { LoadingState } from './LoadingState.js';
 
 export function ErrorState({ error, onRetry, isCompact }) {
@@ -16,10 +17,16 @@ export function ErrorState({ error, onRetry, isCompact }) {
 
 /** Renders children(data) once an RTK Query result has data, and keeps it visible during a refresh. */
 export function QueryBoundary({ query, skeleton, isCompact, children }) {
+  const paddingBottom = useTabBarClearance();
   if (query.currentData !== undefined) return children(query.currentData);
   if (query.error && !query.isFetching) {
     const errorState = <ErrorState error={query.error} onRetry={query.refetch} isCompact={isCompact} />;
-    return isCompact ? errorState : <ScrollView alwaysBounceVertical={false}>{errorState}</ScrollView>;
+    if (isCompact) return errorState;
+    return (
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={{ paddingBottom }}>
+        {errorState}
+      </ScrollView>
+    );
   }
   return <LoadingState skeleton={skeleton} />;
 }

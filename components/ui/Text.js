@@ -10,7 +10,12 @@ export function Text({ variant = 'body', color = 'text', align, fill, style, ...
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[typography[variant], { color: colors[color], textAlign: align }, fill && { flex: 1 }, style]}
+      style={[
+        typography[variant],
+        { color: colors[color], textAlign: align },
+        fill && { flex: 1, minWidth: 0 },
+        style,
+      ]}
       {...textProps}
     />
   );
