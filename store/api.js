@@ -6,7 +6,7 @@ import { backendLost } from './connectionSlice.js';
 
 const QUERY_FAILURE_MESSAGES = {
   offline: USER_MESSAGES.offline,
-  unconfirmed: 'This didn’t load. Try again.',
+  unconfirmed: 'The server didn’t answer. Try again.',
 };
 
 /** Each endpoint's `query` returns a function of the services; this runs it and reacts to its failure. */

@@ -48,10 +48,12 @@ export function LeadContactCard({ lead, isOwner, onCall }) {
     <Card>
       <Row gap="md">
         <Avatar name={lead.name} size={52} />
-        <Text role="heading" variant="subheading" fill>
-          {lead.name}
-        </Text>
-        {isOwner ? <StatusChip lead={lead} /> : <LeadStatusBadge status={lead.status} />}
+        <Row justify="space-between" wrap fill>
+          <Text role="heading" variant="subheading">
+            {lead.name}
+          </Text>
+          {isOwner ? <StatusChip lead={lead} /> : <LeadStatusBadge status={lead.status} />}
+        </Row>
       </Row>
       <Column gap="xs">
         {contactFields.map(({ icon, text }) => (

@@ -5,14 +5,15 @@ import { ProductRow } from '../catalogue/ProductRow.js';
 import { Badge, Button, Column, EmptyState, LoadingState, Row, ScrollContent, Text } from '../ui/index.js';
 
 function ScoreBadge({ score }) {
-  const percentage = `${Math.floor(score * 100)}%`;
-  if (score >= MIN_CONFIDENT_SCORE) return <Badge tone="success" label={`${percentage} match`} />;
+  const scorePct = Math.floor(score * 100);
+  const scoreLabel = scorePct < 1 ? 'Under 1%' : `${scorePct}% match`;
+  if (score >= MIN_CONFIDENT_SCORE) return <Badge tone="success" label={scoreLabel} />;
 
   return (
     <Column gap="xxs" align="flex-end">
       <Badge tone="warning" label="Low confidence" />
       <Text variant="caption" color="secondaryText">
-        {percentage} match
+        {scoreLabel}
       </Text>
     </Column>
   );
@@ -39,6 +40,7 @@ function MatchList({ matches }) {
         <ProductRow
           key={productId}
           product={productsById.get(productId)}
+          {...(score < MIN_CONFIDENT_SCORE && { subtitle: productsById.get(productId).brand })}
           trailing={<ScoreBadge score={score} />}
           onPress={() => navigation.navigate('ProductDetail', { productId })}
         />

@@ -5,6 +5,7 @@ import {
   Button,
   DetailLayout,
   MenuSheet,
+  Row,
   ScrollContent,
   TextField,
   useOpenSheet,
@@ -73,21 +74,23 @@ export function QuoteEditor({ initialDraft, isNew }) {
       </ScrollContent>
       <ActionBar errorMessage={errorMessage}>
         <TotalSummary totals={totals} currency={draft.currency} hasInvalidDiscount={hasInvalidDiscount} />
-        <Button
-          label="PDF"
-          aria-label="Generate PDF"
-          icon="file-text"
-          variant="tinted"
-          fill
-          isLoading={isExporting}
-          onPress={commands.sharePdf}
-        />
-        <Button
-          label="Save"
-          fill
-          isLoading={pendingName !== null && !isExporting}
-          onPress={commands.saveQuote}
-        />
+        <Row style={{ flexGrow: 1 }}>
+          <Button
+            label="PDF"
+            aria-label="Generate PDF"
+            icon="file-text"
+            variant="tinted"
+            fill
+            isLoading={isExporting}
+            onPress={commands.sharePdf}
+          />
+          <Button
+            label="Save"
+            fill
+            isLoading={pendingName !== null && !isExporting}
+            onPress={commands.saveQuote}
+          />
+        </Row>
       </ActionBar>
     </DetailLayout>
   );
