@@ -88,7 +88,9 @@ export async function startEmulators({
   cliProcess.stdout.pipe(logStream);
   cliProcess.stderr.pipe(logStream);
   await waitUntilReady(cliProcess, logPath).finally(() => rm(configPath));
-  const exitPromise = once(cliProcess, 'exit');
+  const exitPromise = once(cliProcess, 'exit').finally(() =>
+    rm(temporaryDirectory, { recursive: true, force: true }),
+  );
 
   return {
     exitPromise,

@@ -1,19 +1,28 @@
 import { startEmulators } from '../../dev/emulators.js';
-import { ADMIN_SDK_VARIABLES, TEST_BASE_PORT, TEST_MEDIA_DIRECTORY, TEST_PORTS } from './testEnvironment.js';
+import stopEmulators from './globalTeardown.js';
+import {
+  ADMIN_SDK_VARIABLES,
+  areEmulatorsRunning,
+  getMediaDirectory,
+  getWorkerBasePort,
+} from './testEnvironment.js';
 
-function areEmulatorsRunning() {
-  return fetch(`http://127.0.0.1:${TEST_PORTS.hub}/emulators`).then(
-    (response) => response.ok,
-    () => false,
-  );
+async function startMissingEmulators(basePort) {
+  if (await areEmulatorsRunning(basePort)) return null;
+  return startEmulators({ basePort, mediaDirectory: getMediaDirectory(basePort) });
 }
 
-/** Reuses the emulators of `npm run test:emulators` when they are running. */
-export default async function setUpEmulators() {
+/** Starts an emulator set for each Jest worker, and reuses that of `npm run test:emulators`. */
+export default async function setUpEmulators({ maxWorkers = 1 } = {}) {
+  const basePorts = Array.from({ length: maxWorkers }, (_, workerIndex) => getWorkerBasePort(workerIndex));
+  const results = await Promise.allSettled(basePorts.map(startMissingEmulators));
+  globalThis.testEmulatorSets = results.flatMap(({ value }) => value ?? []);
+
+  const failure = results.find(({ status }) => status === 'rejected');
+  if (failure) {
+    // Jest skips globalTeardown when globalSetup throws.
+    await stopEmulators();
+    throw failure.reason;
+  }
   Object.assign(process.env, ADMIN_SDK_VARIABLES);
-  if (await areEmulatorsRunning()) return;
-  globalThis.testEmulators = await startEmulators({
-    basePort: TEST_BASE_PORT,
-    mediaDirectory: TEST_MEDIA_DIRECTORY,
-  });
 }

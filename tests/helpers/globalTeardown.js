@@ -1,3 +1,3 @@
 export default async function stopEmulators() {
-  await globalThis.testEmulators?.stop();
+  await Promise.all(globalThis.testEmulatorSets.map((emulatorSet) => emulatorSet.stop()));
 }

@@ -11,6 +11,7 @@ import { TEST_BASE_PORT } from './testEnvironment.js';
 
 /** A cold Metro cache and a cold tile image cache take minutes on two cores. */
 export const PREVIEW_START_TIMEOUT_MS = 600_000;
+const PAGE_ACTION_TIMEOUT_MS = 60_000;
 
 /** Indexing every demo tile takes a minute, so visual search covers the white ones, which look most alike. */
 async function seedBackend() {
@@ -30,6 +31,7 @@ export async function startPreview() {
   return {
     async openPage(login) {
       const page = await (await createPhoneContext(browser)).newPage();
+      page.setDefaultTimeout(PAGE_ACTION_TIMEOUT_MS);
       await page.goto(server.url);
       await signIn(page, TEST_LOGINS[login]);
       return page;

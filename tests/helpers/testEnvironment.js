@@ -1,8 +1,27 @@
 import { EMULATOR_PROJECT_ID, getEmulatorPorts } from '../../dev/emulatorAddresses.js';
 
-export const TEST_BASE_PORT = Number(process.env.TEST_EMULATOR_PORT ?? 9500);
+const FIRST_BASE_PORT = Number(process.env.TEST_EMULATOR_PORT ?? 9500);
+const PORTS_PER_WORKER = 10;
+
+export function getWorkerBasePort(workerIndex) {
+  return FIRST_BASE_PORT + workerIndex * PORTS_PER_WORKER;
+}
+
+export function getMediaDirectory(basePort) {
+  return `dev/.cache/test-media-${basePort}`;
+}
+
+export function areEmulatorsRunning(basePort) {
+  return fetch(`http://127.0.0.1:${getEmulatorPorts(basePort).hub}/emulators`).then(
+    (response) => response.ok,
+    () => false,
+  );
+}
+
+// JEST_WORKER_ID starts at 1, and is unset outside a test.
+export const TEST_BASE_PORT = getWorkerBasePort(Number(process.env.JEST_WORKER_ID ?? 1) - 1);
 export const TEST_PORTS = getEmulatorPorts(TEST_BASE_PORT);
-export const TEST_MEDIA_DIRECTORY = `dev/.cache/test-media-${TEST_BASE_PORT}`;
+export const TEST_MEDIA_DIRECTORY = getMediaDirectory(TEST_BASE_PORT);
 
 /** The variables that point the Admin SDK at the test emulators. */
 export const ADMIN_SDK_VARIABLES = {

@@ -7,6 +7,7 @@ import {
   launchApp,
   listAuthEmails,
   listCachedFileNames,
+  OFFLINE_TITLE,
   openDraft,
   pressButton,
   pressTab,
@@ -25,7 +26,6 @@ import {
   waitForTextRemoval,
 } from '../helpers/phone/index.js';
 
-const OFFLINE_TITLE = 'Offline — reconnect to continue';
 const REVOKED_MESSAGE = /You were signed out because your account was disabled/;
 
 describe('sign-in', () => {

@@ -20,7 +20,6 @@ import {
   waitForSearchRefit,
 } from '../helpers/phone/index.js';
 
-const JOURNEY_TIMEOUT_MS = 120_000;
 const EXECUTIVE_CREDENTIALS = { email: 'ravi@example.com', password: 'chosen-by-ravi' };
 
 async function saveCompany() {
@@ -91,32 +90,28 @@ async function exportQuote() {
 
 afterEach(() => waitForSearchRefit());
 
-test(
-  'a company set up from an empty database exports a quote with its letterhead, price and image',
-  async () => {
-    const firstAdmin = await seedUser({ role: 'super_admin', region: '', priceListIds: [] });
-    launchApp();
-    await submitCredentials(firstAdmin);
-    await saveCompany();
-    await createPriceList();
-    await importProducts();
-    await pressTab('More');
-    await pressButton('Admin');
-    await addProductImage();
-    await createExecutive();
-    await pressButton('Back');
-    await screen.findByRole('heading', { name: 'Admin' });
-    await pressButton('Back');
-    await signOut();
+test('a company set up from an empty database exports a quote with its letterhead, price and image', async () => {
+  const firstAdmin = await seedUser({ role: 'super_admin', region: '', priceListIds: [] });
+  launchApp();
+  await submitCredentials(firstAdmin);
+  await saveCompany();
+  await createPriceList();
+  await importProducts();
+  await pressTab('More');
+  await pressButton('Admin');
+  await addProductImage();
+  await createExecutive();
+  await pressButton('Back');
+  await screen.findByRole('heading', { name: 'Admin' });
+  await pressButton('Back');
+  await signOut();
 
-    await confirmPasswordReset(EXECUTIVE_CREDENTIALS.email, EXECUTIVE_CREDENTIALS.password);
-    await submitCredentials(EXECUTIVE_CREDENTIALS);
-    const { bytes } = await exportQuote();
+  await confirmPasswordReset(EXECUTIVE_CREDENTIALS.email, EXECUTIVE_CREDENTIALS.password);
+  await submitCredentials(EXECUTIVE_CREDENTIALS);
+  const { bytes } = await exportQuote();
 
-    expect(extractPdfText(bytes)).toMatch(
-      /Kaveri Ceramics.*7 Kiln Road, Morbi.*Kota Blue.*1,234\.50.*19,752\.00/,
-    );
-    expect(countPdfImages(bytes)).toBe(1);
-  },
-  JOURNEY_TIMEOUT_MS,
-);
+  expect(extractPdfText(bytes)).toMatch(
+    /Kaveri Ceramics.*7 Kiln Road, Morbi.*Kota Blue.*1,234\.50.*19,752\.00/,
+  );
+  expect(countPdfImages(bytes)).toBe(1);
+});

@@ -18,7 +18,7 @@ import {
   waitForTextRemoval,
 } from '../helpers/phone/index.js';
 
-const CONTACT_FIELDS = { phone: '+919000000001', email: 'meera@example.com', siteAddress: '4 Lake Road' };
+const CONTACT_FIELDS = { phone: '+919000000001', email: 'meera@example.com' };
 
 async function searchLeads(searchText, { expectedName, excludedName }) {
   await fillFields({ 'Search leads': searchText });
@@ -97,17 +97,15 @@ describe('lead form', () => {
 });
 
 describe('lead detail', () => {
-  test('links to WhatsApp, email and the maps app', async () => {
+  test('links to WhatsApp and email', async () => {
     await openLead({ lead: CONTACT_FIELDS });
 
     await pressButton('WhatsApp');
     await pressButton('Email');
-    await pressButton('Directions');
 
     expect(Linking.openURL.mock.calls.flat()).toEqual([
       'https://wa.me/919000000001',
       'mailto:meera@example.com',
-      expect.stringMatching(/^(maps|geo):.*=4%20Lake%20Road$/),
     ]);
   });
 

@@ -78,8 +78,10 @@ describe('line sheet', () => {
 
     await pressButton('Back');
     await pressButton('Q-2627-0042');
-    await pressButton('Statuario Gold');
 
+    expect(await screen.findByText('155 sq ft + 0%')).toBeOnTheScreen();
+    expect(screen.getByText('10 boxes')).toBeOnTheScreen();
+    await pressButton('Statuario Gold');
     expect(await screen.findByLabelText('Area')).toHaveDisplayValue('155');
     expect(screen.getByRole('tab', { name: 'sq ft' })).toBeSelected();
     expect(screen.getByLabelText('10 boxes')).toBeOnTheScreen();

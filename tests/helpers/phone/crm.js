@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
-import { buildLead } from '../builders.js';
+import { screen, waitFor } from '@testing-library/react-native';
+import { buildLead, buildTask } from '../builders.js';
 import { renderApp } from './app.js';
 import { seedDocuments } from './backend.js';
 import { pressButton, pressTab } from './interactions.js';
+import { listScheduledNotifications } from './notifications.js';
 
 /** Seeds the records and opens the CRM tab. Other options go to renderApp. */
 export async function openCrm({ leads = [buildLead()], tasks = [], activities = [], ...appOptions } = {}) {
@@ -21,4 +22,19 @@ export async function openLead({ lead: leadOverrides, ...crmOptions } = {}) {
   await openCrm({ leads: [lead], ...crmOptions });
   await pressButton(lead.name);
   await screen.findByRole('heading', { name: lead.name });
+}
+
+export async function openTasks(tasks = [buildTask()]) {
+  await openCrm({ tasks });
+  await pressButton('My tasks');
+  await screen.findAllByRole('checkbox');
+}
+
+/** Returns the scheduled notification requests once they match expectedRequests. */
+export function waitForReminders(expectedRequests) {
+  return waitFor(() => {
+    const requests = listScheduledNotifications();
+    expect(requests).toMatchObject(expectedRequests);
+    return requests;
+  });
 }

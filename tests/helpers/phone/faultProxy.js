@@ -6,6 +6,9 @@ import { waitFor } from '@testing-library/react-native';
 import { DEFAULT_TIMEOUTS } from '../../../services/backend.js';
 import { TEST_PORTS } from '../testEnvironment.js';
 
+export const COMMIT_URL_PATTERN = /:commit/;
+export const UNCONFIRMED_MESSAGE = 'We couldn’t confirm the result. It’s safe to try again.';
+
 const HOST = '127.0.0.1';
 const EMULATOR_NAMES = ['auth', 'firestore', 'functions'];
 const SHORT_TIMEOUTS = { requestMs: 1000, longRequestMs: 1000 };

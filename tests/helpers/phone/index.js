@@ -9,7 +9,7 @@ export * from './dashboard.js';
 export { pickDate } from './datePicker.js';
 export * from './decks.js';
 export { dragRow } from './dragGesture.js';
-export { startFaultProxy } from './faultProxy.js';
+export * from './faultProxy.js';
 export { cancelDirectoryPicker, listCachedFileNames, pickedDirectory } from './fileSystem.js';
 export { unreleasedImageObjects } from './imageManipulator.js';
 export * from './interactions.js';
@@ -17,6 +17,7 @@ export {
   failRequests,
   listQueryLimits,
   listUploadPaths,
+  OFFLINE_TITLE,
   setAirplaneMode,
   setBackendReachable,
 } from './network.js';

@@ -1,5 +1,7 @@
 import { act } from '@testing-library/react-native';
 
+export const OFFLINE_TITLE = 'Offline — reconnect to continue';
+
 const nodeFetch = globalThis.fetch;
 const listeners = new Set();
 let isConnected = true;

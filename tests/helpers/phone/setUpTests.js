@@ -12,7 +12,9 @@ import { resetNotifications } from './notifications.js';
 
 setUpTests();
 // The timeout covers the first call of a function, which starts the emulator's worker.
-configure({ asyncUtilTimeout: 20_000 });
+configure({ asyncUtilTimeout: 30_000 });
+// React captures a stack trace for each element that it creates, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
 // The SDK logs each denied or failed request, which the app handles.
 setLogLevel('silent');
 

@@ -1,6 +1,7 @@
 import {
   buildPdfFile,
   chooseOption,
+  COMMIT_URL_PATTERN,
   fillFields,
   listDocuments,
   listUploadPaths,
@@ -15,11 +16,9 @@ import {
   renderApp,
   screen,
   startFaultProxy,
+  UNCONFIRMED_MESSAGE,
   waitFor,
 } from '../../helpers/phone/index.js';
-
-const COMMIT_URL = /:commit/;
-const UNCONFIRMED_MESSAGE = 'We couldn’t confirm the result. It’s safe to try again.';
 
 let proxy;
 
@@ -71,20 +70,20 @@ describe('a lost response', () => {
     await openForm();
     await fillFields({ [label]: 'Lotus Hotel' });
 
-    await proxy.dropResponse(COMMIT_URL, () => pressButton(buttonName));
+    await proxy.dropResponse(COMMIT_URL_PATTERN, () => pressButton(buttonName));
 
     await screen.findByText(UNCONFIRMED_MESSAGE);
     expect(screen.getByDisplayValue('Lotus Hotel')).toBeOnTheScreen();
     await pressButton(buttonName);
     await waitFor(() => expect(screen.queryAllByDisplayValue('Lotus Hotel').length).toBe(0));
     expect(await listDocuments(collectionName)).toHaveLength(1);
-    expect(proxy.countRequests(COMMIT_URL)).toBe(2);
+    expect(proxy.countRequests(COMMIT_URL_PATTERN)).toBe(2);
   });
 
   test('to a status change is reported as a success', async () => {
     await openQuote('Sent', { quote: { status: 'sent' }, ...proxy.appOptions });
 
-    await proxy.dropResponse(COMMIT_URL, () => pressButton('Mark approved'));
+    await proxy.dropResponse(COMMIT_URL_PATTERN, () => pressButton('Mark approved'));
 
     await screen.findByText('Marked approved');
     expect(await listDocuments('Quote')).toMatchObject([{ status: 'approved' }]);
@@ -104,7 +103,7 @@ describe('a lost response', () => {
     await openAttachMenu();
 
     await proxy.dropResponse(/serveMedia/, () => pickDocument(buildPdfFile()));
-    await proxy.dropResponse(COMMIT_URL, () => pressButton('Retry upload'));
+    await proxy.dropResponse(COMMIT_URL_PATTERN, () => pressButton('Retry upload'));
 
     await screen.findByText(UNCONFIRMED_MESSAGE);
     await pressButton('Retry upload');
@@ -155,7 +154,7 @@ describe('a timeout', () => {
 
     await pressButton('Add client');
     await waitFor(() => expect(screen.queryAllByDisplayValue('Lotus Hotel').length).toBe(0));
-    expect(proxy.countRequests(COMMIT_URL)).toBe(1);
+    expect(proxy.countRequests(COMMIT_URL_PATTERN)).toBe(1);
   });
 
   test('closes the connection of a hung upload', async () => {

@@ -2,8 +2,10 @@ import { fireEvent } from '@testing-library/react-native';
 import {
   addLine,
   buildLead,
+  COMMIT_URL_PATTERN,
   fillFields,
   listDocuments,
+  OFFLINE_TITLE,
   openDraft,
   openNewQuote,
   pressButton,
@@ -11,12 +13,9 @@ import {
   screen,
   seedDocuments,
   startFaultProxy,
+  UNCONFIRMED_MESSAGE,
   waitForTextRemoval,
 } from '../../helpers/phone/index.js';
-
-const COMMIT_URL = /:commit/;
-const UNCONFIRMED_MESSAGE = 'We couldn’t confirm the result. It’s safe to try again.';
-const OFFLINE_TITLE = 'Offline — reconnect to continue';
 
 let proxy;
 
@@ -29,7 +28,7 @@ afterEach(() => proxy.closeServers());
 const pressSave = () => pressButton('Save');
 
 async function loseResponseAndReconnect() {
-  const exchange = await proxy.interceptRequest(COMMIT_URL, pressSave);
+  const exchange = await proxy.interceptRequest(COMMIT_URL_PATTERN, pressSave);
   proxy.setReachable(false);
   await exchange.dropResponse();
   const retryButton = await screen.findByRole('button', { name: 'Retry' });
@@ -45,7 +44,7 @@ describe('an edited draft', () => {
   });
 
   test('a refused save keeps the input, and a retry saves it', async () => {
-    const exchange = await proxy.interceptRequest(COMMIT_URL, pressSave);
+    const exchange = await proxy.interceptRequest(COMMIT_URL_PATTERN, pressSave);
 
     exchange.refuseRequest();
 
@@ -56,7 +55,7 @@ describe('an edited draft', () => {
   });
 
   test('a hung save keeps the input, and its late arrival does not overwrite a newer save', async () => {
-    const exchange = await proxy.hangRequest(COMMIT_URL, pressSave);
+    const exchange = await proxy.hangRequest(COMMIT_URL_PATTERN, pressSave);
     await screen.findByText(UNCONFIRMED_MESSAGE);
     expect(screen.getByLabelText('Site')).toHaveDisplayValue('Hill House');
     await fillFields({ Site: 'River House' });
@@ -68,7 +67,7 @@ describe('an edited draft', () => {
   });
 
   test('a lost response is reported as saved when the quote can be reread', async () => {
-    await proxy.dropResponse(COMMIT_URL, pressSave);
+    await proxy.dropResponse(COMMIT_URL_PATTERN, pressSave);
 
     await screen.findByText('Quote saved');
     expect(await listDocuments('Quote')).toMatchObject([{ siteName: 'Hill House', version: 2 }]);
@@ -93,7 +92,7 @@ describe('an edited draft', () => {
     fireEvent.press(saveButton);
 
     await screen.findByText('Quote saved');
-    expect(proxy.countRequests(COMMIT_URL)).toBe(1);
+    expect(proxy.countRequests(COMMIT_URL_PATTERN)).toBe(1);
   });
 });
 
@@ -107,7 +106,7 @@ test('a new quote is not resent on reconnection, and a retry leaves one numbered
   await loseResponseAndReconnect();
 
   await screen.findByText(UNCONFIRMED_MESSAGE);
-  expect(proxy.countRequests(COMMIT_URL)).toBe(1);
+  expect(proxy.countRequests(COMMIT_URL_PATTERN)).toBe(1);
   await saveQuote();
   expect(await listDocuments('Quote')).toMatchObject([
     { number: expect.stringMatching(/-0001$/), total: '16000.00' },

@@ -1,0 +1,100 @@
+// Behaviour whose code differs between iOS and Android. This file runs on both presets.
+import { Linking, Platform } from 'react-native';
+import { extractPdfText } from '../helpers/pdfText.js';
+import {
+  cancelDirectoryPicker,
+  openDraft,
+  openLead,
+  openTasks,
+  pickDate,
+  pickedDirectory,
+  pressButton,
+  readDocument,
+  saveQuote,
+  screen,
+  setNotificationPermission,
+  waitFor,
+  waitForReminders,
+} from '../helpers/phone/index.js';
+
+test('saves the validity date chosen in the platform’s picker', async () => {
+  await openDraft();
+
+  await pickDate('Valid until: 15 Jun 2099', new Date(2099, 6, 1));
+
+  await screen.findByRole('button', { name: 'Valid until: 1 Jul 2099' });
+  await saveQuote();
+  expect(await readDocument('Quote/quote-1')).toMatchObject({ validUntil: '2099-07-01' });
+});
+
+test('moves a task’s reminder to the date chosen in the platform’s picker', async () => {
+  const dueAt = new Date('2099-06-20T10:30:00Z');
+  setNotificationPermission('granted');
+  await openTasks();
+  await waitForReminders([{ identifier: 'task-1' }]);
+  await pressButton(/Jun 2099/);
+
+  await pickDate(/^Due date/, dueAt);
+  await screen.findByLabelText(/^Due date: 20 Jun/);
+  await pressButton('Save task');
+
+  await waitForReminders([{ identifier: 'task-1', trigger: { date: dueAt.getTime() } }]);
+  expect(await screen.findByText(/^20 Jun 2099/)).toBeOnTheScreen();
+});
+
+test('opens a lead’s site address in the platform’s maps app', async () => {
+  const expectedUrlPattern = Platform.select({
+    android: /^geo:.*=4%20Lake%20Road$/,
+    ios: /^maps:.*=4%20Lake%20Road$/,
+  });
+  await openLead({ lead: { siteAddress: '4 Lake Road' } });
+
+  await pressButton('Directions');
+
+  expect(Linking.openURL.mock.calls).toEqual([[expect.stringMatching(expectedUrlPattern)]]);
+});
+
+describe('Save PDF to files', () => {
+  const FILE_NAME = 'Q-2627-0042 Banyan Design Studio.pdf';
+
+  async function pressSavePdf() {
+    await pressButton('More actions');
+    await pressButton('Save PDF to files');
+  }
+
+  beforeEach(() => openDraft());
+
+  test('writes the PDF to the picked directory', async () => {
+    await pressSavePdf();
+
+    await screen.findByText('Saved to your files');
+    const [file] = pickedDirectory.list();
+    expect(file.name).toBe(FILE_NAME);
+    expect(extractPdfText(await file.bytes())).toContain('₹16,000.00');
+  });
+
+  test('writes and reports nothing when the picker is cancelled', async () => {
+    const pickDirectory = cancelDirectoryPicker();
+
+    await pressSavePdf();
+
+    await waitFor(() => expect(pickDirectory).toHaveBeenCalled());
+    await screen.findByRole('button', { name: 'Generate PDF', busy: false });
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+    expect(pickedDirectory.list()).toEqual([]);
+  });
+
+  test('numbers the copy and keeps an existing file of the same name', async () => {
+    const existingFile = pickedDirectory.createFile(FILE_NAME);
+    existingFile.write('existing content');
+
+    await pressSavePdf();
+
+    await screen.findByText('Saved to your files');
+    expect(pickedDirectory.list().map(({ name }) => name)).toEqual([
+      'Q-2627-0042 Banyan Design Studio (2).pdf',
+      FILE_NAME,
+    ]);
+    expect(String(await existingFile.bytes())).toBe('existing content');
+  });
+});
