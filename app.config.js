@@ -46,7 +46,8 @@ export default {
       'expo-image-picker',
       {
         cameraPermission: CAMERA_REASON,
-        photosPermission: 'Tilecase attaches the photos you choose to your leads.',
+        photosPermission:
+          'Tilecase uses the photos you choose for tile search, lead attachments and product images.',
         microphonePermission: false,
       },
     ],

@@ -8,3 +8,19 @@ export function splitIntoChunks(values, chunkSize) {
     values.slice(index * chunkSize, (index + 1) * chunkSize),
   );
 }
+
+/** Returns a Map from each getKey(item) to its items, in order. Node.js 20 has no Map.groupBy. */
+export function groupBy(items, getKey) {
+  const itemsByKey = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    if (!itemsByKey.has(key)) itemsByKey.set(key, []);
+    itemsByKey.get(key).push(item);
+  }
+  return itemsByKey;
+}
+
+/** Returns the groups of groupBy without their keys. */
+export function groupItems(items, getKey) {
+  return [...groupBy(items, getKey).values()];
+}

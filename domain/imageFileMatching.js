@@ -1,3 +1,4 @@
+import { groupBy } from './arrays.js';
 import { splitFileName } from './fileNames.js';
 import { splitSearchWords } from './searchTokens.js';
 
@@ -6,15 +7,6 @@ function listWordRuns(words) {
   return words.flatMap((_, start) =>
     words.slice(start).map((__, offset) => words.slice(start, start + offset + 1).join('')),
   );
-}
-
-function groupProductsByCode(products) {
-  const productsByCode = new Map();
-  for (const product of products) {
-    const code = splitSearchWords(product.code).join('');
-    productsByCode.set(code, [...(productsByCode.get(code) ?? []), product]);
-  }
-  return productsByCode;
 }
 
 /** 'KH-21 (2)' must not match code KH-212, so a name may omit a code's separators but not add any. */
@@ -30,7 +22,7 @@ function containsCode(fileWords, { code }) {
  * Where one code contains another, the longer wins. A name with two unrelated codes matches neither.
  */
 export function matchFileNames(fileNames, products) {
-  const productsByCode = groupProductsByCode(products);
+  const productsByCode = groupBy(products, ({ code }) => splitSearchWords(code).join(''));
 
   return fileNames.map((fileName) => {
     const fileWords = splitSearchWords(splitFileName(fileName).baseName);

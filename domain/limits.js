@@ -6,6 +6,7 @@ export const MAX_PRODUCT_COUNT = 20_000;
 export const MAX_PRODUCT_IMAGE_COUNT = 8;
 export const MAX_QUOTE_LINE_COUNT = 100;
 export const MAX_DECK_ITEM_COUNT = 100;
+export const PREVIEW_PRODUCT_COUNT = 4;
 export const MAX_SURFACE_COUNT = 30;
 export const MAX_AREA_M2 = 100_000;
 export const MAX_WASTE_PCT = 30;

@@ -1,9 +1,9 @@
 import isEqual from 'fast-deep-equal';
 import { doc, serverTimestamp, updateDoc, writeBatch } from 'firebase/firestore/lite';
+import { PREVIEW_PRODUCT_COUNT } from '../domain/limits.js';
 import { calculateLineTotals, calculateQuoteTotals } from '../domain/pricing.js';
 import { buildQuoteSearchTokens } from '../domain/searchTokens.js';
 
-const PREVIEW_PRODUCT_COUNT = 4;
 const STATUS_TIMESTAMP_FIELDS = { sent: 'sentAt', approved: 'approvedAt', rejected: 'rejectedAt' };
 
 function buildEditableFields(draft, savedQuote, saveId) {

@@ -9,7 +9,7 @@ import { useGetSessionQuery } from '../../store/accountApi.js';
 import { api } from '../../store/api.js';
 import { signOut } from '../../store/authSlice.js';
 import { useListProductsQuery } from '../../store/catalogueApi.js';
-import { Button, CenteredScreen, ErrorState, Spinner } from '../ui/index.js';
+import { Button, CenteredScreen, ErrorState, LaunchScreen } from '../ui/index.js';
 
 const CATALOGUE_REFRESH_INTERVAL_MS = 15 * millisecondsInMinute;
 
@@ -32,17 +32,12 @@ export function SessionProvider({ children }) {
   }, [dispatch]);
 
   if (data) return <SessionContext value={session}>{children}</SessionContext>;
+  if (!error || isFetching) return <LaunchScreen />;
 
   return (
     <CenteredScreen>
-      {error && !isFetching ? (
-        <>
-          <ErrorState error={error} onRetry={refetch} />
-          <Button label="Sign out" variant="text" onPress={() => dispatch(signOut())} />
-        </>
-      ) : (
-        <Spinner />
-      )}
+      <ErrorState error={error} onRetry={refetch} isCompact />
+      <Button label="Sign out" variant="text" onPress={() => dispatch(signOut())} />
     </CenteredScreen>
   );
 }

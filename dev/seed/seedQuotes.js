@@ -1,4 +1,5 @@
 import { addHours } from 'date-fns/addHours';
+import { PREVIEW_PRODUCT_COUNT } from '../../domain/limits.js';
 import { getUnitPrice } from '../../domain/priceLists.js';
 import { calculateLineTotals, calculateQuoteTotals, DEFAULT_WASTE_PCT } from '../../domain/pricing.js';
 import { buildQuoteSearchTokens } from '../../domain/searchTokens.js';
@@ -6,8 +7,6 @@ import { allocateDocumentNumber } from '../../functions/numbers/allocateDocument
 import { DEMO_QUOTES } from './demoQuotes.js';
 import { DEMO_TIME_ZONE, getRelativeDate, getRelativeInstant } from './relativeDates.js';
 import { writeDocuments } from './writeDocuments.js';
-
-const PREVIEW_PRODUCT_COUNT = 4;
 
 export function findRecord(records, id) {
   const record = records.find((candidate) => candidate.id === id);

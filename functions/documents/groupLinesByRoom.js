@@ -1,4 +1,4 @@
-import { groupItems } from '../groupBy.js';
+import { groupItems } from '../../domain/arrays.js';
 
 function getRoomName(line) {
   return line.roomName.trim().replace(/\s+/g, ' ');

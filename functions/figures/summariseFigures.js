@@ -1,5 +1,5 @@
 import { sumDecimals } from '../../domain/decimal.js';
-import { groupItems } from '../groupBy.js';
+import { groupItems } from '../../domain/arrays.js';
 import { sumTotals } from './figureRows.js';
 
 const QUARTERS = [1, 2, 3, 4];
