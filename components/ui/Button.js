@@ -55,7 +55,7 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: MIN_TOUCH_SIZE,
     borderRadius: radii.pill,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.fieldBorder,
   },
   header: { minHeight: MIN_TOUCH_SIZE, borderRadius: radii.pill, backgroundColor: colors.onPrimaryFill },
   fill: { flexGrow: 1, flexShrink: 1 },

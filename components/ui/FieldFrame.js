@@ -47,7 +47,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.md,
     borderRadius: radii.md,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.fieldBorder,
     backgroundColor: colors.card,
     flexDirection: 'row',
     alignItems: 'center',
