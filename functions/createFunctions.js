@@ -28,6 +28,8 @@ import { refitSearchIndex } from './search/indexing/refitSearchIndex.js';
 import { matchTile } from './search/matchTile.js';
 import { SearchIndexCache } from './search/SearchIndexCache.js';
 
+export const REFIT_REQUEST_PATH = 'SearchRefitRequest/{refitId}';
+
 export function createFunctions({ mediaStore }) {
   const app = initializeApp();
   const services = { firestore: getFirestore(app), auth: getAuth(app), mediaStore };
@@ -63,9 +65,8 @@ export function createFunctions({ mediaStore }) {
       { ...DEFAULT_RUNTIME, retry: true, document: 'Quote/{quoteId}' },
       (event) => recordSentQuote(services, event.data),
     ),
-    refitSearchIndex: onDocumentCreated(
-      { ...REFIT_RUNTIME, document: 'SearchRefitRequest/{refitId}' },
-      (event) => refitSearchIndex(services, event.params.refitId),
+    refitSearchIndex: onDocumentCreated({ ...REFIT_RUNTIME, document: REFIT_REQUEST_PATH }, (event) =>
+      refitSearchIndex(services, event.params.refitId),
     ),
     salesFigures: createCallable(services, getSalesFigures, { fy: financialYearSchema }, DEFAULT_RUNTIME),
     serveMedia: onRequest({ ...MEDIA_RUNTIME, cors: true }, (request, response) =>

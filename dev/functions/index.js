@@ -1,5 +1,6 @@
 import { subscribe } from 'node:diagnostics_channel';
-import { createFunctions } from '../../functions/createFunctions.js';
+import { document } from 'firebase-functions/v1/firestore';
+import { createFunctions, REFIT_REQUEST_PATH } from '../../functions/createFunctions.js';
 import { FakeMediaStore } from '../FakeMediaStore.js';
 
 // The emulator's discovery process inherits no variables. Without this one, Google's auth library probes a
@@ -9,6 +10,10 @@ process.env.METADATA_SERVER_DETECTION = 'none';
 // The emulator names its single worker's next function over IPC, and a request on a kept-alive socket can
 // overtake that message and run the previous function. A new connection is read only after the message.
 subscribe('http.server.request.start', ({ response }) => response.setHeader('Connection', 'close'));
+
+const cloudFunctions = createFunctions({
+  mediaStore: new FakeMediaStore(process.env.FAKE_MEDIA_DIRECTORY),
+});
 
 export const {
   addProductImage,
@@ -25,7 +30,6 @@ export const {
   matchTile,
   previewImport,
   recordSentQuote,
-  refitSearchIndex,
   salesFigures,
   saveCompanySettings,
   savePriceList,
@@ -34,6 +38,10 @@ export const {
   setProductImages,
   setUserActive,
   updateUser,
-} = createFunctions({
-  mediaStore: new FakeMediaStore(process.env.FAKE_MEDIA_DIRECTORY),
-});
+} = cloudFunctions;
+
+// The Firestore emulator ignores a second-generation trigger's path and would queue an event for every
+// created document, delaying other triggers by minutes. It does filter a first-generation trigger.
+export const refitSearchIndex = document(REFIT_REQUEST_PATH).onCreate((snapshot, { params }) =>
+  cloudFunctions.refitSearchIndex.run({ params }),
+);
