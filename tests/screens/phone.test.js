@@ -126,6 +126,7 @@ describe('leaving a screen', () => {
   test('a back swipe asks first and keeps unsaved input', async () => {
     await openLeadForm();
     await fillFields({ Name: 'Ravi Iyer' });
+    await screen.findByDisplayValue('Ravi Iyer');
 
     await swipeBack();
     await pressButton('Keep editing');
