@@ -39,9 +39,15 @@ function dragSheet(translationY, finalState = State.END) {
   ]);
 }
 
+/** A card realigns itself one frame after its opening animation ends, which would cancel a swipe. */
+async function waitForOpeningAnimation() {
+  const countOpeningCards = () => screen.UNSAFE_queryAllByProps({ opening: true }).length;
+  await waitFor(() => expect(countOpeningCards()).toBe(0));
+  await act(() => new Promise((resolve) => requestAnimationFrame(resolve)));
+}
+
 async function swipeBack() {
-  // A card starts its opening animation two frames after mount, which cancels an earlier swipe.
-  await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+  await waitForOpeningAnimation();
   const { onHandlerStateChange } = screen.UNSAFE_getAllByType(PanGestureHandler).at(-1).props;
   // The swipe is diagonal because the presets' transitions use different axes.
   const nativeEvent = { state: State.END, translationX: 900, translationY: 900, velocityX: 0, velocityY: 0 };
