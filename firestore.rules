@@ -342,6 +342,14 @@ service cloud.firestore {
           && (areUnchanged(['priceListId', 'currency']) || hasUsablePriceList(quote));
       }
 
+      // Renaming a lead is not a save, so an editor that has the draft open keeps a current version.
+      function isValidClientRename(quote) {
+        return resource.data.status == 'draft'
+          && getChangedKeys().hasOnly(['clientName', 'searchTokens'])
+          && isText(quote.clientName, 1, 200)
+          && isStringList(quote.searchTokens, 400);
+      }
+
       // A date ends last in UTC-12, 36 hours after it starts in UTC.
       function isUnexpiredInAnyTimeZone(quote) {
         let dateParts = quote.validUntil.split('-');
@@ -382,7 +390,9 @@ service cloud.firestore {
       allow get: if canAccessMissingDocument();
       allow create: if canCreateOwnedDocument() && isValidNewDraft(request.resource.data);
       allow update: if canUpdateOwnedDocument()
-        && (isValidDraftEdit(request.resource.data) || isValidStatusChange(request.resource.data));
+        && (isValidDraftEdit(request.resource.data)
+          || isValidStatusChange(request.resource.data)
+          || isValidClientRename(request.resource.data));
       allow delete: if canDeleteOwnedDocument() && resource.data.status == 'draft';
     }
 

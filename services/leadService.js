@@ -1,6 +1,7 @@
 import { doc, limit, serverTimestamp, setDoc, updateDoc, where, writeBatch } from 'firebase/firestore/lite';
 import { buildLeadSearchTokens, normalizeLeadSearchText } from '../domain/searchTokens.js';
 import { readLeadRecordPage } from './leadRecords.js';
+import { addRenameWrites } from './leadRenames.js';
 import { searchPage } from './paging.js';
 import { filterByOwner, findRecord, getRecord, listRecords } from './records.js';
 import { assertNotAborted } from './ServiceError.js';
@@ -8,10 +9,7 @@ import { assertNotAborted } from './ServiceError.js';
 export function createLeadService({ auth, firestore, callBackend }) {
   async function updateLead(storedLead, data, signal) {
     const batch = writeBatch(firestore).update(doc(firestore, 'Lead', storedLead.id), data);
-    if (data.name !== storedLead.name) {
-      const tasks = await listOpenTasks(storedLead.ownerId, [storedLead.id]);
-      tasks.forEach((task) => batch.update(doc(firestore, 'Task', task.id), { leadName: data.name }));
-    }
+    if (data.name !== storedLead.name) await addRenameWrites(firestore, batch, storedLead, data.name);
     assertNotAborted(signal);
     return batch.commit();
   }

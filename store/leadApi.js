@@ -35,7 +35,7 @@ export const {
     }),
     saveLead: build.mutation({
       query: (lead) => (services) => services.leads.saveLead(lead),
-      invalidatesTags: ['Lead', 'Task'],
+      invalidatesTags: ['Lead', 'Task', 'Deck', 'Quote'],
     }),
   }),
 });

@@ -1,0 +1,24 @@
+import { doc, serverTimestamp, where } from 'firebase/firestore/lite';
+import { buildQuoteSearchTokens } from '../domain/searchTokens.js';
+import { filterByOwner, listRecords } from './records.js';
+
+/** Adds to batch the writes that copy name to lead's tasks, decks and drafts. Sent quotes and orders keep theirs. */
+export async function addRenameWrites(firestore, batch, lead, name) {
+  const filters = [...filterByOwner(lead.ownerId), where('leadId', '==', lead.id)];
+  const [tasks, decks, drafts] = await Promise.all([
+    listRecords(firestore, 'Task', ...filters),
+    listRecords(firestore, 'Deck', ...filters),
+    listRecords(firestore, 'Quote', ...filters, where('status', '==', 'draft')),
+  ]);
+
+  for (const task of tasks) {
+    batch.update(doc(firestore, 'Task', task.id), { leadName: name });
+  }
+  for (const deck of decks) {
+    batch.update(doc(firestore, 'Deck', deck.id), { clientName: name, updatedAt: serverTimestamp() });
+  }
+  for (const draft of drafts) {
+    const searchTokens = buildQuoteSearchTokens({ ...draft, clientName: name });
+    batch.update(doc(firestore, 'Quote', draft.id), { clientName: name, searchTokens });
+  }
+}
