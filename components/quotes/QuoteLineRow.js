@@ -9,11 +9,17 @@ import {
   formatProductName,
   joinDetails,
 } from '../../domain/formatting.js';
-import { calculateLineTotals } from '../../domain/pricing.js';
+import { calculateLineTotals, calculateSuppliedQuantity } from '../../domain/pricing.js';
 import { useSession } from '../../hooks/useSession.js';
 import { spacing } from '../../theme/index.js';
 import { Thumbnail } from '../media/MediaImage.js';
 import { Badge, Column, Row, SecondaryText, Text, Touchable } from '../ui/index.js';
+
+function formatSuppliedQuantity(line, locale) {
+  const { pieceCount, suppliedAreaM2 } = calculateSuppliedQuantity(line);
+  const suppliedArea = formatArea(suppliedAreaM2, line.measurement.unit, locale);
+  return joinDetails(formatCount(pieceCount, 'piece'), `${suppliedArea} supplied`);
+}
 
 /** product is undefined until the catalogue loads. Without onPress the row is read-only. */
 export const QuoteLineRow = memo(function QuoteLineRow({ line, product, currency, onPress }) {
@@ -40,6 +46,8 @@ export const QuoteLineRow = memo(function QuoteLineRow({ line, product, currency
           <Text variant="detailStrong">{formatCount(boxes, 'box', 'boxes')}</Text>
           {` × ${joinDetails(formatPrice(line.unitPrice, currency, locale), discount)}`}
         </SecondaryText>
+        {/* An editable line shows its quantity in the line sheet. */}
+        {!onPress && <SecondaryText>{formatSuppliedQuantity({ ...line, boxes }, locale)}</SecondaryText>}
         {line.previousUnitPrice !== null && (
           <Row>
             <Badge

@@ -13,6 +13,7 @@ import {
   useRefreshControl,
 } from '../../ui/index.js';
 import { QuoteLineList } from '../QuoteLineList.js';
+import { QuotePdfButton } from '../QuotePdfButton.js';
 import { RevisionNotice } from '../RevisionNotice.js';
 import { TotalsCard } from '../TotalsCard.js';
 import { TotalSummary } from '../TotalSummary.js';
@@ -69,15 +70,7 @@ export function QuoteDetail({ quote, refetch }) {
         errorMessage={errorMessage}
         header={<TotalSummary totals={totals} currency={quote.currency} isInline />}
       >
-        <Button
-          label="PDF"
-          aria-label="Generate PDF"
-          icon="file-text"
-          variant="tinted"
-          fill
-          isLoading={['sharePdf', 'savePdf'].includes(pendingName)}
-          onPress={commands.sharePdf}
-        />
+        <QuotePdfButton pendingName={pendingName} onPress={commands.sharePdf} />
         {nextAction && (
           <Button
             label={nextAction.label}

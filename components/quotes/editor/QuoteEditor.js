@@ -10,6 +10,7 @@ import {
   TextField,
   useOpenSheet,
 } from '../../ui/index.js';
+import { PDF_COMMAND_NAMES, QuotePdfButton } from '../QuotePdfButton.js';
 import { RevisionNotice } from '../RevisionNotice.js';
 import { TotalsCard } from '../TotalsCard.js';
 import { TotalSummary } from '../TotalSummary.js';
@@ -28,7 +29,7 @@ export function QuoteEditor({ initialDraft, isNew }) {
   const editor = useQuoteDraft({ initialDraft, isNew });
   const { form, draft, savedQuote, hasUnsavedChanges, hasInvalidDiscount } = editor;
   const { commands, pendingName, errorMessage } = useEditorCommands(editor);
-  const isExporting = ['sharePdf', 'savePdf'].includes(pendingName);
+  const isSaving = pendingName !== null && !PDF_COMMAND_NAMES.includes(pendingName);
   const totals = calculateQuoteTotals(draft);
   const title = formatTitle(editor);
 
@@ -75,21 +76,8 @@ export function QuoteEditor({ initialDraft, isNew }) {
       <ActionBar errorMessage={errorMessage}>
         <TotalSummary totals={totals} currency={draft.currency} hasInvalidDiscount={hasInvalidDiscount} />
         <Row style={{ flexGrow: 1 }}>
-          <Button
-            label="PDF"
-            aria-label="Generate PDF"
-            icon="file-text"
-            variant="tinted"
-            fill
-            isLoading={isExporting}
-            onPress={commands.sharePdf}
-          />
-          <Button
-            label="Save"
-            fill
-            isLoading={pendingName !== null && !isExporting}
-            onPress={commands.saveQuote}
-          />
+          <QuotePdfButton pendingName={pendingName} onPress={commands.sharePdf} />
+          <Button label="Save" fill isLoading={isSaving} onPress={commands.saveQuote} />
         </Row>
       </ActionBar>
     </DetailLayout>
