@@ -3,14 +3,14 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parseSheet } from '../functions/imports/parseSheet.js';
 
-async function previewFile(filePath) {
-  if (!filePath) throw new Error('Usage: npm run import:preview -- <file>');
+async function previewFile(filePath, currency) {
+  if (!filePath) throw new Error('Usage: npm run import:preview -- <file> [currency]');
   const file = { fileName: path.basename(filePath), bytes: await readFile(filePath) };
-  const { entries, errors, warnings } = await parseSheet(file);
+  const { entries, errors, warnings } = await parseSheet(file, { currency });
   return { products: entries.map(({ product }) => product), errors, warnings };
 }
 
-const preview = await previewFile(process.argv[2]).catch((error) => {
+const preview = await previewFile(...process.argv.slice(2)).catch((error) => {
   process.exitCode = 1;
   const message = error.details?.userMessage ?? error.message;
   return { products: [], errors: [{ row: null, message }], warnings: [] };

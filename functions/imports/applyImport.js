@@ -1,76 +1,94 @@
-import { createHash } from 'node:crypto';
 import { generateId } from '../../domain/ids.js';
-import { savePriceList } from '../priceLists/savePriceList.js';
-import { assertShardSizes } from '../products/catalogueShards.js';
+import { BYTES_PER_MEGABYTE } from '../../domain/limits.js';
+import { mergePrices } from '../priceLists/savePriceList.js';
+import { calculateLargestShardSize, groupProductsByShard } from '../products/catalogueShards.js';
 import { getCodeKey } from '../products/getCodeKey.js';
-import { saveProducts } from '../products/saveProduct.js';
+import { writeProducts } from '../products/writeProducts.js';
 import { createImportError } from './importErrors.js';
-import { findProductLimitError, loadImportTarget } from './loadImportTarget.js';
 import { findChangedFields, findMissingFields } from './importFields.js';
+import { findProductLimitError, loadImportTarget } from './loadImportTarget.js';
 
-const ID_LENGTH = 20;
 const NEW_PRODUCT_DEFAULTS = { finish: '', colour: '', thumbnailUrl: null, active: true };
+// Firestore limits a transaction to 10 MiB, and it also writes the shards' Products and the price list.
+const MAX_SHARD_BYTES_PER_TRANSACTION = 3 * BYTES_PER_MEGABYTE;
 
-function validateBatch(products, storedProducts) {
-  if (new Set(products.map(({ code }) => getCodeKey(code))).size < products.length) {
+function validateRows(rows, storedProducts) {
+  if (new Set(rows.map(({ code }) => getCodeKey(code))).size < rows.length) {
     throw createImportError('products has a duplicate code', 'A code appears twice. Choose the file again.');
   }
-  const newProducts = products.filter(({ code }) => !storedProducts.has(getCodeKey(code)));
-  const incompleteProduct = newProducts.find((product) => findMissingFields(product).length > 0);
-  if (incompleteProduct) {
+  const newRows = rows.filter(({ code }) => !storedProducts.has(getCodeKey(code)));
+  const incompleteRow = newRows.find((row) => findMissingFields(row).length > 0);
+  if (incompleteRow) {
     throw createImportError(
-      `New product ${incompleteProduct.code} is missing ${findMissingFields(incompleteProduct).join(', ')}`,
-      `Code “${incompleteProduct.code}” isn’t in the catalogue. Choose the file again to see what changed.`,
+      `New product ${incompleteRow.code} is missing ${findMissingFields(incompleteRow).join(', ')}`,
+      `Code “${incompleteRow.code}” isn’t in the catalogue. Choose the file again to see what changed.`,
     );
   }
-  const limitError = findProductLimitError(storedProducts.size + newProducts.length);
+  const limitError = findProductLimitError(storedProducts.size + newRows.length);
   if (limitError) throw createImportError('products would exceed MAX_PRODUCT_COUNT', limitError);
 }
 
-/**
- * The ID is a hash of the code, so a retry that overlaps the first attempt writes the same document. A product
- * whose code was edited keeps its ID, which is then unavailable.
- */
-function createProductId(code, storedIds) {
-  const derivedId = createHash('sha256').update(getCodeKey(code)).digest('hex').slice(0, ID_LENGTH);
-  return storedIds.has(derivedId) ? generateId() : derivedId;
+/** Returns { id, row, product, unitPrice, isChanged }, where product is the stored one with the fields of row. */
+function mergeRow(row, storedProducts) {
+  const { code, newId, unitPrice, ...fields } = row;
+  const storedProduct = storedProducts.get(getCodeKey(code));
+  const product = { ...(storedProduct ?? { ...NEW_PRODUCT_DEFAULTS, id: newId, code }), ...fields };
+  const isChanged = !storedProduct || findChangedFields(storedProduct, fields).length > 0;
+  return { id: product.id, row, product, unitPrice, isChanged };
 }
 
-function mergeProducts(products, storedProducts) {
-  const storedIds = new Set([...storedProducts.values()].map(({ id }) => id));
-  return products.map(({ code, unitPrice, ...fields }) => {
-    const storedProduct = storedProducts.get(getCodeKey(code));
-    const baseProduct = storedProduct ?? {
-      ...NEW_PRODUCT_DEFAULTS,
-      code,
-      id: createProductId(code, storedIds),
-    };
-    const isChanged = !storedProduct || findChangedFields(storedProduct, fields).length > 0;
-    return { product: { ...baseProduct, ...fields }, unitPrice, isChanged };
-  });
+/** Returns the Set of the changed entries whose shards do not fit in one transaction. */
+function selectDeferredEntries(entries, storedProducts) {
+  const mergedProducts = [...storedProducts.values(), ...entries.map(({ product }) => product)];
+  const maxShardCount = Math.floor(
+    MAX_SHARD_BYTES_PER_TRANSACTION / calculateLargestShardSize(mergedProducts),
+  );
+  const entriesByShardId = groupProductsByShard(entries.filter(({ isChanged }) => isChanged));
+  return new Set([...entriesByShardId.values()].slice(maxShardCount).flat());
 }
 
-async function savePrices(context, { id, name, currency, validFrom, validTo, prices }, entries) {
-  const changedPrices = entries
-    .filter(({ product, unitPrice }) => unitPrice && unitPrice !== prices[product.id])
-    .map(({ product, unitPrice }) => [product.id, unitPrice]);
-  if (changedPrices.length > 0) {
-    const priceChanges = Object.fromEntries(changedPrices);
-    await savePriceList(context, { id, name, currency, validFrom, validTo, priceChanges });
+/** Returns the number of prices that changed. */
+function writePrices({ firestore, transaction }, priceList, entries) {
+  const priceChanges = entries
+    .filter(({ id, unitPrice }) => unitPrice && unitPrice !== priceList.prices[id])
+    .map(({ id, unitPrice }) => [id, unitPrice]);
+  if (priceChanges.length > 0) {
+    const prices = mergePrices(priceList.prices, Object.fromEntries(priceChanges));
+    transaction.update(firestore.collection('PriceList').doc(priceList.id), { prices });
   }
-  return changedPrices.length;
+  return priceChanges.length;
+}
+
+/** Reads the whole catalogue in context.transaction, so no other write can take a code after it is checked. */
+async function writeNextRows(context, rows, priceListId) {
+  const { storedProducts, priceList } = await loadImportTarget(context, priceListId);
+  validateRows(rows, storedProducts);
+  const allEntries = rows.map((row) => mergeRow(row, storedProducts));
+  const deferredEntries = selectDeferredEntries(allEntries, storedProducts);
+  const entries = allEntries.filter((entry) => !deferredEntries.has(entry));
+
+  const changedProducts = entries.filter(({ isChanged }) => isChanged).map(({ product }) => product);
+  await writeProducts(context, changedProducts);
+  return {
+    productCount: changedProducts.length,
+    priceCount: priceList ? writePrices(context, priceList, entries) : 0,
+    remainingRows: [...deferredEntries].map(({ row }) => row),
+  };
 }
 
 /** Writes only what differs, so a repeat completes a failed attempt. Returns the counts written. */
 export async function applyImport(context, { products, priceListId }) {
-  const { storedProducts, priceList } = await loadImportTarget(context, priceListId);
-  validateBatch(products, storedProducts);
-
-  const entries = mergeProducts(products, storedProducts);
-  // All shards together can exceed Firestore's 10 MiB request limit, so each commits separately.
-  assertShardSizes([...storedProducts.values(), ...entries.map(({ product }) => product)]);
-  const productInputs = entries.filter(({ isChanged }) => isChanged).map(({ product }) => ({ product }));
-  if (productInputs.length > 0) await saveProducts(context, productInputs);
-  const priceCount = priceList ? await savePrices(context, priceList, entries) : 0;
-  return { productCount: productInputs.length, priceCount };
+  const { firestore } = context;
+  const counts = { productCount: 0, priceCount: 0 };
+  // A new product's ID determines its shard, so it must be the same in every transaction.
+  let rows = products.map((product) => ({ ...product, newId: generateId() }));
+  while (rows.length > 0) {
+    const result = await firestore.runTransaction((transaction) =>
+      writeNextRows({ firestore, transaction }, rows, priceListId),
+    );
+    counts.productCount += result.productCount;
+    counts.priceCount += result.priceCount;
+    rows = result.remainingRows;
+  }
+  return counts;
 }

@@ -5,6 +5,8 @@ import { getFieldLabel, IMPORT_FIELDS } from './importFields.js';
 import { extractUnit } from './units.js';
 
 const NUMBER_FIELDS = ['piecesPerBox', 'boxCoverage', 'price'];
+// This number format adds leading zeros, which the cell's value lacks.
+const PADDED_FORMAT_PATTERN = /^0{2,}$/;
 
 function describeColumns({ headers, records }) {
   return headers.map((header, index) => {
@@ -57,11 +59,12 @@ function detectDecimalSeparators(records, columnMapping) {
 
 /** Returns the layout for parseRow. overrides.columnMapping and priceBasis replace the detected values. */
 export function detectLayout(table, overrides) {
-  const { headers, records, hasPaddedNumbers } = table;
+  const { headers, records, columnFormats } = table;
   const columns = describeColumns(table);
   const { columnMapping, warnings = [] } = overrides.columnMapping ? overrides : detectMapping(headers);
   const findHeaderUnit = (field) => extractUnit(field, headers[columnMapping[field]] ?? '').unit;
   const samplePriceUnit = extractUnit('price', columns[columnMapping.price]?.sample ?? '').unit;
+  const codeFormats = [...(columnFormats[columnMapping.code] ?? [])];
 
   return {
     columns,
@@ -69,7 +72,7 @@ export function detectLayout(table, overrides) {
     columnMapping,
     mappingError: findMappingError(columnMapping, headers),
     warnings,
-    hasPaddedNumbers,
+    hasPaddedCodes: codeFormats.some((format) => PADDED_FORMAT_PATTERN.test(format)),
     priceBasis: overrides.priceBasis ?? findHeaderUnit('price') ?? samplePriceUnit ?? 'box',
     sizeUnit: findHeaderUnit('size'),
     coverageUnit: findHeaderUnit('boxCoverage'),

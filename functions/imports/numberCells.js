@@ -3,12 +3,11 @@ import { parseDecimalWithSeparator } from '../../domain/decimalInput.js';
 import { formatNumber } from '../../domain/formatting.js';
 import { MAX_NAME_LENGTH } from '../../domain/limits.js';
 import { getCellText } from './cellText.js';
+import { removeCurrencySign } from './currencySigns.js';
 import { RowError } from './importErrors.js';
 import { getFieldLabel, MAX_VALUES } from './importFields.js';
 import { extractUnit } from './units.js';
 
-const CURRENCY_NAMES = ['(US)?\\p{Sc}', 'Rs\\.?', ...Intl.supportedValuesOf('currency')].join('|');
-const CURRENCY_PATTERN = new RegExp(`(?<=^-?)(${CURRENCY_NAMES}) ?|(${CURRENCY_NAMES})$`, 'giu');
 // What "2 pcs/box", "62 per sq ft" and "1,480/-" end with once the unit is removed.
 const SUFFIX_PATTERN = / *(\/|per) *(box|carton|ctn|-)?$/i;
 const EXPONENT_PATTERN = /^\d([.,]\d+)?e[+-]?\d{1,2}$/i;
@@ -25,7 +24,7 @@ function listNumberCandidates(field, cell) {
   }
   const { unit, remainingText } = extractUnit(field, text);
   const amountText = remainingText.replace(SUFFIX_PATTERN, '');
-  const numberText = field === 'price' ? amountText.replace(CURRENCY_PATTERN, '') : amountText;
+  const numberText = field === 'price' ? removeCurrencySign(amountText) : amountText;
   const candidates = ['.', ',']
     .map((separator) => ({ separator, value: parseDecimalWithSeparator(numberText, separator) }))
     .filter(({ value }) => value !== null);

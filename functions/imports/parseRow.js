@@ -42,14 +42,14 @@ function selectCells(cells, { columnMapping, columnCount }) {
   return cellsByField;
 }
 
-function parseCode(cell, { hasPaddedNumbers }) {
+function parseCode(cell, { hasPaddedCodes }) {
   // Exporters write ="00417" or '00417 so that a spreadsheet keeps the zeros.
   const code = getCellText(getCellText(cell).replace(/^="(.*)"$|^'(\d+)$/, '$1$2'));
   if (!code) throw new RowError(`${getFieldLabel('code')} is empty. Enter one, or delete the row.`);
   if (SCIENTIFIC_NOTATION_PATTERN.test(code)) {
     throw createCellError('code', cell, 'was shortened by the spreadsheet. Format it as text and retype it.');
   }
-  if (typeof cell === 'number' && hasPaddedNumbers) {
+  if (typeof cell === 'number' && hasPaddedCodes) {
     throw createCellError(
       'code',
       cell,

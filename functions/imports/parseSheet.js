@@ -3,6 +3,7 @@ import { formatCount, formatTileSize } from '../../domain/formatting.js';
 import { getCodeKey } from '../products/getCodeKey.js';
 import { getNonEmptyTexts } from './cellText.js';
 import { detectLayout } from './detectLayout.js';
+import { findCurrencyError } from './findCurrencyError.js';
 import { RowError } from './importErrors.js';
 import { assertInRange, createCellError } from './numberCells.js';
 import { parseRow } from './parseRow.js';
@@ -96,13 +97,19 @@ function findMissingColumnError({ columnMapping }, storedProducts) {
 
 /**
  * Returns { layout, entries, errors, warnings }, with a { row, product, storedProduct } entry per valid row.
- * file is { fileName, bytes }; storedProducts maps getCodeKey(code) to a product.
+ * file is { fileName, bytes }; storedProducts maps getCodeKey(code) to a product; currency is the price list's.
  */
-export async function parseSheet(file, { columnMapping, priceBasis, storedProducts = new Map() } = {}) {
+export async function parseSheet(
+  file,
+  { columnMapping, priceBasis, currency, storedProducts = new Map() } = {},
+) {
   const table = await readTable(file);
   const layout = detectLayout(table, { columnMapping, priceBasis });
   const sheetWarnings = [...table.warnings, ...layout.warnings].map((message) => ({ row: null, message }));
-  const sheetError = layout.mappingError ?? findMissingColumnError(layout, storedProducts);
+  const sheetError =
+    layout.mappingError ??
+    findMissingColumnError(layout, storedProducts) ??
+    findCurrencyError(table, layout, currency);
   if (sheetError) {
     return { layout, entries: [], errors: [{ row: null, message: sheetError }], warnings: sheetWarnings };
   }

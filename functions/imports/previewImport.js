@@ -33,7 +33,7 @@ export async function previewImport(
   ]);
   const { layout, entries, errors, warnings } = await parseSheet(
     { fileName, bytes: Buffer.from(fileBase64, 'base64') },
-    { columnMapping, priceBasis, storedProducts },
+    { columnMapping, priceBasis, currency: priceList?.currency, storedProducts },
   );
   const changes = entries
     .map((entry) => describeChange(entry, priceList, locale))

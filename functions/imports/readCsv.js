@@ -34,5 +34,5 @@ export function readCsv(bytes) {
       `Row ${errors[0].row + 1} has a misplaced quotation mark ("). Remove it, or save the file again from your spreadsheet.`,
     );
   }
-  return { rows, warnings: [], hasPaddedNumbers: false };
+  return { rows, warnings: [], columnFormats: [] };
 }

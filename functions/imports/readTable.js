@@ -5,6 +5,7 @@ import { findHeaderRow } from './columns.js';
 import { createImportError } from './importErrors.js';
 import { readCsv } from './readCsv.js';
 import { readXlsx } from './readXlsx.js';
+import { isUnitText } from './units.js';
 
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
 const TOTAL_LABEL_PATTERN = /^(grand|sub)?[ -]?totals?\W*$/i;
@@ -13,6 +14,22 @@ function isDataRow(cells, headers) {
   const [firstText] = getNonEmptyTexts(cells);
   const isRepeatedHeader = headers.every((header, index) => header === getCellText(cells[index]));
   return firstText !== undefined && !TOTAL_LABEL_PATTERN.test(firstText) && !isRepeatedHeader;
+}
+
+/** A row of units directly below the header row is part of the headers. */
+function splitRows(rows, headerIndex) {
+  const titleRecords = rows.slice(0, headerIndex).map((cells, index) => ({ row: index + 1, cells }));
+  const headerTexts = (rows[headerIndex] ?? []).map(getCellText);
+  const nextTexts = (rows[headerIndex + 1] ?? []).map(getCellText);
+  const hasUnitRow = nextTexts.every(isUnitText);
+  const headers = headerTexts.map((text, index) =>
+    hasUnitRow ? getNonEmptyTexts([text, nextTexts[index]]).join(' ') : text,
+  );
+  const records = [];
+  for (let index = headerIndex + (hasUnitRow ? 2 : 1); index < rows.length; index += 1) {
+    if (isDataRow(rows[index], headerTexts)) records.push({ row: index + 1, cells: rows[index] });
+  }
+  return { titleRecords, headers, records };
 }
 
 function assertRowCount(fileName, rowCount) {
@@ -30,7 +47,7 @@ function assertRowCount(fileName, rowCount) {
   }
 }
 
-/** Returns the headers and the { row, cells } records below them. The content decides the format, not fileName. */
+/** Returns the headers and the { row, cells } records around them. The content decides the format, not fileName. */
 export async function readTable({ fileName, bytes }) {
   if (bytes.length > MAX_IMPORT_SIZE_BYTES) {
     throw createImportError(
@@ -39,17 +56,13 @@ export async function readTable({ fileName, bytes }) {
     );
   }
   const isArchive = ZIP_SIGNATURE.equals(bytes.subarray(0, ZIP_SIGNATURE.length));
-  const { rows, warnings, hasPaddedNumbers } = isArchive ? await readXlsx(bytes) : readCsv(bytes);
+  const { rows, warnings, columnFormats } = isArchive ? await readXlsx(bytes) : readCsv(bytes);
 
   const { headerIndex, fieldCount } = findHeaderRow(rows);
   if (fieldCount === 0) {
     warnings.push(`Row ${headerIndex + 1} was read as headings. If it is a product, add headings above it.`);
   }
-  const headers = (rows[headerIndex] ?? []).map(getCellText);
-  const records = [];
-  for (let index = headerIndex + 1; index < rows.length; index += 1) {
-    if (isDataRow(rows[index], headers)) records.push({ row: index + 1, cells: rows[index] });
-  }
+  const { titleRecords, headers, records } = splitRows(rows, headerIndex);
   assertRowCount(fileName, records.length);
-  return { headers, records, warnings, hasPaddedNumbers };
+  return { titleRecords, headers, records, warnings, columnFormats };
 }

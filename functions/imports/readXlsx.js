@@ -3,19 +3,21 @@ import readExcelFile from 'read-excel-file/node';
 import { BYTES_PER_MEGABYTE } from '../../domain/limits.js';
 import { selectProductTable } from './columns.js';
 import { createImportError } from './importErrors.js';
+import { readColumnFormats } from './readColumnFormats.js';
 
 const MAX_EXPANDED_SIZE_BYTES = 64 * BYTES_PER_MEGABYTE;
 // Deflate expands about 1,000 times at most, so one chunk passes the limit by 16 MB or less.
 const CHUNK_SIZE_BYTES = 16 * 1024;
 // The reader allocates every cell up to the last non-empty one. Matches one past column ZZ or row 99,999.
 const OUT_OF_RANGE_CELL_PATTERN = /\br="([A-Z]{3,}\d+|[A-Z]+\d{6,})"[^<>/]*>/;
-const PADDED_FORMAT_PATTERN = /formatCode="0{2,}"/;
 
-/** Returns the archive's text, or null past MAX_EXPANDED_SIZE_BYTES. Declared sizes can be wrong, so it counts. */
+/** Returns the entries' text by path, or null past MAX_EXPANDED_SIZE_BYTES. Declared sizes can be wrong. */
 function expandArchive(bytes) {
-  const chunks = [];
+  const chunksByPath = new Map();
   let expandedSizeBytes = 0;
   const unzip = new Unzip((entry) => {
+    const chunks = [];
+    chunksByPath.set(`/${entry.name}`, chunks);
     entry.ondata = (error, chunk) => {
       if (error) throw error;
       expandedSizeBytes += chunk.length;
@@ -29,37 +31,33 @@ function expandArchive(bytes) {
     unzip.push(bytes.subarray(offset, endOffset), endOffset >= bytes.length);
     if (expandedSizeBytes > MAX_EXPANDED_SIZE_BYTES) return null;
   }
-  return Buffer.concat(chunks).toString('latin1');
+  return new Map(Array.from(chunksByPath, ([path, chunks]) => [path, Buffer.concat(chunks).toString()]));
 }
 
 /** Returns null for a workbook that is too large to hold in memory. */
-async function readWorkbook(bytes) {
-  const archiveText = expandArchive(bytes);
-  if (archiveText === null || OUT_OF_RANGE_CELL_PATTERN.test(archiveText)) return null;
-  const sheets = await readExcelFile(bytes);
-  return {
-    tables: sheets.map(({ sheet, data }) => ({ name: sheet, rows: data })),
-    hasPaddedNumbers: PADDED_FORMAT_PATTERN.test(archiveText),
-  };
+async function readProductSheet(bytes) {
+  const xmlByPath = expandArchive(bytes);
+  if (!xmlByPath || [...xmlByPath.values()].some((xml) => OUT_OF_RANGE_CELL_PATTERN.test(xml))) return null;
+  const tables = (await readExcelFile(bytes)).map(({ sheet, data }) => ({ name: sheet, rows: data }));
+  const { name, rows } = selectProductTable(tables);
+  const warnings = tables
+    .filter((table) => table.name !== name && table.rows.length > 0)
+    .map((table) => `Only the sheet “${name}” was read. To import “${table.name}”, save it as its own file.`);
+  return { rows, warnings, columnFormats: readColumnFormats(xmlByPath, name) };
 }
 
-/** hasPaddedNumbers means that a number format adds leading zeros, which the cell values lack. */
 export async function readXlsx(bytes) {
-  const workbook = await readWorkbook(bytes).catch((error) => {
+  const sheet = await readProductSheet(bytes).catch((error) => {
     throw createImportError(
       error.message,
       'This workbook can’t be read. Open it in your spreadsheet and save it again as “Excel Workbook (.xlsx)”.',
     );
   });
-  if (workbook === null) {
+  if (sheet === null) {
     throw createImportError(
       'The workbook exceeds MAX_EXPANDED_SIZE_BYTES or matches OUT_OF_RANGE_CELL_PATTERN',
       'This workbook is too large once opened. Copy only the product rows and columns into a new one.',
     );
   }
-  const { name, rows } = selectProductTable(workbook.tables);
-  const warnings = workbook.tables
-    .filter((table) => table.name !== name && table.rows.length > 0)
-    .map((table) => `Only the sheet “${name}” was read. To import “${table.name}”, save it as its own file.`);
-  return { rows, warnings, hasPaddedNumbers: workbook.hasPaddedNumbers };
+  return sheet;
 }

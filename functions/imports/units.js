@@ -1,3 +1,5 @@
+import { removeCurrencySign } from './currencySigns.js';
+
 const AREA_UNIT_PATTERNS = {
   m2: /(?<![a-z])(m\^?[2²]|sq(uare)?[. _]*(m|mtr?s?|met(re|er)s?))(?![a-z])\.?/i,
   sqft: /(?<![a-z])(ft\^?[2²]|sft?|sq(uare)?[. _]*(ft?|feet|foot))(?![a-z])\.?/i,
@@ -11,11 +13,12 @@ const LENGTH_UNIT_PATTERNS = {
   foot: /(?<![a-z])(ft|feet|foot)(?![a-z])\.?|['’′]/i,
 };
 
+// size is last, because isUnitText must not take the "ft" of "sq ft" for a length.
 const UNIT_PATTERNS_BY_FIELD = {
-  size: LENGTH_UNIT_PATTERNS,
   piecesPerBox: { piece: /(pcs?|pieces?|tiles?|nos?)\.?/i },
   boxCoverage: AREA_UNIT_PATTERNS,
   price: PRICE_BASIS_PATTERNS,
+  size: LENGTH_UNIT_PATTERNS,
 };
 
 /** Returns the unit of field that text names (or null), and the text without it. */
@@ -24,4 +27,13 @@ export function extractUnit(field, text) {
     if (pattern.test(text)) return { unit, remainingText: text.replace(pattern, '').trim() };
   }
   return { unit: null, remainingText: text.trim() };
+}
+
+/** Returns whether text has only units, currency signs and punctuation, as in "₹ per sq ft". */
+export function isUnitText(text) {
+  const remainingText = Object.keys(UNIT_PATTERNS_BY_FIELD).reduce(
+    (currentText, field) => extractUnit(field, currentText).remainingText,
+    text,
+  );
+  return removeCurrencySign(remainingText.replace(/\b(in|per)\b|[\s\p{P}]/giu, '')) === '';
 }

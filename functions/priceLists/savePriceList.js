@@ -5,7 +5,7 @@ import { loadCompanySettings } from '../company/loadCompanySettings.js';
 import { readRecord } from '../readRecords.js';
 import { buildPriceListDocument } from './buildPriceListDocument.js';
 
-function mergePrices(prices, priceChanges) {
+export function mergePrices(prices, priceChanges) {
   const entries = Object.entries({ ...prices, ...priceChanges }).filter(([, price]) => price !== null);
   if (entries.length > MAX_PRODUCT_COUNT) {
     throw new HttpsError(

@@ -6,7 +6,7 @@ const SHARD_COUNT = 32;
 // Firestore limits a document to 1,048,576 bytes, including its name and other fields.
 const MAX_SHARD_SIZE_BYTES = 1_048_000;
 
-export function getShardId(productId) {
+function getShardId(productId) {
   const shardIndex = createHash('sha256').update(productId).digest()[0] % SHARD_COUNT;
   return String(shardIndex).padStart(2, '0');
 }
@@ -33,7 +33,7 @@ export function groupProductsByShard(products) {
   return groupBy(products, ({ id }) => getShardId(id));
 }
 
-/** Returns the shard document with products added or replaced. shard is undefined before its first write. */
+/** Returns the shard document with products added or replaced. shard is null before its first write. */
 export function mergeShardProducts(shard, products) {
   const entries = shard ? JSON.parse(shard.productsJson) : [];
   const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
@@ -45,9 +45,10 @@ export function mergeShardProducts(shard, products) {
   };
 }
 
-/** Throws unless products fit in their shards. Of two products with one ID, the later counts. */
-export function assertShardSizes(products) {
-  for (const group of groupProductsByShard(products).values()) mergeShardProducts(undefined, group);
+/** Returns bytes, or throws unless products fit in their shards. Of two products with one ID, the later counts. */
+export function calculateLargestShardSize(products) {
+  const shards = [...groupProductsByShard(products).values()].map((group) => mergeShardProducts(null, group));
+  return Math.max(...shards.map(({ productsJson }) => Buffer.byteLength(productsJson)));
 }
 
 /** Returns every product without its imageUrls. In a transaction, this blocks all other product writes. */

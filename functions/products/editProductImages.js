@@ -4,7 +4,6 @@ import { warn as logWarning } from 'firebase-functions/logger';
 import { parsePhoto } from '../media/parsePhoto.js';
 import { readRequiredRecord } from '../readRecords.js';
 import { updateSearchIndex } from '../search/indexing/updateSearchIndex.js';
-import { getShardId } from './catalogueShards.js';
 import {
   assertImageCount,
   buildDerivedImageUrls,
@@ -13,7 +12,7 @@ import {
   putJpeg,
   storeDerivedImages,
 } from './productImages.js';
-import { writeShardProducts } from './storeProducts.js';
+import { writeProducts } from './writeProducts.js';
 
 function loadProduct(context, productId) {
   const userMessage = 'This product wasn’t found. Save it and try again.';
@@ -26,7 +25,7 @@ function updateImageUrls({ firestore }, productId, getImageUrls) {
     const context = { firestore, transaction };
     const storedProduct = await loadProduct(context, productId);
     const product = { ...storedProduct, ...buildImageFields(getImageUrls(storedProduct)) };
-    await writeShardProducts(context, getShardId(productId), [product]);
+    await writeProducts(context, [product]);
     return { product, previousImageUrls: storedProduct.imageUrls };
   });
 }

@@ -2,9 +2,10 @@ import { HttpsError } from 'firebase-functions/https';
 import { formatNumber } from '../../domain/formatting.js';
 import { MAX_PRODUCT_COUNT } from '../../domain/limits.js';
 import { updateSearchIndex } from '../search/indexing/updateSearchIndex.js';
-import { getShardId, readCatalogueProducts } from './catalogueShards.js';
+import { readCatalogueProducts } from './catalogueShards.js';
 import { getCodeKey } from './getCodeKey.js';
-import { storeProducts, writeShardProducts } from './storeProducts.js';
+import { storeProducts } from './storeProducts.js';
+import { writeProducts } from './writeProducts.js';
 
 /**
  * Saves each { product, images } and updates the search index. images (Buffers) replace the product's images;
@@ -44,7 +45,7 @@ export async function saveProduct(context, product) {
     const otherProducts = catalogueProducts.filter(({ id }) => id !== product.id);
     assertUniqueCode(product.code, otherProducts);
     assertProductCount(otherProducts.length + 1);
-    await writeShardProducts(transactionContext, getShardId(product.id), [product]);
+    await writeProducts(transactionContext, [product]);
   });
   await updateSearchIndex(context, []);
   return { id: product.id };

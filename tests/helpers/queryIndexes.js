@@ -51,8 +51,9 @@ export function getCompositeIndex({ from, where, orderBy = [] }) {
 }
 
 /** Returns the fields that a StructuredQuery filters or sorts by although they are exempt from indexing. */
-export function findExemptFields({ from, where, orderBy = [] }) {
+export function findExemptFields({ from: [{ collectionId }], where, orderBy = [] }) {
+  const isCollectionExempt = EXEMPT_FIELDS.includes(`${collectionId}.*`);
   return [...flattenFilters(where), ...orderBy]
-    .map(({ field }) => `${from[0].collectionId}.${field.fieldPath.split('.')[0]}`)
-    .filter((fieldName) => EXEMPT_FIELDS.includes(fieldName));
+    .map(({ field }) => `${collectionId}.${field.fieldPath.split('.')[0]}`)
+    .filter((fieldName) => isCollectionExempt || EXEMPT_FIELDS.includes(fieldName));
 }

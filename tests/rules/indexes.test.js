@@ -111,3 +111,8 @@ test("firestore.indexes.json has exactly the indexes that the app's queries need
 test('exempts the 20,000 prices of a list from indexing', () => {
   expect(EXEMPT_FIELDS).toContain('PriceList.prices');
 });
+
+// Index entries count towards a transaction's 10 MiB, and an import writes 2,000 products in one.
+test('exempts every Product field from indexing', () => {
+  expect(EXEMPT_FIELDS).toContain('Product.*');
+});

@@ -2,17 +2,8 @@ import { buildPriceListDocument } from '../../../functions/priceLists/buildPrice
 import { storeProducts } from '../../../functions/products/storeProducts.js';
 import { callFunction, firestore, readDocument, resetBackend, seedUser } from '../../helpers/backend.js';
 import { buildPriceList, buildProduct } from '../../helpers/builders.js';
+import { listProductCodes, NEW_PRODUCT } from './importedProducts.js';
 import { buildCsv, buildPreviewInput, buildRow, HEADERS } from './sheetFiles.js';
-
-const NEW_PRODUCT = {
-  code: 'N-1',
-  name: 'Slate',
-  brand: 'Aurelia',
-  sizeMm: { w: 600, h: 600 },
-  piecesPerBox: 4,
-  boxCoverageM2: '1.44',
-  unitPrice: '900.00',
-};
 
 let admin;
 
@@ -24,11 +15,6 @@ function applyProducts(products, priceListId = 'price-list-1') {
   return callFunction('applyImport', { products, priceListId }, admin);
 }
 
-async function listProductCodes() {
-  const { docs } = await firestore.collection('Product').orderBy('code').get();
-  return docs.map((snapshot) => snapshot.get('code'));
-}
-
 beforeEach(async () => {
   await resetBackend();
   admin = await seedUser({ id: 'admin-1', role: 'super_admin' });
@@ -36,7 +22,7 @@ beforeEach(async () => {
   await firestore.doc('PriceList/price-list-1').set(buildPriceListDocument(buildPriceList(), 'UTC'));
 });
 
-test('previews new and changed rows without writing', async () => {
+test('previews new and changed rows', async () => {
   const changedRow = buildRow({ code: 'au-1001', finish: 'Matt', price: 1520 });
 
   const { changes } = await previewRows([HEADERS, changedRow, buildRow({ code: 'N-1' })]);
@@ -45,7 +31,21 @@ test('previews new and changed rows without writing', async () => {
     { row: 2, isNew: false, summary: 'Price ₹1,000.00 → ₹1,520.00 · Finish' },
     { row: 3, isNew: true, summary: 'Aurelia · 600 × 1200 mm · Price ₹1,000.00' },
   ]);
+});
+
+test('writes nothing in a preview', async () => {
+  await previewRows([HEADERS, buildRow({ code: 'N-1' })]);
+
   expect(await listProductCodes()).toEqual(['AU-1001']);
+});
+
+test("previews no change for prices that are not in the list's currency", async () => {
+  const message =
+    'Row 2 gives prices in $, but the price list is in INR. Choose another list, or give the prices in INR and say so in their heading.';
+
+  const preview = await previewRows([HEADERS, buildRow({ price: '$14' })]);
+
+  expect(preview).toMatchObject({ changes: [], errors: [{ row: null, message }] });
 });
 
 test('does not compare prices without a price list', async () => {
@@ -103,10 +103,23 @@ test('keeps the code, images, active flag and the values of empty cells', async 
   expect((await readDocument('PriceList/price-list-1')).prices).toEqual({ 'product-1': '1000.00' });
 });
 
-test('writes nothing when a batch is repeated', async () => {
+test('returns the counts written', async () => {
   expect(await applyProducts([NEW_PRODUCT])).toEqual({ productCount: 1, priceCount: 1 });
-  expect(await applyProducts([NEW_PRODUCT])).toEqual({ productCount: 0, priceCount: 0 });
+});
 
+test('writes every row of a batch whose shards need several transactions', async () => {
+  await storeProducts({ firestore }, [{ product: buildProduct({ finish: 'x'.repeat(900_000) }) }]);
+  const products = Array.from({ length: 20 }, (_, index) => ({ ...NEW_PRODUCT, code: `N-${index}` }));
+
+  expect(await applyProducts(products)).toEqual({ productCount: 20, priceCount: 20 });
+  expect(await listProductCodes()).toHaveLength(21);
+  expect(Object.keys((await readDocument('PriceList/price-list-1')).prices)).toHaveLength(21);
+});
+
+test('writes nothing when a batch is repeated', async () => {
+  await applyProducts([NEW_PRODUCT]);
+
+  expect(await applyProducts([NEW_PRODUCT])).toEqual({ productCount: 0, priceCount: 0 });
   const { prices } = await readDocument('PriceList/price-list-1');
   expect(Object.values(prices).sort()).toEqual(['1000.00', '900.00']);
   expect(await listProductCodes()).toEqual(['AU-1001', 'N-1']);

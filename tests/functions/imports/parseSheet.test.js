@@ -15,17 +15,37 @@ test.each(['clean.csv', 'semicolons.csv', 'tabs.tsv', 'title-rows.csv'])('reads 
   expect(await parseBytes(readFixture(fileName))).toEqual({ products, errors: [], warnings: [] });
 });
 
-test('names the cause of each row error and keeps the valid rows', async () => {
-  const { products, errors, warnings } = await parseBytes(readFixture('row-errors.csv'));
+test('keeps the valid rows of a sheet with row errors', async () => {
+  const { products } = await parseBytes(readFixture('row-errors.csv'));
 
   expect(products.map(({ code }) => code)).toEqual(['A-1', 'A-5']);
+});
+
+test('names the cause of each row error', async () => {
+  const { errors } = await parseBytes(readFixture('row-errors.csv'));
+
   expect(errors).toEqual([
     { row: 3, message: 'Code “A-1” is repeated from row 2. Keep one row.' },
     { row: 4, message: 'Box coverage “0” is too low. Enter more than 0.' },
     { row: 5, message: 'Size “large” can’t be read. Write it like 600 x 1200 mm.' },
     { row: 6, message: 'Price “-900” is too low. Enter more than 0.' },
   ]);
+});
+
+test('warns of a coverage that disagrees with the size', async () => {
+  const { warnings } = await parseBytes(readFixture('row-errors.csv'));
+
   expect(warnings).toEqual([{ row: 7, message: expect.stringContaining('would cover 0.9375 m²') }]);
+});
+
+test('reads a row of units below the headers', async () => {
+  const unitRow = ['', '', '', '', '', '(cm)', 'pcs/box', 'sq ft', 'Rs. per sq ft'];
+  const rows = [HEADERS, unitRow, buildRow({ size: '60x120', coverage: 15.5, price: 62 })];
+
+  expect(await parseBytes(buildCsv(rows))).toMatchObject({
+    products: [{ sizeMm: { w: 600, h: 1200 }, boxCoverageM2: '1.44', unitPrice: '961.00' }],
+    errors: [],
+  });
 });
 
 test.each([
@@ -103,7 +123,7 @@ test('reads cached formula values and removes floating-point noise', async () =>
 
 test('reports a numeric code whose leading zeros are only a number format', async () => {
   const { errors } = await parseBytes(
-    buildXlsx([HEADERS, buildRow({ code: 417 })], { numberFormat: '00000' }),
+    buildXlsx([HEADERS, buildRow({ code: { value: 417, isFormatted: true } })], { numberFormat: '00000' }),
   );
 
   expect(errors).toEqual([{ row: 2, message: expect.stringContaining('“417” may have leading zeros') }]);

@@ -30,6 +30,7 @@ export function buildCsv(rows) {
 function buildCellXml(cell, address) {
   if (typeof cell === 'string') return `<c r="${address}" t="inlineStr"><is><t>${cell}</t></is></c>`;
   if (typeof cell === 'number') return `<c r="${address}"><v>${cell}</v></c>`;
+  if (cell.isFormatted) return `<c r="${address}" s="1"><v>${cell.value}</v></c>`;
   return `<c r="${address}"><f>${cell.formula}</f><v>${cell.value}</v></c>`;
 }
 
@@ -40,7 +41,10 @@ function buildRowXml(cells, rowIndex) {
   return `<row r="${rowIndex + 1}">${cellXmls.join('')}</row>`;
 }
 
-/** A cell is XML-safe text, a number or { formula, value }. trailingXml follows the last row. */
+/**
+ * A cell is XML-safe text, a number, { formula, value }, or { value, isFormatted: true } for a number in
+ * numberFormat. trailingXml follows the last row.
+ */
 export function buildXlsx(rows, { trailingXml = '', numberFormat = '0.00' } = {}) {
   const parts = {
     'xl/workbook.xml': `<workbook ${NAMESPACES}><sheets><sheet name="Range" sheetId="1" r:id="rId1"/></sheets></workbook>`,
@@ -48,7 +52,8 @@ export function buildXlsx(rows, { trailingXml = '', numberFormat = '0.00' } = {}
       <Relationship Id="rId1" Type="${RELATIONSHIPS_URL}/worksheet" Target="worksheets/sheet1.xml"/>
       <Relationship Id="rId2" Type="${RELATIONSHIPS_URL}/styles" Target="styles.xml"/></Relationships>`,
     'xl/styles.xml': `<styleSheet ${NAMESPACES}><numFmts><numFmt numFmtId="164" formatCode="${numberFormat}"/></numFmts>
-      <cellXfs><xf numFmtId="164"/></cellXfs></styleSheet>`,
+      <cellStyleXfs><xf numFmtId="0"/></cellStyleXfs>
+      <cellXfs><xf numFmtId="0"/><xf numFmtId="164"/></cellXfs></styleSheet>`,
     'xl/worksheets/sheet1.xml': `<worksheet ${NAMESPACES}>
       <sheetData>${rows.map(buildRowXml).join('')}${trailingXml}</sheetData></worksheet>`,
   };

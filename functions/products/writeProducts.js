@@ -1,0 +1,38 @@
+import { readRecords } from '../readRecords.js';
+import { groupProductsByShard, mergeShardProducts } from './catalogueShards.js';
+
+/** Completes each product that has no imageUrls with the image fields of its stored Product. */
+async function addStoredImageFields(context, products) {
+  const productIds = products.filter(({ imageUrls }) => !imageUrls).map(({ id }) => id);
+  const records = await readRecords(context, 'Product', productIds, {
+    fieldMask: ['imageUrls', 'thumbnailUrl'],
+  });
+  const recordsById = new Map(productIds.map((id, index) => [id, records[index]]));
+  return products.map((product) => ({
+    imageUrls: [],
+    thumbnailUrl: null,
+    ...recordsById.get(product.id),
+    ...product,
+  }));
+}
+
+/**
+ * Writes each Product and its catalogue entry in context.transaction, so that the two agree. Call it after the
+ * transaction's other reads and before its other writes. Returns the products with their image fields.
+ */
+export async function writeProducts(context, products) {
+  const { firestore, transaction } = context;
+  const completeProducts = await addStoredImageFields(context, products);
+  const productsByShardId = groupProductsByShard(completeProducts);
+  const shardIds = [...productsByShardId.keys()];
+  const shards = await readRecords(context, 'CatalogueShard', shardIds);
+
+  shardIds.forEach((shardId, index) => {
+    const shard = mergeShardProducts(shards[index], productsByShardId.get(shardId));
+    transaction.set(firestore.collection('CatalogueShard').doc(shardId), shard);
+  });
+  for (const { id, ...fields } of completeProducts) {
+    transaction.set(firestore.collection('Product').doc(id), fields);
+  }
+  return completeProducts;
+}
