@@ -5,6 +5,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { EMULATOR_PROJECT_ID, getEmulatorPorts } from '../emulatorAddresses.js';
 import { LOOPBACK_HOST } from '../emulators.js';
 import { FakeMediaStore } from '../FakeMediaStore.js';
+import { enableClosedTransactionRetries } from './emulatorTransactions.js';
 
 /** Returns { firestore, auth, mediaStore }. The Admin SDK takes emulator addresses only from process.env. */
 export function connectEmulatorBackend({ basePort, mediaDirectory }) {
@@ -15,7 +16,9 @@ export function connectEmulatorBackend({ basePort, mediaDirectory }) {
     METADATA_SERVER_DETECTION: 'none',
   });
   const app = initializeApp({ projectId: EMULATOR_PROJECT_ID }, 'emulators');
-  return { firestore: getFirestore(app), auth: getAuth(app), mediaStore: new FakeMediaStore(mediaDirectory) };
+  const firestore = getFirestore(app);
+  enableClosedTransactionRetries(firestore);
+  return { firestore, auth: getAuth(app), mediaStore: new FakeMediaStore(mediaDirectory) };
 }
 
 async function clearEmulator(port, resourcePath) {

@@ -5,7 +5,6 @@ import { writeDocuments } from '../../dev/seed/writeDocuments.js';
 import { COMPANY_SETTINGS_PATH } from '../../domain/companySettings.js';
 import { countSentQuote } from '../../functions/figures/recordSentQuote.js';
 import { buildCompanySettings, buildQuote, buildQuoteLine, buildUser } from './builders.js';
-import { enableClosedTransactionRetries } from './emulatorTransactions.js';
 import { TEST_BASE_PORT, TEST_MEDIA_DIRECTORY, TEST_PORTS } from './testEnvironment.js';
 
 const ACCOUNTS_URL = `http://127.0.0.1:${TEST_PORTS.auth}/identitytoolkit.googleapis.com/v1/accounts`;
@@ -14,7 +13,6 @@ export const TEST_PASSWORD = 'test-password';
 
 const BACKEND_OPTIONS = { basePort: TEST_BASE_PORT, mediaDirectory: TEST_MEDIA_DIRECTORY };
 export const { auth, firestore, mediaStore } = connectEmulatorBackend(BACKEND_OPTIONS);
-enableClosedTransactionRetries(firestore);
 
 async function postJson(url, body, headers = {}) {
   const response = await fetch(url, {
