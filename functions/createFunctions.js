@@ -1,13 +1,12 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
-import { onDocumentCreated, onDocumentUpdated } from 'firebase-functions/firestore';
 import { onRequest } from 'firebase-functions/https';
 import { string } from 'yup';
 import { createAdminFunctions } from './createAdminFunctions.js';
+import { createTriggers } from './createTriggers.js';
 import { exportDeckPdf, exportDeckPptx } from './decks/exportDeck.js';
 import { getSalesFigures } from './figures/getSalesFigures.js';
-import { recordSentQuote } from './figures/recordSentQuote.js';
 import { serveMedia } from './media/serveMedia.js';
 import { cancelOrder } from './orders/cancelOrder.js';
 import { convertQuote } from './orders/convertQuote.js';
@@ -15,20 +14,11 @@ import { exportOrderPdf } from './orders/exportOrderPdf.js';
 import { assignQuoteNumber } from './quotes/assignQuoteNumber.js';
 import { exportQuotePdf } from './quotes/exportQuotePdf.js';
 import { createCallable } from './requests/createCallable.js';
-import {
-  DECK_RUNTIME,
-  DEFAULT_RUNTIME,
-  MEDIA_RUNTIME,
-  REFIT_RUNTIME,
-  SEARCH_RUNTIME,
-} from './requests/runtimeOptions.js';
+import { DECK_RUNTIME, DEFAULT_RUNTIME, MEDIA_RUNTIME, SEARCH_RUNTIME } from './requests/runtimeOptions.js';
 import { financialYearSchema, idSchema, reasonSchema } from './requests/schemas.js';
 import { findSimilarProducts } from './search/findSimilarProducts.js';
-import { refitSearchIndex } from './search/indexing/refitSearchIndex.js';
 import { matchTile } from './search/matchTile.js';
 import { SearchIndexCache } from './search/SearchIndexCache.js';
-
-export const REFIT_REQUEST_PATH = 'SearchRefitRequest/{refitId}';
 
 export function createFunctions({ mediaStore }) {
   const app = initializeApp();
@@ -37,6 +27,7 @@ export function createFunctions({ mediaStore }) {
 
   return {
     ...createAdminFunctions(services),
+    ...createTriggers(services),
     assignQuoteNumber: createCallable(services, assignQuoteNumber, { quoteId: idSchema }, DEFAULT_RUNTIME),
     cancelOrder: createCallable(
       services,
@@ -60,13 +51,6 @@ export function createFunctions({ mediaStore }) {
       matchTile,
       { imageBase64: string().required() },
       SEARCH_RUNTIME,
-    ),
-    recordSentQuote: onDocumentUpdated(
-      { ...DEFAULT_RUNTIME, retry: true, document: 'Quote/{quoteId}' },
-      (event) => recordSentQuote(services, event.data),
-    ),
-    refitSearchIndex: onDocumentCreated({ ...REFIT_RUNTIME, document: REFIT_REQUEST_PATH }, (event) =>
-      refitSearchIndex(services, event.params.refitId),
     ),
     salesFigures: createCallable(services, getSalesFigures, { fy: financialYearSchema }, DEFAULT_RUNTIME),
     serveMedia: onRequest({ ...MEDIA_RUNTIME, cors: true }, (request, response) =>

@@ -38,6 +38,8 @@ export const {
   previewImport,
   recordSentQuote,
   refitSearchIndex,
+  removeDeckExports,
+  removeQuotePdf,
   salesFigures,
   saveCompanySettings,
   savePriceList,

@@ -1,6 +1,7 @@
 import { subscribe } from 'node:diagnostics_channel';
 import { document } from 'firebase-functions/v1/firestore';
-import { createFunctions, REFIT_REQUEST_PATH } from '../../functions/createFunctions.js';
+import { createFunctions } from '../../functions/createFunctions.js';
+import { DECK_PATH, QUOTE_PATH, REFIT_REQUEST_PATH } from '../../functions/createTriggers.js';
 import { FakeMediaStore } from '../FakeMediaStore.js';
 
 // The emulator's discovery process inherits no variables. Without this one, Google's auth library probes a
@@ -41,7 +42,13 @@ export const {
 } = cloudFunctions;
 
 // The Firestore emulator ignores a second-generation trigger's path and would queue an event for every
-// created document, delaying other triggers by minutes. It does filter a first-generation trigger.
+// created or deleted document, delaying other triggers by minutes. It does filter a first-generation trigger.
 export const refitSearchIndex = document(REFIT_REQUEST_PATH).onCreate((snapshot, { params }) =>
   cloudFunctions.refitSearchIndex.run({ params }),
+);
+export const removeDeckExports = document(DECK_PATH).onDelete((snapshot, { params }) =>
+  cloudFunctions.removeDeckExports.run({ params }),
+);
+export const removeQuotePdf = document(QUOTE_PATH).onDelete((snapshot) =>
+  cloudFunctions.removeQuotePdf.run({ data: snapshot }),
 );

@@ -2,7 +2,17 @@ import { HttpsError } from 'firebase-functions/https';
 import { buildFileName } from '../../domain/fileNames.js';
 import { MAX_FILE_SIZE_BYTES } from '../../domain/limits.js';
 import { buildDeckExportPath, parseMediaPath } from '../../domain/mediaPaths.js';
+import { readRecord } from '../readRecords.js';
 import { loadDeckContent } from './loadDeckContent.js';
+
+/** removeDeckExports may have run before the file at url was stored. */
+async function discardExportIfDeleted(context, deckId, url) {
+  if (await readRecord(context, 'Deck', deckId)) return;
+  await context.mediaStore.remove(url);
+  throw new HttpsError('not-found', `Deck ${deckId} was deleted during export`, {
+    userMessage: 'This deck has just been deleted.',
+  });
+}
 
 async function exportDeck(context, deckId, extension, renderDeck) {
   const content = await loadDeckContent(context, deckId);
@@ -20,6 +30,7 @@ async function exportDeck(context, deckId, extension, renderDeck) {
   const mediaPath = buildDeckExportPath(context.caller.id, deckId, extension);
   const { contentType } = parseMediaPath(mediaPath);
   const { url } = await context.mediaStore.put({ bytes, contentType }, mediaPath);
+  await discardExportIfDeleted(context, deckId, url);
   return { url, fileName: buildFileName(content.deck.title, extension) };
 }
 

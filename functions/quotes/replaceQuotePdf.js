@@ -1,14 +1,14 @@
 import { HttpsError } from 'firebase-functions/https';
 import { warn as logWarning } from 'firebase-functions/logger';
-import { loadQuote } from './loadQuote.js';
+import { readRecord } from '../readRecords.js';
 
-/** Sets pdfUrl unless the quote was saved again during the export, then removes the file left unreferenced. */
+/** Sets pdfUrl unless the quote was saved or deleted during the export, then removes the unreferenced file. */
 export async function replaceQuotePdf({ firestore, mediaStore }, quote, url) {
   const { isCurrent, previousUrl } = await firestore.runTransaction(async (transaction) => {
-    const storedQuote = await loadQuote({ firestore, transaction }, quote.id);
-    const isCurrent = storedQuote.version === quote.version;
+    const storedQuote = await readRecord({ firestore, transaction }, 'Quote', quote.id);
+    const isCurrent = storedQuote?.version === quote.version;
     if (isCurrent) transaction.update(firestore.collection('Quote').doc(quote.id), { pdfUrl: url });
-    return { isCurrent, previousUrl: storedQuote.pdfUrl };
+    return { isCurrent, previousUrl: storedQuote?.pdfUrl };
   });
 
   const unreferencedUrl = isCurrent ? previousUrl : url;

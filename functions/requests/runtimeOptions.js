@@ -1,4 +1,5 @@
 export const DEFAULT_RUNTIME = { memory: '256MiB', timeoutSeconds: 60 };
+export const TRIGGER_RUNTIME = { ...DEFAULT_RUNTIME, retry: true };
 // Each request holds whole files in memory, so an instance takes fewer than the default 80 at once.
 // sharp decodes four images at once, and a progressive JPEG of 50 megapixels takes 300 MB.
 export const MEDIA_RUNTIME = { memory: '2GiB', timeoutSeconds: 120, concurrency: 20 };

@@ -100,6 +100,8 @@ test('has a row for every function but the triggers, which no client can call', 
     'serveMedia',
     'recordSentQuote',
     'refitSearchIndex',
+    'removeDeckExports',
+    'removeQuotePdf',
   ];
 
   expect(Object.keys(createFunctions({ mediaStore })).sort()).toEqual(expectedNames.sort());

@@ -1,0 +1,19 @@
+import { splitIntoChunks } from '../../domain/arrays.js';
+import { buildDeckExportPath } from '../../domain/mediaPaths.js';
+import { readRecord } from '../readRecords.js';
+
+const EXPORT_EXTENSIONS = ['pdf', 'pptx'];
+const MAX_CONCURRENT_REMOVAL_COUNT = 20;
+
+/** Handles the deletion of a Deck. A deck that another device has since saved again keeps its files. */
+export async function removeDeckExports({ firestore, mediaStore }, deckId) {
+  if (await readRecord({ firestore }, 'Deck', deckId)) return;
+  // A MediaStore cannot list files, and any user may have exported the deck as a super admin.
+  const userReferences = await firestore.collection('User').listDocuments();
+  const urls = userReferences.flatMap(({ id: userId }) =>
+    EXPORT_EXTENSIONS.map((extension) => buildDeckExportPath(userId, deckId, extension)),
+  );
+  for (const urlChunk of splitIntoChunks(urls, MAX_CONCURRENT_REMOVAL_COUNT)) {
+    await Promise.all(urlChunk.map((url) => mediaStore.remove(url)));
+  }
+}
