@@ -30,7 +30,15 @@ function buildFacetOption(product, facetName) {
   return { value, indexedText, sortKey: indexedText };
 }
 
-/** Returns the facet's distinct options in display order, and the option index of each product. */
+function countFacetOptions({ options, optionIndexes }, productIndexes) {
+  const counts = options.map(() => 0);
+  for (let index = 0; index < productIndexes.length; index += 1) {
+    counts[optionIndexes[productIndexes[index]]] += 1;
+  }
+  return options.map(({ value }, optionIndex) => ({ value, count: counts[optionIndex] }));
+}
+
+/** Returns the facet's distinct options in display order, their totalCounts, and each product's option index. */
 function buildFacet(products, facetName) {
   const optionByValue = new Map();
   const productValues = products.map((product) => {
@@ -40,7 +48,8 @@ function buildFacet(products, facetName) {
   });
   const options = [...optionByValue.values()].sort(compareSortKeys);
   const indexByValue = new Map(options.map(({ value }, optionIndex) => [value, optionIndex]));
-  return { facetName, options, optionIndexes: productValues.map((value) => indexByValue.get(value)) };
+  const facet = { facetName, options, optionIndexes: productValues.map((value) => indexByValue.get(value)) };
+  return { ...facet, totalCounts: countFacetOptions(facet, [...products.keys()]) };
 }
 
 /** The result's `products` lists allProducts by name, then by code. */
@@ -74,19 +83,30 @@ function findTextMatches({ indexedTexts, productIndexes }, searchText) {
   }, productIndexes);
 }
 
-function applyFilters(productIndexes, facets, filters) {
-  return facets.reduce((matchingIndexes, { facetName, options, optionIndexes }) => {
-    const isOptionSelected = options.map(({ value }) => filters[facetName].includes(value));
-    return matchingIndexes.filter((productIndex) => isOptionSelected[optionIndexes[productIndex]]);
-  }, productIndexes);
+function applySelection(productIndexes, { optionIndexes, isOptionSelected }) {
+  return productIndexes.filter((productIndex) => isOptionSelected[optionIndexes[productIndex]]);
 }
 
-function countFacetOptions({ options, optionIndexes }, productIndexes) {
-  const counts = options.map(() => 0);
-  for (let index = 0; index < productIndexes.length; index += 1) {
-    counts[optionIndexes[productIndexes[index]]] += 1;
-  }
-  return options.map(({ value }, optionIndex) => ({ value, count: counts[optionIndex] }));
+function listSelections(facets, filters) {
+  return facets
+    .filter(({ facetName }) => filters[facetName]?.length > 0)
+    .map(({ facetName, options, optionIndexes }) => ({
+      facetName,
+      optionIndexes,
+      isOptionSelected: options.map(({ value }) => filters[facetName].includes(value)),
+    }));
+}
+
+/** Returns the matches of all selections and, by facet name, those of all but that facet's. */
+function applySelections(productIndexes, selections) {
+  const matchesByIgnoredFacet = {};
+  let matches = productIndexes;
+  selections.forEach((selection, index) => {
+    // matches already satisfies the earlier selections.
+    matchesByIgnoredFacet[selection.facetName] = selections.slice(index + 1).reduce(applySelection, matches);
+    matches = applySelection(matches, selection);
+  });
+  return { matches, matchesByIgnoredFacet };
 }
 
 /**
@@ -95,20 +115,18 @@ function countFacetOptions({ options, optionIndexes }, productIndexes) {
  */
 export function searchCatalogue(catalogueIndex, { searchText = '', filters = {} }) {
   const { products, facets } = catalogueIndex;
-  const filteredFacets = facets.filter(({ facetName }) => filters[facetName]?.length > 0);
   const textMatches = findTextMatches(catalogueIndex, searchText);
-  const matches = applyFilters(textMatches, filteredFacets, filters);
+  const { matches, matchesByIgnoredFacet } = applySelections(textMatches, listSelections(facets, filters));
 
-  function findMatchesIgnoring(facet) {
-    if (!filteredFacets.includes(facet)) return matches;
-    const otherFacets = filteredFacets.filter((otherFacet) => otherFacet !== facet);
-    return applyFilters(textMatches, otherFacets, filters);
+  function countMatches(facet) {
+    const facetMatches = matchesByIgnoredFacet[facet.facetName] ?? matches;
+    return facetMatches.length === products.length
+      ? facet.totalCounts
+      : countFacetOptions(facet, facetMatches);
   }
 
   return {
     products: matches.map((productIndex) => products[productIndex]),
-    facets: Object.fromEntries(
-      facets.map((facet) => [facet.facetName, countFacetOptions(facet, findMatchesIgnoring(facet))]),
-    ),
+    facets: Object.fromEntries(facets.map((facet) => [facet.facetName, countMatches(facet)])),
   };
 }

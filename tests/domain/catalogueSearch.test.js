@@ -127,3 +127,21 @@ test('lists sizes by area, counting only the products that match the text', () =
     { value: '600 × 1200 mm', count: 2 },
   ]);
 });
+
+test('counts the middle facet of three under the selections before and after it', () => {
+  const filters = { brand: ['Aurelia'], finish: ['Matt'], colour: ['White'] };
+
+  expect(searchCatalogue(catalogueIndex, { filters }).facets.finish).toEqual([
+    { value: 'Gloss', count: 0 },
+    { value: 'Matt', count: 0 },
+    { value: 'Polished', count: 1 },
+  ]);
+});
+
+test('counts every product in the only facet that has a selection', () => {
+  expect(searchCatalogue(catalogueIndex, { filters: { finish: ['Gloss'] } }).facets.finish).toEqual([
+    { value: 'Gloss', count: 1 },
+    { value: 'Matt', count: 2 },
+    { value: 'Polished', count: 2 },
+  ]);
+});
