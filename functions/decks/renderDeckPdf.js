@@ -1,7 +1,8 @@
 import { renderPdf } from '../documents/page.js';
-import { convertToPrintableLine, createSingleLine } from '../documents/text.js';
+import { createSingleLine } from '../documents/text.js';
 import { describeSlides } from './slides/describeSlides.js';
 import { SLIDE_SIZE } from './slides/styles.js';
+import { groupParagraphs } from './slides/textElements.js';
 
 function drawRectangle({ pdf }, { x, y, width, height, color }) {
   pdf.rect(x, y, width, height).fill(color);
@@ -16,9 +17,10 @@ function drawImage({ pdf, imageCache }, { x, y, width, height, image }) {
 }
 
 function drawText({ pdf }, { x, y, width, lines, lineHeight, style }) {
-  lines.map(convertToPrintableLine).forEach((line, index) => {
-    createSingleLine(pdf, line, { ...style, width }).draw(x, y + index * lineHeight);
-  });
+  const blocks = groupParagraphs(lines).flatMap(({ lines: paragraphLines, direction }) =>
+    paragraphLines.map((line) => createSingleLine(pdf, line, { ...style, width, direction })),
+  );
+  blocks.forEach((block, index) => block.draw(x, y + index * lineHeight));
 }
 
 const RENDERERS_BY_TYPE = { rectangle: drawRectangle, image: drawImage, text: drawText };

@@ -1,7 +1,7 @@
 import PptxGenJS from 'pptxgenjs';
 import { describeSlides } from './slides/describeSlides.js';
 import { SLIDE_SIZE } from './slides/styles.js';
-import { sanitizeText } from './slides/textElements.js';
+import { groupParagraphs, sanitizeText } from './slides/textElements.js';
 
 const POINTS_PER_INCH = 72;
 // The file embeds no font, so it names one that viewers have. They substitute their own for other scripts.
@@ -38,7 +38,11 @@ function addImage(slide, { image, altText, ...box }) {
 function addText(slide, { lines, lineHeight, style, ...box }) {
   if (lines.length === 0) return;
   // The lines are joined, so that the text reflows when it is edited.
-  slide.addText(lines.join('').trimEnd(), {
+  const paragraphs = groupParagraphs(lines).map((paragraph) => ({
+    text: paragraph.lines.join('').trimEnd(),
+    options: { breakLine: true, rtlMode: paragraph.direction === 'rtl' },
+  }));
+  slide.addText(paragraphs, {
     ...convertToInches(box),
     fontFace: FONT_FACE,
     fontSize: style.size,

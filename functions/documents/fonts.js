@@ -5,33 +5,40 @@ import { create, openSync } from 'fontkit';
 import subsetFont from 'subset-font';
 
 const DEFAULT_FAMILY = { name: 'NotoSans', packageName: '@expo-google-fonts/noto-sans' };
-const PACKAGE_NAME_BY_SCRIPT = {
-  Bengali: '@expo-google-fonts/noto-sans-bengali',
-  Devanagari: '@expo-google-fonts/noto-sans-devanagari',
-  Gujarati: '@expo-google-fonts/noto-sans-gujarati',
-  Gurmukhi: '@expo-google-fonts/noto-sans-gurmukhi',
-  Kannada: '@expo-google-fonts/noto-sans-kannada',
-  Malayalam: '@expo-google-fonts/noto-sans-malayalam',
-  Oriya: '@expo-google-fonts/noto-sans-oriya',
-  Tamil: '@expo-google-fonts/noto-sans-tamil',
-  Telugu: '@expo-google-fonts/noto-sans-telugu',
-};
 const VARIANT_BY_WEIGHT = { regular: '400Regular', bold: '600SemiBold' };
 
-// The zero-width joiners U+200C and U+200D select conjunct forms, so they stay in their run.
-const SCRIPT_FAMILIES = Object.entries(PACKAGE_NAME_BY_SCRIPT).map(([script, packageName]) => ({
-  name: `NotoSans${script}`,
-  packageName,
-  pattern: new RegExp(`\\p{Script=${script}}[\\p{Script=${script}}\\u200C\\u200D]*`, 'u'),
-}));
+/** characters is the content of a character class. The functions build looks for packageName as a literal. */
+function describeFamily(suffix, packageName, characters = `\\p{Script=${suffix}}`) {
+  // The zero-width joiners U+200C and U+200D select letter forms, so they stay in their run.
+  const pattern = new RegExp(`[${characters}][${characters}\\u200C\\u200D]*`, 'u');
+  return { name: `NotoSans${suffix}`, packageName, pattern };
+}
+
+// The ranges add vowel marks, kana and punctuation.
+const ARABIC_CHARACTERS = '\\p{Script=Arabic}\\u0600-\\u06FF';
+const HAN_CHARACTERS = '\\p{Script=Han}\\u3001-\\u30FF\\uFF01-\\uFF9F';
+const SCRIPT_FAMILIES = [
+  describeFamily('Arabic', '@expo-google-fonts/noto-sans-arabic', ARABIC_CHARACTERS),
+  describeFamily('Bengali', '@expo-google-fonts/noto-sans-bengali'),
+  describeFamily('Devanagari', '@expo-google-fonts/noto-sans-devanagari'),
+  describeFamily('Gujarati', '@expo-google-fonts/noto-sans-gujarati'),
+  describeFamily('Gurmukhi', '@expo-google-fonts/noto-sans-gurmukhi'),
+  describeFamily('Kannada', '@expo-google-fonts/noto-sans-kannada'),
+  describeFamily('Malayalam', '@expo-google-fonts/noto-sans-malayalam'),
+  describeFamily('Oriya', '@expo-google-fonts/noto-sans-oriya'),
+  describeFamily('SC', '@expo-google-fonts/noto-sans-sc', HAN_CHARACTERS),
+  describeFamily('Tamil', '@expo-google-fonts/noto-sans-tamil'),
+  describeFamily('Telugu', '@expo-google-fonts/noto-sans-telugu'),
+];
 const SCRIPT_RUN_PATTERN = new RegExp(
   `(${SCRIPT_FAMILIES.map(({ pattern }) => pattern.source).join('|')})`,
   'u',
 );
 
 // Most text has only these characters, and a subset with small layout tables shapes it twice as fast.
+// A subset with none, which is unkerned, is not shaped at all.
 const PRINTABLE_ASCII = Array.from({ length: 95 }, (_, index) => String.fromCharCode(32 + index)).join('');
-const SUBSET_SYMBOLS = '₹€£×·²–−';
+export const SUBSET_SYMBOLS = '₹€£×·²–−';
 const SUBSET_CHARACTERS = PRINTABLE_ASCII + SUBSET_SYMBOLS;
 const SUBSET_TEXT_PATTERN = new RegExp(`^[ -~${SUBSET_SYMBOLS}]+$`);
 const subsetFontsByWeight = {};
@@ -51,25 +58,32 @@ function loadFont(family, weight) {
   return fontCache.get(cacheKey);
 }
 
-async function createSubsetFont(weight) {
+async function createSubsetFont(weight, dropTables) {
   const fontBytes = await readFile(resolveFontPath(DEFAULT_FAMILY, weight));
   return create(
-    await subsetFont(fontBytes, SUBSET_CHARACTERS, { targetFormat: 'sfnt', keepFeatures: ['kern'] }),
+    await subsetFont(fontBytes, SUBSET_CHARACTERS, {
+      targetFormat: 'sfnt',
+      keepFeatures: ['kern'],
+      dropTables,
+    }),
   );
 }
 
 /** Until this resolves, splitScriptRuns uses the full fonts. */
 export async function loadSubsetFonts() {
   for (const weight of Object.keys(VARIANT_BY_WEIGHT)) {
-    subsetFontsByWeight[weight] ??= await createSubsetFont(weight);
+    subsetFontsByWeight[weight] ??= {
+      kerned: await createSubsetFont(weight, ['GSUB']),
+      unkerned: await createSubsetFont(weight, ['GSUB', 'GPOS']),
+    };
   }
 }
 
 /** Returns text as { text, font } runs. A font file is read when a run first uses it. */
-export function splitScriptRuns(text, weight) {
+export function splitScriptRuns(text, { weight, isKerned = true }) {
+  const subset = subsetFontsByWeight[weight]?.[isKerned ? 'kerned' : 'unkerned'];
   const runTexts = text.split(SCRIPT_RUN_PATTERN).filter(Boolean);
   return runTexts.map((runText) => {
-    const subset = subsetFontsByWeight[weight];
     if (subset && SUBSET_TEXT_PATTERN.test(runText)) return { text: runText, font: subset };
     const family = SCRIPT_FAMILIES.find(({ pattern }) => pattern.test(runText)) ?? DEFAULT_FAMILY;
     return { text: runText, font: loadFont(family, weight) };

@@ -22,10 +22,13 @@ const THUMBNAIL_SIZE = 40;
 const MAX_TYPED_FRACTION_DIGITS = 12;
 const MEASURED_FRACTION_DIGITS = 2;
 const ROOM_SUBTOTAL_WIDTH = 160;
+// pdfkit caches shaping by word, and nearly every figure and code is a new word that gains nothing from kerning.
+const UNKERNED = { isKerned: false };
+const CAPTION_STYLE = { ...TEXT_STYLES.caption, ...UNKERNED };
 
 function createProductCell(pdf, { line: { product }, thumbnail }, layout) {
   const width = layout.width - THUMBNAIL_SIZE - COLUMN_GAP;
-  const captionStyle = { ...TEXT_STYLES.caption, width };
+  const captionStyle = { ...CAPTION_STYLE, width };
   const description = stackBlocks([
     createText(pdf, product.name, { ...TEXT_STYLES.strong, width }),
     createText(pdf, joinDetails(product.brand, product.code), captionStyle),
@@ -70,8 +73,8 @@ function createFigureColumn(title, width, formatTexts, figureStyle = TEXT_STYLES
   function createCell(pdf, record, layout) {
     const [figure, ...captions] = formatTexts(record);
     return stackBlocks([
-      createSingleLine(pdf, figure, { ...figureStyle, ...layout }),
-      ...captions.map((caption) => createSingleLine(pdf, caption, { ...TEXT_STYLES.caption, ...layout })),
+      createSingleLine(pdf, figure, { ...figureStyle, ...UNKERNED, ...layout }),
+      ...captions.map((caption) => createSingleLine(pdf, caption, { ...CAPTION_STYLE, ...layout })),
     ]);
   }
   return { title, width, align: 'right', formatTexts, createCell };

@@ -1,25 +1,18 @@
-// A style is one of TEXT_STYLES with a width, and optionally align: 'center' or 'right'.
+// A style is one of TEXT_STYLES with a width, and optionally align ('center' or 'right'), direction and isKerned.
 import { stackBlocks } from './blocks.js';
-import { splitScriptRuns } from './fonts.js';
+import { convertToPrintableLine } from './printableText.js';
+import { getTextDirection, listVisualRuns } from './textDirection.js';
 import { wrapText } from './wrapText.js';
 
 const LINE_HEIGHT_RATIO = 1.45;
 const BASELINE_RATIO = 1.08;
 const OFFSET_RATIO_BY_ALIGNMENT = { left: 0, center: 0.5, right: 1 };
 const MAX_BLOCK_LINE_COUNT = 16;
-const UNPRINTABLE_CHARACTERS = /[\p{Bidi_Control}\p{Emoji_Presentation}\p{Variation_Selector}]/gu;
 
-export function convertToPrintableLine(text) {
-  return text
-    .replace(UNPRINTABLE_CHARACTERS, '')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim();
-}
-
-function measureRuns(pdf, text, { size, weight }) {
-  return splitScriptRuns(text, weight).map((run) => ({
+function measureRuns(pdf, text, style) {
+  return listVisualRuns(text, style).map((run) => ({
     ...run,
-    width: pdf.font(run.font, size).widthOfString(run.text),
+    width: pdf.font(run.font, style.size).widthOfString(run.text),
   }));
 }
 
@@ -27,17 +20,12 @@ function measureText(pdf, text, style) {
   return measureRuns(pdf, text, style).reduce((sum, run) => sum + run.width, 0);
 }
 
-function wrapParagraph(pdf, paragraph, style) {
-  const fitsLine = (line) => measureText(pdf, line, style) <= style.width;
-  return wrapText(convertToPrintableLine(paragraph), fitsLine).map((line) => line.trimEnd());
-}
-
 /** Returns a block of one line, scaled down if it exceeds style.width, because a figure must not wrap. */
 export function createSingleLine(pdf, text, style) {
   return {
     height: style.size * LINE_HEIGHT_RATIO,
     draw(x, y) {
-      const runs = measureRuns(pdf, text, style);
+      const runs = measureRuns(pdf, convertToPrintableLine(text), style);
       const textWidth = runs.reduce((sum, run) => sum + run.width, 0);
       const scale = Math.min(1, style.width / textWidth);
       const baselineY = y + style.size * BASELINE_RATIO;
@@ -52,11 +40,18 @@ export function createSingleLine(pdf, text, style) {
   };
 }
 
+function createParagraphLines(pdf, paragraph, style) {
+  const lineStyle = { ...style, direction: getTextDirection(paragraph) };
+  const fitsLine = (line) => measureText(pdf, line, lineStyle) <= style.width;
+  return wrapText(paragraph, fitsLine).map((line) => createSingleLine(pdf, line, lineStyle));
+}
+
 /** Wraps text and returns a block per line. Empty or null text has no lines. */
 export function createTextLines(pdf, text, style) {
   const paragraphs = text?.trim() ? text.trim().split(/\r?\n/) : [];
-  const lines = paragraphs.flatMap((paragraph) => wrapParagraph(pdf, paragraph, style));
-  return lines.map((line) => createSingleLine(pdf, line, style));
+  return paragraphs.flatMap((paragraph) =>
+    createParagraphLines(pdf, convertToPrintableLine(paragraph), style),
+  );
 }
 
 /** Wraps text into one block. A block cannot span pages, so an excessive text ends in an ellipsis. */

@@ -82,6 +82,14 @@ test('writes well-formed XML for markup and control characters', async () => {
   expect(extractSlideTexts(pptxBytes)[1]).toContain('Hall and <b>रसोई</b>');
 });
 
+test('marks only the Arabic paragraph of a note as right to left in the PPTX', async () => {
+  await seedDeck({ items: [buildDeckItem({ note: 'Kitchen\nمطبخ Statuario' })] });
+
+  const elements = parsePptxParts(await downloadDeck('exportDeckPptx', owner))['ppt/slides/slide2.xml'];
+
+  expect(elements.filter(({ attributes }) => attributes.rtl === '1')).toHaveLength(1);
+});
+
 test('embeds a font for each script in the PDF', async () => {
   await seedDeck({ clientName: 'शर्मा પટેલ முருகன்' });
 

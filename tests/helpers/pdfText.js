@@ -14,7 +14,12 @@ function listTableRows(output) {
 /** Returns the text of each page, with each run of white space as one space. */
 export function extractPdfPages(pdfBytes) {
   const pages = runPoppler('pdftotext', ['-layout', '-', '-'], pdfBytes).split('\f').slice(0, -1);
-  return pages.map((page) => page.replace(/\s+/g, ' ').trim());
+  return pages.map((page) =>
+    page
+      .replace(/\p{Bidi_Control}/gu, '')
+      .replace(/\s+/g, ' ')
+      .trim(),
+  );
 }
 
 export function extractPdfText(pdfBytes) {
@@ -22,12 +27,34 @@ export function extractPdfText(pdfBytes) {
 }
 
 export function listPdfFontNames(pdfBytes) {
-  return listTableRows(runPoppler('pdffonts', ['-'], pdfBytes)).map((row) => row.split(/[+ ]/)[1]);
+  const rows = listTableRows(runPoppler('pdffonts', ['-'], pdfBytes));
+  return [...new Set(rows.map((row) => row.split(/[+ ]/)[1]))];
 }
 
 export function countPdfImages(pdfBytes) {
   const rows = listTableRows(runPoppler('pdfimages', ['-list', '-'], pdfBytes));
   return rows.filter((row) => row.includes(' image ')).length;
+}
+
+function listWordsByPage(pdfBytes) {
+  const pages = runPoppler('pdftotext', ['-bbox', '-', '-'], pdfBytes).split('<page ').slice(1);
+  return pages.map((page) =>
+    Array.from(page.matchAll(WORD_BOX_PATTERN), (match) => {
+      const [xMin, yMin, xMax, yMax] = match.slice(1, 5).map(Number);
+      return { xMin, yMin, xMax, yMax, text: match[5] };
+    }),
+  );
+}
+
+/** Returns, from left to right, the words of the first page that are level with wordText. */
+export function listWordsOnLine(pdfBytes, wordText) {
+  const [words] = listWordsByPage(pdfBytes);
+  const word = words.find(({ text }) => text === wordText);
+  const centreY = (word.yMin + word.yMax) / 2;
+  return words
+    .filter(({ yMin, yMax }) => yMin < centreY && centreY < yMax)
+    .sort((first, second) => first.xMin - second.xMin)
+    .map(({ text }) => text);
 }
 
 function areOverlapping(first, second) {
@@ -40,12 +67,7 @@ function areOverlapping(first, second) {
 }
 
 export function listOverlappingWords(pdfBytes) {
-  const pages = runPoppler('pdftotext', ['-bbox', '-', '-'], pdfBytes).split('<page ');
-  return pages.flatMap((page) => {
-    const words = Array.from(page.matchAll(WORD_BOX_PATTERN), (match) => {
-      const [xMin, yMin, xMax, yMax] = match.slice(1, 5).map(Number);
-      return { xMin, yMin, xMax, yMax, text: match[5] };
-    });
-    return words.filter((word) => words.some((other) => other !== word && areOverlapping(word, other)));
-  });
+  return listWordsByPage(pdfBytes).flatMap((words) =>
+    words.filter((word) => words.some((other) => other !== word && areOverlapping(word, other))),
+  );
 }

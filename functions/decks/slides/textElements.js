@@ -1,4 +1,5 @@
 import { splitScriptRuns } from '../../documents/fonts.js';
+import { getTextDirection } from '../../documents/textDirection.js';
 import { wrapText } from '../../documents/wrapText.js';
 import { getBottom } from './elements.js';
 
@@ -18,18 +19,28 @@ export function sanitizeText(text) {
 }
 
 /** Sums glyph advances. Shaping would be exact only for the PDF, and is far slower. */
-function estimateTextWidth(text, { size, weight }) {
+function estimateTextWidth(text, style) {
   let widthEm = 0;
-  for (const { text: runText, font } of splitScriptRuns(text, weight)) {
+  for (const { text: runText, font } of splitScriptRuns(text, style)) {
     for (const glyph of font.glyphsForString(runText)) widthEm += glyph.advanceWidth / font.unitsPerEm;
   }
-  return widthEm * size;
+  return widthEm * style.size;
 }
 
 export function wrapSlideText(text, style, width) {
   const sanitizedText = sanitizeText(text);
   if (!sanitizedText) return [];
   return wrapText(sanitizedText, (line) => estimateTextWidth(line, style) <= width * USABLE_WIDTH_RATIO);
+}
+
+/** Returns the { lines, direction } of each paragraph in lines, which come from wrapSlideText. */
+export function groupParagraphs(lines) {
+  const lineGroups = [];
+  lines.forEach((line, index) => {
+    if (index === 0 || lines[index - 1].endsWith('\n')) lineGroups.push([]);
+    lineGroups.at(-1).push(line);
+  });
+  return lineGroups.map((group) => ({ lines: group, direction: getTextDirection(group.join('')) }));
 }
 
 export function countFittingLines(style, height) {
