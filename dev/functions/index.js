@@ -1,8 +1,10 @@
 import { subscribe } from 'node:diagnostics_channel';
+import { getFirestore } from 'firebase-admin/firestore';
 import { document } from 'firebase-functions/v1/firestore';
 import { createFunctions } from '../../functions/createFunctions.js';
 import { DECK_PATH, QUOTE_PATH, REFIT_REQUEST_PATH } from '../../functions/createTriggers.js';
 import { FakeMediaStore } from '../FakeMediaStore.js';
+import { enableClosedTransactionRetries } from '../seed/emulatorTransactions.js';
 
 // The emulator's discovery process inherits no variables. Without this one, Google's auth library probes a
 // cloud metadata address. FAKE_MEDIA_DIRECTORY is absent there too, but that process runs no function.
@@ -15,6 +17,7 @@ subscribe('http.server.request.start', ({ response }) => response.setHeader('Con
 const cloudFunctions = createFunctions({
   mediaStore: new FakeMediaStore(process.env.FAKE_MEDIA_DIRECTORY),
 });
+enableClosedTransactionRetries(getFirestore());
 
 export const {
   addProductImage,

@@ -1,7 +1,7 @@
 import { HttpsError } from 'firebase-functions/https';
-import { warn as logWarning } from 'firebase-functions/logger';
 import { COMPANY_SETTINGS_PATH } from '../../domain/companySettings.js';
 import { parsePhoto } from '../media/parsePhoto.js';
+import { removeObsoleteFile } from '../media/removeObsoleteFile.js';
 import { calculateValidityRange } from '../priceLists/buildPriceListDocument.js';
 import { loadCompanySettings } from './loadCompanySettings.js';
 import { saveCompanyLogo } from './saveCompanyLogo.js';
@@ -34,7 +34,7 @@ export async function saveCompanySettings({ firestore, mediaStore }, { settings,
   });
 
   if (previousLogoUrl && previousLogoUrl !== logoUrl) {
-    await mediaStore.remove(previousLogoUrl).catch(logWarning);
+    await removeObsoleteFile(mediaStore, previousLogoUrl);
   }
   return { logoUrl };
 }

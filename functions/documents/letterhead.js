@@ -1,14 +1,12 @@
 import { joinDetails } from '../../domain/formatting.js';
 import { formatPhoneNumber } from '../../domain/phoneNumbers.js';
-import { addBackground, arrangeColumns, createRule, createSpacer, padBlock, stackBlocks } from './blocks.js';
-import { appendBlock, appendGap, CONTENT_WIDTH, FOOTER_TOP, PAGE_MARGIN } from './page.js';
-import { COLORS, TEXT_STYLES } from './styles.js';
-import { createSingleLine, createText, createTextLines } from './text.js';
+import { addBackground, arrangeColumns, padBlock, stackBlocks } from './blocks.js';
+import { appendBlock, appendGap, CONTENT_WIDTH } from './page.js';
+import { COLORS, GAP, TEXT_STYLES } from './styles.js';
+import { createSingleLine, createText } from './text.js';
 
-const GAP = 14;
 const MAX_LOGO_SIZE = { width: 110, height: 52 };
 const TITLE_WIDTH = 150;
-const PAGE_NUMBER_WIDTH = 80;
 
 function createLogo(pdf, logoBytes) {
   const image = pdf.openImage(logoBytes);
@@ -68,37 +66,4 @@ export function drawBanner(pdf, text) {
   const content = padBlock(createText(pdf, text, style), 8, GAP);
   appendBlock(pdf, addBackground(pdf, content, { width: CONTENT_WIDTH, color: COLORS.accent }));
   appendGap(pdf, GAP);
-}
-
-/** Draws a panel with a column for each { label, name, details } that has any text. */
-export function drawParties(pdf, parties) {
-  const visibleParties = parties.filter(({ name, details }) => name || details.some(Boolean));
-  const width = (CONTENT_WIDTH - GAP) / visibleParties.length - GAP;
-  const columns = visibleParties.map(({ label, name, details }) =>
-    stackBlocks([
-      createText(pdf, label, { ...TEXT_STYLES.label, width }),
-      createSpacer(2),
-      createText(pdf, name, { ...TEXT_STYLES.name, width }),
-      ...details.map((detail) => createText(pdf, detail, { ...TEXT_STYLES.secondary, width })),
-    ]),
-  );
-  const content = padBlock(arrangeColumns(columns, Array(columns.length).fill(width), GAP), 12, GAP);
-  appendBlock(pdf, addBackground(pdf, content, { width: CONTENT_WIDTH, color: COLORS.panel }));
-  appendGap(pdf, GAP);
-}
-
-/** Call it last, when the page count is known. Only the first line of a long caption is printed. */
-export function drawPageFooters(pdf, caption) {
-  const pageCount = pdf.bufferedPageRange().count;
-  const captionWidth = CONTENT_WIDTH - PAGE_NUMBER_WIDTH;
-  const [captionLine] = createTextLines(pdf, caption, { ...TEXT_STYLES.caption, width: captionWidth });
-  const pageNumberStyle = { ...TEXT_STYLES.caption, width: PAGE_NUMBER_WIDTH, align: 'right' };
-  const rule = createRule(pdf, { width: CONTENT_WIDTH, color: COLORS.border });
-
-  for (let pageIndex = 0; pageIndex < pageCount; pageIndex += 1) {
-    pdf.switchToPage(pageIndex);
-    const pageNumber = createText(pdf, `Page ${pageIndex + 1} of ${pageCount}`, pageNumberStyle);
-    const textRow = arrangeColumns([captionLine, pageNumber], [captionWidth, PAGE_NUMBER_WIDTH]);
-    stackBlocks([rule, padBlock(textRow, 6)]).draw(PAGE_MARGIN, FOOTER_TOP);
-  }
 }

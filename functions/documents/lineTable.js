@@ -16,7 +16,7 @@ import { CONTENT_WIDTH } from './page.js';
 import { COLORS, TEXT_STYLES } from './styles.js';
 import { COLUMN_GAP, drawTable } from './table.js';
 import { createSingleLine, createText } from './text.js';
-import { createThumbnail } from './thumbnail.js';
+import { createThumbnailBlock } from './thumbnail.js';
 
 const THUMBNAIL_SIZE = 40;
 const MAX_TYPED_FRACTION_DIGITS = 12;
@@ -34,7 +34,7 @@ function createProductCell(pdf, { line: { product }, thumbnail }, layout) {
     createText(pdf, joinDetails(product.brand, product.code), captionStyle),
     createText(pdf, joinDetails(formatTileSize(product.sizeMm), product.finish), captionStyle),
   ]);
-  const image = createThumbnail(pdf, thumbnail, THUMBNAIL_SIZE);
+  const image = createThumbnailBlock(pdf, thumbnail, THUMBNAIL_SIZE);
   return arrangeColumns([image, description], [THUMBNAIL_SIZE, width], COLUMN_GAP);
 }
 

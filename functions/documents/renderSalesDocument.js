@@ -1,9 +1,11 @@
 import { joinDetails } from '../../domain/formatting.js';
 import { formatPhoneNumber } from '../../domain/phoneNumbers.js';
-import { drawBanner, drawLetterhead, drawPageFooters, drawParties } from './letterhead.js';
+import { drawBanner, drawLetterhead } from './letterhead.js';
 import { drawLineTable } from './lineTable.js';
 import { drawNotes } from './notes.js';
 import { renderPdf } from './page.js';
+import { drawPageFooters } from './pageFooters.js';
+import { drawParties } from './parties.js';
 import { createTotalsBlock } from './totals.js';
 
 function listContactDetails({ phone, email }) {

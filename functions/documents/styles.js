@@ -7,7 +7,9 @@ export const COLORS = {
   panel: '#F6F5F4',
 };
 
-/** Sizes are in points. */
+// Lengths and font sizes are in points.
+export const GAP = 14;
+
 export const TEXT_STYLES = {
   title: { size: 26, weight: 'regular', color: COLORS.accent },
   heading: { size: 13, weight: 'bold', color: COLORS.text },

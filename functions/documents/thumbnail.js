@@ -12,7 +12,7 @@ function drawPlaceholder(pdf, x, y, size) {
 }
 
 /** Returns a square block showing jpegBytes, or a placeholder when it is null. */
-export function createThumbnail(pdf, jpegBytes, size) {
+export function createThumbnailBlock(pdf, jpegBytes, size) {
   return {
     height: size,
     draw(x, y) {

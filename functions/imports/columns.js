@@ -7,7 +7,10 @@ const MIN_HEADER_FIELD_COUNT = 2;
 
 // The first match gives a header's field, and among a field's columns the earliest pattern wins.
 const HEADER_PATTERNS = [
-  [null, /\b(hsn|bar ?code|total|weight|thickness|tax code|(gst|vat|tax|discount) rate|pallet)\b/],
+  [
+    null,
+    /\b(hsn|bar ?code|total|weight|thickness|tax code|(gst|vat|tax|discount) rate|pallet)\b|^price currency$/,
+  ],
   [null, /\b(price|rate|mrp) (per )?(pcs?|piece|tile)\b|\b(colou?r|shade|brand|finish|size) code\b/],
   ['price', /\b(prices?|rates?|mrp)\b/],
   ['code', /\b(code|sku)\b|^(item|product)code$/],

@@ -4,7 +4,7 @@ import { SaxesParser } from 'saxes';
 
 // Padding ("_€"), fill ("* "), quoting, and the brackets and locale ID around the sign in "[$€-407]".
 const FORMAT_SYNTAX_PATTERN = /[_*].|["\\]|\[\$|-[\w-]+\]/g;
-const LETTER_COUNT = 26;
+const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
 function getLocalName(qualifiedName) {
   return qualifiedName.split(':').at(-1);
@@ -49,7 +49,7 @@ function listStyleFormats(xmlByPath) {
 
 function getColumnIndex(cellAddress) {
   const letters = [...cellAddress.replace(/\d/g, '')];
-  return letters.reduce((number, letter) => number * LETTER_COUNT + parseInt(letter, 36) - 9, 0) - 1;
+  return letters.reduce((number, letter) => number * LETTERS.length + LETTERS.indexOf(letter) + 1, 0) - 1;
 }
 
 /** Returns a sparse array with, for each column, the Set of the custom formats of its numbers. */

@@ -1,7 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
-import { warn as logWarning } from 'firebase-functions/logger';
 import { calculateUpdatedFigures, writeFigures } from '../figures/figureDocuments.js';
 import { buildCancellationEntry } from '../figures/figureEntries.js';
+import { removeObsoleteFile } from '../media/removeObsoleteFile.js';
 import { loadQuote } from '../quotes/loadQuote.js';
 import { requireOwner } from '../requests/requireOwner.js';
 import { loadOrder } from './loadOrder.js';
@@ -29,7 +29,7 @@ export async function recordCancellation({ firestore, mediaStore, caller }, { or
     });
     return order.documentUrl;
   });
-  if (obsoleteUrl) await mediaStore.remove(obsoleteUrl).catch(logWarning);
+  if (obsoleteUrl) await removeObsoleteFile(mediaStore, obsoleteUrl);
 }
 
 export async function cancelOrder(context, { orderId, reason }) {

@@ -1,8 +1,8 @@
-import { warn as logWarning } from 'firebase-functions/logger';
 import { buildFileName } from '../../domain/fileNames.js';
 import { buildOrderPdfPath } from '../../domain/mediaPaths.js';
 import { loadCompanySettings } from '../company/loadCompanySettings.js';
 import { loadDocumentImages } from '../documents/loadDocumentImages.js';
+import { removeObsoleteFile } from '../media/removeObsoleteFile.js';
 import { readRecord } from '../readRecords.js';
 import { requireOwnerOrSuperAdmin } from '../requests/requireOwner.js';
 import { loadOrder } from './loadOrder.js';
@@ -40,7 +40,7 @@ export async function ensureOrderPdf(context, orderId) {
   const url = await storeOrderPdf(context, order);
   if (await setDocumentUrl(context, order, url)) return url;
   // The order was cancelled during rendering. Cancellation is final, so this recurses at most once.
-  await context.mediaStore.remove(url).catch(logWarning);
+  await removeObsoleteFile(context.mediaStore, url);
   return ensureOrderPdf(context, orderId);
 }
 

@@ -1,7 +1,7 @@
 // Files are stored before a Product refers to them and removed afterwards, so a failure breaks no reference.
 import { HttpsError } from 'firebase-functions/https';
-import { warn as logWarning } from 'firebase-functions/logger';
 import { parsePhoto } from '../media/parsePhoto.js';
+import { removeObsoleteFile } from '../media/removeObsoleteFile.js';
 import { readRequiredRecord } from '../readRecords.js';
 import { updateSearchIndex } from '../search/indexing/updateSearchIndex.js';
 import {
@@ -56,7 +56,7 @@ async function prepareFirstImage(mediaStore, url) {
 /** Keeps both thumbnails, because orders refer to them. */
 async function removeImageFiles(mediaStore, imageUrls) {
   const fileUrls = imageUrls.flatMap((url) => [url, buildDerivedImageUrls(url).slideUrl]);
-  await Promise.all(fileUrls.map((url) => mediaStore.remove(url).catch(logWarning)));
+  await Promise.all(fileUrls.map((url) => removeObsoleteFile(mediaStore, url)));
 }
 
 /** Appends an image unless the product has it. Returns { imageUrls, thumbnailUrl }. */

@@ -1,5 +1,5 @@
 import { HttpsError } from 'firebase-functions/https';
-import { warn as logWarning } from 'firebase-functions/logger';
+import { removeObsoleteFile } from '../media/removeObsoleteFile.js';
 import { readRecord } from '../readRecords.js';
 
 /** Sets pdfUrl unless the quote was saved or deleted during the export, then removes the unreferenced file. */
@@ -12,7 +12,7 @@ export async function replaceQuotePdf({ firestore, mediaStore }, quote, url) {
   });
 
   const unreferencedUrl = isCurrent ? previousUrl : url;
-  if (unreferencedUrl && previousUrl !== url) await mediaStore.remove(unreferencedUrl).catch(logWarning);
+  if (unreferencedUrl && previousUrl !== url) await removeObsoleteFile(mediaStore, unreferencedUrl);
   if (!isCurrent) {
     throw new HttpsError('aborted', `Quote ${quote.id} changed from version ${quote.version} during export`, {
       userMessage: 'This quote has just changed. Generate the PDF again.',
