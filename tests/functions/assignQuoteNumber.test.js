@@ -30,15 +30,25 @@ async function assignConcurrently(quoteIds) {
   return new Set(results.map(({ number }) => number));
 }
 
-test('stores the first number, makes it searchable and keeps the version', async () => {
+test('stores the first number', async () => {
   const { number } = await requestNumber(owner);
 
   expect(number).toMatch(/^Q-\d{4}-0001$/);
-  expect(await readDocument('Quote/quote-1')).toMatchObject({
-    number,
-    version: 1,
-    searchTokens: expect.arrayContaining(['0001', 'banyan', 'lake']),
-  });
+  expect(await readDocument('Quote/quote-1')).toMatchObject({ number });
+});
+
+test('makes the number searchable', async () => {
+  await requestNumber(owner);
+
+  expect((await readDocument('Quote/quote-1')).searchTokens).toEqual(
+    expect.arrayContaining(['0001', 'banyan', 'lake']),
+  );
+});
+
+test('keeps the version', async () => {
+  await requestNumber(owner);
+
+  expect(await readDocument('Quote/quote-1')).toMatchObject({ version: 1 });
 });
 
 test('returns the same number on a retry', async () => {

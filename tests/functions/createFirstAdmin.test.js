@@ -1,7 +1,8 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { EMULATOR_PROJECT_ID } from '../../dev/emulatorAddresses.js';
-import { auth, firestore, readDocument, resetBackend } from '../helpers/backend.js';
+import { updateUser } from '../../functions/users/updateUser.js';
+import { auth, firestore, readDocument, resetBackend, seedUser } from '../helpers/backend.js';
 import { ADMIN_SDK_VARIABLES } from '../helpers/testEnvironment.js';
 
 function runCreateFirstAdmin({ email, name }) {
@@ -14,8 +15,8 @@ function runCreateFirstAdmin({ email, name }) {
 
 beforeEach(resetBackend);
 
-test('admin:create adds an active super admin to an empty project and prints the set-password link', async () => {
-  const { stdout } = await runCreateFirstAdmin({ email: 'Meera@Example.com', name: 'Meera Shah' });
+test('admin:create adds an active super admin to an empty project', async () => {
+  await runCreateFirstAdmin({ email: 'Meera@Example.com', name: 'Meera Shah' });
 
   const account = await auth.getUserByEmail('meera@example.com');
   expect(account).toMatchObject({ disabled: false, customClaims: { role: 'super_admin', active: true } });
@@ -25,6 +26,11 @@ test('admin:create adds an active super admin to an empty project and prints the
     role: 'super_admin',
     active: true,
   });
+});
+
+test('admin:create prints the link that sets the password', async () => {
+  const { stdout } = await runCreateFirstAdmin({ email: 'meera@example.com', name: 'Meera Shah' });
+
   expect(stdout).toMatch(/^http\S+mode=resetPassword\S+oobCode=\S+$/m);
 });
 
@@ -32,7 +38,8 @@ test('admin:create enables its account again if it was disabled', async () => {
   const options = { email: 'meera@example.com', name: 'Meera Shah' };
   await runCreateFirstAdmin(options);
   const { uid } = await auth.getUserByEmail(options.email);
-  await firestore.doc(`User/${uid}`).update({ active: false });
+  await seedUser({ role: 'super_admin' });
+  await updateUser({ auth, firestore }, { id: uid, active: false });
 
   await runCreateFirstAdmin(options);
 

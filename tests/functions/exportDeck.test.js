@@ -14,17 +14,24 @@ function requestExport(user, deckId = 'deck-1') {
   return callFunction('exportDeckPptx', { deckId }, user);
 }
 
-test.each([
+describe.each([
   ['exportDeckPdf', 'pdf', 'application/pdf'],
   ['exportDeckPptx', 'pptx', 'application/vnd.openxmlformats-officedocument.presentationml.presentation'],
-])('%s stores a .%s file named after the deck', async (functionName, extension, contentType) => {
-  const result = await callFunction(functionName, { deckId: 'deck-1' }, owner);
+])('the file of %s', (functionName, extension, contentType) => {
+  test('is named after the deck', async () => {
+    const result = await callFunction(functionName, { deckId: 'deck-1' }, owner);
 
-  expect(result).toEqual({
-    url: `documents/user-1/decks/deck-1.${extension}`,
-    fileName: `Lakeview villa selection.${extension}`,
+    expect(result).toEqual({
+      url: `documents/user-1/decks/deck-1.${extension}`,
+      fileName: `Lakeview villa selection.${extension}`,
+    });
   });
-  expect((await fetchMedia(result.url, owner)).headers.get('Content-Type')).toBe(contentType);
+
+  test(`is served as ${contentType}`, async () => {
+    const { url } = await callFunction(functionName, { deckId: 'deck-1' }, owner);
+
+    expect((await fetchMedia(url, owner)).headers.get('Content-Type')).toBe(contentType);
+  });
 });
 
 test('replaces the previous export', async () => {

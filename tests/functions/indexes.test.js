@@ -26,12 +26,15 @@ async function captureQueries() {
   return queries;
 }
 
-test("single-field indexes serve the server's queries", async () => {
+let queries;
+
+beforeAll(async () => {
   await resetBackend();
   await seedUser({ role: 'super_admin' });
+  queries = await captureQueries();
+});
 
-  const queries = await captureQueries();
-
+test('captures a query of each collection that the server filters', () => {
   expect(queries.map(({ from }) => from[0].collectionId)).toEqual(
     expect.arrayContaining([
       'CatalogueShard',
@@ -43,6 +46,12 @@ test("single-field indexes serve the server's queries", async () => {
       'User',
     ]),
   );
+});
+
+test("no query of the server's needs a composite index", () => {
   expect(queries.map(getCompositeIndex).filter(Boolean)).toEqual([]);
+});
+
+test("no query of the server's uses a field that is exempt from indexing", () => {
   expect(queries.flatMap(findExemptFields)).toEqual([]);
 });

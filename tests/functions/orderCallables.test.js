@@ -24,31 +24,54 @@ async function convertApprovedQuote(overrides) {
   return orderId;
 }
 
-test('conversion stores a confirmation with room subtotals, tax and formatted phone numbers', async () => {
-  await seedDocuments('Lead', [buildLead({ phone: '+919000000011' })]);
+describe('the confirmation that a conversion stores', () => {
   const lines = ['Bath', 'bath '].map((roomName, index) =>
     buildQuoteLine({ ...THREE_BOXES, id: `line-${index}`, roomName }),
   );
+  let order;
+  let text;
 
-  const orderId = await convertApprovedQuote({ lines, taxLabel: 'GST', taxRatePct: '18' });
+  beforeEach(async () => {
+    await seedDocuments('Lead', [buildLead({ phone: '+919000000011' })]);
+    const orderId = await convertApprovedQuote({ lines, taxLabel: 'GST', taxRatePct: '18' });
+    order = await readDocument(`Order/${orderId}`);
+    text = extractPdfText((await mediaStore.get(order.documentUrl)).bytes);
+  });
 
-  const { documentUrl, total } = await readDocument(`Order/${orderId}`);
-  const text = extractPdfText((await mediaStore.get(documentUrl)).bytes);
-  expect(total).toBe('4536.28');
-  expect(text).toMatch(/Quotation Q-\d{4}-0001/);
-  expect(text).toContain('+91 90000 00011');
-  expect(text).toContain('Bath Room subtotal ₹4,536.28');
-  expect(text.match(/₹2,268\.14/g)).toHaveLength(2);
-  expect(text).toContain('Total ₹4,536.28 GST 18% ₹816.53 Total with tax ₹5,352.81');
+  test('belongs to an order whose total excludes tax', () => {
+    expect(order.total).toBe('4536.28');
+  });
+
+  test('prints each line total', () => {
+    expect(text.match(/₹2,268\.14/g)).toHaveLength(2);
+  });
+
+  test.each([
+    ['the quote number', /Quotation Q-\d{4}-0001/],
+    ['a formatted phone number', '+91 90000 00011'],
+    ['the room subtotal', 'Bath Room subtotal ₹4,536.28'],
+    ['the tax', 'Total ₹4,536.28 GST 18% ₹816.53 Total with tax ₹5,352.81'],
+  ])('prints %s', (_, expected) => {
+    expect(text).toMatch(expected);
+  });
 });
 
-test('keeps the order when the media store fails, and generates the document on download', async () => {
-  await mediaStore.setFault({ isFailing: true });
-  const orderId = await convertApprovedQuote();
-  await mediaStore.setFault({});
+describe('a conversion while the media store fails', () => {
+  let orderId;
 
-  expect(await readDocument(`Order/${orderId}`)).toMatchObject({ status: 'confirmed', documentUrl: null });
-  expect(extractPdfText(await downloadOrderPdf(orderId, owner))).toContain('Order confirmation');
+  beforeEach(async () => {
+    await mediaStore.setFault({ isFailing: true });
+    orderId = await convertApprovedQuote();
+    await mediaStore.setFault({});
+  });
+
+  test('keeps the order', async () => {
+    expect(await readDocument(`Order/${orderId}`)).toMatchObject({ status: 'confirmed', documentUrl: null });
+  });
+
+  test('has its document generated on download', async () => {
+    expect(extractPdfText(await downloadOrderPdf(orderId, owner))).toContain('Order confirmation');
+  });
 });
 
 test('replaces the confirmation with a document that states the cancellation', async () => {

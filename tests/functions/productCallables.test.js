@@ -48,18 +48,30 @@ function setImages(imageUrls) {
 }
 
 describe('saveProduct', () => {
-  test('updates the Product and its shard, and keeps the images', async () => {
-    const { imageUrls, thumbnailUrl } = await seedProduct(['red']);
+  test('updates the Product and its shard', async () => {
+    await seedProduct([]);
 
     await saveProduct({ finish: '', colour: '', active: false });
 
-    expect(await readDocument('Product/product-1')).toMatchObject({ finish: '', active: false, imageUrls });
-    expect(await readCatalogueProducts({ firestore })).toMatchObject([{ active: false, thumbnailUrl }]);
+    expect(await readDocument('Product/product-1')).toMatchObject({ finish: '', active: false });
+    expect(await readCatalogueProducts({ firestore })).toMatchObject([{ active: false }]);
   });
 
-  test('gives a code to one of two concurrent products, ignoring case', async () => {
-    await Promise.allSettled([saveProduct(), saveProduct({ id: 'product-2', code: 'au-1001' })]);
+  test('keeps the images', async () => {
+    const { imageUrls, thumbnailUrl } = await seedProduct(['red']);
 
+    await saveProduct({ active: false });
+
+    expect(await readDocument('Product/product-1')).toMatchObject({ imageUrls });
+    expect(await readCatalogueProducts({ firestore })).toMatchObject([{ thumbnailUrl }]);
+  });
+
+  test("refuses another product's code, ignoring case", async () => {
+    await saveProduct();
+
+    await expect(saveProduct({ id: 'product-2', code: 'au-1001' })).rejects.toMatchObject({
+      details: { userMessage: 'Statuario Gold already has the code AU-1001.' },
+    });
     expect(await readCatalogueProducts({ firestore })).toHaveLength(1);
   });
 
@@ -82,14 +94,26 @@ describe('saveProduct', () => {
 });
 
 describe('addProductImage', () => {
-  test('adds and indexes the same image once', async () => {
+  test('adds the same image once', async () => {
     await saveProduct();
     await addImage('red');
 
-    const { imageUrls, thumbnailUrl } = await addImage('red');
+    expect((await addImage('red')).imageUrls).toHaveLength(1);
+  });
 
-    expect(imageUrls).toHaveLength(1);
+  test('stores a thumbnail', async () => {
+    await saveProduct();
+
+    const { thumbnailUrl } = await addImage('red');
+
     expect(await mediaStore.get(thumbnailUrl)).not.toBeNull();
+  });
+
+  test('indexes the image', async () => {
+    await saveProduct();
+
+    const { imageUrls } = await addImage('red');
+
     expect(await readDocument('SearchDescriptor/product-1')).toMatchObject({ imageUrls });
   });
 
@@ -122,14 +146,35 @@ describe('setProductImages', () => {
     expect(await mediaStore.get(thumbnailUrl)).not.toBeNull();
   });
 
-  test('deletes a removed image and its descriptors, but not the thumbnails that orders show', async () => {
-    await saveProduct();
-    const { imageUrls, thumbnailUrl } = await addImage('red');
+  test('returns no thumbnailUrl once every image is removed', async () => {
+    await seedProduct(['red']);
 
     expect(await setImages([])).toEqual({ imageUrls: [], thumbnailUrl: null });
+  });
+
+  test('deletes the file of a removed image', async () => {
+    const { imageUrls } = await seedProduct(['red']);
+
+    await setImages([]);
+
     expect(await mediaStore.get(imageUrls[0])).toBeNull();
+  });
+
+  test('keeps the thumbnails of a removed image, which orders show', async () => {
+    const { thumbnailUrl } = await seedProduct(['red']);
+
+    await setImages([]);
+
     expect(await mediaStore.get(thumbnailUrl)).not.toBeNull();
     expect(await mediaStore.get(thumbnailUrl.replace('-thumbnail', '-print'))).not.toBeNull();
+  });
+
+  test('deletes the descriptors of a removed image', async () => {
+    await saveProduct();
+    await addImage('red');
+
+    await setImages([]);
+
     expect(await readDocument('SearchDescriptor/product-1')).toMatchObject({ descriptors: null });
   });
 

@@ -17,6 +17,36 @@ function buildOneBoxLine(unitPrice) {
   return buildQuoteLine({ areaM2: '1', unitPrice });
 }
 
+describe('a one-line quote', () => {
+  let text;
+
+  beforeAll(async () => {
+    const owner = await seedQuotePrerequisites();
+    await seedQuote({ number: 'Q-2627-0007', updatedAt: new Date('2026-05-31T19:00Z') });
+    text = extractPdfText(await downloadQuotePdf(owner));
+  });
+
+  test.each([
+    'Stone & Tile Company',
+    'Tax ID 24AAAAA0000A1Z5',
+    'Number Q-2627-0007',
+    'Date 1 Jun 2026',
+    'Valid until 15 Jun 2099',
+    'Banyan Design Studio',
+    'Lake House',
+    'Asha Mehta',
+    'Statuario Gold 20 m² 16 boxes ₹1,000.00 – ₹16,000.00',
+    'Aurelia · AU-1001 + 10% waste 23.04 m²',
+    '32 pieces',
+    'Prices exclude GST.',
+    'Half is payable with the order',
+    'Account 000123456789',
+    'Page 1 of 1',
+  ])('prints %s', (expected) => {
+    expect(text).toContain(expected);
+  });
+});
+
 describe('a short quote', () => {
   let owner;
 
@@ -28,32 +58,6 @@ describe('a short quote', () => {
     await seedQuote(overrides);
     return downloadQuotePdf(owner);
   }
-
-  test('prints the letterhead, parties, dates, product and notes', async () => {
-    const expectedTexts = [
-      'Stone & Tile Company',
-      'Tax ID 24AAAAA0000A1Z5',
-      'Number Q-2627-0007',
-      'Date 1 Jun 2026',
-      'Valid until 15 Jun 2099',
-      'Banyan Design Studio',
-      'Lake House',
-      'Asha Mehta',
-      'Statuario Gold 20 m² 16 boxes ₹1,000.00 – ₹16,000.00',
-      'Aurelia · AU-1001 + 10% waste 23.04 m²',
-      '32 pieces',
-      'Prices exclude GST.',
-      'Half is payable with the order',
-      'Account 000123456789',
-      'Page 1 of 1',
-    ];
-
-    const text = extractPdfText(
-      await exportQuote({ number: 'Q-2627-0007', updatedAt: new Date('2026-05-31T19:00Z') }),
-    );
-
-    expect(expectedTexts.filter((expected) => !text.includes(expected))).toEqual([]);
-  });
 
   test.each([
     [
@@ -137,12 +141,14 @@ describe('60 lines with long names and long terms', () => {
     expect(countPerPage('Rate per box')).toEqual(countPerPage('Statuario').map(Math.sign));
   });
 
-  test('numbers each page and leaves none blank', () => {
-    const patterns = pages.map(
-      (_, index) => `(Statuario|Shade|Example Bank).* Page ${index + 1} of ${pages.length}$`,
-    );
+  test('numbers each page', () => {
+    const patterns = pages.map((_, index) => ` Page ${index + 1} of ${pages.length}$`);
 
     expect(pages).toEqual(patterns.map((pattern) => expect.stringMatching(pattern)));
+  });
+
+  test('leaves no page blank', () => {
+    expect(pages).toEqual(pages.map(() => expect.stringMatching(/Statuario|Shade|Example Bank/)));
   });
 
   test('overlaps no words', () => {

@@ -12,17 +12,28 @@ function loadYear(fy = '2026-27', instant = confirmedAt) {
   return loadSalesFigures({ firestore }, { fy, instant });
 }
 
-test('splits an order between two brands and counts it once', async () => {
-  const lines = ['Aurelia', 'Basalt'].map((brand) =>
-    buildQuoteLine({ areaM2: '1', unitPrice: '1000.05', product: buildProduct({ brand }) }),
-  );
-  await seedSalesFigures([buildOrder({ lines, discountPct: '10', confirmedAt })]);
+describe('an order of two brands', () => {
+  let figures;
 
-  const [figures] = (await loadYear()).currencies;
+  beforeEach(async () => {
+    const lines = ['Aurelia', 'Basalt'].map((brand) =>
+      buildQuoteLine({ areaM2: '1', unitPrice: '1000.05', product: buildProduct({ brand }) }),
+    );
+    await seedSalesFigures([buildOrder({ lines, discountPct: '10', confirmedAt })]);
+    [figures] = (await loadYear()).currencies;
+  });
 
-  expect(figures.quarters[0]).toEqual({ revenue: '1800.09', orders: 1, quotes: 0 });
-  expect(figures.brands.map((row) => row.quarters[0].revenue)).toEqual(['900.05', '900.04']);
-  expect(figures.executives).toMatchObject([{ key: 'user-1', label: 'Asha Mehta' }]);
+  test('counts once', () => {
+    expect(figures.quarters[0]).toEqual({ revenue: '1800.09', orders: 1, quotes: 0 });
+  });
+
+  test('is split between its brands', () => {
+    expect(figures.brands.map((row) => row.quarters[0].revenue)).toEqual(['900.05', '900.04']);
+  });
+
+  test("is listed under its owner's name", () => {
+    expect(figures.executives).toMatchObject([{ key: 'user-1', label: 'Asha Mehta' }]);
+  });
 });
 
 test('totals each currency separately, highest order count first', async () => {
@@ -49,20 +60,31 @@ test('assigns an order to its quarter in the company time zone', async () => {
   expect((await loadYear('2026-27')).currencies).toEqual([]);
 });
 
-test.each([
+describe.each([
   ['2026-06-15T06:00:00Z', 1, ['2026-27', '2025-26']],
   ['2027-04-01T06:00:00Z', 2, ['2027-28', '2026-27', '2025-26']],
-])('at %s, compares FY 2026-27 with %i previous orders', async (instant, expectedCount, expectedYears) => {
-  await seedSalesFigures([
-    buildOrder({ confirmedAt: new Date('2025-06-15T18:29:00Z') }),
-    buildOrder({ confirmedAt: new Date('2025-06-15T18:30:00Z'), id: 'order-2' }),
-  ]);
+])('FY 2026-27 at %s', (instant, expectedCount, expectedYears) => {
+  let result;
 
-  const { financialYears, currencies } = await loadYear('2026-27', new Date(instant));
+  beforeEach(async () => {
+    await seedSalesFigures([
+      buildOrder({ confirmedAt: new Date('2025-06-15T18:29:00Z') }),
+      buildOrder({ confirmedAt: new Date('2025-06-15T18:30:00Z'), id: 'order-2' }),
+    ]);
+    result = await loadYear('2026-27', new Date(instant));
+  });
 
-  expect(financialYears).toEqual(expectedYears);
-  expect(currencies[0].previousQuarters[0].orders).toBe(2);
-  expect(currencies[0].comparableQuarters[0].orders).toBe(expectedCount);
+  test('lists the years since the first sale', () => {
+    expect(result.financialYears).toEqual(expectedYears);
+  });
+
+  test('counts every order of the previous year', () => {
+    expect(result.currencies[0].previousQuarters[0].orders).toBe(2);
+  });
+
+  test('is compared with the orders up to the same day a year earlier', () => {
+    expect(result.currencies[0].comparableQuarters[0].orders).toBe(expectedCount);
+  });
 });
 
 test('deletes figures that have no confirmed order in a rebuild', async () => {

@@ -52,25 +52,42 @@ async function recordSale({ ownerId, region, channel, lines, instant, outcome, .
   if (outcome === 'cancelled') await cancelOrder(context, { orderId, reason: 'Postponed' });
 }
 
-test('sums the quarters and every panel exactly to the total of the orders', () => {
+describe('the summary of any orders', () => {
   const confirmedOn = fc.constantFrom('2026-04-01', '2026-09-30', '2026-10-01', '2027-03-31');
   const orderArbitrary = fc.record({ ...SALE_ARBITRARIES, confirmedOn }).map(buildOrder);
   const options = { fy: '2026-27', currentDate: '2027-03-31', userNamesById: new Map() };
 
-  fc.assert(
-    fc.property(fc.array(orderArbitrary, { minLength: 1, maxLength: 30 }), (orders) => {
-      const [figures] = summariseFigures(buildFigures(orders.map(buildOrderEntry)), options);
+  function assertSummaryProperty(checkSummary) {
+    fc.assert(
+      fc.property(fc.array(orderArbitrary, { minLength: 1, maxLength: 30 }), (orders) => {
+        const [figures] = summariseFigures(buildFigures(orders.map(buildOrderEntry)), options);
+        checkSummary(figures, orders);
+      }),
+      { seed: 2627, numRuns: 200 },
+    );
+  }
 
+  test('sums the quarters and every panel exactly to the total of the orders', () => {
+    assertSummaryProperty((figures, orders) => {
       const { regions, brands, channels, executives } = figures;
       const expectedRevenue = sumDecimals(orders.map((order) => order.total)).toFixed(2);
       expect([[figures], regions, brands, channels, executives].map(sumRevenue)).toEqual(
         Array(5).fill(expectedRevenue),
       );
+    });
+  });
+
+  test("sums each channel's brands exactly to its revenue", () => {
+    assertSummaryProperty(({ channels }) => {
       expect(channels.map((row) => sumRevenue(row.brands))).toEqual(channels.map((row) => sumRevenue([row])));
-      expect(figures.quarters.reduce((sum, totals) => sum + totals.orders, 0)).toBe(orders.length);
-    }),
-    { seed: 2627, numRuns: 200 },
-  );
+    });
+  });
+
+  test('counts each order once', () => {
+    assertSummaryProperty(({ quarters }, orders) => {
+      expect(quarters.reduce((sum, totals) => sum + totals.orders, 0)).toBe(orders.length);
+    });
+  });
 });
 
 test('gives the same figures incrementally and in a rebuild', async () => {

@@ -34,7 +34,7 @@ function waitForSentQuote() {
   });
 }
 
-test('counts a sent quote once when its event is redelivered, without writing the quote', async () => {
+test('counts a sent quote once when its event is redelivered', async () => {
   const change = await sendQuote();
   await waitForSentQuote();
 
@@ -42,6 +42,14 @@ test('counts a sent quote once when its event is redelivered, without writing th
 
   const [figures] = await loadCurrencies();
   expect(figures.quarters[0]).toEqual({ revenue: '0.00', orders: 0, quotes: 1 });
+});
+
+test('does not write the quote that it counts', async () => {
+  const change = await sendQuote();
+  await waitForSentQuote();
+
+  await recordSentQuote(CONTEXT, change);
+
   expect((await change.after.ref.get()).updateTime).toEqual(change.after.updateTime);
 });
 
@@ -54,7 +62,12 @@ test('counts a quote whose lineIds contains invalid IDs', async () => {
 
 test('does not count a sent revision', async () => {
   await recordSentQuote(CONTEXT, await sendQuote({ rootQuoteId: 'quote-0' }));
+
   expect(await loadCurrencies()).toEqual([]);
+});
+
+test('does not count a sent revision in a rebuild', async () => {
+  await sendQuote({ rootQuoteId: 'quote-0' });
 
   expect(await rebuildSalesFigures(CONTEXT)).toEqual({ orderCount: 0, quoteCount: 0 });
 });

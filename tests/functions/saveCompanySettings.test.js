@@ -26,13 +26,20 @@ function saveSettings(overrides, newLogoBase64 = null) {
   );
 }
 
-test('stores the settings and keeps the logo', async () => {
-  const { logoUrl } = await saveSettings({}, logoBase64);
-  const overrides = { logoUrl, taxLabel: 'GST', taxRatePct: '18', email: '', phoneCountry: null };
+test('stores the settings', async () => {
+  const overrides = { taxLabel: 'GST', taxRatePct: '18', email: '', phoneCountry: null };
 
   await saveSettings(overrides);
 
   expect(await readDocument('CompanySettings/company')).toEqual(buildCompanySettings(overrides));
+});
+
+test('keeps the logo when logoUrl is unchanged', async () => {
+  const { logoUrl } = await saveSettings({}, logoBase64);
+
+  await saveSettings({ logoUrl });
+
+  expect(await readDocument('CompanySettings/company')).toMatchObject({ logoUrl });
   expect(await mediaStore.get(logoUrl)).toMatchObject({ contentType: 'image/png' });
 });
 

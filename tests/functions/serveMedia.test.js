@@ -26,18 +26,28 @@ test.each([
   expect((await fetchMedia(url, users[userName])).status).toBe(expected);
 });
 
-test.each([
-  [PDF_URL, 'application/pdf', 'private, no-store'],
-  [IMAGE_URL, 'image/jpeg', 'private, max-age=31536000, immutable'],
-])('sends %s as %s with Cache-Control %s', async (url, contentType, cacheControl) => {
-  const response = await fetchMedia(url, users.owner);
+test.each([PDF_URL, IMAGE_URL])('sends the bytes of %s', async (url) => {
+  expect(await (await fetchMedia(url, users.owner)).text()).toBe('content');
+});
 
-  expect(await response.text()).toBe('content');
-  expect(Object.fromEntries(response.headers)).toMatchObject({
+test.each([
+  [PDF_URL, 'application/pdf'],
+  [IMAGE_URL, 'image/jpeg'],
+  [LOGO_URL, 'image/png'],
+])('sends %s as %s whatever type the store reports', async (url, contentType) => {
+  const { headers } = await fetchMedia(url, users.owner);
+
+  expect(Object.fromEntries(headers)).toMatchObject({
     'content-type': contentType,
-    'cache-control': cacheControl,
     'x-content-type-options': 'nosniff',
   });
+});
+
+test.each([
+  [PDF_URL, 'private, no-store'],
+  [IMAGE_URL, 'private, max-age=31536000, immutable'],
+])('sends %s with Cache-Control %s', async (url, expected) => {
+  expect((await fetchMedia(url, users.owner)).headers.get('Cache-Control')).toBe(expected);
 });
 
 test.each(['PUT', 'POST', 'DELETE'])('refuses %s', async (method) => {

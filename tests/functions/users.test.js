@@ -27,20 +27,26 @@ async function runWithFailure(service, methodName, runOperation) {
 }
 
 describe('createUser', () => {
-  test('creates a User and an account with no password, also when repeated', async () => {
-    await callFunction('createUser', NEW_USER, admin);
-    await callFunction('createUser', NEW_USER, admin);
-
-    expect(await readDocument('User/ravi')).toEqual({
-      ...PROFILE,
-      id: undefined,
-      email: 'ravi@example.com',
-      active: true,
+  describe.each([1, 2])('after %i identical calls', (callCount) => {
+    beforeEach(async () => {
+      for (let index = 0; index < callCount; index += 1) await callFunction('createUser', NEW_USER, admin);
     });
-    expect(await auth.getUser('ravi')).toMatchObject({
-      disabled: false,
-      passwordHash: undefined,
-      customClaims: { role: 'partner', active: true },
+
+    test('has stored an active User with a lower-case email', async () => {
+      expect(await readDocument('User/ravi')).toEqual({
+        ...PROFILE,
+        id: undefined,
+        email: 'ravi@example.com',
+        active: true,
+      });
+    });
+
+    test('has created an enabled account with no password', async () => {
+      expect(await auth.getUser('ravi')).toMatchObject({
+        disabled: false,
+        passwordHash: undefined,
+        customClaims: { role: 'partner', active: true },
+      });
     });
   });
 
@@ -107,17 +113,26 @@ test.each([
   expect(await auth.getUser('ravi')).toMatchObject({ disabled, customClaims: { active } });
 });
 
-test.each([{ active: false }, { role: 'executive' }])(
-  '%j ends access although Auth fails, and a retry updates the claims',
-  async (changes) => {
-    const user = await seedUser({ id: 'ravi', role: 'super_admin' });
+describe.each([{ active: false }, { role: 'executive' }])(
+  'when Auth fails during the change %j',
+  (changes) => {
     const applyChanges = () => updateUser(context, { id: 'ravi', ...changes });
+    let user;
 
-    await runWithFailure(auth, 'setCustomUserClaims', applyChanges);
-    expect((await fetchMedia('attachments/ravi/file-1', user)).status).toBe(401);
+    beforeEach(async () => {
+      user = await seedUser({ id: 'ravi', role: 'super_admin' });
+      await runWithFailure(auth, 'setCustomUserClaims', applyChanges);
+    });
 
-    await applyChanges();
-    expect((await auth.getUser('ravi')).customClaims).toMatchObject(changes);
+    test('access ends', async () => {
+      expect((await fetchMedia('attachments/ravi/file-1', user)).status).toBe(401);
+    });
+
+    test('a retry updates the claims', async () => {
+      await applyChanges();
+
+      expect((await auth.getUser('ravi')).customClaims).toMatchObject(changes);
+    });
   },
 );
 

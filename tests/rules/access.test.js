@@ -93,9 +93,15 @@ describe.each(SERVER_COLLECTION_ROWS)(
       expect(await listAllowedForQuery(collectionName)).toEqual(expectedListCallers);
     });
 
-    test('denies every client write', async () => {
+    test('denies create to every caller', async () => {
       expect(await listAllowedForDocument(setDoc, `${collectionName}/new-document`, fields)).toEqual([]);
+    });
+
+    test('denies update to every caller', async () => {
       expect(await listAllowedForDocument(updateDoc, documentPath, fields)).toEqual([]);
+    });
+
+    test('denies delete to every caller', async () => {
       expect(await listAllowedForDocument(deleteDoc, documentPath)).toEqual([]);
     });
   },

@@ -53,9 +53,11 @@ describe.each([
     expect(await listAllowedCallers(sendRequest)).toEqual(expected);
   });
 
-  test('allows get and delete of a missing document', async () => {
-    await assertSucceeds(getRecord(owner));
-    await assertSucceeds(deleteRecord(owner));
+  test.each([
+    ['get', getRecord],
+    ['delete', deleteRecord],
+  ])('allows %s of a missing document', async (_, sendRequest) => {
+    await assertSucceeds(sendRequest(owner));
   });
 
   test.each(['other-lead', 'missing-lead'])('denies create under %s', async (leadId) => {
@@ -63,11 +65,13 @@ describe.each([
     await assertSucceeds(saveRecord(owner, { leadId: 'lead-2' }));
   });
 
-  test('denies a change of leadId or ownerId', async () => {
+  test.each([
+    ['a change of leadId', owner, { leadId: 'lead-2' }],
+    ['a change of ownerId by the owner', owner, { ownerId: otherExecutive.uid }],
+    ['a change of ownerId by the new owner', otherExecutive, { ownerId: otherExecutive.uid }],
+  ])('denies %s', async (_, caller, changes) => {
     await saveRecord(owner);
 
-    await assertFails(saveRecord(owner, { leadId: 'lead-2' }));
-    await assertFails(saveRecord(owner, { ownerId: otherExecutive.uid }));
-    await assertFails(saveRecord(otherExecutive, { ownerId: otherExecutive.uid }));
+    await assertFails(saveRecord(caller, changes));
   });
 });

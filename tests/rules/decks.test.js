@@ -44,13 +44,15 @@ test.each([
   expect(await listAllowedCallers(sendRequest)).toEqual(expected);
 });
 
-test('allows get and delete of a missing deck', async () => {
-  await assertSucceeds(getDeck(owner));
-  await assertSucceeds(deleteDeck(owner));
+test.each([
+  ['get', getDeck],
+  ['delete', deleteDeck],
+])('allows %s of a missing deck', async (_, sendRequest) => {
+  await assertSucceeds(sendRequest(owner));
 });
 
-test.each([
-  ['a change of ownerId', { ownerId: 'user-2' }, {}],
+describe.each([
+  ['another ownerId', { ownerId: 'user-2' }, {}],
   ["another user's lead", { leadId: 'other-lead' }, { leadId: null }],
   ['a missing lead', { leadId: 'missing-lead' }, { leadId: 'lead-1' }],
   ['an empty title', { title: '' }, { title: 'x' }],
@@ -62,8 +64,16 @@ test.each([
   ["the client's time as updatedAt", { updatedAt: new Date(0) }, {}],
   ['an unknown field', { pdfUrl: null }, {}],
   ['a missing field', { priceListId: undefined }, {}],
-])('denies %s', async (_, invalidFields, validFields) => {
-  await assertFails(saveDeck(owner, invalidFields));
-  await assertSucceeds(saveDeck(owner, validFields));
-  await assertFails(saveDeck(owner, invalidFields));
+])('%s', (_, invalidFields, validFields) => {
+  test('is denied in a create', async () => {
+    await assertFails(saveDeck(owner, invalidFields));
+    await assertSucceeds(saveDeck(owner, validFields));
+  });
+
+  test('is denied in an update', async () => {
+    await saveDeck(owner, validFields);
+
+    await assertFails(saveDeck(owner, invalidFields));
+    await assertSucceeds(saveDeck(owner, validFields));
+  });
 });

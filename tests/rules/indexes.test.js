@@ -91,20 +91,29 @@ test('has arguments for every service method that reads records', () => {
   expect(readMethodPaths.filter((methodPath) => !ARGUMENTS_BY_METHOD[methodPath])).toEqual([]);
 });
 
-test("firestore.indexes.json has exactly the indexes that the app's queries need", async () => {
-  await seedDraft();
-  await seedRecords({
-    Activity: [buildActivity()],
-    Deck: [buildDeck()],
-    Order: [buildOrder()],
-    Product: [buildProduct()],
+describe("the app's queries", () => {
+  let queries;
+
+  beforeEach(async () => {
+    await seedDraft();
+    await seedRecords({
+      Activity: [buildActivity()],
+      Deck: [buildDeck()],
+      Order: [buildOrder()],
+      Product: [buildProduct()],
+    });
+    queries = await captureQueries();
   });
 
-  const queries = await captureQueries();
+  test('need exactly the indexes of firestore.indexes.json', () => {
+    const requiredIndexes = new Set(queries.map(getCompositeIndex).filter(Boolean));
 
-  const requiredIndexes = new Set(queries.map(getCompositeIndex).filter(Boolean));
-  expect(COMPOSITE_INDEXES.toSorted()).toEqual([...requiredIndexes].sort());
-  expect(queries.flatMap(findExemptFields)).toEqual([]);
+    expect(COMPOSITE_INDEXES.toSorted()).toEqual([...requiredIndexes].sort());
+  });
+
+  test('use no field that is exempt from indexing', () => {
+    expect(queries.flatMap(findExemptFields)).toEqual([]);
+  });
 });
 
 // A document may have 40,000 index entries, and each map key takes two.

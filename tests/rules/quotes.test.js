@@ -115,13 +115,14 @@ test('denies clearing the number that the server assigned', async () => {
   await assertSucceeds(updateDraft(owner));
 });
 
-test.each(['sent', 'approved', 'rejected', 'ordered'])(
-  'denies editing or reopening a quote that is %s',
-  async (status) => {
+describe.each(['sent', 'approved', 'rejected', 'ordered'])('a quote that is %s', (status) => {
+  test.each([
+    ['edited', {}],
+    ['reopened', { status: 'draft' }],
+  ])('cannot be %s', async (_, changes) => {
     await seedRecords({ Quote: [buildQuote({ id: 'quote-2', status })] });
 
-    await assertFails(updateDraft(owner, { id: 'quote-2' }));
-    await assertFails(updateDraft(owner, { id: 'quote-2', status: 'draft' }));
-    await assertSucceeds(updateDraft(owner, { id: 'quote-1', status: 'draft' }));
-  },
-);
+    await assertFails(updateDraft(owner, { ...changes, id: 'quote-2' }));
+    await assertSucceeds(updateDraft(owner, { ...changes, id: 'quote-1' }));
+  });
+});

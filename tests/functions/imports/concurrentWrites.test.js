@@ -1,3 +1,4 @@
+// The Functions emulator serves one request at a time, so these tests call the handlers.
 import { applyImport } from '../../../functions/imports/applyImport.js';
 import { saveProduct } from '../../../functions/products/saveProduct.js';
 import { firestore, readDocument, resetBackend, seedDocuments } from '../../helpers/backend.js';
@@ -29,6 +30,20 @@ test('creates one product when an import and a save of its code run at once', as
     importProduct(NEW_PRODUCT),
     saveProduct({ firestore }, buildProduct({ id: 'product-2', code: 'N-1' })),
   ]);
+
+  expect(await listProductCodes()).toEqual(['AU-1001', 'N-1']);
+});
+
+test('creates one product when two saves of a code run at once', async () => {
+  await Promise.allSettled(
+    ['product-2', 'product-3'].map((id) => saveProduct({ firestore }, buildProduct({ id, code: 'N-1' }))),
+  );
+
+  expect(await listProductCodes()).toEqual(['AU-1001', 'N-1']);
+});
+
+test('creates one product when an import overlaps its retry', async () => {
+  await Promise.all([importProduct(NEW_PRODUCT), importProduct(NEW_PRODUCT)]);
 
   expect(await listProductCodes()).toEqual(['AU-1001', 'N-1']);
 });

@@ -110,11 +110,16 @@ test.each([
   });
 });
 
-test('reads cached formula values and removes floating-point noise', async () => {
-  const row = buildRow({
-    coverage: 1.4400000000000002,
-    price: { formula: 'H2*10', value: 845.5049999999999 },
-  });
+test('reads the cached value of a formula', async () => {
+  const row = buildRow({ price: { formula: 'H2*10', value: 845.5 } });
+
+  const { products } = await parseBytes(buildXlsx([HEADERS, row]));
+
+  expect(products).toMatchObject([{ unitPrice: '845.50' }]);
+});
+
+test('removes floating-point noise', async () => {
+  const row = buildRow({ coverage: 1.4400000000000002, price: 845.5049999999999 });
 
   const { products } = await parseBytes(buildXlsx([HEADERS, row]));
 
