@@ -1,11 +1,16 @@
 import { convertAreaFromM2, convertAreaToM2 } from '../../domain/area.js';
 
-test.each([
+const EXACT_CONVERSIONS = [
   ['155', 'sqft', '14.3999712'],
   ['0.01', 'sqft', '0.0009290304'],
   ['12.5', 'm2', '12.5'],
-])('converts %s %s to exactly %s m² and back', (area, areaUnit, areaM2) => {
+];
+
+test.each(EXACT_CONVERSIONS)('converts %s %s to exactly %s m²', (area, areaUnit, areaM2) => {
   expect(convertAreaToM2(area, areaUnit)).toBe(areaM2);
+});
+
+test.each(EXACT_CONVERSIONS)('restores %s %s from %s m²', (area, areaUnit, areaM2) => {
   expect(convertAreaFromM2(areaM2, areaUnit)).toBe(area);
 });
 

@@ -19,12 +19,17 @@ test("returns a Date's calendar date in the device's time zone", () => {
   expect(getLocalCalendarDate(new Date(2027, 5, 15, 23, 59))).toBe('2027-06-15');
 });
 
-test.each([
+const DATE_RANGES = [
   ['2027-06-15', 0, '2027-06-15'],
   ['2027-12-25', 15, '2028-01-09'],
   ['2028-02-28', 2, '2028-03-01'],
   ['2027-03-01', -1, '2027-02-28'],
-])('%s plus %i days is %s', (startDate, dayCount, endDate) => {
+];
+
+test.each(DATE_RANGES)('%s plus %i days is %s', (startDate, dayCount, endDate) => {
   expect(addCalendarDays(startDate, dayCount)).toBe(endDate);
+});
+
+test.each(DATE_RANGES)('from %s there are %i days to %s', (startDate, dayCount, endDate) => {
   expect(countDaysBetween(startDate, endDate)).toBe(dayCount);
 });

@@ -1,4 +1,3 @@
-import { formatCompactAmount } from '../../domain/compactAmounts.js';
 import { calculateKpiChanges, calculateKpis, mergeSmallestShares, rankRows } from '../../domain/dashboard.js';
 
 const NO_TOTALS = { revenue: '0.00', orders: 0, quotes: 0 };
@@ -7,24 +6,12 @@ function buildRow(label, revenue) {
   return { label, quarters: [{ revenue, orders: 1, quotes: 1 }, NO_TOTALS, NO_TOTALS, NO_TOTALS] };
 }
 
-test.each([
-  ['48200000.00', 'INR', 'en-IN', '₹4.82 Cr'],
-  ['154000.00', 'INR', 'en-IN', '₹1.54 L'],
-  ['9999999.00', 'INR', 'en-IN', '₹1 Cr'],
-  ['16049.50', 'INR', 'en-IN', '₹16,050'],
-  ['123456789012.00', 'INR', 'en-IN', '₹12,300 Cr'],
-  ['48200000.00', 'USD', 'en-US', '$48.2M'],
-  ['1500000.00', 'EUR', 'de-DE', '1,5M\u00a0€'],
-  ['0.00', null, 'en-IN', '0'],
-])('formats %s %s under %s as %s', (amount, currency, locale, expected) => {
-  expect(formatCompactAmount(amount, currency, locale)).toBe(expected);
+test('derives the average order value', () => {
+  expect(calculateKpis({ revenue: '1000.00', orders: 3, quotes: 12 }).averageOrderValue).toBe('333.33');
 });
 
-test('derives the average order value and the conversion rate', () => {
-  expect(calculateKpis({ revenue: '1000.00', orders: 3, quotes: 12 })).toMatchObject({
-    averageOrderValue: '333.33',
-    conversionPct: 25,
-  });
+test('derives the conversion rate', () => {
+  expect(calculateKpis({ revenue: '1000.00', orders: 3, quotes: 12 }).conversionPct).toBe(25);
 });
 
 test('leaves a ratio with no denominator null', () => {

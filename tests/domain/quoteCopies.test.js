@@ -6,10 +6,16 @@ function copyOneLine({ priceList = buildPriceList(), product = buildProduct() })
   return copyLines(quote, { priceList, productsById: new Map([[product.id, product]]) });
 }
 
-test('takes the current price and records the previous one', () => {
+test('takes the current price', () => {
   const { lines } = copyOneLine({ priceList: buildPriceList({ prices: { 'product-1': '1100.00' } }) });
 
-  expect(lines).toMatchObject([{ unitPrice: '1100.00', previousUnitPrice: '1000.00' }]);
+  expect(lines).toMatchObject([{ unitPrice: '1100.00' }]);
+});
+
+test('records the previous price when it has changed', () => {
+  const { lines } = copyOneLine({ priceList: buildPriceList({ prices: { 'product-1': '1100.00' } }) });
+
+  expect(lines).toMatchObject([{ previousUnitPrice: '1000.00' }]);
 });
 
 test('records no previous price in another currency', () => {

@@ -17,7 +17,11 @@ test.each([
   expect(splitSearchWords(text)).toEqual(expectedWords);
 });
 
-test('stores each word prefix once and skips empty fields', () => {
+test('stores each word prefix once', () => {
+  expect(buildSearchTokens(['Oak', 'Oat'])).toEqual(['o', 'oa', 'oak', 'oat']);
+});
+
+test('skips empty fields', () => {
   expect(buildSearchTokens(['Oak', null, '', 'Oat'])).toEqual(['o', 'oa', 'oak', 'oat']);
 });
 

@@ -13,30 +13,45 @@ import {
   takePhoto,
 } from '../helpers/phone/index.js';
 
-test('logs a site visit with a photo and a follow-up', async () => {
-  await openLead();
-  await pressButton('Log activity');
-
-  await pressTab('Site visit');
-  await fillFields({ Notes: 'Measured the lobby.', Outcome: 'Needs samples' });
-  await pressButton('Add photos or files');
-  await takePhoto(await createImage());
-  await screen.findByLabelText(/^Remove Photo /);
-  await pressElement('checkbox', 'Schedule a follow-up');
-  await fillFields({ Task: 'Send samples' });
-  await pressButton('Save activity');
-
-  await screen.findByLabelText(/^Open Photo /);
-  const [activity] = await listDocuments('Activity');
-  expect(activity).toMatchObject({
-    type: 'site_visit',
-    notes: 'Measured the lobby.',
-    outcome: 'Needs samples',
+describe('a new site visit', () => {
+  beforeEach(async () => {
+    await openLead();
+    await pressButton('Log activity');
+    await pressTab('Site visit');
+    await fillFields({ Notes: 'Measured the lobby.', Outcome: 'Needs samples' });
   });
-  expect(await listDocuments('Attachment')).toMatchObject([
-    { parentType: 'activity', parentId: activity.id },
-  ]);
-  expect(await screen.findByRole('checkbox', { name: 'Send samples' })).toBeOnTheScreen();
+
+  test('is stored with its notes and outcome', async () => {
+    await pressButton('Save activity');
+
+    await screen.findByText('Activity saved');
+    expect(await listDocuments('Activity')).toMatchObject([
+      { type: 'site_visit', notes: 'Measured the lobby.', outcome: 'Needs samples' },
+    ]);
+  });
+
+  test('is the parent of its photo', async () => {
+    await pressButton('Add photos or files');
+    await takePhoto(await createImage());
+    await screen.findByLabelText(/^Remove Photo /);
+
+    await pressButton('Save activity');
+
+    await screen.findByLabelText(/^Open Photo /);
+    const [activity] = await listDocuments('Activity');
+    expect(await listDocuments('Attachment')).toMatchObject([
+      { parentType: 'activity', parentId: activity.id },
+    ]);
+  });
+
+  test('can schedule a follow-up', async () => {
+    await pressElement('checkbox', 'Schedule a follow-up');
+    await fillFields({ Task: 'Send samples' });
+
+    await pressButton('Save activity');
+
+    expect(await screen.findByRole('checkbox', { name: 'Send samples' })).toBeOnTheScreen();
+  });
 });
 
 test('edits an activity without creating another', async () => {

@@ -17,17 +17,26 @@ async function importPrices() {
 
 beforeEach(() => openAdminSection('Import'));
 
-test('the preview lists errors by row number and writes nothing', async () => {
-  await pickCsvFile([
-    'Code,Name,Brand,Size,Pieces per box,Box coverage,Price',
-    'KH-21,Kota Blue,Kaveri,600x600,4,1.44,800',
-    'KH-22,Kota Brown,Kaveri,large,4,1.44,800',
-  ]);
+describe('the preview of one valid and one invalid row', () => {
+  beforeEach(() =>
+    pickCsvFile([
+      'Code,Name,Brand,Size,Pieces per box,Box coverage,Price',
+      'KH-21,Kota Blue,Kaveri,600x600,4,1.44,800',
+      'KH-22,Kota Brown,Kaveri,large,4,1.44,800',
+    ]),
+  );
 
-  await screen.findByText(/^Row 3/);
-  expect(screen.getByRole('button', { name: 'Import 1 row' })).toBeEnabled();
-  expect(await listDocuments('Product')).toMatchObject([{ code: 'AU-1001' }]);
-  expect((await readDocument('PriceList/price-list-1')).prices).toEqual({ 'product-1': '1000.00' });
+  test('excludes the invalid row and gives its number', async () => {
+    expect(await screen.findByText(/^Row 3/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Import 1 row' })).toBeEnabled();
+  });
+
+  test('writes nothing', async () => {
+    await screen.findByRole('button', { name: 'Import 1 row' });
+
+    expect(await listDocuments('Product')).toMatchObject([{ code: 'AU-1001' }]);
+    expect((await readDocument('PriceList/price-list-1')).prices).toEqual({ 'product-1': '1000.00' });
+  });
 });
 
 test('imports prices from the column that the admin chooses', async () => {

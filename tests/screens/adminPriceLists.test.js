@@ -4,6 +4,7 @@ import {
   listDocuments,
   openAdminSection,
   pressButton,
+  pressMenuAction,
   pressTab,
   readDocument,
   screen,
@@ -30,8 +31,7 @@ test('saves an edited price', async () => {
 });
 
 test('raises every price by a percentage', async () => {
-  await pressButton('More actions');
-  await pressButton('Raise all prices');
+  await pressMenuAction('Raise all prices');
   await fillFields({ Percentage: '7.5' });
   await pressButton('Done');
 
@@ -49,8 +49,7 @@ test('the No price tab lists a product until it has a price', async () => {
 });
 
 test('a duplicate has the prices of the original', async () => {
-  await pressButton('More actions');
-  await pressButton('Duplicate');
+  await pressMenuAction('Duplicate');
 
   await pressButton('Save price list');
 

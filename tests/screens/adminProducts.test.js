@@ -28,10 +28,10 @@ async function submitNewProduct(code) {
 beforeEach(() => openAdminSection('Products'));
 afterEach(() => waitForSearchRefit());
 
-test('creates a product and offers to add its images', async () => {
+test('stores a new product', async () => {
   await submitNewProduct('KH-21');
 
-  await screen.findByRole('button', { name: 'Add images' });
+  await screen.findByText(/^Product saved/);
   expect(await listDocuments('Product')).toContainEqual(
     expect.objectContaining({
       code: 'KH-21',
@@ -40,6 +40,12 @@ test('creates a product and offers to add its images', async () => {
       boxCoverageM2: '1.44',
     }),
   );
+});
+
+test('offers to add the images of a new product', async () => {
+  await submitNewProduct('KH-21');
+
+  expect(await screen.findByRole('button', { name: 'Add images' })).toBeOnTheScreen();
 });
 
 test('a deactivated product stays in the admin’s list as not sold', async () => {

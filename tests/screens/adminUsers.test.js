@@ -23,17 +23,24 @@ test('a changed role reaches the list and the account’s claims', async () => {
   expect((await auth.getUser('user-2')).customClaims).toEqual({ role: 'partner', active: true });
 });
 
-test('disables an account and enables it again', async () => {
-  await pressButton('Ravi Nair');
-  await pressButton('Disable account');
-  await pressButton('Disable');
-  await screen.findByText('Account disabled');
-  expect(await readDocument('User/user-2')).toMatchObject({ active: false });
+describe('after Disable account', () => {
+  beforeEach(async () => {
+    await pressButton('Ravi Nair');
+    await pressButton('Disable account');
+    await pressButton('Disable');
+    await screen.findByText('Account disabled');
+  });
 
-  await pressButton('Enable account');
+  test('the user is inactive', async () => {
+    expect(await readDocument('User/user-2')).toMatchObject({ active: false });
+  });
 
-  await screen.findByRole('button', { name: 'Disable account' });
-  expect(await readDocument('User/user-2')).toMatchObject({ active: true });
+  test('Enable account makes the user active', async () => {
+    await pressButton('Enable account');
+
+    await screen.findByRole('button', { name: 'Disable account' });
+    expect(await readDocument('User/user-2')).toMatchObject({ active: true });
+  });
 });
 
 test('refuses to demote the last super admin', async () => {

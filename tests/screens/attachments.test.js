@@ -9,29 +9,23 @@ import {
   listDocuments,
   listUploadPaths,
   mediaStore,
-  openLead,
+  openAttachments,
+  openAttachMenu,
   pickDocument,
   pickPhoto,
   pressButton,
-  pressTab,
   readImageProperties,
   screen,
   seedAttachment,
   setCameraPermission,
+  startFaultProxy,
   unreleasedImageObjects,
   waitFor,
+  waitForTextRemoval,
 } from '../helpers/phone/index.js';
 
-async function openAttachments() {
-  await openLead();
-  await pressTab('Attachments');
-}
-
 describe('attaching', () => {
-  beforeEach(async () => {
-    await openAttachments();
-    await pressButton('Attach');
-  });
+  beforeEach(() => openAttachMenu());
 
   test.each([
     [
@@ -48,6 +42,15 @@ describe('attaching', () => {
     await screen.findByLabelText('Actions for Lobby.jpg');
     const [{ url }] = await listDocuments('Attachment');
     expect(await readImageProperties(await mediaStore.get(url))).toMatchObject(expectedSize);
+  });
+
+  test.each([
+    ['resized', { width: 2400, height: 600 }],
+    ['unresized', { width: 800, height: 600 }],
+  ])('releases the native memory of the %s photo', async (description, imageOptions) => {
+    await pickPhoto({ fileName: 'Lobby.jpg', bytes: await createImage(imageOptions) });
+
+    await screen.findByLabelText('Actions for Lobby.jpg');
     expect(unreleasedImageObjects.size).toBe(0);
   });
 
@@ -67,46 +70,72 @@ describe('attaching', () => {
     await waitFor(() => expect(Linking.openSettings).toHaveBeenCalled());
   });
 
-  test('leaves no record while the store fails, and succeeds on retry', async () => {
-    await mediaStore.setFault({ isFailing: true });
-    await pickDocument(buildPdfFile());
-    await screen.findByRole('alert', { name: /try again/i });
-    expect(await listDocuments('Attachment')).toHaveLength(0);
+  describe('while the store fails', () => {
+    beforeEach(async () => {
+      await mediaStore.setFault({ isFailing: true });
+      await pickDocument(buildPdfFile());
+      await screen.findByRole('alert', { name: /try again/i });
+    });
 
-    await mediaStore.setFault({});
-    await pressButton('Retry upload');
+    test('leaves no record', async () => {
+      expect(await listDocuments('Attachment')).toHaveLength(0);
+    });
 
-    await screen.findByLabelText('Actions for Floor plan.pdf');
-    expect(await listDocuments('Attachment')).toMatchObject([{ kind: 'document', sizeBytes: 2048 }]);
+    test('succeeds on a retry after the store recovers', async () => {
+      await mediaStore.setFault({});
+
+      await pressButton('Retry upload');
+
+      await screen.findByLabelText('Actions for Floor plan.pdf');
+      expect(await listDocuments('Attachment')).toMatchObject([{ kind: 'document', sizeBytes: 2048 }]);
+    });
   });
 
-  test('leaves no record or file when cancelled while the store is delayed', async () => {
-    await mediaStore.setFault({ delayMs: 3000 });
-    await pickDocument(buildPdfFile({ fileName: 'Cancelled.pdf' }));
+  describe('a file whose name has ../, quotes and Devanagari', () => {
+    const file = buildPdfFile({ fileName: '../../"रसोई" plan.pdf' });
+
+    beforeEach(() => pickDocument(file));
+
+    test('shows the name as given', async () => {
+      expect(await screen.findByRole('button', { name: '../../"रसोई" plan.pdf' })).toBeOnTheScreen();
+    });
+
+    test('downloads it under a safe name', async () => {
+      await pressButton(/^Actions for /);
+      await pressButton('Share');
+
+      expect(await findSharedFile()).toEqual({ ...file, fileName: 'रसोई plan.pdf' });
+      expect(listCachedFileNames()).toContain('रसोई plan.pdf');
+    });
+  });
+});
+
+describe('an upload that is sent but unanswered', () => {
+  let proxy;
+
+  beforeEach(async () => {
+    proxy = await startFaultProxy();
+  });
+
+  afterEach(() => proxy.closeServers());
+
+  test('leaves no record or file when cancelled', async () => {
+    await openAttachMenu(proxy.appOptions);
+    const file = buildPdfFile({ fileName: 'Cancelled.pdf' });
+    const exchange = await proxy.interceptRequest(/serveMedia/, () => pickDocument(file));
     await screen.findByRole('progressbar', { name: 'Uploading Cancelled.pdf', value: { now: 100 } });
 
     await pressButton('Cancel upload');
+    await waitForTextRemoval('Cancelled.pdf');
+    await exchange.deliverResponse();
 
     // Uploads are sequential, so the cancelled one has settled once a later one is listed.
-    await mediaStore.setFault({});
     await pressButton('Attach');
     await pickDocument(buildPdfFile());
     await screen.findByLabelText('Actions for Floor plan.pdf');
     expect(screen.queryByText('Cancelled.pdf')).not.toBeOnTheScreen();
     expect(await listDocuments('Attachment')).toMatchObject([{ fileName: 'Floor plan.pdf' }]);
     expect(await mediaStore.get(listUploadPaths()[0])).toBeNull();
-  });
-
-  test('shows a name with ../, quotes and Devanagari as given, and downloads it under a safe name', async () => {
-    const file = buildPdfFile({ fileName: '../../"रसोई" plan.pdf' });
-    await pickDocument(file);
-    await screen.findByRole('button', { name: '../../"रसोई" plan.pdf' });
-
-    await pressButton(/^Actions for /);
-    await pressButton('Share');
-
-    expect(await findSharedFile()).toEqual({ ...file, fileName: 'रसोई plan.pdf' });
-    expect(listCachedFileNames()).toContain('रसोई plan.pdf');
   });
 });
 

@@ -1,4 +1,11 @@
-import { openDashboard, pressButton, pressTab, screen, seedDraft } from '../helpers/phone/index.js';
+import {
+  openDashboard,
+  pressButton,
+  pressTab,
+  renderApp,
+  screen,
+  seedDraft,
+} from '../helpers/phone/index.js';
 
 test('narrows the KPIs to a tapped quarter', async () => {
   await openDashboard([{ total: '500000.00' }]);
@@ -42,7 +49,8 @@ test('shows the brand split of the selected channel', async () => {
 });
 
 test('includes a quote converted in the app', async () => {
-  await Promise.all([seedDraft({ status: 'approved' }), openDashboard([])]);
+  await Promise.all([seedDraft({ status: 'approved' }), renderApp({ role: 'partner' })]);
+  await pressTab('Dashboard');
   await screen.findByText(/^No sales in FY/);
   await pressTab('Quotes');
   await pressTab(/^Approved/);

@@ -9,6 +9,7 @@ import {
   pickDate,
   pickedDirectory,
   pressButton,
+  pressMenuAction,
   readDocument,
   saveQuote,
   screen,
@@ -57,15 +58,10 @@ test('opens a lead’s site address in the platform’s maps app', async () => {
 describe('Save PDF to files', () => {
   const FILE_NAME = 'Q-2627-0042 Banyan Design Studio.pdf';
 
-  async function pressSavePdf() {
-    await pressButton('More actions');
-    await pressButton('Save PDF to files');
-  }
-
   beforeEach(() => openDraft());
 
   test('writes the PDF to the picked directory', async () => {
-    await pressSavePdf();
+    await pressMenuAction('Save PDF to files');
 
     await screen.findByText('Saved to your files');
     const [file] = pickedDirectory.list();
@@ -76,7 +72,7 @@ describe('Save PDF to files', () => {
   test('writes and reports nothing when the picker is cancelled', async () => {
     const pickDirectory = cancelDirectoryPicker();
 
-    await pressSavePdf();
+    await pressMenuAction('Save PDF to files');
 
     await waitFor(() => expect(pickDirectory).toHaveBeenCalled());
     await screen.findByRole('button', { name: 'Generate PDF', busy: false });
@@ -88,7 +84,7 @@ describe('Save PDF to files', () => {
     const existingFile = pickedDirectory.createFile(FILE_NAME);
     existingFile.write('existing content');
 
-    await pressSavePdf();
+    await pressMenuAction('Save PDF to files');
 
     await screen.findByText('Saved to your files');
     expect(pickedDirectory.list().map(({ name }) => name)).toEqual([

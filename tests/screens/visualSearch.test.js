@@ -1,12 +1,12 @@
 import { Linking } from 'react-native';
 import {
   configureCamera,
+  emitAppState,
+  failRequests,
   pressButton,
   renderApp,
-  emitAppState,
   screen,
   seedDemoTiles,
-  failRequests,
 } from '../helpers/phone/index.js';
 
 async function openVisualSearch(cameraOptions) {
@@ -30,6 +30,14 @@ test('starts the camera once permission is given', async () => {
   expect(await screen.findByTestId('camera')).toBeOnTheScreen();
 });
 
+test('Open Settings opens the phone’s settings', async () => {
+  await openVisualSearch({ status: 'denied' });
+
+  await pressButton('Open Settings');
+
+  expect(Linking.openSettings).toHaveBeenCalled();
+});
+
 test('checks the permission again on returning from Settings', async () => {
   await openVisualSearch({ status: 'denied' });
   await pressButton('Open Settings');
@@ -37,7 +45,6 @@ test('checks the permission again on returning from Settings', async () => {
   configureCamera({ status: 'granted' });
   emitAppState('active');
 
-  expect(Linking.openSettings).toHaveBeenCalled();
   expect(await screen.findByTestId('camera')).toBeOnTheScreen();
 });
 
@@ -49,19 +56,27 @@ test('turns the torch on', async () => {
   expect(screen.getByTestId('camera')).toHaveProp('enableTorch', true);
 });
 
-test('lists the photographed tile first and labels the other Low confidence', async () => {
+test('ranks the photographed tile above a Low confidence one', async () => {
   await photographZellige();
 
   expect(screen.root).toHaveTextContent(/Zellige Lagoon[^%]*mm\d+% match.*Natural Oak.*Low confidence/);
 });
 
-test('opens a result in Product detail, with similar tiles and the camera off', async () => {
-  await photographZellige();
+describe('opening a result', () => {
+  beforeEach(async () => {
+    await photographZellige();
+    await pressButton('Zellige Lagoon');
+  });
 
-  await pressButton('Zellige Lagoon');
+  test('shows Product detail with similar tiles', async () => {
+    expect(await screen.findByText('Similar tiles')).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText('Similar tiles')).toBeOnTheScreen();
-  expect(screen.queryByTestId('camera', { includeHiddenElements: true })).not.toBeOnTheScreen();
+  test('turns the camera off', async () => {
+    await screen.findByRole('button', { name: 'Add to deck' });
+
+    expect(screen.queryByTestId('camera', { includeHiddenElements: true })).not.toBeOnTheScreen();
+  });
 });
 
 test('says that search is unavailable when the service fails', async () => {

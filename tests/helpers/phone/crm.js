@@ -24,6 +24,17 @@ export async function openLead({ lead: leadOverrides, ...crmOptions } = {}) {
   await screen.findByRole('heading', { name: lead.name });
 }
 
+export async function openAttachments(leadOptions) {
+  await openLead(leadOptions);
+  await pressTab('Attachments');
+}
+
+export async function openAttachMenu(leadOptions) {
+  await openAttachments(leadOptions);
+  await screen.findByText('No attachments yet');
+  await pressButton('Attach');
+}
+
 export async function openTasks(tasks = [buildTask()]) {
   await openCrm({ tasks });
   await pressButton('My tasks');

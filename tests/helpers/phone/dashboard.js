@@ -1,22 +1,13 @@
-import { getCalendarDate } from '../../../domain/calendarDates.js';
-import {
-  buildFinancialYear,
-  formatFinancialYear,
-  getFinancialPeriod,
-} from '../../../domain/financialYear.js';
 import { buildOrder } from '../builders.js';
 import { renderApp } from './app.js';
 import { seedSalesFigures } from './backend.js';
+import { setPhoneTime } from './clock.js';
 import { pressTab } from './interactions.js';
 
-const CURRENT_START_YEAR = Number(
-  getFinancialPeriod(getCalendarDate(Date.now(), 'Asia/Kolkata')).fy.slice(0, 4),
-);
-
-export const PREVIOUS_YEAR_LABEL = formatFinancialYear(buildFinancialYear(CURRENT_START_YEAR - 1));
+export const PREVIOUS_YEAR_LABEL = 'FY 2023–24';
 
 function buildApril1Order({ total, yearOffset = 0, ...overrides }, index) {
-  const confirmedAt = new Date(`${CURRENT_START_YEAR + yearOffset}-04-01T00:00+05:30`);
+  const confirmedAt = new Date(`${2024 + yearOffset}-04-01T00:00+05:30`);
   return buildOrder({
     id: `order-${index}`,
     confirmedAt,
@@ -26,8 +17,9 @@ function buildApril1Order({ total, yearOffset = 0, ...overrides }, index) {
   });
 }
 
-/** Opens a partner's dashboard. Each order is confirmed in Q1 of the financial year yearOffset from this one. */
+/** Opens a partner's dashboard in FY 2024–25. Each order is confirmed in Q1 of the year yearOffset from it. */
 export async function openDashboard(orders) {
+  setPhoneTime('2024-06-15T12:00+05:30');
   await renderApp({ role: 'partner' });
   await seedSalesFigures(orders.map(buildApril1Order));
   await pressTab('Dashboard');

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildDeck, buildLead, buildPriceList, buildProduct } from '../builders.js';
 import { renderApp } from './app.js';
 import { seedDocuments } from './backend.js';
-import { findSharedFile, pressButton } from './interactions.js';
+import { fillFields, findSharedFile, pressButton } from './interactions.js';
 
 const PRODUCTS = [
   buildProduct({ id: 'statuario', code: 'AU-1001', name: 'Statuario Gold' }),
@@ -29,6 +29,17 @@ export async function openDeck({ productIds, ...appOptions } = {}) {
   await pressButton('Decks');
   await pressButton('Lakeview villa selection');
   await screen.findByText('PowerPoint');
+}
+
+export async function createDeck(title) {
+  await pressButton('New deck');
+  await fillFields({ Title: title });
+  await pressButton('Create deck');
+}
+
+export function listDeckRowNames() {
+  const handles = screen.getAllByLabelText(/^Move or remove /);
+  return handles.map((handle) => handle.props.accessibilityLabel.replace('Move or remove ', ''));
 }
 
 /** Exports the open deck with the button formatLabel. Returns the shared file. */

@@ -43,6 +43,7 @@ export async function startFaultProxy() {
   const timeouts = { ...DEFAULT_TIMEOUTS };
   const ports = {};
   const requestUrls = [];
+  const handlerPromises = [];
   let interceptor = null;
   let isReachable = true;
 
@@ -57,7 +58,8 @@ export async function startFaultProxy() {
 
   async function startServer(emulatorName) {
     const server = http.createServer((request, response) => {
-      handleRequest(request, response, TEST_PORTS[emulatorName]).catch(() => response.destroy());
+      const handlerPromise = handleRequest(request, response, TEST_PORTS[emulatorName]);
+      handlerPromises.push(handlerPromise.catch(() => response.destroy()));
     });
     await once(server.listen(0, HOST), 'listening');
     ports[emulatorName] = server.address().port;
@@ -93,6 +95,10 @@ export async function startFaultProxy() {
       isReachable = value;
     },
     countRequests: (urlPattern) => requestUrls.filter((url) => urlPattern.test(url)).length,
-    closeServers: () => servers.forEach((server) => server.close().closeAllConnections()),
+    /** Resolves once the emulators have answered every forwarded request. */
+    async closeServers() {
+      servers.forEach((server) => server.close().closeAllConnections());
+      await Promise.all(handlerPromises);
+    },
   };
 }

@@ -4,6 +4,7 @@ export * from './admin.js';
 export { closeApp, launchApp, renderApp, restartApp } from './app.js';
 export * from './backend.js';
 export { configureCamera } from './camera.js';
+export { setPhoneTime } from './clock.js';
 export * from './crm.js';
 export * from './dashboard.js';
 export { pickDate } from './datePicker.js';

@@ -15,6 +15,11 @@ export const pressButton = (name) => pressElement('button', name);
 
 export const pressTab = (name) => pressElement('tab', name);
 
+export async function pressMenuAction(label) {
+  await pressButton('More actions');
+  await pressButton(label);
+}
+
 /** Opens the option field with label and chooses optionName. */
 export async function chooseOption(label, optionName) {
   await pressButton(new RegExp(`^${label}: `));

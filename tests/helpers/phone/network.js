@@ -15,6 +15,10 @@ globalThis.fetch = jest.fn(async (...args) => {
   return response;
 });
 
+export async function waitForPendingRequests() {
+  await Promise.allSettled(fetch.mock.results.map(({ value }) => value));
+}
+
 /** Returns the media path of each upload that the app has started. */
 export function listUploadPaths() {
   const uploadCalls = fetch.mock.calls.filter(([, options]) => options?.method === 'PUT');

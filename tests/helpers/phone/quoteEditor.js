@@ -31,6 +31,14 @@ export async function openNewQuote(appOptions) {
   await pressButton('New');
 }
 
+/** Opens a new quote's New client form, with a phone number and no name. */
+export async function openClientForm(appOptions) {
+  await openNewQuote(appOptions);
+  await pressButton('Choose a client');
+  await pressButton('New client');
+  await fillFields({ Phone: '090000 00001' });
+}
+
 /** Fills and submits the open line sheet. */
 export async function submitLine(textByLabel) {
   await fillFields(textByLabel);

@@ -5,9 +5,10 @@ import { setLogLevel } from 'firebase/firestore/lite';
 import { setUpTests } from 'react-native-reanimated';
 import { closeApp } from './app.js';
 import { resetBackend } from './backend.js';
+import { resetPhoneTime } from './clock.js';
 import { createFileSystem, deleteFileSystem } from './fileSystem.js';
 import { unreleasedImageObjects } from './imageManipulator.js';
-import { failRequests, setAirplaneMode } from './network.js';
+import { failRequests, setAirplaneMode, setBackendReachable, waitForPendingRequests } from './network.js';
 import { resetNotifications } from './notifications.js';
 
 setUpTests();
@@ -15,22 +16,31 @@ setUpTests();
 configure({ asyncUtilTimeout: 30_000 });
 // React captures a stack trace for each element that it creates, and Jest's limit is 100 frames.
 Error.stackTraceLimit = 10;
+// The preset's mock function would record each of React's calls.
+performance.now = Date.now;
 // The SDK logs each denied or failed request, which the app handles.
 setLogLevel('silent');
 
 beforeEach(async () => {
   // Real responses update the app at any time, so they cannot be wrapped in act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  // A request of the previous test could otherwise write to the emulators or the phone after the reset.
+  await waitForPendingRequests();
+  await resetBackend();
   jest.clearAllMocks();
   setAirplaneMode(false);
   failRequests(null);
   createFileSystem();
   resetNotifications();
+  resetPhoneTime();
   unreleasedImageObjects.clear();
-  await Promise.all([resetBackend(), AsyncStorage.clear()]);
+  await AsyncStorage.clear();
 });
 
 afterEach(async () => {
+  setBackendReachable(false);
   await closeApp();
   deleteFileSystem();
 });
+
+afterAll(waitForPendingRequests);

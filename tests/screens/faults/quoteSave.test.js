@@ -54,10 +54,16 @@ describe('an edited draft', () => {
     expect(await listDocuments('Quote')).toMatchObject([{ siteName: 'Hill House', version: 2 }]);
   });
 
-  test('a hung save keeps the input, and its late arrival does not overwrite a newer save', async () => {
-    const exchange = await proxy.hangRequest(COMMIT_URL_PATTERN, pressSave);
+  test('a hung save keeps the input', async () => {
+    await proxy.hangRequest(COMMIT_URL_PATTERN, pressSave);
+
     await screen.findByText(UNCONFIRMED_MESSAGE);
     expect(screen.getByLabelText('Site')).toHaveDisplayValue('Hill House');
+  });
+
+  test('the late arrival of a hung save does not overwrite a newer save', async () => {
+    const exchange = await proxy.hangRequest(COMMIT_URL_PATTERN, pressSave);
+    await screen.findByText(UNCONFIRMED_MESSAGE);
     await fillFields({ Site: 'River House' });
     await saveQuote();
 
@@ -96,20 +102,27 @@ describe('an edited draft', () => {
   });
 });
 
-test('a new quote is not resent on reconnection, and a retry leaves one numbered quote', async () => {
-  await seedDocuments('Lead', [buildLead()]);
-  await openNewQuote(proxy.appOptions);
-  await pressButton('Choose a client');
-  await pressButton('Banyan Design Studio');
-  await addLine('Statuario Gold', { Area: '20' });
+describe('a new quote whose response was lost in an outage', () => {
+  beforeEach(async () => {
+    await seedDocuments('Lead', [buildLead()]);
+    await openNewQuote(proxy.appOptions);
+    await pressButton('Choose a client');
+    await pressButton('Banyan Design Studio');
+    await addLine('Statuario Gold', { Area: '20' });
+    await loseResponseAndReconnect();
+    await screen.findByText(UNCONFIRMED_MESSAGE);
+  });
 
-  await loseResponseAndReconnect();
+  test('is not resent on reconnection', () => {
+    expect(proxy.countRequests(COMMIT_URL_PATTERN)).toBe(1);
+  });
 
-  await screen.findByText(UNCONFIRMED_MESSAGE);
-  expect(proxy.countRequests(COMMIT_URL_PATTERN)).toBe(1);
-  await saveQuote();
-  expect(await listDocuments('Quote')).toMatchObject([
-    { number: expect.stringMatching(/-0001$/), total: '16000.00' },
-  ]);
-  expect(await listDocuments('QuoteLine')).toHaveLength(1);
+  test('is stored and numbered once after a retry', async () => {
+    await saveQuote();
+
+    expect(await listDocuments('Quote')).toMatchObject([
+      { number: expect.stringMatching(/-0001$/), total: '16000.00' },
+    ]);
+    expect(await listDocuments('QuoteLine')).toHaveLength(1);
+  });
 });

@@ -39,8 +39,24 @@ async function findEmptyQuoteList() {
 
 beforeEach(() => openDraft({ priceLists: PRICE_LISTS, ...proxy.appOptions }));
 
-test('the next user has none of the last one’s quotes, toasts or price list choice', async () => {
+test('the next user does not see the last one’s quotes', async () => {
+  await pressButton('Back');
+
+  await switchUser();
+
+  expect(await findEmptyQuoteList()).toBeOnTheScreen();
+});
+
+test('the next user does not see the last one’s toast', async () => {
   await saveQuote();
+  await pressButton('Back');
+
+  await switchUser();
+
+  expect(screen.queryByText('Quote saved')).not.toBeOnTheScreen();
+});
+
+test('the next user does not inherit the last one’s price list choice', async () => {
   await pressButton('Back');
   await pressTab('Catalogue');
   await pressButton('Statuario Gold');
@@ -50,11 +66,8 @@ test('the next user has none of the last one’s quotes, toasts or price list ch
 
   await switchUser();
 
-  expect(screen.queryByText('Quote saved')).not.toBeOnTheScreen();
   await pressButton('Statuario Gold');
-  await screen.findByRole('button', { name: 'Price list: Retail' });
-  await pressButton('Back');
-  expect(await findEmptyQuoteList()).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Price list: Retail' })).toBeOnTheScreen();
 });
 
 test('a download in flight at sign-out is neither shared nor cached', async () => {
