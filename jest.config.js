@@ -6,6 +6,8 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 process.env.TZ = 'UTC';
 // Otherwise the JVM's optimising compiler uses half of the Firestore emulator's CPU time.
 process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1';
+// A larger young generation halves the garbage collection time of Babel and React in the workers.
+process.env.NODE_OPTIONS ??= '--max-semi-space-size=64';
 
 // Global lookups are slow in Jest's sandbox. The image code makes them per pixel, and React per element.
 const INJECTED_GLOBALS = ['Array', 'Math', 'Object'];
@@ -37,16 +39,31 @@ const UNTRANSPILED_PACKAGES = [
   '@?react-native',
   '@?expo',
   '@?firebase/',
-  '@hookform',
   '@react-navigation',
-  '@reduxjs',
-  '@shopify/flash-list',
   'immer',
   'nanoid',
   'p-timeout',
   'react-redux',
   'standard-navigation',
 ];
+
+// The parts of those packages that Node runs unchanged.
+const COMMONJS_DIRECTORIES = [
+  '@firebase/auth',
+  '@react-native/babel-preset',
+  'react-native/Libraries/Renderer/implementations',
+  'react-native-(reanimated|worklets)/plugin',
+  'react-native-(screens|svg)/lib/commonjs',
+];
+
+/** Metro names the engine and jest-expo does not. Without it, Babel also compiles classes and async functions. */
+function createPhoneBabelOptions(platform) {
+  return {
+    babelrc: false,
+    configFile: './tests/helpers/phone/babel.config.cjs',
+    caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
+  };
+}
 
 // The acceptance checks, and the files that reach platform-specific code. iOS runs every file.
 const ANDROID_TEST_NAMES = ['acceptance/*', 'attachments', 'phone', 'platformFeatures'];
@@ -63,10 +80,10 @@ function createPhoneProject(platform, testNames) {
     moduleNameMapper: { '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src' },
     setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/tests/helpers/phone/mockModules.js'],
     setupFilesAfterEnv: ['<rootDir>/tests/helpers/phone/setUpTests.js'],
-    transform: { '\\.mjs$': 'babel-jest' },
+    transform: { '\\.(mjs|[jt]sx?)$': ['babel-jest', createPhoneBabelOptions(platform)] },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
-      '/node_modules/(@react-native/babel-preset|react-native-(reanimated|worklets)/plugin)/',
+      `/node_modules/(${COMMONJS_DIRECTORIES.join('|')})/`,
     ],
   };
 }
