@@ -39,7 +39,7 @@ function countFacetOptions({ options, optionIndexes }, productIndexes) {
 }
 
 /** Returns the facet's distinct options in display order, their totalCounts, and each product's option index. */
-function buildFacet(products, facetName) {
+function buildFacet(products, productIndexes, facetName) {
   const optionByValue = new Map();
   const productValues = products.map((product) => {
     const value = getFacetValue(product, facetName);
@@ -49,7 +49,7 @@ function buildFacet(products, facetName) {
   const options = [...optionByValue.values()].sort(compareSortKeys);
   const indexByValue = new Map(options.map(({ value }, optionIndex) => [value, optionIndex]));
   const facet = { facetName, options, optionIndexes: productValues.map((value) => indexByValue.get(value)) };
-  return { ...facet, totalCounts: countFacetOptions(facet, [...products.keys()]) };
+  return { ...facet, totalCounts: countFacetOptions(facet, productIndexes) };
 }
 
 /** The result's `products` lists allProducts by name, then by code. */
@@ -61,13 +61,14 @@ export function buildProductIndex(allProducts) {
     })
     .sort(compareSortKeys);
   const products = entries.map(({ product }) => product);
-  const facets = FACET_NAMES.map((facetName) => buildFacet(products, facetName));
+  const productIndexes = products.map((_, productIndex) => productIndex);
+  const facets = FACET_NAMES.map((facetName) => buildFacet(products, productIndexes, facetName));
   const indexedTexts = entries.map(({ sortKey: nameAndCodeText }, productIndex) => {
     const texts = facets.map((facet) => facet.options[facet.optionIndexes[productIndex]].indexedText);
     texts.push(nameAndCodeText);
     return texts.join('');
   });
-  return { products, productIndexes: [...products.keys()], facets, indexedTexts };
+  return { products, productIndexes, facets, indexedTexts };
 }
 
 /** Indexes only the active products. */
