@@ -5,6 +5,14 @@ export function isPriceListValid({ validFrom, validTo }, currentDate) {
   return validFrom <= currentDate && (validTo === null || currentDate <= validTo);
 }
 
+/** Returns the valid lists and then the others, each by name. */
+export function sortPriceLists(priceLists, currentDate) {
+  const getRank = (priceList) => (isPriceListValid(priceList, currentDate) ? 0 : 1);
+  return [...priceLists].sort(
+    (first, second) => getRank(first) - getRank(second) || first.name.localeCompare(second.name),
+  );
+}
+
 /** Returns the price per box, or null when priceList is null or has no price for productId. */
 export function getUnitPrice(priceList, productId) {
   return priceList?.prices[productId] ?? null;

@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { isPriceListValid } from '../domain/priceLists.js';
+import { isPriceListValid, sortPriceLists } from '../domain/priceLists.js';
 import { useListPriceListsQuery } from '../store/catalogueApi.js';
 import { useSession } from './useSession.js';
 
@@ -8,7 +8,7 @@ export function usePriceLists() {
   const { user, currentDate } = useSession();
   const selectedId = useSelector((state) => state.preferences.priceListId);
   const priceListsQuery = useListPriceListsQuery({ role: user.role, priceListIds: user.priceListIds });
-  const priceLists = priceListsQuery.data ?? [];
+  const priceLists = sortPriceLists(priceListsQuery.data ?? [], currentDate);
   const validPriceLists = priceLists.filter((priceList) => isPriceListValid(priceList, currentDate));
   const findValidPriceList = (priceListId) => validPriceLists.find(({ id }) => id === priceListId) ?? null;
   const selectedPriceList =
