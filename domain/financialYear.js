@@ -7,6 +7,10 @@ export function buildFinancialYear(startYear) {
   return `${startYear}-${String(startYear + 1).slice(-2)}`;
 }
 
+export function getPreviousFinancialYear(fy) {
+  return buildFinancialYear(parseInt(fy, 10) - 1);
+}
+
 export function formatFinancialYear(fy) {
   return `FY ${fy.replace('-', '–')}`;
 }

@@ -13,8 +13,8 @@ export function QuarterlyPulseCard({ figures, period, onSelectQuarter }) {
           Quarterly pulse
         </Text>
         <Row>
-          <LegendItem label="This year" swatchColor={colors.chartSeries[0]} />
-          <LegendItem label="Last year" swatchColor={colors.chartComparison} />
+          <LegendItem label={period.yearLabel} swatchColor={colors.chartSeries[0]} />
+          <LegendItem label={period.previousYearLabel} swatchColor={colors.chartComparison} />
         </Row>
       </Row>
       <QuarterlyRevenueChart

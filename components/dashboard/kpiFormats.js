@@ -1,5 +1,5 @@
 export function formatWholePercent(percentage) {
-  return `${Math.round(percentage)}%`;
+  return percentage > 0 && percentage < 1 ? '<1%' : `${Math.round(percentage)}%`;
 }
 
 /** Returns { name, label, text } for each KPI. period is the dashboard's, with its formatters. */

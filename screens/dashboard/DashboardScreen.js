@@ -18,16 +18,27 @@ import {
   useTabBarClearance,
 } from '../../components/ui/index.js';
 import { formatCompactAmount } from '../../domain/compactAmounts.js';
-import { formatFinancialYear, getFinancialPeriod } from '../../domain/financialYear.js';
+import {
+  formatFinancialYear,
+  getFinancialPeriod,
+  getPreviousFinancialYear,
+} from '../../domain/financialYear.js';
 import { formatNumber } from '../../domain/formatting.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useGetSalesFiguresQuery } from '../../store/dashboardApi.js';
 import { spacing, useTheme } from '../../theme/index.js';
 
 function buildPeriod({ fy, quarter, currency, locale }) {
+  const yearLabel = formatFinancialYear(fy);
+  const previousYearLabel = formatFinancialYear(getPreviousFinancialYear(fy));
+  const quarterPrefix = quarter === null ? '' : `Q${quarter} of `;
+
   return {
     quarter,
-    label: quarter === null ? formatFinancialYear(fy) : `Q${quarter} of ${formatFinancialYear(fy)}`,
+    yearLabel,
+    previousYearLabel,
+    label: quarterPrefix + yearLabel,
+    previousLabel: quarterPrefix + previousYearLabel,
     formatAmount: (amount) => formatCompactAmount(amount, currency, locale),
     formatInteger: (count) => formatNumber(count, locale),
   };
@@ -86,8 +97,8 @@ export function DashboardScreen({ navigation }) {
       >
         <BrandHeader
           title="Dashboard"
-          subtitle={quarter === null ? 'Against last year' : `Q${quarter} against last year`}
-          action={{ label: formatFinancialYear(fy), icon: 'calendar', onPress: changeYear }}
+          subtitle={`Against ${period.previousLabel}`}
+          action={{ label: period.yearLabel, icon: 'calendar', onPress: changeYear }}
         >
           {figures && <KpiTiles figures={figures} period={period} />}
         </BrandHeader>
