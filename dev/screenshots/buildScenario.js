@@ -9,13 +9,3 @@ export function buildScenario(name, openScreen, ...buttonNames) {
   }
   return { name, login: 'executive', arrange };
 }
-
-/** Makes the page's queries find nothing in collectionName, and leaves the demo data for other scenarios. */
-export function emptyCollection(page, collectionName) {
-  const emptyCount = { result: { aggregateFields: { aggregate_0: { integerValue: '0' } } } };
-
-  return page.route(/:run(Aggregation)?Query/, (route, request) => {
-    if (!request.postData().includes(`"collectionId":"${collectionName}"`)) return route.fallback();
-    return route.fulfill({ json: request.url().includes('Aggregation') ? [emptyCount] : [] });
-  });
-}

@@ -2,7 +2,7 @@ import { parseArgs } from 'node:util';
 
 const COLOR_SCHEMES = ['light', 'dark'];
 const USAGE =
-  'Usage: npm run screenshots -- <outputDirectory> [--only <regex>] [--viewport 360x640] [--scheme light|dark]';
+  'Usage: npm run screenshots -- <outputDirectory> [--only <regex>] [--viewport 360x640] [--scheme light|dark] [--large-text]';
 
 function parseViewport(text) {
   const match = /^([1-9]\d*)x([1-9]\d*)$/.exec(text);
@@ -17,6 +17,7 @@ export function parseOptions() {
       only: { type: 'string', default: '' },
       viewport: { type: 'string' },
       scheme: { type: 'string' },
+      'large-text': { type: 'boolean', default: false },
     },
   });
   if (positionals.length !== 1) throw new Error(USAGE);
@@ -28,6 +29,7 @@ export function parseOptions() {
     outputDirectory: positionals[0],
     namePattern: new RegExp(values.only),
     contextOptions: values.viewport ? { viewport: parseViewport(values.viewport) } : {},
+    hasLargeText: values['large-text'],
     colorSchemes: values.scheme ? [values.scheme] : COLOR_SCHEMES,
   };
 }

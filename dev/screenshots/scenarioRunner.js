@@ -6,11 +6,24 @@ import { TEST_LOGINS } from '../seed/testLogins.js';
 import { captureStableScreenshot, trackPendingDownloads } from './stableScreenshot.js';
 
 const SAFE_AREA_INSETS = { top: 44, bottom: 24 };
+const LARGE_TEXT_SCALE = 1.3;
 
 /** Reserves the space of a phone's status bar and home indicator. */
 async function emulateSafeArea(page) {
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
+}
+
+/** Approximates the phone's text size setting, which a browser lacks. Icons keep their size. */
+function enlargeText(page) {
+  return page.locator('div[dir="auto"], h1, input, textarea').evaluateAll((elements, scale) => {
+    for (const element of elements) {
+      const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+      if (fontFamily === 'feather') continue;
+      element.style.fontSize = `calc(${fontSize} * ${scale})`;
+      element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
+    }
+  }, LARGE_TEXT_SCALE);
 }
 
 /** Returns runScenario(scenario), which saves a PNG per colour scheme and returns the error messages. */
@@ -21,6 +34,7 @@ export function createScenarioRunner({
   outputDirectory,
   contextOptions,
   colorSchemes,
+  hasLargeText,
 }) {
   const storageStateByLogin = {};
 
@@ -46,6 +60,7 @@ export function createScenarioRunner({
     const pendingDownloads = trackPendingDownloads(page);
     await page.goto(previewUrl);
     await arrange({ page, context, backend });
+    if (hasLargeText) await enlargeText(page);
     for (const colorScheme of colorSchemes) {
       await page.emulateMedia({ colorScheme });
       const screenshot = await captureStableScreenshot(page, pendingDownloads);

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { chooseFiles, pressButton, selectTab, waitForText } from '../../preview/pageActions.js';
-import { buildScenario, emptyCollection } from '../buildScenario.js';
+import { buildScenario } from '../buildScenario.js';
+import { emptyCollection } from '../firestoreRoutes.js';
 
 const SHEET_TEXT = `Item code,Product,Brand,Finish,Colour,Size,Pcs/box,Sqm per box,Rate per box
 MV-NEW-1,Bianco Lasa,Marvella,Polished,White,600x1200,2,1.44,1520

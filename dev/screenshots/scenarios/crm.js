@@ -7,7 +7,8 @@ import {
   selectTab,
   waitForText,
 } from '../../preview/pageActions.js';
-import { buildScenario, emptyCollection } from '../buildScenario.js';
+import { buildScenario } from '../buildScenario.js';
+import { emptyCollection } from '../firestoreRoutes.js';
 
 const ATTACHMENT_URL_PATTERN = /serveMedia\/attachments\/[^.]+$/;
 

@@ -1,5 +1,6 @@
 import { pressButton, pressControl, waitForText } from '../../preview/pageActions.js';
-import { buildScenario, emptyCollection } from '../buildScenario.js';
+import { buildScenario } from '../buildScenario.js';
+import { emptyCollection } from '../firestoreRoutes.js';
 
 const openDecks = (page) => pressButton(page, 'Decks');
 

@@ -1,5 +1,6 @@
 import { selectTab } from '../../preview/pageActions.js';
 import { buildScenario } from '../buildScenario.js';
+import { replaceInResponses } from '../firestoreRoutes.js';
 
 const REPLACEMENTS = [
   [/Farah Merchant/g, 'Farah Merchant and Venkatanarasimha Subramaniam Architectural Associates LLP'],
@@ -14,14 +15,7 @@ const REPLACEMENTS = [
 /** Lengthens names and amounts in the page's Firestore responses, then opens tabName. */
 function openWithLongContent(tabName) {
   return async function openScreen(page) {
-    await page.route(/:(runQuery|batchGet)/, async (route) => {
-      const response = await route.fetch();
-      const body = REPLACEMENTS.reduce(
-        (text, replacement) => text.replace(...replacement),
-        await response.text(),
-      );
-      await route.fulfill({ contentType: 'application/json', body });
-    });
+    await replaceInResponses(page, REPLACEMENTS);
     await page.reload();
     await selectTab(page, tabName);
   };

@@ -1,5 +1,6 @@
 import { pressButton, selectTab } from '../../preview/pageActions.js';
-import { buildScenario, emptyCollection } from '../buildScenario.js';
+import { buildScenario } from '../buildScenario.js';
+import { emptyCollection } from '../firestoreRoutes.js';
 
 async function openOrders(page, statusLabel = 'Confirmed') {
   await selectTab(page, 'More');

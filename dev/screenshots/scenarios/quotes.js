@@ -6,7 +6,8 @@ import {
   selectTab,
   waitForText,
 } from '../../preview/pageActions.js';
-import { buildScenario, emptyCollection } from '../buildScenario.js';
+import { buildScenario } from '../buildScenario.js';
+import { emptyCollection } from '../firestoreRoutes.js';
 
 const login = 'executive';
 
