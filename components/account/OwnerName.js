@@ -10,7 +10,7 @@ export function OwnerName({ ownerId, suffix }) {
   if (isOwnRecord) return null;
 
   return (
-    <Row gap="xs">
+    <Row>
       <Icon name="user" size={14} color="secondaryText" />
       <SecondaryText numberOfLines={1} fill>
         {joinDetails(users?.find(({ id }) => id === ownerId)?.name, suffix)}

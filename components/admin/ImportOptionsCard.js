@@ -26,6 +26,7 @@ export function ImportOptionsCard({
   const mappedLabels = Object.entries(IMPORT_FIELD_LABELS)
     .filter(([name]) => columnMapping[name] !== null)
     .map(([, label]) => label);
+  const hasEveryColumn = mappedLabels.length === Object.keys(IMPORT_FIELD_LABELS).length;
 
   async function changeColumns() {
     const correctedMapping = await openSheet(ImportColumnsSheet, { columns, columnMapping });
@@ -50,7 +51,7 @@ export function ImportOptionsCard({
     <Card gap="sm">
       <PickerField
         label="Columns found"
-        valueLabel={mappedLabels.join(', ')}
+        valueLabel={hasEveryColumn ? `All ${mappedLabels.length}` : mappedLabels.join(', ')}
         icon="chevron-down"
         onPress={changeColumns}
       />

@@ -13,8 +13,8 @@ const STATUS_TONES = {
   lost: 'neutral',
 };
 
-export function LeadStatusBadge({ status }) {
-  return <Badge label={LEAD_STATUS_LABELS[status]} tone={STATUS_TONES[status]} />;
+export function LeadStatusBadge({ status, hasMenu }) {
+  return <Badge label={LEAD_STATUS_LABELS[status]} tone={STATUS_TONES[status]} hasMenu={hasMenu} />;
 }
 
 export function LeadCard({ lead }) {

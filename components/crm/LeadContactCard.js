@@ -1,12 +1,13 @@
+import { StyleSheet } from 'react-native';
 import { joinDetails } from '../../domain/formatting.js';
 import { LEAD_STATUS_LABELS } from '../../domain/leads.js';
 import { formatPhoneNumber } from '../../domain/phoneNumbers.js';
 import { useChangeLeadStatusMutation } from '../../store/leadApi.js';
+import { MIN_TOUCH_SIZE, spacing } from '../../theme/index.js';
 import { OwnerName } from '../account/OwnerName.js';
 import {
   Avatar,
   Card,
-  Chip,
   Column,
   Icon,
   listOptions,
@@ -14,13 +15,14 @@ import {
   Row,
   SecondaryText,
   Text,
+  Touchable,
   useOpenSheet,
   useToastAction,
 } from '../ui/index.js';
 import { ContactButtons } from './ContactButtons.js';
 import { LeadStatusBadge } from './LeadCard.js';
 
-function StatusChip({ lead }) {
+function StatusButton({ lead }) {
   const openSheet = useOpenSheet();
   const [changeStatus] = useChangeLeadStatusMutation();
   const label = LEAD_STATUS_LABELS[lead.status];
@@ -32,7 +34,11 @@ function StatusChip({ lead }) {
     });
     if (status) await changeStatus({ leadId: lead.id, status }).unwrap();
   });
-  return <Chip label={label} aria-label={`Status: ${label}`} hasMenu onPress={statusChange.run} />;
+  return (
+    <Touchable aria-label={`Status: ${label}`} onPress={statusChange.run} style={styles.statusButton}>
+      <LeadStatusBadge status={lead.status} hasMenu />
+    </Touchable>
+  );
 }
 
 export function LeadContactCard({ lead, isOwner, onCall }) {
@@ -48,12 +54,12 @@ export function LeadContactCard({ lead, isOwner, onCall }) {
     <Card>
       <Row gap="md">
         <Avatar name={lead.name} size={52} />
-        <Row justify="space-between" wrap fill>
+        <Column gap="xs" align="flex-start" fill>
           <Text role="heading" variant="subheading">
             {lead.name}
           </Text>
-          {isOwner ? <StatusChip lead={lead} /> : <LeadStatusBadge status={lead.status} />}
-        </Row>
+          {isOwner ? <StatusButton lead={lead} /> : <LeadStatusBadge status={lead.status} />}
+        </Column>
       </Row>
       <Column gap="xs">
         {contactFields.map(({ icon, text }) => (
@@ -70,3 +76,8 @@ export function LeadContactCard({ lead, isOwner, onCall }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // The negative margin keeps the touch target from adding to the badge's height.
+  statusButton: { minHeight: MIN_TOUCH_SIZE, marginVertical: -spacing.sm, justifyContent: 'center' },
+});

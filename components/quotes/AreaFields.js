@@ -59,7 +59,7 @@ export function AreaFields({ form, input, measuredLine, autoFocus }) {
                 onPress={() => setField('unit', value)}
               />
             ))}
-            <Text variant="bodyStrong" align="right" fill>
+            <Text variant="bodyStrong" align="right" style={{ flexGrow: 1 }}>
               {measuredLine && formatArea(measuredLine.areaM2, unit, locale)}
             </Text>
           </Row>

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { countDaysBetween } from '../../domain/calendarDates.js';
-import { formatCalendarDate, formatCount } from '../../domain/formatting.js';
+import { formatCalendarDate, formatCount, formatRelativeDay } from '../../domain/formatting.js';
 import { EXPIRABLE_STATUSES } from '../../domain/quoteStatus.js';
+import { useCurrentTime } from '../../hooks/useCurrentTime.js';
 import { useSession } from '../../hooks/useSession.js';
 import { Badge } from '../ui/index.js';
 import { QuoteStatusBadge } from './QuoteStatusBadge.js';
@@ -20,17 +21,21 @@ function ValidityBadge({ validUntil }) {
   return <Badge tone="warning" label={`Expires in ${formatCount(remainingDayCount, 'day')}`} />;
 }
 
-/** In a status tab the status is known, so the badge shows the validity where that matters. */
+/** In a status tab the status is known, so the badge shows the validity or the day of the last change. */
+function DateBadge({ quote }) {
+  const currentTime = useCurrentTime();
+
+  if (EXPIRABLE_STATUSES.includes(quote.status)) return <ValidityBadge validUntil={quote.validUntil} />;
+  return <Badge label={formatRelativeDay(quote.updatedAt, currentTime)} />;
+}
+
 export function QuoteCard({ quote, isInStatusTab }) {
   const navigation = useNavigation();
-  const showsValidity = isInStatusTab && EXPIRABLE_STATUSES.includes(quote.status);
 
   return (
     <SalesDocumentCard
       record={quote}
-      badge={
-        showsValidity ? <ValidityBadge validUntil={quote.validUntil} /> : <QuoteStatusBadge quote={quote} />
-      }
+      badge={isInStatusTab ? <DateBadge quote={quote} /> : <QuoteStatusBadge quote={quote} />}
       onPress={() => navigation.navigate('Quote', { quoteId: quote.id })}
     />
   );

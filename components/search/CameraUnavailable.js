@@ -24,7 +24,7 @@ export function CameraUnavailable({ permissionStatus, onRequestPermission, onPic
   }[permissionStatus];
 
   return (
-    <ScrollContent>
+    <ScrollContent isCentered>
       <Text role="heading" variant="heading">
         {title}
       </Text>

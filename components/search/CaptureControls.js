@@ -6,7 +6,7 @@ export function CaptureControls({ isReady, isTorchOn, onToggleTorch, onCapture, 
   const styles = useStyles();
 
   return (
-    <ScrollContent contentStyle={styles.content}>
+    <ScrollContent isCentered contentStyle={styles.content}>
       <Column gap="xs">
         <Text role="heading" variant="heading" align="center">
           Fill the square with one tile

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { formatTileSize } from '../../domain/formatting.js';
 import { MIN_CONFIDENT_SCORE } from '../../domain/visualSearch.js';
 import { useProductsById } from '../../hooks/useCatalogue.js';
 import { ProductRow } from '../catalogue/ProductRow.js';
@@ -19,8 +20,22 @@ function ScoreBadge({ score }) {
   );
 }
 
-function MatchList({ matches }) {
+function MatchRow({ product, score }) {
   const navigation = useNavigation();
+  // The wider badge leaves room for one detail, and products of one design differ by size.
+  const lowConfidenceProps = score < MIN_CONFIDENT_SCORE && { subtitle: formatTileSize(product.sizeMm) };
+
+  return (
+    <ProductRow
+      product={product}
+      trailing={<ScoreBadge score={score} />}
+      onPress={() => navigation.navigate('ProductDetail', { productId: product.id })}
+      {...lowConfidenceProps}
+    />
+  );
+}
+
+function MatchList({ matches }) {
   const productsById = useProductsById(matches.map(({ productId }) => productId));
   const knownMatches = matches.filter(({ productId }) => productsById.has(productId));
 
@@ -37,13 +52,7 @@ function MatchList({ matches }) {
   return (
     <Column>
       {knownMatches.map(({ productId, score }) => (
-        <ProductRow
-          key={productId}
-          product={productsById.get(productId)}
-          {...(score < MIN_CONFIDENT_SCORE && { subtitle: productsById.get(productId).brand })}
-          trailing={<ScoreBadge score={score} />}
-          onPress={() => navigation.navigate('ProductDetail', { productId })}
-        />
+        <MatchRow key={productId} product={productsById.get(productId)} score={score} />
       ))}
     </Column>
   );

@@ -1,17 +1,20 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radii, spacing, useTheme } from '../../theme/index.js';
+import { Row } from './Flex.js';
+import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 
 /** tone is 'neutral', 'info', 'success', 'warning', 'error' or 'primary'. */
-export function Badge({ label, tone = 'neutral' }) {
+export function Badge({ label, tone = 'neutral', hasMenu }) {
   const { colors } = useTheme();
 
   return (
-    <View style={[styles.badge, { backgroundColor: colors[`${tone}Tint`] }]}>
-      <Text variant="captionStrong" color={tone} numberOfLines={2}>
+    <Row gap="xxs" style={[styles.badge, { backgroundColor: colors[`${tone}Tint`] }]}>
+      <Text variant="captionStrong" color={tone} numberOfLines={2} style={styles.label}>
         {label}
       </Text>
-    </View>
+      {hasMenu && <Icon name="chevron-down" size={14} color={tone} />}
+    </Row>
   );
 }
 
@@ -22,4 +25,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.sm,
   },
+  label: { flexShrink: 1 },
 });

@@ -23,7 +23,7 @@ export function BrandHeader({ title, subtitle, action, children }) {
           <Text role="heading" variant="title" color="onPrimary" numberOfLines={1} adjustsFontSizeToFit>
             {title}
           </Text>
-          <Text variant="detail" color="onPrimarySecondary" numberOfLines={1}>
+          <Text variant="detail" color="onPrimarySecondary" numberOfLines={2}>
             {subtitle}
           </Text>
         </Column>

@@ -24,7 +24,7 @@ export function DetailLayout({ title, subtitle, action, children }) {
             {title}
           </Text>
           {Boolean(subtitle) && (
-            <SecondaryText align="center" numberOfLines={1}>
+            <SecondaryText align="center" numberOfLines={2}>
               {subtitle}
             </SecondaryText>
           )}

@@ -30,7 +30,7 @@ export function FieldFrame({ label, errorMessage, isFocused, trailing, fill, chi
     <Column gap="xs" fill={fill}>
       <Pressable style={getBoxStyle} {...pressableProps}>
         <Column fill style={styles.content}>
-          <SecondaryText aria-hidden numberOfLines={1}>
+          <SecondaryText aria-hidden numberOfLines={1} adjustsFontSizeToFit>
             {label}
           </SecondaryText>
           {children}
@@ -44,6 +44,7 @@ export function FieldFrame({ label, errorMessage, isFocused, trailing, fill, chi
 
 const useStyles = createThemedStyles((colors) => ({
   box: {
+    flexGrow: 1,
     paddingHorizontal: spacing.md,
     borderRadius: radii.md,
     borderWidth: 1,

@@ -13,6 +13,7 @@ export const FocusedInputContext = createContext(() => {});
 /** A padded, scrolling column that keeps the focused input visible when the keyboard shrinks it. */
 export function ScrollContent({
   isFullBleed,
+  isCentered,
   focusedInputMargin = DEFAULT_FOCUSED_INPUT_MARGIN,
   contentStyle,
   children,
@@ -51,6 +52,7 @@ export function ScrollContent({
   return (
     <ScrollView
       ref={scrollViewRef}
+      contentContainerStyle={isCentered && styles.centered}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       onLayout={handleLayout}
@@ -64,4 +66,7 @@ export function ScrollContent({
   );
 }
 
-const styles = StyleSheet.create({ content: { ...readableWidth, padding: spacing.lg, gap: spacing.md } });
+const styles = StyleSheet.create({
+  centered: { flexGrow: 1, justifyContent: 'center' },
+  content: { ...readableWidth, padding: spacing.lg, gap: spacing.md },
+});
