@@ -1,6 +1,10 @@
 import { HttpsError } from 'firebase-functions/https';
 import { getCalendarDate } from '../../domain/calendarDates.js';
-import { buildFinancialYear, getFinancialPeriod } from '../../domain/financialYear.js';
+import {
+  buildFinancialYear,
+  getFinancialPeriod,
+  getPreviousFinancialYear,
+} from '../../domain/financialYear.js';
 import { canViewDashboard } from '../../domain/roles.js';
 import { loadCompanySettings } from '../company/loadCompanySettings.js';
 import { readRecords } from '../readRecords.js';
@@ -26,7 +30,7 @@ async function loadUserNames(context, records) {
 /** instant (a Date) sets the current financial year and the cutoff date of comparableQuarters. */
 export async function loadSalesFigures(context, { fy, instant }) {
   const collection = context.firestore.collection('SalesFigures');
-  const previousFy = buildFinancialYear(parseInt(fy, 10) - 1);
+  const previousFy = getPreviousFinancialYear(fy);
   const [{ timeZone }, records, previousRecords, [earliestRecord]] = await Promise.all([
     loadCompanySettings(context),
     queryFigures(collection.where('fy', '==', fy)),
