@@ -19,6 +19,8 @@ export function startExpoServer({ host, isLanEnabled }) {
         REACT_NATIVE_PACKAGER_HOSTNAME: host,
         // Expo otherwise advertises even a loopback server on the network.
         EXPO_UNSTABLE_BONJOUR: String(isLanEnabled),
+        // A larger young generation shortens Babel's garbage collection during the first compilation.
+        NODE_OPTIONS: process.env.NODE_OPTIONS ?? '--max-semi-space-size=64',
       },
     },
   );

@@ -19,23 +19,12 @@ async function waitForExit(serverName, server) {
   if (exitCode !== 0) throw new Error(`${serverName} exited with ${signalName ?? `code ${exitCode}`}.`);
 }
 
-async function serveApp({ emulators, host, isLanEnabled, logins, signal, onReady }) {
-  logProgress('Starting Expo and compiling the app');
-  const expoServer = startExpoServer({ host, isLanEnabled });
-  // In a terminal Expo reads Ctrl-C as a key press and exits, so no signal arrives here.
-  const exitPromise = Promise.race([
-    waitForExit('Expo', expoServer),
-    waitForExit('The Firebase CLI', emulators),
-  ]);
-  const servePromise = compilePreviewBundle(signal).then(async (isCompiled) => {
-    logProgress(
-      isCompiled ? 'Tilecase is ready' : 'The app failed to compile. Fix the error above and reload.',
-    );
-    console.log(formatInstructions({ host, isLanEnabled, logins }));
-    await onReady();
-    return exitPromise;
-  });
-  await rejectOnAbort(Promise.race([servePromise, exitPromise]), signal).finally(expoServer.stop);
+/** Returns the backend once it holds dataSet. */
+async function prepareBackend(dataSet, { emulatorsPromise, backendOptions }) {
+  await Promise.all([emulatorsPromise, dataSet.prepare?.(logProgress)]);
+  const backend = connectEmulatorBackend(backendOptions);
+  await seedIfIncomplete(dataSet, backend, backendOptions);
+  return backend;
 }
 
 /** Runs the emulators and Expo until signal aborts or either exits, then stops both. */
@@ -55,17 +44,32 @@ export async function runDevServer({ isLanEnabled, isEmpty, signal }) {
     isLanEnabled,
     isDetached: true,
   });
+  // The first compilation takes as long as the first seed, so they run concurrently.
+  logProgress('Starting Expo and compiling the app');
+  const expoServer = startExpoServer({ host, isLanEnabled });
+  // In a terminal Expo reads Ctrl-C as a key press and exits, so no signal arrives here.
+  const exitPromise = Promise.race([
+    waitForExit('Expo', expoServer),
+    emulatorsPromise.then((emulators) => waitForExit('The Firebase CLI', emulators)),
+  ]);
+
+  async function serveApp() {
+    const [backend, isCompiled] = await Promise.all([
+      prepareBackend(dataSet, { emulatorsPromise, backendOptions }),
+      compilePreviewBundle(signal),
+    ]);
+    logProgress(
+      isCompiled ? 'Tilecase is ready' : 'The app failed to compile. Fix the error above and reload.',
+    );
+    console.log(formatInstructions({ host, isLanEnabled, logins: dataSet.logins }));
+    await seedDeferredIfIncomplete(dataSet, backend);
+    await exitPromise;
+  }
 
   try {
-    const [emulators] = await rejectOnAbort(
-      Promise.all([emulatorsPromise, dataSet.prepare?.(logProgress)]),
-      signal,
-    );
-    const backend = connectEmulatorBackend(backendOptions);
-    await rejectOnAbort(seedIfIncomplete(dataSet, backend, backendOptions), signal);
-    const onReady = () => seedDeferredIfIncomplete(dataSet, backend);
-    await serveApp({ emulators, host, isLanEnabled, logins: dataSet.logins, signal, onReady });
+    await rejectOnAbort(Promise.race([serveApp(), exitPromise]), signal);
   } finally {
+    await expoServer.stop();
     // A CLI that is interrupted during start-up can leave its Java process running.
     const emulators = await emulatorsPromise;
     logProgress(`Saving data to ${dataSet.directory}`);
