@@ -14,8 +14,8 @@ import { seedSearchIndex } from './seedSearchIndex.js';
 import { seedTasks } from './seedTasks.js';
 import { seedUsers } from './seedUsers.js';
 
-/** Seeds everything but the search index. */
-export async function seedDemoRecords({ onProgress, ...context }) {
+/** Seeds everything but the search index. demoProducts defaults to DEMO_PRODUCTS. */
+export async function seedDemoRecords({ onProgress, demoProducts, ...context }) {
   onProgress('Saving the company, logins, price lists and leads');
   const [priceLists, leads] = await Promise.all([
     seedPriceLists(context),
@@ -23,7 +23,7 @@ export async function seedDemoRecords({ onProgress, ...context }) {
     seedCompany(context),
     seedUsers(context),
   ]);
-  const products = await seedProducts(context, onProgress);
+  const products = await seedProducts(context, onProgress, demoProducts);
   onProgress('Saving quotes and orders');
   const seededRecords = { leads, products, priceLists };
   await seedQuotes(context, seededRecords);

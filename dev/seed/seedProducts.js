@@ -4,9 +4,9 @@ import { DEMO_PRODUCTS } from './demoProducts.js';
 
 const PROGRESS_INTERVAL_MS = 3000;
 
-/** Returns { product, images } for each demo product. A cached set loads without a progress message. */
-export async function loadDemoProductInputs(onProgress) {
-  const imageSpecs = DEMO_PRODUCTS.flatMap((product) => product.imageSpecs);
+/** Returns { product, images } for each of demoProducts. A cached set loads without a progress message. */
+export async function loadDemoProductInputs(onProgress, demoProducts = DEMO_PRODUCTS) {
+  const imageSpecs = demoProducts.flatMap((product) => product.imageSpecs);
   let lastProgressAt = Date.now();
   const images = await loadTileImages(imageSpecs, (completedCount, totalCount) => {
     if (Date.now() - lastProgressAt < PROGRESS_INTERVAL_MS) return;
@@ -14,15 +14,15 @@ export async function loadDemoProductInputs(onProgress) {
     onProgress(`Rendering tile images: ${completedCount} of ${totalCount}`);
   });
   const imagesBySpec = new Map(imageSpecs.map((imageSpec, index) => [imageSpec, images[index]]));
-  return DEMO_PRODUCTS.map((product) => ({
+  return demoProducts.map((product) => ({
     product,
     images: product.imageSpecs.map((imageSpec) => imagesBySpec.get(imageSpec)),
   }));
 }
 
 /** Returns the saved products. */
-export async function seedProducts(context, onProgress) {
-  const productInputs = await loadDemoProductInputs(onProgress);
+export async function seedProducts(context, onProgress, demoProducts) {
+  const productInputs = await loadDemoProductInputs(onProgress, demoProducts);
   onProgress(`Saving ${productInputs.length} products and their thumbnails`);
   return storeProducts(context, productInputs);
 }

@@ -2,6 +2,7 @@ import { createPhoneContext, launchBrowser } from '../../dev/preview/browser.js'
 import { exportPreview } from '../../dev/preview/exportPreview.js';
 import { servePreview } from '../../dev/preview/servePreview.js';
 import { signIn } from '../../dev/preview/signIn.js';
+import { DEMO_PRODUCTS } from '../../dev/seed/demoProducts.js';
 import { seedDemoRecords } from '../../dev/seed/seedDemoData.js';
 import { loadDemoProductInputs } from '../../dev/seed/seedProducts.js';
 import { seedSearchIndex } from '../../dev/seed/seedSearchIndex.js';
@@ -13,13 +14,15 @@ import { TEST_BASE_PORT } from './testEnvironment.js';
 export const PREVIEW_START_TIMEOUT_MS = 600_000;
 const PAGE_ACTION_TIMEOUT_MS = 60_000;
 
-/** Indexing every demo tile takes a minute, so visual search covers the white ones, which look most alike. */
+/** Rendering and indexing every tile takes minutes, so only the white ones, which look most alike, have images. */
 async function seedBackend() {
   const context = { firestore, auth, mediaStore, onProgress: () => {} };
-  await seedDemoRecords(context);
-  const productInputs = await loadDemoProductInputs(context.onProgress);
-  const whiteProductInputs = productInputs.filter(({ product }) => product.colour === 'White');
-  await seedSearchIndex(context, whiteProductInputs);
+  const whiteProducts = DEMO_PRODUCTS.filter(({ colour }) => colour === 'White');
+  const demoProducts = DEMO_PRODUCTS.map((product) =>
+    whiteProducts.includes(product) ? product : { ...product, imageSpecs: [] },
+  );
+  await seedDemoRecords({ ...context, demoProducts });
+  await seedSearchIndex(context, await loadDemoProductInputs(context.onProgress, whiteProducts));
 }
 
 /** Serves the browser preview over the demo data. Returns { openPage(login), stop() }. */
