@@ -28,23 +28,28 @@ function buildAuthorizationHeaders(user) {
 }
 
 /** Counts each quote that was sent by an update, so that its pending trigger writes nothing after a reset. */
-async function flushSentQuotes() {
-  const { docs } = await firestore
-    .collection('Quote')
-    .where('rootQuoteId', '==', null)
-    .select('sentAt')
-    .get();
-  const sentSnapshots = docs.filter(
-    (snapshot) => snapshot.get('sentAt') && !snapshot.updateTime.isEqual(snapshot.createTime),
+async function flushSentQuotes(quoteSnapshots) {
+  const sentSnapshots = quoteSnapshots.filter(
+    (snapshot) =>
+      snapshot.get('sentAt') &&
+      snapshot.get('rootQuoteId') === null &&
+      !snapshot.updateTime.isEqual(snapshot.createTime),
   );
   for (const snapshot of sentSnapshots) {
     await countSentQuote({ firestore }, { quoteId: snapshot.id, sentAt: snapshot.get('sentAt') });
   }
 }
 
+/** A reset fires each quote's deletion trigger, which could remove the next test's PDF at the same path. */
+async function clearPdfUrls(quoteSnapshots) {
+  const exportedSnapshots = quoteSnapshots.filter((snapshot) => snapshot.get('pdfUrl'));
+  await Promise.all(exportedSnapshots.map(({ ref }) => ref.update({ pdfUrl: null })));
+}
+
 /** Deletes every account, document and media file, and clears the media store's fault. */
 export async function resetBackend() {
-  await flushSentQuotes();
+  const { docs } = await firestore.collection('Quote').select('pdfUrl', 'rootQuoteId', 'sentAt').get();
+  await Promise.all([flushSentQuotes(docs), clearPdfUrls(docs)]);
   await resetEmulatorData(BACKEND_OPTIONS);
 }
 
