@@ -5,7 +5,7 @@ import { shareAsync } from 'expo-sharing';
 import { AppState } from 'react-native';
 import { TEST_PASSWORD } from './backend.js';
 
-const POLLING_OPTIONS = { interval: 15 };
+const POLLING_OPTIONS = { interval: 30 };
 
 export async function pressElement(role, name) {
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }, POLLING_OPTIONS));
