@@ -9,7 +9,7 @@ const MAX_CURVATURE_RATIO = 20;
 // Below this response, in luminance levels, an extremum is rounding error.
 const MIN_RESPONSE = 0.03;
 // Coarse blobs survive blur, noise and distance, so they outrank fine blobs of equal contrast.
-const SCALE_WEIGHT_EXPONENT = 0.25;
+const SCALE_WEIGHT_EXPONENT = 0.75;
 
 function getLevelSigma(level) {
   return BASE_SIGMA * 2 ** (level / LEVELS_PER_OCTAVE);

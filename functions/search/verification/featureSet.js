@@ -3,7 +3,6 @@ import { calculateDescriptor, calculateOrientation } from './describeKeypoint.js
 
 const POSE_LENGTH = 4;
 const MAX_HAMMING_DISTANCE = 40;
-const MAX_DISTANCE_RATIO = 0.9;
 
 /** Returns flat typed arrays: x, y, sigma and angle per keypoint in poses, and its words in descriptors. */
 export function createFeatureSet(keypoints) {
@@ -25,31 +24,28 @@ function getPose({ poses }, descriptorOffset) {
 function findNearestDescriptor(queryDescriptor, productWords) {
   let productOffset = 0;
   let distance = Infinity;
-  let secondDistance = Infinity;
   for (let offset = 0; offset < productWords.length; offset += DESCRIPTOR_WORD_COUNT) {
     const candidateDistance = calculateHammingDistance(queryDescriptor, productWords, offset);
-    if (candidateDistance >= secondDistance) continue;
-    secondDistance = Math.max(distance, candidateDistance);
     if (candidateDistance < distance) {
       distance = candidateDistance;
       productOffset = offset;
     }
   }
-  return { productOffset, distance, secondDistance };
+  return { productOffset, distance };
 }
 
 /**
- * Returns { query, product, distance } for each query keypoint whose nearest product descriptor is clearly
- * nearer than the second (the ratio test). query and product are poses.
+ * Returns { query, product, distance } for each query keypoint and its nearest product descriptor; query and
+ * product are poses. There is no ratio test, because it rejects many correct matches on a faint pattern.
  */
 export function matchFeatureSets(querySet, productSet) {
   const matches = [];
   for (let offset = 0; offset < querySet.descriptors.length; offset += DESCRIPTOR_WORD_COUNT) {
-    const { productOffset, distance, secondDistance } = findNearestDescriptor(
+    const { productOffset, distance } = findNearestDescriptor(
       readDescriptor(querySet.descriptors, offset),
       productSet.descriptors,
     );
-    if (distance <= MAX_HAMMING_DISTANCE && distance < MAX_DISTANCE_RATIO * secondDistance) {
+    if (distance <= MAX_HAMMING_DISTANCE) {
       matches.push({
         query: getPose(querySet, offset),
         product: getPose(productSet, productOffset),

@@ -8,7 +8,8 @@ const PRODUCT_PIXEL_COUNT = 320 ** 2;
 const QUERY_PIXEL_COUNT = 256 ** 2;
 // A keypoint takes 32 bytes, so a product stays under 60 KB.
 const MAX_PRODUCT_KEYPOINT_COUNT = 1800;
-const MAX_QUERY_KEYPOINT_COUNT = 320;
+const MAX_QUERY_KEYPOINT_COUNT = 260;
+const MAX_FACE_KEYPOINT_COUNT = 900;
 
 /** A bright blob never matches a dark one, so separate sets halve the comparisons. */
 async function extractImageFeatures(imageBuffer, pixelCount, maxKeypointCount) {
@@ -21,7 +22,10 @@ async function extractImageFeatures(imageBuffer, pixelCount, maxKeypointCount) {
 
 /** Returns a Buffer to store with the product. The images share the product's keypoint limit equally. */
 export async function extractProductFeatures(imageBuffers) {
-  const maxKeypointCount = Math.floor(MAX_PRODUCT_KEYPOINT_COUNT / imageBuffers.length);
+  const maxKeypointCount = Math.min(
+    MAX_FACE_KEYPOINT_COUNT,
+    Math.floor(MAX_PRODUCT_KEYPOINT_COUNT / imageBuffers.length),
+  );
   const faces = await Promise.all(
     imageBuffers.map((buffer) => extractImageFeatures(buffer, PRODUCT_PIXEL_COUNT, maxKeypointCount)),
   );

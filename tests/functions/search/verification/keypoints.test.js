@@ -44,10 +44,11 @@ test.each([
   expect((angle * 180) / Math.PI).toBeCloseTo(expectedDegrees);
 });
 
-test('describes gradient signs relative to the given angle', () => {
+test.each([
+  ['sets', 0, [-1, -1, -1, -1]],
+  ['clears', 180, [0, 0, 0, 0]],
+])('%s every gradient sign bit of a ramp at %d degrees', (_, angleDegrees, expectedWords) => {
   const keypoint = buildKeypoint((x, y) => x + y);
-  const allBitsSet = -1;
 
-  expect(calculateDescriptor(keypoint, 0)).toEqual([allBitsSet, allBitsSet, allBitsSet, allBitsSet]);
-  expect(calculateDescriptor(keypoint, Math.PI)).toEqual([0, 0, 0, 0]);
+  expect(calculateDescriptor(keypoint, (angleDegrees * Math.PI) / 180)).toEqual(expectedWords);
 });
