@@ -3,20 +3,25 @@ import { readInactiveProductIds } from '../products/catalogueShards.js';
 import { readRecords } from '../readRecords.js';
 import { listCurrentEntries } from './indexing/chunks.js';
 import { readManifest, runManifestTransaction, updateManifest } from './indexing/manifest.js';
-import { requestRefitIfDue } from './indexing/refitRequests.js';
+import { isRefitRunning, requestRefitIfDue } from './indexing/refitRequests.js';
 import { loadMatching } from './loadMatching.js';
 
-/** Vectors of another DESCRIPTOR_VERSION are not comparable with a query's, so they need a refit first. */
-async function assertCurrentVersion(context, { descriptorVersion }) {
+async function requestUpgradeIfOutdated(context, { generation, pendingRefit }) {
   const { DESCRIPTOR_VERSION } = await loadMatching();
-  if (descriptorVersion === DESCRIPTOR_VERSION) return;
-  await runManifestTransaction(context, (transactionContext, manifest) => {
-    const pendingRefit = requestRefitIfDue(transactionContext, manifest, DESCRIPTOR_VERSION);
-    updateManifest(transactionContext, { pendingRefit });
-  });
+  if (generation.descriptorVersion === DESCRIPTOR_VERSION || isRefitRunning(pendingRefit)) return;
+  await runManifestTransaction(context, (transactionContext, manifest) =>
+    updateManifest(transactionContext, {
+      pendingRefit: requestRefitIfDue(transactionContext, manifest, DESCRIPTOR_VERSION),
+    }),
+  );
+}
+
+async function assertSearchableVersion({ descriptorVersion }) {
+  const { DESCRIPTOR_FORMATS } = await loadMatching();
+  if (descriptorVersion in DESCRIPTOR_FORMATS) return;
   throw new HttpsError(
     'failed-precondition',
-    `descriptorVersion ${descriptorVersion} differs from DESCRIPTOR_VERSION ${DESCRIPTOR_VERSION}`,
+    `descriptorVersion ${descriptorVersion} is not in DESCRIPTOR_FORMATS`,
     { userMessage: 'Photo search is being updated. Try again later.' },
   );
 }
@@ -41,7 +46,11 @@ async function readIndexState(context, { etag, generation }, cachedState) {
   const entries = listCurrentEntries(chunks).filter(({ productId }) => !inactiveProductIds.has(productId));
   if (entries.length === 0) return { etag, projections, chunks, activeIndex: null };
 
-  const searchIndex = createSearchIndex({ projection: projections[0].projection, entries });
+  const searchIndex = createSearchIndex({
+    projection: projections[0].projection,
+    entries,
+    descriptorVersion: generation.descriptorVersion,
+  });
   const productIds = new Set(entries.map(({ productId }) => productId));
   return { etag, projections, chunks, activeIndex: { searchIndex, productIds } };
 }
@@ -53,9 +62,11 @@ export class SearchIndexCache {
 
   /** Returns { searchIndex, productIds } of the active products, or null if none is indexed. */
   async loadActiveIndex(context) {
-    const { etag, generation } = await readManifest(context);
+    const manifest = await readManifest(context);
+    const { etag, generation } = manifest;
     if (!generation) return null;
-    await assertCurrentVersion(context, generation);
+    await requestUpgradeIfOutdated(context, manifest);
+    await assertSearchableVersion(generation);
     // A refresh in progress may predate etag, so the comparison follows it.
     await this.#refreshPromise;
     if (etag !== this.#state.etag) await (this.#refreshPromise ??= this.#refreshState(context));

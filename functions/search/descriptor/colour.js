@@ -4,10 +4,10 @@ import { estimateQuantiles } from './statistics.js';
 // The offset keeps sensor noise in dark pixels from dominating the logarithm.
 const LOG_INTENSITIES = Float32Array.from({ length: 256 }, (_, intensity) => Math.log(intensity + 16));
 const SPREAD_FRACTIONS = [0.02, 0.1, 0.3, 0.7, 0.9, 0.98];
-const SPREAD_UNIT = 0.01;
-const LUMINANCE_KNOTS = [4, 4.4, 4.7, 5, 5.2, 5.4];
-const CHROMA_KNOTS = [-0.3, -0.15, -0.05, 0.05, 0.15, 0.3, 0.5, 0.7];
-const KNOT_WIDTH = 0.15;
+const SPREAD_UNIT = 0.05;
+// Standard deviations of the three opponent planes' medians between photos of one surface.
+const MEDIAN_DEVIATIONS = [0.14, 0.08, 0.02];
+export const COLOUR_LENGTH = MEDIAN_DEVIATIONS.length;
 
 /**
  * Returns log luminance and two half-size log chroma planes of an RGB view. In this space exposure and
@@ -26,18 +26,17 @@ export function convertToOpponentPlanes({ size, pixels }) {
   return { luminance, chromaPlanes: [redBlue, greenMagenta].map(downsamplePlane) };
 }
 
-/** Encodes the median as soft steps at knots, so that a linear projection can weight each range separately. */
-function describeDistribution(plane, knots) {
+/** Returns the plane's median, and its spread: the log-compressed offsets of other quantiles from it. */
+export function describeDistribution(plane, spreadUnit) {
   const [median, ...quantiles] = estimateQuantiles(plane.values, [0.5, ...SPREAD_FRACTIONS]);
-  return [
-    ...knots.map((knot) => Math.tanh((median - knot) / KNOT_WIDTH)),
-    ...quantiles.map((quantile) => Math.asinh((quantile - median) / SPREAD_UNIT)),
-  ];
+  return { median, spread: quantiles.map((quantile) => Math.asinh((quantile - median) / spreadUnit)) };
 }
 
+/** Returns COLOUR_LENGTH medians in units of MEDIAN_DEVIATIONS, followed by the spreads. */
 export function describeColour({ luminance, chromaPlanes }) {
+  const distributions = [luminance, ...chromaPlanes].map((plane) => describeDistribution(plane, SPREAD_UNIT));
   return [
-    ...describeDistribution(luminance, LUMINANCE_KNOTS),
-    ...chromaPlanes.flatMap((plane) => describeDistribution(plane, CHROMA_KNOTS)),
+    ...distributions.map(({ median }, index) => median / MEDIAN_DEVIATIONS[index]),
+    ...distributions.flatMap(({ spread }) => spread),
   ];
 }

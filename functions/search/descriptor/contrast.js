@@ -11,13 +11,13 @@ export function describeLuminanceContrast(bandPass) {
 }
 
 /** Returns the log amplitude of the chroma detail, and its correlation with and slope over luminance. */
-export function describeChromaContrast(chromaBandPass, luminanceBandPass) {
+export function describeChromaContrast(chromaBandPass, luminanceBandPass, amplitudeOffset) {
   const [chroma, luminance] = [chromaBandPass.values, luminanceBandPass.values];
   const chromaAmplitude = calculateRootMeanSquare(chroma) + NOISE_FLOOR;
   const luminanceAmplitude = calculateRootMeanSquare(luminance) + NOISE_FLOOR;
   const covariance = calculateDotProduct(chroma, luminance) / chroma.length;
   return [
-    Math.log(chromaAmplitude),
+    Math.log(chromaAmplitude + amplitudeOffset),
     covariance / (chromaAmplitude * luminanceAmplitude),
     Math.tanh(covariance / luminanceAmplitude ** 2),
   ];

@@ -1,12 +1,13 @@
-import { createUniformSampler, renderAugmentedView } from './augmentation.js';
+import { renderAugmentedView } from './augmentation.js';
 import { decodeImage } from './decodeImage.js';
 import { describeView } from './describeView.js';
 import { renderView, VIEW_SIZE_PX } from './renderView.js';
+import { createStratifiedSamplers } from './stratifiedSampling.js';
 
 const VIEW_COUNT = 30;
 const MAX_PRODUCT_ASPECT_RATIO = 8;
 // A zoom is the image's short edge divided by the view's edge.
-const PRODUCT_ZOOMS = [1.1, 1.6, 2.3];
+const PRODUCT_ZOOMS = [1.05, 1.55, 2.3];
 const MAX_IMAGE_COUNT = VIEW_COUNT / PRODUCT_ZOOMS.length;
 const QUERY_CORNER_ZOOM = 1.4;
 
@@ -25,14 +26,13 @@ export async function describeProductViews(imageBuffers) {
       ),
   );
   // A seed that differs between products shows the projection more conditions than one product's views hold.
-  const sampleUniform = createUniformSampler(imageBuffers[0].length);
-  return Array.from({ length: VIEW_COUNT }, (_, viewIndex) =>
+  return createStratifiedSamplers(VIEW_COUNT, imageBuffers[0].length).map((sampleUniform, viewIndex) =>
     describeView(renderAugmentedView(images[viewIndex % images.length], sampleUniform)),
   );
 }
 
-/** Returns the descriptors of the photo's central square and of that square's four overlapping corners. */
-export async function describeQueryViews(imageBuffer) {
+/** Returns the views of the photo's central square and of that square's four overlapping corners. */
+export async function renderQueryViews(imageBuffer) {
   const [whole, zoomed] = await Promise.all(
     [1, QUERY_CORNER_ZOOM].map((zoom) => decodeAtZoom(imageBuffer, zoom, 1)),
   );
@@ -40,5 +40,5 @@ export async function describeQueryViews(imageBuffer) {
   const corners = centres.flatMap((centreY) =>
     centres.map((centreX) => renderView(zoomed, { centreX, centreY, stepX: 1, stepY: 1, angle: 0 })),
   );
-  return [{ size: VIEW_SIZE_PX, pixels: new Uint8ClampedArray(whole.pixels) }, ...corners].map(describeView);
+  return [{ size: VIEW_SIZE_PX, pixels: new Uint8ClampedArray(whole.pixels) }, ...corners];
 }

@@ -6,11 +6,19 @@ const NOISE_LENGTH = 2 ** 16;
 const generateRandom = new Alea('noise');
 const NOISE = Float32Array.from({ length: NOISE_LENGTH }, () => 2 * generateRandom() - 1);
 
-export function drawGroutLine({ size, pixels }, { isVertical, offsetPx, widthPx, intensity }) {
-  for (let across = offsetPx; across < offsetPx + widthPx; across += 1) {
-    for (let along = 0; along < size; along += 1) {
-      const index = 3 * (isVertical ? along * size + across : across * size + along);
-      pixels.fill(intensity, index, index + 3);
+/** Draws an antialiased line whose normal points at angle, offsetPx from the view's centre. */
+export function drawGroutLine({ size, pixels }, { angle, offsetPx, widthPx, intensity }) {
+  const cosine = Math.cos(angle);
+  const sine = Math.sin(angle);
+  for (let y = 0; y < size; y += 1) {
+    for (let x = 0; x < size; x += 1) {
+      const distancePx = Math.abs((x - size / 2) * cosine + (y - size / 2) * sine - offsetPx);
+      const coverage = (widthPx + 1) / 2 - distancePx;
+      if (coverage <= 0) continue;
+      for (let channel = 0; channel < 3; channel += 1) {
+        const index = 3 * (y * size + x) + channel;
+        pixels[index] += Math.min(1, coverage) * (intensity - pixels[index]);
+      }
     }
   }
 }

@@ -8,6 +8,10 @@ export function buildPendingRefit() {
   return { id: randomUUID(), expiresAtMs: Date.now() + REFIT_EXPIRY_MS };
 }
 
+export function isRefitRunning(pendingRefit) {
+  return pendingRefit?.expiresAtMs > Date.now();
+}
+
 /** entryCount includes superseded entries, so repeated image changes also cause a refit, which drops them. */
 function isRefitDue(generation, descriptorVersion) {
   return (
@@ -22,8 +26,7 @@ export function requestRefitIfDue(
   { generation, pendingRefit },
   descriptorVersion,
 ) {
-  const isRefitRunning = pendingRefit?.expiresAtMs > Date.now();
-  if (isRefitRunning || !isRefitDue(generation, descriptorVersion)) return pendingRefit;
+  if (isRefitRunning(pendingRefit) || !isRefitDue(generation, descriptorVersion)) return pendingRefit;
   const refit = buildPendingRefit();
   transaction.create(firestore.collection('SearchRefitRequest').doc(refit.id), {});
   return refit;

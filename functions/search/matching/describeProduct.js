@@ -2,9 +2,6 @@ import { describeProductViews } from '../descriptor/describeImages.js';
 import { extractProductFeatures } from '../verification/index.js';
 import { encodeFloatRows } from './serialisation.js';
 
-/** Increment whenever stored descriptors, features, projections or vectors would change. */
-export const DESCRIPTOR_VERSION = 2;
-
 /** Returns the raw descriptors of the product's augmented views, and its keypoint features. */
 export async function describeProduct(imageBuffers) {
   const descriptors = encodeFloatRows(await describeProductViews(imageBuffers));

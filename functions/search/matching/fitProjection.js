@@ -1,10 +1,15 @@
 import { CholeskyDecomposition, EigenvalueDecomposition, inverse, Matrix } from 'ml-matrix';
+import { COLOUR_LENGTH } from '../descriptor/colour.js';
 import { DESCRIPTOR_LENGTH } from '../descriptor/describeView.js';
 import { encodeProjection, VECTOR_LENGTH } from './projection.js';
 import { decodeFloatRows } from './serialisation.js';
 
 const RIDGE = 0.1;
 const MIN_VARIANCE = 1e-6;
+// Both are variances on a whitened axis, where one product's views have a variance of about 1.
+const PHOTO_NOISE_VARIANCE = 0.5;
+// Keeps the axes that a small catalogue does not span, which still tell an unknown surface from its products.
+const MIN_BETWEEN_VARIANCE = 0.03;
 
 /** Returns the mean descriptor and the covariances within products and between product means. */
 export function calculateCovariances(productViews) {
@@ -32,19 +37,43 @@ export function calculateWhitening(covariance, ridge) {
   return inverse(new CholeskyDecomposition(penalty.add(covariance)).lowerTriangularMatrix);
 }
 
-/** Returns, as rows, the axisCount eigenvectors of covariance with the largest eigenvalues. */
-export function findPrincipalAxes(covariance, axisCount) {
-  const { eigenvectorMatrix } = new EigenvalueDecomposition(covariance, { assumeSymmetric: true });
-  return new Matrix(eigenvectorMatrix.transpose().to2DArray().reverse().slice(0, axisCount));
+/**
+ * Returns, as rows, the axisCount eigenvectors of covariance with the largest eigenvalues. A Wiener weight
+ * shortens the axes on which products barely differ, since those add mostly noise to a distance.
+ */
+export function findWeightedAxes(covariance, axisCount) {
+  const { eigenvectorMatrix, realEigenvalues } = new EigenvalueDecomposition(covariance, {
+    assumeSymmetric: true,
+  });
+  const weights = realEigenvalues
+    .map((variance) => Math.max(variance, MIN_BETWEEN_VARIANCE))
+    .map((variance) => Math.sqrt(variance / (variance + PHOTO_NOISE_VARIANCE)));
+  const axes = eigenvectorMatrix.mulRowVector(weights).transpose().to2DArray();
+  return new Matrix(axes.reverse().slice(0, axisCount));
 }
 
 /** Fits linear discriminant analysis: the axes on which products differ and one product's views agree. */
-export function fitProjection(descriptorsList) {
-  if (descriptorsList.length === 0) throw new RangeError('descriptorsList must contain at least one product');
-  const productViews = descriptorsList.map((descriptors) => decodeFloatRows(descriptors, DESCRIPTOR_LENGTH));
+function fitDiscriminantAxes(productViews, axisCount) {
   const { mean, within, between } = calculateCovariances(productViews);
   const whitening = calculateWhitening(within, RIDGE);
   const whitenedBetween = whitening.mmul(between).mmul(whitening.transpose());
-  const axes = findPrincipalAxes(whitenedBetween, VECTOR_LENGTH).mmul(whitening);
-  return encodeProjection({ mean, axes: axes.to2DArray() });
+  return { mean, axes: findWeightedAxes(whitenedBetween, axisCount).mmul(whitening) };
+}
+
+/** Returns a projection that copies a descriptor's colour values and reduces its texture values. */
+export function fitProjection(descriptorsList) {
+  if (descriptorsList.length === 0) throw new RangeError('descriptorsList must contain at least one product');
+  const productTextures = descriptorsList.map((descriptors) =>
+    decodeFloatRows(descriptors, DESCRIPTOR_LENGTH).map((descriptor) => descriptor.subarray(COLOUR_LENGTH)),
+  );
+  const texture = fitDiscriminantAxes(productTextures, VECTOR_LENGTH - COLOUR_LENGTH);
+  const axes = Matrix.eye(VECTOR_LENGTH, DESCRIPTOR_LENGTH).setSubMatrix(
+    texture.axes,
+    COLOUR_LENGTH,
+    COLOUR_LENGTH,
+  );
+  return encodeProjection({
+    mean: [...Array(COLOUR_LENGTH).fill(0), ...texture.mean],
+    axes: axes.to2DArray(),
+  });
 }

@@ -1,4 +1,5 @@
-export { describeProduct, DESCRIPTOR_VERSION } from './describeProduct.js';
+export { describeProduct } from './describeProduct.js';
+export { DESCRIPTOR_FORMATS, DESCRIPTOR_VERSION } from './descriptorFormats.js';
 export { fitProjection } from './fitProjection.js';
 export { matchPhoto } from './matchPhoto.js';
 export { projectProduct } from './projection.js';

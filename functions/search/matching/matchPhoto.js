@@ -1,6 +1,7 @@
-import { describeQueryViews } from '../descriptor/describeImages.js';
+import { renderQueryViews } from '../descriptor/describeImages.js';
 import { countMatchingFeatures, extractQueryFeatures } from '../verification/index.js';
-import { calculateCentroid, calculateMahalanobisDistances } from './distances.js';
+import { calculateCentroid } from './distances.js';
+import { calculatePhotoDistance, splitVectors } from './photoDistance.js';
 import { decodeVectors, projectDescriptor } from './projection.js';
 import { scoreCandidates } from './scoring.js';
 import { findNearestEntries } from './searchIndex.js';
@@ -9,24 +10,16 @@ import { findNearestEntries } from './searchIndex.js';
 const SHORTLIST_COUNT = 80;
 const VERIFIED_COUNT = 40;
 const MATCH_COUNT = 10;
-const COVARIANCE_SHRINKAGE = 2;
 
-/** Combines the mean of the crops with the nearest crop, which is the least affected by glare or grout. */
-function calculatePhotoDistance(cropVectors, vectors) {
-  const queryVectors = [calculateCentroid(cropVectors), ...cropVectors];
-  const [centroidDistance, ...cropDistances] = calculateMahalanobisDistances(
-    queryVectors,
-    decodeVectors(vectors),
-    COVARIANCE_SHRINKAGE,
-  );
-  return Math.sqrt(centroidDistance * Math.min(...cropDistances));
-}
-
-async function findCandidates({ projection, entries }, imageBuffer) {
-  const descriptors = await describeQueryViews(imageBuffer);
-  const cropVectors = descriptors.map((descriptor) => projectDescriptor(projection, descriptor));
+async function findCandidates({ format, projection, entries }, imageBuffer) {
+  const views = await renderQueryViews(imageBuffer);
+  const cropVectors = views.map((view) => projectDescriptor(projection, format.describeView(view)));
+  const photo = splitVectors(cropVectors, format.colourLength);
   return findNearestEntries(entries, calculateCentroid(cropVectors), SHORTLIST_COUNT)
-    .map(({ productId, vectors }) => ({ productId, distance: calculatePhotoDistance(cropVectors, vectors) }))
+    .map(({ productId, vectors }) => ({
+      productId,
+      distance: calculatePhotoDistance(photo, splitVectors(decodeVectors(vectors), format.colourLength)),
+    }))
     .sort((first, second) => first.distance - second.distance)
     .slice(0, VERIFIED_COUNT);
 }

@@ -11,8 +11,8 @@ export function encodeProjection({ mean, axes }) {
   return encodeFloatRows([mean, ...axes]);
 }
 
-export function decodeProjection(projection) {
-  const [mean, ...axes] = decodeFloatRows(projection, DESCRIPTOR_LENGTH);
+export function decodeProjection(projection, descriptorLength) {
+  const [mean, ...axes] = decodeFloatRows(projection, descriptorLength);
   return { mean, axes };
 }
 
@@ -38,7 +38,7 @@ export function decodeVectors(bytes) {
 
 /** Returns one quantised vector per view in descriptors. */
 export function projectProduct(projection, descriptors) {
-  const decodedProjection = decodeProjection(projection);
+  const decodedProjection = decodeProjection(projection, DESCRIPTOR_LENGTH);
   const views = decodeFloatRows(descriptors, DESCRIPTOR_LENGTH);
   return encodeVectors(views.map((view) => projectDescriptor(decodedProjection, view)));
 }

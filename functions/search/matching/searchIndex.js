@@ -1,10 +1,13 @@
+import { DESCRIPTOR_FORMATS, DESCRIPTOR_VERSION } from './descriptorFormats.js';
 import { calculateCentroid, calculateSquaredDistance } from './distances.js';
 import { decodeProjection, decodeVectors } from './projection.js';
 
 /** Entries keep their vectors quantised; a search decodes only those of the nearest centroids. */
-export function createSearchIndex({ projection, entries }) {
+export function createSearchIndex({ projection, entries, descriptorVersion = DESCRIPTOR_VERSION }) {
+  const format = DESCRIPTOR_FORMATS[descriptorVersion];
   return {
-    projection: decodeProjection(projection),
+    format,
+    projection: decodeProjection(projection, format.descriptorLength),
     entries: entries.map(({ productId, vectors }) => ({
       productId,
       vectors,

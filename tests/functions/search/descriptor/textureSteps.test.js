@@ -1,12 +1,14 @@
+import Alea from 'alea';
 import {
   describeBinaryPatterns,
   getCanonicalCode,
 } from '../../../../functions/search/descriptor/binaryPatterns.js';
-import { convertToOpponentPlanes } from '../../../../functions/search/descriptor/colour.js';
+import { convertToOpponentPlanes, describeColour } from '../../../../functions/search/descriptor/colour.js';
 import {
   describeChromaContrast,
   describeLuminanceContrast,
 } from '../../../../functions/search/descriptor/contrast.js';
+import { describeVersion2View } from '../../../../functions/search/descriptor/describeVersion2View.js';
 import { describeView, DESCRIPTOR_LENGTH } from '../../../../functions/search/descriptor/describeView.js';
 import {
   calculateStructureTensor,
@@ -15,15 +17,7 @@ import {
 } from '../../../../functions/search/descriptor/gradients.js';
 import { blurPlane, buildPyramid, downsamplePlane } from '../../../../functions/search/descriptor/planes.js';
 import { estimateQuantiles, normaliseHistogram } from '../../../../functions/search/descriptor/statistics.js';
-
-function buildPlane(size, getValue) {
-  return {
-    size,
-    values: Float32Array.from({ length: size * size }, (_, index) =>
-      getValue(index % size, Math.floor(index / size)),
-    ),
-  };
-}
+import { buildPlane } from './buildPlane.js';
 
 test('blurPlane spreads an impulse into the binomial kernel', () => {
   const { values } = blurPlane({ size: 3, values: [0, 0, 0, 0, 16, 0, 0, 0, 0] });
@@ -78,7 +72,7 @@ test('describeLuminanceContrast keeps the sign of a dark vein', () => {
 });
 
 test('describeChromaContrast finds chroma that opposes luminance', () => {
-  const [, correlation] = describeChromaContrast({ values: [1, -1] }, { values: [-2, 2] });
+  const [, correlation] = describeChromaContrast({ values: [1, -1] }, { values: [-2, 2] }, 0);
 
   expect(correlation).toBeCloseTo(-1);
 });
@@ -87,6 +81,22 @@ test('convertToOpponentPlanes gives grey no chroma', () => {
   const { chromaPlanes } = convertToOpponentPlanes({ size: 2, pixels: new Uint8ClampedArray(12).fill(90) });
 
   expect(chromaPlanes.map(({ values }) => values[0])).toEqual([0, 0]);
+});
+
+test('describeColour starts with the medians in standard deviations', () => {
+  const [luminance, ...chromaPlanes] = [0.28, -0.08, 0.06].map((value) => buildPlane(2, () => value));
+
+  expect(describeColour({ luminance, chromaPlanes }).slice(0, 3).map(Math.round)).toEqual([2, -1, 3]);
+});
+
+test('describeVersion2View returns the values that version 2 indexes were built from', () => {
+  const generateRandom = new Alea('view');
+  const pixels = Uint8ClampedArray.from({ length: 3 * 128 * 128 }, () => 100 + 100 * generateRandom());
+
+  const descriptor = describeVersion2View({ size: 128, pixels });
+
+  const checksum = descriptor.reduce((sum, value, index) => sum + value * (index + 1), 0);
+  expect(checksum).toBeCloseTo(-24156.365);
 });
 
 test('describeView returns DESCRIPTOR_LENGTH finite values for a black view', () => {

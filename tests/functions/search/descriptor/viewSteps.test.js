@@ -53,8 +53,14 @@ test.each([
   [
     'drawGroutLine paints a column',
     drawGroutLine,
-    { isVertical: true, offsetPx: 1, widthPx: 1, intensity: 9 },
+    { angle: 0, offsetPx: 0, widthPx: 1, intensity: 9 },
     [20, 9, 40, 9],
+  ],
+  [
+    'drawGroutLine blends a line between two rows',
+    drawGroutLine,
+    { angle: Math.PI / 2, offsetPx: -0.5, widthPx: 1, intensity: 0 },
+    [10, 15, 20, 25],
   ],
   ['scaleContrast keeps the mean', scaleContrast, 2, [5, 25, 45, 65]],
   ['applyLighting multiplies by the gain', applyLighting, DOUBLE_EXPOSURE, [40, 60, 80, 100]],

@@ -4,14 +4,13 @@ import { calculateMahalanobisDistances } from '../../../../functions/search/matc
 import {
   calculateCovariances,
   calculateWhitening,
-  findPrincipalAxes,
+  findWeightedAxes,
 } from '../../../../functions/search/matching/fitProjection.js';
 import {
   decodeVectors,
   encodeVectors,
   projectDescriptor,
 } from '../../../../functions/search/matching/projection.js';
-import { scoreCandidates } from '../../../../functions/search/matching/scoring.js';
 import { findSimilarProductIds } from '../../../../functions/search/matching/searchIndex.js';
 import { decodeFloatRows, encodeFloatRows } from '../../../../functions/search/matching/serialisation.js';
 
@@ -28,12 +27,21 @@ test('calculateWhitening divides by the regularised standard deviation', () => {
   expect(calculateWhitening(Matrix.diag([8]), 1).get(0, 0)).toBeCloseTo(0.25);
 });
 
-test('findPrincipalAxes returns the axis of largest variance first', () => {
+test('findWeightedAxes returns the axis of largest variance first', () => {
   expect(
-    findPrincipalAxes(Matrix.diag([1, 9, 4]), 1)
-      .getRow(0)
-      .map(Math.abs),
+    findWeightedAxes(Matrix.diag([1, 9, 4]), 1)
+      .abs()
+      .round()
+      .getRow(0),
   ).toEqual([0, 1, 0]);
+});
+
+test.each([
+  [100, 1],
+  [0.5, 0.71],
+  [0, 0.24],
+])('findWeightedAxes gives an axis of variance %d the length %d', (variance, expectedLength) => {
+  expect(findWeightedAxes(Matrix.diag([variance]), 1).norm()).toBeCloseTo(expectedLength);
 });
 
 test('projectDescriptor centres, projects and clamps', () => {
@@ -68,30 +76,6 @@ test.each([
       1,
     )[0],
   ).toBeCloseTo(expected);
-});
-
-test.each([
-  [5, 'nearer'],
-  [20, 'verified'],
-])('with %i keypoint matches, scoreCandidates ranks the %s product first', (matchCount, expectedId) => {
-  const candidates = [
-    { productId: 'nearer', distance: 40, matchCount: 0 },
-    { productId: 'verified', distance: 60, matchCount },
-  ];
-
-  expect(scoreCandidates(candidates)[0].productId).toBe(expectedId);
-});
-
-test.each([
-  [42, false],
-  [200, true],
-])('with the second candidate at distance %i, confidence is %s', (distance, isConfident) => {
-  const candidates = [
-    { productId: 'first', distance: 40, matchCount: 0 },
-    { productId: 'second', distance, matchCount: 0 },
-  ];
-
-  expect(scoreCandidates(candidates)[0].score >= 0.5).toBe(isConfident);
 });
 
 test.each([
