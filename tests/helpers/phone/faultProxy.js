@@ -5,13 +5,15 @@ import { buffer } from 'node:stream/consumers';
 import { waitFor } from '@testing-library/react-native';
 import { DEFAULT_TIMEOUTS } from '../../../services/backend.js';
 import { TEST_PORTS } from '../testEnvironment.js';
+import { expireTimersAfter } from './clock.js';
 
 export const COMMIT_URL_PATTERN = /:commit/;
 export const UNCONFIRMED_MESSAGE = 'We couldn’t confirm the result. It’s safe to try again.';
 
 const HOST = '127.0.0.1';
 const EMULATOR_NAMES = ['auth', 'firestore', 'functions'];
-const SHORT_TIMEOUTS = { requestMs: 1000, longRequestMs: 1000 };
+// No other timer has this duration, and it outlasts a test.
+const HUNG_TIMEOUT_MS = 654_321;
 
 /** Reads request in full, so that it can be forwarded after the app has abandoned it. */
 async function readExchange(request, response, port) {
@@ -80,10 +82,13 @@ export async function startFaultProxy() {
   return {
     appOptions: { serviceOptions: { ports, timeouts } },
     interceptRequest,
-    /** Like interceptRequest, with a short timeout for that call only, so a slow machine fails no other. */
+    /** Like interceptRequest, and the app's call times out as soon as its request is intercepted. */
     async hangRequest(urlPattern, sendRequest) {
-      Object.assign(timeouts, SHORT_TIMEOUTS);
-      const exchange = await interceptRequest(urlPattern, sendRequest);
+      Object.assign(timeouts, { requestMs: HUNG_TIMEOUT_MS, longRequestMs: HUNG_TIMEOUT_MS });
+      const exchange = await expireTimersAfter(
+        () => interceptRequest(urlPattern, sendRequest),
+        HUNG_TIMEOUT_MS,
+      );
       Object.assign(timeouts, DEFAULT_TIMEOUTS);
       return exchange;
     },
