@@ -4,8 +4,8 @@ import { areEmulatorsRunning, TEST_BASE_PORT } from './tests/helpers/testEnviron
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 // The phone's time zone is the same on every machine, and differs from the test company's.
 process.env.TZ = 'UTC';
-// Otherwise the JVM's optimising compiler uses half of the Firestore emulator's CPU time.
-process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1';
+// Otherwise the JVM's optimising compiler and concurrent collector use half of the Firestore emulator's CPU time.
+process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
 // A larger young generation halves the garbage collection time of Babel and React in the workers.
 process.env.NODE_OPTIONS ??= '--max-semi-space-size=64';
 
