@@ -25,6 +25,8 @@ export default class PhoneEnvironment extends ReactNativeEnvironment {
   /** RTK Query's cache expiry timers outlive the app, and would delay Jest's exit by a minute. */
   async teardown() {
     this.#timers.splice(0).forEach((timer) => clearTimeout(timer));
+    // A response that is parsed after this point would start another.
+    this.global.setTimeout = () => {};
     await super.teardown();
   }
 }
