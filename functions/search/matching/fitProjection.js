@@ -6,10 +6,10 @@ import { decodeFloatRows } from './serialisation.js';
 
 const RIDGE = 0.1;
 const MIN_VARIANCE = 1e-6;
-// Both are variances on a whitened axis, where one product's views have a variance of about 1.
+// On a whitened axis, where one product's views have a variance of about 1.
 const PHOTO_NOISE_VARIANCE = 0.5;
-// Keeps the axes that a small catalogue does not span, which still tell an unknown surface from its products.
-const MIN_BETWEEN_VARIANCE = 0.03;
+// Divided by the product count. Axes that a small catalogue does not span still reveal an unknown surface.
+const PRIOR_BETWEEN_VARIANCE = 3;
 
 /** Returns the mean descriptor and the covariances within products and between product means. */
 export function calculateCovariances(productViews) {
@@ -41,12 +41,12 @@ export function calculateWhitening(covariance, ridge) {
  * Returns, as rows, the axisCount eigenvectors of covariance with the largest eigenvalues. A Wiener weight
  * shortens the axes on which products barely differ, since those add mostly noise to a distance.
  */
-export function findWeightedAxes(covariance, axisCount) {
+export function findWeightedAxes(covariance, axisCount, minVariance) {
   const { eigenvectorMatrix, realEigenvalues } = new EigenvalueDecomposition(covariance, {
     assumeSymmetric: true,
   });
   const weights = realEigenvalues
-    .map((variance) => Math.max(variance, MIN_BETWEEN_VARIANCE))
+    .map((variance) => Math.max(variance, minVariance))
     .map((variance) => Math.sqrt(variance / (variance + PHOTO_NOISE_VARIANCE)));
   const axes = eigenvectorMatrix.mulRowVector(weights).transpose().to2DArray();
   return new Matrix(axes.reverse().slice(0, axisCount));
@@ -57,7 +57,8 @@ function fitDiscriminantAxes(productViews, axisCount) {
   const { mean, within, between } = calculateCovariances(productViews);
   const whitening = calculateWhitening(within, RIDGE);
   const whitenedBetween = whitening.mmul(between).mmul(whitening.transpose());
-  return { mean, axes: findWeightedAxes(whitenedBetween, axisCount).mmul(whitening) };
+  const minVariance = PRIOR_BETWEEN_VARIANCE / productViews.length;
+  return { mean, axes: findWeightedAxes(whitenedBetween, axisCount, minVariance).mmul(whitening) };
 }
 
 /** Returns a projection that copies a descriptor's colour values and reduces its texture values. */

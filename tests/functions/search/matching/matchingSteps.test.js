@@ -29,7 +29,7 @@ test('calculateWhitening divides by the regularised standard deviation', () => {
 
 test('findWeightedAxes returns the axis of largest variance first', () => {
   expect(
-    findWeightedAxes(Matrix.diag([1, 9, 4]), 1)
+    findWeightedAxes(Matrix.diag([1, 9, 4]), 1, 0)
       .abs()
       .round()
       .getRow(0),
@@ -41,7 +41,7 @@ test.each([
   [0.5, 0.71],
   [0, 0.24],
 ])('findWeightedAxes gives an axis of variance %d the length %d', (variance, expectedLength) => {
-  expect(findWeightedAxes(Matrix.diag([variance]), 1).norm()).toBeCloseTo(expectedLength);
+  expect(findWeightedAxes(Matrix.diag([variance]), 1, 0.03).norm()).toBeCloseTo(expectedLength);
 });
 
 test('projectDescriptor centres, projects and clamps', () => {
