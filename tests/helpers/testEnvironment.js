@@ -12,7 +12,9 @@ export function getMediaDirectory(basePort) {
 }
 
 export function areEmulatorsRunning(basePort) {
-  return fetch(`http://127.0.0.1:${getEmulatorPorts(basePort).hub}/emulators`).then(
+  // The hub can close a kept-alive socket while Jest's start-up blocks the event loop, failing the next call.
+  const headers = { Connection: 'close' };
+  return fetch(`http://127.0.0.1:${getEmulatorPorts(basePort).hub}/emulators`, { headers }).then(
     (response) => response.ok,
     () => false,
   );
