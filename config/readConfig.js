@@ -1,5 +1,6 @@
+import { FUNCTIONS_REGION } from '../domain/functionsRegion.js';
+
 const PROJECT_ID_PATTERN = /^[a-z][a-z0-9-]{4,28}[a-z0-9]$/;
-const FUNCTIONS_REGION = 'us-central1';
 
 /** Validates the build's settings. Every address derives from projectId, so none can be plain HTTP. */
 export function readConfig({ apiKey, projectId }) {

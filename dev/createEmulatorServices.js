@@ -1,6 +1,7 @@
 import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator } from 'firebase/functions';
+import { FUNCTIONS_REGION } from '../domain/functionsRegion.js';
 import { createServices } from '../services/createServices.js';
 import { initializeFirebase } from '../services/initializeFirebase.js';
 import { EMULATOR_PROJECT_ID } from './emulatorAddresses.js';
@@ -15,7 +16,7 @@ export function createEmulatorServices({ host, ports, device, appName, timeouts 
   connectAuthEmulator(firebase.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(firebase.firestore, host, ports.firestore);
   connectFunctionsEmulator(firebase.functions, host, ports.functions);
-  const functionsOrigin = `http://${host}:${ports.functions}/${EMULATOR_PROJECT_ID}/us-central1`;
+  const functionsOrigin = `http://${host}:${ports.functions}/${EMULATOR_PROJECT_ID}/${FUNCTIONS_REGION}`;
 
   return createServices({ firebase, functionsOrigin, device, timeouts });
 }

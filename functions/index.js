@@ -1,6 +1,7 @@
 import { setGlobalOptions } from 'firebase-functions/options';
 import { defineSecret, defineString } from 'firebase-functions/params';
 import { onInit } from 'firebase-functions/core';
+import { FUNCTIONS_REGION } from '../domain/functionsRegion.js';
 import { createFunctions } from './createFunctions.js';
 import { HttpMediaStore } from './media/HttpMediaStore.js';
 import { validateMediaStoreConfig } from './media/validateMediaStoreConfig.js';
@@ -19,7 +20,7 @@ function getMediaStoreConfig() {
   });
 }
 
-setGlobalOptions({ secrets: [mediaStoreAuthorization] });
+setGlobalOptions({ region: FUNCTIONS_REGION, secrets: [mediaStoreAuthorization] });
 onInit(getMediaStoreConfig);
 
 export const {

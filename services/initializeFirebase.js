@@ -2,6 +2,7 @@ import { initializeApp } from 'firebase/app';
 import { initializeAuth } from 'firebase/auth';
 import { getFirestore } from 'firebase/firestore/lite';
 import { getFunctions } from 'firebase/functions';
+import { FUNCTIONS_REGION } from '../domain/functionsRegion.js';
 
 /** Uses Firestore Lite, because the full SDK queues offline writes and commits them later. */
 export function initializeFirebase({ options, authPersistence, appName }) {
@@ -10,6 +11,6 @@ export function initializeFirebase({ options, authPersistence, appName }) {
   return {
     auth: initializeAuth(app, { persistence: authPersistence }),
     firestore: getFirestore(app),
-    functions: getFunctions(app),
+    functions: getFunctions(app, FUNCTIONS_REGION),
   };
 }

@@ -1,6 +1,8 @@
 import { subscribe } from 'node:diagnostics_channel';
 import { getFirestore } from 'firebase-admin/firestore';
-import { document } from 'firebase-functions/v1/firestore';
+import { setGlobalOptions } from 'firebase-functions/options';
+import { region } from 'firebase-functions/v1';
+import { FUNCTIONS_REGION } from '../../domain/functionsRegion.js';
 import { createFunctions } from '../../functions/createFunctions.js';
 import { DECK_PATH, QUOTE_PATH, REFIT_REQUEST_PATH } from '../../functions/createTriggers.js';
 import { FakeMediaStore } from '../FakeMediaStore.js';
@@ -14,6 +16,7 @@ process.env.METADATA_SERVER_DETECTION = 'none';
 // overtake that message and run the previous function. A new connection is read only after the message.
 subscribe('http.server.request.start', ({ response }) => response.setHeader('Connection', 'close'));
 
+setGlobalOptions({ region: FUNCTIONS_REGION });
 const cloudFunctions = createFunctions({
   mediaStore: new FakeMediaStore(process.env.FAKE_MEDIA_DIRECTORY),
 });
@@ -46,6 +49,7 @@ export const {
 
 // The Firestore emulator ignores a second-generation trigger's path and would queue an event for every
 // created or deleted document, delaying other triggers by minutes. It does filter a first-generation trigger.
+const { document } = region(FUNCTIONS_REGION).firestore;
 export const refitSearchIndex = document(REFIT_REQUEST_PATH).onCreate((snapshot, { params }) =>
   cloudFunctions.refitSearchIndex.run({ params }),
 );

@@ -1,4 +1,4 @@
-import { storeProducts } from '../../functions/products/storeProducts.js';
+import { storeProducts } from './storeProducts.js';
 import { loadTileImages } from '../tiles/tileImageCache.js';
 import { DEMO_PRODUCTS } from './demoProducts.js';
 

@@ -66,12 +66,3 @@ export async function storeDerivedImages(mediaStore, { bytes, url }) {
 export function buildImageFields(imageUrls) {
   return { imageUrls, thumbnailUrl: imageUrls.length > 0 ? buildThumbnailPath(imageUrls[0]) : null };
 }
-
-/** Stores images and the smaller copies of the first one. Returns { imageUrls, thumbnailUrl }. */
-export async function storeProductImages(mediaStore, productId, images) {
-  assertImageCount(images.length);
-  const galleryImages = await Promise.all(images.map((bytes) => createGalleryImage(productId, bytes)));
-  await Promise.all(galleryImages.map((image) => putJpeg(mediaStore, image)));
-  if (galleryImages.length > 0) await storeDerivedImages(mediaStore, galleryImages[0]);
-  return buildImageFields(galleryImages.map(({ url }) => url));
-}

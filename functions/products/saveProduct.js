@@ -4,19 +4,7 @@ import { MAX_PRODUCT_COUNT } from '../../domain/limits.js';
 import { updateSearchIndex } from '../search/indexing/updateSearchIndex.js';
 import { readCatalogueProducts } from './catalogueShards.js';
 import { getCodeKey } from './getCodeKey.js';
-import { storeProducts } from './storeProducts.js';
 import { writeProducts } from './writeProducts.js';
-
-/**
- * Saves each { product, images } and updates the search index. images (Buffers) replace the product's images;
- * without images, the product keeps those it has. Returns the saved products in input order.
- */
-export async function saveProducts(context, productInputs) {
-  const products = await storeProducts(context, productInputs);
-  const productsWithReplacedImages = products.filter((_, index) => productInputs[index].images);
-  await updateSearchIndex(context, productsWithReplacedImages);
-  return products;
-}
 
 function assertUniqueCode(code, otherProducts) {
   const duplicate = otherProducts.find((product) => getCodeKey(product.code) === getCodeKey(code));

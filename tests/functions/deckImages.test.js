@@ -1,5 +1,5 @@
 import { buildSlideImagePath } from '../../domain/mediaPaths.js';
-import { storeProductImages } from '../../functions/products/productImages.js';
+import { storeProductImages } from '../../dev/seed/storeProducts.js';
 import { mediaStore, seedDocuments } from '../helpers/backend.js';
 import { buildProduct } from '../helpers/builders.js';
 import { buildDeckItem, downloadDeck, seedDeck } from '../helpers/deckExport.js';

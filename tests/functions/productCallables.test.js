@@ -1,5 +1,5 @@
 import { readCatalogueProducts } from '../../functions/products/catalogueShards.js';
-import { storeProducts } from '../../functions/products/storeProducts.js';
+import { storeProducts } from '../../dev/seed/storeProducts.js';
 import {
   callFunction,
   firestore,

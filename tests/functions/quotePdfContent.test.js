@@ -1,5 +1,5 @@
 import { saveCompanyLogo } from '../../functions/company/saveCompanyLogo.js';
-import { storeProducts } from '../../functions/products/storeProducts.js';
+import { storeProducts } from '../../dev/seed/storeProducts.js';
 import { firestore, mediaStore, seedCompanySettings, seedDocuments, seedQuote } from '../helpers/backend.js';
 import { buildLead, buildProduct, buildQuoteLine } from '../helpers/builders.js';
 import { createImage } from '../helpers/images.js';

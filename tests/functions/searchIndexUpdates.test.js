@@ -1,4 +1,4 @@
-import { saveProducts } from '../../functions/products/saveProduct.js';
+import { saveProducts } from '../../dev/seed/storeProducts.js';
 import { packChunks } from '../../functions/search/indexing/chunks.js';
 import { publishGeneration } from '../../functions/search/indexing/publishGeneration.js';
 import { buildPendingRefit } from '../../functions/search/indexing/refitRequests.js';

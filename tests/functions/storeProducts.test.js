@@ -1,5 +1,5 @@
 import { readCatalogueProducts } from '../../functions/products/catalogueShards.js';
-import { storeProducts } from '../../functions/products/storeProducts.js';
+import { storeProducts } from '../../dev/seed/storeProducts.js';
 import { firestore, mediaStore, readDocument, resetBackend } from '../helpers/backend.js';
 import { buildProduct } from '../helpers/builders.js';
 import { createImage, readImageProperties } from '../helpers/images.js';

@@ -3,12 +3,13 @@ import { EMULATOR_PROJECT_ID } from '../../dev/emulatorAddresses.js';
 import { connectEmulatorBackend, resetEmulatorData } from '../../dev/seed/emulatorBackend.js';
 import { writeDocuments } from '../../dev/seed/writeDocuments.js';
 import { COMPANY_SETTINGS_PATH } from '../../domain/companySettings.js';
+import { FUNCTIONS_REGION } from '../../domain/functionsRegion.js';
 import { countSentQuote } from '../../functions/figures/recordSentQuote.js';
 import { buildCompanySettings, buildQuote, buildQuoteLine, buildUser } from './builders.js';
 import { TEST_BASE_PORT, TEST_MEDIA_DIRECTORY, TEST_PORTS } from './testEnvironment.js';
 
 const ACCOUNTS_URL = `http://127.0.0.1:${TEST_PORTS.auth}/identitytoolkit.googleapis.com/v1/accounts`;
-export const FUNCTIONS_URL = `http://127.0.0.1:${TEST_PORTS.functions}/${EMULATOR_PROJECT_ID}/us-central1`;
+export const FUNCTIONS_URL = `http://127.0.0.1:${TEST_PORTS.functions}/${EMULATOR_PROJECT_ID}/${FUNCTIONS_REGION}`;
 export const TEST_PASSWORD = 'test-password';
 
 const BACKEND_OPTIONS = { basePort: TEST_BASE_PORT, mediaDirectory: TEST_MEDIA_DIRECTORY };

@@ -1,5 +1,5 @@
 import { seedSearchIndex } from '../../dev/seed/seedSearchIndex.js';
-import { storeProducts } from '../../functions/products/storeProducts.js';
+import { storeProducts } from '../../dev/seed/storeProducts.js';
 import { firestore, mediaStore } from './backend.js';
 
 /** Saves and indexes each { product, images } without a background job. Returns the saved products. */

@@ -1,5 +1,5 @@
 import { buildPriceListDocument } from '../../../functions/priceLists/buildPriceListDocument.js';
-import { storeProducts } from '../../../functions/products/storeProducts.js';
+import { storeProducts } from '../../../dev/seed/storeProducts.js';
 import { callFunction, firestore, readDocument, resetBackend, seedUser } from '../../helpers/backend.js';
 import { buildPriceList, buildProduct } from '../../helpers/builders.js';
 import { listProductCodes, NEW_PRODUCT } from './importedProducts.js';
