@@ -107,7 +107,10 @@ export default defineConfig([
   expoConfig,
   importRestrictions,
   hermesRestrictions,
-  { rules: { 'import/named': 'error' }, settings: { 'import/ignore': ['node_modules'] } },
+  {
+    rules: { curly: ['error', 'multi-line'], 'import/named': 'error' },
+    settings: { 'import/ignore': ['node_modules'] },
+  },
   {
     files: ['{benchmarks,dev,functions,scripts,tests}/**', '*.config.{js,cjs}'],
     languageOptions: { globals: globals.node },

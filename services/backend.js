@@ -57,13 +57,15 @@ export function createBackend({ auth, firestore, functions, timeouts = DEFAULT_T
     if (error instanceof ServiceError) return error;
     const knownCode = ERROR_CODES_BY_FIREBASE_CODE[error.code];
     if (knownCode) return new ServiceError(knownCode, error.message);
-    if (error.details?.userMessage)
+    if (error.details?.userMessage) {
       return new ServiceError('refused', error.message, error.details.userMessage);
+    }
 
     // The SDKs report a lost connection like a server fault, and a disabled account like any denial.
     const access = await probeAccess();
-    if (access === 'unreachable')
+    if (access === 'unreachable') {
       return new ServiceError('offline', error.message, USER_MESSAGES.unconfirmed);
+    }
     if (access === 'denied' && auth.currentUser) return new ServiceError('account-disabled', error.message);
     const code = PERMISSION_DENIED_CODES.includes(error.code) ? 'permission-denied' : 'unconfirmed';
     return new ServiceError(code, error.message);

@@ -48,8 +48,9 @@ export function createMediaStore({ auth, callBackend }, { functionsOrigin, files
     async put(file, path, uploadOptions) {
       const sizeBytes = await files.getFileSize(file.uri);
       const sizeRefusal = findSizeRefusal({ ...file, sizeBytes });
-      if (sizeRefusal)
+      if (sizeRefusal) {
         throw new ServiceError('refused', `sizeBytes ${sizeBytes} exceeds MAX_FILE_SIZE_BYTES`, sizeRefusal);
+      }
 
       const sendFile = ({ idToken, signal: callSignal }) =>
         uploadFile(buildRequest(path, idToken), file, { ...uploadOptions, callSignal });

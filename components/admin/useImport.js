@@ -26,8 +26,9 @@ export function useImport() {
     const [pickedFile] = await pickers.pickFiles({ mimeTypes: ['*/*'], isMultiple: false });
     if (!pickedFile) return;
     const sizeRefusal = findSizeRefusal(pickedFile, MAX_IMPORT_SIZE_BYTES);
-    if (sizeRefusal)
+    if (sizeRefusal) {
       throw new UserError(`sizeBytes ${pickedFile.sizeBytes} exceeds MAX_IMPORT_SIZE_BYTES`, sizeRefusal);
+    }
     setChosenOptions({ pickedFile, columnMapping: null, priceBasis: null });
   }
 

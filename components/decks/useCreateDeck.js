@@ -11,7 +11,8 @@ export function useCreateDeck() {
 
   return async function createDeck(deck) {
     const onCreate = (details) => saveDeck({ ...deck, ...details }).unwrap();
-    if (await openSheet(DeckDetailsSheet, { deck, onCreate }))
+    if (await openSheet(DeckDetailsSheet, { deck, onCreate })) {
       navigation.push('DeckEditor', { deckId: deck.id });
+    }
   };
 }

@@ -14,8 +14,9 @@ export function AddToDraftSheet({ draft, product, line, onClose }) {
 
   function findRefusal({ status, priceListId, lineIds }) {
     if (status !== 'draft') return 'This quote has been sent, so it can’t be changed.';
-    if (priceListId !== line.priceListId)
+    if (priceListId !== line.priceListId) {
       return 'This quote now uses another price list. Add the product again.';
+    }
     return findAddLineRefusal({
       lineCount: lineIds.filter((id) => id !== line.id).length,
       priceList,

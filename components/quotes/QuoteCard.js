@@ -14,8 +14,9 @@ function ValidityBadge({ validUntil }) {
   const remainingDayCount = countDaysBetween(useSession().currentDate, validUntil);
   const dateLabel = formatCalendarDate(validUntil, 'd MMM');
 
-  if (remainingDayCount < 0)
+  if (remainingDayCount < 0) {
     return <Badge tone="warning" label={`Expired ${formatCalendarDate(validUntil)}`} />;
+  }
   if (remainingDayCount === 0) return <Badge tone="warning" label="Expires today" />;
   if (remainingDayCount > EXPIRY_WARNING_DAY_COUNT) return <Badge label={`Valid until ${dateLabel}`} />;
   return <Badge tone="warning" label={`Expires in ${formatCount(remainingDayCount, 'day')}`} />;

@@ -29,8 +29,9 @@ export function useAddToQuote() {
       line: buildLine(product, priceList),
       currency: priceList.currency,
     });
-    if (line)
+    if (line) {
       navigation.navigate('NewQuote', { priceListId: priceList.id, initialFields: { lines: [line] } });
+    }
   }
 
   return async function addToQuote(product) {

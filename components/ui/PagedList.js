@@ -22,8 +22,9 @@ export function RefreshErrorNotice({ query }) {
 /** A List over an RTK Query infinite query whose pages are { items, nextCursor }. header stays while it loads. */
 export function PagedList({ query, onRefresh, header, emptyState, ...listProps }) {
   const refreshControl = useRefreshControl(() => Promise.all([query.refetch(), onRefresh?.()]));
-  if (!query.currentData && !header && !listProps.isInSheet)
+  if (!query.currentData && !header && !listProps.isInSheet) {
     return <QueryBoundary query={query} skeleton="list" />;
+  }
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetching) query.fetchNextPage();

@@ -33,10 +33,12 @@ function detectMapping(headers) {
 function findMappingError(columnMapping, headers) {
   if (columnMapping.code === null) return 'No column is chosen for Code. Choose the one with product codes.';
   const indexes = Object.values(columnMapping).filter((index) => index !== null);
-  if (indexes.length === 1)
+  if (indexes.length === 1) {
     return 'Only Code has a column. Choose the columns with prices or product details.';
-  if (indexes.some((index) => index >= headers.length))
+  }
+  if (indexes.some((index) => index >= headers.length)) {
     return 'A chosen column isn’t in this file. Choose again.';
+  }
   const repeatedIndex = indexes.find((index) => indexes.indexOf(index) !== indexes.lastIndexOf(index));
   if (repeatedIndex === undefined) return null;
   return `The column “${headers[repeatedIndex]}” is chosen twice. Choose it for one detail only.`;

@@ -33,10 +33,12 @@ function selectCells(cells, { columnMapping, columnCount }) {
         `is over ${MAX_NAME_LENGTH} characters. Shorten it.`,
       );
     }
-    if (cell instanceof Date)
+    if (cell instanceof Date) {
       throw createCellError(field, cell, 'is a date. Format it as text and retype it.');
-    if (FORMULA_ERROR_PATTERN.test(text))
+    }
+    if (FORMULA_ERROR_PATTERN.test(text)) {
       throw createCellError(field, cell, 'is a formula error. Correct it.');
+    }
     if (text) cellsByField[field] = cell;
   }
   return cellsByField;

@@ -23,8 +23,9 @@ function calculateUnitPrice(rate, priceBasis, coverageM2) {
 
 function findCoverageWarning({ sizeMm, piecesPerBox, boxCoverageM2 }) {
   const tileAreaM2 = calculateTileAreaM2(sizeMm, piecesPerBox);
-  if (tileAreaM2.minus(boxCoverageM2).abs().lessThanOrEqualTo(tileAreaM2.times(COVERAGE_TOLERANCE)))
+  if (tileAreaM2.minus(boxCoverageM2).abs().lessThanOrEqualTo(tileAreaM2.times(COVERAGE_TOLERANCE))) {
     return null;
+  }
   return `Box coverage is ${boxCoverageM2} m², but ${formatCount(piecesPerBox, 'piece')} of ${formatTileSize(sizeMm)} would cover ${tileAreaM2.toFixed()} m². Check all three.`;
 }
 

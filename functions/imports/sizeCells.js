@@ -13,8 +13,9 @@ const GROUPED_SIDE_PATTERN = /^\d[., ]\d{3}$/;
 function parseSide(text, defaultUnit) {
   const { unit: ownUnit, remainingText } = extractUnit('size', text);
   const unit = ownUnit ?? defaultUnit;
-  if (DECIMAL_SIDE_PATTERN.test(remainingText))
+  if (DECIMAL_SIDE_PATTERN.test(remainingText)) {
     return { unit, length: Number(remainingText.replace(',', '.')) };
+  }
   const isGrouped = GROUPED_SIDE_PATTERN.test(remainingText) && (unit ?? 'mm') === 'mm';
   return { unit, length: isGrouped ? Number(remainingText.replace(/\D/, '')) : NaN };
 }

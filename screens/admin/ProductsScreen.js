@@ -31,8 +31,9 @@ export function ProductsScreen({ navigation }) {
 
   const imagePick = useToastAction(async () => {
     const pickedFiles = await pickers.pickFiles({ mimeTypes: ['image/*'], isMultiple: true });
-    if (pickedFiles.length > 0)
+    if (pickedFiles.length > 0) {
       await openSheet(ImageMatchSheet, { pickedFiles, products: productIndex.products });
+    }
   });
 
   const renderProduct = (product) => (

@@ -89,11 +89,12 @@ export function UserFormScreen({ navigation, route }) {
     }
     await createUser({ ...fields, id, email }).unwrap();
     const { error } = await sendPasswordReset(email);
-    if (error)
+    if (error) {
       return {
         message: 'The account was created, but its email wasn’t sent. Open the user to send it.',
         isError: true,
       };
+    }
     return { message: `A set-password email went to ${email}` };
   }
 

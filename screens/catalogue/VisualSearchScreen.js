@@ -47,8 +47,9 @@ export function VisualSearchScreen({ navigation }) {
   }
 
   function renderPanel() {
-    if (searchPhoto)
+    if (searchPhoto) {
       return <MatchResults matchRequest={matchRequest} onRetry={retrySearch} onRetake={retakePhoto} />;
+    }
     if (!permission) return <LoadingState />;
     if (!isCameraAvailable) {
       return (

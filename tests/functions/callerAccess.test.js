@@ -84,8 +84,9 @@ beforeAll(async () => {
 
 async function collectOutcomes(sendRequest) {
   const outcomes = {};
-  for (const [callerName, caller] of Object.entries(callers))
+  for (const [callerName, caller] of Object.entries(callers)) {
     outcomes[callerName] = await sendRequest(caller);
+  }
   return outcomes;
 }
 

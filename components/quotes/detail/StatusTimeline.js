@@ -18,8 +18,9 @@ function listSteps(quote, status, timeZone) {
   const firstSteps = [buildStep('Created', quote.createdAt), buildStep('Sent', quote.sentAt)];
   const approvalStep = buildStep('Approved', quote.approvedAt);
 
-  if (status === 'rejected')
+  if (status === 'rejected') {
     return [...firstSteps, { ...buildStep('Rejected', quote.rejectedAt), icon: 'x', tone: 'error' }];
+  }
   if (status === 'expired') {
     const expiryStep = { label: 'Expired', date: quote.validUntil, icon: 'clock', tone: 'warning' };
     return [...firstSteps, approvalStep, expiryStep].filter((step) => step.date);

@@ -85,8 +85,9 @@ export function useEditorCommands(editor) {
     },
     savePdf: async () => savePdf(await saveDraftWithLines()),
     async markSent() {
-      if (isPastValidity)
+      if (isPastValidity) {
         throw new UserError(`validUntil ${draft.validUntil} has passed`, 'Choose a new validity date first');
+      }
       await offerMarkSent(await saveDraftWithLines());
     },
     duplicateQuote: async () => duplicateQuote(await saveDraft()),

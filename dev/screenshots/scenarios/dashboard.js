@@ -32,8 +32,9 @@ function buildFigures(rowCount, rowQuarters) {
 /** currencies, if not null, replaces the server's figures. */
 function buildDashboardScenario(name, currencies, ...buttonNames) {
   async function openDashboard(page) {
-    if (currencies)
+    if (currencies) {
       await page.route(/salesFigures/, (route) => route.fulfill({ json: { result: { currencies } } }));
+    }
     await Promise.all([page.waitForResponse(/salesFigures/), selectTab(page, 'Dashboard')]);
   }
   return { ...buildScenario(name, openDashboard, ...buttonNames), login: 'partner' };

@@ -4,8 +4,9 @@ import { calculateDotProduct } from '../descriptor/statistics.js';
 export function calculateCentroid(vectors) {
   const centroid = new Float32Array(vectors[0].length);
   for (const vector of vectors) {
-    for (let index = 0; index < centroid.length; index += 1)
+    for (let index = 0; index < centroid.length; index += 1) {
       centroid[index] += vector[index] / vectors.length;
+    }
   }
   return centroid;
 }
@@ -18,8 +19,9 @@ export function calculateSquaredDistance(first, second) {
 
 function subtractVectors(minuend, subtrahend) {
   const difference = new Float64Array(minuend.length);
-  for (let index = 0; index < minuend.length; index += 1)
+  for (let index = 0; index < minuend.length; index += 1) {
     difference[index] = minuend[index] - subtrahend[index];
+  }
   return difference;
 }
 

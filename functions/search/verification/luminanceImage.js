@@ -82,8 +82,9 @@ export function downsampleImage(image) {
 
 export function subtractImages(minuend, subtrahend) {
   const data = new Float32Array(minuend.data.length);
-  for (let index = 0; index < data.length; index += 1)
+  for (let index = 0; index < data.length; index += 1) {
     data[index] = minuend.data[index] - subtrahend.data[index];
+  }
   return { data, width: minuend.width, height: minuend.height };
 }
 
