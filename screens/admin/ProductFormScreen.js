@@ -104,7 +104,7 @@ export function ProductFormScreen({ navigation, route }) {
           <TextField form={form} name="colour" label="Colour" type="name" nextFieldName="widthMm" fill />
         </Row>
         <CheckboxRow
-          title="On sale"
+          title="In the catalogue"
           subtitle="Untick to hide it. Existing quotes keep it."
           isChecked={isActive}
           onChange={(value) => form.setValue('active', value, { shouldDirty: true })}

@@ -50,7 +50,7 @@ test('offers to add the images of a new product', async () => {
 
 test('a deactivated product stays in the admin’s list as not sold', async () => {
   await pressButton('Statuario Gold');
-  await pressElement('checkbox', 'On sale');
+  await pressElement('checkbox', 'In the catalogue');
 
   await pressButton('Save product');
 
