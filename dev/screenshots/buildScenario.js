@@ -5,7 +5,10 @@ export function buildScenario(name, openScreen, ...buttonNames) {
   async function arrange({ page }) {
     await openScreen(page);
     for (const buttonName of buttonNames) await pressButton(page, buttonName);
-    await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor({ state: 'hidden' });
+    await page
+      .getByRole('progressbar', { name: 'Loading', exact: true })
+      .first()
+      .waitFor({ state: 'hidden' });
   }
   return { name, login: 'executive', arrange };
 }
