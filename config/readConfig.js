@@ -1,4 +1,4 @@
-import { FUNCTIONS_REGION } from '../domain/functionsRegion.js';
+import { FUNCTIONS_REGION } from '../domain/common/functionsRegion.js';
 
 const PROJECT_ID_PATTERN = /^[a-z][a-z0-9-]{4,28}[a-z0-9]$/;
 

@@ -1,7 +1,7 @@
 import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator } from 'firebase/functions';
-import { FUNCTIONS_REGION } from '../domain/functionsRegion.js';
+import { FUNCTIONS_REGION } from '../domain/common/functionsRegion.js';
 import { createServices } from '../services/createServices.js';
 import { initializeFirebase } from '../services/initializeFirebase.js';
 import { EMULATOR_PROJECT_ID } from './emulatorAddresses.js';

@@ -1,7 +1,7 @@
 import { setGlobalOptions } from 'firebase-functions/options';
 import { defineSecret, defineString } from 'firebase-functions/params';
 import { onInit } from 'firebase-functions/core';
-import { FUNCTIONS_REGION } from '../domain/functionsRegion.js';
+import { FUNCTIONS_REGION } from '../domain/common/functionsRegion.js';
 import { createFunctions } from './createFunctions.js';
 import { HttpMediaStore } from './media/HttpMediaStore.js';
 import { validateMediaStoreConfig } from './media/validateMediaStoreConfig.js';

@@ -1,6 +1,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useEffect, useMemo } from 'react';
-import { buildCatalogueIndex, searchCatalogue } from '../domain/catalogueSearch.js';
+import { buildCatalogueIndex, searchCatalogue } from '../domain/catalogue/catalogueSearch.js';
 import { useListProductsQuery } from '../store/catalogueApi.js';
 
 const NO_PRODUCTS = [];

@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { isPriceListValid, sortPriceLists } from '../domain/priceLists.js';
+import { isPriceListValid, sortPriceLists } from '../domain/catalogue/priceLists.js';
 import { useListPriceListsQuery } from '../store/catalogueApi.js';
 import { useSession } from './useSession.js';
 

@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { FloatingTabBar } from '../components/ui/index.js';
-import { canViewDashboard } from '../domain/roles.js';
+import { canViewDashboard } from '../domain/company/roles.js';
 import { useDueTaskCount } from '../hooks/useDueTaskCount.js';
 import { useSession } from '../hooks/useSession.js';
 import { useTaskReminders } from '../hooks/useTaskReminders.js';

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { buildTextSchema, emailSchema } from '../domain/schemas/fields.js';
+import { buildTextSchema, emailSchema } from '../domain/common/fields.js';
 import { readRecord } from '../functions/readRecords.js';
 import { createUser } from '../functions/users/createUser.js';
 import { runProjectCommand } from './runProjectCommand.js';

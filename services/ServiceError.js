@@ -1,4 +1,4 @@
-import { UserError } from '../domain/UserError.js';
+import { UserError } from '../domain/common/UserError.js';
 
 export const USER_MESSAGES = {
   offline: 'No connection — the app needs internet',

@@ -5,7 +5,7 @@ import {
   signOut,
 } from 'firebase/auth';
 import { doc, getDoc } from 'firebase/firestore/lite';
-import { COMPANY_SETTINGS_PATH, DEFAULT_COMPANY_SETTINGS } from '../domain/companySettings.js';
+import { COMPANY_SETTINGS_PATH, DEFAULT_COMPANY_SETTINGS } from '../domain/company/companySettings.js';
 import { getRecord } from './records.js';
 
 export function createAccountService({ auth, firestore, callBackend }) {

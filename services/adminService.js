@@ -1,4 +1,4 @@
-import { MAX_IMAGE_EDGE_PX } from '../domain/attachments.js';
+import { MAX_IMAGE_EDGE_PX } from '../domain/media/attachments.js';
 
 /** A super admin's changes to the company, its products and its prices. */
 export function createAdminService({ callFunction }, { files, images }) {

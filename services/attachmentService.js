@@ -1,6 +1,6 @@
 import { doc, serverTimestamp, setDoc } from 'firebase/firestore/lite';
-import { describeAttachment, MAX_IMAGE_EDGE_PX } from '../domain/attachments.js';
-import { buildAttachmentPath } from '../domain/mediaPaths.js';
+import { describeAttachment, MAX_IMAGE_EDGE_PX } from '../domain/media/attachments.js';
+import { buildAttachmentPath } from '../domain/media/mediaPaths.js';
 import { deleteRecord } from './records.js';
 
 export function createAttachmentService({ auth, firestore, callBackend }, { mediaStore, images }) {

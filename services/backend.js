@@ -1,7 +1,7 @@
 import { doc, getDoc } from 'firebase/firestore/lite';
 import { httpsCallable } from 'firebase/functions';
 import pTimeout from 'p-timeout';
-import { COMPANY_SETTINGS_PATH } from '../domain/companySettings.js';
+import { COMPANY_SETTINGS_PATH } from '../domain/company/companySettings.js';
 import { assertNotAborted, ServiceError, USER_MESSAGES } from './ServiceError.js';
 
 export const DEFAULT_TIMEOUTS = { requestMs: 15_000, longRequestMs: 180_000, probeMs: 5000 };

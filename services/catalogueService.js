@@ -1,4 +1,4 @@
-import { isSuperAdmin } from '../domain/roles.js';
+import { isSuperAdmin } from '../domain/company/roles.js';
 import { findRecord, getRecord, listRecords } from './records.js';
 
 export function createCatalogueService({ firestore, callBackend, callFunction }) {

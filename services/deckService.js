@@ -1,5 +1,5 @@
 import { doc, serverTimestamp, setDoc } from 'firebase/firestore/lite';
-import { buildDeckItem, isDeckTooLarge } from '../domain/decks.js';
+import { buildDeckItem, isDeckTooLarge } from '../domain/decks/decks.js';
 import { fetchPage } from './paging.js';
 import { deleteRecord, filterByOwner, getRecord } from './records.js';
 import { assertNotAborted, ServiceError } from './ServiceError.js';

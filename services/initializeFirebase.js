@@ -2,7 +2,7 @@ import { initializeApp } from 'firebase/app';
 import { initializeAuth } from 'firebase/auth';
 import { getFirestore } from 'firebase/firestore/lite';
 import { getFunctions } from 'firebase/functions';
-import { FUNCTIONS_REGION } from '../domain/functionsRegion.js';
+import { FUNCTIONS_REGION } from '../domain/common/functionsRegion.js';
 
 /** Uses Firestore Lite, because the full SDK queues offline writes and commits them later. */
 export function initializeFirebase({ options, authPersistence, appName }) {

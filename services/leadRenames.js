@@ -1,5 +1,5 @@
 import { doc, serverTimestamp, where } from 'firebase/firestore/lite';
-import { buildQuoteSearchTokens } from '../domain/searchTokens.js';
+import { buildQuoteSearchTokens } from '../domain/common/searchTokens.js';
 import { filterByOwner, listRecords } from './records.js';
 
 /** Adds to batch the writes that copy name to lead's tasks, decks and drafts. Sent quotes and orders keep theirs. */

@@ -1,5 +1,5 @@
 import { doc, limit, serverTimestamp, setDoc, updateDoc, where, writeBatch } from 'firebase/firestore/lite';
-import { buildLeadSearchTokens, normalizeLeadSearchText } from '../domain/searchTokens.js';
+import { buildLeadSearchTokens, normalizeLeadSearchText } from '../domain/common/searchTokens.js';
 import { readLeadRecordPage } from './leadRecords.js';
 import { addRenameWrites } from './leadRenames.js';
 import { searchPage } from './paging.js';

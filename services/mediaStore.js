@@ -1,5 +1,5 @@
-import { findSizeRefusal } from '../domain/attachments.js';
-import { sanitizeFileName } from '../domain/fileNames.js';
+import { findSizeRefusal } from '../domain/media/attachments.js';
+import { sanitizeFileName } from '../domain/media/fileNames.js';
 import { assertNotAborted, ServiceError } from './ServiceError.js';
 
 /** Throws serveMedia's error in the shape of a callable function's, for callBackend to convert. */

@@ -9,7 +9,7 @@ import {
   Timestamp,
   where,
 } from 'firebase/firestore/lite';
-import { buildQueryTokens } from '../domain/searchTokens.js';
+import { buildQueryTokens } from '../domain/common/searchTokens.js';
 import { convertToRecord } from './records.js';
 
 export const PAGE_SIZE = 25;

@@ -1,5 +1,5 @@
 import { orderBy, where } from 'firebase/firestore/lite';
-import { EXPIRABLE_STATUSES, QUOTE_STATUS_LABELS } from '../domain/quoteStatus.js';
+import { EXPIRABLE_STATUSES, QUOTE_STATUS_LABELS } from '../domain/quotes/quoteStatus.js';
 import { searchPage } from './paging.js';
 import { countRecords, filterByOwner, findRecord, listRecords } from './records.js';
 

@@ -1,4 +1,4 @@
-import { generateId } from '../domain/ids.js';
+import { generateId } from '../domain/common/ids.js';
 import { countQuotesByStatus, findQuoteWithLines, readQuotePage } from './quoteQueries.js';
 import { commitDeletion, commitDraft, commitStatus } from './quoteWrites.js';
 import { findRecord, getRecord } from './records.js';

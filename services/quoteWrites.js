@@ -1,8 +1,8 @@
 import isEqual from 'fast-deep-equal';
 import { doc, serverTimestamp, updateDoc, writeBatch } from 'firebase/firestore/lite';
-import { PREVIEW_PRODUCT_COUNT } from '../domain/limits.js';
-import { calculateLineTotals, calculateQuoteTotals } from '../domain/pricing.js';
-import { buildQuoteSearchTokens } from '../domain/searchTokens.js';
+import { PREVIEW_PRODUCT_COUNT } from '../domain/common/limits.js';
+import { calculateLineTotals, calculateQuoteTotals } from '../domain/quotes/pricing.js';
+import { buildQuoteSearchTokens } from '../domain/common/searchTokens.js';
 
 const STATUS_TIMESTAMP_FIELDS = { sent: 'sentAt', approved: 'approvedAt', rejected: 'rejectedAt' };
 

@@ -1,5 +1,5 @@
 import { createApi } from '@reduxjs/toolkit/query/react';
-import { getUserMessage } from '../domain/UserError.js';
+import { getUserMessage } from '../domain/common/UserError.js';
 import { USER_MESSAGES } from '../services/ServiceError.js';
 import { revokeSession } from './authSlice.js';
 import { backendLost } from './connectionSlice.js';

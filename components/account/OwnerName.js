@@ -1,4 +1,4 @@
-import { joinDetails } from '../../domain/formatting.js';
+import { joinDetails } from '../../domain/common/formatting.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useListUsersQuery } from '../../store/userApi.js';
 import { Icon, Row, SecondaryText } from '../ui/index.js';

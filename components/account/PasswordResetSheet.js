@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
-import { passwordResetSchema } from '../../domain/schemas/accountSchemas.js';
+import { passwordResetSchema } from '../../domain/company/accountSchemas.js';
 import { useSendPasswordResetMutation } from '../../store/accountApi.js';
 import { FormSheet, Text, TextField } from '../ui/index.js';
 

@@ -1,7 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect, useMemo } from 'react';
 import { useDispatch } from 'react-redux';
-import { getCalendarDate } from '../../domain/calendarDates.js';
+import { getCalendarDate } from '../../domain/common/calendarDates.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
 import { useForegroundEffect } from '../../hooks/useForegroundEffect.js';
 import { SessionContext } from '../../hooks/useSession.js';

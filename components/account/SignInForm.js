@@ -2,7 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useSelector } from 'react-redux';
-import { signInSchema } from '../../domain/schemas/accountSchemas.js';
+import { signInSchema } from '../../domain/company/accountSchemas.js';
 import { useSignInMutation } from '../../store/accountApi.js';
 import { Button, Column, IconButton, Notice, TextField, useAsyncAction, useOpenSheet } from '../ui/index.js';
 import { PasswordResetSheet } from './PasswordResetSheet.js';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { joinDetails } from '../../domain/formatting.js';
-import { isSuperAdmin, ROLE_LABELS } from '../../domain/roles.js';
+import { joinDetails } from '../../domain/common/formatting.js';
+import { isSuperAdmin, ROLE_LABELS } from '../../domain/company/roles.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useListUsersQuery } from '../../store/userApi.js';
 import { SearchableOptionSheet } from '../forms/SearchableOptionSheet.js';

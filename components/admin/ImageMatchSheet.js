@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
-import { formatCount, joinDetails } from '../../domain/formatting.js';
-import { matchFileNames } from '../../domain/imageFileMatching.js';
+import { formatCount, joinDetails } from '../../domain/common/formatting.js';
+import { matchFileNames } from '../../domain/catalogue/imageFileMatching.js';
 import { useAddProductImageMutation } from '../../store/adminApi.js';
 import { PickedFileThumbnail } from '../attachments/PickedFileList.js';
 import {

@@ -1,4 +1,4 @@
-import { describePriceList } from '../../domain/priceLists.js';
+import { describePriceList } from '../../domain/catalogue/priceLists.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { useSession } from '../../hooks/useSession.js';
 import { Card, OptionSheet, PickerField, SegmentedControl, useOpenSheet } from '../ui/index.js';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { formatCount } from '../../domain/formatting.js';
+import { formatCount } from '../../domain/common/formatting.js';
 import {
   Card,
   ChipBar,

@@ -1,5 +1,5 @@
-import { MAX_PRODUCT_IMAGE_COUNT } from '../../domain/limits.js';
-import { UserError } from '../../domain/UserError.js';
+import { MAX_PRODUCT_IMAGE_COUNT } from '../../domain/common/limits.js';
+import { UserError } from '../../domain/common/UserError.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useAddProductImageMutation, useSetProductImagesMutation } from '../../store/adminApi.js';
 import { useGetProductQuery } from '../../store/catalogueApi.js';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { splitIntoChunks } from '../../domain/arrays.js';
-import { findSizeRefusal } from '../../domain/attachments.js';
-import { IMPORT_BATCH_SIZE, MAX_IMPORT_SIZE_BYTES } from '../../domain/limits.js';
-import { UserError } from '../../domain/UserError.js';
+import { splitIntoChunks } from '../../domain/common/arrays.js';
+import { findSizeRefusal } from '../../domain/media/attachments.js';
+import { IMPORT_BATCH_SIZE, MAX_IMPORT_SIZE_BYTES } from '../../domain/common/limits.js';
+import { UserError } from '../../domain/common/UserError.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useApplyImportMutation, usePreviewImportQuery } from '../../store/adminApi.js';

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { formatFileSize, formatRelativeDay, joinDetails } from '../../domain/formatting.js';
+import { formatFileSize, formatRelativeDay, joinDetails } from '../../domain/common/formatting.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
-import { useFileActions } from '../../hooks/useFileActions.js';
+import { useFileActions } from '../media/useFileActions.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useRemoveAttachmentMutation } from '../../store/attachmentApi.js';
 import { spacing } from '../../theme/index.js';

@@ -1,4 +1,4 @@
-import { buildAttachmentThumbnailPath } from '../../domain/mediaPaths.js';
+import { buildAttachmentThumbnailPath } from '../../domain/media/mediaPaths.js';
 import { Thumbnail } from '../media/MediaImage.js';
 import { IconTile, Row, Touchable, useToastAction } from '../ui/index.js';
 import { useOpenAttachment } from './useOpenAttachment.js';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useFileActions } from '../../hooks/useFileActions.js';
+import { useFileActions } from '../media/useFileActions.js';
 
 /** Returns openAttachment(attachment, siblings). An image opens in the viewer, a document in another app. */
 export function useOpenAttachment() {

@@ -1,4 +1,4 @@
-import { ATTACHMENT_MIME_TYPES, findAttachmentRefusal } from '../../domain/attachments.js';
+import { ATTACHMENT_MIME_TYPES, findAttachmentRefusal } from '../../domain/media/attachments.js';
 import { useServices } from '../../hooks/useServices.js';
 import { ConfirmSheet, MenuSheet, useOpenSheet, useShowToast } from '../ui/index.js';
 

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { generateId } from '../../domain/ids.js';
+import { generateId } from '../../domain/common/ids.js';
 import { useRemoveAttachmentMutation, useUploadAttachmentMutation } from '../../store/attachmentApi.js';
 import { useDiscardGuard } from '../ui/index.js';
 

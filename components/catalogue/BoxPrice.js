@@ -1,5 +1,5 @@
-import { formatPrice } from '../../domain/formatting.js';
-import { getUnitPrice } from '../../domain/priceLists.js';
+import { formatPrice } from '../../domain/common/formatting.js';
+import { getUnitPrice } from '../../domain/catalogue/priceLists.js';
 import { useSession } from '../../hooks/useSession.js';
 import { Row, SecondaryText, Text } from '../ui/index.js';
 

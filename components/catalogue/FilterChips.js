@@ -1,5 +1,5 @@
-import { FACET_NAMES } from '../../domain/catalogueSearch.js';
-import { joinDetails } from '../../domain/formatting.js';
+import { FACET_NAMES } from '../../domain/catalogue/catalogueSearch.js';
+import { joinDetails } from '../../domain/common/formatting.js';
 import { Chip, ChipBar, useOpenSheet } from '../ui/index.js';
 import { FilterSheet } from './FilterSheet.js';
 

@@ -1,8 +1,8 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
-import { toggleValue } from '../../domain/arrays.js';
-import { searchCatalogue } from '../../domain/catalogueSearch.js';
-import { formatCount } from '../../domain/formatting.js';
+import { toggleValue } from '../../domain/common/arrays.js';
+import { searchCatalogue } from '../../domain/catalogue/catalogueSearch.js';
+import { formatCount } from '../../domain/common/formatting.js';
 import { createThemedStyles, getSwatchGradient, radii, spacing } from '../../theme/index.js';
 import { Button, CheckMark, List, ListRow, Row, SecondaryText, Sheet } from '../ui/index.js';
 

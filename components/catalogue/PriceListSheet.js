@@ -1,4 +1,4 @@
-import { describePriceList, isPriceListValid } from '../../domain/priceLists.js';
+import { describePriceList, isPriceListValid } from '../../domain/catalogue/priceLists.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { useSession } from '../../hooks/useSession.js';
 import { Notice, OptionSheet, QueryBoundary, Sheet } from '../ui/index.js';

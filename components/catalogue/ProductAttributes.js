@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { formatNumber, formatTileSize } from '../../domain/formatting.js';
+import { formatNumber, formatTileSize } from '../../domain/common/formatting.js';
 import { useSession } from '../../hooks/useSession.js';
 import { Card, Column, IconTile, Row, SecondaryText, Text } from '../ui/index.js';
 

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatTileSize } from '../../domain/formatting.js';
+import { formatTileSize } from '../../domain/common/formatting.js';
 import { createThemedStyles, radii, spacing } from '../../theme/index.js';
 import { MediaImage } from '../media/MediaImage.js';
 import { Card, Column, IconButton, SecondaryText, Text } from '../ui/index.js';

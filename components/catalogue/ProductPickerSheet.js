@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { toggleValue } from '../../domain/arrays.js';
-import { formatCount } from '../../domain/formatting.js';
+import { toggleValue } from '../../domain/common/arrays.js';
+import { formatCount } from '../../domain/common/formatting.js';
 import { useCatalogueSearch, useProductsById } from '../../hooks/useCatalogue.js';
 import { useSearchText } from '../../hooks/useSearchText.js';
 import {

@@ -1,8 +1,8 @@
 import { useDispatch } from 'react-redux';
-import { AREA_UNIT_LABELS } from '../../domain/area.js';
-import { formatCurrency, joinDetails } from '../../domain/formatting.js';
-import { getUnitPrice } from '../../domain/priceLists.js';
-import { calculateAreaRate } from '../../domain/pricing.js';
+import { AREA_UNIT_LABELS } from '../../domain/quotes/area.js';
+import { formatCurrency, joinDetails } from '../../domain/common/formatting.js';
+import { getUnitPrice } from '../../domain/catalogue/priceLists.js';
+import { calculateAreaRate } from '../../domain/quotes/pricing.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { useSession } from '../../hooks/useSession.js';
 import { priceListSelected } from '../../store/preferencesSlice.js';

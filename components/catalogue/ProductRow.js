@@ -1,4 +1,4 @@
-import { formatTileSize, joinDetails } from '../../domain/formatting.js';
+import { formatTileSize, joinDetails } from '../../domain/common/formatting.js';
 import { Thumbnail } from '../media/MediaImage.js';
 import { ListRow } from '../ui/index.js';
 

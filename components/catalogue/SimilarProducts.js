@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet } from 'react-native';
-import { formatTileSize } from '../../domain/formatting.js';
+import { formatTileSize } from '../../domain/common/formatting.js';
 import { useProductsById } from '../../hooks/useCatalogue.js';
 import { useFindSimilarProductsQuery } from '../../store/catalogueApi.js';
 import { spacing } from '../../theme/index.js';

@@ -1,5 +1,5 @@
-import { formatRelativeDay, formatTime } from '../../domain/formatting.js';
-import { ACTIVITY_TYPE_LABELS } from '../../domain/leads.js';
+import { formatRelativeDay, formatTime } from '../../domain/common/formatting.js';
+import { ACTIVITY_TYPE_LABELS } from '../../domain/crm/leads.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
 import { AttachmentStrip } from '../attachments/AttachmentStrip.js';
 import { Card, Icon, IconButton, IconTile, ListRow, Row, Text } from '../ui/index.js';

@@ -1,9 +1,9 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { ACTIVITY_TYPE_LABELS } from '../../domain/leads.js';
-import { activitySchema } from '../../domain/schemas/leadSchemas.js';
-import { buildTask } from '../../domain/tasks.js';
+import { ACTIVITY_TYPE_LABELS } from '../../domain/crm/leads.js';
+import { activitySchema } from '../../domain/crm/leadSchemas.js';
+import { buildTask } from '../../domain/crm/tasks.js';
 import { useSaveTask } from '../../hooks/useSaveTask.js';
 import { useDeleteActivityMutation, useSaveActivityMutation } from '../../store/activityApi.js';
 import { PickedFileList } from '../attachments/PickedFileList.js';

@@ -1,5 +1,5 @@
-import { joinDetails } from '../../domain/formatting.js';
-import { formatPhoneNumber } from '../../domain/phoneNumbers.js';
+import { joinDetails } from '../../domain/common/formatting.js';
+import { formatPhoneNumber } from '../../domain/common/phoneNumbers.js';
 import { useSearchText } from '../../hooks/useSearchText.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useListLeadsInfiniteQuery } from '../../store/leadApi.js';

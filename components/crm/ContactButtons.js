@@ -1,5 +1,5 @@
 import { Linking, Platform } from 'react-native';
-import { buildContactUrls } from '../../domain/leads.js';
+import { buildContactUrls } from '../../domain/crm/leads.js';
 import { createThemedStyles, radii, spacing } from '../../theme/index.js';
 import { Icon, Row, Text, Touchable, useShowToast } from '../ui/index.js';
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { joinDetails } from '../../domain/formatting.js';
-import { LEAD_STATUS_LABELS } from '../../domain/leads.js';
+import { joinDetails } from '../../domain/common/formatting.js';
+import { LEAD_STATUS_LABELS } from '../../domain/crm/leads.js';
 import { OwnerName } from '../account/OwnerName.js';
 import { DueBadge } from '../tasks/DueBadge.js';
 import { Avatar, Badge, Card, Divider, Icon, ListRow, Row, Text } from '../ui/index.js';

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { joinDetails } from '../../domain/formatting.js';
-import { LEAD_STATUS_LABELS } from '../../domain/leads.js';
-import { formatPhoneNumber } from '../../domain/phoneNumbers.js';
+import { joinDetails } from '../../domain/common/formatting.js';
+import { LEAD_STATUS_LABELS } from '../../domain/crm/leads.js';
+import { formatPhoneNumber } from '../../domain/common/phoneNumbers.js';
 import { useChangeLeadStatusMutation } from '../../store/leadApi.js';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/index.js';
 import { OwnerName } from '../account/OwnerName.js';

@@ -1,5 +1,5 @@
 import { useWatch } from 'react-hook-form';
-import { normalizePhoneNumber } from '../../domain/phoneNumbers.js';
+import { normalizePhoneNumber } from '../../domain/common/phoneNumbers.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useListLeadsWithPhoneQuery } from '../../store/leadApi.js';
 import { Notice, TextField } from '../ui/index.js';

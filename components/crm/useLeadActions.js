@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { generateId } from '../../domain/ids.js';
-import { buildTask } from '../../domain/tasks.js';
+import { generateId } from '../../domain/common/ids.js';
+import { buildTask } from '../../domain/crm/tasks.js';
 import { usePickAttachments } from '../attachments/usePickAttachments.js';
 import { TaskSheet } from '../tasks/TaskSheet.js';
 import { useOpenSheet, useShowToast } from '../ui/index.js';

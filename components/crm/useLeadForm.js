@@ -1,9 +1,9 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { generateId } from '../../domain/ids.js';
-import { formatPhoneNumber } from '../../domain/phoneNumbers.js';
-import { buildLeadSchema } from '../../domain/schemas/leadSchemas.js';
+import { generateId } from '../../domain/common/ids.js';
+import { formatPhoneNumber } from '../../domain/common/phoneNumbers.js';
+import { buildLeadSchema } from '../../domain/crm/leadSchemas.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useSaveLeadMutation } from '../../store/leadApi.js';
 

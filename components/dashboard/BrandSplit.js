@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { mergeSmallestShares, rankRows } from '../../domain/dashboard.js';
+import { mergeSmallestShares, rankRows } from '../../domain/orders/dashboard.js';
 import { useTheme } from '../../theme/index.js';
 import { Column, Row, Text } from '../ui/index.js';
 import { formatWholePercent } from './kpiFormats.js';

@@ -1,4 +1,4 @@
-import { rankRows } from '../../domain/dashboard.js';
+import { rankRows } from '../../domain/orders/dashboard.js';
 import { Card, Chevron, EmptyState, Row, SecondaryText, Text, useOpenSheet } from '../ui/index.js';
 import { RosterRow, ShareRow } from './breakdownRows.js';
 import { BreakdownSheet } from './BreakdownSheet.js';

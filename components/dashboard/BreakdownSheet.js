@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { sumDecimals } from '../../domain/decimal.js';
-import { joinDetails } from '../../domain/formatting.js';
+import { sumDecimals } from '../../domain/common/decimal.js';
+import { joinDetails } from '../../domain/common/formatting.js';
 import { spacing } from '../../theme/index.js';
 import { List, ListItem, Sheet, Touchable } from '../ui/index.js';
 import { QuarterlyRevenueChart } from './QuarterlyRevenueChart.js';

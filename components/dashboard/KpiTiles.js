@@ -1,4 +1,4 @@
-import { calculateKpiChanges, calculateKpis, sumPeriod } from '../../domain/dashboard.js';
+import { calculateKpiChanges, calculateKpis, sumPeriod } from '../../domain/orders/dashboard.js';
 import { createThemedStyles, radii, spacing } from '../../theme/index.js';
 import { Column, Icon, Row, Text } from '../ui/index.js';
 import { describeKpis } from './kpiFormats.js';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
-import { formatCompactAmount } from '../../domain/compactAmounts.js';
+import { formatCompactAmount } from '../../domain/common/compactAmounts.js';
 import { useSession } from '../../hooks/useSession.js';
 import { radii, spacing, useTheme } from '../../theme/index.js';
 import { Row, Text, Touchable } from '../ui/index.js';

@@ -1,4 +1,4 @@
-import { formatCount, joinDetails } from '../../domain/formatting.js';
+import { formatCount, joinDetails } from '../../domain/common/formatting.js';
 import { Column, ProgressBar, Row, SecondaryText, Text } from '../ui/index.js';
 import { formatWholePercent } from './kpiFormats.js';
 

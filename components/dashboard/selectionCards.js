@@ -1,6 +1,6 @@
 // The detail of the selected row of a panel.
-import { calculateKpis } from '../../domain/dashboard.js';
-import { joinDetails } from '../../domain/formatting.js';
+import { calculateKpis } from '../../domain/orders/dashboard.js';
+import { joinDetails } from '../../domain/common/formatting.js';
 import { Avatar, Column, InsetCard, ListRow, Row, Text } from '../ui/index.js';
 import { BrandSplit } from './BrandSplit.js';
 import { describeKpis, formatWholePercent } from './kpiFormats.js';

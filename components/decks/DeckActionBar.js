@@ -1,4 +1,4 @@
-import { useFileActions } from '../../hooks/useFileActions.js';
+import { useFileActions } from '../media/useFileActions.js';
 import { useExportDeckMutation } from '../../store/deckApi.js';
 import {
   ActionBar,

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { formatCount, joinDetails } from '../../domain/formatting.js';
+import { formatCount, joinDetails } from '../../domain/common/formatting.js';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme/index.js';
 import { OwnerName } from '../account/OwnerName.js';
 import { Card, Column, IconButton, SecondaryText, Text } from '../ui/index.js';

@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm, useWatch } from 'react-hook-form';
-import { deckDetailsSchema } from '../../domain/schemas/deckSchemas.js';
+import { deckDetailsSchema } from '../../domain/decks/deckSchemas.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { PriceListSheet } from '../catalogue/PriceListSheet.js';
 import { ClientPickerSheet } from '../crm/ClientPickerSheet.js';

@@ -1,4 +1,4 @@
-import { formatProductName } from '../../domain/formatting.js';
+import { formatProductName } from '../../domain/common/formatting.js';
 import { useProductsById } from '../../hooks/useCatalogue.js';
 import { createThemedStyles, shadows, spacing } from '../../theme/index.js';
 import { Thumbnail } from '../media/MediaImage.js';

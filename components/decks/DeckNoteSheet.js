@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
-import { deckNoteSchema } from '../../domain/schemas/deckSchemas.js';
+import { deckNoteSchema } from '../../domain/decks/deckSchemas.js';
 import { FormSheet, TextField } from '../ui/index.js';
 
 /** Closes with { note }. */

@@ -1,5 +1,5 @@
-import { findAddItemRefusal } from '../../domain/decks.js';
-import { formatCount, joinDetails } from '../../domain/formatting.js';
+import { findAddItemRefusal } from '../../domain/decks/decks.js';
+import { formatCount, joinDetails } from '../../domain/common/formatting.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useAddToDeckMutation, useListDecksInfiniteQuery } from '../../store/deckApi.js';
 import {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { buildDeck } from '../../domain/decks.js';
+import { buildDeck } from '../../domain/decks/decks.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useOpenSheet, useShowToast } from '../ui/index.js';
 import { DeckPickerSheet } from './DeckPickerSheet.js';

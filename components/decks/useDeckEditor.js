@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import { useState } from 'react';
-import { buildDeckItem, findAddItemRefusal } from '../../domain/decks.js';
-import { MAX_DECK_ITEM_COUNT } from '../../domain/limits.js';
+import { buildDeckItem, findAddItemRefusal } from '../../domain/decks/decks.js';
+import { MAX_DECK_ITEM_COUNT } from '../../domain/common/limits.js';
 import { useSaveDeckMutation } from '../../store/deckApi.js';
 import { ProductPickerSheet } from '../catalogue/ProductPickerSheet.js';
 import { useOpenSheet, useShowToast } from '../ui/index.js';

@@ -1,4 +1,4 @@
-import { buildDeckCopy } from '../../domain/decks.js';
+import { buildDeckCopy } from '../../domain/decks/decks.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useDeleteDeckMutation } from '../../store/deckApi.js';
 import { MenuSheet, useConfirmDeletion, useOpenSheet, useToastAction } from '../ui/index.js';

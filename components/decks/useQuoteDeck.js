@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { isQuotable } from '../../domain/priceLists.js';
-import { UserError } from '../../domain/UserError.js';
+import { isQuotable } from '../../domain/catalogue/priceLists.js';
+import { UserError } from '../../domain/common/UserError.js';
 import { useProductsById } from '../../hooks/useCatalogue.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { NO_PRICE_LIST_MESSAGE } from '../catalogue/PriceListSheet.js';

@@ -1,9 +1,9 @@
 import { max } from 'date-fns/max';
 import { parseISO } from 'date-fns/parseISO';
 import { useController } from 'react-hook-form';
-import { getLocalCalendarDate } from '../../domain/calendarDates.js';
-import { formatCalendarDate } from '../../domain/formatting.js';
-import { usePickDate } from '../../hooks/usePickDate.js';
+import { getLocalCalendarDate } from '../../domain/common/calendarDates.js';
+import { formatCalendarDate } from '../../domain/common/formatting.js';
+import { usePickDate } from './usePickDate.js';
 import { PickerField } from '../ui/index.js';
 
 /** Edits the calendar date in the form field `name`. minimumDate is an optional calendar date. */

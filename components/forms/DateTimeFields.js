@@ -1,8 +1,8 @@
 import { set } from 'date-fns/set';
 import { useController } from 'react-hook-form';
-import { formatRelativeDay, formatTime } from '../../domain/formatting.js';
+import { formatRelativeDay, formatTime } from '../../domain/common/formatting.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
-import { usePickDate } from '../../hooks/usePickDate.js';
+import { usePickDate } from './usePickDate.js';
 import { PickerField, Row } from '../ui/index.js';
 
 /** Edits the form field `name`, an instant in epoch milliseconds, with the phone's date and time pickers. */

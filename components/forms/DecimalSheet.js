@@ -1,7 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { object } from 'yup';
-import { formatDecimalInput } from '../../domain/decimalInput.js';
+import { formatDecimalInput } from '../../domain/common/decimalInput.js';
 import { useSession } from '../../hooks/useSession.js';
 import { FormSheet, TextField } from '../ui/index.js';
 

@@ -1,4 +1,4 @@
-import { matchesSearchText } from '../../domain/searchTokens.js';
+import { matchesSearchText } from '../../domain/common/searchTokens.js';
 import { useSearchText } from '../../hooks/useSearchText.js';
 import { EmptyState, FULL_LIST_HEIGHT, List, ListRow, SearchField, Sheet } from '../ui/index.js';
 

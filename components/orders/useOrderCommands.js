@@ -1,5 +1,5 @@
-import { cancellationSchema } from '../../domain/schemas/quoteSchemas.js';
-import { useFileActions } from '../../hooks/useFileActions.js';
+import { cancellationSchema } from '../../domain/quotes/quoteSchemas.js';
+import { useFileActions } from '../media/useFileActions.js';
 import { useCancelOrderMutation, useExportOrderPdfMutation } from '../../store/orderApi.js';
 import { ReasonSheet } from '../quotes/ReasonSheet.js';
 import { useCommands, useOpenSheet } from '../ui/index.js';

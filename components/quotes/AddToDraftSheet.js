@@ -1,6 +1,6 @@
-import { getUnitPrice } from '../../domain/priceLists.js';
-import { findAddLineRefusal, upsertLine } from '../../domain/quoteDrafts.js';
-import { UserError } from '../../domain/UserError.js';
+import { getUnitPrice } from '../../domain/catalogue/priceLists.js';
+import { findAddLineRefusal, upsertLine } from '../../domain/quotes/quoteDrafts.js';
+import { UserError } from '../../domain/common/UserError.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { useLazyGetQuoteQuery, useSaveDraftMutation } from '../../store/quoteApi.js';
 import { QuoteLineSheet } from './QuoteLineSheet.js';

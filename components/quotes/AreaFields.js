@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { AREA_UNIT_LABELS, convertAreaFromM2 } from '../../domain/area.js';
-import { formatDecimalInput } from '../../domain/decimalInput.js';
-import { formatArea } from '../../domain/formatting.js';
+import { AREA_UNIT_LABELS, convertAreaFromM2 } from '../../domain/quotes/area.js';
+import { formatDecimalInput } from '../../domain/common/decimalInput.js';
+import { formatArea } from '../../domain/common/formatting.js';
 import { useSession } from '../../hooks/useSession.js';
 import { Chip, Row, SegmentedControl, Text, TextField } from '../ui/index.js';
 import { RoomMeasurementFields } from './RoomMeasurementFields.js';

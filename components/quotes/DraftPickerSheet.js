@@ -1,5 +1,5 @@
-import { formatCount, joinDetails } from '../../domain/formatting.js';
-import { findAddLineRefusal } from '../../domain/quoteDrafts.js';
+import { formatCount, joinDetails } from '../../domain/common/formatting.js';
+import { findAddLineRefusal } from '../../domain/quotes/quoteDrafts.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useListQuotesInfiniteQuery } from '../../store/quoteApi.js';

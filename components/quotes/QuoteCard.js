@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { countDaysBetween } from '../../domain/calendarDates.js';
-import { formatCalendarDate, formatCount, formatRelativeDay } from '../../domain/formatting.js';
-import { EXPIRABLE_STATUSES } from '../../domain/quoteStatus.js';
+import { countDaysBetween } from '../../domain/common/calendarDates.js';
+import { formatCalendarDate, formatCount, formatRelativeDay } from '../../domain/common/formatting.js';
+import { EXPIRABLE_STATUSES } from '../../domain/quotes/quoteStatus.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
 import { useSession } from '../../hooks/useSession.js';
 import { Badge } from '../ui/index.js';

@@ -8,8 +8,8 @@ import {
   formatPrice,
   formatProductName,
   joinDetails,
-} from '../../domain/formatting.js';
-import { calculateLineTotals, calculateSuppliedQuantity } from '../../domain/pricing.js';
+} from '../../domain/common/formatting.js';
+import { calculateLineTotals, calculateSuppliedQuantity } from '../../domain/quotes/pricing.js';
 import { useSession } from '../../hooks/useSession.js';
 import { spacing } from '../../theme/index.js';
 import { Thumbnail } from '../media/MediaImage.js';

@@ -4,8 +4,8 @@ import {
   formatPrice,
   formatProductName,
   joinDetails,
-} from '../../domain/formatting.js';
-import { calculateLineTotals } from '../../domain/pricing.js';
+} from '../../domain/common/formatting.js';
+import { calculateLineTotals } from '../../domain/quotes/pricing.js';
 import { useProductsById } from '../../hooks/useCatalogue.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useSession } from '../../hooks/useSession.js';

@@ -1,4 +1,4 @@
-import { getQuoteStatus, QUOTE_STATUS_LABELS } from '../../domain/quoteStatus.js';
+import { getQuoteStatus, QUOTE_STATUS_LABELS } from '../../domain/quotes/quoteStatus.js';
 import { useSession } from '../../hooks/useSession.js';
 import { Badge } from '../ui/index.js';
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatCount } from '../../domain/formatting.js';
+import { formatCount } from '../../domain/common/formatting.js';
 import { useGetQuoteSummaryQuery } from '../../store/quoteApi.js';
 import { Notice } from '../ui/index.js';
 

@@ -1,5 +1,5 @@
 import { useFieldArray, useFormState } from 'react-hook-form';
-import { MAX_SURFACE_COUNT } from '../../domain/limits.js';
+import { MAX_SURFACE_COUNT } from '../../domain/common/limits.js';
 import {
   Button,
   Column,

@@ -1,4 +1,4 @@
-import { formatCurrency } from '../../domain/formatting.js';
+import { formatCurrency } from '../../domain/common/formatting.js';
 import { useProductsById } from '../../hooks/useCatalogue.js';
 import { useSession } from '../../hooks/useSession.js';
 import { OwnerName } from '../account/OwnerName.js';

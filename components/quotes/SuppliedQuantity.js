@@ -1,6 +1,6 @@
-import { AREA_UNIT_LABELS, convertAreaFromM2 } from '../../domain/area.js';
-import { formatNumber } from '../../domain/formatting.js';
-import { calculateBoxCount, calculateSuppliedQuantity } from '../../domain/pricing.js';
+import { AREA_UNIT_LABELS, convertAreaFromM2 } from '../../domain/quotes/area.js';
+import { formatNumber } from '../../domain/common/formatting.js';
+import { calculateBoxCount, calculateSuppliedQuantity } from '../../domain/quotes/pricing.js';
 import { useSession } from '../../hooks/useSession.js';
 import { Column, InsetCard, Row, SecondaryText, Text } from '../ui/index.js';
 

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { formatCount, formatCurrency, joinDetails } from '../../domain/formatting.js';
+import { formatCount, formatCurrency, joinDetails } from '../../domain/common/formatting.js';
 import { useSession } from '../../hooks/useSession.js';
 import { Column, Row, SecondaryText, Text } from '../ui/index.js';
 

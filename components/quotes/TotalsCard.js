@@ -1,5 +1,5 @@
-import { formatCurrency, formatPercent } from '../../domain/formatting.js';
-import { calculateEffectiveDiscountPct } from '../../domain/pricing.js';
+import { formatCurrency, formatPercent } from '../../domain/common/formatting.js';
+import { calculateEffectiveDiscountPct } from '../../domain/quotes/pricing.js';
 import { useSession } from '../../hooks/useSession.js';
 import { Card, Column, Divider, Row, SecondaryText, Text } from '../ui/index.js';
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { buildLine } from '../../domain/quoteDrafts.js';
+import { buildLine } from '../../domain/quotes/quoteDrafts.js';
 import { useOpenSheet, useShowToast } from '../ui/index.js';
 import { AddToDraftSheet } from './AddToDraftSheet.js';
 import { DraftPickerSheet } from './DraftPickerSheet.js';

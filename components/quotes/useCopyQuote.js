@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { buildDuplicateFields, buildRevisionFields, copyLines } from '../../domain/quoteCopies.js';
-import { UserError } from '../../domain/UserError.js';
+import { buildDuplicateFields, buildRevisionFields, copyLines } from '../../domain/quotes/quoteCopies.js';
+import { UserError } from '../../domain/common/UserError.js';
 import { useProductsById } from '../../hooks/useCatalogue.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { PriceListSheet } from '../catalogue/PriceListSheet.js';

@@ -1,4 +1,4 @@
-import { buildLine } from '../../domain/quoteDrafts.js';
+import { buildLine } from '../../domain/quotes/quoteDrafts.js';
 import { useOpenSheet } from '../ui/index.js';
 import { QuoteLineSheet } from './QuoteLineSheet.js';
 

@@ -1,11 +1,11 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useMemo } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { convertAreaToM2 } from '../../domain/area.js';
-import { formatDecimalInput } from '../../domain/decimalInput.js';
-import { calculateRoomArea } from '../../domain/roomMeasurement.js';
-import { castIfValid } from '../../domain/schemas/fields.js';
-import { buildQuoteLineSchema } from '../../domain/schemas/quoteSchemas.js';
+import { convertAreaToM2 } from '../../domain/quotes/area.js';
+import { formatDecimalInput } from '../../domain/common/decimalInput.js';
+import { calculateRoomArea } from '../../domain/quotes/roomMeasurement.js';
+import { castIfValid } from '../../domain/common/fields.js';
+import { buildQuoteLineSchema } from '../../domain/quotes/quoteSchemas.js';
 import { useSession } from '../../hooks/useSession.js';
 
 const SIDE_FIELD_NAMES = ['length', 'lengthInches', 'width', 'widthInches'];

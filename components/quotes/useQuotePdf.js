@@ -1,4 +1,4 @@
-import { useFileActions } from '../../hooks/useFileActions.js';
+import { useFileActions } from '../media/useFileActions.js';
 import { useExportQuotePdfMutation } from '../../store/quoteApi.js';
 
 export function useQuotePdf() {

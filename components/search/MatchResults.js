@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatTileSize } from '../../domain/formatting.js';
-import { MIN_CONFIDENT_SCORE } from '../../domain/visualSearch.js';
+import { formatTileSize } from '../../domain/common/formatting.js';
+import { MIN_CONFIDENT_SCORE } from '../../domain/catalogue/visualSearch.js';
 import { useProductsById } from '../../hooks/useCatalogue.js';
 import { ProductRow } from '../catalogue/ProductRow.js';
 import { Badge, Button, Column, EmptyState, LoadingState, Row, ScrollContent, Text } from '../ui/index.js';

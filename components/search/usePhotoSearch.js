@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { calculateGuideCrop, SEARCH_PHOTO_EDGE_PX } from '../../domain/visualSearch.js';
+import { calculateGuideCrop, SEARCH_PHOTO_EDGE_PX } from '../../domain/catalogue/visualSearch.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useMatchTileMutation } from '../../store/catalogueApi.js';
 

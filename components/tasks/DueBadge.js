@@ -1,5 +1,5 @@
-import { formatRelativeDay, formatTime } from '../../domain/formatting.js';
-import { getTaskGroup } from '../../domain/tasks.js';
+import { formatRelativeDay, formatTime } from '../../domain/common/formatting.js';
+import { getTaskGroup } from '../../domain/crm/tasks.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
 import { Badge } from '../ui/index.js';
 

@@ -1,5 +1,5 @@
 import { useWatch } from 'react-hook-form';
-import { getDefaultDueTime } from '../../domain/tasks.js';
+import { getDefaultDueTime } from '../../domain/crm/tasks.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
 import { DateTimeFields } from '../forms/DateTimeFields.js';
 import { Chip, Row, TextField } from '../ui/index.js';

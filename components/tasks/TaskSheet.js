@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
-import { taskSchema } from '../../domain/schemas/leadSchemas.js';
+import { taskSchema } from '../../domain/crm/leadSchemas.js';
 import { useSaveTask } from '../../hooks/useSaveTask.js';
 import { useDeleteTaskMutation } from '../../store/taskApi.js';
 import { DeleteButton, FormSheet, useShowToast } from '../ui/index.js';

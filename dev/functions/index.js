@@ -2,7 +2,7 @@ import { subscribe } from 'node:diagnostics_channel';
 import { getFirestore } from 'firebase-admin/firestore';
 import { setGlobalOptions } from 'firebase-functions/options';
 import { region } from 'firebase-functions/v1';
-import { FUNCTIONS_REGION } from '../../domain/functionsRegion.js';
+import { FUNCTIONS_REGION } from '../../domain/common/functionsRegion.js';
 import { createFunctions } from '../../functions/createFunctions.js';
 import { DECK_PATH, QUOTE_PATH, REFIT_REQUEST_PATH } from '../../functions/createTriggers.js';
 import { FakeMediaStore } from '../FakeMediaStore.js';

@@ -1,4 +1,4 @@
-import { splitIntoChunks } from '../../domain/arrays.js';
+import { splitIntoChunks } from '../../domain/common/arrays.js';
 import { saveDescriptions } from '../../functions/search/indexing/descriptions.js';
 import { runManifestTransaction, updateManifest } from '../../functions/search/indexing/manifest.js';
 import { publishGeneration } from '../../functions/search/indexing/publishGeneration.js';

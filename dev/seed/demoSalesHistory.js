@@ -1,6 +1,6 @@
 import createRandomGenerator from 'alea';
-import { countDaysBetween } from '../../domain/calendarDates.js';
-import { getFinancialPeriod } from '../../domain/financialYear.js';
+import { countDaysBetween } from '../../domain/common/calendarDates.js';
+import { getFinancialPeriod } from '../../domain/orders/financialYear.js';
 import { buildLine } from './demoQuotes.js';
 import { DEMO_SALESPEOPLE } from './demoSalespeople.js';
 import { getRelativeDate } from './relativeDates.js';

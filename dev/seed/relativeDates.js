@@ -1,7 +1,7 @@
 import { tz } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 import { parseISO } from 'date-fns/parseISO';
-import { addCalendarDays, getCalendarDate } from '../../domain/calendarDates.js';
+import { addCalendarDays, getCalendarDate } from '../../domain/common/calendarDates.js';
 
 export const DEMO_TIME_ZONE = 'Asia/Kolkata';
 

@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { buildAttachmentPath } from '../../domain/mediaPaths.js';
+import { buildAttachmentPath } from '../../domain/media/mediaPaths.js';
 import { storeAttachmentFile } from '../../functions/attachments/attachmentFiles.js';
 import { loadTileImages } from '../tiles/tileImageCache.js';
 import { DEMO_PRODUCTS } from './demoProducts.js';

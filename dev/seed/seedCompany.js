@@ -1,4 +1,4 @@
-import { COMPANY_SETTINGS_PATH, DEFAULT_COMPANY_SETTINGS } from '../../domain/companySettings.js';
+import { COMPANY_SETTINGS_PATH, DEFAULT_COMPANY_SETTINGS } from '../../domain/company/companySettings.js';
 import { saveCompanyLogo } from '../../functions/company/saveCompanyLogo.js';
 import { renderDemoCompanyLogo } from '../branding/demoCompanyLogo.js';
 import { DEMO_TIME_ZONE } from './relativeDates.js';

@@ -1,4 +1,4 @@
-import { buildLeadSearchTokens } from '../../domain/searchTokens.js';
+import { buildLeadSearchTokens } from '../../domain/common/searchTokens.js';
 import { DEMO_LEADS_BY_LOGIN } from './demoLeads.js';
 import { getRelativeInstant } from './relativeDates.js';
 import { TEST_LOGINS } from './testLogins.js';

@@ -1,5 +1,5 @@
-import { Decimal } from '../../domain/decimal.js';
-import { getFinancialPeriod } from '../../domain/financialYear.js';
+import { Decimal } from '../../domain/common/decimal.js';
+import { getFinancialPeriod } from '../../domain/orders/financialYear.js';
 import { buildPriceListDocument } from '../../functions/priceLists/buildPriceListDocument.js';
 import { DEMO_PRODUCTS } from './demoProducts.js';
 import { DEMO_TIME_ZONE, getRelativeDate } from './relativeDates.js';

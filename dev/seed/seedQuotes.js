@@ -1,8 +1,8 @@
 import { addHours } from 'date-fns/addHours';
-import { PREVIEW_PRODUCT_COUNT } from '../../domain/limits.js';
-import { getUnitPrice } from '../../domain/priceLists.js';
-import { calculateLineTotals, calculateQuoteTotals, DEFAULT_WASTE_PCT } from '../../domain/pricing.js';
-import { buildQuoteSearchTokens } from '../../domain/searchTokens.js';
+import { PREVIEW_PRODUCT_COUNT } from '../../domain/common/limits.js';
+import { getUnitPrice } from '../../domain/catalogue/priceLists.js';
+import { calculateLineTotals, calculateQuoteTotals, DEFAULT_WASTE_PCT } from '../../domain/quotes/pricing.js';
+import { buildQuoteSearchTokens } from '../../domain/common/searchTokens.js';
 import { allocateDocumentNumber } from '../../functions/numbers/allocateDocumentNumber.js';
 import { DEMO_QUOTES } from './demoQuotes.js';
 import { DEMO_TIME_ZONE, getRelativeDate, getRelativeInstant } from './relativeDates.js';

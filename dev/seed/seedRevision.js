@@ -1,5 +1,5 @@
-import { Decimal } from '../../domain/decimal.js';
-import { getUnitPrice } from '../../domain/priceLists.js';
+import { Decimal } from '../../domain/common/decimal.js';
+import { getUnitPrice } from '../../domain/catalogue/priceLists.js';
 import { buildLine } from './demoQuotes.js';
 import { findRecord, seedQuote } from './seedQuotes.js';
 

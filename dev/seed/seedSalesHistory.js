@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns/addDays';
-import { getCalendarDate } from '../../domain/calendarDates.js';
-import { formatDocumentNumber, getFinancialPeriod } from '../../domain/financialYear.js';
+import { getCalendarDate } from '../../domain/common/calendarDates.js';
+import { formatDocumentNumber, getFinancialPeriod } from '../../domain/orders/financialYear.js';
 import { buildOrderDocument } from '../../functions/orders/buildOrderDocument.js';
 import { generateHistoryLeads, generateHistoryQuotes } from './demoSalesHistory.js';
 import { DEMO_SALESPEOPLE } from './demoSalespeople.js';

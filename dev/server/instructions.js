@@ -1,4 +1,4 @@
-import { ROLE_LABELS } from '../../domain/roles.js';
+import { ROLE_LABELS } from '../../domain/company/roles.js';
 import { EXPO_PORT, PREVIEW_URL } from './expoServer.js';
 
 export function formatInstructions({ host, isLanEnabled, logins }) {

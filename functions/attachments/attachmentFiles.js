@@ -1,4 +1,4 @@
-import { buildAttachmentThumbnailPath } from '../../domain/mediaPaths.js';
+import { buildAttachmentThumbnailPath } from '../../domain/media/mediaPaths.js';
 import { createThumbnail } from '../media/images.js';
 
 /** Stores file, and the thumbnail of an image. Returns { url }. */

@@ -1,6 +1,6 @@
 import { HttpsError } from 'firebase-functions/https';
-import { formatFileSize } from '../../domain/formatting.js';
-import { MAX_FILE_SIZE_BYTES } from '../../domain/limits.js';
+import { formatFileSize } from '../../domain/common/formatting.js';
+import { MAX_FILE_SIZE_BYTES } from '../../domain/common/limits.js';
 import { detectAttachmentType } from './detectAttachmentType.js';
 
 /** Returns { bytes, contentType } for a request body of an allowed size and type, and throws otherwise. */

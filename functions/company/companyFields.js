@@ -1,7 +1,7 @@
 import { isSupportedCountry } from 'libphonenumber-js/min';
 import { array, number, object, string } from 'yup';
-import { AREA_UNIT_LABELS } from '../../domain/area.js';
-import { MAX_LIST_ITEM_COUNT, MAX_NOTE_LENGTH, MAX_VALIDITY_DAY_COUNT } from '../../domain/limits.js';
+import { AREA_UNIT_LABELS } from '../../domain/quotes/area.js';
+import { MAX_LIST_ITEM_COUNT, MAX_NOTE_LENGTH, MAX_VALIDITY_DAY_COUNT } from '../../domain/common/limits.js';
 import { buildFieldTest, nameSchema, textSchema } from '../requests/schemas.js';
 
 // A quote copies taxRatePct, and firestore.rules requires this form there.

@@ -1,4 +1,4 @@
-import { COMPANY_SETTINGS_PATH, DEFAULT_COMPANY_SETTINGS } from '../../domain/companySettings.js';
+import { COMPANY_SETTINGS_PATH, DEFAULT_COMPANY_SETTINGS } from '../../domain/company/companySettings.js';
 
 /** Reads in context.transaction if set. */
 export async function loadCompanySettings({ firestore, transaction }) {

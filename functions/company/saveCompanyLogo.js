@@ -1,4 +1,4 @@
-import { buildLogoPath } from '../../domain/mediaPaths.js';
+import { buildLogoPath } from '../../domain/media/mediaPaths.js';
 import { calculateContentHash, convertImage, limitLongEdge } from '../media/images.js';
 
 const LONG_EDGE_PX = 480;

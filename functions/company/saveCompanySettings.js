@@ -1,5 +1,5 @@
 import { HttpsError } from 'firebase-functions/https';
-import { COMPANY_SETTINGS_PATH } from '../../domain/companySettings.js';
+import { COMPANY_SETTINGS_PATH } from '../../domain/company/companySettings.js';
 import { parsePhoto } from '../media/parsePhoto.js';
 import { removeObsoleteFile } from '../media/removeObsoleteFile.js';
 import { calculateValidityRange } from '../priceLists/buildPriceListDocument.js';

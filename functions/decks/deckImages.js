@@ -1,5 +1,5 @@
 // An image is { bytes, format, width, height }, or null when it is missing.
-import { buildSlideImagePath } from '../../domain/mediaPaths.js';
+import { buildSlideImagePath } from '../../domain/media/mediaPaths.js';
 import { loadImage } from '../documents/loadDocumentImages.js';
 import { readImageSize } from '../media/images.js';
 import { createSlideImage } from '../products/createSlideImage.js';

@@ -1,7 +1,7 @@
 import { HttpsError } from 'firebase-functions/https';
-import { buildFileName } from '../../domain/fileNames.js';
-import { MAX_FILE_SIZE_BYTES } from '../../domain/limits.js';
-import { buildDeckExportPath, parseMediaPath } from '../../domain/mediaPaths.js';
+import { buildFileName } from '../../domain/media/fileNames.js';
+import { MAX_FILE_SIZE_BYTES } from '../../domain/common/limits.js';
+import { buildDeckExportPath, parseMediaPath } from '../../domain/media/mediaPaths.js';
 import { readRecord } from '../readRecords.js';
 import { loadDeckContent } from './loadDeckContent.js';
 

@@ -1,9 +1,9 @@
 import { HttpsError } from 'firebase-functions/https';
 import { array, number, object, string } from 'yup';
-import { getCalendarDate } from '../../domain/calendarDates.js';
-import { MAX_NOTE_LENGTH } from '../../domain/limits.js';
-import { isPriceListValid } from '../../domain/priceLists.js';
-import { isSuperAdmin } from '../../domain/roles.js';
+import { getCalendarDate } from '../../domain/common/calendarDates.js';
+import { MAX_NOTE_LENGTH } from '../../domain/common/limits.js';
+import { isPriceListValid } from '../../domain/catalogue/priceLists.js';
+import { isSuperAdmin } from '../../domain/company/roles.js';
 import { loadCompanySettings } from '../company/loadCompanySettings.js';
 import { readRecord, readRecords, readRequiredRecord } from '../readRecords.js';
 import { requireOwnerOrSuperAdmin } from '../requests/requireOwner.js';

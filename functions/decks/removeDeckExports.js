@@ -1,5 +1,5 @@
-import { splitIntoChunks } from '../../domain/arrays.js';
-import { buildDeckExportPath } from '../../domain/mediaPaths.js';
+import { splitIntoChunks } from '../../domain/common/arrays.js';
+import { buildDeckExportPath } from '../../domain/media/mediaPaths.js';
 import { readRecord } from '../readRecords.js';
 
 const EXPORT_EXTENSIONS = ['pdf', 'pptx'];

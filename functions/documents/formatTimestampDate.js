@@ -1,5 +1,5 @@
-import { getCalendarDate } from '../../domain/calendarDates.js';
-import { formatCalendarDate } from '../../domain/formatting.js';
+import { getCalendarDate } from '../../domain/common/calendarDates.js';
+import { formatCalendarDate } from '../../domain/common/formatting.js';
 
 export function formatTimestampDate(timestamp, timeZone) {
   return formatCalendarDate(getCalendarDate(timestamp.toDate(), timeZone));

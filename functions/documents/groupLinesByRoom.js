@@ -1,4 +1,4 @@
-import { groupItems } from '../../domain/arrays.js';
+import { groupItems } from '../../domain/common/arrays.js';
 
 function getRoomName(line) {
   return line.roomName.trim().replace(/\s+/g, ' ');

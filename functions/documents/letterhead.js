@@ -1,5 +1,5 @@
-import { joinDetails } from '../../domain/formatting.js';
-import { formatPhoneNumber } from '../../domain/phoneNumbers.js';
+import { joinDetails } from '../../domain/common/formatting.js';
+import { formatPhoneNumber } from '../../domain/common/phoneNumbers.js';
 import { addBackground, arrangeColumns, padBlock, stackBlocks } from './blocks.js';
 import { appendBlock, appendGap, CONTENT_WIDTH } from './page.js';
 import { COLORS, GAP, TEXT_STYLES } from './styles.js';

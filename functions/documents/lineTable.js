@@ -1,5 +1,5 @@
-import { AREA_UNIT_LABELS } from '../../domain/area.js';
-import { sumDecimals } from '../../domain/decimal.js';
+import { AREA_UNIT_LABELS } from '../../domain/quotes/area.js';
+import { sumDecimals } from '../../domain/common/decimal.js';
 import {
   formatArea,
   formatCount,
@@ -8,8 +8,8 @@ import {
   formatPercent,
   formatTileSize,
   joinDetails,
-} from '../../domain/formatting.js';
-import { calculateAreaRate, calculateSuppliedQuantity } from '../../domain/pricing.js';
+} from '../../domain/common/formatting.js';
+import { calculateAreaRate, calculateSuppliedQuantity } from '../../domain/quotes/pricing.js';
 import { arrangeColumns, createSpacer, stackBlocks } from './blocks.js';
 import { groupLinesByRoom } from './groupLinesByRoom.js';
 import { CONTENT_WIDTH } from './page.js';

@@ -1,4 +1,4 @@
-import { buildPrintThumbnailPath } from '../../domain/mediaPaths.js';
+import { buildPrintThumbnailPath } from '../../domain/media/mediaPaths.js';
 
 export async function loadImage(mediaStore, url) {
   const file = url ? await mediaStore.get(url) : null;

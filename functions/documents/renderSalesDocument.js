@@ -1,5 +1,5 @@
-import { joinDetails } from '../../domain/formatting.js';
-import { formatPhoneNumber } from '../../domain/phoneNumbers.js';
+import { joinDetails } from '../../domain/common/formatting.js';
+import { formatPhoneNumber } from '../../domain/common/phoneNumbers.js';
 import { drawBanner, drawLetterhead } from './letterhead.js';
 import { drawLineTable } from './lineTable.js';
 import { drawNotes } from './notes.js';

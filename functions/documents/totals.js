@@ -1,4 +1,4 @@
-import { formatCount, formatCurrency, formatPercent, joinDetails } from '../../domain/formatting.js';
+import { formatCount, formatCurrency, formatPercent, joinDetails } from '../../domain/common/formatting.js';
 import { addBackground, arrangeColumns, createSpacer, padBlock, stackBlocks } from './blocks.js';
 import { CONTENT_WIDTH } from './page.js';
 import { COLORS, TEXT_STYLES } from './styles.js';

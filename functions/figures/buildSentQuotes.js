@@ -1,4 +1,4 @@
-import { getCalendarDate } from '../../domain/calendarDates.js';
+import { getCalendarDate } from '../../domain/common/calendarDates.js';
 import { loadCompanySettings } from '../company/loadCompanySettings.js';
 import { readRecords } from '../readRecords.js';
 import { isDocumentId } from '../requests/schemas.js';

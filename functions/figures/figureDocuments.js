@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
-import { getFinancialPeriod } from '../../domain/financialYear.js';
-import { groupItems } from '../../domain/arrays.js';
+import { getFinancialPeriod } from '../../domain/orders/financialYear.js';
+import { groupItems } from '../../domain/common/arrays.js';
 import { readRecord } from '../readRecords.js';
 import { addEntries } from './figureRows.js';
 

@@ -1,4 +1,4 @@
-import { Decimal } from '../../domain/decimal.js';
+import { Decimal } from '../../domain/common/decimal.js';
 import { unescapeBrandKey } from '../orders/brandKeys.js';
 
 /** The Order fields that buildOrderEntry reads. */

@@ -1,7 +1,7 @@
 // An entry is what one order or sent quote adds to the figures:
 // { date, currency, region, channel, executiveId, revenue, orders, quotes, brands: [{ brand, revenue }] }.
-import { sumDecimals } from '../../domain/decimal.js';
-import { groupItems } from '../../domain/arrays.js';
+import { sumDecimals } from '../../domain/common/decimal.js';
+import { groupItems } from '../../domain/common/arrays.js';
 
 /** Storing these groupings, and not every combination of dimensions, keeps a document to a few hundred rows. */
 const DIMENSIONS_BY_GROUPING = {

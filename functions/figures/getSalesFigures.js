@@ -1,11 +1,11 @@
 import { HttpsError } from 'firebase-functions/https';
-import { getCalendarDate } from '../../domain/calendarDates.js';
+import { getCalendarDate } from '../../domain/common/calendarDates.js';
 import {
   buildFinancialYear,
   getFinancialPeriod,
   getPreviousFinancialYear,
-} from '../../domain/financialYear.js';
-import { canViewDashboard } from '../../domain/roles.js';
+} from '../../domain/orders/financialYear.js';
+import { canViewDashboard } from '../../domain/company/roles.js';
 import { loadCompanySettings } from '../company/loadCompanySettings.js';
 import { readRecords } from '../readRecords.js';
 import { listRows, summariseFigures } from './summariseFigures.js';

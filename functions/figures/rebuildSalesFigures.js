@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { getCalendarDate } from '../../domain/calendarDates.js';
+import { getCalendarDate } from '../../domain/common/calendarDates.js';
 import { loadCompanySettings } from '../company/loadCompanySettings.js';
 import { readRecords } from '../readRecords.js';
 import { buildSentQuotes } from './buildSentQuotes.js';

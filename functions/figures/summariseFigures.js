@@ -1,5 +1,5 @@
-import { sumDecimals } from '../../domain/decimal.js';
-import { groupItems } from '../../domain/arrays.js';
+import { sumDecimals } from '../../domain/common/decimal.js';
+import { groupItems } from '../../domain/common/arrays.js';
 import { sumTotals } from './figureRows.js';
 
 const QUARTERS = [1, 2, 3, 4];

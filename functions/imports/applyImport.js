@@ -1,5 +1,5 @@
-import { generateId } from '../../domain/ids.js';
-import { BYTES_PER_MEGABYTE } from '../../domain/limits.js';
+import { generateId } from '../../domain/common/ids.js';
+import { BYTES_PER_MEGABYTE } from '../../domain/common/limits.js';
 import { mergePrices } from '../priceLists/savePriceList.js';
 import { calculateLargestShardSize, groupProductsByShard } from '../products/catalogueShards.js';
 import { getCodeKey } from '../products/getCodeKey.js';

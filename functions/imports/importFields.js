@@ -1,5 +1,5 @@
 import isEqual from 'fast-deep-equal';
-import { MAX_PRICE_DIGIT_COUNT } from '../../domain/limits.js';
+import { MAX_PRICE_DIGIT_COUNT } from '../../domain/common/limits.js';
 
 /** The keys are those of columnMapping. A new product needs every isRequired field. */
 export const IMPORT_FIELDS = {

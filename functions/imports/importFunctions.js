@@ -1,5 +1,5 @@
 import { array, number, object, string } from 'yup';
-import { IMPORT_BATCH_SIZE } from '../../domain/limits.js';
+import { IMPORT_BATCH_SIZE } from '../../domain/common/limits.js';
 import { UNIT_PRICE_PATTERN } from '../priceLists/priceListFields.js';
 import { PRODUCT_FIELDS } from '../products/productFields.js';
 import { idSchema } from '../requests/schemas.js';

@@ -1,5 +1,5 @@
-import { formatNumber } from '../../domain/formatting.js';
-import { MAX_PRODUCT_COUNT } from '../../domain/limits.js';
+import { formatNumber } from '../../domain/common/formatting.js';
+import { MAX_PRODUCT_COUNT } from '../../domain/common/limits.js';
 import { readCatalogueProducts } from '../products/catalogueShards.js';
 import { getCodeKey } from '../products/getCodeKey.js';
 import { readRequiredRecord } from '../readRecords.js';

@@ -1,7 +1,7 @@
-import { Decimal } from '../../domain/decimal.js';
-import { parseDecimalWithSeparator } from '../../domain/decimalInput.js';
-import { formatNumber } from '../../domain/formatting.js';
-import { MAX_NAME_LENGTH } from '../../domain/limits.js';
+import { Decimal } from '../../domain/common/decimal.js';
+import { parseDecimalWithSeparator } from '../../domain/common/decimalInput.js';
+import { formatNumber } from '../../domain/common/formatting.js';
+import { MAX_NAME_LENGTH } from '../../domain/common/limits.js';
 import { getCellText } from './cellText.js';
 import { removeCurrencySign } from './currencySigns.js';
 import { RowError } from './importErrors.js';

@@ -1,6 +1,6 @@
-import { convertAreaToM2 } from '../../domain/area.js';
-import { Decimal } from '../../domain/decimal.js';
-import { MAX_NAME_LENGTH } from '../../domain/limits.js';
+import { convertAreaToM2 } from '../../domain/quotes/area.js';
+import { Decimal } from '../../domain/common/decimal.js';
+import { MAX_NAME_LENGTH } from '../../domain/common/limits.js';
 import { getCellText, getNonEmptyTexts } from './cellText.js';
 import { RowError } from './importErrors.js';
 import { assertInRange, createCellError, parseNumberCell } from './numberCells.js';

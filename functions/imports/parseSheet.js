@@ -1,5 +1,5 @@
-import { convertAreaToM2 } from '../../domain/area.js';
-import { formatCount, formatTileSize } from '../../domain/formatting.js';
+import { convertAreaToM2 } from '../../domain/quotes/area.js';
+import { formatCount, formatTileSize } from '../../domain/common/formatting.js';
 import { getCodeKey } from '../products/getCodeKey.js';
 import { getNonEmptyTexts } from './cellText.js';
 import { detectLayout } from './detectLayout.js';

@@ -1,4 +1,4 @@
-import { formatCurrency, formatTileSize, joinDetails } from '../../domain/formatting.js';
+import { formatCurrency, formatTileSize, joinDetails } from '../../domain/common/formatting.js';
 import { loadCompanySettings } from '../company/loadCompanySettings.js';
 import { findProductLimitError, loadImportTarget } from './loadImportTarget.js';
 import { findChangedFields, getFieldLabel } from './importFields.js';

@@ -1,5 +1,5 @@
-import { formatFileSize, formatNumber } from '../../domain/formatting.js';
-import { MAX_IMPORT_SIZE_BYTES, MAX_PRODUCT_COUNT } from '../../domain/limits.js';
+import { formatFileSize, formatNumber } from '../../domain/common/formatting.js';
+import { MAX_IMPORT_SIZE_BYTES, MAX_PRODUCT_COUNT } from '../../domain/common/limits.js';
 import { getCellText, getNonEmptyTexts } from './cellText.js';
 import { findHeaderRow } from './columns.js';
 import { createImportError } from './importErrors.js';

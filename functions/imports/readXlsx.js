@@ -1,6 +1,6 @@
 import { Unzip, UnzipInflate } from 'fflate';
 import readExcelFile from 'read-excel-file/node';
-import { BYTES_PER_MEGABYTE } from '../../domain/limits.js';
+import { BYTES_PER_MEGABYTE } from '../../domain/common/limits.js';
 import { selectProductTable } from './columns.js';
 import { createImportError } from './importErrors.js';
 import { readColumnFormats } from './readColumnFormats.js';

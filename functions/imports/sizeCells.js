@@ -1,4 +1,4 @@
-import { Decimal } from '../../domain/decimal.js';
+import { Decimal } from '../../domain/common/decimal.js';
 import { getCellText } from './cellText.js';
 import { assertInRange, createCellError } from './numberCells.js';
 import { extractUnit } from './units.js';

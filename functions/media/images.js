@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { HttpsError } from 'firebase-functions/https';
-import { MAX_IMAGE_PIXEL_COUNT } from '../../domain/limits.js';
+import { MAX_IMAGE_PIXEL_COUNT } from '../../domain/common/limits.js';
 
 export function calculateContentHash(bytes) {
   return createHash('sha256').update(bytes).digest('hex').slice(0, 16);

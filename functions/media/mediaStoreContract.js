@@ -2,7 +2,7 @@
 //   put(file, path) replaces any file at path and resolves to { url }, which has no host;
 //   get(url) resolves to the file, or to null when there is none;
 //   remove(url) also succeeds when there is no file.
-import { MAX_FILE_SIZE_BYTES } from '../../domain/limits.js';
+import { MAX_FILE_SIZE_BYTES } from '../../domain/common/limits.js';
 
 const SEGMENT_PATTERN = /^[\w-][\w.-]*$/;
 

@@ -1,6 +1,6 @@
 import { HttpsError } from 'firebase-functions/https';
-import { formatFileSize } from '../../domain/formatting.js';
-import { MAX_FILE_SIZE_BYTES } from '../../domain/limits.js';
+import { formatFileSize } from '../../domain/common/formatting.js';
+import { MAX_FILE_SIZE_BYTES } from '../../domain/common/limits.js';
 import { detectFileType } from './detectFileType.js';
 import { convertImage } from './images.js';
 

@@ -1,6 +1,6 @@
 import { HttpsError } from 'firebase-functions/https';
-import { parseMediaPath } from '../../domain/mediaPaths.js';
-import { isSuperAdmin } from '../../domain/roles.js';
+import { parseMediaPath } from '../../domain/media/mediaPaths.js';
+import { isSuperAdmin } from '../../domain/company/roles.js';
 import { removeAttachmentFile, storeAttachmentFile } from '../attachments/attachmentFiles.js';
 import { detectAttachmentType } from '../attachments/detectAttachmentType.js';
 import { parseAttachmentFile } from '../attachments/parseAttachmentFile.js';

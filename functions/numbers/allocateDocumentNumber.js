@@ -1,5 +1,5 @@
-import { getCalendarDate } from '../../domain/calendarDates.js';
-import { formatDocumentNumber, getFinancialPeriod } from '../../domain/financialYear.js';
+import { getCalendarDate } from '../../domain/common/calendarDates.js';
+import { formatDocumentNumber, getFinancialPeriod } from '../../domain/orders/financialYear.js';
 
 /** Transactions contend for one counter, so the default of 5 attempts can be exhausted under load. */
 export const COUNTER_TRANSACTION_OPTIONS = { maxAttempts: 10 };

@@ -1,5 +1,5 @@
-import { calculateBrandTotals } from '../../domain/brandTotals.js';
-import { getCalendarDate } from '../../domain/calendarDates.js';
+import { calculateBrandTotals } from '../../domain/orders/brandTotals.js';
+import { getCalendarDate } from '../../domain/common/calendarDates.js';
 import { escapeBrandKey } from './brandKeys.js';
 
 function buildOrderLine({ product, ...line }) {

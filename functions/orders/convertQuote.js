@@ -1,7 +1,7 @@
 import { HttpsError } from 'firebase-functions/https';
 import { warn as logWarning } from 'firebase-functions/logger';
-import { getCalendarDate } from '../../domain/calendarDates.js';
-import { getQuoteStatus } from '../../domain/quoteStatus.js';
+import { getCalendarDate } from '../../domain/common/calendarDates.js';
+import { getQuoteStatus } from '../../domain/quotes/quoteStatus.js';
 import { loadCompanySettings } from '../company/loadCompanySettings.js';
 import { calculateUpdatedFigures, writeFigures } from '../figures/figureDocuments.js';
 import { buildOrderEntry } from '../figures/figureEntries.js';

@@ -1,5 +1,5 @@
-import { buildFileName } from '../../domain/fileNames.js';
-import { buildOrderPdfPath } from '../../domain/mediaPaths.js';
+import { buildFileName } from '../../domain/media/fileNames.js';
+import { buildOrderPdfPath } from '../../domain/media/mediaPaths.js';
 import { loadCompanySettings } from '../company/loadCompanySettings.js';
 import { loadDocumentImages } from '../documents/loadDocumentImages.js';
 import { removeObsoleteFile } from '../media/removeObsoleteFile.js';

@@ -1,4 +1,4 @@
-import { calculateQuoteTotals } from '../../domain/pricing.js';
+import { calculateQuoteTotals } from '../../domain/quotes/pricing.js';
 import { formatTimestampDate } from '../documents/formatTimestampDate.js';
 import { listCompanyNotes, renderSalesDocument } from '../documents/renderSalesDocument.js';
 

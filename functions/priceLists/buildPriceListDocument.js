@@ -1,6 +1,6 @@
 import { tz } from '@date-fns/tz';
 import { parseISO } from 'date-fns/parseISO';
-import { addCalendarDays } from '../../domain/calendarDates.js';
+import { addCalendarDays } from '../../domain/common/calendarDates.js';
 
 function getStartOfDay(calendarDate, timeZone) {
   return new Date(parseISO(calendarDate, { in: tz(timeZone) }).getTime());

@@ -1,7 +1,7 @@
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import { object, string } from 'yup';
-import { MAX_PRICE_DIGIT_COUNT } from '../../domain/limits.js';
+import { MAX_PRICE_DIGIT_COUNT } from '../../domain/common/limits.js';
 import { buildFieldTest, idSchema, isDocumentId, nameSchema } from '../requests/schemas.js';
 
 export const UNIT_PRICE_PATTERN = new RegExp(

@@ -1,6 +1,6 @@
 import { HttpsError } from 'firebase-functions/https';
-import { formatNumber } from '../../domain/formatting.js';
-import { MAX_PRODUCT_COUNT } from '../../domain/limits.js';
+import { formatNumber } from '../../domain/common/formatting.js';
+import { MAX_PRODUCT_COUNT } from '../../domain/common/limits.js';
 import { loadCompanySettings } from '../company/loadCompanySettings.js';
 import { readRecord } from '../readRecords.js';
 import { buildPriceListDocument } from './buildPriceListDocument.js';

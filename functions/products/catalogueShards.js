@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { HttpsError } from 'firebase-functions/https';
-import { groupBy } from '../../domain/arrays.js';
+import { groupBy } from '../../domain/common/arrays.js';
 
 const SHARD_COUNT = 32;
 // Firestore limits a document to 1,048,576 bytes, including its name and other fields.

@@ -1,5 +1,5 @@
 import { array, boolean, number, object, string } from 'yup';
-import { MAX_PRODUCT_IMAGE_COUNT } from '../../domain/limits.js';
+import { MAX_PRODUCT_IMAGE_COUNT } from '../../domain/common/limits.js';
 import { idSchema, nameSchema, textSchema } from '../requests/schemas.js';
 
 // A quote line copies boxCoverageM2, and firestore.rules requires this form there.

@@ -1,11 +1,11 @@
 import { HttpsError } from 'firebase-functions/https';
-import { MAX_PRODUCT_IMAGE_COUNT } from '../../domain/limits.js';
+import { MAX_PRODUCT_IMAGE_COUNT } from '../../domain/common/limits.js';
 import {
   buildPrintThumbnailPath,
   buildProductImagePath,
   buildSlideImagePath,
   buildThumbnailPath,
-} from '../../domain/mediaPaths.js';
+} from '../../domain/media/mediaPaths.js';
 import {
   calculateContentHash,
   convertImage,

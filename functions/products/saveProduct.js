@@ -1,6 +1,6 @@
 import { HttpsError } from 'firebase-functions/https';
-import { formatNumber } from '../../domain/formatting.js';
-import { MAX_PRODUCT_COUNT } from '../../domain/limits.js';
+import { formatNumber } from '../../domain/common/formatting.js';
+import { MAX_PRODUCT_COUNT } from '../../domain/common/limits.js';
 import { updateSearchIndex } from '../search/indexing/updateSearchIndex.js';
 import { readCatalogueProducts } from './catalogueShards.js';
 import { getCodeKey } from './getCodeKey.js';

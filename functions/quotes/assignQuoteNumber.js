@@ -1,4 +1,4 @@
-import { buildQuoteSearchTokens } from '../../domain/searchTokens.js';
+import { buildQuoteSearchTokens } from '../../domain/common/searchTokens.js';
 import { loadCompanySettings } from '../company/loadCompanySettings.js';
 import { allocateDocumentNumber, COUNTER_TRANSACTION_OPTIONS } from '../numbers/allocateDocumentNumber.js';
 import { requireOwner } from '../requests/requireOwner.js';

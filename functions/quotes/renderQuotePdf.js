@@ -1,4 +1,4 @@
-import { formatCalendarDate } from '../../domain/formatting.js';
+import { formatCalendarDate } from '../../domain/common/formatting.js';
 import { formatTimestampDate } from '../documents/formatTimestampDate.js';
 import { listCompanyNotes, renderSalesDocument } from '../documents/renderSalesDocument.js';
 

@@ -1,8 +1,8 @@
 // Security rules have no decimal arithmetic, so the server recalculates a quote before it relies on it.
 import { HttpsError } from 'firebase-functions/https';
-import { convertAreaToM2 } from '../../domain/area.js';
-import { Decimal } from '../../domain/decimal.js';
-import { calculateQuoteTotals } from '../../domain/pricing.js';
+import { convertAreaToM2 } from '../../domain/quotes/area.js';
+import { Decimal } from '../../domain/common/decimal.js';
+import { calculateQuoteTotals } from '../../domain/quotes/pricing.js';
 import { readRecords } from '../readRecords.js';
 import { isDocumentId } from '../requests/schemas.js';
 

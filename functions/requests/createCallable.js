@@ -1,6 +1,6 @@
 import { HttpsError, onCall } from 'firebase-functions/https';
 import { object } from 'yup';
-import { isSuperAdmin } from '../../domain/roles.js';
+import { isSuperAdmin } from '../../domain/company/roles.js';
 import { authenticateCaller } from './authenticateCaller.js';
 import { convertToHttpsError } from './convertToHttpsError.js';
 

@@ -1,5 +1,5 @@
 import { HttpsError } from 'firebase-functions/https';
-import { isSuperAdmin } from '../../domain/roles.js';
+import { isSuperAdmin } from '../../domain/company/roles.js';
 
 /** collectionName is 'Quote', 'Order' or 'Deck', and in lower case is also the noun in userMessage. */
 export function requireOwner(caller, collectionName, record) {

@@ -1,7 +1,7 @@
 import { string } from 'yup';
-import { buildFinancialYear } from '../../domain/financialYear.js';
-import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../domain/limits.js';
-import { ID_PATTERN } from '../../domain/mediaPaths.js';
+import { buildFinancialYear } from '../../domain/orders/financialYear.js';
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../domain/common/limits.js';
+import { ID_PATTERN } from '../../domain/media/mediaPaths.js';
 
 const FIRESTORE_RESERVED_ID_PATTERN = /^__.*__$/;
 

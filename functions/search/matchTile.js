@@ -1,4 +1,4 @@
-import { BYTES_PER_MEGABYTE } from '../../domain/limits.js';
+import { BYTES_PER_MEGABYTE } from '../../domain/common/limits.js';
 import { parsePhoto } from '../media/parsePhoto.js';
 import { readRecords } from '../readRecords.js';
 import { loadMatching } from './loadMatching.js';

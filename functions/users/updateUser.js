@@ -1,5 +1,5 @@
 import { HttpsError } from 'firebase-functions/https';
-import { isSuperAdmin } from '../../domain/roles.js';
+import { isSuperAdmin } from '../../domain/company/roles.js';
 import { readRecord, readRequiredRecord } from '../readRecords.js';
 
 const MAX_ACCOUNT_LOOKUP_COUNT = 100;

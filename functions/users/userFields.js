@@ -1,5 +1,5 @@
 import { array, boolean, string } from 'yup';
-import { ROLE_LABELS } from '../../domain/roles.js';
+import { ROLE_LABELS } from '../../domain/company/roles.js';
 import { idSchema, nameSchema, textSchema } from '../requests/schemas.js';
 
 const MAX_ASSIGNED_PRICE_LIST_COUNT = 200;

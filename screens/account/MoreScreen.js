@@ -17,7 +17,7 @@ import {
   useOpenSheet,
   useTabBarClearance,
 } from '../../components/ui/index.js';
-import { getDiscountLimitPct, isSuperAdmin, ROLE_LABELS } from '../../domain/roles.js';
+import { getDiscountLimitPct, isSuperAdmin, ROLE_LABELS } from '../../domain/company/roles.js';
 import { useSession } from '../../hooks/useSession.js';
 import { signOut } from '../../store/authSlice.js';
 import { saveAppearance } from '../../store/preferencesSlice.js';

@@ -3,8 +3,8 @@ import { useForm } from 'react-hook-form';
 import { LogoField } from '../../components/admin/LogoField.js';
 import { RegionalFields } from '../../components/admin/RegionalFields.js';
 import { Card, FormScreen, Row, SectionHeader, TextField, useShowToast } from '../../components/ui/index.js';
-import { formatDecimalInput } from '../../domain/decimalInput.js';
-import { buildCompanySchema } from '../../domain/schemas/adminSchemas.js';
+import { formatDecimalInput } from '../../domain/common/decimalInput.js';
+import { buildCompanySchema } from '../../domain/company/adminSchemas.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useSaveCompanySettingsMutation } from '../../store/adminApi.js';
 

@@ -13,7 +13,7 @@ import {
   useCommands,
   useShowToast,
 } from '../../components/ui/index.js';
-import { formatCount } from '../../domain/formatting.js';
+import { formatCount } from '../../domain/common/formatting.js';
 
 export function ImportScreen({ navigation }) {
   const showToast = useShowToast();

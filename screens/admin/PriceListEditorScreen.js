@@ -19,9 +19,9 @@ import {
   useDiscardGuard,
   useOpenSheet,
 } from '../../components/ui/index.js';
-import { formatCount, formatCurrency } from '../../domain/formatting.js';
-import { generateId } from '../../domain/ids.js';
-import { describePriceList } from '../../domain/priceLists.js';
+import { formatCount, formatCurrency } from '../../domain/common/formatting.js';
+import { generateId } from '../../domain/common/ids.js';
+import { describePriceList } from '../../domain/catalogue/priceLists.js';
 import { useCatalogueSearch } from '../../hooks/useCatalogue.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { useSearchText } from '../../hooks/useSearchText.js';

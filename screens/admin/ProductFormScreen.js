@@ -11,9 +11,9 @@ import {
   TextField,
   useShowToast,
 } from '../../components/ui/index.js';
-import { formatDecimalInput } from '../../domain/decimalInput.js';
-import { generateId } from '../../domain/ids.js';
-import { buildProductSchema } from '../../domain/schemas/adminSchemas.js';
+import { formatDecimalInput } from '../../domain/common/decimalInput.js';
+import { generateId } from '../../domain/common/ids.js';
+import { buildProductSchema } from '../../domain/company/adminSchemas.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useSaveProductMutation } from '../../store/adminApi.js';
 

@@ -11,8 +11,8 @@ import {
   useOpenSheet,
   useToastAction,
 } from '../../components/ui/index.js';
-import { buildProductIndex, searchCatalogue } from '../../domain/catalogueSearch.js';
-import { formatCount, joinDetails } from '../../domain/formatting.js';
+import { buildProductIndex, searchCatalogue } from '../../domain/catalogue/catalogueSearch.js';
+import { formatCount, joinDetails } from '../../domain/common/formatting.js';
 import { useSearchText } from '../../hooks/useSearchText.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useListProductsQuery } from '../../store/catalogueApi.js';

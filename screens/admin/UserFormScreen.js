@@ -15,12 +15,12 @@ import {
   TextField,
   useShowToast,
 } from '../../components/ui/index.js';
-import { toggleValue } from '../../domain/arrays.js';
-import { generateId } from '../../domain/ids.js';
-import { formatPhoneNumber } from '../../domain/phoneNumbers.js';
-import { describePriceList } from '../../domain/priceLists.js';
-import { isSuperAdmin, ROLE_LABELS } from '../../domain/roles.js';
-import { buildUserSchema } from '../../domain/schemas/adminSchemas.js';
+import { toggleValue } from '../../domain/common/arrays.js';
+import { generateId } from '../../domain/common/ids.js';
+import { formatPhoneNumber } from '../../domain/common/phoneNumbers.js';
+import { describePriceList } from '../../domain/catalogue/priceLists.js';
+import { isSuperAdmin, ROLE_LABELS } from '../../domain/company/roles.js';
+import { buildUserSchema } from '../../domain/company/adminSchemas.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useSendPasswordResetMutation } from '../../store/accountApi.js';

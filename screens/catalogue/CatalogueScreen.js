@@ -18,8 +18,8 @@ import {
   useStableCallback,
   useTabBarClearance,
 } from '../../components/ui/index.js';
-import { formatCount } from '../../domain/formatting.js';
-import { isSuperAdmin } from '../../domain/roles.js';
+import { formatCount } from '../../domain/common/formatting.js';
+import { isSuperAdmin } from '../../domain/company/roles.js';
 import { useCatalogueSearch } from '../../hooks/useCatalogue.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { useSearchText } from '../../hooks/useSearchText.js';

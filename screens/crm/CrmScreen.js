@@ -11,8 +11,8 @@ import {
   PagedList,
   SearchField,
 } from '../../components/ui/index.js';
-import { formatCount } from '../../domain/formatting.js';
-import { LEAD_STATUS_LABELS } from '../../domain/leads.js';
+import { formatCount } from '../../domain/common/formatting.js';
+import { LEAD_STATUS_LABELS } from '../../domain/crm/leads.js';
 import { useDueTaskCount } from '../../hooks/useDueTaskCount.js';
 import { useSearchText } from '../../hooks/useSearchText.js';
 import { useListLeadsInfiniteQuery } from '../../store/leadApi.js';

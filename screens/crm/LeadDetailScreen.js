@@ -16,7 +16,7 @@ import {
   PendingScreen,
   SegmentedControl,
 } from '../../components/ui/index.js';
-import { getReadableOwnerId } from '../../domain/roles.js';
+import { getReadableOwnerId } from '../../domain/company/roles.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useGetLeadQuery, useListLeadRecordsInfiniteQuery } from '../../store/leadApi.js';
 

@@ -10,7 +10,7 @@ import {
   TextField,
   useShowToast,
 } from '../../components/ui/index.js';
-import { LEAD_STATUS_LABELS } from '../../domain/leads.js';
+import { LEAD_STATUS_LABELS } from '../../domain/crm/leads.js';
 import { useSession } from '../../hooks/useSession.js';
 
 /** Edits route.params.lead, or creates a lead when there is none. */

@@ -7,7 +7,7 @@ import {
   PagedList,
   SectionHeader,
 } from '../../components/ui/index.js';
-import { getTaskGroup } from '../../domain/tasks.js';
+import { getTaskGroup } from '../../domain/crm/tasks.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
 import { useListOpenTasksInfiniteQuery } from '../../store/taskApi.js';
 

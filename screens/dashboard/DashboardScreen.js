@@ -17,13 +17,13 @@ import {
   useRefreshControl,
   useTabBarClearance,
 } from '../../components/ui/index.js';
-import { formatCompactAmount } from '../../domain/compactAmounts.js';
+import { formatCompactAmount } from '../../domain/common/compactAmounts.js';
 import {
   formatFinancialYear,
   getFinancialPeriod,
   getPreviousFinancialYear,
-} from '../../domain/financialYear.js';
-import { formatNumber } from '../../domain/formatting.js';
+} from '../../domain/orders/financialYear.js';
+import { formatNumber } from '../../domain/common/formatting.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useGetSalesFiguresQuery } from '../../store/dashboardApi.js';
 import { spacing, useTheme } from '../../theme/index.js';

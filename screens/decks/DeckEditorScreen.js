@@ -15,7 +15,7 @@ import {
   SectionHeader,
   useDiscardGuard,
 } from '../../components/ui/index.js';
-import { formatCount, joinDetails } from '../../domain/formatting.js';
+import { formatCount, joinDetails } from '../../domain/common/formatting.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useGetDeckQuery } from '../../store/deckApi.js';

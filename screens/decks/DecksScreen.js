@@ -10,7 +10,7 @@ import {
   EmptyState,
   PagedList,
 } from '../../components/ui/index.js';
-import { buildDeck } from '../../domain/decks.js';
+import { buildDeck } from '../../domain/decks/decks.js';
 import { useListDecksInfiniteQuery } from '../../store/deckApi.js';
 
 export function DecksScreen() {

@@ -17,9 +17,9 @@ import {
   SectionHeader,
   useRefreshControl,
 } from '../../components/ui/index.js';
-import { getCalendarDate } from '../../domain/calendarDates.js';
-import { formatCalendarDate, formatCount } from '../../domain/formatting.js';
-import { calculateQuoteTotals } from '../../domain/pricing.js';
+import { getCalendarDate } from '../../domain/common/calendarDates.js';
+import { formatCalendarDate, formatCount } from '../../domain/common/formatting.js';
+import { calculateQuoteTotals } from '../../domain/quotes/pricing.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useGetOrderQuery } from '../../store/orderApi.js';
 

@@ -3,8 +3,8 @@ import { useOwnerFilter } from '../../components/account/useOwnerFilter.js';
 import { ORDER_STATUS_LABELS } from '../../components/orders/OrderStatusBadge.js';
 import { SalesDocumentCard } from '../../components/quotes/SalesDocumentCard.js';
 import { Badge, ChipBar, ChipTabs, DetailLayout, EmptyState, PagedList } from '../../components/ui/index.js';
-import { getCalendarDate } from '../../domain/calendarDates.js';
-import { formatCalendarDate } from '../../domain/formatting.js';
+import { getCalendarDate } from '../../domain/common/calendarDates.js';
+import { formatCalendarDate } from '../../domain/common/formatting.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useListOrdersInfiniteQuery } from '../../store/orderApi.js';
 

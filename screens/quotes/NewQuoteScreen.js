@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { NO_PRICE_LIST_MESSAGE } from '../../components/catalogue/PriceListSheet.js';
-import { QuoteEditor } from '../../components/quotes/editor/QuoteEditor.js';
+import { QuoteEditorScreen } from './QuoteEditorScreen.js';
 import { DetailLayout, EmptyState, QueryBoundary } from '../../components/ui/index.js';
-import { buildDraft } from '../../domain/quoteDrafts.js';
+import { buildDraft } from '../../domain/quotes/quoteDrafts.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { useSession } from '../../hooks/useSession.js';
 
@@ -14,7 +14,7 @@ export function NewQuoteScreen({ route }) {
   const priceList = priceListId ? findValidPriceList(priceListId) : selectedPriceList;
   const [initialDraft, setInitialDraft] = useState(null);
 
-  if (initialDraft) return <QuoteEditor initialDraft={initialDraft} isNew />;
+  if (initialDraft) return <QuoteEditorScreen initialDraft={initialDraft} isNew />;
   if (priceList) setInitialDraft({ ...buildDraft({ ...session, priceList }), ...initialFields });
 
   return (

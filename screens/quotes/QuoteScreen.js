@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { QuoteDetail } from '../../components/quotes/detail/QuoteDetail.js';
-import { QuoteEditor } from '../../components/quotes/editor/QuoteEditor.js';
+import { QuoteDetailScreen } from './QuoteDetailScreen.js';
+import { QuoteEditorScreen } from './QuoteEditorScreen.js';
 import { PendingScreen } from '../../components/ui/index.js';
-import { getReadableOwnerId } from '../../domain/roles.js';
+import { getReadableOwnerId } from '../../domain/company/roles.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useGetQuoteQuery } from '../../store/quoteApi.js';
 
@@ -28,8 +28,8 @@ function LoadedQuote({ quote, refetch }) {
   const isEditable = initialQuote.status === 'draft' && initialQuote.ownerId === user.id;
 
   return isEditable ? (
-    <QuoteEditor initialDraft={initialQuote} />
+    <QuoteEditorScreen initialDraft={initialQuote} />
   ) : (
-    <QuoteDetail quote={quote} refetch={refetch} />
+    <QuoteDetailScreen quote={quote} refetch={refetch} />
   );
 }

@@ -10,8 +10,8 @@ import {
   PagedList,
   SearchField,
 } from '../../components/ui/index.js';
-import { formatCount } from '../../domain/formatting.js';
-import { QUOTE_STATUS_LABELS } from '../../domain/quoteStatus.js';
+import { formatCount } from '../../domain/common/formatting.js';
+import { QUOTE_STATUS_LABELS } from '../../domain/quotes/quoteStatus.js';
 import { useSearchText } from '../../hooks/useSearchText.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useCountQuotesQuery, useListQuotesInfiniteQuery } from '../../store/quoteApi.js';

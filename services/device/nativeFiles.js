@@ -3,9 +3,9 @@ import { Image } from 'expo-image';
 import { startActivityAsync } from 'expo-intent-launcher';
 import * as Sharing from 'expo-sharing';
 import { Platform } from 'react-native';
-import { findAvailableFileName } from '../../domain/fileNames.js';
-import { getFileType } from '../../domain/fileTypes.js';
-import { generateId } from '../../domain/ids.js';
+import { findAvailableFileName } from '../../domain/media/fileNames.js';
+import { getFileType } from '../../domain/media/fileTypes.js';
+import { generateId } from '../../domain/common/ids.js';
 
 const PICKER_CANCELLED_CODES = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
 

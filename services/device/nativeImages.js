@@ -1,5 +1,5 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { UserError } from '../../domain/UserError.js';
+import { UserError } from '../../domain/common/UserError.js';
 
 const JPEG_QUALITY = 0.8;
 

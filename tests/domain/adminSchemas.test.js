@@ -4,7 +4,7 @@ import {
   buildPriceSchema,
   buildProductSchema,
   priceListDetailsSchema,
-} from '../../domain/schemas/adminSchemas.js';
+} from '../../domain/company/adminSchemas.js';
 
 const SCHEMAS_BY_FIELD = {
   ...buildCompanySchema({ locale: 'en-IN' }).fields,

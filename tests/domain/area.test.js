@@ -1,4 +1,4 @@
-import { convertAreaFromM2, convertAreaToM2 } from '../../domain/area.js';
+import { convertAreaFromM2, convertAreaToM2 } from '../../domain/quotes/area.js';
 
 const EXACT_CONVERSIONS = [
   ['155', 'sqft', '14.3999712'],

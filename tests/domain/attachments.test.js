@@ -1,4 +1,4 @@
-import { describeAttachment, findAttachmentRefusal } from '../../domain/attachments.js';
+import { describeAttachment, findAttachmentRefusal } from '../../domain/media/attachments.js';
 
 test.each([
   [20_971_520, null],

@@ -1,4 +1,4 @@
-import { calculateBrandTotals } from '../../domain/brandTotals.js';
+import { calculateBrandTotals } from '../../domain/orders/brandTotals.js';
 
 function buildLine(brand, lineTotal) {
   return { product: { brand }, lineTotal };

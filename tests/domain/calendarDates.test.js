@@ -3,7 +3,7 @@ import {
   countDaysBetween,
   getCalendarDate,
   getLocalCalendarDate,
-} from '../../domain/calendarDates.js';
+} from '../../domain/common/calendarDates.js';
 
 test.each([
   ['2027-06-15T18:29:59Z', 'Asia/Kolkata', '2027-06-15'],

@@ -1,4 +1,4 @@
-import { buildCatalogueIndex, searchCatalogue } from '../../domain/catalogueSearch.js';
+import { buildCatalogueIndex, searchCatalogue } from '../../domain/catalogue/catalogueSearch.js';
 import { buildProduct } from '../helpers/builders.js';
 
 const ACTIVE_PRODUCTS = [

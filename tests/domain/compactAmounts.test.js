@@ -1,4 +1,4 @@
-import { formatCompactAmount } from '../../domain/compactAmounts.js';
+import { formatCompactAmount } from '../../domain/common/compactAmounts.js';
 
 test.each([
   ['48200000.00', 'INR', 'en-IN', '₹4.82 Cr'],

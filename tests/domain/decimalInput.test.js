@@ -1,6 +1,6 @@
 import { assert as assertProperty, nat, property } from 'fast-check';
-import { Decimal } from '../../domain/decimal.js';
-import { formatDecimalInput, parseDecimalInput } from '../../domain/decimalInput.js';
+import { Decimal } from '../../domain/common/decimal.js';
+import { formatDecimalInput, parseDecimalInput } from '../../domain/common/decimalInput.js';
 
 test.each([
   ['12,5', 'en-IN', '12.5'],

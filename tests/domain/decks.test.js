@@ -1,4 +1,4 @@
-import { findAddItemRefusal, isDeckTooLarge } from '../../domain/decks.js';
+import { findAddItemRefusal, isDeckTooLarge } from '../../domain/decks/decks.js';
 
 test.each([
   [99, null],

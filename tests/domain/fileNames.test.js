@@ -1,4 +1,4 @@
-import { buildFileName } from '../../domain/fileNames.js';
+import { buildFileName } from '../../domain/media/fileNames.js';
 
 test.each([
   ['Q-1 M/s "Shah": Sons & Co.', 'Q-1 M s Shah Sons & Co.pdf'],

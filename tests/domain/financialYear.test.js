@@ -1,4 +1,4 @@
-import { formatDocumentNumber, getFinancialPeriod } from '../../domain/financialYear.js';
+import { formatDocumentNumber, getFinancialPeriod } from '../../domain/orders/financialYear.js';
 
 test.each([
   ['2026-04-01', '2026-27', 1],

@@ -7,7 +7,7 @@ import {
   formatPrice,
   formatTileSize,
   joinDetails,
-} from '../../domain/formatting.js';
+} from '../../domain/common/formatting.js';
 
 test.each([
   ['123456.5', 'INR', 'en-IN', '₹1,23,456.50'],

@@ -1,4 +1,4 @@
-import { matchFileNames } from '../../domain/imageFileMatching.js';
+import { matchFileNames } from '../../domain/catalogue/imageFileMatching.js';
 
 const PRODUCTS = ['KH-21', 'KH-212', 'KH-21-M', 'AU-1001'].map((code) => ({ code }));
 

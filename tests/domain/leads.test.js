@@ -1,4 +1,4 @@
-import { buildContactUrls } from '../../domain/leads.js';
+import { buildContactUrls } from '../../domain/crm/leads.js';
 
 test.each([
   ['ios', 'maps://?daddr=Plot%20%234%20%26%205'],

@@ -1,4 +1,4 @@
-import { normalizePhoneNumber } from '../../domain/phoneNumbers.js';
+import { normalizePhoneNumber } from '../../domain/common/phoneNumbers.js';
 
 test.each([
   ['090000 00001', '+919000000001'],

@@ -1,4 +1,4 @@
-import { adjustPrices, diffPrices, replacePrice } from '../../domain/priceChanges.js';
+import { adjustPrices, diffPrices, replacePrice } from '../../domain/catalogue/priceChanges.js';
 
 test.each([
   ['1000.00', '+7.5', '1075.00'],

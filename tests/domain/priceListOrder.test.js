@@ -1,4 +1,4 @@
-import { sortPriceLists } from '../../domain/priceLists.js';
+import { sortPriceLists } from '../../domain/catalogue/priceLists.js';
 
 const buildPriceList = (name, validTo = null) => ({ name, validFrom: '2026-04-01', validTo });
 const listSortedNames = (priceLists) => sortPriceLists(priceLists, '2026-06-15').map(({ name }) => name);

@@ -1,4 +1,4 @@
-import { getUnitPrice, isPriceListValid } from '../../domain/priceLists.js';
+import { getUnitPrice, isPriceListValid } from '../../domain/catalogue/priceLists.js';
 import { buildPriceList } from '../helpers/builders.js';
 
 test.each([

@@ -1,14 +1,14 @@
 import { readFileSync } from 'node:fs';
 import { assert as assertProperty, integer, property } from 'fast-check';
-import { convertAreaToM2 } from '../../domain/area.js';
-import { Decimal } from '../../domain/decimal.js';
+import { convertAreaToM2 } from '../../domain/quotes/area.js';
+import { Decimal } from '../../domain/common/decimal.js';
 import {
   calculateAreaRate,
   calculateBoxCount,
   calculateEffectiveDiscountPct,
   calculateQuoteTotals,
   calculateSuppliedQuantity,
-} from '../../domain/pricing.js';
+} from '../../domain/quotes/pricing.js';
 import { buildQuoteLine } from '../helpers/builders.js';
 
 // Computed with exact fractions. Floating point gets the first line of every case wrong.

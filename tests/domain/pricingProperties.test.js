@@ -1,7 +1,7 @@
 import { array, assert, constantFrom, integer, property, record } from 'fast-check';
-import { calculateBrandTotals } from '../../domain/brandTotals.js';
-import { Decimal, sumDecimals } from '../../domain/decimal.js';
-import { calculateBoxCount, calculateLineTotals, calculateQuoteTotals } from '../../domain/pricing.js';
+import { calculateBrandTotals } from '../../domain/orders/brandTotals.js';
+import { Decimal, sumDecimals } from '../../domain/common/decimal.js';
+import { calculateBoxCount, calculateLineTotals, calculateQuoteTotals } from '../../domain/quotes/pricing.js';
 
 const RUN_OPTIONS = { seed: 2627, numRuns: 500 };
 

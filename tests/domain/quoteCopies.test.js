@@ -1,4 +1,4 @@
-import { buildRevisionFields, copyLines } from '../../domain/quoteCopies.js';
+import { buildRevisionFields, copyLines } from '../../domain/quotes/quoteCopies.js';
 import { buildPriceList, buildProduct, buildQuote, buildQuoteLine } from '../helpers/builders.js';
 
 function copyOneLine({ priceList = buildPriceList(), product = buildProduct() }) {

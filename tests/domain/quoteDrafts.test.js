@@ -1,4 +1,4 @@
-import { findAddLineRefusal, findOutdatedLines, upsertLine } from '../../domain/quoteDrafts.js';
+import { findAddLineRefusal, findOutdatedLines, upsertLine } from '../../domain/quotes/quoteDrafts.js';
 import { buildPriceList, buildProduct, buildQuoteLine } from '../helpers/builders.js';
 
 const priceList = buildPriceList();

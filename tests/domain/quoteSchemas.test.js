@@ -1,4 +1,4 @@
-import { buildQuoteLineSchema } from '../../domain/schemas/quoteSchemas.js';
+import { buildQuoteLineSchema } from '../../domain/quotes/quoteSchemas.js';
 
 const VALID_INPUT = { roomName: '', unit: 'm2', area: '20', wastePct: '10', discountPct: '0' };
 

@@ -1,4 +1,4 @@
-import { getQuoteStatus } from '../../domain/quoteStatus.js';
+import { getQuoteStatus } from '../../domain/quotes/quoteStatus.js';
 
 test.each([
   ['sent', '2027-06-15', 'sent'],

@@ -1,4 +1,4 @@
-import { getDiscountLimitPct, isSuperAdmin } from '../../domain/roles.js';
+import { getDiscountLimitPct, isSuperAdmin } from '../../domain/company/roles.js';
 
 test.each([
   ['executive', 30],

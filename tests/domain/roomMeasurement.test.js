@@ -1,5 +1,5 @@
-import { calculateRoomArea } from '../../domain/roomMeasurement.js';
-import { buildSurfacesSchema } from '../../domain/schemas/measurementSchemas.js';
+import { calculateRoomArea } from '../../domain/quotes/roomMeasurement.js';
+import { buildSurfacesSchema } from '../../domain/quotes/measurementSchemas.js';
 
 function buildSurface(overrides) {
   return {

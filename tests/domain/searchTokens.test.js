@@ -5,7 +5,7 @@ import {
   buildSearchTokens,
   normalizeLeadSearchText,
   splitSearchWords,
-} from '../../domain/searchTokens.js';
+} from '../../domain/common/searchTokens.js';
 
 test.each([
   ['  Crème  BRÛLÉE ', ['creme', 'brulee']],

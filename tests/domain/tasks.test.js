@@ -1,4 +1,4 @@
-import { getDefaultDueTime, getTaskGroup } from '../../domain/tasks.js';
+import { getDefaultDueTime, getTaskGroup } from '../../domain/crm/tasks.js';
 
 // A date-time without an offset is in the local time zone, as task groups are.
 test.each([

@@ -1,4 +1,4 @@
-import { getCalendarDate } from '../../domain/calendarDates.js';
+import { getCalendarDate } from '../../domain/common/calendarDates.js';
 
 const { DateTimeFormat } = Intl;
 

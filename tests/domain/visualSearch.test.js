@@ -1,4 +1,4 @@
-import { calculateGuideCrop } from '../../domain/visualSearch.js';
+import { calculateGuideCrop } from '../../domain/catalogue/visualSearch.js';
 
 const VIEWFINDER = { width: 400, height: 500, guideSize: 200 };
 

@@ -1,5 +1,5 @@
 import { zipSync } from 'fflate';
-import { MAX_FILE_SIZE_BYTES } from '../../domain/limits.js';
+import { MAX_FILE_SIZE_BYTES } from '../../domain/common/limits.js';
 import { fetchMedia, mediaStore, putMedia, resetBackend, seedUser } from '../helpers/backend.js';
 import { createImage, readImageProperties } from '../helpers/images.js';
 

@@ -1,4 +1,4 @@
-import { buildSlideImagePath } from '../../domain/mediaPaths.js';
+import { buildSlideImagePath } from '../../domain/media/mediaPaths.js';
 import { storeProductImages } from '../../dev/seed/storeProducts.js';
 import { mediaStore, seedDocuments } from '../helpers/backend.js';
 import { buildProduct } from '../helpers/builders.js';

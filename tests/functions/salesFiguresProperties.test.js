@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { Timestamp } from 'firebase-admin/firestore';
-import { sumDecimals } from '../../domain/decimal.js';
+import { sumDecimals } from '../../domain/common/decimal.js';
 import { buildFigures } from '../../functions/figures/figureDocuments.js';
 import { buildOrderEntry } from '../../functions/figures/figureEntries.js';
 import { loadSalesFigures } from '../../functions/figures/getSalesFigures.js';

@@ -2,8 +2,8 @@
 import { EMULATOR_PROJECT_ID } from '../../dev/emulatorAddresses.js';
 import { connectEmulatorBackend, resetEmulatorData } from '../../dev/seed/emulatorBackend.js';
 import { writeDocuments } from '../../dev/seed/writeDocuments.js';
-import { COMPANY_SETTINGS_PATH } from '../../domain/companySettings.js';
-import { FUNCTIONS_REGION } from '../../domain/functionsRegion.js';
+import { COMPANY_SETTINGS_PATH } from '../../domain/company/companySettings.js';
+import { FUNCTIONS_REGION } from '../../domain/common/functionsRegion.js';
 import { countSentQuote } from '../../functions/figures/recordSentQuote.js';
 import { buildCompanySettings, buildQuote, buildQuoteLine, buildUser } from './builders.js';
 import { TEST_BASE_PORT, TEST_MEDIA_DIRECTORY, TEST_PORTS } from './testEnvironment.js';

@@ -1,9 +1,9 @@
 // Each builder returns a record with its id. The default IDs refer to each other, and timestamps are Dates.
-import { calculateBrandTotals } from '../../domain/brandTotals.js';
-import { DEFAULT_COMPANY_SETTINGS } from '../../domain/companySettings.js';
-import { buildAttachmentPath } from '../../domain/mediaPaths.js';
-import { calculateLineTotals, calculateQuoteTotals } from '../../domain/pricing.js';
-import { buildLeadSearchTokens, buildQuoteSearchTokens } from '../../domain/searchTokens.js';
+import { calculateBrandTotals } from '../../domain/orders/brandTotals.js';
+import { DEFAULT_COMPANY_SETTINGS } from '../../domain/company/companySettings.js';
+import { buildAttachmentPath } from '../../domain/media/mediaPaths.js';
+import { calculateLineTotals, calculateQuoteTotals } from '../../domain/quotes/pricing.js';
+import { buildLeadSearchTokens, buildQuoteSearchTokens } from '../../domain/common/searchTokens.js';
 
 export function buildCompanySettings(overrides = {}) {
   return {

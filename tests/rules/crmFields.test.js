@@ -1,6 +1,6 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { serverTimestamp } from 'firebase/firestore/lite';
-import { MAX_FILE_SIZE_BYTES, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../domain/limits.js';
+import { MAX_FILE_SIZE_BYTES, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../domain/common/limits.js';
 import { buildActivity, buildLead } from '../helpers/builders.js';
 import { callers, seedRecords, setUpRulesTests } from '../helpers/rulesEnvironment.js';
 import { saveActivity, saveAttachment, saveTask, updateTask } from '../helpers/rulesWrites.js';

@@ -1,4 +1,4 @@
-import { QUOTE_STATUS_LABELS } from '../../domain/quoteStatus.js';
+import { QUOTE_STATUS_LABELS } from '../../domain/quotes/quoteStatus.js';
 import { createServices } from '../../services/createServices.js';
 import { buildActivity, buildDeck, buildOrder, buildProduct } from '../helpers/builders.js';
 import {

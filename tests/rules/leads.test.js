@@ -1,6 +1,6 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { deleteField, serverTimestamp } from 'firebase/firestore/lite';
-import { MAX_NAME_LENGTH, MAX_SEARCH_TOKEN_COUNT } from '../../domain/limits.js';
+import { MAX_NAME_LENGTH, MAX_SEARCH_TOKEN_COUNT } from '../../domain/common/limits.js';
 import { callers, seedDraft, setUpRulesTests } from '../helpers/rulesEnvironment.js';
 import { buildIds, createLead, updateLead } from '../helpers/rulesWrites.js';
 

@@ -1,6 +1,6 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { deleteDoc, doc } from 'firebase/firestore/lite';
-import { MAX_QUOTE_LINE_COUNT } from '../../domain/limits.js';
+import { MAX_QUOTE_LINE_COUNT } from '../../domain/common/limits.js';
 import { buildQuote, buildQuoteLine } from '../helpers/builders.js';
 import {
   callers,

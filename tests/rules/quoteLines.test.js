@@ -1,6 +1,6 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { doc, updateDoc } from 'firebase/firestore/lite';
-import { MAX_NAME_LENGTH, MAX_PRODUCT_COUNT, MAX_QUOTE_LINE_COUNT } from '../../domain/limits.js';
+import { MAX_NAME_LENGTH, MAX_PRODUCT_COUNT, MAX_QUOTE_LINE_COUNT } from '../../domain/common/limits.js';
 import { buildQuote, buildQuoteLine } from '../helpers/builders.js';
 import {
   callers,

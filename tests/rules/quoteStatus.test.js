@@ -2,7 +2,7 @@ import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { addMinutes } from 'date-fns/addMinutes';
 import { subHours } from 'date-fns/subHours';
 import { deleteField } from 'firebase/firestore/lite';
-import { MAX_NOTE_LENGTH } from '../../domain/limits.js';
+import { MAX_NOTE_LENGTH } from '../../domain/common/limits.js';
 import { buildQuote } from '../helpers/builders.js';
 import { callers, listAllowedCallers, seedRecords, setUpRulesTests } from '../helpers/rulesEnvironment.js';
 import { changeQuoteStatus } from '../helpers/rulesWrites.js';

@@ -1,6 +1,6 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { deleteField, serverTimestamp } from 'firebase/firestore/lite';
-import { MAX_NAME_LENGTH, MAX_QUOTE_LINE_COUNT, MAX_SEARCH_TOKEN_COUNT } from '../../domain/limits.js';
+import { MAX_NAME_LENGTH, MAX_QUOTE_LINE_COUNT, MAX_SEARCH_TOKEN_COUNT } from '../../domain/common/limits.js';
 import { buildLead, buildQuote } from '../helpers/builders.js';
 import { callers, seedDraft, seedRecords, setUpRulesTests } from '../helpers/rulesEnvironment.js';
 import { buildIds, createDraft, updateDraft } from '../helpers/rulesWrites.js';

@@ -1,4 +1,4 @@
-import * as formatting from '../../domain/formatting.js';
+import * as formatting from '../../domain/common/formatting.js';
 import {
   buildQuote,
   buildQuoteLine,

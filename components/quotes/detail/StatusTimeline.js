@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { getCalendarDate } from '../../../domain/calendarDates.js';
-import { formatCalendarDate } from '../../../domain/formatting.js';
+import { getCalendarDate } from '../../../domain/common/calendarDates.js';
+import { formatCalendarDate } from '../../../domain/common/formatting.js';
 import { useSession } from '../../../hooks/useSession.js';
 import { createThemedStyles, spacing } from '../../../theme/index.js';
 import { Column, IconTile, Row, Text } from '../../ui/index.js';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatCurrency } from '../../../domain/formatting.js';
-import { rejectionSchema } from '../../../domain/schemas/quoteSchemas.js';
+import { formatCurrency } from '../../../domain/common/formatting.js';
+import { rejectionSchema } from '../../../domain/quotes/quoteSchemas.js';
 import { useServices } from '../../../hooks/useServices.js';
 import { useSession } from '../../../hooks/useSession.js';
 import { useConvertQuoteMutation } from '../../../store/orderApi.js';

@@ -1,4 +1,4 @@
-import { formatCount } from '../../../domain/formatting.js';
+import { formatCount } from '../../../domain/common/formatting.js';
 import { Card, EmptyState, SectionHeader } from '../../ui/index.js';
 import { QuoteLineList } from '../QuoteLineList.js';
 import { useLineActions } from './useLineActions.js';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { buildTask } from '../../../domain/tasks.js';
-import { UserError } from '../../../domain/UserError.js';
+import { buildTask } from '../../../domain/crm/tasks.js';
+import { UserError } from '../../../domain/common/UserError.js';
 import { useSession } from '../../../hooks/useSession.js';
 import { useChangeQuoteStatusMutation, useDeleteDraftMutation } from '../../../store/quoteApi.js';
 import { TaskSheet } from '../../tasks/TaskSheet.js';

@@ -1,6 +1,6 @@
-import { MAX_QUOTE_LINE_COUNT } from '../../../domain/limits.js';
-import { isQuotable } from '../../../domain/priceLists.js';
-import { findAddLineRefusal, upsertLine } from '../../../domain/quoteDrafts.js';
+import { MAX_QUOTE_LINE_COUNT } from '../../../domain/common/limits.js';
+import { isQuotable } from '../../../domain/catalogue/priceLists.js';
+import { findAddLineRefusal, upsertLine } from '../../../domain/quotes/quoteDrafts.js';
 import { usePriceLists } from '../../../hooks/usePriceLists.js';
 import { ProductPickerSheet } from '../../catalogue/ProductPickerSheet.js';
 import { useOpenSheet, useShowToast, useStableCallback } from '../../ui/index.js';

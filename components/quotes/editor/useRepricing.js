@@ -1,5 +1,5 @@
-import { formatCount } from '../../../domain/formatting.js';
-import { findOutdatedLines, findUnpricedLines, repriceLine } from '../../../domain/quoteDrafts.js';
+import { formatCount } from '../../../domain/common/formatting.js';
+import { findOutdatedLines, findUnpricedLines, repriceLine } from '../../../domain/quotes/quoteDrafts.js';
 import { useProductsById } from '../../../hooks/useCatalogue.js';
 import { usePriceLists } from '../../../hooks/usePriceLists.js';
 import { PriceListSheet } from '../../catalogue/PriceListSheet.js';

@@ -1,5 +1,5 @@
-import { Button } from '../Button.js';
-import { Text } from '../Text.js';
+import { Button } from '../controls/Button.js';
+import { Text } from '../controls/Text.js';
 import { Sheet } from './Sheet.js';
 
 /** Closes with true when confirmed. */

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTheme } from '../../../theme/index.js';
-import { Button } from '../Button.js';
-import { Column } from '../Flex.js';
+import { Button } from '../controls/Button.js';
+import { Column } from '../layout/Flex.js';
 import { Sheet } from './Sheet.js';
 
 /** Hosts the platform's inline picker. Closes with the chosen Date. */

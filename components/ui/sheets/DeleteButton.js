@@ -1,5 +1,5 @@
-import { IconButton } from '../IconButton.js';
-import { useToastAction } from '../useAsyncAction.js';
+import { IconButton } from '../controls/IconButton.js';
+import { useToastAction } from '../feedback/useAsyncAction.js';
 import { ConfirmSheet } from './ConfirmSheet.js';
 import { useOpenSheet } from './sheetRequests.js';
 

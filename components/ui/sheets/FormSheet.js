@@ -1,6 +1,6 @@
 import { useFormState } from 'react-hook-form';
-import { Button } from '../Button.js';
-import { useAsyncAction } from '../useAsyncAction.js';
+import { Button } from '../controls/Button.js';
+import { useAsyncAction } from '../feedback/useAsyncAction.js';
 import { Sheet } from './Sheet.js';
 
 /** A sheet around a react-hook-form form. If onSubmit(values) rejects, the input stays and the error shows. */

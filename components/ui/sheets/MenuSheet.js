@@ -1,5 +1,5 @@
-import { Column } from '../Flex.js';
-import { MenuRow } from '../ListRow.js';
+import { Column } from '../layout/Flex.js';
+import { MenuRow } from '../lists/ListRow.js';
 import { Sheet } from './Sheet.js';
 
 function getRowColors({ isDisabled, isDestructive }) {

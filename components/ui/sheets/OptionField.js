@@ -1,5 +1,5 @@
 import { useController } from 'react-hook-form';
-import { PickerField } from '../PickerField.js';
+import { PickerField } from '../controls/PickerField.js';
 import { OptionSheet } from './OptionSheet.js';
 import { useOpenSheet } from './sheetRequests.js';
 

@@ -1,6 +1,6 @@
-import { Column } from '../Flex.js';
-import { Icon } from '../Icon.js';
-import { ListRow } from '../ListRow.js';
+import { Column } from '../layout/Flex.js';
+import { Icon } from '../controls/Icon.js';
+import { ListRow } from '../lists/ListRow.js';
 import { Sheet } from './Sheet.js';
 
 /** options are { value, label, description, isDisabled }. Closes with the chosen value. */

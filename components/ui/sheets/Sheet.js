@@ -5,14 +5,14 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { createThemedStyles, radii, readableWidth, spacing } from '../../../theme/index.js';
-import { Column, Row } from '../Flex.js';
-import { IconButton } from '../IconButton.js';
-import { KeyboardAvoidingScreen, useFooterPadding } from '../KeyboardAvoidingScreen.js';
-import { Notice } from '../Notice.js';
-import { ScreenStatusBar } from '../ScreenStatusBar.js';
-import { ScrollContent } from '../ScrollContent.js';
-import { SecondaryText, Text } from '../Text.js';
-import { useToastPosition } from '../Toast.js';
+import { Column, Row } from '../layout/Flex.js';
+import { IconButton } from '../controls/IconButton.js';
+import { KeyboardAvoidingScreen, useFooterPadding } from '../layout/KeyboardAvoidingScreen.js';
+import { Notice } from '../feedback/Notice.js';
+import { ScreenStatusBar } from '../layout/ScreenStatusBar.js';
+import { ScrollContent } from '../layout/ScrollContent.js';
+import { SecondaryText, Text } from '../controls/Text.js';
+import { useToastPosition } from '../feedback/Toast.js';
 
 export const FULL_LIST_HEIGHT = 520;
 export const SHORT_LIST_HEIGHT = 280;

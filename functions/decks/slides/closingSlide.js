@@ -1,5 +1,5 @@
-import { joinDetails } from '../../../domain/formatting.js';
-import { formatPhoneNumber } from '../../../domain/phoneNumbers.js';
+import { joinDetails } from '../../../domain/common/formatting.js';
+import { formatPhoneNumber } from '../../../domain/common/phoneNumbers.js';
 import { describeRule, getBottom } from './elements.js';
 import { MARGIN, SLIDE_SIZE, SLIDE_TEXT_STYLES } from './styles.js';
 import { stackTexts } from './textElements.js';

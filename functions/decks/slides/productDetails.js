@@ -1,14 +1,14 @@
 // Each function takes a column { x, y, width } and returns elements, of which the last is the lowest.
-import { AREA_UNIT_LABELS } from '../../../domain/area.js';
+import { AREA_UNIT_LABELS } from '../../../domain/quotes/area.js';
 import {
   formatArea,
   formatCurrency,
   formatPrice,
   formatTileSize,
   joinDetails,
-} from '../../../domain/formatting.js';
-import { getUnitPrice } from '../../../domain/priceLists.js';
-import { calculateAreaRate } from '../../../domain/pricing.js';
+} from '../../../domain/common/formatting.js';
+import { getUnitPrice } from '../../../domain/catalogue/priceLists.js';
+import { calculateAreaRate } from '../../../domain/quotes/pricing.js';
 import { describeRule } from './elements.js';
 import { SLIDE_TEXT_STYLES } from './styles.js';
 import { stackTexts } from './textElements.js';

@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { MAX_IMAGE_PIXEL_COUNT } from '../../../domain/limits.js';
+import { MAX_IMAGE_PIXEL_COUNT } from '../../../domain/common/limits.js';
 
 /** Returns { width, height, pixels } in RGB, upright, centre-cropped to at most maxAspectRatio. */
 export async function decodeImage(imageBuffer, { shortEdgePx, maxAspectRatio }) {

@@ -1,0 +1,73 @@
+import { ScrollView, View } from 'react-native';
+import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing } from '../../../theme/index.js';
+import { Icon } from './Icon.js';
+import { Text } from './Text.js';
+import { Touchable } from './Touchable.js';
+
+export function Chip({ label, isSelected, hasMenu, ...touchableProps }) {
+  const styles = useStyles();
+  const color = isSelected ? 'onPrimary' : 'text';
+
+  return (
+    <Touchable aria-label={label} style={styles.touchTarget} {...touchableProps}>
+      <View style={[styles.chip, isSelected && styles.selected]}>
+        <Text variant="detailStrong" color={color} numberOfLines={1} style={styles.label}>
+          {label}
+        </Text>
+        {hasMenu && <Icon name="chevron-down" size={14} color={color} />}
+      </View>
+    </Touchable>
+  );
+}
+
+/** One chip per entry of labelsByValue, followed by its count when that is not zero. */
+export function ChipTabs({ labelsByValue, countsByValue = {}, value, onChange }) {
+  return Object.entries(labelsByValue).map(([tabValue, label]) => (
+    <Chip
+      key={tabValue}
+      role="tab"
+      aria-selected={tabValue === value}
+      label={countsByValue[tabValue] ? `${label} ${countsByValue[tabValue]}` : label}
+      isSelected={tabValue === value}
+      onPress={() => onChange(tabValue)}
+    />
+  ));
+}
+
+/** A horizontally scrolling row of chips below a header. */
+export function ChipBar({ children }) {
+  const styles = useStyles();
+
+  return (
+    <View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.bar}
+      >
+        {children}
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  touchTarget: { minHeight: MIN_TOUCH_SIZE, maxWidth: 220, justifyContent: 'center' },
+  chip: {
+    minHeight: 36,
+    minWidth: MIN_TOUCH_SIZE,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
+  selected: { borderColor: colors.primaryFill, backgroundColor: colors.primaryFill },
+  label: { flexShrink: 1, fontWeight: '500' },
+  bar: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, gap: spacing.sm },
+}));

@@ -1,0 +1,85 @@
+import { useContext, useImperativeHandle, useRef, useState } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { FieldFrame } from './FieldFrame.js';
+import { Row } from '../layout/Flex.js';
+import { FocusedInputContext } from '../layout/ScrollContent.js';
+import { SecondaryText } from './Text.js';
+import { TextInput } from './TextInput.js';
+
+const INPUT_PROPS_BY_TYPE = {
+  text: {},
+  name: { autoCapitalize: 'words', autoCorrect: false },
+  email: { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false },
+  phone: { inputMode: 'tel' },
+  decimal: { inputMode: 'decimal', selectTextOnFocus: true },
+  integer: { inputMode: 'numeric', selectTextOnFocus: true },
+  multiline: { multiline: true, enterKeyHint: 'enter' },
+};
+
+/** A text input bound to the react-hook-form field `name`. The return key moves to nextFieldName. */
+export function TextField({
+  form,
+  name,
+  label,
+  type = 'text',
+  nextFieldName,
+  unit,
+  trailing,
+  fill,
+  ...inputProps
+}) {
+  const { field, fieldState } = useController({ control: form.control, name });
+  const { ref: registerInput, value, onChange, onBlur } = field;
+  const [isFocused, setIsFocused] = useState(false);
+  const setFocusedInput = useContext(FocusedInputContext);
+  const inputRef = useRef(null);
+  const focusInput = () => inputRef.current?.focus();
+  useImperativeHandle(registerInput, () => ({ focus: focusInput }), []);
+
+  const returnKeyProps = nextFieldName
+    ? { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: () => form.setFocus(nextFieldName) }
+    : { enterKeyHint: 'done' };
+
+  function handleFocus() {
+    setIsFocused(true);
+    setFocusedInput(inputRef.current);
+  }
+
+  function handleBlur() {
+    setIsFocused(false);
+    setFocusedInput(null);
+    onBlur();
+  }
+
+  return (
+    <FieldFrame
+      label={label}
+      errorMessage={fieldState.error?.message}
+      isFocused={isFocused}
+      trailing={trailing}
+      fill={fill}
+      accessible={false}
+      tabIndex={-1}
+      onPress={focusInput}
+    >
+      <Row gap="xs">
+        <TextInput
+          ref={inputRef}
+          aria-label={label}
+          value={value}
+          onChangeText={onChange}
+          onFocus={handleFocus}
+          onBlur={handleBlur}
+          style={type === 'multiline' && styles.multiline}
+          {...returnKeyProps}
+          {...INPUT_PROPS_BY_TYPE[type]}
+          {...inputProps}
+        />
+        {unit && <SecondaryText>{unit}</SecondaryText>}
+      </Row>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({ multiline: { minHeight: 72, maxHeight: 160, textAlignVertical: 'top' } });

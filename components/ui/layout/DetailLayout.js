@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles, MIN_TOUCH_SIZE, spacing } from '../../../theme/index.js';
+import { Column, Row } from './Flex.js';
+import { IconButton } from '../controls/IconButton.js';
+import { KeyboardAvoidingScreen } from './KeyboardAvoidingScreen.js';
+import { ScreenStatusBar } from './ScreenStatusBar.js';
+import { SecondaryText, Text } from '../controls/Text.js';
+
+/** A pushed screen that shrinks above the keyboard. action holds the props of an optional icon button. */
+export function DetailLayout({ title, subtitle, action, children }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <KeyboardAvoidingScreen style={styles.screen}>
+      <ScreenStatusBar />
+      <Row style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
+        <IconButton icon="arrow-left" label="Back" onPress={() => navigation.goBack()} />
+        <Column fill>
+          <Text role="heading" variant="subheading" align="center" numberOfLines={1}>
+            {title}
+          </Text>
+          {Boolean(subtitle) && (
+            <SecondaryText align="center" numberOfLines={2}>
+              {subtitle}
+            </SecondaryText>
+          )}
+        </Column>
+        {action ? <IconButton {...action} /> : <View style={styles.actionSpacer} />}
+      </Row>
+      {children}
+    </KeyboardAvoidingScreen>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { backgroundColor: colors.background },
+  header: {
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  actionSpacer: { width: MIN_TOUCH_SIZE },
+}));

@@ -1,0 +1,33 @@
+import { formatCalendarDate, joinDetails } from '../common/formatting.js';
+
+/** validFrom and validTo are inclusive; a null validTo never expires. */
+export function isPriceListValid({ validFrom, validTo }, currentDate) {
+  return validFrom <= currentDate && (validTo === null || currentDate <= validTo);
+}
+
+/** Returns the valid lists and then the others, each by name. */
+export function sortPriceLists(priceLists, currentDate) {
+  const getRank = (priceList) => (isPriceListValid(priceList, currentDate) ? 0 : 1);
+  return [...priceLists].sort(
+    (first, second) => getRank(first) - getRank(second) || first.name.localeCompare(second.name),
+  );
+}
+
+/** Returns the price per box, or null when priceList is null or has no price for productId. */
+export function getUnitPrice(priceList, productId) {
+  return priceList?.prices[productId] ?? null;
+}
+
+function describeValidity({ validFrom, validTo }, currentDate) {
+  if (currentDate < validFrom) return `Starts ${formatCalendarDate(validFrom)}`;
+  if (validTo === null) return 'No end date';
+  return `${validTo < currentDate ? 'Ended' : 'Valid until'} ${formatCalendarDate(validTo)}`;
+}
+
+export function describePriceList(priceList, currentDate) {
+  return joinDetails(priceList.currency, describeValidity(priceList, currentDate));
+}
+
+export function isQuotable(product, priceList) {
+  return product.active && getUnitPrice(priceList, product.id) !== null;
+}

@@ -1,0 +1,30 @@
+// Tasks use the phone's time zone. Instants are epoch milliseconds.
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { setHours } from 'date-fns/setHours';
+import { startOfDay } from 'date-fns/startOfDay';
+import { generateId } from '../common/ids.js';
+
+const DEFAULT_DUE_HOUR = 10;
+
+/** Returns 'overdue', 'today' or 'upcoming'. A task is not overdue until its day has ended. */
+export function getTaskGroup(dueAt, currentTime) {
+  const dayOffset = differenceInCalendarDays(dueAt, currentTime);
+  if (dayOffset === 0) return 'today';
+  return dayOffset < 0 ? 'overdue' : 'upcoming';
+}
+
+/** Returns the morning that is dayCount days after currentTime. */
+export function getDefaultDueTime(currentTime, dayCount) {
+  return setHours(startOfDay(addDays(currentTime, dayCount)), DEFAULT_DUE_HOUR).getTime();
+}
+
+export function buildTask(lead, { title = '', dayCount = 1 } = {}) {
+  return {
+    id: generateId(),
+    leadId: lead.id,
+    leadName: lead.name,
+    title,
+    dueAt: getDefaultDueTime(Date.now(), dayCount),
+  };
+}

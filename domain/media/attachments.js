@@ -1,0 +1,49 @@
+// A picked file is { uri, fileName, mimeType, sizeBytes }.
+import { splitFileName } from './fileNames.js';
+import { FILE_TYPES, getFileType } from './fileTypes.js';
+import { formatFileSize } from '../common/formatting.js';
+import { MAX_FILE_SIZE_BYTES } from '../common/limits.js';
+
+const DOCUMENT_EXTENSIONS = ['pdf', 'docx', 'xlsx'];
+
+export const MAX_IMAGE_EDGE_PX = 2000;
+export const ATTACHMENT_MIME_TYPES = [
+  ...DOCUMENT_EXTENSIONS.map((extension) => FILE_TYPES[extension].mimeType),
+  'image/*',
+];
+
+/** Returns why the file is too large, in the user's words, or null. */
+export function findSizeRefusal({ fileName, sizeBytes }, maxSizeBytes = MAX_FILE_SIZE_BYTES) {
+  if (sizeBytes <= maxSizeBytes) return null;
+  return `${fileName} is ${formatFileSize(sizeBytes)}. The limit is ${formatFileSize(maxSizeBytes)}.`;
+}
+
+/** A PNG stays a PNG, which keeps its transparency. Every other image becomes a JPEG. */
+function findStoredExtension({ fileName, mimeType }) {
+  if (mimeType.startsWith('image/')) return mimeType === 'image/png' ? 'png' : 'jpg';
+  // Some Android document providers report a generic type, and others a name with no extension.
+  const reportedTypes = [mimeType, getFileType(fileName).mimeType];
+  return [...DOCUMENT_EXTENSIONS, 'jpg', 'png'].find((extension) =>
+    reportedTypes.includes(FILE_TYPES[extension].mimeType),
+  );
+}
+
+/** Returns why pickedFile cannot be attached, in the user's words, or null. */
+export function findAttachmentRefusal(pickedFile) {
+  const sizeRefusal = findSizeRefusal(pickedFile);
+  if (sizeRefusal || findStoredExtension(pickedFile)) return sizeRefusal;
+  return `${pickedFile.fileName} can’t be attached. Use an image, PDF, DOCX or XLSX file.`;
+}
+
+/** Returns the { kind, mimeType, fileName } that an accepted pickedFile is stored with. */
+export function describeAttachment(pickedFile) {
+  const extension = findStoredExtension(pickedFile);
+  const { mimeType } = FILE_TYPES[extension];
+  const kind = DOCUMENT_EXTENSIONS.includes(extension) ? 'document' : 'image';
+  const { fileName } = pickedFile;
+  if (getFileType(fileName).mimeType === mimeType) return { kind, mimeType, fileName };
+
+  // Only an image is converted, so the text after a document's last dot is part of its name.
+  const baseName = kind === 'image' ? splitFileName(fileName).baseName : fileName;
+  return { kind, mimeType, fileName: `${baseName}.${extension}` };
+}

@@ -1,0 +1,83 @@
+// A draft is a quote's editable fields with its `lines`, as the editor holds them.
+import { addCalendarDays } from '../common/calendarDates.js';
+import { Decimal } from '../common/decimal.js';
+import { generateId } from '../common/ids.js';
+import { MAX_QUOTE_LINE_COUNT } from '../common/limits.js';
+import { getUnitPrice } from '../catalogue/priceLists.js';
+import { DEFAULT_WASTE_PCT } from './pricing.js';
+
+export function buildDraft({ user, company, currentDate, priceList }) {
+  return {
+    id: generateId(),
+    ownerId: user.id,
+    rootQuoteId: null,
+    leadId: '',
+    clientName: '',
+    siteName: '',
+    priceListId: priceList.id,
+    currency: priceList.currency,
+    validUntil: addCalendarDays(currentDate, company.defaultValidityDays),
+    discountPct: '0',
+    taxLabel: company.taxLabel,
+    taxRatePct: company.taxRatePct,
+    lines: [],
+  };
+}
+
+/** Returns why a line cannot be added, in the user's words, or null. priceList is null when it is not valid. */
+export function findAddLineRefusal({ lineCount, priceList, product }) {
+  if (lineCount >= MAX_QUOTE_LINE_COUNT) return `A quote can have up to ${MAX_QUOTE_LINE_COUNT} lines.`;
+  if (!priceList) return 'This quote’s price list is no longer available. Choose another.';
+  const isUnpriced = product && getUnitPrice(priceList, product.id) === null;
+  return isUnpriced ? `${product.name} has no price in ${priceList.name}.` : null;
+}
+
+/** Returns a line for product that still lacks its measurement. */
+export function buildLine(product, priceList) {
+  return {
+    id: generateId(),
+    productId: product.id,
+    priceListId: priceList.id,
+    unitPrice: getUnitPrice(priceList, product.id),
+    previousUnitPrice: null,
+    boxCoverageM2: product.boxCoverageM2,
+    piecesPerBox: product.piecesPerBox,
+    roomName: '',
+    measurement: null,
+    areaM2: null,
+    wastePct: DEFAULT_WASTE_PCT,
+    discountPct: '0',
+  };
+}
+
+/** Replaces the line that has line.id, or appends line. Other lines keep their identity. */
+export function upsertLine(lines, line) {
+  const isNew = !lines.some(({ id }) => id === line.id);
+  return isNew ? [...lines, line] : lines.map((other) => (other.id === line.id ? line : other));
+}
+
+/** A copied line, or one saved under another role, can have a discount above limitPct. */
+export function findLineOverDiscountLimit(lines, limitPct) {
+  return lines.find(({ discountPct }) => new Decimal(discountPct).greaterThan(limitPct));
+}
+
+export function findUnpricedLines(lines, priceList) {
+  return lines.filter((line) => getUnitPrice(priceList, line.productId) === null);
+}
+
+export function repriceLine(line, priceList) {
+  const unitPrice = getUnitPrice(priceList, line.productId);
+  return { ...line, priceListId: priceList.id, unitPrice, previousUnitPrice: null };
+}
+
+/** Returns the lines that rules would refuse: their price is neither already saved nor the list's current one. */
+export function findOutdatedLines(lines, savedLines, priceList) {
+  const hasSavedPrice = (line) =>
+    savedLines.some(
+      ({ id, priceListId, unitPrice }) =>
+        id === line.id && priceListId === line.priceListId && unitPrice === line.unitPrice,
+    );
+  return lines.filter(
+    (line) => line.unitPrice !== getUnitPrice(priceList, line.productId) && !hasSavedPrice(line),
+  );
+}

@@ -1,6 +1,0 @@
-import { object, string } from 'yup';
-import { emailSchema } from './fields.js';
-
-export const passwordResetSchema = object({ email: emailSchema.required('Enter your email') });
-
-export const signInSchema = passwordResetSchema.shape({ password: string().required('Enter your password') });

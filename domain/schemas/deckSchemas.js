@@ -1,7 +1,0 @@
-import { object } from 'yup';
-import { MAX_NOTE_LENGTH } from '../limits.js';
-import { buildTextSchema } from './fields.js';
-
-export const deckDetailsSchema = object({ title: buildTextSchema().required('Enter a title') });
-
-export const deckNoteSchema = object({ note: buildTextSchema(MAX_NOTE_LENGTH) });

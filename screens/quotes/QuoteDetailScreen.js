@@ -1,0 +1,86 @@
+import { formatCalendarDate, formatCount } from '../../domain/common/formatting.js';
+import { calculateQuoteTotals } from '../../domain/quotes/pricing.js';
+import { getQuoteStatus } from '../../domain/quotes/quoteStatus.js';
+import { useSession } from '../../hooks/useSession.js';
+import {
+  ActionBar,
+  Button,
+  DetailLayout,
+  MenuSheet,
+  ScrollContent,
+  SectionHeader,
+  useOpenSheet,
+  useRefreshControl,
+} from '../../components/ui/index.js';
+import { QuoteLineList } from '../../components/quotes/QuoteLineList.js';
+import { QuotePdfButton } from '../../components/quotes/QuotePdfButton.js';
+import { RevisionNotice } from '../../components/quotes/RevisionNotice.js';
+import { TotalsCard } from '../../components/quotes/TotalsCard.js';
+import { TotalSummary } from '../../components/quotes/TotalSummary.js';
+import { QuoteStatusCard } from '../../components/quotes/detail/QuoteStatusCard.js';
+import { useDetailCommands } from '../../components/quotes/detail/useDetailCommands.js';
+
+const NEXT_ACTIONS = {
+  sent: { label: 'Mark approved', icon: 'check', commandName: 'markApproved' },
+  approved: { label: 'Convert to order', icon: 'package', commandName: 'convertToOrder' },
+  ordered: { label: 'View order', icon: 'package', commandName: 'openOrder' },
+  rejected: { label: 'Revise', icon: 'edit-2', commandName: 'reviseQuote' },
+  expired: { label: 'Revise', icon: 'edit-2', commandName: 'reviseQuote' },
+};
+
+export function QuoteDetailScreen({ quote, refetch }) {
+  const openSheet = useOpenSheet();
+  const refreshControl = useRefreshControl(refetch);
+  const { user, currentDate } = useSession();
+  const { commands, pendingName, errorMessage } = useDetailCommands(quote);
+  const totals = calculateQuoteTotals(quote);
+  const status = getQuoteStatus(quote, currentDate);
+  const isOwner = quote.ownerId === user.id;
+  const nextAction = isOwner && NEXT_ACTIONS[status];
+  const title = quote.number ?? 'Quote';
+
+  function openMenu() {
+    const actions = [
+      isOwner && {
+        label: 'Edit',
+        description: 'Starts a revision at current prices',
+        icon: 'edit-2',
+        onPress: commands.reviseQuote,
+      },
+      { label: 'Duplicate for another client', icon: 'copy', onPress: commands.duplicateQuote },
+      { label: 'Save PDF to files', icon: 'download', onPress: commands.savePdf },
+    ];
+    openSheet(MenuSheet, { title, actions });
+  }
+
+  return (
+    <DetailLayout
+      title={title}
+      subtitle={`Valid until ${formatCalendarDate(quote.validUntil)}`}
+      action={{ icon: 'more-horizontal', label: 'More actions', onPress: openMenu }}
+    >
+      <ScrollContent refreshControl={refreshControl}>
+        {quote.rootQuoteId && <RevisionNotice quote={quote} />}
+        <QuoteStatusCard quote={quote} status={status} isOwner={isOwner} onReject={commands.markRejected} />
+        <SectionHeader title={formatCount(quote.lines.length, 'product')} />
+        <QuoteLineList lines={quote.lines} currency={quote.currency} />
+        <TotalsCard quote={quote} totals={totals} />
+      </ScrollContent>
+      <ActionBar
+        errorMessage={errorMessage}
+        header={<TotalSummary totals={totals} currency={quote.currency} isInline />}
+      >
+        <QuotePdfButton pendingName={pendingName} onPress={commands.sharePdf} />
+        {nextAction && (
+          <Button
+            label={nextAction.label}
+            icon={nextAction.icon}
+            fill
+            isLoading={pendingName === nextAction.commandName}
+            onPress={commands[nextAction.commandName]}
+          />
+        )}
+      </ActionBar>
+    </DetailLayout>
+  );
+}

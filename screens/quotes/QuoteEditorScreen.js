@@ -1,0 +1,85 @@
+import { joinDetails } from '../../domain/common/formatting.js';
+import { calculateQuoteTotals } from '../../domain/quotes/pricing.js';
+import {
+  ActionBar,
+  Button,
+  DetailLayout,
+  MenuSheet,
+  Row,
+  ScrollContent,
+  TextField,
+  useOpenSheet,
+} from '../../components/ui/index.js';
+import { PDF_COMMAND_NAMES, QuotePdfButton } from '../../components/quotes/QuotePdfButton.js';
+import { RevisionNotice } from '../../components/quotes/RevisionNotice.js';
+import { TotalsCard } from '../../components/quotes/TotalsCard.js';
+import { TotalSummary } from '../../components/quotes/TotalSummary.js';
+import { QuoteDetailsCard } from '../../components/quotes/editor/QuoteDetailsCard.js';
+import { QuoteLinesSection } from '../../components/quotes/editor/QuoteLinesSection.js';
+import { useEditorCommands } from '../../components/quotes/editor/useEditorCommands.js';
+import { useQuoteDraft } from '../../components/quotes/editor/useQuoteDraft.js';
+
+function formatTitle({ draft, savedQuote }) {
+  if (savedQuote) return savedQuote.number ?? 'Not numbered yet';
+  return draft.rootQuoteId ? 'New revision' : 'New quote';
+}
+
+export function QuoteEditorScreen({ initialDraft, isNew }) {
+  const openSheet = useOpenSheet();
+  const editor = useQuoteDraft({ initialDraft, isNew });
+  const { form, draft, savedQuote, hasUnsavedChanges, hasInvalidDiscount } = editor;
+  const { commands, pendingName, errorMessage } = useEditorCommands(editor);
+  const isSaving = pendingName !== null && !PDF_COMMAND_NAMES.includes(pendingName);
+  const totals = calculateQuoteTotals(draft);
+  const title = formatTitle(editor);
+
+  function openMenu() {
+    const actions = [
+      { label: 'Mark sent', icon: 'send', onPress: commands.markSent },
+      {
+        label: 'Convert to order',
+        description: 'Available once the quote is approved',
+        icon: 'package',
+        isDisabled: true,
+      },
+      { label: 'Save PDF to files', icon: 'download', onPress: commands.savePdf },
+      { label: 'Duplicate for another client', icon: 'copy', onPress: commands.duplicateQuote },
+      savedQuote && {
+        label: 'Delete draft',
+        icon: 'trash-2',
+        isDestructive: true,
+        onPress: commands.deleteDraft,
+      },
+    ];
+    openSheet(MenuSheet, { title, actions });
+  }
+
+  return (
+    <DetailLayout
+      title={title}
+      subtitle={joinDetails('Draft', hasUnsavedChanges && 'unsaved changes')}
+      action={{ icon: 'more-horizontal', label: 'More actions', onPress: openMenu }}
+    >
+      <ScrollContent>
+        {draft.rootQuoteId && <RevisionNotice quote={draft} />}
+        <QuoteDetailsCard editor={editor} />
+        <QuoteLinesSection editor={editor} />
+        <TotalsCard
+          quote={draft}
+          totals={totals}
+          hasInvalidDiscount={hasInvalidDiscount}
+          discountField={
+            <TextField form={form} name="discountPct" label="Overall discount" type="decimal" unit="%" />
+          }
+        />
+      </ScrollContent>
+      <ActionBar errorMessage={errorMessage}>
+        <TotalSummary totals={totals} currency={draft.currency} hasInvalidDiscount={hasInvalidDiscount} />
+        <Row style={{ flexGrow: 1 }}>
+          <QuotePdfButton pendingName={pendingName} onPress={commands.sharePdf} />
+          <Button label="Save" fill isLoading={isSaving} onPress={commands.saveQuote} />
+        </Row>
+      </ActionBar>
+    </DetailLayout>
+  );
+}
