@@ -1,11 +1,11 @@
 import { registerRootComponent } from 'expo';
 import { App } from './App.js';
-import { readConfig } from './config/readConfig.js';
+import { parseConfig } from './config/parseConfig.js';
 import { createServices } from './services/createServices.js';
 import { nativeDevice } from './services/device/nativeDevice.js';
 import { initializeFirebase } from './services/initializeFirebase.js';
 
-const { firebaseOptions, functionsOrigin } = readConfig({
+const { firebaseOptions, functionsOrigin } = parseConfig({
   apiKey: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
   projectId: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
 });

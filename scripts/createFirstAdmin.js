@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import { buildTextSchema, emailSchema } from '../domain/common/fields.js';
-import { readRecord } from '../functions/readRecords.js';
+import { findRecord } from '../functions/records.js';
 import { createUser } from '../functions/users/createUser.js';
 import { runProjectCommand } from './runProjectCommand.js';
 
@@ -9,7 +9,7 @@ async function createFirstAdmin(context, options) {
   const name = await buildTextSchema().validate(options.name);
   // The ID derives from email, so a rerun after a partial failure completes the same account.
   const id = hash('sha256', email).slice(0, 20);
-  const { phone = null, region = '', priceListIds = [] } = (await readRecord(context, 'User', id)) ?? {};
+  const { phone = null, region = '', priceListIds = [] } = (await findRecord(context, 'User', id)) ?? {};
   await createUser(context, {
     id,
     name,

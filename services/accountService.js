@@ -9,7 +9,7 @@ import { COMPANY_SETTINGS_PATH, DEFAULT_COMPANY_SETTINGS } from '../domain/compa
 import { getRecord } from './records.js';
 
 export function createAccountService({ auth, firestore, callBackend }) {
-  async function readSession() {
+  async function getSession() {
     const [user, companySnapshot] = await Promise.all([
       getRecord(firestore, 'User', auth.currentUser.uid),
       getDoc(doc(firestore, COMPANY_SETTINGS_PATH)),
@@ -30,6 +30,6 @@ export function createAccountService({ auth, firestore, callBackend }) {
 
     signOut: () => signOut(auth),
 
-    getSession: () => callBackend(readSession),
+    getSession: () => callBackend(getSession),
   };
 }

@@ -1,5 +1,5 @@
 import { doc, serverTimestamp, setDoc } from 'firebase/firestore/lite';
-import { describeAttachment, MAX_IMAGE_EDGE_PX } from '../domain/media/attachments.js';
+import { buildAttachmentMetadata, MAX_IMAGE_EDGE_PX } from '../domain/media/attachments.js';
 import { buildAttachmentPath } from '../domain/media/mediaPaths.js';
 import { deleteRecord } from './records.js';
 
@@ -8,7 +8,7 @@ export function createAttachmentService({ auth, firestore, callBackend }, { medi
 
   /** The record is written after the file, so a failed upload leaves none. A retry with the same id replaces both. */
   async function uploadAttachment({ id, parent, pickedFile, signal, onProgress }) {
-    const { kind, mimeType, fileName } = describeAttachment(pickedFile);
+    const { kind, mimeType, fileName } = buildAttachmentMetadata(pickedFile);
     const { uri } =
       kind === 'image'
         ? await images.compressImage(pickedFile.uri, { maxEdgePx: MAX_IMAGE_EDGE_PX, mimeType })

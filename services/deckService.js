@@ -1,12 +1,12 @@
 import { doc, serverTimestamp, setDoc } from 'firebase/firestore/lite';
 import { buildDeckItem, isDeckTooLarge } from '../domain/decks/decks.js';
-import { fetchPage } from './paging.js';
+import { listPage } from './paging.js';
 import { deleteRecord, filterByOwner, getRecord } from './records.js';
 import { assertNotAborted, ServiceError } from './ServiceError.js';
 
 export function createDeckService({ auth, firestore, callBackend, callFunction }) {
-  function readDeckPage({ ownerId, cursor }) {
-    return fetchPage(firestore, {
+  function listDecks({ ownerId, cursor }) {
+    return listPage(firestore, {
       collectionName: 'Deck',
       filters: filterByOwner(ownerId),
       orderField: 'updatedAt',
@@ -50,7 +50,7 @@ export function createDeckService({ auth, firestore, callBackend, callFunction }
   }
 
   return {
-    listDecks: (options) => callBackend(() => readDeckPage(options)),
+    listDecks: (options) => callBackend(() => listDecks(options)),
     getDeck: (deckId) => callBackend(() => getRecord(firestore, 'Deck', deckId)),
     saveDeck: (deck) => callBackend(() => writeDeck(deck)),
     addProduct: (addition) => callBackend(({ signal }) => appendProduct(addition, signal)),

@@ -1,5 +1,5 @@
 import { where } from 'firebase/firestore/lite';
-import { fetchPage } from './paging.js';
+import { listPage } from './paging.js';
 import { filterByOwner, listRecords } from './records.js';
 
 const ORDER_FIELDS = { Activity: 'at', Task: 'dueAt', Attachment: 'uploadedAt', Quote: 'updatedAt' };
@@ -19,9 +19,9 @@ async function addAttachments(firestore, ownerId, activities) {
 }
 
 /** Reads a page of a lead's records in collectionName, the latest first. Activities come with their attachments. */
-export async function readLeadRecordPage(firestore, { collectionName, leadId, ownerId, cursor }) {
+export async function listLeadRecordPage(firestore, { collectionName, leadId, ownerId, cursor }) {
   const filters = [...filterByOwner(ownerId), where('leadId', '==', leadId)];
-  const page = await fetchPage(firestore, {
+  const page = await listPage(firestore, {
     collectionName,
     filters,
     orderField: ORDER_FIELDS[collectionName],

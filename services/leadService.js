@@ -1,6 +1,6 @@
 import { doc, limit, serverTimestamp, setDoc, updateDoc, where, writeBatch } from 'firebase/firestore/lite';
 import { buildLeadSearchTokens, normalizeLeadSearchText } from '../domain/common/searchTokens.js';
-import { readLeadRecordPage } from './leadRecords.js';
+import { listLeadRecordPage } from './leadRecords.js';
 import { addRenameWrites } from './leadRenames.js';
 import { searchPage } from './paging.js';
 import { filterByOwner, findRecord, getRecord, listRecords } from './records.js';
@@ -37,7 +37,7 @@ export function createLeadService({ auth, firestore, callBackend }) {
     nextTask: openTasks.find((task) => task.leadId === lead.id) ?? null,
   });
 
-  async function readLeadPage({ ownerId, status, searchText, includesNextTask, cursor }) {
+  async function listLeads({ ownerId, status, searchText, includesNextTask, cursor }) {
     const page = await searchPage(firestore, {
       collectionName: 'Lead',
       filters: [...filterByOwner(ownerId), ...(status ? [where('status', '==', status)] : [])],
@@ -53,7 +53,7 @@ export function createLeadService({ auth, firestore, callBackend }) {
     return { ...page, items: page.items.map((lead) => addNextTask(lead, openTasks)) };
   }
 
-  async function readLead({ leadId, ownerId }) {
+  async function getLead({ leadId, ownerId }) {
     const [lead, openTasks] = await Promise.all([
       getRecord(firestore, 'Lead', leadId),
       listOpenTasks(ownerId, [leadId]),
@@ -61,7 +61,7 @@ export function createLeadService({ auth, firestore, callBackend }) {
     return addNextTask(lead, openTasks);
   }
 
-  function readLeadsWithPhone(phone) {
+  function listLeadsWithPhone(phone) {
     // Two, because one may be the lead that is being edited.
     return listRecords(
       firestore,
@@ -77,10 +77,10 @@ export function createLeadService({ auth, firestore, callBackend }) {
   }
 
   return {
-    listLeads: (options) => callBackend(() => readLeadPage(options)),
-    listLeadRecords: (options) => callBackend(() => readLeadRecordPage(firestore, options)),
-    listLeadsWithPhone: (phone) => callBackend(() => readLeadsWithPhone(phone)),
-    getLead: (leadKey) => callBackend(() => readLead(leadKey)),
+    listLeads: (options) => callBackend(() => listLeads(options)),
+    listLeadRecords: (options) => callBackend(() => listLeadRecordPage(firestore, options)),
+    listLeadsWithPhone: (phone) => callBackend(() => listLeadsWithPhone(phone)),
+    getLead: (leadKey) => callBackend(() => getLead(leadKey)),
     saveLead: (lead) => callBackend(({ signal }) => writeLead(lead, signal)),
     changeStatus: (change) => callBackend(() => writeStatus(change)),
   };

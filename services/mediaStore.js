@@ -1,4 +1,4 @@
-import { findSizeRefusal } from '../domain/media/attachments.js';
+import { validateFileSize } from '../domain/media/attachments.js';
 import { sanitizeFileName } from '../domain/media/fileNames.js';
 import { assertNotAborted, ServiceError } from './ServiceError.js';
 
@@ -47,9 +47,9 @@ export function createMediaStore({ auth, callBackend }, { functionsOrigin, files
     /** Uploads the local file { uri, mimeType, fileName } to path. Returns { url, sizeBytes }. */
     async put(file, path, uploadOptions) {
       const sizeBytes = await files.getFileSize(file.uri);
-      const sizeRefusal = findSizeRefusal({ ...file, sizeBytes });
-      if (sizeRefusal) {
-        throw new ServiceError('refused', `sizeBytes ${sizeBytes} exceeds MAX_FILE_SIZE_BYTES`, sizeRefusal);
+      const sizeError = validateFileSize({ ...file, sizeBytes });
+      if (sizeError) {
+        throw new ServiceError('refused', `sizeBytes ${sizeBytes} exceeds MAX_FILE_SIZE_BYTES`, sizeError);
       }
 
       const sendFile = ({ idToken, signal: callSignal }) =>

@@ -1,11 +1,11 @@
 import { where } from 'firebase/firestore/lite';
-import { fetchPage } from './paging.js';
+import { listPage } from './paging.js';
 import { filterByOwner, getRecord } from './records.js';
 
 export function createOrderService({ firestore, callBackend, callFunction }) {
-  function readOrderPage({ ownerId, status, cursor }) {
+  function listOrders({ ownerId, status, cursor }) {
     const filters = [...filterByOwner(ownerId), where('status', '==', status)];
-    return fetchPage(firestore, { collectionName: 'Order', filters, orderField: 'confirmedAt', cursor });
+    return listPage(firestore, { collectionName: 'Order', filters, orderField: 'confirmedAt', cursor });
   }
 
   async function convertQuote(quoteId) {
@@ -20,7 +20,7 @@ export function createOrderService({ firestore, callBackend, callFunction }) {
   }
 
   return {
-    listOrders: (options) => callBackend(() => readOrderPage(options)),
+    listOrders: (options) => callBackend(() => listOrders(options)),
     getOrder: (orderId) => callBackend(() => getRecord(firestore, 'Order', orderId)),
     convertQuote,
     cancelOrder: ({ orderId, reason }) => callFunction('cancelOrder', { orderId, reason }),

@@ -27,7 +27,7 @@ function startAfterCursor({ id, timestamp, value }) {
 }
 
 /** Returns { items, nextCursor }. nextCursor is null on the last page. */
-export async function fetchPage(
+export async function listPage(
   firestore,
   { collectionName, filters, orderField, direction = 'desc', cursor },
 ) {
@@ -46,13 +46,13 @@ export async function fetchPage(
 }
 
 /**
- * Like fetchPage, for records that match every word of searchText. A query may hold one array-contains,
+ * Like listPage, for records that match every word of searchText. A query may hold one array-contains,
  * so Firestore matches the longest word and the others are matched here. Only the last page can be empty.
  */
 export async function searchPage(firestore, { searchText, filters, ...pageOptions }) {
   const tokens = buildQueryTokens(searchText);
   const tokenFilters = tokens.slice(0, 1).map((token) => where('searchTokens', 'array-contains', token));
-  const page = await fetchPage(firestore, { ...pageOptions, filters: [...filters, ...tokenFilters] });
+  const page = await listPage(firestore, { ...pageOptions, filters: [...filters, ...tokenFilters] });
   const items = page.items.filter((record) => tokens.every((token) => record.searchTokens.includes(token)));
 
   if (items.length > 0 || page.nextCursor === null) return { items, nextCursor: page.nextCursor };

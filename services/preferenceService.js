@@ -4,7 +4,7 @@ const APPEARANCE_KEY = 'tilecase.appearance';
 const ASKED_FOR_REMINDERS_KEY = 'tilecase.askedForReminders';
 
 export const preferenceService = {
-  loadAppearance: async () => (await AsyncStorage.getItem(APPEARANCE_KEY)) ?? 'system',
+  getAppearance: async () => (await AsyncStorage.getItem(APPEARANCE_KEY)) ?? 'system',
   saveAppearance: (appearance) => AsyncStorage.setItem(APPEARANCE_KEY, appearance),
   hasAskedForReminders: async () => (await AsyncStorage.getItem(ASKED_FOR_REMINDERS_KEY)) !== null,
   recordAskedForReminders: () => AsyncStorage.setItem(ASKED_FOR_REMINDERS_KEY, 'true'),

@@ -19,7 +19,7 @@ function buildStatusQuery(status, currentDate) {
 const ANY_STATUS_QUERY = { filters: [], orderField: 'updatedAt' };
 
 /** Reads the quotes in one status, or those of any status that match searchText. */
-export function readQuotePage(firestore, { ownerId, status, currentDate, searchText = '', cursor }) {
+export function listQuotePage(firestore, { ownerId, status, currentDate, searchText = '', cursor }) {
   const statusQuery = status ? buildStatusQuery(status, currentDate) : ANY_STATUS_QUERY;
   const filters = [...filterByOwner(ownerId), ...statusQuery.filters];
   return searchPage(firestore, { ...statusQuery, collectionName: 'Quote', filters, searchText, cursor });

@@ -1,5 +1,5 @@
 import { generateId } from '../domain/common/ids.js';
-import { countQuotesByStatus, findQuoteWithLines, readQuotePage } from './quoteQueries.js';
+import { countQuotesByStatus, findQuoteWithLines, listQuotePage } from './quoteQueries.js';
 import { commitDeletion, commitDraft, commitStatus } from './quoteWrites.js';
 import { findRecord, getRecord } from './records.js';
 import { assertNotAborted, ServiceError } from './ServiceError.js';
@@ -99,7 +99,7 @@ export function createQuoteService({ firestore, callBackend, callFunction }) {
     countQuotes: (options) => callBackend(() => countQuotesByStatus(firestore, options)),
     saveDraft: async ({ draft, savedQuote }) => assignNumber(await writeDraft(draft, savedQuote)),
     verifyDraft,
-    listQuotes: (options) => callBackend(() => readQuotePage(firestore, options)),
+    listQuotes: (options) => callBackend(() => listQuotePage(firestore, options)),
     exportPdf: (quoteId) => callFunction('exportQuotePdf', { quoteId }, { isLongRunning: true }),
   };
 }

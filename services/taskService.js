@@ -1,5 +1,5 @@
 import { doc, limit, orderBy, serverTimestamp, setDoc, updateDoc, where } from 'firebase/firestore/lite';
-import { fetchPage } from './paging.js';
+import { listPage } from './paging.js';
 import { countRecords, deleteRecord, filterByOwner, listRecords } from './records.js';
 
 // iOS keeps at most 64 scheduled notifications.
@@ -8,8 +8,8 @@ const MAX_REMINDER_COUNT = 60;
 export function createTaskService({ auth, firestore, callBackend }) {
   const filterOwnOpenTasks = () => [...filterByOwner(auth.currentUser.uid), where('done', '==', false)];
 
-  function readOpenTaskPage(cursor) {
-    return fetchPage(firestore, {
+  function listOpenTasks(cursor) {
+    return listPage(firestore, {
       collectionName: 'Task',
       filters: filterOwnOpenTasks(),
       orderField: 'dueAt',
@@ -18,11 +18,11 @@ export function createTaskService({ auth, firestore, callBackend }) {
     });
   }
 
-  function readDueTaskCount(endTime) {
+  function countDueTasks(endTime) {
     return countRecords(firestore, 'Task', ...filterOwnOpenTasks(), where('dueAt', '<=', new Date(endTime)));
   }
 
-  function readFutureTasks() {
+  function listFutureTasks() {
     const constraints = [where('dueAt', '>', new Date()), orderBy('dueAt'), limit(MAX_REMINDER_COUNT)];
     return listRecords(firestore, 'Task', ...filterOwnOpenTasks(), ...constraints);
   }
@@ -37,9 +37,9 @@ export function createTaskService({ auth, firestore, callBackend }) {
   }
 
   return {
-    listOpenTasks: (cursor) => callBackend(() => readOpenTaskPage(cursor)),
-    listFutureTasks: () => callBackend(readFutureTasks),
-    countDueTasks: (endTime) => callBackend(() => readDueTaskCount(endTime)),
+    listOpenTasks: (cursor) => callBackend(() => listOpenTasks(cursor)),
+    listFutureTasks: () => callBackend(listFutureTasks),
+    countDueTasks: (endTime) => callBackend(() => countDueTasks(endTime)),
     saveTask: (task) => callBackend(() => writeOpenTask(task)),
     setTaskDone: (change) => callBackend(() => writeDone(change)),
     deleteTask: (taskId) => callBackend(() => deleteRecord(firestore, 'Task', taskId)),

@@ -17,7 +17,7 @@ export function createStore(services) {
   });
 }
 
-/** Feeds the store from the phone and the auth state. The thunk returns the unsubscribe function. */
+/** Dispatches the stored appearance, and Auth and NetInfo events. The thunk returns the unsubscribe function. */
 export function startSubscriptions() {
   return (dispatch, getState, services) => {
     function handleUserChange(userId) {
@@ -28,7 +28,7 @@ export function startSubscriptions() {
       services.device.reminders.clearAll();
     }
 
-    services.preferences.loadAppearance().then((appearance) => dispatch(appearanceChanged(appearance)));
+    services.preferences.getAppearance().then((appearance) => dispatch(appearanceChanged(appearance)));
     const unsubscribeFunctions = [
       services.account.subscribeToUserId(handleUserChange),
       services.connection.subscribeToNetwork((hasNetwork) => dispatch(networkChanged(hasNetwork))),

@@ -1,4 +1,4 @@
-import { describePriceList } from '../../domain/catalogue/priceLists.js';
+import { formatPriceListSummary } from '../../domain/catalogue/priceLists.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { useSession } from '../../hooks/useSession.js';
 import { Card, OptionSheet, PickerField, SegmentedControl, useOpenSheet } from '../ui/index.js';
@@ -19,7 +19,7 @@ export function ImportOptionsCard({
     ...usePriceLists().priceLists.map((priceList) => ({
       value: priceList.id,
       label: priceList.name,
-      description: describePriceList(priceList, currentDate),
+      description: formatPriceListSummary(priceList, currentDate),
     })),
     NO_PRICES_OPTION,
   ];

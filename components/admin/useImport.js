@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { splitIntoChunks } from '../../domain/common/arrays.js';
-import { findSizeRefusal } from '../../domain/media/attachments.js';
+import { validateFileSize } from '../../domain/media/attachments.js';
 import { IMPORT_BATCH_SIZE, MAX_IMPORT_SIZE_BYTES } from '../../domain/common/limits.js';
 import { UserError } from '../../domain/common/UserError.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
@@ -25,9 +25,9 @@ export function useImport() {
     // Providers report CSV files under many MIME types, so the server decides what it can read.
     const [pickedFile] = await pickers.pickFiles({ mimeTypes: ['*/*'], isMultiple: false });
     if (!pickedFile) return;
-    const sizeRefusal = findSizeRefusal(pickedFile, MAX_IMPORT_SIZE_BYTES);
-    if (sizeRefusal) {
-      throw new UserError(`sizeBytes ${pickedFile.sizeBytes} exceeds MAX_IMPORT_SIZE_BYTES`, sizeRefusal);
+    const sizeError = validateFileSize(pickedFile, MAX_IMPORT_SIZE_BYTES);
+    if (sizeError) {
+      throw new UserError(`sizeBytes ${pickedFile.sizeBytes} exceeds MAX_IMPORT_SIZE_BYTES`, sizeError);
     }
     setChosenOptions({ pickedFile, columnMapping: null, priceBasis: null });
   }

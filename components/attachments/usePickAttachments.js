@@ -1,4 +1,4 @@
-import { ATTACHMENT_MIME_TYPES, findAttachmentRefusal } from '../../domain/media/attachments.js';
+import { ATTACHMENT_MIME_TYPES, validateAttachment } from '../../domain/media/attachments.js';
 import { useServices } from '../../hooks/useServices.js';
 import { ConfirmSheet, MenuSheet, useOpenSheet, useShowToast } from '../ui/index.js';
 
@@ -36,8 +36,9 @@ export function usePickAttachments() {
   return async function pickAttachments() {
     const menu = { title: 'Attach', subtitle: 'Images, PDF, DOCX or XLSX, up to 20 MB', actions: sources };
     const pickedFiles = (await openSheet(MenuSheet, menu).catch(reportPickerFailure)) ?? [];
-    const refusals = pickedFiles.map(findAttachmentRefusal);
-    if (refusals.some(Boolean)) showToast({ message: refusals.filter(Boolean).join('\n'), isError: true });
-    return pickedFiles.filter((pickedFile, index) => refusals[index] === null);
+    const validationErrors = pickedFiles.map(validateAttachment);
+    if (validationErrors.some(Boolean))
+      showToast({ message: validationErrors.filter(Boolean).join('\n'), isError: true });
+    return pickedFiles.filter((pickedFile, index) => validationErrors[index] === null);
   };
 }

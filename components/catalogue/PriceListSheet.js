@@ -1,4 +1,4 @@
-import { describePriceList, isPriceListValid } from '../../domain/catalogue/priceLists.js';
+import { formatPriceListSummary, isPriceListValid } from '../../domain/catalogue/priceLists.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { useSession } from '../../hooks/useSession.js';
 import { Notice, OptionSheet, QueryBoundary, Sheet } from '../ui/index.js';
@@ -20,7 +20,7 @@ export function PriceListSheet({ selectedId, onClose }) {
   const options = priceLists.map((priceList) => ({
     value: priceList.id,
     label: priceList.name,
-    description: describePriceList(priceList, currentDate),
+    description: formatPriceListSummary(priceList, currentDate),
     isDisabled: !isPriceListValid(priceList, currentDate),
   }));
 

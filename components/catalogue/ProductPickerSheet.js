@@ -18,9 +18,9 @@ import { ProductRow } from './ProductRow.js';
 
 /**
  * Closes with up to maxCount products, in the order they were ticked.
- * findRefusal(product) returns why a product cannot be chosen, or null.
+ * validateProduct(product) returns why a product cannot be chosen, or null.
  */
-export function ProductPickerSheet({ findRefusal, maxCount, onClose }) {
+export function ProductPickerSheet({ validateProduct, maxCount, onClose }) {
   const [selectedIds, setSelectedIds] = useState([]);
   const [filters, setFilters] = useState(NO_FILTERS);
   const { searchText, fieldProps } = useSearchText();
@@ -29,8 +29,9 @@ export function ProductPickerSheet({ findRefusal, maxCount, onClose }) {
   const isOverLimit = selectedIds.length > maxCount;
 
   function renderProduct(product) {
-    const refusal = findRefusal(product);
-    if (refusal) return <ProductRow product={product} titleColor="secondaryText" subtitle={refusal} />;
+    const validationError = validateProduct(product);
+    if (validationError)
+      return <ProductRow product={product} titleColor="secondaryText" subtitle={validationError} />;
     const isChecked = selectedIds.includes(product.id);
     return (
       <ProductRow

@@ -1,7 +1,7 @@
 import { calculateKpiChanges, calculateKpis, sumPeriod } from '../../domain/orders/dashboard.js';
 import { createThemedStyles, radii, spacing } from '../../theme/index.js';
 import { Column, Icon, Row, Text } from '../ui/index.js';
-import { describeKpis } from './kpiFormats.js';
+import { buildKpiItems } from './kpiFormats.js';
 
 /** change is rounded, and null when there is nothing to compare with. */
 function KpiTile({ label, text, change, changeUnit }) {
@@ -42,7 +42,7 @@ export function KpiTiles({ figures, period }) {
 
   return (
     <Row align="stretch" wrap>
-      {describeKpis(kpis, period).map(({ name, label, text }) => (
+      {buildKpiItems(kpis, period).map(({ name, label, text }) => (
         <KpiTile
           key={name}
           label={label}

@@ -3,17 +3,17 @@ export function formatWholePercent(percentage) {
 }
 
 /** Returns { name, label, text } for each KPI. period is the dashboard's, with its formatters. */
-export function describeKpis(kpis, period) {
-  const describeKpi = (name, label, formatValue) => ({
+export function buildKpiItems(kpis, period) {
+  const buildKpiItem = (name, label, formatValue) => ({
     name,
     label,
     text: kpis[name] === null ? '—' : formatValue(kpis[name]),
   });
 
   return [
-    describeKpi('revenue', 'Revenue', period.formatAmount),
-    describeKpi('orders', 'Orders', period.formatInteger),
-    describeKpi('averageOrderValue', 'Average order', period.formatAmount),
-    describeKpi('conversionPct', 'Conversion', formatWholePercent),
+    buildKpiItem('revenue', 'Revenue', period.formatAmount),
+    buildKpiItem('orders', 'Orders', period.formatInteger),
+    buildKpiItem('averageOrderValue', 'Average order', period.formatAmount),
+    buildKpiItem('conversionPct', 'Conversion', formatWholePercent),
   ];
 }

@@ -3,7 +3,7 @@ import { calculateKpis } from '../../domain/orders/dashboard.js';
 import { joinDetails } from '../../domain/common/formatting.js';
 import { Avatar, Column, InsetCard, ListRow, Row, Text } from '../ui/index.js';
 import { BrandSplit } from './BrandSplit.js';
-import { describeKpis, formatWholePercent } from './kpiFormats.js';
+import { buildKpiItems, formatWholePercent } from './kpiFormats.js';
 
 function TitledCard({ title, row, children }) {
   return (
@@ -43,7 +43,7 @@ export function ExecutiveCard({ row, period, children }) {
         padding="none"
       />
       <Row justify="space-between" wrap>
-        {describeKpis(calculateKpis(row), period).map(({ label, text }) => (
+        {buildKpiItems(calculateKpis(row), period).map(({ label, text }) => (
           <Column key={label} accessible>
             <Text variant="caption" color="secondaryText">
               {label}

@@ -1,4 +1,4 @@
-import { findAddItemRefusal } from '../../domain/decks/decks.js';
+import { validateNewDeckItem } from '../../domain/decks/decks.js';
 import { formatCount, joinDetails } from '../../domain/common/formatting.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useAddToDeckMutation, useListDecksInfiniteQuery } from '../../store/deckApi.js';
@@ -24,16 +24,16 @@ export function DeckPickerSheet({ product, onClose }) {
   });
 
   function renderDeck(deck) {
-    const refusal = findAddItemRefusal(deck, product);
+    const validationError = validateNewDeckItem(deck, product);
     const summary = joinDetails(formatCount(deck.items.length, 'product'), deck.clientName);
     return (
       <MenuRow
         icon="layers"
-        tone={refusal ? 'neutral' : 'primary'}
+        tone={validationError ? 'neutral' : 'primary'}
         title={deck.title}
-        subtitle={refusal ?? summary}
-        trailing={!refusal && <Chevron />}
-        disabled={refusal !== null}
+        subtitle={validationError ?? summary}
+        trailing={!validationError && <Chevron />}
+        disabled={validationError !== null}
         onPress={() => addition.run(deck)}
       />
     );

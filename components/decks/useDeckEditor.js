@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { useState } from 'react';
-import { buildDeckItem, findAddItemRefusal } from '../../domain/decks/decks.js';
+import { buildDeckItem, validateNewDeckItem } from '../../domain/decks/decks.js';
 import { MAX_DECK_ITEM_COUNT } from '../../domain/common/limits.js';
 import { useSaveDeckMutation } from '../../store/deckApi.js';
 import { ProductPickerSheet } from '../catalogue/ProductPickerSheet.js';
@@ -42,7 +42,7 @@ export function useDeckEditor(storedDeck) {
 
   async function addProducts() {
     const products = await openSheet(ProductPickerSheet, {
-      findRefusal: (product) => findAddItemRefusal(deck, product),
+      validateProduct: (product) => validateNewDeckItem(deck, product),
       maxCount: MAX_DECK_ITEM_COUNT - deck.items.length,
     });
     if (products) updateItems((items) => [...items, ...products.map(buildDeckItem)]);

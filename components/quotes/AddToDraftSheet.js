@@ -1,5 +1,5 @@
 import { getUnitPrice } from '../../domain/catalogue/priceLists.js';
-import { findAddLineRefusal, upsertLine } from '../../domain/quotes/quoteDrafts.js';
+import { validateNewLine, upsertLine } from '../../domain/quotes/quoteDrafts.js';
 import { UserError } from '../../domain/common/UserError.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { useLazyGetQuoteQuery, useSaveDraftMutation } from '../../store/quoteApi.js';
@@ -12,12 +12,12 @@ export function AddToDraftSheet({ draft, product, line, onClose }) {
   const priceList = usePriceLists().findValidPriceList(draft.priceListId);
   const unitPrice = getUnitPrice(priceList, product.id) ?? line.unitPrice;
 
-  function findRefusal({ status, priceListId, lineIds }) {
+  function validateDraft({ status, priceListId, lineIds }) {
     if (status !== 'draft') return 'This quote has been sent, so it can’t be changed.';
     if (priceListId !== line.priceListId) {
       return 'This quote now uses another price list. Add the product again.';
     }
-    return findAddLineRefusal({
+    return validateNewLine({
       lineCount: lineIds.filter((id) => id !== line.id).length,
       priceList,
       product,
@@ -26,8 +26,9 @@ export function AddToDraftSheet({ draft, product, line, onClose }) {
 
   async function saveLine(editedLine) {
     const savedQuote = await getQuote({ quoteId: draft.id, ownerId: draft.ownerId }).unwrap();
-    const refusal = findRefusal(savedQuote);
-    if (refusal) throw new UserError(`Product ${product.id} cannot be added to Quote ${draft.id}`, refusal);
+    const validationError = validateDraft(savedQuote);
+    if (validationError)
+      throw new UserError(`Product ${product.id} cannot be added to Quote ${draft.id}`, validationError);
     const lines = upsertLine(savedQuote.lines, editedLine);
     await saveDraft({ draft: { ...savedQuote, lines }, savedQuote }).unwrap();
   }

@@ -1,5 +1,5 @@
 import { formatCount, joinDetails } from '../../domain/common/formatting.js';
-import { findAddLineRefusal } from '../../domain/quotes/quoteDrafts.js';
+import { validateNewLine } from '../../domain/quotes/quoteDrafts.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useListQuotesInfiniteQuery } from '../../store/quoteApi.js';
@@ -21,22 +21,24 @@ export function DraftPickerSheet({ product, onClose }) {
   const { user, currentDate } = useSession();
   const { priceListsQuery, selectedPriceList, findValidPriceList } = usePriceLists();
   const draftsQuery = useListQuotesInfiniteQuery({ ownerId: user.id, status: 'draft', currentDate });
-  const newQuoteRefusal = selectedPriceList
-    ? findAddLineRefusal({ lineCount: 0, priceList: selectedPriceList, product })
+  const newQuoteError = selectedPriceList
+    ? validateNewLine({ lineCount: 0, priceList: selectedPriceList, product })
     : NO_PRICE_LIST_MESSAGE;
 
   function renderDraft(quote) {
     const lineCount = quote.lineIds.length;
     const priceList = findValidPriceList(quote.priceListId);
-    const refusal = findAddLineRefusal({ lineCount, priceList, product });
+    const validationError = validateNewLine({ lineCount, priceList, product });
     return (
       <ListRow
         title={quote.clientName}
-        titleColor={refusal ? 'secondaryText' : 'text'}
-        subtitle={refusal ?? joinDetails(quote.siteName || quote.number, formatCount(lineCount, 'product'))}
+        titleColor={validationError ? 'secondaryText' : 'text'}
+        subtitle={
+          validationError ?? joinDetails(quote.siteName || quote.number, formatCount(lineCount, 'product'))
+        }
         leading={<Avatar name={quote.clientName} />}
-        trailing={!refusal && <Chevron />}
-        disabled={refusal !== null}
+        trailing={!validationError && <Chevron />}
+        disabled={validationError !== null}
         onPress={() => onClose({ draft: quote, priceList })}
       />
     );
@@ -63,13 +65,13 @@ export function DraftPickerSheet({ product, onClose }) {
       title="Add to quote"
       subtitle={product.name}
       listHeight={SHORT_LIST_HEIGHT}
-      errorMessage={priceListsQuery.data && newQuoteRefusal}
+      errorMessage={priceListsQuery.data && newQuoteError}
       footer={
         <Button
           label="New quote"
           icon="plus"
           fill
-          isDisabled={newQuoteRefusal !== null}
+          isDisabled={newQuoteError !== null}
           onPress={() => onClose({ draft: null, priceList: selectedPriceList })}
         />
       }

@@ -2,7 +2,7 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
 import { DEMO_PRODUCTS } from '../seed/demoProducts.js';
-import { loadTileImages } from '../tiles/tileImageCache.js';
+import { listTileImages } from '../tiles/tileImageCache.js';
 
 const VIDEO_PATH = path.resolve('dev/.cache/fake-camera.mjpeg');
 const PHOTOGRAPHED_PRODUCT_ID = 'calacatta-oro';
@@ -10,7 +10,7 @@ const PHOTOGRAPHED_PRODUCT_ID = 'calacatta-oro';
 /** Returns the Chromium arguments of a camera that sees part of a demo tile, rotated and in dim, warm light. */
 export async function prepareFakeCamera() {
   const { imageSpecs } = DEMO_PRODUCTS.find(({ id }) => id === PHOTOGRAPHED_PRODUCT_ID);
-  const [tileImage] = await loadTileImages(imageSpecs.slice(0, 1));
+  const [tileImage] = await listTileImages(imageSpecs.slice(0, 1));
   const rotatedImage = await sharp(await sharp(tileImage).resize(1000, 2000).toBuffer())
     .rotate(14)
     .toBuffer();

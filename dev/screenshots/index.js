@@ -8,7 +8,7 @@ import { servePreview } from '../preview/servePreview.js';
 import { connectEmulatorBackend, resetEmulatorData } from '../seed/emulatorBackend.js';
 import { seedDemoData } from '../seed/seedDemoData.js';
 import { logProgress } from '../server/progress.js';
-import { loadScenarios } from './loadScenarios.js';
+import { listScenarios } from './listScenarios.js';
 import { parseOptions } from './options.js';
 import { createScenarioRunner } from './scenarioRunner.js';
 
@@ -40,7 +40,7 @@ async function runScenarios(scenarios, runnerOptions) {
 
 try {
   const { namePattern, ...runnerOptions } = parseOptions();
-  const scenarios = await loadScenarios(namePattern);
+  const scenarios = await listScenarios(namePattern);
   await mkdir(runnerOptions.outputDirectory, { recursive: true });
   logProgress('Preparing the emulators and the browser preview');
   await setUpEmulators();

@@ -1,25 +1,29 @@
 import { calculateContentHash } from '../../functions/media/images.js';
-import { describeProduct, DESCRIPTOR_VERSION, fitProjection } from '../../functions/search/matching/index.js';
-import { loadCachedBytes } from '../fileCache.js';
+import {
+  extractProductFeatures,
+  DESCRIPTOR_VERSION,
+  fitProjection,
+} from '../../functions/search/matching/index.js';
+import { getCachedBytes } from '../fileCache.js';
 
-function loadCachedResult(resultName, inputBuffers, createBytes) {
+function getCachedResult(resultName, inputBuffers, createBytes) {
   const key = [DESCRIPTOR_VERSION, resultName, inputBuffers.map(calculateContentHash)];
-  return loadCachedBytes('search', key, createBytes);
+  return getCachedBytes('search', key, createBytes);
 }
 
-/** Returns the result of describeProduct, from dev/.cache if possible. */
-export async function loadDescription(images) {
+/** Returns the result of extractProductFeatures, from dev/.cache if possible. */
+export async function getDescription(images) {
   let description;
-  const loadField = (fieldName) =>
-    loadCachedResult(fieldName, images, async () => {
-      description ??= await describeProduct(images);
+  const getField = (fieldName) =>
+    getCachedResult(fieldName, images, async () => {
+      description ??= await extractProductFeatures(images);
       return description[fieldName];
     });
-  return { descriptors: await loadField('descriptors'), features: await loadField('features') };
+  return { descriptors: await getField('descriptors'), features: await getField('features') };
 }
 
 /** Returns the result of fitProjection, from dev/.cache if possible. */
-export function loadProjection(descriptions) {
+export function getProjection(descriptions) {
   const descriptorsList = descriptions.map(({ descriptors }) => descriptors);
-  return loadCachedResult('projection', descriptorsList, () => fitProjection(descriptorsList));
+  return getCachedResult('projection', descriptorsList, () => fitProjection(descriptorsList));
 }

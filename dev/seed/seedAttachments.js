@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { buildAttachmentPath } from '../../domain/media/mediaPaths.js';
 import { storeAttachmentFile } from '../../functions/attachments/attachmentFiles.js';
-import { loadTileImages } from '../tiles/tileImageCache.js';
+import { listTileImages } from '../tiles/tileImageCache.js';
 import { DEMO_PRODUCTS } from './demoProducts.js';
 import { getRelativeDateTime } from './relativeDates.js';
 import { writeDocuments } from './writeDocuments.js';
@@ -16,7 +16,7 @@ const SITE_PHOTOS = [
 
 async function buildSitePhoto({ productId, time, ...fields }) {
   const { imageSpecs } = DEMO_PRODUCTS.find(({ id }) => id === productId);
-  const [bytes] = await loadTileImages(imageSpecs);
+  const [bytes] = await listTileImages(imageSpecs);
   return {
     ...fields,
     parentType: 'activity',

@@ -6,7 +6,7 @@ import { seedDecks } from './seedDecks.js';
 import { seedLeads } from './seedLeads.js';
 import { seedOrders } from './seedOrders.js';
 import { seedPriceLists } from './seedPriceLists.js';
-import { loadDemoProductInputs, seedProducts } from './seedProducts.js';
+import { listDemoProductInputs, seedProducts } from './seedProducts.js';
 import { seedQuotes } from './seedQuotes.js';
 import { seedRevision } from './seedRevision.js';
 import { seedSalesHistory } from './seedSalesHistory.js';
@@ -43,7 +43,7 @@ export async function seedDemoRecords({ onProgress, demoProducts, ...context }) 
 
 export async function seedDemoSearchIndex({ onProgress, ...context }) {
   onProgress('Indexing the tile images for visual search');
-  await seedSearchIndex(context, await loadDemoProductInputs(onProgress));
+  await seedSearchIndex(context, await listDemoProductInputs(onProgress));
   onProgress('Visual search is ready');
 }
 

@@ -1,14 +1,14 @@
 import { storeProducts } from './storeProducts.js';
-import { loadTileImages } from '../tiles/tileImageCache.js';
+import { listTileImages } from '../tiles/tileImageCache.js';
 import { DEMO_PRODUCTS } from './demoProducts.js';
 
 const PROGRESS_INTERVAL_MS = 3000;
 
 /** Returns { product, images } for each of demoProducts. A cached set loads without a progress message. */
-export async function loadDemoProductInputs(onProgress, demoProducts = DEMO_PRODUCTS) {
+export async function listDemoProductInputs(onProgress, demoProducts = DEMO_PRODUCTS) {
   const imageSpecs = demoProducts.flatMap((product) => product.imageSpecs);
   let lastProgressAt = Date.now();
-  const images = await loadTileImages(imageSpecs, (completedCount, totalCount) => {
+  const images = await listTileImages(imageSpecs, (completedCount, totalCount) => {
     if (Date.now() - lastProgressAt < PROGRESS_INTERVAL_MS) return;
     lastProgressAt = Date.now();
     onProgress(`Rendering tile images: ${completedCount} of ${totalCount}`);
@@ -22,7 +22,7 @@ export async function loadDemoProductInputs(onProgress, demoProducts = DEMO_PROD
 
 /** Returns the saved products. */
 export async function seedProducts(context, onProgress, demoProducts) {
-  const productInputs = await loadDemoProductInputs(onProgress, demoProducts);
+  const productInputs = await listDemoProductInputs(onProgress, demoProducts);
   onProgress(`Saving ${productInputs.length} products and their thumbnails`);
   return storeProducts(context, productInputs);
 }

@@ -1,17 +1,17 @@
-import { readRecords } from '../../functions/readRecords.js';
+import { findRecords } from '../../functions/records.js';
 import { listProductsWithChangedImages } from '../../functions/search/indexing/updateSearchIndex.js';
 import { buildSearchIndex } from './buildSearchIndex.js';
-import { loadDescription, loadProjection } from './searchCache.js';
+import { getDescription, getProjection } from './searchCache.js';
 
 /** Indexes each stored { product, images }. A product whose images were saved since keeps its entry. */
 export async function seedSearchIndex(context, productInputs) {
   const descriptionsById = new Map();
   for (const { product, images } of productInputs) {
-    descriptionsById.set(product.id, await loadDescription(images));
+    descriptionsById.set(product.id, await getDescription(images));
   }
-  const projection = await loadProjection([...descriptionsById.values()]);
+  const projection = await getProjection([...descriptionsById.values()]);
 
-  const products = await readRecords(context, 'Product', [...descriptionsById.keys()]);
+  const products = await findRecords(context, 'Product', [...descriptionsById.keys()]);
   const unindexedProducts = await listProductsWithChangedImages(context, products);
   const descriptions = unindexedProducts.map(({ id, imageUrls }) => ({
     productId: id,

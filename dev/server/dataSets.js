@@ -1,6 +1,6 @@
 import { resetEmulatorData } from '../seed/emulatorBackend.js';
 import { seedDemoRecords, seedDemoSearchIndex } from '../seed/seedDemoData.js';
-import { loadDemoProductInputs } from '../seed/seedProducts.js';
+import { listDemoProductInputs } from '../seed/seedProducts.js';
 import { seedUser } from '../seed/seedUsers.js';
 import { TEST_LOGINS } from '../seed/testLogins.js';
 import { logProgress } from './progress.js';
@@ -16,7 +16,7 @@ export const DATA_SETS = {
   demo: {
     directory: 'dev/.data/demo',
     logins: Object.values(TEST_LOGINS),
-    prepare: loadDemoProductInputs,
+    prepare: listDemoProductInputs,
     seed: seedDemoRecords,
     seedDeferred: seedDemoSearchIndex,
   },

@@ -1,12 +1,12 @@
-import { loadCachedBytes } from '../fileCache.js';
+import { getCachedBytes } from '../fileCache.js';
 import { RENDERER_VERSION, renderTileImage } from './renderTileImage.js';
 
 /** Returns a JPEG Buffer per spec, in order. Calls onProgress(completedCount, totalCount) after each. */
-export async function loadTileImages(imageSpecs, onProgress) {
+export async function listTileImages(imageSpecs, onProgress) {
   const images = [];
   for (const imageSpec of imageSpecs) {
     images.push(
-      await loadCachedBytes('tiles', [RENDERER_VERSION, imageSpec], () => renderTileImage(imageSpec)),
+      await getCachedBytes('tiles', [RENDERER_VERSION, imageSpec], () => renderTileImage(imageSpec)),
     );
     onProgress?.(images.length, imageSpecs.length);
   }

@@ -18,14 +18,14 @@ export function getUnitPrice(priceList, productId) {
   return priceList?.prices[productId] ?? null;
 }
 
-function describeValidity({ validFrom, validTo }, currentDate) {
+function formatValidity({ validFrom, validTo }, currentDate) {
   if (currentDate < validFrom) return `Starts ${formatCalendarDate(validFrom)}`;
   if (validTo === null) return 'No end date';
   return `${validTo < currentDate ? 'Ended' : 'Valid until'} ${formatCalendarDate(validTo)}`;
 }
 
-export function describePriceList(priceList, currentDate) {
-  return joinDetails(priceList.currency, describeValidity(priceList, currentDate));
+export function formatPriceListSummary(priceList, currentDate) {
+  return joinDetails(priceList.currency, formatValidity(priceList, currentDate));
 }
 
 export function isQuotable(product, priceList) {

@@ -24,7 +24,7 @@ export function buildDeckCopy({ title, items }) {
 }
 
 /** Returns why product cannot be added to deck, in the user's words, or null. */
-export function findAddItemRefusal({ items }, product) {
+export function validateNewDeckItem({ items }, product) {
   if (items.some(({ productId }) => productId === product.id)) return 'Already in this deck';
   return items.length >= MAX_DECK_ITEM_COUNT ? DECK_LIMIT_MESSAGE : null;
 }

@@ -13,7 +13,7 @@ export const ATTACHMENT_MIME_TYPES = [
 ];
 
 /** Returns why the file is too large, in the user's words, or null. */
-export function findSizeRefusal({ fileName, sizeBytes }, maxSizeBytes = MAX_FILE_SIZE_BYTES) {
+export function validateFileSize({ fileName, sizeBytes }, maxSizeBytes = MAX_FILE_SIZE_BYTES) {
   if (sizeBytes <= maxSizeBytes) return null;
   return `${fileName} is ${formatFileSize(sizeBytes)}. The limit is ${formatFileSize(maxSizeBytes)}.`;
 }
@@ -29,14 +29,14 @@ function findStoredExtension({ fileName, mimeType }) {
 }
 
 /** Returns why pickedFile cannot be attached, in the user's words, or null. */
-export function findAttachmentRefusal(pickedFile) {
-  const sizeRefusal = findSizeRefusal(pickedFile);
-  if (sizeRefusal || findStoredExtension(pickedFile)) return sizeRefusal;
+export function validateAttachment(pickedFile) {
+  const sizeError = validateFileSize(pickedFile);
+  if (sizeError || findStoredExtension(pickedFile)) return sizeError;
   return `${pickedFile.fileName} can’t be attached. Use an image, PDF, DOCX or XLSX file.`;
 }
 
 /** Returns the { kind, mimeType, fileName } that an accepted pickedFile is stored with. */
-export function describeAttachment(pickedFile) {
+export function buildAttachmentMetadata(pickedFile) {
   const extension = findStoredExtension(pickedFile);
   const { mimeType } = FILE_TYPES[extension];
   const kind = DOCUMENT_EXTENSIONS.includes(extension) ? 'document' : 'image';

@@ -25,7 +25,7 @@ export function buildDraft({ user, company, currentDate, priceList }) {
 }
 
 /** Returns why a line cannot be added, in the user's words, or null. priceList is null when it is not valid. */
-export function findAddLineRefusal({ lineCount, priceList, product }) {
+export function validateNewLine({ lineCount, priceList, product }) {
   if (lineCount >= MAX_QUOTE_LINE_COUNT) return `A quote can have up to ${MAX_QUOTE_LINE_COUNT} lines.`;
   if (!priceList) return 'This quote’s price list is no longer available. Choose another.';
   const isUnpriced = product && getUnitPrice(priceList, product.id) === null;

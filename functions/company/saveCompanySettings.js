@@ -3,7 +3,7 @@ import { COMPANY_SETTINGS_PATH } from '../../domain/company/companySettings.js';
 import { parsePhoto } from '../media/parsePhoto.js';
 import { removeObsoleteFile } from '../media/removeObsoleteFile.js';
 import { calculateValidityRange } from '../priceLists/buildPriceListDocument.js';
-import { loadCompanySettings } from './loadCompanySettings.js';
+import { getCompanySettings } from './companySettings.js';
 import { saveCompanyLogo } from './saveCompanyLogo.js';
 
 function requireStoredLogoUrl(storedSettings, logoUrl) {
@@ -26,7 +26,7 @@ export async function saveCompanySettings({ firestore, mediaStore }, { settings,
 
   const { logoUrl, previousLogoUrl } = await firestore.runTransaction(async (transaction) => {
     const context = { firestore, transaction };
-    const storedSettings = await loadCompanySettings(context);
+    const storedSettings = await getCompanySettings(context);
     const logoUrl = newLogoUrl ?? requireStoredLogoUrl(storedSettings, settings.logoUrl);
     if (settings.timeZone !== storedSettings.timeZone) await updateValidityRanges(context, settings.timeZone);
     transaction.set(firestore.doc(COMPANY_SETTINGS_PATH), { ...settings, logoUrl });

@@ -2,12 +2,12 @@ import { HttpsError } from 'firebase-functions/https';
 import { buildFileName } from '../../domain/media/fileNames.js';
 import { MAX_FILE_SIZE_BYTES } from '../../domain/common/limits.js';
 import { buildDeckExportPath, parseMediaPath } from '../../domain/media/mediaPaths.js';
-import { readRecord } from '../readRecords.js';
-import { loadDeckContent } from './loadDeckContent.js';
+import { findRecord } from '../records.js';
+import { getDeckContent } from './deckContent.js';
 
 /** removeDeckExports may have run before the file at url was stored. */
 async function discardExportIfDeleted(context, deckId, url) {
-  if (await readRecord(context, 'Deck', deckId)) return;
+  if (await findRecord(context, 'Deck', deckId)) return;
   await context.mediaStore.remove(url);
   throw new HttpsError('not-found', `Deck ${deckId} was deleted during export`, {
     userMessage: 'This deck has just been deleted.',
@@ -15,7 +15,7 @@ async function discardExportIfDeleted(context, deckId, url) {
 }
 
 async function exportDeck(context, deckId, extension, renderDeck) {
-  const content = await loadDeckContent(context, deckId);
+  const content = await getDeckContent(context, deckId);
   const bytes = await renderDeck(content);
   if (bytes.length > MAX_FILE_SIZE_BYTES) {
     throw new HttpsError(

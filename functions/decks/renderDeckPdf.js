@@ -1,6 +1,6 @@
 import { renderPdf } from '../documents/page.js';
 import { createSingleLine } from '../documents/text.js';
-import { describeSlides } from './slides/describeSlides.js';
+import { buildSlides } from './slides/buildSlides.js';
 import { SLIDE_SIZE } from './slides/styles.js';
 import { groupParagraphs } from './slides/textElements.js';
 
@@ -25,12 +25,12 @@ function drawText({ pdf }, { x, y, width, lines, lineHeight, style }) {
 
 const RENDERERS_BY_TYPE = { rectangle: drawRectangle, image: drawImage, text: drawText };
 
-/** Resolves to the bytes of the PDF. content comes from loadDeckContent. */
+/** Resolves to the bytes of the PDF. content comes from getDeckContent. */
 export function renderDeckPdf(content) {
   const size = [SLIDE_SIZE.width, SLIDE_SIZE.height];
   return renderPdf({ title: content.deck.title, author: content.company.name, size }, (pdf) => {
     const context = { pdf, imageCache: new Map() };
-    describeSlides(content).forEach((elements, slideIndex) => {
+    buildSlides(content).forEach((elements, slideIndex) => {
       if (slideIndex > 0) pdf.addPage();
       for (const element of elements) RENDERERS_BY_TYPE[element.type](context, element);
     });

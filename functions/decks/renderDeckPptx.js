@@ -1,5 +1,5 @@
 import PptxGenJS from 'pptxgenjs';
-import { describeSlides } from './slides/describeSlides.js';
+import { buildSlides } from './slides/buildSlides.js';
 import { SLIDE_SIZE } from './slides/styles.js';
 import { groupParagraphs, sanitizeText } from './slides/textElements.js';
 
@@ -57,7 +57,7 @@ function addText(slide, { lines, lineHeight, style, ...box }) {
 
 const RENDERERS_BY_TYPE = { rectangle: addRectangle, image: addImage, text: addText };
 
-/** Resolves to the bytes of the PPTX. content comes from loadDeckContent. */
+/** Resolves to the bytes of the PPTX. content comes from getDeckContent. */
 export function renderDeckPptx(content) {
   const presentation = new PptxGenJS();
   const { w: width, h: height } = convertToInches(SLIDE_SIZE);
@@ -73,7 +73,7 @@ export function renderDeckPptx(content) {
     (character) => `&#${character.charCodeAt(0)};`,
   );
 
-  for (const elements of describeSlides(content)) {
+  for (const elements of buildSlides(content)) {
     const slide = presentation.addSlide();
     for (const element of elements) RENDERERS_BY_TYPE[element.type](slide, element);
   }

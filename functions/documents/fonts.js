@@ -8,7 +8,7 @@ const DEFAULT_FAMILY = { name: 'NotoSans', packageName: '@expo-google-fonts/noto
 const VARIANT_BY_WEIGHT = { regular: '400Regular', bold: '600SemiBold' };
 
 /** characters is the content of a character class. The functions build looks for packageName as a literal. */
-function describeFamily(suffix, packageName, characters = `\\p{Script=${suffix}}`) {
+function buildFontFamily(suffix, packageName, characters = `\\p{Script=${suffix}}`) {
   // The zero-width joiners U+200C and U+200D select letter forms, so they stay in their run.
   const pattern = new RegExp(`[${characters}][${characters}\\u200C\\u200D]*`, 'u');
   return { name: `NotoSans${suffix}`, packageName, pattern };
@@ -18,17 +18,17 @@ function describeFamily(suffix, packageName, characters = `\\p{Script=${suffix}}
 const ARABIC_CHARACTERS = '\\p{Script=Arabic}\\u0600-\\u06FF';
 const HAN_CHARACTERS = '\\p{Script=Han}\\u3001-\\u30FF\\uFF01-\\uFF9F';
 const SCRIPT_FAMILIES = [
-  describeFamily('Arabic', '@expo-google-fonts/noto-sans-arabic', ARABIC_CHARACTERS),
-  describeFamily('Bengali', '@expo-google-fonts/noto-sans-bengali'),
-  describeFamily('Devanagari', '@expo-google-fonts/noto-sans-devanagari'),
-  describeFamily('Gujarati', '@expo-google-fonts/noto-sans-gujarati'),
-  describeFamily('Gurmukhi', '@expo-google-fonts/noto-sans-gurmukhi'),
-  describeFamily('Kannada', '@expo-google-fonts/noto-sans-kannada'),
-  describeFamily('Malayalam', '@expo-google-fonts/noto-sans-malayalam'),
-  describeFamily('Oriya', '@expo-google-fonts/noto-sans-oriya'),
-  describeFamily('SC', '@expo-google-fonts/noto-sans-sc', HAN_CHARACTERS),
-  describeFamily('Tamil', '@expo-google-fonts/noto-sans-tamil'),
-  describeFamily('Telugu', '@expo-google-fonts/noto-sans-telugu'),
+  buildFontFamily('Arabic', '@expo-google-fonts/noto-sans-arabic', ARABIC_CHARACTERS),
+  buildFontFamily('Bengali', '@expo-google-fonts/noto-sans-bengali'),
+  buildFontFamily('Devanagari', '@expo-google-fonts/noto-sans-devanagari'),
+  buildFontFamily('Gujarati', '@expo-google-fonts/noto-sans-gujarati'),
+  buildFontFamily('Gurmukhi', '@expo-google-fonts/noto-sans-gurmukhi'),
+  buildFontFamily('Kannada', '@expo-google-fonts/noto-sans-kannada'),
+  buildFontFamily('Malayalam', '@expo-google-fonts/noto-sans-malayalam'),
+  buildFontFamily('Oriya', '@expo-google-fonts/noto-sans-oriya'),
+  buildFontFamily('SC', '@expo-google-fonts/noto-sans-sc', HAN_CHARACTERS),
+  buildFontFamily('Tamil', '@expo-google-fonts/noto-sans-tamil'),
+  buildFontFamily('Telugu', '@expo-google-fonts/noto-sans-telugu'),
 ];
 const SCRIPT_RUN_PATTERN = new RegExp(
   `(${SCRIPT_FAMILIES.map(({ pattern }) => pattern.source).join('|')})`,
@@ -52,7 +52,7 @@ function resolveFontPath({ name, packageName }, weight) {
   return moduleRequire.resolve(`${packageName}/${variant}/${name}_${variant}.ttf`);
 }
 
-function loadFont(family, weight) {
+function getFont(family, weight) {
   const cacheKey = `${family.name}-${weight}`;
   if (!fontCache.has(cacheKey)) fontCache.set(cacheKey, openSync(resolveFontPath(family, weight)));
   return fontCache.get(cacheKey);
@@ -86,6 +86,6 @@ export function splitScriptRuns(text, { weight, isKerned = true }) {
   return runTexts.map((runText) => {
     if (subset && SUBSET_TEXT_PATTERN.test(runText)) return { text: runText, font: subset };
     const family = SCRIPT_FAMILIES.find(({ pattern }) => pattern.test(runText)) ?? DEFAULT_FAMILY;
-    return { text: runText, font: loadFont(family, weight) };
+    return { text: runText, font: getFont(family, weight) };
   });
 }

@@ -35,7 +35,7 @@ export function listCompanyNotes(company) {
 
 /**
  * Returns the bytes of a PDF. records.sale is a Quote or an Order, and its logo and thumbnails come from
- * loadDocumentImages. fields is a list of { label, value }, and notes a list of { label, text }.
+ * getDocumentImages. fields is a list of { label, value }, and notes a list of { label, text }.
  */
 export function renderSalesDocument(records, { title, fields, notes, bannerText }) {
   const { sale, lines, totals, company, logo, thumbnails } = records;

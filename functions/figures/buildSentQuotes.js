@@ -1,12 +1,12 @@
 import { getCalendarDate } from '../../domain/common/calendarDates.js';
-import { loadCompanySettings } from '../company/loadCompanySettings.js';
-import { readRecords } from '../readRecords.js';
+import { getCompanySettings } from '../company/companySettings.js';
+import { findRecords } from '../records.js';
 import { isDocumentId } from '../requests/schemas.js';
 
 /** Omits malformed IDs and missing documents, because the rules cannot validate the items of lineIds. */
-async function readRecordsById(context, collectionName, ids, fieldMask) {
+async function getRecordsById(context, collectionName, ids, fieldMask) {
   const validIds = [...new Set(ids)].filter(isDocumentId);
-  const records = await readRecords(context, collectionName, validIds, { fieldMask });
+  const records = await findRecords(context, collectionName, validIds, { fieldMask });
   return new Map(records.filter(Boolean).map((record) => [record.id, record]));
 }
 
@@ -15,12 +15,12 @@ export async function buildSentQuotes(context, quotes) {
   const leadIds = quotes.map((quote) => quote.leadId);
   const lineIds = quotes.flatMap((quote) => quote.lineIds);
   const [{ timeZone }, leadsById, linesById] = await Promise.all([
-    loadCompanySettings(context),
-    readRecordsById(context, 'Lead', leadIds, ['region', 'channel']),
-    readRecordsById(context, 'QuoteLine', lineIds, ['productId']),
+    getCompanySettings(context),
+    getRecordsById(context, 'Lead', leadIds, ['region', 'channel']),
+    getRecordsById(context, 'QuoteLine', lineIds, ['productId']),
   ]);
   const productIds = [...linesById.values()].map((line) => line.productId);
-  const productsById = await readRecordsById(context, 'Product', productIds, ['brand']);
+  const productsById = await getRecordsById(context, 'Product', productIds, ['brand']);
 
   return quotes.map((quote) => {
     const lead = leadsById.get(quote.leadId);

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { getFinancialPeriod } from '../../domain/orders/financialYear.js';
 import { groupItems } from '../../domain/common/arrays.js';
-import { readRecord } from '../readRecords.js';
+import { findRecord } from '../records.js';
 import { addEntries } from './figureRows.js';
 
 // A document sustains about one write a second. Changing SHARD_COUNT requires a rebuild.
@@ -27,7 +27,7 @@ export function buildFigures(entries) {
  */
 export async function calculateUpdatedFigures(context, entry) {
   const documentKey = getDocumentKey(entry);
-  const figures = await readRecord(context, 'SalesFigures', documentKey.id);
+  const figures = await findRecord(context, 'SalesFigures', documentKey.id);
   return { ...documentKey, groupings: addEntries(figures?.groupings ?? {}, [entry]) };
 }
 

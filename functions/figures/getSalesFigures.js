@@ -6,9 +6,9 @@ import {
   getPreviousFinancialYear,
 } from '../../domain/orders/financialYear.js';
 import { canViewDashboard } from '../../domain/company/roles.js';
-import { loadCompanySettings } from '../company/loadCompanySettings.js';
-import { readRecords } from '../readRecords.js';
-import { listRows, summariseFigures } from './summariseFigures.js';
+import { getCompanySettings } from '../company/companySettings.js';
+import { findRecords } from '../records.js';
+import { listRows, summarizeFigures } from './summarizeFigures.js';
 
 function listFinancialYears(currentFy, earliestFy = currentFy) {
   const startYear = parseInt(currentFy, 10);
@@ -21,18 +21,18 @@ async function queryFigures(query) {
   return docs.map((snapshot) => snapshot.data());
 }
 
-async function loadUserNames(context, records) {
+async function getUserNamesById(context, records) {
   const userIds = new Set(listRows(records, 'executives').map((row) => row.executiveId));
-  const users = await readRecords(context, 'User', [...userIds], { fieldMask: ['name'] });
+  const users = await findRecords(context, 'User', [...userIds], { fieldMask: ['name'] });
   return new Map(users.filter(Boolean).map(({ id, name }) => [id, name]));
 }
 
 /** instant (a Date) sets the current financial year and the cutoff date of comparableQuarters. */
-export async function loadSalesFigures(context, { fy, instant }) {
+export async function getYearFigures(context, { fy, instant }) {
   const collection = context.firestore.collection('SalesFigures');
   const previousFy = getPreviousFinancialYear(fy);
   const [{ timeZone }, records, previousRecords, [earliestRecord]] = await Promise.all([
-    loadCompanySettings(context),
+    getCompanySettings(context),
     queryFigures(collection.where('fy', '==', fy)),
     queryFigures(
       collection.where('fy', '==', previousFy).select('fy', 'quarter', 'currency', 'groupings.days'),
@@ -40,10 +40,10 @@ export async function loadSalesFigures(context, { fy, instant }) {
     queryFigures(collection.orderBy('fy').limit(1).select('fy')),
   ]);
   const currentDate = getCalendarDate(instant, timeZone);
-  const userNamesById = await loadUserNames(context, records);
+  const userNamesById = await getUserNamesById(context, records);
   return {
     financialYears: listFinancialYears(getFinancialPeriod(currentDate).fy, earliestRecord?.fy),
-    currencies: summariseFigures([...records, ...previousRecords], { fy, currentDate, userNamesById }),
+    currencies: summarizeFigures([...records, ...previousRecords], { fy, currentDate, userNamesById }),
   };
 }
 
@@ -53,5 +53,5 @@ export function getSalesFigures(context, { fy }) {
       userMessage: 'Only partners and super admins can see the dashboard.',
     });
   }
-  return loadSalesFigures(context, { fy, instant: new Date() });
+  return getYearFigures(context, { fy, instant: new Date() });
 }

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { getCalendarDate } from '../../domain/common/calendarDates.js';
-import { loadCompanySettings } from '../company/loadCompanySettings.js';
-import { readRecords } from '../readRecords.js';
+import { getCompanySettings } from '../company/companySettings.js';
+import { findRecords } from '../records.js';
 import { buildSentQuotes } from './buildSentQuotes.js';
 import { buildFigures, writeFigures } from './figureDocuments.js';
 import { buildOrderEntry, buildSentQuoteEntry, ORDER_ENTRY_FIELDS } from './figureEntries.js';
@@ -23,7 +23,7 @@ async function mapPages(query, mapPage) {
 
 /** Returns orders, after storing confirmedOn in those that lack it. */
 async function ensureConfirmationDates({ firestore }, orders) {
-  const { timeZone } = await loadCompanySettings({ firestore });
+  const { timeZone } = await getCompanySettings({ firestore });
   const batch = firestore.batch();
   const datedOrders = orders.map((order) => {
     if (order.confirmedOn) return order;
@@ -40,7 +40,7 @@ function ensureSentQuotes({ firestore }, rootQuotes) {
   const quotes = rootQuotes.filter((quote) => quote.sentAt);
   const quoteIds = quotes.map((quote) => quote.id);
   return firestore.runTransaction(async (transaction) => {
-    const storedRecords = await readRecords({ firestore, transaction }, 'SentQuote', quoteIds);
+    const storedRecords = await findRecords({ firestore, transaction }, 'SentQuote', quoteIds);
     const unrecordedQuotes = quotes.filter((_, index) => !storedRecords[index]);
     const newRecords = await buildSentQuotes({ firestore }, unrecordedQuotes);
     for (const { id, ...fields } of newRecords) {

@@ -1,4 +1,4 @@
-import { readRecord } from '../readRecords.js';
+import { findRecord } from '../records.js';
 import { buildSentQuotes } from './buildSentQuotes.js';
 import { calculateUpdatedFigures, writeFigures } from './figureDocuments.js';
 import { buildSentQuoteEntry } from './figureEntries.js';
@@ -7,10 +7,10 @@ import { buildSentQuoteEntry } from './figureEntries.js';
 export function countSentQuote({ firestore }, { quoteId, sentAt }) {
   return firestore.runTransaction(async (transaction) => {
     const context = { firestore, transaction };
-    if (await readRecord(context, 'SentQuote', quoteId)) return;
+    if (await findRecord(context, 'SentQuote', quoteId)) return;
 
     // The quote and its lead are read outside the transaction, so no lock delays their owner's next write.
-    const quote = await readRecord({ firestore }, 'Quote', quoteId);
+    const quote = await findRecord({ firestore }, 'Quote', quoteId);
     // An event can be redelivered after the database was restored to an earlier state.
     if (!quote?.sentAt?.isEqual(sentAt)) return;
 

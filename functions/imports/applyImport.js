@@ -6,7 +6,7 @@ import { getCodeKey } from '../products/getCodeKey.js';
 import { writeProducts } from '../products/writeProducts.js';
 import { createImportError } from './importErrors.js';
 import { findChangedFields, findMissingFields } from './importFields.js';
-import { findProductLimitError, loadImportTarget } from './loadImportTarget.js';
+import { findProductLimitError, getImportTarget } from './importTarget.js';
 
 const NEW_PRODUCT_DEFAULTS = { finish: '', colour: '', thumbnailUrl: null, active: true };
 // Firestore limits a transaction to 10 MiB, and it also writes the shards' Products and the price list.
@@ -61,7 +61,7 @@ function writePrices({ firestore, transaction }, priceList, entries) {
 
 /** Reads the whole catalogue in context.transaction, so no other write can take a code after it is checked. */
 async function writeNextRows(context, rows, priceListId) {
-  const { storedProducts, priceList } = await loadImportTarget(context, priceListId);
+  const { storedProducts, priceList } = await getImportTarget(context, priceListId);
   validateRows(rows, storedProducts);
   const allEntries = rows.map((row) => mergeRow(row, storedProducts));
   const deferredEntries = selectDeferredEntries(allEntries, storedProducts);

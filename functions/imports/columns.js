@@ -53,8 +53,8 @@ function countHeaderFields(cells) {
 }
 
 function compareHeaderRows(first, second) {
-  const isUnrecognised = first.fieldCount === 0 && second.fieldCount === 0;
-  return isUnrecognised ? second.cellCount - first.cellCount : second.fieldCount - first.fieldCount;
+  const isUnrecognized = first.fieldCount === 0 && second.fieldCount === 0;
+  return isUnrecognized ? second.cellCount - first.cellCount : second.fieldCount - first.fieldCount;
 }
 
 /** Finds the first row that names the most fields or, where none is recognised, has the most cells. */

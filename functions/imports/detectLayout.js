@@ -8,7 +8,7 @@ const NUMBER_FIELDS = ['piecesPerBox', 'boxCoverage', 'price'];
 // This number format adds leading zeros, which the cell's value lacks.
 const PADDED_FORMAT_PATTERN = /^0{2,}$/;
 
-function describeColumns({ headers, records }) {
+function buildColumns({ headers, records }) {
   return headers.map((header, index) => {
     const sampleRecord = records.find(({ cells }) => getCellText(cells[index]));
     return { header, sample: getCellText(sampleRecord?.cells[index]) };
@@ -62,7 +62,7 @@ function detectDecimalSeparators(records, columnMapping) {
 /** Returns the layout for parseRow. overrides.columnMapping and priceBasis replace the detected values. */
 export function detectLayout(table, overrides) {
   const { headers, records, columnFormats } = table;
-  const columns = describeColumns(table);
+  const columns = buildColumns(table);
   const { columnMapping, warnings = [] } = overrides.columnMapping ? overrides : detectMapping(headers);
   const findHeaderUnit = (field) => extractUnit(field, headers[columnMapping[field]] ?? '').unit;
   const samplePriceUnit = extractUnit('price', columns[columnMapping.price]?.sample ?? '').unit;

@@ -1,9 +1,9 @@
 import { formatCurrency, formatTileSize, joinDetails } from '../../domain/common/formatting.js';
-import { loadCompanySettings } from '../company/loadCompanySettings.js';
-import { findProductLimitError, loadImportTarget } from './loadImportTarget.js';
+import { getCompanySettings } from '../company/companySettings.js';
+import { findProductLimitError, getImportTarget } from './importTarget.js';
 import { findChangedFields, getFieldLabel } from './importFields.js';
 
-function describePriceChange({ product, storedProduct }, priceList, locale) {
+function formatPriceChange({ product, storedProduct }, priceList, locale) {
   if (!priceList || !product.unitPrice) return null;
   const storedPrice = storedProduct && priceList.prices[storedProduct.id];
   if (storedPrice === product.unitPrice) return null;
@@ -12,9 +12,9 @@ function describePriceChange({ product, storedProduct }, priceList, locale) {
 }
 
 /** summary is empty where the row changes nothing. */
-function describeChange(entry, priceList, locale) {
+function buildRowChange(entry, priceList, locale) {
   const { row, product, storedProduct } = entry;
-  const priceChange = describePriceChange(entry, priceList, locale);
+  const priceChange = formatPriceChange(entry, priceList, locale);
   const summary = storedProduct
     ? joinDetails(priceChange, ...findChangedFields(storedProduct, product).map(getFieldLabel))
     : joinDetails(product.brand, formatTileSize(product.sizeMm), priceChange);
@@ -28,15 +28,15 @@ export async function previewImport(
   // Loaded on demand, so that other functions start without the CSV and XLSX libraries.
   const [{ parseSheet }, { storedProducts, priceList }, { locale }] = await Promise.all([
     import('./parseSheet.js'),
-    loadImportTarget(context, priceListId),
-    loadCompanySettings(context),
+    getImportTarget(context, priceListId),
+    getCompanySettings(context),
   ]);
   const { layout, entries, errors, warnings } = await parseSheet(
     { fileName, bytes: Buffer.from(fileBase64, 'base64') },
     { columnMapping, priceBasis, currency: priceList?.currency, storedProducts },
   );
   const changes = entries
-    .map((entry) => describeChange(entry, priceList, locale))
+    .map((entry) => buildRowChange(entry, priceList, locale))
     .filter(({ summary }) => summary);
   const limitError = findProductLimitError(storedProducts.size + changes.filter(({ isNew }) => isNew).length);
 

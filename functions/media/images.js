@@ -20,7 +20,7 @@ export async function convertImage(bytes, configurePipeline) {
   }
 }
 
-export async function readImageSize(bytes) {
+export async function getImageSize(bytes) {
   const { default: sharp } = await import('sharp');
   const { width, height } = await sharp(bytes).metadata();
   return { width, height };

@@ -2,19 +2,19 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { calculateUpdatedFigures, writeFigures } from '../figures/figureDocuments.js';
 import { buildCancellationEntry } from '../figures/figureEntries.js';
 import { removeObsoleteFile } from '../media/removeObsoleteFile.js';
-import { loadQuote } from '../quotes/loadQuote.js';
+import { getQuote } from '../quotes/loadQuote.js';
 import { requireOwner } from '../requests/requireOwner.js';
-import { loadOrder } from './loadOrder.js';
+import { getOrder } from './loadOrder.js';
 
 /** Cancels the order at instant (a Date). An order that is already cancelled is left unchanged. */
 export async function recordCancellation({ firestore, mediaStore, caller }, { orderId, reason, instant }) {
   const obsoleteUrl = await firestore.runTransaction(async (transaction) => {
     const context = { firestore, transaction };
-    const order = await loadOrder(context, orderId);
+    const order = await getOrder(context, orderId);
     requireOwner(caller, 'Order', order);
     if (order.status === 'cancelled') return null;
 
-    const quote = await loadQuote(context, order.quoteId);
+    const quote = await getQuote(context, order.quoteId);
     // An order without confirmedOn is not in the figures.
     if (order.confirmedOn) {
       writeFigures(context, await calculateUpdatedFigures(context, buildCancellationEntry(order)));

@@ -2,14 +2,14 @@ import { HttpsError } from 'firebase-functions/https';
 import { warn as logWarning } from 'firebase-functions/logger';
 import { getCalendarDate } from '../../domain/common/calendarDates.js';
 import { getQuoteStatus } from '../../domain/quotes/quoteStatus.js';
-import { loadCompanySettings } from '../company/loadCompanySettings.js';
+import { getCompanySettings } from '../company/companySettings.js';
 import { calculateUpdatedFigures, writeFigures } from '../figures/figureDocuments.js';
 import { buildOrderEntry } from '../figures/figureEntries.js';
 import { allocateDocumentNumber, COUNTER_TRANSACTION_OPTIONS } from '../numbers/allocateDocumentNumber.js';
 import { assignQuoteNumber } from '../quotes/assignQuoteNumber.js';
-import { loadQuote } from '../quotes/loadQuote.js';
+import { getQuote } from '../quotes/loadQuote.js';
 import { verifyQuote } from '../quotes/verifyQuote.js';
-import { readRecord } from '../readRecords.js';
+import { findRecord } from '../records.js';
 import { requireOwner } from '../requests/requireOwner.js';
 import { buildOrderDocument } from './buildOrderDocument.js';
 import { ensureOrderPdf } from './exportOrderPdf.js';
@@ -34,15 +34,15 @@ function requireNoConfirmedOrder({ id, confirmedOrderId }) {
 
 async function writeOrder(context, { quoteId, instant, timeZone }) {
   const { firestore, transaction, caller } = context;
-  const quote = await loadQuote(context, quoteId);
+  const quote = await getQuote(context, quoteId);
   if (quote.orderId) return quote.orderId;
   requireApprovedQuote(quote, getCalendarDate(instant, timeZone));
 
-  const rootQuote = quote.rootQuoteId ? await loadQuote(context, quote.rootQuoteId) : quote;
+  const rootQuote = quote.rootQuoteId ? await getQuote(context, quote.rootQuoteId) : quote;
   requireOwner(caller, 'Quote', rootQuote);
   requireNoConfirmedOrder(rootQuote);
   const { lines } = await verifyQuote(context, quote);
-  const lead = await readRecord(context, 'Lead', quote.leadId);
+  const lead = await findRecord(context, 'Lead', quote.leadId);
   const order = buildOrderDocument({ quote, lines, lead, confirmedAt: instant, timeZone });
   const figures = await calculateUpdatedFigures(context, buildOrderEntry(order));
   const number = await allocateDocumentNumber(context, { prefix: 'SO', instant, timeZone });
@@ -65,10 +65,7 @@ async function writeOrder(context, { quoteId, instant, timeZone }) {
 
 /** Returns the ID of the quote's order, confirming one at instant (a Date) if the quote has none. */
 export async function confirmOrder(context, { quoteId, instant }) {
-  const [quote, { timeZone }] = await Promise.all([
-    loadQuote(context, quoteId),
-    loadCompanySettings(context),
-  ]);
+  const [quote, { timeZone }] = await Promise.all([getQuote(context, quoteId), getCompanySettings(context)]);
   requireOwner(context.caller, 'Quote', quote);
   if (!quote.number) await assignQuoteNumber(context, { quoteId });
 

@@ -1,20 +1,20 @@
 import { buildFileName } from '../../domain/media/fileNames.js';
 import { buildOrderPdfPath } from '../../domain/media/mediaPaths.js';
-import { loadCompanySettings } from '../company/loadCompanySettings.js';
-import { loadDocumentImages } from '../documents/loadDocumentImages.js';
+import { getCompanySettings } from '../company/companySettings.js';
+import { getDocumentImages } from '../documents/documentImages.js';
 import { removeObsoleteFile } from '../media/removeObsoleteFile.js';
-import { readRecord } from '../readRecords.js';
+import { findRecord } from '../records.js';
 import { requireOwnerOrSuperAdmin } from '../requests/requireOwner.js';
-import { loadOrder } from './loadOrder.js';
+import { getOrder } from './loadOrder.js';
 
 async function storeOrderPdf(context, order) {
   const { mediaStore } = context;
   const [company, lead, salesperson] = await Promise.all([
-    loadCompanySettings(context),
-    readRecord(context, 'Lead', order.leadId),
-    readRecord(context, 'User', order.ownerId),
+    getCompanySettings(context),
+    findRecord(context, 'Lead', order.leadId),
+    findRecord(context, 'User', order.ownerId),
   ]);
-  const images = await loadDocumentImages(mediaStore, company, order.lines);
+  const images = await getDocumentImages(mediaStore, company, order.lines);
   // Imported on first use, so that other functions start without loading pdfkit.
   const { renderOrderPdf } = await import('./renderOrderPdf.js');
   const bytes = await renderOrderPdf({ order, lead, salesperson, company, ...images });
@@ -25,7 +25,7 @@ async function storeOrderPdf(context, order) {
 /** Returns false, and writes nothing, if the stored status is no longer order.status. */
 function setDocumentUrl({ firestore }, order, documentUrl) {
   return firestore.runTransaction(async (transaction) => {
-    const storedOrder = await loadOrder({ firestore, transaction }, order.id);
+    const storedOrder = await getOrder({ firestore, transaction }, order.id);
     const isCurrent = storedOrder.status === order.status;
     if (isCurrent) transaction.update(firestore.collection('Order').doc(order.id), { documentUrl });
     return isCurrent;
@@ -34,7 +34,7 @@ function setDocumentUrl({ firestore }, order, documentUrl) {
 
 /** Returns the URL of the document for the order's current status, generating the file if it is missing. */
 export async function ensureOrderPdf(context, orderId) {
-  const order = await loadOrder(context, orderId);
+  const order = await getOrder(context, orderId);
   if (order.documentUrl && (await context.mediaStore.get(order.documentUrl))) return order.documentUrl;
 
   const url = await storeOrderPdf(context, order);
@@ -45,7 +45,7 @@ export async function ensureOrderPdf(context, orderId) {
 }
 
 export async function exportOrderPdf(context, { orderId }) {
-  const order = await loadOrder(context, orderId);
+  const order = await getOrder(context, orderId);
   requireOwnerOrSuperAdmin(context.caller, 'Order', order);
   const prefix = order.status === 'cancelled' ? `${order.number} Cancelled` : order.number;
   return {

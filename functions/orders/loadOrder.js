@@ -1,5 +1,5 @@
-import { readRequiredRecord } from '../readRecords.js';
+import { getRecord } from '../records.js';
 
-export function loadOrder(context, orderId) {
-  return readRequiredRecord(context, 'Order', orderId, 'This order wasn’t found.');
+export function getOrder(context, orderId) {
+  return getRecord(context, 'Order', orderId, 'This order wasn’t found.');
 }

@@ -1,8 +1,8 @@
 import { HttpsError } from 'firebase-functions/https';
 import { formatNumber } from '../../domain/common/formatting.js';
 import { MAX_PRODUCT_COUNT } from '../../domain/common/limits.js';
-import { loadCompanySettings } from '../company/loadCompanySettings.js';
-import { readRecord } from '../readRecords.js';
+import { getCompanySettings } from '../company/companySettings.js';
+import { findRecord } from '../records.js';
 import { buildPriceListDocument } from './buildPriceListDocument.js';
 
 export function mergePrices(prices, priceChanges) {
@@ -23,8 +23,8 @@ export function mergePrices(prices, priceChanges) {
 export async function savePriceList({ firestore }, { id, priceChanges, ...details }) {
   await firestore.runTransaction(async (transaction) => {
     const context = { firestore, transaction };
-    const { timeZone } = await loadCompanySettings(context);
-    const storedPriceList = await readRecord(context, 'PriceList', id);
+    const { timeZone } = await getCompanySettings(context);
+    const storedPriceList = await findRecord(context, 'PriceList', id);
     const prices = mergePrices(storedPriceList?.prices, priceChanges);
     const fields = buildPriceListDocument({ ...details, prices }, timeZone);
     transaction.set(firestore.collection('PriceList').doc(id), fields);

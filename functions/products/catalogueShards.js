@@ -15,7 +15,7 @@ function parseShardProducts(shardSnapshot) {
   return JSON.parse(shardSnapshot.get('productsJson'));
 }
 
-function serialiseShardEntries(entries) {
+function serializeShardEntries(entries) {
   const productsJson = JSON.stringify(entries);
   const sizeBytes = Buffer.byteLength(productsJson);
   if (sizeBytes <= MAX_SHARD_SIZE_BYTES) return productsJson;
@@ -40,7 +40,7 @@ export function mergeShardProducts(shard, products) {
   for (const product of products) entriesById.set(product.id, { ...product, imageUrls: undefined });
   const mergedEntries = [...entriesById.values()];
   return {
-    productsJson: serialiseShardEntries(mergedEntries),
+    productsJson: serializeShardEntries(mergedEntries),
     hasInactiveProducts: mergedEntries.some(({ active }) => !active),
   };
 }
@@ -52,14 +52,14 @@ export function calculateLargestShardSize(products) {
 }
 
 /** Returns every product without its imageUrls. In a transaction, this blocks all other product writes. */
-export async function readCatalogueProducts({ firestore, transaction }) {
+export async function listCatalogueProducts({ firestore, transaction }) {
   const query = firestore.collection('CatalogueShard');
   const { docs } = await (transaction ? transaction.get(query) : query.get());
   return docs.flatMap(parseShardProducts);
 }
 
 /** Returns a Set, at a cost of at most SHARD_COUNT reads. */
-export async function readInactiveProductIds({ firestore, transaction }) {
+export async function listInactiveProductIds({ firestore, transaction }) {
   const query = firestore.collection('CatalogueShard').where('hasInactiveProducts', '==', true);
   const { docs } = await transaction.get(query);
   const entries = docs.flatMap(parseShardProducts);

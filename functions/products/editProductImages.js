@@ -2,7 +2,7 @@
 import { HttpsError } from 'firebase-functions/https';
 import { parsePhoto } from '../media/parsePhoto.js';
 import { removeObsoleteFile } from '../media/removeObsoleteFile.js';
-import { readRequiredRecord } from '../readRecords.js';
+import { getRecord } from '../records.js';
 import { updateSearchIndex } from '../search/indexing/updateSearchIndex.js';
 import {
   assertImageCount,
@@ -14,16 +14,16 @@ import {
 } from './productImages.js';
 import { writeProducts } from './writeProducts.js';
 
-function loadProduct(context, productId) {
+function getProduct(context, productId) {
   const userMessage = 'This product wasn’t found. Save it and try again.';
-  return readRequiredRecord(context, 'Product', productId, userMessage);
+  return getRecord(context, 'Product', productId, userMessage);
 }
 
 /** Sets imageUrls to getImageUrls(product) in a transaction. Returns { product, previousImageUrls }. */
 function updateImageUrls({ firestore }, productId, getImageUrls) {
   return firestore.runTransaction(async (transaction) => {
     const context = { firestore, transaction };
-    const storedProduct = await loadProduct(context, productId);
+    const storedProduct = await getProduct(context, productId);
     const product = { ...storedProduct, ...buildImageFields(getImageUrls(storedProduct)) };
     await writeProducts(context, [product]);
     return { product, previousImageUrls: storedProduct.imageUrls };
@@ -64,7 +64,7 @@ export async function addProductImage(context, { productId, imageBase64 }) {
   const image = await createGalleryImage(productId, await parsePhoto(imageBase64));
   const getImageUrls = (product) => appendImageUrl(product, image.url);
   // Also checked before the upload, so that a refusal leaves no file.
-  getImageUrls(await loadProduct(context, productId));
+  getImageUrls(await getProduct(context, productId));
   await putJpeg(context.mediaStore, image);
   // A concurrent removal can make any new image the first.
   await storeDerivedImages(context.mediaStore, image);
@@ -77,7 +77,7 @@ export async function addProductImage(context, { productId, imageBase64 }) {
 /** Reorders or removes stored images. Returns { imageUrls, thumbnailUrl }. */
 export async function setProductImages(context, { productId, imageUrls }) {
   const getImageUrls = (product) => requireStoredImageUrls(product, imageUrls);
-  const [firstImageUrl] = getImageUrls(await loadProduct(context, productId));
+  const [firstImageUrl] = getImageUrls(await getProduct(context, productId));
   if (firstImageUrl) await prepareFirstImage(context.mediaStore, firstImageUrl);
 
   const { product, previousImageUrls } = await updateImageUrls(context, productId, getImageUrls);

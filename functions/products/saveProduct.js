@@ -2,7 +2,7 @@ import { HttpsError } from 'firebase-functions/https';
 import { formatNumber } from '../../domain/common/formatting.js';
 import { MAX_PRODUCT_COUNT } from '../../domain/common/limits.js';
 import { updateSearchIndex } from '../search/indexing/updateSearchIndex.js';
-import { readCatalogueProducts } from './catalogueShards.js';
+import { listCatalogueProducts } from './catalogueShards.js';
 import { getCodeKey } from './getCodeKey.js';
 import { writeProducts } from './writeProducts.js';
 
@@ -29,7 +29,7 @@ function assertProductCount(productCount) {
 export async function saveProduct(context, product) {
   await context.firestore.runTransaction(async (transaction) => {
     const transactionContext = { ...context, transaction };
-    const catalogueProducts = await readCatalogueProducts(transactionContext);
+    const catalogueProducts = await listCatalogueProducts(transactionContext);
     const otherProducts = catalogueProducts.filter(({ id }) => id !== product.id);
     assertUniqueCode(product.code, otherProducts);
     assertProductCount(otherProducts.length + 1);

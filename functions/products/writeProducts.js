@@ -1,10 +1,10 @@
-import { readRecords } from '../readRecords.js';
+import { findRecords } from '../records.js';
 import { groupProductsByShard, mergeShardProducts } from './catalogueShards.js';
 
 /** Completes each product that has no imageUrls with the image fields of its stored Product. */
 async function addStoredImageFields(context, products) {
   const productIds = products.filter(({ imageUrls }) => !imageUrls).map(({ id }) => id);
-  const records = await readRecords(context, 'Product', productIds, {
+  const records = await findRecords(context, 'Product', productIds, {
     fieldMask: ['imageUrls', 'thumbnailUrl'],
   });
   const recordsById = new Map(productIds.map((id, index) => [id, records[index]]));
@@ -25,7 +25,7 @@ export async function writeProducts(context, products) {
   const completeProducts = await addStoredImageFields(context, products);
   const productsByShardId = groupProductsByShard(completeProducts);
   const shardIds = [...productsByShardId.keys()];
-  const shards = await readRecords(context, 'CatalogueShard', shardIds);
+  const shards = await findRecords(context, 'CatalogueShard', shardIds);
 
   shardIds.forEach((shardId, index) => {
     const shard = mergeShardProducts(shards[index], productsByShardId.get(shardId));

@@ -1,14 +1,14 @@
 import { buildQuoteSearchTokens } from '../../domain/common/searchTokens.js';
-import { loadCompanySettings } from '../company/loadCompanySettings.js';
+import { getCompanySettings } from '../company/companySettings.js';
 import { allocateDocumentNumber, COUNTER_TRANSACTION_OPTIONS } from '../numbers/allocateDocumentNumber.js';
 import { requireOwner } from '../requests/requireOwner.js';
-import { loadQuote } from './loadQuote.js';
+import { getQuote } from './loadQuote.js';
 
 /** Returns the quote's number, assigning one if needed. version is unchanged, so an open editor can still save. */
 export function ensureQuoteNumber({ firestore }, quoteId, timeZone) {
   return firestore.runTransaction(async (transaction) => {
     const context = { firestore, transaction };
-    const quote = await loadQuote(context, quoteId);
+    const quote = await getQuote(context, quoteId);
     const number =
       quote.number ?? (await allocateDocumentNumber(context, { prefix: 'Q', instant: Date.now(), timeZone }));
     const searchTokens = buildQuoteSearchTokens({ ...quote, number });
@@ -20,7 +20,7 @@ export function ensureQuoteNumber({ firestore }, quoteId, timeZone) {
 }
 
 export async function assignQuoteNumber(context, { quoteId }) {
-  const [quote, company] = await Promise.all([loadQuote(context, quoteId), loadCompanySettings(context)]);
+  const [quote, company] = await Promise.all([getQuote(context, quoteId), getCompanySettings(context)]);
   requireOwner(context.caller, 'Quote', quote);
   return { number: await ensureQuoteNumber(context, quoteId, company.timeZone) };
 }

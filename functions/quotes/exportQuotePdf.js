@@ -1,20 +1,20 @@
 import { buildFileName } from '../../domain/media/fileNames.js';
 import { buildQuotePdfPath } from '../../domain/media/mediaPaths.js';
-import { loadCompanySettings } from '../company/loadCompanySettings.js';
-import { loadDocumentImages } from '../documents/loadDocumentImages.js';
-import { readRecord } from '../readRecords.js';
+import { getCompanySettings } from '../company/companySettings.js';
+import { getDocumentImages } from '../documents/documentImages.js';
+import { findRecord } from '../records.js';
 import { requireOwnerOrSuperAdmin } from '../requests/requireOwner.js';
 import { ensureQuoteNumber } from './assignQuoteNumber.js';
-import { loadQuote } from './loadQuote.js';
+import { getQuote } from './loadQuote.js';
 import { replaceQuotePdf } from './replaceQuotePdf.js';
 import { verifyQuote } from './verifyQuote.js';
 
-async function loadQuoteRecords(context, quoteId) {
-  const quote = await loadQuote(context, quoteId);
+async function getQuoteRecords(context, quoteId) {
+  const quote = await getQuote(context, quoteId);
   requireOwnerOrSuperAdmin(context.caller, 'Quote', quote);
   const [lead, salesperson] = await Promise.all([
-    readRecord(context, 'Lead', quote.leadId),
-    readRecord(context, 'User', quote.ownerId),
+    findRecord(context, 'Lead', quote.leadId),
+    findRecord(context, 'User', quote.ownerId),
   ]);
   return { quote, lead, salesperson, ...(await verifyQuote(context, quote)) };
 }
@@ -23,15 +23,15 @@ export async function exportQuotePdf(context, { quoteId }) {
   const { firestore, mediaStore } = context;
   const [records, company] = await Promise.all([
     // One snapshot, so that a concurrent save cannot pair old totals with new lines.
-    firestore.runTransaction((transaction) => loadQuoteRecords({ ...context, transaction }, quoteId), {
+    firestore.runTransaction((transaction) => getQuoteRecords({ ...context, transaction }, quoteId), {
       readOnly: true,
     }),
-    loadCompanySettings(context),
+    getCompanySettings(context),
   ]);
   const number = await ensureQuoteNumber(context, quoteId, company.timeZone);
   const quote = { ...records.quote, number };
 
-  const images = await loadDocumentImages(mediaStore, company, records.lines);
+  const images = await getDocumentImages(mediaStore, company, records.lines);
   // Imported on first use, so that other functions start without loading pdfkit.
   const { renderQuotePdf } = await import('./renderQuotePdf.js');
   const bytes = await renderQuotePdf({ ...records, ...images, quote, company });

@@ -1,5 +1,5 @@
-import { readRequiredRecord } from '../readRecords.js';
+import { getRecord } from '../records.js';
 
-export function loadQuote(context, quoteId) {
-  return readRequiredRecord(context, 'Quote', quoteId, 'This quote wasn’t found. Save it and try again.');
+export function getQuote(context, quoteId) {
+  return getRecord(context, 'Quote', quoteId, 'This quote wasn’t found. Save it and try again.');
 }

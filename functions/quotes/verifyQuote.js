@@ -3,7 +3,7 @@ import { HttpsError } from 'firebase-functions/https';
 import { convertAreaToM2 } from '../../domain/quotes/area.js';
 import { Decimal } from '../../domain/common/decimal.js';
 import { calculateQuoteTotals } from '../../domain/quotes/pricing.js';
-import { readRecords } from '../readRecords.js';
+import { findRecords } from '../records.js';
 import { isDocumentId } from '../requests/schemas.js';
 
 const AREA_DECIMAL_PLACES = 12;
@@ -26,9 +26,9 @@ function assertFields(collectionName, record, expectedFields) {
   }
 }
 
-async function readReferencedRecords(context, collectionName, ids) {
+async function listReferencedRecords(context, collectionName, ids) {
   assertConsistent(ids.every(isDocumentId), `A ${collectionName} ID is not a valid document ID`);
-  const records = await readRecords(context, collectionName, ids);
+  const records = await findRecords(context, collectionName, ids);
   const missingIds = ids.filter((_, index) => records[index] === null);
   assertConsistent(missingIds.length === 0, `${collectionName} ${missingIds.join(', ')} does not exist`);
   return records;
@@ -52,7 +52,7 @@ export async function verifyQuote(context, quote) {
   }
   assertConsistent(new Set(lineIds).size === lineIds.length, `Quote ${quoteId} has duplicate lineIds`);
 
-  const lines = await readReferencedRecords(context, 'QuoteLine', lineIds);
+  const lines = await listReferencedRecords(context, 'QuoteLine', lineIds);
   // Checked first, because the messages below would disclose the figures of another user's line.
   const areLinesOwned = lines.every((line) => line.quoteId === quoteId && line.ownerId === ownerId);
   assertConsistent(areLinesOwned, `Quote ${quoteId} has lineIds of another quote`);
@@ -65,6 +65,6 @@ export async function verifyQuote(context, quote) {
   assertFields('Quote', quote, { subtotal: totals.subtotal, total: totals.total });
 
   const productIds = lines.map((line) => line.productId);
-  const products = await readReferencedRecords(context, 'Product', productIds);
+  const products = await listReferencedRecords(context, 'Product', productIds);
   return { lines: lines.map((line, index) => ({ ...line, product: products[index] })), totals };
 }

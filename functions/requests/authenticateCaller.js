@@ -1,12 +1,12 @@
 import { HttpsError } from 'firebase-functions/https';
-import { readRecord } from '../readRecords.js';
+import { findRecord } from '../records.js';
 
 /**
  * Returns the User of a verified ID token. A token stays valid for an hour after its user is disabled or
  * demoted, so the User document is authoritative.
  */
 export async function authenticateCaller(context, decodedToken) {
-  const user = decodedToken && (await readRecord(context, 'User', decodedToken.uid));
+  const user = decodedToken && (await findRecord(context, 'User', decodedToken.uid));
   if (!user?.active || user.role !== decodedToken.role) {
     throw new HttpsError('unauthenticated', 'The ID token does not match an active User and its role', {
       userMessage: 'Your session has ended. Sign in again.',

@@ -1,13 +1,13 @@
 import { HttpsError } from 'firebase-functions/https';
-import { readInactiveProductIds } from '../products/catalogueShards.js';
-import { readRecords } from '../readRecords.js';
+import { listInactiveProductIds } from '../products/catalogueShards.js';
+import { findRecords } from '../records.js';
 import { listCurrentEntries } from './indexing/chunks.js';
-import { readManifest, runManifestTransaction, updateManifest } from './indexing/manifest.js';
+import { getManifest, runManifestTransaction, updateManifest } from './indexing/manifest.js';
 import { isRefitRunning, requestRefitIfDue } from './indexing/refitRequests.js';
-import { loadMatching } from './loadMatching.js';
+import { importMatching } from './loadMatching.js';
 
 async function requestUpgradeIfOutdated(context, { generation, pendingRefit }) {
-  const { DESCRIPTOR_VERSION } = await loadMatching();
+  const { DESCRIPTOR_VERSION } = await importMatching();
   if (generation.descriptorVersion === DESCRIPTOR_VERSION || isRefitRunning(pendingRefit)) return;
   await runManifestTransaction(context, (transactionContext, manifest) =>
     updateManifest(transactionContext, {
@@ -17,7 +17,7 @@ async function requestUpgradeIfOutdated(context, { generation, pendingRefit }) {
 }
 
 async function assertSearchableVersion({ descriptorVersion }) {
-  const { DESCRIPTOR_FORMATS } = await loadMatching();
+  const { DESCRIPTOR_FORMATS } = await importMatching();
   if (descriptorVersion in DESCRIPTOR_FORMATS) return;
   throw new HttpsError(
     'failed-precondition',
@@ -26,22 +26,22 @@ async function assertSearchableVersion({ descriptorVersion }) {
   );
 }
 
-async function readImmutableRecords(context, collectionName, ids, cachedRecords) {
+async function listImmutableRecords(context, collectionName, ids, cachedRecords) {
   const recordsById = new Map(cachedRecords.map((record) => [record.id, record]));
   const missingIds = ids.filter((id) => !recordsById.has(id));
-  for (const record of await readRecords(context, collectionName, missingIds)) {
+  for (const record of await findRecords(context, collectionName, missingIds)) {
     recordsById.set(record.id, record);
   }
   return ids.map((id) => recordsById.get(id));
 }
 
-async function readIndexState(context, { etag, generation }, cachedState) {
+async function getIndexState(context, { etag, generation }, cachedState) {
   if (!generation) return { ...cachedState, etag, activeIndex: null };
   const [{ createSearchIndex }, projections, chunks, inactiveProductIds] = await Promise.all([
-    loadMatching(),
-    readImmutableRecords(context, 'SearchProjection', [generation.projectionId], cachedState.projections),
-    readImmutableRecords(context, 'SearchChunk', generation.chunkIds, cachedState.chunks),
-    readInactiveProductIds(context),
+    importMatching(),
+    listImmutableRecords(context, 'SearchProjection', [generation.projectionId], cachedState.projections),
+    listImmutableRecords(context, 'SearchChunk', generation.chunkIds, cachedState.chunks),
+    listInactiveProductIds(context),
   ]);
   const entries = listCurrentEntries(chunks).filter(({ productId }) => !inactiveProductIds.has(productId));
   if (entries.length === 0) return { etag, projections, chunks, activeIndex: null };
@@ -61,8 +61,8 @@ export class SearchIndexCache {
   #refreshPromise = null;
 
   /** Returns { searchIndex, productIds } of the active products, or null if none is indexed. */
-  async loadActiveIndex(context) {
-    const manifest = await readManifest(context);
+  async findActiveIndex(context) {
+    const manifest = await getManifest(context);
     const { etag, generation } = manifest;
     if (!generation) return null;
     await requestUpgradeIfOutdated(context, manifest);
@@ -78,7 +78,7 @@ export class SearchIndexCache {
     try {
       this.#state = await runManifestTransaction(
         context,
-        (transactionContext, manifest) => readIndexState(transactionContext, manifest, this.#state),
+        (transactionContext, manifest) => getIndexState(transactionContext, manifest, this.#state),
         { readOnly: true },
       );
     } finally {

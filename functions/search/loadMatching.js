@@ -1,4 +1,4 @@
 /** Imported on first use, so that functions without visual search start faster. */
-export function loadMatching() {
+export function importMatching() {
   return import('./matching/index.js');
 }

@@ -1,5 +1,5 @@
 import { HttpsError } from 'firebase-functions/https';
-import { readRecord } from '../readRecords.js';
+import { findRecord } from '../records.js';
 import { updateUser } from './updateUser.js';
 
 function buildEmailInUseError(userId) {
@@ -10,7 +10,7 @@ function buildEmailInUseError(userId) {
 
 /** Deletes an account that an interrupted createUser left, and throws for any other. */
 async function deleteIncompleteAccount(context, { uid, disabled, providerData }) {
-  if (await readRecord(context, 'User', uid)) throw buildEmailInUseError(uid);
+  if (await findRecord(context, 'User', uid)) throw buildEmailInUseError(uid);
   if (!disabled || providerData.length > 0) {
     throw new HttpsError('already-exists', `Auth account ${uid} was not created by createUser`, {
       userMessage:
@@ -40,7 +40,7 @@ function createUserDocument({ firestore }, { id, ...fields }) {
 /** Creates a User and its account, which has no password. A retry with the same id completes the work. */
 export async function createUser(context, { email: typedEmail, ...profile }) {
   const email = typedEmail.toLowerCase();
-  const storedUser = await readRecord(context, 'User', profile.id);
+  const storedUser = await findRecord(context, 'User', profile.id);
   if (!storedUser) {
     await createDisabledAccount(context, { id: profile.id, email });
     await createUserDocument(context, { ...profile, email });

@@ -1,6 +1,6 @@
 import { HttpsError } from 'firebase-functions/https';
 import { isSuperAdmin } from '../../domain/company/roles.js';
-import { readRecord, readRequiredRecord } from '../readRecords.js';
+import { findRecord, getRecord } from '../records.js';
 
 const MAX_ACCOUNT_LOOKUP_COUNT = 100;
 
@@ -26,7 +26,7 @@ async function requireOtherSuperAdmin({ firestore, transaction, auth }, userId) 
 /** Copies the User to its account. The transaction locks the User, so an older copy cannot be written last. */
 function synchroniseAccount({ firestore, auth }, userId) {
   return firestore.runTransaction(async (transaction) => {
-    const { name, role, active } = await readRecord({ firestore, transaction }, 'User', userId);
+    const { name, role, active } = await findRecord({ firestore, transaction }, 'User', userId);
     await auth.setCustomUserClaims(userId, { role, active });
     await auth.updateUser(userId, { displayName: name, disabled: !active });
   });
@@ -39,7 +39,7 @@ function synchroniseAccount({ firestore, auth }, userId) {
 export async function updateUser(context, { id, ...changes }) {
   await context.firestore.runTransaction(async (transaction) => {
     const transactionContext = { ...context, transaction };
-    const user = await readRequiredRecord(transactionContext, 'User', id, 'This user wasn’t found.');
+    const user = await getRecord(transactionContext, 'User', id, 'This user wasn’t found.');
     if (isActiveSuperAdmin(user) && !isActiveSuperAdmin({ ...user, ...changes })) {
       await requireOtherSuperAdmin(transactionContext, id);
     }

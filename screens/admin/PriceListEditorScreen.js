@@ -21,7 +21,7 @@ import {
 } from '../../components/ui/index.js';
 import { formatCount, formatCurrency } from '../../domain/common/formatting.js';
 import { generateId } from '../../domain/common/ids.js';
-import { describePriceList } from '../../domain/catalogue/priceLists.js';
+import { formatPriceListSummary } from '../../domain/catalogue/priceLists.js';
 import { useCatalogueSearch } from '../../hooks/useCatalogue.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { useSearchText } from '../../hooks/useSearchText.js';
@@ -93,7 +93,7 @@ export function PriceListEditorScreen({ route }) {
   return (
     <DetailLayout
       title={priceList.name}
-      subtitle={describePriceList(priceList, currentDate)}
+      subtitle={formatPriceListSummary(priceList, currentDate)}
       action={{ icon: 'more-horizontal', label: 'More actions', onPress: openMenu }}
     >
       <SearchBar label="Search prices" placeholder="Name, code or size" {...fieldProps} />

@@ -3,7 +3,7 @@ import { PriceListDetailsSheet } from '../../components/admin/PriceListDetailsSh
 import { Badge, Button, EmptyState, IconTile, RowCard, useOpenSheet } from '../../components/ui/index.js';
 import { formatCount } from '../../domain/common/formatting.js';
 import { generateId } from '../../domain/common/ids.js';
-import { describePriceList, isPriceListValid } from '../../domain/catalogue/priceLists.js';
+import { formatPriceListSummary, isPriceListValid } from '../../domain/catalogue/priceLists.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { useSession } from '../../hooks/useSession.js';
 
@@ -28,7 +28,7 @@ export function PriceListsScreen({ navigation }) {
   const renderPriceList = (priceList) => (
     <RowCard
       title={priceList.name}
-      subtitle={describePriceList(priceList, currentDate)}
+      subtitle={formatPriceListSummary(priceList, currentDate)}
       leading={
         <IconTile icon="tag" tone={isPriceListValid(priceList, currentDate) ? 'primary' : 'neutral'} />
       }

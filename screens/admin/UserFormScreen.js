@@ -18,7 +18,7 @@ import {
 import { toggleValue } from '../../domain/common/arrays.js';
 import { generateId } from '../../domain/common/ids.js';
 import { formatPhoneNumber } from '../../domain/common/phoneNumbers.js';
-import { describePriceList } from '../../domain/catalogue/priceLists.js';
+import { formatPriceListSummary } from '../../domain/catalogue/priceLists.js';
 import { isSuperAdmin, ROLE_LABELS } from '../../domain/company/roles.js';
 import { buildUserSchema } from '../../domain/company/adminSchemas.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
@@ -52,7 +52,7 @@ function PriceListChoices({ form }) {
             <CheckboxRow
               key={priceList.id}
               title={priceList.name}
-              subtitle={describePriceList(priceList, currentDate)}
+              subtitle={formatPriceListSummary(priceList, currentDate)}
               padding="md"
               isChecked={selectedIds.includes(priceList.id)}
               onChange={() => toggleId(priceList.id)}

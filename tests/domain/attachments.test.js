@@ -1,11 +1,11 @@
-import { describeAttachment, findAttachmentRefusal } from '../../domain/media/attachments.js';
+import { buildAttachmentMetadata, validateAttachment } from '../../domain/media/attachments.js';
 
 test.each([
   [20_971_520, null],
   [20_971_521, 'Plan.pdf is 20.1 MB. The limit is 20 MB.'],
-])('the refusal for %d bytes is %j', (sizeBytes, expectedRefusal) => {
-  expect(findAttachmentRefusal({ fileName: 'Plan.pdf', mimeType: 'application/pdf', sizeBytes })).toBe(
-    expectedRefusal,
+])('validateAttachment for %d bytes returns %j', (sizeBytes, expectedError) => {
+  expect(validateAttachment({ fileName: 'Plan.pdf', mimeType: 'application/pdf', sizeBytes })).toBe(
+    expectedError,
   );
 });
 
@@ -18,7 +18,7 @@ test.each([
   ['Plan v1.2', 'application/pdf', 'document', 'Plan v1.2.pdf'],
   ['../"नक्शा".pdf', 'application/pdf', 'document', '../"नक्शा".pdf'],
 ])('stores %j of type %s as the %s %j', (fileName, mimeType, expectedKind, expectedName) => {
-  expect(describeAttachment({ fileName, mimeType })).toMatchObject({
+  expect(buildAttachmentMetadata({ fileName, mimeType })).toMatchObject({
     kind: expectedKind,
     fileName: expectedName,
   });

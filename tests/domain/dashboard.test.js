@@ -1,4 +1,9 @@
-import { calculateKpiChanges, calculateKpis, mergeSmallestShares, rankRows } from '../../domain/orders/dashboard.js';
+import {
+  calculateKpiChanges,
+  calculateKpis,
+  mergeSmallestShares,
+  rankRows,
+} from '../../domain/orders/dashboard.js';
 
 const NO_TOTALS = { revenue: '0.00', orders: 0, quotes: 0 };
 

@@ -1,12 +1,12 @@
-import { findAddItemRefusal, isDeckTooLarge } from '../../domain/decks/decks.js';
+import { validateNewDeckItem, isDeckTooLarge } from '../../domain/decks/decks.js';
 
 test.each([
   [99, null],
   [100, 'A deck can have up to 100 products.'],
-])('the refusal to add to a deck of %i products is %j', (itemCount, expectedRefusal) => {
+])('validateNewDeckItem for a deck of %i products returns %j', (itemCount, expectedError) => {
   const items = Array(itemCount).fill({ productId: 'product-1', note: '' });
 
-  expect(findAddItemRefusal({ items }, { id: 'product-2' })).toBe(expectedRefusal);
+  expect(validateNewDeckItem({ items }, { id: 'product-2' })).toBe(expectedError);
 });
 
 test.each([

@@ -1,20 +1,20 @@
-import { findAddLineRefusal, findOutdatedLines, upsertLine } from '../../domain/quotes/quoteDrafts.js';
+import { validateNewLine, findOutdatedLines, upsertLine } from '../../domain/quotes/quoteDrafts.js';
 import { buildPriceList, buildProduct, buildQuoteLine } from '../helpers/builders.js';
 
 const priceList = buildPriceList();
 
 test('allows the 100th line', () => {
-  expect(findAddLineRefusal({ lineCount: 99, priceList, product: buildProduct() })).toBeNull();
+  expect(validateNewLine({ lineCount: 99, priceList, product: buildProduct() })).toBeNull();
 });
 
 test('refuses the 101st line', () => {
-  expect(findAddLineRefusal({ lineCount: 100, priceList })).toBe('A quote can have up to 100 lines.');
+  expect(validateNewLine({ lineCount: 100, priceList })).toBe('A quote can have up to 100 lines.');
 });
 
 test('refuses a product that has no price in the list', () => {
   const product = buildProduct({ id: 'product-2' });
 
-  expect(findAddLineRefusal({ lineCount: 0, priceList, product })).toBe(
+  expect(validateNewLine({ lineCount: 0, priceList, product })).toBe(
     'Statuario Gold has no price in Retail.',
   );
 });

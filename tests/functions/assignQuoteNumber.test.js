@@ -3,7 +3,7 @@ import { assignQuoteNumber } from '../../functions/quotes/assignQuoteNumber.js';
 import {
   callFunction,
   firestore,
-  readDocument,
+  findDocument,
   resetBackend,
   seedDocuments,
   seedQuote,
@@ -34,13 +34,13 @@ test('stores the first number', async () => {
   const { number } = await requestNumber(owner);
 
   expect(number).toMatch(/^Q-\d{4}-0001$/);
-  expect(await readDocument('Quote/quote-1')).toMatchObject({ number });
+  expect(await findDocument('Quote/quote-1')).toMatchObject({ number });
 });
 
 test('makes the number searchable', async () => {
   await requestNumber(owner);
 
-  expect((await readDocument('Quote/quote-1')).searchTokens).toEqual(
+  expect((await findDocument('Quote/quote-1')).searchTokens).toEqual(
     expect.arrayContaining(['0001', 'banyan', 'lake']),
   );
 });
@@ -48,7 +48,7 @@ test('makes the number searchable', async () => {
 test('keeps the version', async () => {
   await requestNumber(owner);
 
-  expect(await readDocument('Quote/quote-1')).toMatchObject({ version: 1 });
+  expect(await findDocument('Quote/quote-1')).toMatchObject({ version: 1 });
 });
 
 test('returns the same number on a retry', async () => {
@@ -100,7 +100,7 @@ test("restores the number's search tokens when a numbered quote lacks them", asy
   await seedQuote({ number: 'Q-2627-0042', searchTokens: ['banyan'] });
 
   expect(await requestNumber(owner)).toEqual({ number: 'Q-2627-0042' });
-  expect((await readDocument('Quote/quote-1')).searchTokens).toEqual(
+  expect((await findDocument('Quote/quote-1')).searchTokens).toEqual(
     expect.arrayContaining(['0042', 'banyan']),
   );
 });

@@ -1,7 +1,7 @@
 import { zipSync } from 'fflate';
 import { MAX_FILE_SIZE_BYTES } from '../../domain/common/limits.js';
 import { fetchMedia, mediaStore, putMedia, resetBackend, seedUser } from '../helpers/backend.js';
-import { createImage, readImageProperties } from '../helpers/images.js';
+import { createImage, getImageProperties } from '../helpers/images.js';
 
 const FILE_URL = 'attachments/owner/attachment-1';
 const THUMBNAIL_URL = 'attachments/owner/attachment-1-thumbnail.jpg';
@@ -23,7 +23,7 @@ async function uploadImage() {
   return putMedia(FILE_URL, owner, { bytes: await createImage({ width: 1500, height: 2000 }) });
 }
 
-function readStoredFiles() {
+function listStoredFiles() {
   return Promise.all([mediaStore.get(FILE_URL), mediaStore.get(THUMBNAIL_URL)]);
 }
 
@@ -69,7 +69,7 @@ test('stores a file of exactly 20 MB unchanged', async () => {
 test('stores an image with a thumbnail', async () => {
   await uploadImage();
 
-  expect(await Promise.all((await readStoredFiles()).map(readImageProperties))).toEqual([
+  expect(await Promise.all((await listStoredFiles()).map(getImageProperties))).toEqual([
     { format: 'jpeg', width: 1500, height: 2000 },
     { format: 'jpeg', width: 400, height: 400 },
   ]);
@@ -87,7 +87,7 @@ test.each([
 
   expect(response.status).toBe(400);
   expect((await response.json()).error.details.userMessage).toContain(expectedMessage);
-  expect(await readStoredFiles()).toEqual([null, null]);
+  expect(await listStoredFiles()).toEqual([null, null]);
 });
 
 test('refuses a PUT to a thumbnail path', async () => {
@@ -99,7 +99,7 @@ test('deletes an image and its thumbnail', async () => {
 
   await fetchMedia(FILE_URL, owner, 'DELETE');
 
-  expect(await readStoredFiles()).toEqual([null, null]);
+  expect(await listStoredFiles()).toEqual([null, null]);
 });
 
 test('answers 204 to a DELETE of a missing file', async () => {

@@ -90,9 +90,14 @@ async function collectOutcomes(sendRequest) {
   return outcomes;
 }
 
-function buildExpectedOutcomes([owner, otherExecutive, partner, superAdmin], refusal) {
-  const refusals = { disabled: refusal, demoted: refusal, selfRegistered: refusal, signedOut: refusal };
-  return { owner, otherExecutive, partner, superAdmin, ...refusals };
+function buildExpectedOutcomes([owner, otherExecutive, partner, superAdmin], errorCode) {
+  const errorCodes = {
+    disabled: errorCode,
+    demoted: errorCode,
+    selfRegistered: errorCode,
+    signedOut: errorCode,
+  };
+  return { owner, otherExecutive, partner, superAdmin, ...errorCodes };
 }
 
 test('has a row for every function but the triggers, which no client can call', () => {

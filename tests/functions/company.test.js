@@ -1,14 +1,14 @@
-import { loadCompanySettings } from '../../functions/company/loadCompanySettings.js';
+import { getCompanySettings } from '../../functions/company/companySettings.js';
 import { saveCompanyLogo } from '../../functions/company/saveCompanyLogo.js';
 import { firestore, mediaStore, resetBackend, seedDocuments } from '../helpers/backend.js';
-import { createImage, readImageProperties } from '../helpers/images.js';
+import { createImage, getImageProperties } from '../helpers/images.js';
 
 beforeEach(resetBackend);
 
 test('fills unsaved settings with the defaults', async () => {
   await seedDocuments('CompanySettings', [{ id: 'company', name: 'Stone & Tile' }]);
 
-  expect(await loadCompanySettings({ firestore })).toMatchObject({ name: 'Stone & Tile', timeZone: 'UTC' });
+  expect(await getCompanySettings({ firestore })).toMatchObject({ name: 'Stone & Tile', timeZone: 'UTC' });
 });
 
 test('stores a WebP logo as an undistorted PNG', async () => {
@@ -17,7 +17,7 @@ test('stores a WebP logo as an undistorted PNG', async () => {
     await createImage({ width: 1200, height: 300, format: 'webp' }),
   );
 
-  expect(await readImageProperties(await mediaStore.get(url))).toEqual({
+  expect(await getImageProperties(await mediaStore.get(url))).toEqual({
     format: 'png',
     width: 480,
     height: 120,

@@ -1,6 +1,6 @@
 import { cancelOrder } from '../../functions/orders/cancelOrder.js';
 import { confirmOrder } from '../../functions/orders/convertQuote.js';
-import { firestore, mediaStore, readDocument, seedDocuments, seedQuote } from '../helpers/backend.js';
+import { firestore, mediaStore, findDocument, seedDocuments, seedQuote } from '../helpers/backend.js';
 import { buildProduct, buildQuoteLine } from '../helpers/builders.js';
 import { seedQuotePrerequisites } from '../helpers/quoteExport.js';
 
@@ -32,7 +32,7 @@ test('confirms an order in the last valid minute', async () => {
 
   const orderId = await runConversion();
 
-  expect(await readDocument(`Order/${orderId}`)).toMatchObject({
+  expect(await findDocument(`Order/${orderId}`)).toMatchObject({
     number: 'SO-2627-0001',
     status: 'confirmed',
     quoteNumber: 'Q-2627-0007',
@@ -48,7 +48,7 @@ test('marks the quote ordered', async () => {
 
   const orderId = await runConversion();
 
-  expect(await readDocument('Quote/quote-1')).toMatchObject({
+  expect(await findDocument('Quote/quote-1')).toMatchObject({
     status: 'ordered',
     orderId,
     confirmedOrderId: orderId,
@@ -60,7 +60,7 @@ test('marks the lead won', async () => {
 
   await runConversion();
 
-  expect(await readDocument('Lead/lead-1')).toMatchObject({ status: 'won' });
+  expect(await findDocument('Lead/lead-1')).toMatchObject({ status: 'won' });
 });
 
 test('refuses a quote at midnight after validUntil in the company time zone', async () => {
@@ -106,7 +106,7 @@ test('stores brand totals that sum to the total for any brand text', async () =>
   );
   await seedApprovedQuote({ lines, discountPct: '10' });
 
-  const order = await readDocument(`Order/${await runConversion()}`);
+  const order = await findDocument(`Order/${await runConversion()}`);
 
   expect(order.total).toBe('1800.09');
   expect(order.brandTotals).toEqual({ '~__proto__': '900.05', 'A.B': '900.04' });
@@ -134,7 +134,7 @@ describe('after a cancellation', () => {
   test('converts a revision', async () => {
     const confirmedOrderId = await runConversion({ quoteId: 'quote-2' });
 
-    expect(await readDocument('Quote/quote-1')).toMatchObject({
+    expect(await findDocument('Quote/quote-1')).toMatchObject({
       status: 'ordered',
       orderId,
       confirmedOrderId,
@@ -146,8 +146,8 @@ describe('after a cancellation', () => {
 
     await cancelOrder(OWNER_CONTEXT, { orderId, reason: 'Retry' });
 
-    expect(await readDocument('Quote/quote-1')).toMatchObject({ confirmedOrderId });
-    expect(await readDocument(`Order/${orderId}`)).toMatchObject({
+    expect(await findDocument('Quote/quote-1')).toMatchObject({ confirmedOrderId });
+    expect(await findDocument(`Order/${orderId}`)).toMatchObject({
       status: 'cancelled',
       cancellationReason: 'Wrong shade',
     });

@@ -2,7 +2,7 @@ import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { EMULATOR_PROJECT_ID } from '../../dev/emulatorAddresses.js';
 import { updateUser } from '../../functions/users/updateUser.js';
-import { auth, firestore, readDocument, resetBackend, seedUser } from '../helpers/backend.js';
+import { auth, firestore, findDocument, resetBackend, seedUser } from '../helpers/backend.js';
 import { ADMIN_SDK_VARIABLES } from '../helpers/testEnvironment.js';
 
 function runCreateFirstAdmin({ email, name }) {
@@ -20,7 +20,7 @@ test('admin:create adds an active super admin to an empty project', async () => 
 
   const account = await auth.getUserByEmail('meera@example.com');
   expect(account).toMatchObject({ disabled: false, customClaims: { role: 'super_admin', active: true } });
-  expect(await readDocument(`User/${account.uid}`)).toMatchObject({
+  expect(await findDocument(`User/${account.uid}`)).toMatchObject({
     name: 'Meera Shah',
     email: 'meera@example.com',
     role: 'super_admin',

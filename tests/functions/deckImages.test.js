@@ -3,9 +3,9 @@ import { storeProductImages } from '../../dev/seed/storeProducts.js';
 import { mediaStore, seedDocuments } from '../helpers/backend.js';
 import { buildProduct } from '../helpers/builders.js';
 import { buildDeckItem, downloadDeck, seedDeck } from '../helpers/deckExport.js';
-import { createImage, createNoisyPhoto, readImageProperties } from '../helpers/images.js';
+import { createImage, createNoisyPhoto, getImageProperties } from '../helpers/images.js';
 import { countPdfImages } from '../helpers/pdfText.js';
-import { readPictureGeometry } from '../helpers/pptxText.js';
+import { getPictureGeometry } from '../helpers/pptxText.js';
 import { seedQuotePrerequisites } from '../helpers/quoteExport.js';
 
 let owner;
@@ -28,7 +28,7 @@ async function seedDeckWithImage(imageBytes, productCount = 1) {
 test("stores a slide-sized copy with a product's images", async () => {
   const slideImagePath = await seedDeckWithImage(await createImage({ width: 1000, height: 2000 }));
 
-  expect(await readImageProperties(await mediaStore.get(slideImagePath))).toMatchObject({
+  expect(await getImageProperties(await mediaStore.get(slideImagePath))).toMatchObject({
     width: 640,
     height: 1280,
   });
@@ -45,7 +45,7 @@ test('recreates a missing slide-sized copy', async () => {
 test('neither stretches nor crops a 200 × 1200 plank', async () => {
   await seedDeckWithImage(await createImage({ width: 200, height: 1200 }));
 
-  expect(readPictureGeometry(await downloadDeck('exportDeckPptx', owner), 1)).toEqual({
+  expect(getPictureGeometry(await downloadDeck('exportDeckPptx', owner), 1)).toEqual({
     aspectRatio: expect.closeTo(6),
     crop: { l: '0', r: '0', t: '0', b: '0' },
   });

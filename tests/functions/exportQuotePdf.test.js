@@ -3,7 +3,7 @@ import {
   callFunction,
   firestore,
   mediaStore,
-  readDocument,
+  findDocument,
   seedQuote,
   seedUser,
 } from '../helpers/backend.js';
@@ -35,7 +35,7 @@ test('names the file after the new quote number and the client', async () => {
 test('sets pdfUrl without changing the version', async () => {
   await requestExport(owner);
 
-  expect(await readDocument('Quote/quote-1')).toMatchObject({ pdfUrl: FIRST_URL, version: 1 });
+  expect(await findDocument('Quote/quote-1')).toMatchObject({ pdfUrl: FIRST_URL, version: 1 });
 });
 
 test("names the owner as the salesperson in a super admin's export", async () => {
@@ -47,7 +47,7 @@ test("names the owner as the salesperson in a super admin's export", async () =>
 describe('after a change from 20 m² to 30 m²', () => {
   beforeEach(async () => {
     await requestExport(owner);
-    const { number, pdfUrl } = await readDocument('Quote/quote-1');
+    const { number, pdfUrl } = await findDocument('Quote/quote-1');
     await seedQuote({ number, pdfUrl, version: 2, lines: [buildQuoteLine({ areaM2: '30' })] });
   });
 
@@ -111,5 +111,5 @@ test('reports a store failure and leaves pdfUrl unset', async () => {
     code: 'unavailable',
     details: { userMessage: 'File storage isn’t responding. Try again in a moment.' },
   });
-  expect(await readDocument('Quote/quote-1')).toMatchObject({ pdfUrl: null });
+  expect(await findDocument('Quote/quote-1')).toMatchObject({ pdfUrl: null });
 });

@@ -1,5 +1,5 @@
 import { Query } from 'firebase-admin/firestore';
-import { loadSalesFigures } from '../../functions/figures/getSalesFigures.js';
+import { getYearFigures } from '../../functions/figures/getSalesFigures.js';
 import { rebuildSalesFigures } from '../../functions/figures/rebuildSalesFigures.js';
 import { SearchIndexCache } from '../../functions/search/SearchIndexCache.js';
 import { createUser } from '../../functions/users/createUser.js';
@@ -14,15 +14,15 @@ const context = { auth, firestore };
 
 /** Runs each server operation that filters or sorts, and returns the StructuredQuery of each query. */
 async function captureQueries() {
-  const serialiseSpy = jest.spyOn(Query.prototype, 'toProto');
+  const serializeSpy = jest.spyOn(Query.prototype, 'toProto');
   await createUser(context, buildUser({ id: 'user-2', role: 'super_admin', priceListIds: [] }));
   await updateUser(context, { id: 'user-2', active: false });
   await rebuildSalesFigures(context);
-  await loadSalesFigures(context, { fy: '2026-27', instant: new Date() });
+  await getYearFigures(context, { fy: '2026-27', instant: new Date() });
   await seedIndexedProducts([{ product: buildProduct(), images: [await createImage()] }]);
-  await new SearchIndexCache().loadActiveIndex(context);
-  const queries = serialiseSpy.mock.results.map(({ value }) => value.structuredQuery);
-  serialiseSpy.mockRestore();
+  await new SearchIndexCache().findActiveIndex(context);
+  const queries = serializeSpy.mock.results.map(({ value }) => value.structuredQuery);
+  serializeSpy.mockRestore();
   return queries;
 }
 

@@ -1,7 +1,7 @@
 import {
   callFunction,
   mediaStore,
-  readDocument,
+  findDocument,
   seedDocuments,
   seedQuote,
   seedUser,
@@ -34,7 +34,7 @@ describe('the confirmation that a conversion stores', () => {
   beforeEach(async () => {
     await seedDocuments('Lead', [buildLead({ phone: '+919000000011' })]);
     const orderId = await convertApprovedQuote({ lines, taxLabel: 'GST', taxRatePct: '18' });
-    order = await readDocument(`Order/${orderId}`);
+    order = await findDocument(`Order/${orderId}`);
     text = extractPdfText((await mediaStore.get(order.documentUrl)).bytes);
   });
 
@@ -66,7 +66,7 @@ describe('a conversion while the media store fails', () => {
   });
 
   test('keeps the order', async () => {
-    expect(await readDocument(`Order/${orderId}`)).toMatchObject({ status: 'confirmed', documentUrl: null });
+    expect(await findDocument(`Order/${orderId}`)).toMatchObject({ status: 'confirmed', documentUrl: null });
   });
 
   test('has its document generated on download', async () => {

@@ -1,10 +1,10 @@
-import { readCatalogueProducts } from '../../functions/products/catalogueShards.js';
+import { listCatalogueProducts } from '../../functions/products/catalogueShards.js';
 import { storeProducts } from '../../dev/seed/storeProducts.js';
 import {
   callFunction,
   firestore,
   mediaStore,
-  readDocument,
+  findDocument,
   resetBackend,
   seedDocuments,
   seedUser,
@@ -53,8 +53,8 @@ describe('saveProduct', () => {
 
     await saveProduct({ finish: '', colour: '', active: false });
 
-    expect(await readDocument('Product/product-1')).toMatchObject({ finish: '', active: false });
-    expect(await readCatalogueProducts({ firestore })).toMatchObject([{ active: false }]);
+    expect(await findDocument('Product/product-1')).toMatchObject({ finish: '', active: false });
+    expect(await listCatalogueProducts({ firestore })).toMatchObject([{ active: false }]);
   });
 
   test('keeps the images', async () => {
@@ -62,8 +62,8 @@ describe('saveProduct', () => {
 
     await saveProduct({ active: false });
 
-    expect(await readDocument('Product/product-1')).toMatchObject({ imageUrls });
-    expect(await readCatalogueProducts({ firestore })).toMatchObject([{ thumbnailUrl }]);
+    expect(await findDocument('Product/product-1')).toMatchObject({ imageUrls });
+    expect(await listCatalogueProducts({ firestore })).toMatchObject([{ thumbnailUrl }]);
   });
 
   test("refuses another product's code, ignoring case", async () => {
@@ -72,7 +72,7 @@ describe('saveProduct', () => {
     await expect(saveProduct({ id: 'product-2', code: 'au-1001' })).rejects.toMatchObject({
       details: { userMessage: 'Statuario Gold already has the code AU-1001.' },
     });
-    expect(await readCatalogueProducts({ firestore })).toHaveLength(1);
+    expect(await listCatalogueProducts({ firestore })).toHaveLength(1);
   });
 
   test('accepts product 20,000 and refuses the next', async () => {
@@ -114,7 +114,7 @@ describe('addProductImage', () => {
 
     const { imageUrls } = await addImage('red');
 
-    expect(await readDocument('SearchDescriptor/product-1')).toMatchObject({ imageUrls });
+    expect(await findDocument('SearchDescriptor/product-1')).toMatchObject({ imageUrls });
   });
 
   test('accepts an eighth image and refuses a ninth', async () => {
@@ -131,7 +131,7 @@ describe('addProductImage', () => {
     await mediaStore.setFault({ isFailing: true });
 
     await expect(addImage('red')).rejects.toMatchObject({ code: 'unavailable' });
-    expect(await readDocument('Product/product-1')).toMatchObject({ imageUrls: [] });
+    expect(await findDocument('Product/product-1')).toMatchObject({ imageUrls: [] });
   });
 });
 
@@ -142,7 +142,7 @@ describe('setProductImages', () => {
 
     await setImages([blueUrl, redUrl]);
 
-    expect(await readCatalogueProducts({ firestore })).toMatchObject([{ thumbnailUrl }]);
+    expect(await listCatalogueProducts({ firestore })).toMatchObject([{ thumbnailUrl }]);
     expect(await mediaStore.get(thumbnailUrl)).not.toBeNull();
   });
 
@@ -175,7 +175,7 @@ describe('setProductImages', () => {
 
     await setImages([]);
 
-    expect(await readDocument('SearchDescriptor/product-1')).toMatchObject({ descriptors: null });
+    expect(await findDocument('SearchDescriptor/product-1')).toMatchObject({ descriptors: null });
   });
 
   test('refuses a URL that the product lacks', async () => {

@@ -1,4 +1,4 @@
-import { loadSalesFigures } from '../../functions/figures/getSalesFigures.js';
+import { getYearFigures } from '../../functions/figures/getSalesFigures.js';
 import { callFunction, firestore, seedUser } from '../helpers/backend.js';
 import { buildOrder, buildProduct, buildQuoteLine } from '../helpers/builders.js';
 import { seedQuotePrerequisites } from '../helpers/quoteExport.js';
@@ -8,8 +8,8 @@ const confirmedAt = new Date('2026-06-15T06:00:00Z');
 
 beforeEach(seedQuotePrerequisites);
 
-function loadYear(fy = '2026-27', instant = confirmedAt) {
-  return loadSalesFigures({ firestore }, { fy, instant });
+function getYear(fy = '2026-27', instant = confirmedAt) {
+  return getYearFigures({ firestore }, { fy, instant });
 }
 
 describe('an order of two brands', () => {
@@ -20,7 +20,7 @@ describe('an order of two brands', () => {
       buildQuoteLine({ areaM2: '1', unitPrice: '1000.05', product: buildProduct({ brand }) }),
     );
     await seedSalesFigures([buildOrder({ lines, discountPct: '10', confirmedAt })]);
-    [figures] = (await loadYear()).currencies;
+    [figures] = (await getYear()).currencies;
   });
 
   test('counts once', () => {
@@ -43,7 +43,7 @@ test('totals each currency separately, highest order count first', async () => {
     buildOrder({ confirmedAt, id: 'order-3', currency: 'USD', total: '200.00' }),
   ]);
 
-  const { currencies } = await loadYear();
+  const { currencies } = await getYear();
 
   expect(currencies.map(({ currency, quarters }) => [currency, quarters[0].revenue])).toEqual([
     ['USD', '600.00'],
@@ -54,10 +54,10 @@ test('totals each currency separately, highest order count first', async () => {
 test('assigns an order to its quarter in the company time zone', async () => {
   await seedSalesFigures([buildOrder({ confirmedAt: new Date('2027-03-31T19:00:00Z') })]);
 
-  const [figures] = (await loadYear('2027-28')).currencies;
+  const [figures] = (await getYear('2027-28')).currencies;
 
   expect(figures.quarters.map((totals) => totals.orders)).toEqual([1, 0, 0, 0]);
-  expect((await loadYear('2026-27')).currencies).toEqual([]);
+  expect((await getYear('2026-27')).currencies).toEqual([]);
 });
 
 describe.each([
@@ -71,7 +71,7 @@ describe.each([
       buildOrder({ confirmedAt: new Date('2025-06-15T18:29:00Z') }),
       buildOrder({ confirmedAt: new Date('2025-06-15T18:30:00Z'), id: 'order-2' }),
     ]);
-    result = await loadYear('2026-27', new Date(instant));
+    result = await getYear('2026-27', new Date(instant));
   });
 
   test('lists the years since the first sale', () => {
@@ -92,7 +92,7 @@ test('deletes figures that have no confirmed order in a rebuild', async () => {
 
   await seedSalesFigures([buildOrder({ confirmedAt, status: 'cancelled' })]);
 
-  expect(await loadYear()).toEqual({ financialYears: ['2026-27'], currencies: [] });
+  expect(await getYear()).toEqual({ financialYears: ['2026-27'], currencies: [] });
 });
 
 test.each(['2026-28', '2026', undefined])('rejects fy %s', async (fy) => {

@@ -3,10 +3,10 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { sumDecimals } from '../../domain/common/decimal.js';
 import { buildFigures } from '../../functions/figures/figureDocuments.js';
 import { buildOrderEntry } from '../../functions/figures/figureEntries.js';
-import { loadSalesFigures } from '../../functions/figures/getSalesFigures.js';
+import { getYearFigures } from '../../functions/figures/getSalesFigures.js';
 import { rebuildSalesFigures } from '../../functions/figures/rebuildSalesFigures.js';
 import { countSentQuote } from '../../functions/figures/recordSentQuote.js';
-import { summariseFigures } from '../../functions/figures/summariseFigures.js';
+import { summarizeFigures } from '../../functions/figures/summarizeFigures.js';
 import { cancelOrder } from '../../functions/orders/cancelOrder.js';
 import { confirmOrder } from '../../functions/orders/convertQuote.js';
 import { firestore, mediaStore, seedDocuments, seedQuote } from '../helpers/backend.js';
@@ -60,7 +60,7 @@ describe('the summary of any orders', () => {
   function assertSummaryProperty(checkSummary) {
     fc.assert(
       fc.property(fc.array(orderArbitrary, { minLength: 1, maxLength: 30 }), (orders) => {
-        const [figures] = summariseFigures(buildFigures(orders.map(buildOrderEntry)), options);
+        const [figures] = summarizeFigures(buildFigures(orders.map(buildOrderEntry)), options);
         checkSummary(figures, orders);
       }),
       { seed: 2627, numRuns: 200 },
@@ -99,20 +99,20 @@ test('gives the same figures incrementally and in a rebuild', async () => {
       .map((text) => new Date(text)),
     outcome: fc.constantFrom('sent', 'confirmed', 'cancelled'),
   });
-  const loadYear = () => loadSalesFigures({ firestore }, { fy: '2026-27', instant: new Date('2027-01-01') });
+  const getYear = () => getYearFigures({ firestore }, { fy: '2026-27', instant: new Date('2027-01-01') });
 
   await fc.assert(
     fc.asyncProperty(fc.array(saleArbitrary, { minLength: 12, maxLength: 16 }), async (sales) => {
       await seedQuotePrerequisites();
       await seedDocuments('Product', PRODUCTS);
       for (const [index, sale] of sales.entries()) await recordSale(sale, `quote-${index}`);
-      const incrementalFigures = await loadYear();
+      const incrementalFigures = await getYear();
 
       await firestore.recursiveDelete(firestore.collection('SalesFigures'));
       const { quoteCount } = await rebuildSalesFigures({ firestore });
 
       expect(quoteCount).toBe(sales.length);
-      expect(await loadYear()).toEqual(incrementalFigures);
+      expect(await getYear()).toEqual(incrementalFigures);
     }),
     { seed: 2627, numRuns: 3, endOnFailure: true },
   );

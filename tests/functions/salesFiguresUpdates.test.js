@@ -1,4 +1,4 @@
-import { loadSalesFigures } from '../../functions/figures/getSalesFigures.js';
+import { getYearFigures } from '../../functions/figures/getSalesFigures.js';
 import { rebuildSalesFigures } from '../../functions/figures/rebuildSalesFigures.js';
 import { recordSentQuote } from '../../functions/figures/recordSentQuote.js';
 import { cancelOrder } from '../../functions/orders/cancelOrder.js';
@@ -11,8 +11,8 @@ const instant = new Date('2026-06-30T06:00:00Z');
 
 beforeEach(() => seedQuotePrerequisites());
 
-async function loadCurrencies() {
-  return (await loadSalesFigures(CONTEXT, { fy: '2026-27', instant })).currencies;
+async function listCurrencies() {
+  return (await getYearFigures(CONTEXT, { fy: '2026-27', instant })).currencies;
 }
 
 /** Returns the change that the trigger receives. */
@@ -40,7 +40,7 @@ test('counts a sent quote once when its event is redelivered', async () => {
 
   await recordSentQuote(CONTEXT, change);
 
-  const [figures] = await loadCurrencies();
+  const [figures] = await listCurrencies();
   expect(figures.quarters[0]).toEqual({ revenue: '0.00', orders: 0, quotes: 1 });
 });
 
@@ -57,13 +57,13 @@ test('counts a quote whose lineIds contains invalid IDs', async () => {
   await sendQuote({ lineIds: ['line-1', 'missing-line', 'a/b', 7] });
   await waitForSentQuote();
 
-  expect(await loadCurrencies()).toMatchObject([{ brands: [{ label: 'Aurelia' }] }]);
+  expect(await listCurrencies()).toMatchObject([{ brands: [{ label: 'Aurelia' }] }]);
 });
 
 test('does not count a sent revision', async () => {
   await recordSentQuote(CONTEXT, await sendQuote({ rootQuoteId: 'quote-0' }));
 
-  expect(await loadCurrencies()).toEqual([]);
+  expect(await listCurrencies()).toEqual([]);
 });
 
 test('does not count a sent revision in a rebuild', async () => {
@@ -79,7 +79,7 @@ test('ignores an event from before a database reset', async () => {
 
   await recordSentQuote(CONTEXT, change);
 
-  expect(await loadCurrencies()).toEqual([]);
+  expect(await listCurrencies()).toEqual([]);
 });
 
 test('keeps the region of a sent quote after a lead edit and a rebuild', async () => {
@@ -89,7 +89,7 @@ test('keeps the region of a sent quote after a lead edit and a rebuild', async (
   await firestore.doc('Lead/lead-1').update({ region: 'South' });
   await rebuildSalesFigures(CONTEXT);
 
-  expect(await loadCurrencies()).toMatchObject([{ regions: [{ label: 'West' }] }]);
+  expect(await listCurrencies()).toMatchObject([{ regions: [{ label: 'West' }] }]);
 });
 
 test('counts revenue once for two simultaneous conversions and a retry', async () => {
@@ -99,7 +99,7 @@ test('counts revenue once for two simultaneous conversions and a retry', async (
   await Promise.all([runConversion(), runConversion()]);
   await runConversion();
 
-  const [figures] = await loadCurrencies();
+  const [figures] = await listCurrencies();
   expect(figures.quarters[0]).toEqual({ revenue: '16000.00', orders: 1, quotes: 0 });
 });
 
@@ -111,5 +111,5 @@ test('subtracts a cancelled order once from its original date after a time zone 
   await cancelOrder(CONTEXT, { orderId, reason: 'Postponed' });
   await cancelOrder(CONTEXT, { orderId, reason: 'Postponed' });
 
-  expect(await loadCurrencies()).toEqual([]);
+  expect(await listCurrencies()).toEqual([]);
 });

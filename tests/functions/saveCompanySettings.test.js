@@ -1,7 +1,7 @@
 import {
   callFunction,
   mediaStore,
-  readDocument,
+  findDocument,
   resetBackend,
   seedDocuments,
   seedUser,
@@ -31,7 +31,7 @@ test('stores the settings', async () => {
 
   await saveSettings(overrides);
 
-  expect(await readDocument('CompanySettings/company')).toEqual(buildCompanySettings(overrides));
+  expect(await findDocument('CompanySettings/company')).toEqual(buildCompanySettings(overrides));
 });
 
 test('keeps the logo when logoUrl is unchanged', async () => {
@@ -39,7 +39,7 @@ test('keeps the logo when logoUrl is unchanged', async () => {
 
   await saveSettings({ logoUrl });
 
-  expect(await readDocument('CompanySettings/company')).toMatchObject({ logoUrl });
+  expect(await findDocument('CompanySettings/company')).toMatchObject({ logoUrl });
   expect(await mediaStore.get(logoUrl)).toMatchObject({ contentType: 'image/png' });
 });
 
@@ -54,7 +54,7 @@ test('saves nothing when the logo upload fails', async () => {
   await mediaStore.setFault({ isFailing: true });
 
   await expect(saveSettings({}, logoBase64)).rejects.toMatchObject({ code: 'unavailable' });
-  expect(await readDocument('CompanySettings/company')).toBeUndefined();
+  expect(await findDocument('CompanySettings/company')).toBeUndefined();
 });
 
 test("moves each price list's validity to a new time zone", async () => {
@@ -62,7 +62,7 @@ test("moves each price list's validity to a new time zone", async () => {
 
   await saveSettings({ timeZone: 'Asia/Dubai' });
 
-  const { startsAt, endsAt } = await readDocument('PriceList/price-list-1');
+  const { startsAt, endsAt } = await findDocument('PriceList/price-list-1');
   expect(startsAt.toDate()).toEqual(new Date('2026-03-31T20:00Z'));
   expect(endsAt.toDate()).toEqual(new Date('2026-04-30T20:00Z'));
 });

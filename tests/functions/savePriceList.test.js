@@ -1,6 +1,6 @@
 import {
   callFunction,
-  readDocument,
+  findDocument,
   resetBackend,
   seedCompanySettings,
   seedUser,
@@ -24,7 +24,7 @@ test("starts a list at midnight in the company's time zone", async () => {
 
   await savePriceList();
 
-  expect((await readDocument('PriceList/retail')).startsAt.toDate()).toEqual(new Date('2026-03-31T18:30Z'));
+  expect((await findDocument('PriceList/retail')).startsAt.toDate()).toEqual(new Date('2026-03-31T18:30Z'));
 });
 
 test('adds, changes and removes prices, and keeps the others', async () => {
@@ -32,7 +32,7 @@ test('adds, changes and removes prices, and keeps the others', async () => {
 
   await savePriceList({ priceChanges: { b: '2.50', c: null, d: '0.01' } });
 
-  expect((await readDocument('PriceList/retail')).prices).toEqual({ a: '1.00', b: '2.50', d: '0.01' });
+  expect((await findDocument('PriceList/retail')).prices).toEqual({ a: '1.00', b: '2.50', d: '0.01' });
 });
 
 test.each([

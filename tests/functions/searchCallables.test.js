@@ -2,7 +2,7 @@ import { countDocumentReads } from '../../benchmarks/helpers/countDocumentReads.
 import { SearchIndexCache } from '../../functions/search/SearchIndexCache.js';
 import { callFunction, firestore, resetBackend, seedUser } from '../helpers/backend.js';
 import { seedIndexedProducts } from '../helpers/searchIndex.js';
-import { buildProductInputs, loadImage } from './searchFixtures.js';
+import { buildProductInputs, getTileImage } from './searchFixtures.js';
 
 let user;
 
@@ -13,7 +13,7 @@ beforeAll(async () => {
 });
 
 test('matchTile ranks the photographed product first', async () => {
-  const imageBase64 = (await loadImage('oak')).toString('base64');
+  const imageBase64 = (await getTileImage('oak')).toString('base64');
 
   const { matches } = await callFunction('matchTile', { imageBase64 }, user);
 
@@ -23,7 +23,7 @@ test('matchTile ranks the photographed product first', async () => {
 test.each([
   ['text', async () => Buffer.from('text'), 'isn’t a photo'],
   ['an SVG', async () => Buffer.from('<svg width="9" height="9"/>'), 'isn’t a photo'],
-  ['a truncated JPEG', async () => (await loadImage('oak')).subarray(0, 3000), 'can’t be used'],
+  ['a truncated JPEG', async () => (await getTileImage('oak')).subarray(0, 3000), 'can’t be used'],
   ['a payload over 2 MB', async () => Buffer.alloc(2 * 1024 * 1024 + 1), 'The limit is 2 MB'],
 ])('matchTile rejects %s', async (_, createBytes, expectedMessage) => {
   const imageBase64 = (await createBytes()).toString('base64');
@@ -46,12 +46,12 @@ test.each([
 test('a cold instance loads the index in five reads', async () => {
   const cache = new SearchIndexCache();
 
-  expect(await countDocumentReads(() => cache.loadActiveIndex({ firestore }))).toBe(5);
+  expect(await countDocumentReads(() => cache.findActiveIndex({ firestore }))).toBe(5);
 });
 
 test('a warm instance revalidates the index in one read', async () => {
   const cache = new SearchIndexCache();
-  await cache.loadActiveIndex({ firestore });
+  await cache.findActiveIndex({ firestore });
 
-  expect(await countDocumentReads(() => cache.loadActiveIndex({ firestore }))).toBe(1);
+  expect(await countDocumentReads(() => cache.findActiveIndex({ firestore }))).toBe(1);
 });

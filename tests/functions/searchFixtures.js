@@ -1,5 +1,5 @@
 import { DEMO_PRODUCTS } from '../../dev/seed/demoProducts.js';
-import { loadTileImages } from '../../dev/tiles/tileImageCache.js';
+import { listTileImages } from '../../dev/tiles/tileImageCache.js';
 import { createThumbnail } from '../../functions/media/images.js';
 import { callFunction } from '../helpers/backend.js';
 import { buildProduct } from '../helpers/builders.js';
@@ -11,21 +11,21 @@ const DEMO_PRODUCT_IDS = {
   zellige: 'zellige-lagoon',
 };
 
-export async function loadImage(material) {
+export async function getTileImage(material) {
   const { imageSpecs } = DEMO_PRODUCTS.find(({ id }) => id === DEMO_PRODUCT_IDS[material]);
-  const [image] = await loadTileImages([imageSpecs[0]]);
+  const [image] = await listTileImages([imageSpecs[0]]);
   return createThumbnail(image);
 }
 
 /** Returns one { product, images } per material, with the material as the product's ID. */
 export function buildProductInputs(...materials) {
   return Promise.all(
-    materials.map(async (id) => ({ product: buildProduct({ id }), images: [await loadImage(id)] })),
+    materials.map(async (id) => ({ product: buildProduct({ id }), images: [await getTileImage(id)] })),
   );
 }
 
 export async function searchProductIds(material, user) {
-  const imageBase64 = (await loadImage(material)).toString('base64');
+  const imageBase64 = (await getTileImage(material)).toString('base64');
   const { matches } = await callFunction('matchTile', { imageBase64 }, user);
   return matches.map(({ productId }) => productId);
 }

@@ -3,10 +3,10 @@ import { packChunks } from '../../functions/search/indexing/chunks.js';
 import { publishGeneration } from '../../functions/search/indexing/publishGeneration.js';
 import { buildPendingRefit } from '../../functions/search/indexing/refitRequests.js';
 import { refitSearchIndex } from '../../functions/search/indexing/refitSearchIndex.js';
-import { firestore, mediaStore, readDocument, resetBackend, seedUser } from '../helpers/backend.js';
+import { firestore, mediaStore, findDocument, resetBackend, seedUser } from '../helpers/backend.js';
 import { buildProduct } from '../helpers/builders.js';
 import { seedIndexedProducts, waitForSearchRefit } from '../helpers/searchIndex.js';
-import { buildProductInputs, loadImage, searchProductIds } from './searchFixtures.js';
+import { buildProductInputs, getTileImage, searchProductIds } from './searchFixtures.js';
 
 const MANIFEST_PATH = 'SearchIndex/manifest';
 const CHUNK_ENTRY = { productId: 'p'.repeat(21), vectors: Buffer.alloc(3000) };
@@ -26,8 +26,8 @@ async function findBestMatch(material) {
 async function prepareRefit() {
   const pendingRefit = buildPendingRefit();
   await firestore.doc(MANIFEST_PATH).update({ pendingRefit });
-  const { generation } = await readDocument(MANIFEST_PATH);
-  const { projection } = await readDocument(`SearchProjection/${generation.projectionId}`);
+  const { generation } = await findDocument(MANIFEST_PATH);
+  const { projection } = await findDocument(`SearchProjection/${generation.projectionId}`);
   return { refitId: pendingRefit.id, projection };
 }
 
@@ -62,7 +62,7 @@ describe('with two indexed products and a warm instance', () => {
     await saveProducts(context, [
       {
         product: buildProduct({ id: 'oak' }),
-        images: [await loadImage('zellige')],
+        images: [await getTileImage('zellige')],
       },
     ]);
 
@@ -116,17 +116,17 @@ describe('with two indexed products and a warm instance', () => {
 
       await publishGeneration(context, refitId, projection);
 
-      const { generation } = await readDocument(MANIFEST_PATH);
+      const { generation } = await findDocument(MANIFEST_PATH);
       const { docs } = await firestore.collection(collectionName).get();
       expect(docs.map((snapshot) => snapshot.get('generationNumber'))).toEqual([generation.number]);
     },
   );
 
   test('ignores a refit request that is no longer pending', async () => {
-    const manifest = await readDocument(MANIFEST_PATH);
+    const manifest = await findDocument(MANIFEST_PATH);
 
     await refitSearchIndex(context, 'completed-refit');
 
-    expect(await readDocument(MANIFEST_PATH)).toEqual(manifest);
+    expect(await findDocument(MANIFEST_PATH)).toEqual(manifest);
   });
 });

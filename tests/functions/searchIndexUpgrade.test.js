@@ -1,5 +1,5 @@
 import { Matrix } from 'ml-matrix';
-import { renderQueryViews } from '../../functions/search/descriptor/describeImages.js';
+import { renderQueryViews } from '../../functions/search/descriptor/imageDescriptors.js';
 import { describeVersion2View } from '../../functions/search/descriptor/describeVersion2View.js';
 import { buildPendingRefit } from '../../functions/search/indexing/refitRequests.js';
 import { indexProduct } from '../../functions/search/indexing/updateSearchIndex.js';
@@ -8,7 +8,7 @@ import {
   encodeVectors,
   projectDescriptor,
 } from '../../functions/search/matching/projection.js';
-import { firestore, mediaStore, readDocument, resetBackend, seedUser } from '../helpers/backend.js';
+import { firestore, mediaStore, findDocument, resetBackend, seedUser } from '../helpers/backend.js';
 import { seedIndexedProducts, waitForSearchRefit } from '../helpers/searchIndex.js';
 import { buildProductInputs, searchProductIds } from './searchFixtures.js';
 
@@ -25,7 +25,7 @@ async function buildVersion2Entry({ product, images }) {
 
 /** The features are empty, so that only the version 2 vectors can rank the products. */
 async function replaceWithVersion2Index(productInputs) {
-  const { projectionId, chunkIds } = (await readDocument(MANIFEST_PATH)).generation;
+  const { projectionId, chunkIds } = (await findDocument(MANIFEST_PATH)).generation;
   const entries = await Promise.all(productInputs.map(buildVersion2Entry));
   await firestore.doc(`SearchChunk/${chunkIds[0]}`).update({ entries });
   await firestore
@@ -66,7 +66,7 @@ test('a search starts the upgrade to the current version', async () => {
   await searchProductIds('oak', user);
   await waitForSearchRefit();
 
-  expect((await readDocument(MANIFEST_PATH)).generation.descriptorVersion).toBe(3);
+  expect((await findDocument(MANIFEST_PATH)).generation.descriptorVersion).toBe(3);
 });
 
 test('a warm instance searches the upgraded index', async () => {

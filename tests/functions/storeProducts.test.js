@@ -1,8 +1,8 @@
-import { readCatalogueProducts } from '../../functions/products/catalogueShards.js';
+import { listCatalogueProducts } from '../../functions/products/catalogueShards.js';
 import { storeProducts } from '../../dev/seed/storeProducts.js';
-import { firestore, mediaStore, readDocument, resetBackend } from '../helpers/backend.js';
+import { firestore, mediaStore, findDocument, resetBackend } from '../helpers/backend.js';
 import { buildProduct } from '../helpers/builders.js';
-import { createImage, readImageProperties } from '../helpers/images.js';
+import { createImage, getImageProperties } from '../helpers/images.js';
 
 const context = { firestore, mediaStore };
 
@@ -22,7 +22,7 @@ test.each([
     images: [await createImage(imageOptions)],
   });
 
-  expect(await readImageProperties(await mediaStore.get(imageUrls[0]))).toEqual({
+  expect(await getImageProperties(await mediaStore.get(imageUrls[0]))).toEqual({
     format: 'jpeg',
     width,
     height,
@@ -34,7 +34,7 @@ test('stores a square thumbnail of a plank', async () => {
 
   const { thumbnailUrl } = await storeProduct({ product: buildProduct(), images });
 
-  expect(await readImageProperties(await mediaStore.get(thumbnailUrl))).toEqual({
+  expect(await getImageProperties(await mediaStore.get(thumbnailUrl))).toEqual({
     format: 'jpeg',
     width: 400,
     height: 400,
@@ -45,9 +45,9 @@ test('replaces the Product and its catalogue entry, which has no imageUrls', asy
   await storeProduct({ product: buildProduct(), images: [] });
   await storeProduct({ product: buildProduct({ active: false }), images: [await createImage()] });
 
-  const { imageUrls, ...catalogueFields } = await readDocument('Product/product-1');
+  const { imageUrls, ...catalogueFields } = await findDocument('Product/product-1');
   expect(imageUrls).toEqual([expect.stringMatching(/^products\/product-1\/[0-9a-f]{16}\.jpg$/)]);
-  expect(await readCatalogueProducts(context)).toEqual([
+  expect(await listCatalogueProducts(context)).toEqual([
     { ...catalogueFields, id: 'product-1', active: false },
   ]);
 });
@@ -61,7 +61,7 @@ test('keeps the stored images when images is not given', async () => {
   ]);
 
   expect(products).toEqual([{ ...savedProduct, name: 'Renamed' }, buildProduct({ id: 'product-2' })]);
-  expect(await readDocument('Product/product-1')).toMatchObject({ imageUrls: savedProduct.imageUrls });
+  expect(await findDocument('Product/product-1')).toMatchObject({ imageUrls: savedProduct.imageUrls });
 });
 
 test('keeps the other products of a shard', async () => {
@@ -73,7 +73,7 @@ test('keeps the other products of a shard', async () => {
   await storeProducts(context, inputs.slice(0, 60));
   await storeProducts(context, inputs.slice(60));
 
-  expect(await readCatalogueProducts(context)).toHaveLength(120);
+  expect(await listCatalogueProducts(context)).toHaveLength(120);
 });
 
 test.each([
@@ -84,5 +84,5 @@ test.each([
   const input = { product: buildProduct(), images: await createImages() };
 
   await expect(storeProduct(input)).rejects.toMatchObject({ code: 'invalid-argument' });
-  expect(await readCatalogueProducts(context)).toEqual([]);
+  expect(await listCatalogueProducts(context)).toEqual([]);
 });

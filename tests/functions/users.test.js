@@ -5,7 +5,7 @@ import {
   callFunction,
   fetchMedia,
   firestore,
-  readDocument,
+  findDocument,
   resetBackend,
   seedUser,
 } from '../helpers/backend.js';
@@ -33,7 +33,7 @@ describe('createUser', () => {
     });
 
     test('has stored an active User with a lower-case email', async () => {
-      expect(await readDocument('User/ravi')).toEqual({
+      expect(await findDocument('User/ravi')).toEqual({
         ...PROFILE,
         id: undefined,
         email: 'ravi@example.com',
@@ -68,7 +68,7 @@ describe('createUser', () => {
     await auth.createUser({ ...account, password: 'own-password' });
 
     await expect(createUser(context, NEW_USER)).rejects.toMatchObject({ code: 'already-exists' });
-    expect(await readDocument('User/ravi')).toBeUndefined();
+    expect(await findDocument('User/ravi')).toBeUndefined();
   });
 
   test.each([
@@ -82,7 +82,7 @@ describe('createUser', () => {
 
     await createUser(context, { ...NEW_USER, id });
 
-    expect(await readDocument(`User/${id}`)).toMatchObject({ role: 'partner', active: true });
+    expect(await findDocument(`User/${id}`)).toMatchObject({ role: 'partner', active: true });
     expect(await auth.getUser(id)).toMatchObject({ disabled: false, customClaims: { role: 'partner' } });
   });
 });
@@ -92,7 +92,7 @@ test('updateUser changes the User and the role claim', async () => {
 
   await callFunction('updateUser', PROFILE, admin);
 
-  expect(await readDocument('User/ravi')).toMatchObject({
+  expect(await findDocument('User/ravi')).toMatchObject({
     name: 'Ravi Rao',
     role: 'partner',
     priceListIds: [],
@@ -109,7 +109,7 @@ test.each([
 
   await callFunction('setUserActive', { id: 'ravi', active }, admin);
 
-  expect(await readDocument('User/ravi')).toMatchObject({ active });
+  expect(await findDocument('User/ravi')).toMatchObject({ active });
   expect(await auth.getUser('ravi')).toMatchObject({ disabled, customClaims: { active } });
 });
 

@@ -58,7 +58,7 @@ export function seedDocuments(collectionName, records) {
   return writeDocuments(firestore, collectionName, records);
 }
 
-export async function readDocument(documentPath) {
+export async function findDocument(documentPath) {
   const snapshot = await firestore.doc(documentPath).get();
   return snapshot.data();
 }

@@ -12,7 +12,7 @@ export function createImage({
   return image.withMetadata({ orientation }).toFormat(format).toBuffer();
 }
 
-export async function readImageProperties({ bytes }) {
+export async function getImageProperties({ bytes }) {
   const { format, width, height } = await sharp(bytes).metadata();
   return { format, width, height };
 }

@@ -43,7 +43,7 @@ export function extractSlideTexts(pptxBytes) {
 }
 
 /** Returns the height ÷ width of the first picture's frame on a slide, and the crop of its image. */
-export function readPictureGeometry(pptxBytes, slideIndex) {
+export function getPictureGeometry(pptxBytes, slideIndex) {
   const elements = parseSlides(pptxBytes)[slideIndex];
   const pictureElements = elements.slice(elements.findIndex(({ name }) => name === 'p:pic'));
   const [{ attributes: frame }] = filterByName(pictureElements, 'a:ext');

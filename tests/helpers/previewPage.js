@@ -4,7 +4,7 @@ import { servePreview } from '../../dev/preview/servePreview.js';
 import { signIn } from '../../dev/preview/signIn.js';
 import { DEMO_PRODUCTS } from '../../dev/seed/demoProducts.js';
 import { seedDemoRecords } from '../../dev/seed/seedDemoData.js';
-import { loadDemoProductInputs } from '../../dev/seed/seedProducts.js';
+import { listDemoProductInputs } from '../../dev/seed/seedProducts.js';
 import { seedSearchIndex } from '../../dev/seed/seedSearchIndex.js';
 import { TEST_LOGINS } from '../../dev/seed/testLogins.js';
 import { auth, firestore, mediaStore, resetBackend } from './backend.js';
@@ -22,7 +22,7 @@ async function seedBackend() {
     whiteProducts.includes(product) ? product : { ...product, imageSpecs: [] },
   );
   await seedDemoRecords({ ...context, demoProducts });
-  await seedSearchIndex(context, await loadDemoProductInputs(context.onProgress, whiteProducts));
+  await seedSearchIndex(context, await listDemoProductInputs(context.onProgress, whiteProducts));
 }
 
 /** Serves the browser preview over the demo data. Returns { openPage(login), stop() }. */

@@ -3,7 +3,7 @@ import {
   buildProduct,
   openDraft,
   pressButton,
-  readDocument,
+  findDocument,
   renderApp,
   screen,
   seedDraft,
@@ -35,7 +35,7 @@ describe('Add to quote', () => {
     await submitLine({ Area: '1' });
 
     await screen.findByText('Added to Q-2627-0042');
-    expect(await readDocument('Quote/quote-1')).toMatchObject({ total: '16840.05', version: 2 });
+    expect(await findDocument('Quote/quote-1')).toMatchObject({ total: '16840.05', version: 2 });
   });
 
   test('starts a new quote with the line', async () => {
@@ -69,7 +69,7 @@ describe('a line that is open in the catalogue’s line sheet', () => {
     await submitLine({ Area: '20' });
 
     await screen.findByText('Added to Q-2627-0042');
-    expect(await readDocument('Quote/quote-1')).toMatchObject({ siteName: 'River House', total: '32000.00' });
+    expect(await findDocument('Quote/quote-1')).toMatchObject({ siteName: 'River House', total: '32000.00' });
   });
 
   test('is added at a changed price once the user has seen it', async () => {
@@ -80,7 +80,7 @@ describe('a line that is open in the catalogue’s line sheet', () => {
     await pressButton('Add to quote · ₹17,600.00');
 
     await screen.findByText('Added to Q-2627-0042');
-    expect(await readDocument('Quote/quote-1')).toMatchObject({ total: '33600.00' });
+    expect(await findDocument('Quote/quote-1')).toMatchObject({ total: '33600.00' });
   });
 });
 

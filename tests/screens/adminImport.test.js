@@ -5,14 +5,14 @@ import {
   pickCsvFile,
   pressButton,
   pressTab,
-  readDocument,
+  findDocument,
   screen,
 } from '../helpers/phone/index.js';
 
 async function importPrices() {
   await pressButton('Import 1 row');
   await screen.findByText('1 row imported');
-  return (await readDocument('PriceList/price-list-1')).prices;
+  return (await findDocument('PriceList/price-list-1')).prices;
 }
 
 beforeEach(() => openAdminSection('Import'));
@@ -35,7 +35,7 @@ describe('the preview of one valid and one invalid row', () => {
     await screen.findByRole('button', { name: 'Import 1 row' });
 
     expect(await listDocuments('Product')).toMatchObject([{ code: 'AU-1001' }]);
-    expect((await readDocument('PriceList/price-list-1')).prices).toEqual({ 'product-1': '1000.00' });
+    expect((await findDocument('PriceList/price-list-1')).prices).toEqual({ 'product-1': '1000.00' });
   });
 });
 

@@ -6,14 +6,14 @@ import {
   pressButton,
   pressMenuAction,
   pressTab,
-  readDocument,
+  findDocument,
   screen,
 } from '../helpers/phone/index.js';
 
 async function savePrices() {
   await pressButton('Save 1 change');
   await screen.findByText('Prices saved');
-  return (await readDocument('PriceList/price-list-1')).prices;
+  return (await findDocument('PriceList/price-list-1')).prices;
 }
 
 beforeEach(async () => {

@@ -6,7 +6,7 @@ import {
   pickDocuments,
   pressButton,
   pressElement,
-  readDocument,
+  findDocument,
   screen,
   waitForSearchRefit,
 } from '../helpers/phone/index.js';
@@ -55,7 +55,7 @@ test('a deactivated product stays in the admin’s list as not sold', async () =
   await pressButton('Save product');
 
   await screen.findByText('Not sold');
-  expect(await readDocument('Product/product-1')).toMatchObject({ active: false });
+  expect(await findDocument('Product/product-1')).toMatchObject({ active: false });
 });
 
 test('refuses a duplicate code and keeps the input', async () => {
@@ -80,5 +80,5 @@ test('adds only the image files whose names contain a product code', async () =>
   await pressButton('Add 1 image');
 
   await screen.findByText('Added');
-  expect((await readDocument('Product/product-1')).imageUrls).toHaveLength(1);
+  expect((await findDocument('Product/product-1')).imageUrls).toHaveLength(1);
 });

@@ -3,7 +3,7 @@ import {
   chooseOption,
   openAdminSection,
   pressButton,
-  readDocument,
+  findDocument,
   screen,
   seedUser,
 } from '../helpers/phone/index.js';
@@ -32,14 +32,14 @@ describe('after Disable account', () => {
   });
 
   test('the user is inactive', async () => {
-    expect(await readDocument('User/user-2')).toMatchObject({ active: false });
+    expect(await findDocument('User/user-2')).toMatchObject({ active: false });
   });
 
   test('Enable account makes the user active', async () => {
     await pressButton('Enable account');
 
     await screen.findByRole('button', { name: 'Disable account' });
-    expect(await readDocument('User/user-2')).toMatchObject({ active: true });
+    expect(await findDocument('User/user-2')).toMatchObject({ active: true });
   });
 });
 
@@ -50,5 +50,5 @@ test('refuses to demote the last super admin', async () => {
   await pressButton('Save user');
 
   await screen.findByRole('alert', { name: /super admin/ });
-  expect(await readDocument('User/user-1')).toMatchObject({ role: 'super_admin' });
+  expect(await findDocument('User/user-1')).toMatchObject({ role: 'super_admin' });
 });

@@ -14,7 +14,7 @@ import {
   pickDocument,
   pickPhoto,
   pressButton,
-  readImageProperties,
+  getImageProperties,
   screen,
   seedAttachment,
   setCameraPermission,
@@ -41,7 +41,7 @@ describe('attaching', () => {
 
     await screen.findByLabelText('Actions for Lobby.jpg');
     const [{ url }] = await listDocuments('Attachment');
-    expect(await readImageProperties(await mediaStore.get(url))).toMatchObject(expectedSize);
+    expect(await getImageProperties(await mediaStore.get(url))).toMatchObject(expectedSize);
   });
 
   test.each([

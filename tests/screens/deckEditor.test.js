@@ -6,7 +6,7 @@ import {
   pressButton,
   pressElement,
   pressMenuAction,
-  readDocument,
+  findDocument,
   saveQuote,
   screen,
   seedUser,
@@ -17,7 +17,7 @@ import {
 async function saveDeck() {
   await pressButton('Save');
   await screen.findByText('Deck saved');
-  return (await readDocument('Deck/deck-1')).items;
+  return (await findDocument('Deck/deck-1')).items;
 }
 
 test('adds several products in the order of selection', async () => {

@@ -6,7 +6,7 @@ import {
   openLead,
   pressButton,
   pressElement,
-  readDocument,
+  findDocument,
   screen,
   seedDocuments,
 } from '../helpers/phone/index.js';
@@ -33,7 +33,7 @@ test('saves an edit', async () => {
   await pressButton('Save lead');
 
   await screen.findByRole('heading', { name: 'Meera Shah' });
-  expect(await readDocument('Lead/lead-1')).toMatchObject({ phone: '+919000000001', region: 'South' });
+  expect(await findDocument('Lead/lead-1')).toMatchObject({ phone: '+919000000001', region: 'South' });
 });
 
 test('renames the lead on its open tasks', async () => {
@@ -44,7 +44,7 @@ test('renames the lead on its open tasks', async () => {
   await pressButton('Save lead');
 
   await screen.findByRole('heading', { name: 'Meera Shah' });
-  expect(await readDocument('Task/task-1')).toMatchObject({ leadName: 'Meera Shah' });
+  expect(await findDocument('Task/task-1')).toMatchObject({ leadName: 'Meera Shah' });
 });
 
 test('keeps a status that changed while it was open', async () => {
@@ -56,5 +56,5 @@ test('keeps a status that changed while it was open', async () => {
   await pressButton('Save lead');
 
   await screen.findByText('Lead saved');
-  expect(await readDocument('Lead/lead-1')).toMatchObject({ company: 'Banyan Group', status: 'won' });
+  expect(await findDocument('Lead/lead-1')).toMatchObject({ company: 'Banyan Group', status: 'won' });
 });

@@ -4,7 +4,7 @@ import {
   openLead,
   pressButton,
   pressTab,
-  readDocument,
+  findDocument,
   screen,
   seedDeck,
   seedDraft,
@@ -34,7 +34,7 @@ test('a draft is indexed for search under the new name', async () => {
 
   await renameLead();
 
-  expect((await readDocument('Quote/quote-1')).searchTokens).toContain('meera');
+  expect((await findDocument('Quote/quote-1')).searchTokens).toContain('meera');
 });
 
 test('a deck takes the new name', async () => {
@@ -43,7 +43,7 @@ test('a deck takes the new name', async () => {
 
   await renameLead();
 
-  expect(await readDocument('Deck/deck-1')).toMatchObject({ clientName: 'Meera Shah' });
+  expect(await findDocument('Deck/deck-1')).toMatchObject({ clientName: 'Meera Shah' });
 });
 
 test('a completed task takes the new name, because it can be reopened', async () => {
@@ -51,7 +51,7 @@ test('a completed task takes the new name, because it can be reopened', async ()
 
   await renameLead();
 
-  expect(await readDocument('Task/task-1')).toMatchObject({ leadName: 'Meera Shah' });
+  expect(await findDocument('Task/task-1')).toMatchObject({ leadName: 'Meera Shah' });
 });
 
 test('a sent quote keeps the name that the client received', async () => {
@@ -60,5 +60,5 @@ test('a sent quote keeps the name that the client received', async () => {
 
   await renameLead();
 
-  expect(await readDocument('Quote/quote-1')).toMatchObject({ clientName: 'Banyan Design Studio' });
+  expect(await findDocument('Quote/quote-1')).toMatchObject({ clientName: 'Banyan Design Studio' });
 });

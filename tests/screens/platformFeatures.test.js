@@ -10,7 +10,7 @@ import {
   pickedDirectory,
   pressButton,
   pressMenuAction,
-  readDocument,
+  findDocument,
   saveQuote,
   screen,
   setNotificationPermission,
@@ -25,7 +25,7 @@ test('saves the validity date chosen in the platform’s picker', async () => {
 
   await screen.findByRole('button', { name: 'Valid until: 1 Jul 2099' });
   await saveQuote();
-  expect(await readDocument('Quote/quote-1')).toMatchObject({ validUntil: '2099-07-01' });
+  expect(await findDocument('Quote/quote-1')).toMatchObject({ validUntil: '2099-07-01' });
 });
 
 test('moves a task’s reminder to the date chosen in the platform’s picker', async () => {

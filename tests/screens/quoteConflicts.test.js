@@ -2,7 +2,7 @@ import {
   fillFields,
   openDraft,
   pressButton,
-  readDocument,
+  findDocument,
   screen,
   seedDraft,
 } from '../helpers/phone/index.js';
@@ -19,7 +19,7 @@ test.each([
   await pressButton(buttonName);
 
   expect(await screen.findByDisplayValue(expectedSiteName)).toBeOnTheScreen();
-  expect(await readDocument('Quote/quote-1')).toMatchObject({ siteName: 'River House', version: 2 });
+  expect(await findDocument('Quote/quote-1')).toMatchObject({ siteName: 'River House', version: 2 });
 });
 
 test('Generate PDF on an untouched draft that another device changed offers a reload', async () => {

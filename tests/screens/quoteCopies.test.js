@@ -7,7 +7,7 @@ import {
   openQuote,
   pressButton,
   pressMenuAction,
-  readDocument,
+  findDocument,
   saveQuote,
   screen,
   seedDocuments,
@@ -19,7 +19,7 @@ describe('editing a sent quote and saving twice', () => {
   beforeEach(async () => {
     const lines = ['line-1', 'line-2', 'line-3'].map((id) => buildQuoteLine({ id }));
     await openQuote('Sent', { quote: { status: 'sent', lines } });
-    originalQuote = await readDocument('Quote/quote-1');
+    originalQuote = await findDocument('Quote/quote-1');
     await pressMenuAction('Edit');
     await saveQuote();
     await fillFields({ Site: 'Second floor' });
@@ -36,7 +36,7 @@ describe('editing a sent quote and saving twice', () => {
   });
 
   test('leaves the original unchanged', async () => {
-    expect(await readDocument('Quote/quote-1')).toEqual(originalQuote);
+    expect(await findDocument('Quote/quote-1')).toEqual(originalQuote);
   });
 });
 

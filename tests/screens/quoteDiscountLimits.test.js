@@ -3,7 +3,7 @@ import {
   openDraft,
   openQuote,
   pressButton,
-  readDocument,
+  findDocument,
   saveQuote,
   screen,
   submitLine,
@@ -17,7 +17,7 @@ test('a partner can save a 35% line discount', async () => {
 
   await screen.findByLabelText('Total ₹10,400.00');
   await saveQuote();
-  expect(await readDocument('QuoteLine/line-1')).toMatchObject({ discountPct: '35' });
+  expect(await findDocument('QuoteLine/line-1')).toMatchObject({ discountPct: '35' });
 });
 
 test('a revision with a line discount above the limit names the product', async () => {

@@ -4,7 +4,7 @@ import {
   pressButton,
   pressElement,
   pressTab,
-  readDocument,
+  findDocument,
   saveQuote,
   screen,
   submitLine,
@@ -64,7 +64,7 @@ describe('a room measured in feet and inches', () => {
 
     await saveQuote();
 
-    expect((await readDocument('QuoteLine/line-1')).measurement).toMatchObject({
+    expect((await findDocument('QuoteLine/line-1')).measurement).toMatchObject({
       unit: 'sqft',
       area: '104',
       surfaces: [{ length: '12', lengthInches: '6' }, { kind: 'opening' }],

@@ -4,7 +4,7 @@ import {
   openDraft,
   pressButton,
   pressElement,
-  readDocument,
+  findDocument,
   saveQuote,
   screen,
 } from '../helpers/phone/index.js';
@@ -28,7 +28,7 @@ describe('with several price lists', () => {
 
     await screen.findByLabelText('Total $14.00');
     await saveQuote();
-    expect(await readDocument('Quote/quote-1')).toMatchObject({ currency: 'USD', total: '14.00' });
+    expect(await findDocument('Quote/quote-1')).toMatchObject({ currency: 'USD', total: '14.00' });
   });
 
   test('an expired list shows its end date and cannot be chosen', async () => {

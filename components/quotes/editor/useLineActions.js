@@ -1,6 +1,6 @@
 import { MAX_QUOTE_LINE_COUNT } from '../../../domain/common/limits.js';
 import { isQuotable } from '../../../domain/catalogue/priceLists.js';
-import { findAddLineRefusal, upsertLine } from '../../../domain/quotes/quoteDrafts.js';
+import { validateNewLine, upsertLine } from '../../../domain/quotes/quoteDrafts.js';
 import { usePriceLists } from '../../../hooks/usePriceLists.js';
 import { ProductPickerSheet } from '../../catalogue/ProductPickerSheet.js';
 import { useOpenSheet, useShowToast, useStableCallback } from '../../ui/index.js';
@@ -14,13 +14,13 @@ export function useLineActions({ draft, setLines }) {
   const priceList = usePriceLists().findValidPriceList(draft.priceListId);
 
   async function addProducts() {
-    const refusal = findAddLineRefusal({ lineCount: draft.lines.length, priceList });
-    if (refusal) {
-      showToast({ message: refusal, isError: true });
+    const validationError = validateNewLine({ lineCount: draft.lines.length, priceList });
+    if (validationError) {
+      showToast({ message: validationError, isError: true });
       return;
     }
     const products = await openSheet(ProductPickerSheet, {
-      findRefusal: (product) => (isQuotable(product, priceList) ? null : `No price in ${priceList.name}`),
+      validateProduct: (product) => (isQuotable(product, priceList) ? null : `No price in ${priceList.name}`),
       maxCount: MAX_QUOTE_LINE_COUNT - draft.lines.length,
     });
     const addedLines = await measureProducts(products ?? [], priceList);

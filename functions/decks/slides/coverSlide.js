@@ -1,7 +1,7 @@
 import { COLORS } from '../../documents/styles.js';
-import { describeImage, describeRectangle } from './elements.js';
+import { buildImage, buildRectangle } from './elements.js';
 import { SLIDE_SIZE, SLIDE_TEXT_STYLES } from './styles.js';
-import { describeTitlePanel, TITLE_PANEL_WIDTH } from './titlePanel.js';
+import { buildTitlePanel, TITLE_PANEL_WIDTH } from './titlePanel.js';
 
 const MAX_COLLAGE_IMAGE_COUNT = 4;
 const COLLAGE_GAP = 3;
@@ -12,24 +12,24 @@ const COLLAGE_BOX = {
   width: SLIDE_SIZE.width - TITLE_PANEL_WIDTH,
 };
 
-function describeCollage(items) {
+function buildCollage(items) {
   const collageItems = items.filter(({ image }) => image).slice(0, MAX_COLLAGE_IMAGE_COUNT);
-  if (collageItems.length === 0) return [describeRectangle(COLORS.panel, COLLAGE_BOX)];
+  if (collageItems.length === 0) return [buildRectangle(COLORS.panel, COLLAGE_BOX)];
   const columnWidth = COLLAGE_BOX.width / collageItems.length;
   return collageItems.map(({ image, product }, index) => {
     const x = COLLAGE_BOX.x + index * columnWidth + COLLAGE_GAP;
-    return describeImage(image, product.name, { ...COLLAGE_BOX, x, width: columnWidth - COLLAGE_GAP });
+    return buildImage(image, product.name, { ...COLLAGE_BOX, x, width: columnWidth - COLLAGE_GAP });
   });
 }
 
-export function describeCoverSlide(content) {
+export function buildCoverSlide(content) {
   const { title, clientName } = content.deck;
   return [
-    ...describeTitlePanel(content, [
+    ...buildTitlePanel(content, [
       { text: title, style: SLIDE_TEXT_STYLES.title, maxHeight: 220 },
       { text: clientName && 'Prepared for', style: SLIDE_TEXT_STYLES.overline, maxHeight: 18, marginTop: 20 },
       { text: clientName, style: SLIDE_TEXT_STYLES.subtitle, maxHeight: 80 },
     ]),
-    ...describeCollage(content.items),
+    ...buildCollage(content.items),
   ];
 }

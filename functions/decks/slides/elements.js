@@ -24,15 +24,15 @@ export function fitImageBox(image, bounds) {
   };
 }
 
-export function describeRectangle(color, box) {
+export function buildRectangle(color, box) {
   return { type: 'rectangle', color, ...box };
 }
 
-export function describeRule({ x, width }, y) {
-  return describeRectangle(COLORS.border, { x, y, width, height: HAIRLINE_WIDTH });
+export function buildRule({ x, width }, y) {
+  return buildRectangle(COLORS.border, { x, y, width, height: HAIRLINE_WIDTH });
 }
 
 /** The image covers box. It is cropped around its centre, and never stretched. */
-export function describeImage(image, altText, box) {
+export function buildImage(image, altText, box) {
   return { type: 'image', image, altText, ...box };
 }

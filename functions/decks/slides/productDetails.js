@@ -9,7 +9,7 @@ import {
 } from '../../../domain/common/formatting.js';
 import { getUnitPrice } from '../../../domain/catalogue/priceLists.js';
 import { calculateAreaRate } from '../../../domain/quotes/pricing.js';
-import { describeRule } from './elements.js';
+import { buildRule } from './elements.js';
 import { SLIDE_TEXT_STYLES } from './styles.js';
 import { stackTexts } from './textElements.js';
 
@@ -18,7 +18,7 @@ const ATTRIBUTE_COLUMN_COUNT = 2;
 const ATTRIBUTE_ROW_HEIGHT = 44;
 const RULE_GAP = 14;
 
-export function describeHeading({ brand, name, active }, column) {
+export function buildHeading({ brand, name, active }, column) {
   return stackTexts(column, [
     { text: brand, style: label, maxHeight: 34 },
     { text: name, style: heading, maxHeight: 80, marginTop: 2 },
@@ -26,7 +26,7 @@ export function describeHeading({ brand, name, active }, column) {
   ]);
 }
 
-export function describeAttributes(product, { areaUnit, locale }, column) {
+export function buildAttributes(product, { areaUnit, locale }, column) {
   const attributes = [
     ['Size', formatTileSize(product.sizeMm)],
     ['Finish', product.finish],
@@ -44,7 +44,7 @@ export function describeAttributes(product, { areaUnit, locale }, column) {
       { text, style: value, maxHeight: 28 },
     ]);
   });
-  return [describeRule(column, column.y), ...cells];
+  return [buildRule(column, column.y), ...cells];
 }
 
 function listPriceRows({ id, boxCoverageM2 }, priceList, locale) {
@@ -64,7 +64,7 @@ function listPriceRows({ id, boxCoverageM2 }, priceList, locale) {
   ];
 }
 
-export function describePrice(product, { priceList, company }, column) {
+export function buildPrice(product, { priceList, company }, column) {
   const rows = listPriceRows(product, priceList, company.locale);
-  return [describeRule(column, column.y), ...stackTexts({ ...column, y: column.y + RULE_GAP }, rows)];
+  return [buildRule(column, column.y), ...stackTexts({ ...column, y: column.y + RULE_GAP }, rows)];
 }

@@ -1,16 +1,16 @@
 import { COLORS } from '../../documents/styles.js';
 import {
-  describeImage,
-  describeRectangle,
-  describeRule,
+  buildImage,
+  buildRectangle,
+  buildRule,
   fitImageBox,
   getBottom,
   HAIRLINE_WIDTH,
   insetBox,
 } from './elements.js';
-import { describeAttributes, describeHeading, describePrice } from './productDetails.js';
+import { buildAttributes, buildHeading, buildPrice } from './productDetails.js';
 import { CONTENT_BOTTOM, FOOTER_TOP, MARGIN, SLIDE_SIZE, SLIDE_TEXT_STYLES } from './styles.js';
-import { countFittingLines, describeLines, describeText, wrapSlideText } from './textElements.js';
+import { countFittingLines, buildLines, buildText, wrapSlideText } from './textElements.js';
 
 const { body, caption, secondary } = SLIDE_TEXT_STYLES;
 const SECTION_GAP = 16;
@@ -23,29 +23,29 @@ function getColumnBeside(panel) {
   return { x: panel.width + MARGIN, y: MARGIN, width: SLIDE_SIZE.width - panel.width - 2 * MARGIN };
 }
 
-function describeFooter(company, slideNumber, { x, width }) {
+function buildFooter(company, slideNumber, { x, width }) {
   const nameWidth = width - SLIDE_NUMBER_WIDTH;
   const numberBox = { x: x + nameWidth, y: FOOTER_TOP, width: SLIDE_NUMBER_WIDTH };
   return [
-    describeText(company.name, caption, { x, y: FOOTER_TOP, width: nameWidth, maxHeight: 28 }),
-    describeLines([String(slideNumber)], { ...caption, align: 'right' }, numberBox),
+    buildText(company.name, caption, { x, y: FOOTER_TOP, width: nameWidth, maxHeight: 28 }),
+    buildLines([String(slideNumber)], { ...caption, align: 'right' }, numberBox),
   ];
 }
 
-function describeProductImage({ product, image }) {
+function buildProductImage({ product, image }) {
   const box = fitImageBox(image ?? { width: product.sizeMm.w, height: product.sizeMm.h }, IMAGE_BOUNDS);
   // The outline keeps a near-white tile visible. Without an image, it shows the tile's proportions.
-  const outline = describeRectangle(COLORS.border, insetBox(box, -HAIRLINE_WIDTH));
-  if (image) return [outline, describeImage(image, product.name, box)];
+  const outline = buildRectangle(COLORS.border, insetBox(box, -HAIRLINE_WIDTH));
+  if (image) return [outline, buildImage(image, product.name, box)];
   const captionBox = { ...IMAGE_BOUNDS, y: (IMAGE_PANEL.height - secondary.size) / 2 };
-  return [outline, describeLines(['No image'], { ...secondary, align: 'center' }, captionBox)];
+  return [outline, buildLines(['No image'], { ...secondary, align: 'center' }, captionBox)];
 }
 
-function describeDetails(product, content, column) {
-  const elements = describeHeading(product, column);
+function buildDetails(product, content, column) {
+  const elements = buildHeading(product, column);
   const getRemainingColumn = () => ({ ...column, y: getBottom(elements.at(-1)) + SECTION_GAP });
-  elements.push(...describeAttributes(product, content.company, getRemainingColumn()));
-  if (content.priceList) elements.push(...describePrice(product, content, getRemainingColumn()));
+  elements.push(...buildAttributes(product, content.company, getRemainingColumn()));
+  if (content.priceList) elements.push(...buildPrice(product, content, getRemainingColumn()));
   return elements;
 }
 
@@ -56,46 +56,43 @@ function fitNote(note, column) {
   const y = column.y + SECTION_GAP;
   const lineCount = countFittingLines(body, CONTENT_BOTTOM - y);
   return {
-    elements: [
-      describeRule(column, column.y),
-      describeLines(lines.slice(0, lineCount), body, { ...column, y }),
-    ],
+    elements: [buildRule(column, column.y), buildLines(lines.slice(0, lineCount), body, { ...column, y })],
     remainingNote: lines.slice(lineCount).join(''),
   };
 }
 
 // These slides have no image, because a PPTX stores each use of an image again.
-function describeContinuationSlides({ product, note }, content, slideNumber) {
+function buildContinuationSlides({ product, note }, content, slideNumber) {
   if (!note) return [];
   const column = getColumnBeside(CONTINUATION_PANEL);
   const headingColumn = insetBox(CONTINUATION_PANEL, MARGIN);
-  const heading = describeHeading(product, headingColumn);
+  const heading = buildHeading(product, headingColumn);
   const { elements, remainingNote } = fitNote(note, column);
   const slide = [
-    describeRectangle(COLORS.panel, CONTINUATION_PANEL),
+    buildRectangle(COLORS.panel, CONTINUATION_PANEL),
     ...heading,
-    describeLines(['Note, continued'], secondary, { ...headingColumn, y: getBottom(heading.at(-1)) + 4 }),
+    buildLines(['Note, continued'], secondary, { ...headingColumn, y: getBottom(heading.at(-1)) + 4 }),
     ...elements,
-    ...describeFooter(content.company, slideNumber, column),
+    ...buildFooter(content.company, slideNumber, column),
   ];
-  return [slide, ...describeContinuationSlides({ product, note: remainingNote }, content, slideNumber + 1)];
+  return [slide, ...buildContinuationSlides({ product, note: remainingNote }, content, slideNumber + 1)];
 }
 
 /** Returns the slide of item, followed by as many slides as the rest of its note needs. */
-export function describeProductSlides(item, content, slideNumber) {
+export function buildProductSlides(item, content, slideNumber) {
   const { product, note } = item;
   const column = getColumnBeside(IMAGE_PANEL);
-  const details = describeDetails(product, content, column);
+  const details = buildDetails(product, content, column);
   const { elements, remainingNote } = fitNote(note, {
     ...column,
     y: getBottom(details.at(-1)) + SECTION_GAP,
   });
   const slide = [
-    describeRectangle(COLORS.panel, IMAGE_PANEL),
+    buildRectangle(COLORS.panel, IMAGE_PANEL),
     ...details,
     ...elements,
-    ...describeProductImage(item),
-    ...describeFooter(content.company, slideNumber, column),
+    ...buildProductImage(item),
+    ...buildFooter(content.company, slideNumber, column),
   ];
-  return [slide, ...describeContinuationSlides({ product, note: remainingNote }, content, slideNumber + 1)];
+  return [slide, ...buildContinuationSlides({ product, note: remainingNote }, content, slideNumber + 1)];
 }

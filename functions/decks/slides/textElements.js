@@ -48,23 +48,23 @@ export function countFittingLines(style, height) {
 }
 
 /** lines come from wrapSlideText. */
-export function describeLines(lines, style, { x, y, width }) {
+export function buildLines(lines, style, { x, y, width }) {
   const lineHeight = style.size * LINE_HEIGHT_RATIO;
   return { type: 'text', lines, lineHeight, style, x, y, width, height: lines.length * lineHeight };
 }
 
 /** Reduces the font size until text fits box.maxHeight. Empty or null text has no lines and no height. */
-export function describeText(text, style, box) {
-  const element = describeLines(wrapSlideText(text, style, box.width), style, box);
+export function buildText(text, style, box) {
+  const element = buildLines(wrapSlideText(text, style, box.width), style, box);
   if (element.height <= box.maxHeight || style.size <= MIN_FONT_SIZE) return element;
-  return describeText(text, { ...style, size: style.size - 1 }, box);
+  return buildText(text, { ...style, size: style.size - 1 }, box);
 }
 
 /** Returns an element for each { text, style, maxHeight, marginTop }, from y downwards. */
 export function stackTexts({ x, y, width }, rows) {
   let bottom = y;
   return rows.map(({ text, style, maxHeight, marginTop = 0 }) => {
-    const element = describeText(text, style, { x, y: text ? bottom + marginTop : bottom, width, maxHeight });
+    const element = buildText(text, style, { x, y: text ? bottom + marginTop : bottom, width, maxHeight });
     bottom = getBottom(element);
     return element;
   });

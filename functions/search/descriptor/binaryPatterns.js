@@ -1,4 +1,4 @@
-import { normaliseHistogram } from './statistics.js';
+import { normalizeHistogram } from './statistics.js';
 
 const rotateCode = (code, bitCount) => ((code << bitCount) | (code >> (8 - bitCount))) & 255;
 const reverseCode = (code) => parseInt([...code.toString(2).padStart(8, '0')].reverse().join(''), 2);
@@ -14,7 +14,7 @@ const PATTERNS = [...new Set(CANONICAL_CODES)];
 const PATTERN_INDEXES = Uint8Array.from(CANONICAL_CODES, (code) => PATTERNS.indexOf(code));
 
 /** Returns the histogram of local binary patterns: which of a pixel's 8 neighbours at radius are brighter. */
-export function describeBinaryPatterns({ size, values }, radius) {
+export function calculateBinaryPatternHistogram({ size, values }, radius) {
   const diagonal = Math.round(radius * Math.SQRT1_2);
   const counts = new Uint32Array(PATTERNS.length);
   for (let y = radius; y < size - radius; y += 1) {
@@ -33,5 +33,5 @@ export function describeBinaryPatterns({ size, values }, radius) {
       counts[PATTERN_INDEXES[code]]++;
     }
   }
-  return normaliseHistogram(counts);
+  return normalizeHistogram(counts);
 }

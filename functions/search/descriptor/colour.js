@@ -27,14 +27,16 @@ export function convertToOpponentPlanes({ size, pixels }) {
 }
 
 /** Returns the plane's median, and its spread: the log-compressed offsets of other quantiles from it. */
-export function describeDistribution(plane, spreadUnit) {
+export function calculateDistribution(plane, spreadUnit) {
   const [median, ...quantiles] = estimateQuantiles(plane.values, [0.5, ...SPREAD_FRACTIONS]);
   return { median, spread: quantiles.map((quantile) => Math.asinh((quantile - median) / spreadUnit)) };
 }
 
 /** Returns COLOUR_LENGTH medians in units of MEDIAN_DEVIATIONS, followed by the spreads. */
-export function describeColour({ luminance, chromaPlanes }) {
-  const distributions = [luminance, ...chromaPlanes].map((plane) => describeDistribution(plane, SPREAD_UNIT));
+export function calculateColourFeatures({ luminance, chromaPlanes }) {
+  const distributions = [luminance, ...chromaPlanes].map((plane) =>
+    calculateDistribution(plane, SPREAD_UNIT),
+  );
   return [
     ...distributions.map(({ median }, index) => median / MEDIAN_DEVIATIONS[index]),
     ...distributions.flatMap(({ spread }) => spread),

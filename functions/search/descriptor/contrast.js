@@ -5,13 +5,13 @@ const CONTRAST_FRACTIONS = [0.005, 0.03, 0.1, 0.25, 0.5, 0.75, 0.9, 0.97, 0.995]
 const NOISE_FLOOR = 0.001;
 
 /** Returns signed, log-compressed quantiles, which separate dark veins on light from light veins on dark. */
-export function describeLuminanceContrast(bandPass) {
+export function calculateLuminanceContrast(bandPass) {
   const quantiles = estimateQuantiles(bandPass.values, CONTRAST_FRACTIONS);
   return quantiles.map((quantile) => Math.asinh(quantile / NOISE_FLOOR));
 }
 
 /** Returns the log amplitude of the chroma detail, and its correlation with and slope over luminance. */
-export function describeChromaContrast(chromaBandPass, luminanceBandPass, amplitudeOffset) {
+export function calculateChromaContrast(chromaBandPass, luminanceBandPass, amplitudeOffset) {
   const [chroma, luminance] = [chromaBandPass.values, luminanceBandPass.values];
   const chromaAmplitude = calculateRootMeanSquare(chroma) + NOISE_FLOOR;
   const luminanceAmplitude = calculateRootMeanSquare(luminance) + NOISE_FLOOR;

@@ -49,7 +49,7 @@ export function splitIntoBands(magnitudes) {
 }
 
 /** Returns the histogram of local shapes, from bright spots through ridges, saddles and valleys to dark spots. */
-export function describeShapes({ trace, magnitude }, indexes) {
+export function calculateShapeHistogram({ trace, magnitude }, indexes) {
   const counts = new Uint32Array(SHAPE_BIN_COUNT);
   for (const index of indexes) {
     counts[Math.floor(((trace[index] / magnitude[index] + 1) * SHAPE_BIN_COUNT) / 2)] += 1;
@@ -58,7 +58,7 @@ export function describeShapes({ trace, magnitude }, indexes) {
 }
 
 /** Returns the magnitudes of the orientation harmonics for parallel (2nd) and perpendicular (4th) lines. */
-export function describeLineOrientations({ trace, cosine, sine, magnitude }, indexes) {
+export function calculateLineHarmonics({ trace, cosine, sine, magnitude }, indexes) {
   let secondReal = 0;
   let secondImaginary = 0;
   let fourthReal = 0;
@@ -77,7 +77,7 @@ export function describeLineOrientations({ trace, cosine, sine, magnitude }, ind
  * Returns the gradient's mean share of the derivatives' energy, which is high for soft clouds, and the mean
  * excess of curvature along the gradient over that across it, plain and multiplied by the trace.
  */
-export function describeEdgeProfiles({ trace, cosine, sine, magnitude, gradientX, gradientY }, indexes) {
+export function calculateEdgeProfiles({ trace, cosine, sine, magnitude, gradientX, gradientY }, indexes) {
   let shareSum = 0;
   let alignmentSum = 0;
   let traceAlignmentSum = 0;
@@ -95,11 +95,11 @@ export function describeEdgeProfiles({ trace, cosine, sine, magnitude, gradientX
 }
 
 /** Describes the shapes in each band. All pixels count equally, so grout cannot outweigh a faint pattern. */
-export function describeCurvature(plane) {
+export function calculateCurvatureFeatures(plane) {
   const derivatives = calculateDerivatives(plane);
   return splitIntoBands(derivatives.magnitude).flatMap((indexes) => [
-    ...describeShapes(derivatives, indexes),
-    ...describeLineOrientations(derivatives, indexes),
-    ...describeEdgeProfiles(derivatives, indexes),
+    ...calculateShapeHistogram(derivatives, indexes),
+    ...calculateLineHarmonics(derivatives, indexes),
+    ...calculateEdgeProfiles(derivatives, indexes),
   ]);
 }

@@ -1,6 +1,6 @@
-import { describeBinaryPatterns } from './binaryPatterns.js';
-import { convertToOpponentPlanes, describeDistribution } from './colour.js';
-import { describeChromaTexture, describeLevel, LEVEL_COUNT } from './describeView.js';
+import { calculateBinaryPatternHistogram } from './binaryPatterns.js';
+import { convertToOpponentPlanes, calculateDistribution } from './colour.js';
+import { calculateChromaTexture, calculateLevelFeatures, LEVEL_COUNT } from './viewDescriptor.js';
 import { buildPyramid } from './planes.js';
 
 export const VERSION_2_DESCRIPTOR_LENGTH = 404;
@@ -12,12 +12,12 @@ const SPREAD_UNIT = 0.01;
 const CHROMA_AMPLITUDE_OFFSET = 0;
 
 function describePlaneColour(plane, knots) {
-  const { median, spread } = describeDistribution(plane, SPREAD_UNIT);
+  const { median, spread } = calculateDistribution(plane, SPREAD_UNIT);
   return [...knots.map((knot) => Math.tanh((median - knot) / KNOT_WIDTH)), ...spread];
 }
 
 function describeLevelPatterns({ plane, smoothed }) {
-  return [...describeBinaryPatterns(plane, 1), ...describeBinaryPatterns(smoothed, 3)];
+  return [...calculateBinaryPatternHistogram(plane, 1), ...calculateBinaryPatternHistogram(smoothed, 3)];
 }
 
 /** Describes a photo for an index of DESCRIPTOR_VERSION 2, which answers searches until it is rebuilt. */
@@ -27,8 +27,8 @@ export function describeVersion2View(view) {
   return [
     ...describePlaneColour(luminance, LUMINANCE_KNOTS),
     ...chromaPlanes.flatMap((plane) => describePlaneColour(plane, CHROMA_KNOTS)),
-    ...pyramid.flatMap(describeLevel),
+    ...pyramid.flatMap(calculateLevelFeatures),
     ...pyramid.slice(0, PATTERN_LEVEL_COUNT).flatMap(describeLevelPatterns),
-    ...chromaPlanes.flatMap((plane) => describeChromaTexture(plane, pyramid, CHROMA_AMPLITUDE_OFFSET)),
+    ...chromaPlanes.flatMap((plane) => calculateChromaTexture(plane, pyramid, CHROMA_AMPLITUDE_OFFSET)),
   ];
 }

@@ -24,7 +24,7 @@ export function calculateStructureTensor({ size, values }) {
 }
 
 /** Returns the magnitudes, from 0 to 1, of the orientation harmonics for stripes (2nd) and grids (4th). */
-export function describeOrientations({ energy, cosine, sine }) {
+export function calculateOrientationHarmonics({ energy, cosine, sine }) {
   const second = { real: 0, imaginary: 0 };
   const fourth = { real: 0, imaginary: 0 };
   let magnitudeSum = 0;
@@ -42,7 +42,7 @@ export function describeOrientations({ energy, cosine, sine }) {
 }
 
 /** Returns quantiles of local coherence (veins are coherent, speckles are not), then of log local energy. */
-export function describeLocalStructure(tensor) {
+export function calculateLocalStructure(tensor) {
   const [energy, cosine, sine] = [tensor.energy, tensor.cosine, tensor.sine].map(
     (plane) => blurPlane(downsamplePlane(plane)).values,
   );

@@ -22,7 +22,7 @@ export function calculateRootMeanSquare(values) {
 }
 
 /** Returns the square roots of the bin fractions, which gives rare and common bins a similar variance. */
-export function normaliseHistogram(counts) {
+export function normalizeHistogram(counts) {
   const totalCount = counts.reduce((sum, count) => sum + count, 0);
   return Array.from(counts, (count) => Math.sqrt(count / totalCount));
 }

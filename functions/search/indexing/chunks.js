@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { readRecord } from '../../readRecords.js';
+import { findRecord } from '../../records.js';
 
 // Firestore's limit is 1 MiB per document.
 const MAX_CHUNK_SIZE_BYTES = 1_000_000;
@@ -30,7 +30,7 @@ export async function appendEntries(context, generation, entries) {
   const { firestore, transaction } = context;
   const collection = firestore.collection('SearchChunk');
   const lastChunkId = generation.chunkIds.at(-1);
-  const lastChunk = lastChunkId && (await readRecord(context, 'SearchChunk', lastChunkId));
+  const lastChunk = lastChunkId && (await findRecord(context, 'SearchChunk', lastChunkId));
   const chunks = packChunks([...(lastChunk?.entries ?? []), ...entries]);
 
   if (lastChunk) transaction.delete(collection.doc(lastChunkId));

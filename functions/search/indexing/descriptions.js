@@ -1,8 +1,8 @@
 import isEqual from 'fast-deep-equal';
 import { FieldValue } from 'firebase-admin/firestore';
 import { calculateContentHash } from '../../media/images.js';
-import { readRecord, readRecords } from '../../readRecords.js';
-import { loadMatching } from '../loadMatching.js';
+import { findRecord, findRecords } from '../../records.js';
+import { importMatching } from '../loadMatching.js';
 import { appendEntries } from './chunks.js';
 import { runManifestTransaction, updateManifest } from './manifest.js';
 import { projectEntry } from './projectEntry.js';
@@ -11,12 +11,12 @@ import { requestRefitIfDue } from './refitRequests.js';
 /** A concurrent save may have replaced the images while they were being described. */
 async function excludeSupersededDescriptions(context, descriptions) {
   const productIds = descriptions.map(({ productId }) => productId);
-  const products = await readRecords(context, 'Product', productIds);
+  const products = await findRecords(context, 'Product', productIds);
   return descriptions.filter(({ imageUrls }, index) => isEqual(imageUrls, products[index]?.imageUrls));
 }
 
 async function appendDescriptions(context, generation, descriptions) {
-  const { projection } = await readRecord(context, 'SearchProjection', generation.projectionId);
+  const { projection } = await findRecord(context, 'SearchProjection', generation.projectionId);
   const entries = await Promise.all(
     descriptions.map(({ productId, descriptors }) => projectEntry(projection, productId, descriptors)),
   );
@@ -28,7 +28,7 @@ async function appendDescriptions(context, generation, descriptions) {
  * Firestore limits to 10 MiB. Without a usable projection, the requested refit creates the entries.
  */
 export async function saveDescriptions(context, descriptions) {
-  const { DESCRIPTOR_VERSION } = await loadMatching();
+  const { DESCRIPTOR_VERSION } = await importMatching();
 
   await runManifestTransaction(context, async (transactionContext, manifest) => {
     const { firestore, transaction } = transactionContext;

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { readRecord } from '../../readRecords.js';
+import { findRecord } from '../../records.js';
 
 const MANIFEST_DEFAULTS = { descriptorRevision: 0, generation: null, pendingRefit: null };
 
-export async function readManifest(context) {
-  return { ...MANIFEST_DEFAULTS, ...(await readRecord(context, 'SearchIndex', 'manifest')) };
+export async function getManifest(context) {
+  return { ...MANIFEST_DEFAULTS, ...(await findRecord(context, 'SearchIndex', 'manifest')) };
 }
 
 /** Replaces the given fields. The new etag invalidates the copy of the index in each function instance. */
@@ -17,6 +17,6 @@ export function updateManifest({ firestore, transaction }, fields = {}) {
 export function runManifestTransaction(context, callback, transactionOptions) {
   return context.firestore.runTransaction(async (transaction) => {
     const transactionContext = { ...context, transaction };
-    return callback(transactionContext, await readManifest(transactionContext));
+    return callback(transactionContext, await getManifest(transactionContext));
   }, transactionOptions);
 }

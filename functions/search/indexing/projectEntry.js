@@ -1,7 +1,7 @@
-import { loadMatching } from '../loadMatching.js';
+import { importMatching } from '../loadMatching.js';
 
 /** Returns a chunk entry. descriptors, and so vectors, are null for a product whose images were removed. */
 export async function projectEntry(projection, productId, descriptors) {
-  const { projectProduct } = await loadMatching();
+  const { projectProduct } = await importMatching();
   return { productId, vectors: descriptors && projectProduct(projection, descriptors) };
 }

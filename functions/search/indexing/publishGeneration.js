@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { loadMatching } from '../loadMatching.js';
+import { importMatching } from '../loadMatching.js';
 import { appendEntries, packChunks } from './chunks.js';
 import { buildDescriptorQuery } from './descriptions.js';
-import { readManifest, runManifestTransaction, updateManifest } from './manifest.js';
+import { getManifest, runManifestTransaction, updateManifest } from './manifest.js';
 import { projectEntry } from './projectEntry.js';
 import { requestRefitIfDue } from './refitRequests.js';
 
@@ -16,7 +16,7 @@ async function projectSnapshots(projection, snapshots) {
 
 /** Writes one document per request, because a whole generation exceeds Firestore's request limit. */
 async function writeGeneration(firestore, generationNumber, projection) {
-  const { DESCRIPTOR_VERSION } = await loadMatching();
+  const { DESCRIPTOR_VERSION } = await importMatching();
   // Streamed, because the descriptors of a full catalogue do not fit in memory.
   const entries = await projectSnapshots(projection, buildDescriptorQuery(firestore).stream());
   const chunks = packChunks(entries);
@@ -70,7 +70,7 @@ async function deleteGenerationsBefore(firestore, generationNumber) {
 
 /** Projects every product with projection and switches to the result, provided that refitId is pending. */
 export async function publishGeneration(context, refitId, projection) {
-  const { pendingRefit, descriptorRevision: startRevision } = await readManifest(context);
+  const { pendingRefit, descriptorRevision: startRevision } = await getManifest(context);
   if (pendingRefit?.id !== refitId) return;
   const nextGeneration = await writeGeneration(context.firestore, startRevision, projection);
   const isSwitched = await switchGeneration(context, { refitId, startRevision, nextGeneration, projection });

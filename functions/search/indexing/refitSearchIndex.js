@@ -1,7 +1,7 @@
-import { readRecord } from '../../readRecords.js';
-import { loadMatching } from '../loadMatching.js';
+import { findRecord } from '../../records.js';
+import { importMatching } from '../loadMatching.js';
 import { buildDescriptorQuery } from './descriptions.js';
-import { readManifest, runManifestTransaction, updateManifest } from './manifest.js';
+import { getManifest, runManifestTransaction, updateManifest } from './manifest.js';
 import { publishGeneration } from './publishGeneration.js';
 import { indexProduct } from './updateSearchIndex.js';
 
@@ -11,7 +11,7 @@ const MAX_SAMPLE_SIZE = 1500;
 async function upgradeDescriptors(context, descriptorVersion) {
   const collection = context.firestore.collection('SearchDescriptor');
   const { docs } = await collection.where('descriptorVersion', '!=', descriptorVersion).select().get();
-  for (const { id } of docs) await indexProduct(context, await readRecord(context, 'Product', id));
+  for (const { id } of docs) await indexProduct(context, await findRecord(context, 'Product', id));
 }
 
 /** A projection needs at least one product with images. Returns whether there is none. */
@@ -26,7 +26,7 @@ function clearIndexIfEmpty(context) {
 }
 
 async function runRefit(context, refitId) {
-  const { DESCRIPTOR_VERSION, fitProjection } = await loadMatching();
+  const { DESCRIPTOR_VERSION, fitProjection } = await importMatching();
   await upgradeDescriptors(context, DESCRIPTOR_VERSION);
   if (await clearIndexIfEmpty(context)) return;
   const { docs } = await buildDescriptorQuery(context.firestore).limit(MAX_SAMPLE_SIZE).get();
@@ -36,7 +36,7 @@ async function runRefit(context, refitId) {
 
 /** Handles a SearchRefitRequest. A request that is completed or superseded is only deleted. */
 export async function refitSearchIndex(context, refitId) {
-  const { pendingRefit } = await readManifest(context);
+  const { pendingRefit } = await getManifest(context);
   if (pendingRefit?.id === refitId) await runRefit(context, refitId);
   await context.firestore.collection('SearchRefitRequest').doc(refitId).delete();
 }

@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
-import { readRecords } from '../../readRecords.js';
-import { loadMatching } from '../loadMatching.js';
+import { findRecords } from '../../records.js';
+import { importMatching } from '../loadMatching.js';
 import { saveDescriptions } from './descriptions.js';
 import { updateManifest } from './manifest.js';
 
@@ -10,16 +10,16 @@ const EMPTY_DESCRIPTION = { descriptors: null };
 /** Returns the products whose imageUrls differ from those that were last described. */
 export async function listProductsWithChangedImages(context, products) {
   const productIds = products.map(({ id }) => id);
-  const records = await readRecords(context, 'SearchDescriptor', productIds, { fieldMask: ['imageUrls'] });
+  const records = await findRecords(context, 'SearchDescriptor', productIds, { fieldMask: ['imageUrls'] });
   return products.filter(({ imageUrls }, index) => !isEqual(imageUrls, records[index]?.imageUrls ?? []));
 }
 
 /** Skips an image that is missing from the MediaStore, so that one lost file cannot block a refit. */
 export async function indexProduct(context, { id, imageUrls }) {
-  const { describeProduct } = await loadMatching();
+  const { extractProductFeatures } = await importMatching();
   const files = await Promise.all(imageUrls.map((url) => context.mediaStore.get(url)));
   const images = files.filter(Boolean).map(({ bytes }) => bytes);
-  const description = images.length > 0 ? await describeProduct(images) : EMPTY_DESCRIPTION;
+  const description = images.length > 0 ? await extractProductFeatures(images) : EMPTY_DESCRIPTION;
   await saveDescriptions(context, [{ productId: id, imageUrls, ...description }]);
 }
 

@@ -1,8 +1,8 @@
 import { CholeskyDecomposition, EigenvalueDecomposition, inverse, Matrix } from 'ml-matrix';
 import { COLOUR_LENGTH } from '../descriptor/colour.js';
-import { DESCRIPTOR_LENGTH } from '../descriptor/describeView.js';
+import { DESCRIPTOR_LENGTH } from '../descriptor/viewDescriptor.js';
 import { encodeProjection, VECTOR_LENGTH } from './projection.js';
-import { decodeFloatRows } from './serialisation.js';
+import { decodeFloatRows } from './serialization.js';
 
 const RIDGE = 0.1;
 const MIN_VARIANCE = 1e-6;

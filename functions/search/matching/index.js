@@ -1,4 +1,4 @@
-export { describeProduct } from './describeProduct.js';
+export { extractProductFeatures } from './describeProduct.js';
 export { DESCRIPTOR_FORMATS, DESCRIPTOR_VERSION } from './descriptorFormats.js';
 export { fitProjection } from './fitProjection.js';
 export { matchPhoto } from './matchPhoto.js';

@@ -1,4 +1,4 @@
-import { renderQueryViews } from '../descriptor/describeImages.js';
+import { renderQueryViews } from '../descriptor/imageDescriptors.js';
 import { countMatchingFeatures, extractQueryFeatures } from '../verification/index.js';
 import { calculateCentroid } from './distances.js';
 import { calculatePhotoDistance, splitVectors } from './photoDistance.js';
@@ -13,7 +13,9 @@ const MATCH_COUNT = 10;
 
 async function findCandidates({ format, projection, entries }, imageBuffer) {
   const views = await renderQueryViews(imageBuffer);
-  const cropVectors = views.map((view) => projectDescriptor(projection, format.describeView(view)));
+  const cropVectors = views.map((view) =>
+    projectDescriptor(projection, format.calculateViewDescriptor(view)),
+  );
   const photo = splitVectors(cropVectors, format.colourLength);
   return findNearestEntries(entries, calculateCentroid(cropVectors), SHORTLIST_COUNT)
     .map(({ productId, vectors }) => ({
@@ -24,9 +26,9 @@ async function findCandidates({ format, projection, entries }, imageBuffer) {
     .slice(0, VERIFIED_COUNT);
 }
 
-async function verifyCandidates(candidates, imageBuffer, loadFeatures) {
+async function verifyCandidates(candidates, imageBuffer, listFeatures) {
   const [featuresList, queryFeatures] = await Promise.all([
-    loadFeatures(candidates.map(({ productId }) => productId)),
+    listFeatures(candidates.map(({ productId }) => productId)),
     extractQueryFeatures(imageBuffer),
   ]);
   return candidates.map((candidate, index) => ({
@@ -36,11 +38,11 @@ async function verifyCandidates(candidates, imageBuffer, loadFeatures) {
 }
 
 /**
- * Returns up to MATCH_COUNT { productId, score }, best first. loadFeatures(productIds) resolves to their
+ * Returns up to MATCH_COUNT { productId, score }, best first. listFeatures(productIds) resolves to their
  * features in the same order; a product with missing or empty features is ranked by its vectors alone.
  */
-export async function matchPhoto(searchIndex, imageBuffer, { loadFeatures }) {
+export async function matchPhoto(searchIndex, imageBuffer, { listFeatures }) {
   const candidates = await findCandidates(searchIndex, imageBuffer);
   if (candidates.length === 0) return [];
-  return scoreCandidates(await verifyCandidates(candidates, imageBuffer, loadFeatures)).slice(0, MATCH_COUNT);
+  return scoreCandidates(await verifyCandidates(candidates, imageBuffer, listFeatures)).slice(0, MATCH_COUNT);
 }

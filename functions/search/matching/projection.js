@@ -1,6 +1,6 @@
-import { DESCRIPTOR_LENGTH } from '../descriptor/describeView.js';
+import { DESCRIPTOR_LENGTH } from '../descriptor/viewDescriptor.js';
 import { calculateDotProduct } from '../descriptor/statistics.js';
-import { decodeFloatRows, encodeFloatRows, splitRows } from './serialisation.js';
+import { decodeFloatRows, encodeFloatRows, splitRows } from './serialization.js';
 
 export const VECTOR_LENGTH = 96;
 // A projected value counts standard deviations of one product's views, so a byte spans 64 either way.

@@ -1,5 +1,5 @@
 import { calculateHammingDistance, DESCRIPTOR_WORD_COUNT, readDescriptor } from './binaryDescriptor.js';
-import { calculateDescriptor, calculateOrientation } from './describeKeypoint.js';
+import { calculateDescriptor, calculateOrientation } from './keypointDescriptor.js';
 
 const POSE_LENGTH = 4;
 const MAX_HAMMING_DISTANCE = 40;

@@ -1,7 +1,7 @@
 // The Functions emulator serves one request at a time, so these tests call the handlers.
 import { applyImport } from '../../../functions/imports/applyImport.js';
 import { saveProduct } from '../../../functions/products/saveProduct.js';
-import { firestore, readDocument, resetBackend, seedDocuments } from '../../helpers/backend.js';
+import { firestore, findDocument, resetBackend, seedDocuments } from '../../helpers/backend.js';
 import { buildPriceList, buildProduct } from '../../helpers/builders.js';
 import { listProductCodes, NEW_PRODUCT } from './importedProducts.js';
 
@@ -61,7 +61,7 @@ test('keeps a deactivation that was saved after the import started', async () =>
 
   await importProduct({ code: 'AU-1001', name: 'Oro' });
 
-  expect(await readDocument('Product/product-1')).toMatchObject({ name: 'Oro', active: false });
+  expect(await findDocument('Product/product-1')).toMatchObject({ name: 'Oro', active: false });
 });
 
 test('keeps a price list name that was saved after the import started', async () => {
@@ -69,7 +69,7 @@ test('keeps a price list name that was saved after the import started', async ()
 
   await importProduct({ code: 'AU-1001', unitPrice: '900.00' });
 
-  expect(await readDocument('PriceList/price-list-1')).toMatchObject({
+  expect(await findDocument('PriceList/price-list-1')).toMatchObject({
     name: 'Dealer',
     prices: { 'product-1': '900.00' },
   });

@@ -15,7 +15,7 @@ async function parsePrices(bytes, currency) {
   return { prices: entries.map(({ product }) => product.unitPrice), errors };
 }
 
-function buildRefusal(expectedText) {
+function buildExpectedError(expectedText) {
   const message = expect.stringContaining(`${expectedText}, but the price list is in INR.`);
   return { prices: [], errors: [{ row: null, message }] };
 }
@@ -32,7 +32,7 @@ test.each([
   [{ title: 'Export range, FOB in USD' }, 'Row 1 gives prices in USD'],
   [{ note: 'All prices are in €' }, 'Row 5 gives prices in €'],
 ])('refuses every price of the sheet %j for an INR list', async (sheet, expectedText) => {
-  expect(await parsePrices(buildPricedCsv(sheet), 'INR')).toEqual(buildRefusal(expectedText));
+  expect(await parsePrices(buildPricedCsv(sheet), 'INR')).toEqual(buildExpectedError(expectedText));
 });
 
 test.each([
@@ -58,7 +58,7 @@ test.each([
   ['#,##0.00\\ [$€-407]', '€'],
 ])('refuses the number format %s for an INR list', async (numberFormat, expectedSign) => {
   expect(await parsePrices(buildFormattedXlsx(numberFormat), 'INR')).toEqual(
-    buildRefusal(`The cell format under “Price” gives prices in ${expectedSign}`),
+    buildExpectedError(`The cell format under “Price” gives prices in ${expectedSign}`),
   );
 });
 

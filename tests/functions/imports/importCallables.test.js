@@ -1,6 +1,6 @@
 import { buildPriceListDocument } from '../../../functions/priceLists/buildPriceListDocument.js';
 import { storeProducts } from '../../../dev/seed/storeProducts.js';
-import { callFunction, firestore, readDocument, resetBackend, seedUser } from '../../helpers/backend.js';
+import { callFunction, firestore, findDocument, resetBackend, seedUser } from '../../helpers/backend.js';
 import { buildPriceList, buildProduct } from '../../helpers/builders.js';
 import { listProductCodes, NEW_PRODUCT } from './importedProducts.js';
 import { buildCsv, buildPreviewInput, buildRow, HEADERS } from './sheetFiles.js';
@@ -95,12 +95,12 @@ test('keeps the code, images, active flag and the values of empty cells', async 
 
   await applyProducts([changes[0].product]);
 
-  expect(await readDocument('Product/product-1')).toMatchObject({
+  expect(await findDocument('Product/product-1')).toMatchObject({
     ...storedFields,
     code: 'AU-1001',
     name: 'Oro',
   });
-  expect((await readDocument('PriceList/price-list-1')).prices).toEqual({ 'product-1': '1000.00' });
+  expect((await findDocument('PriceList/price-list-1')).prices).toEqual({ 'product-1': '1000.00' });
 });
 
 test('returns the counts written', async () => {
@@ -113,14 +113,14 @@ test('writes every row of a batch whose shards need several transactions', async
 
   expect(await applyProducts(products)).toEqual({ productCount: 20, priceCount: 20 });
   expect(await listProductCodes()).toHaveLength(21);
-  expect(Object.keys((await readDocument('PriceList/price-list-1')).prices)).toHaveLength(21);
+  expect(Object.keys((await findDocument('PriceList/price-list-1')).prices)).toHaveLength(21);
 });
 
 test('writes nothing when a batch is repeated', async () => {
   await applyProducts([NEW_PRODUCT]);
 
   expect(await applyProducts([NEW_PRODUCT])).toEqual({ productCount: 0, priceCount: 0 });
-  const { prices } = await readDocument('PriceList/price-list-1');
+  const { prices } = await findDocument('PriceList/price-list-1');
   expect(Object.values(prices).sort()).toEqual(['1000.00', '900.00']);
   expect(await listProductCodes()).toEqual(['AU-1001', 'N-1']);
 });
@@ -170,7 +170,7 @@ test('imports a price of 12 digits', async () => {
 
   await applyProducts([changes[0].product]);
 
-  expect((await readDocument('PriceList/price-list-1')).prices).toEqual({ 'product-1': '999999999999.00' });
+  expect((await findDocument('PriceList/price-list-1')).prices).toEqual({ 'product-1': '999999999999.00' });
 });
 
 test('refuses a whole batch if a long non-Latin name would take one shard past 1 MiB', async () => {

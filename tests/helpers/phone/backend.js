@@ -1,7 +1,7 @@
 // Screen tests reach the emulators only through this module, which PhoneEnvironment loads in plain Node.
 import { EMULATOR_PROJECT_ID } from '../../../dev/emulatorAddresses.js';
 import { DEMO_PRODUCTS } from '../../../dev/seed/demoProducts.js';
-import { loadTileImages } from '../../../dev/tiles/tileImageCache.js';
+import { listTileImages } from '../../../dev/tiles/tileImageCache.js';
 import { buildPriceListDocument } from '../../../functions/priceLists/buildPriceListDocument.js';
 import { saveProducts } from '../../../dev/seed/storeProducts.js';
 import { firestore, mediaStore, seedDocuments } from '../backend.js';
@@ -35,7 +35,7 @@ export function seedProducts(products) {
 /** Seeds and indexes the demo products with productIds. Returns the image of each. */
 export async function seedDemoTiles(productIds) {
   const products = productIds.map((productId) => DEMO_PRODUCTS.find(({ id }) => id === productId));
-  const images = await loadTileImages(products.map(({ imageSpecs }) => imageSpecs[0]));
+  const images = await listTileImages(products.map(({ imageSpecs }) => imageSpecs[0]));
   await seedIndexedProducts(products.map((product, index) => ({ product, images: [images[index]] })));
   return images;
 }

@@ -4,7 +4,7 @@ import {
   openDraft,
   pressButton,
   pressTab,
-  readDocument,
+  findDocument,
   renderApp,
   saveQuote,
   screen,
@@ -36,7 +36,7 @@ describe('after a save fails offline', () => {
     await reconnectNetwork();
 
     expect(screen.getByLabelText('Site')).toHaveDisplayValue('Hill House');
-    expect(await readDocument('Quote/quote-1')).toMatchObject({ siteName: 'Lake House', version: 1 });
+    expect(await findDocument('Quote/quote-1')).toMatchObject({ siteName: 'Lake House', version: 1 });
   });
 
   test('a save after reconnection writes the input once', async () => {
@@ -44,7 +44,7 @@ describe('after a save fails offline', () => {
 
     await saveQuote();
 
-    expect(await readDocument('Quote/quote-1')).toMatchObject({ siteName: 'Hill House', version: 2 });
+    expect(await findDocument('Quote/quote-1')).toMatchObject({ siteName: 'Hill House', version: 2 });
   });
 });
 

@@ -1,8 +1,8 @@
 import {
   calculateDerivatives,
-  describeEdgeProfiles,
-  describeLineOrientations,
-  describeShapes,
+  calculateEdgeProfiles,
+  calculateLineHarmonics,
+  calculateShapeHistogram,
   splitIntoBands,
 } from '../../../../functions/search/descriptor/curvature.js';
 import { buildPlane } from './buildPlane.js';
@@ -34,25 +34,27 @@ test.each([
   ['a dark vein', 5, (x) => x * x],
   ['a faint dark vein', 5, (x) => 0.002 * x * x],
   ['a dark spot', 6, (x, y) => x * x + y * y],
-])('describeShapes counts %s in bin %i', (_, expectedBinIndex, getValue) => {
-  expect(describeShapes(calculateOriginDerivatives(getValue), [0]).indexOf(1)).toBe(expectedBinIndex);
+])('calculateShapeHistogram counts %s in bin %i', (_, expectedBinIndex, getValue) => {
+  expect(calculateShapeHistogram(calculateOriginDerivatives(getValue), [0]).indexOf(1)).toBe(
+    expectedBinIndex,
+  );
 });
 
 test.each([
   ['parallel', [1, 1], [0.25, 0.25]],
   ['perpendicular', [1, -1], [0, 0.25]],
-])('describeLineOrientations measures two %s lines', (_, cosine, expectedHarmonics) => {
+])('calculateLineHarmonics measures two %s lines', (_, cosine, expectedHarmonics) => {
   const derivatives = { trace: [1, 1], cosine, sine: [0, 0], magnitude: [2, 2] };
 
-  expect(describeLineOrientations(derivatives, [0, 1])).toEqual(expectedHarmonics);
+  expect(calculateLineHarmonics(derivatives, [0, 1])).toEqual(expectedHarmonics);
 });
 
 test.each([
   ['a ramp', (x) => x, [1, 0, 0]],
   ['a slope that steepens', (x) => x + x * x, [0.11, 0.71, 0.5]],
   ['a slope along a vein', (x, y) => x + y * y, [0.11, -0.71, -0.5]],
-])('describeEdgeProfiles measures %s', (_, getValue, expectedValues) => {
-  expect(describeEdgeProfiles(calculateOriginDerivatives(getValue), [0])).toEqual(
+])('calculateEdgeProfiles measures %s', (_, getValue, expectedValues) => {
+  expect(calculateEdgeProfiles(calculateOriginDerivatives(getValue), [0])).toEqual(
     expectedValues.map((value) => expect.closeTo(value)),
   );
 });

@@ -1,22 +1,28 @@
 import Alea from 'alea';
 import {
-  describeBinaryPatterns,
+  calculateBinaryPatternHistogram,
   getCanonicalCode,
 } from '../../../../functions/search/descriptor/binaryPatterns.js';
-import { convertToOpponentPlanes, describeColour } from '../../../../functions/search/descriptor/colour.js';
 import {
-  describeChromaContrast,
-  describeLuminanceContrast,
+  convertToOpponentPlanes,
+  calculateColourFeatures,
+} from '../../../../functions/search/descriptor/colour.js';
+import {
+  calculateChromaContrast,
+  calculateLuminanceContrast,
 } from '../../../../functions/search/descriptor/contrast.js';
 import { describeVersion2View } from '../../../../functions/search/descriptor/describeVersion2View.js';
-import { describeView, DESCRIPTOR_LENGTH } from '../../../../functions/search/descriptor/describeView.js';
+import {
+  calculateViewDescriptor,
+  DESCRIPTOR_LENGTH,
+} from '../../../../functions/search/descriptor/viewDescriptor.js';
 import {
   calculateStructureTensor,
-  describeLocalStructure,
-  describeOrientations,
+  calculateLocalStructure,
+  calculateOrientationHarmonics,
 } from '../../../../functions/search/descriptor/gradients.js';
 import { blurPlane, buildPyramid, downsamplePlane } from '../../../../functions/search/descriptor/planes.js';
-import { estimateQuantiles, normaliseHistogram } from '../../../../functions/search/descriptor/statistics.js';
+import { estimateQuantiles, normalizeHistogram } from '../../../../functions/search/descriptor/statistics.js';
 import { buildPlane } from './buildPlane.js';
 
 test('blurPlane spreads an impulse into the binomial kernel', () => {
@@ -39,8 +45,8 @@ test('estimateQuantiles orders values numerically', () => {
   expect(estimateQuantiles([10, -1, 2, 30, 9], [0, 0.5, 1])).toEqual([-1, 9, 30]);
 });
 
-test('normaliseHistogram returns square roots of fractions', () => {
-  expect(normaliseHistogram([9, 16])).toEqual([0.6, 0.8]);
+test('normalizeHistogram returns square roots of fractions', () => {
+  expect(normalizeHistogram([9, 16])).toEqual([0.6, 0.8]);
 });
 
 test.each([0b00001011, 0b01100001, 0b11010000])(
@@ -50,29 +56,29 @@ test.each([0b00001011, 0b01100001, 0b11010000])(
   },
 );
 
-test('describeBinaryPatterns counts a peak in the first bin', () => {
-  expect(describeBinaryPatterns({ size: 3, values: [1, 2, 3, 4, 9, 5, 6, 7, 8] }, 1)[0]).toBe(1);
+test('calculateBinaryPatternHistogram counts a peak in the first bin', () => {
+  expect(calculateBinaryPatternHistogram({ size: 3, values: [1, 2, 3, 4, 9, 5, 6, 7, 8] }, 1)[0]).toBe(1);
 });
 
 test.each([
   ['a ramp', (x, y) => x + 2 * y, 1],
   ['a bowl', (x, y) => (x - 7.5) ** 2 + (y - 7.5) ** 2, 0],
-])('describeOrientations measures the directionality of %s', (_, getValue, expectedMagnitude) => {
-  expect(describeOrientations(calculateStructureTensor(buildPlane(16, getValue)))[0]).toBeCloseTo(
+])('calculateOrientationHarmonics measures the directionality of %s', (_, getValue, expectedMagnitude) => {
+  expect(calculateOrientationHarmonics(calculateStructureTensor(buildPlane(16, getValue)))[0]).toBeCloseTo(
     expectedMagnitude,
   );
 });
 
-test('describeLocalStructure finds a ramp fully coherent', () => {
-  expect(describeLocalStructure(calculateStructureTensor(buildPlane(16, (x) => x)))[0]).toBeCloseTo(1);
+test('calculateLocalStructure finds a ramp fully coherent', () => {
+  expect(calculateLocalStructure(calculateStructureTensor(buildPlane(16, (x) => x)))[0]).toBeCloseTo(1);
 });
 
-test('describeLuminanceContrast keeps the sign of a dark vein', () => {
-  expect(describeLuminanceContrast({ values: [-0.1, 0, 0, 0] })[0]).toBeCloseTo(-5.3);
+test('calculateLuminanceContrast keeps the sign of a dark vein', () => {
+  expect(calculateLuminanceContrast({ values: [-0.1, 0, 0, 0] })[0]).toBeCloseTo(-5.3);
 });
 
-test('describeChromaContrast finds chroma that opposes luminance', () => {
-  const [, correlation] = describeChromaContrast({ values: [1, -1] }, { values: [-2, 2] }, 0);
+test('calculateChromaContrast finds chroma that opposes luminance', () => {
+  const [, correlation] = calculateChromaContrast({ values: [1, -1] }, { values: [-2, 2] }, 0);
 
   expect(correlation).toBeCloseTo(-1);
 });
@@ -83,10 +89,12 @@ test('convertToOpponentPlanes gives grey no chroma', () => {
   expect(chromaPlanes.map(({ values }) => values[0])).toEqual([0, 0]);
 });
 
-test('describeColour starts with the medians in standard deviations', () => {
+test('calculateColourFeatures starts with the medians in standard deviations', () => {
   const [luminance, ...chromaPlanes] = [0.28, -0.08, 0.06].map((value) => buildPlane(2, () => value));
 
-  expect(describeColour({ luminance, chromaPlanes }).slice(0, 3).map(Math.round)).toEqual([2, -1, 3]);
+  expect(calculateColourFeatures({ luminance, chromaPlanes }).slice(0, 3).map(Math.round)).toEqual([
+    2, -1, 3,
+  ]);
 });
 
 test('describeVersion2View returns the values that version 2 indexes were built from', () => {
@@ -99,8 +107,8 @@ test('describeVersion2View returns the values that version 2 indexes were built 
   expect(checksum).toBeCloseTo(-24156.365);
 });
 
-test('describeView returns DESCRIPTOR_LENGTH finite values for a black view', () => {
-  const descriptor = describeView({ size: 128, pixels: new Uint8ClampedArray(3 * 128 * 128) });
+test('calculateViewDescriptor returns DESCRIPTOR_LENGTH finite values for a black view', () => {
+  const descriptor = calculateViewDescriptor({ size: 128, pixels: new Uint8ClampedArray(3 * 128 * 128) });
 
   expect(descriptor.filter(Number.isFinite)).toHaveLength(DESCRIPTOR_LENGTH);
 });

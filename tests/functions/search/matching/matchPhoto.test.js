@@ -2,7 +2,7 @@ import Alea from 'alea';
 import sharp from 'sharp';
 import {
   createSearchIndex,
-  describeProduct,
+  extractProductFeatures,
   fitProjection,
   matchPhoto,
   projectProduct,
@@ -18,12 +18,12 @@ function createTexture(width, height) {
 }
 
 const descriptions = {};
-const loadFeatures = async (productIds) => productIds.map((productId) => descriptions[productId].features);
+const listFeatures = async (productIds) => productIds.map((productId) => descriptions[productId].features);
 let searchIndex;
 
 beforeAll(async () => {
-  descriptions.striped = await describeProduct([await createTexture(4, 90)]);
-  descriptions.speckled = await describeProduct([await createTexture(50, 50)]);
+  descriptions.striped = await extractProductFeatures([await createTexture(4, 90)]);
+  descriptions.speckled = await extractProductFeatures([await createTexture(50, 50)]);
   const projection = fitProjection(Object.values(descriptions).map(({ descriptors }) => descriptors));
   const entries = Object.entries(descriptions).map(([productId, { descriptors }]) => ({
     productId,
@@ -33,7 +33,7 @@ beforeAll(async () => {
 });
 
 test.each([
-  ['with', loadFeatures],
+  ['with', listFeatures],
   ['without', async () => []],
 ])('matchPhoto finds a rotated, darker crop %s keypoint features', async (_, featureLoader) => {
   const photo = await sharp(await createTexture(50, 50))
@@ -43,17 +43,17 @@ test.each([
     .jpeg()
     .toBuffer();
 
-  const matches = await matchPhoto(searchIndex, photo, { loadFeatures: featureLoader });
+  const matches = await matchPhoto(searchIndex, photo, { listFeatures: featureLoader });
 
   expect(matches.map(({ productId }) => productId)).toEqual(['speckled', 'striped']);
 });
 
-test('describeProduct is deterministic', async () => {
-  const { descriptors } = await describeProduct([await createTexture(4, 90)]);
+test('extractProductFeatures is deterministic', async () => {
+  const { descriptors } = await extractProductFeatures([await createTexture(4, 90)]);
 
   expect(descriptors.equals(descriptions.striped.descriptors)).toBe(true);
 });
 
-test('describeProduct rejects an empty image list', async () => {
-  await expect(describeProduct([])).rejects.toThrow('imageBuffers must contain at least one image');
+test('extractProductFeatures rejects an empty image list', async () => {
+  await expect(extractProductFeatures([])).rejects.toThrow('imageBuffers must contain at least one image');
 });

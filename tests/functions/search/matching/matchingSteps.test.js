@@ -1,5 +1,5 @@
 import { Matrix } from 'ml-matrix';
-import { summariseKnownResults } from '../../../../benchmarks/searchAccuracy/metrics.js';
+import { summarizeKnownResults } from '../../../../benchmarks/searchAccuracy/metrics.js';
 import { calculateMahalanobisDistances } from '../../../../functions/search/matching/distances.js';
 import {
   calculateCovariances,
@@ -12,7 +12,7 @@ import {
   projectDescriptor,
 } from '../../../../functions/search/matching/projection.js';
 import { findSimilarProductIds } from '../../../../functions/search/matching/searchIndex.js';
-import { decodeFloatRows, encodeFloatRows } from '../../../../functions/search/matching/serialisation.js';
+import { decodeFloatRows, encodeFloatRows } from '../../../../functions/search/matching/serialization.js';
 
 test('calculateCovariances separates variance within and between products', () => {
   const { mean, within, between } = calculateCovariances([
@@ -91,13 +91,13 @@ test.each([
   expect(findSimilarProductIds({ entries }, productId, 5)).toEqual(expectedIds);
 });
 
-test('summariseKnownResults takes truePositiveRate over correct top matches only', () => {
+test('summarizeKnownResults takes truePositiveRate over correct top matches only', () => {
   const matches = [
     { productId: 'first', score: 0.5 },
     { productId: 'second', score: 0.1 },
   ];
 
-  const summary = summariseKnownResults(['first', 'second'].map((productId) => ({ productId, matches })));
+  const summary = summarizeKnownResults(['first', 'second'].map((productId) => ({ productId, matches })));
 
   expect(summary).toEqual({ top1Accuracy: 0.5, top10Accuracy: 1, truePositiveRate: 1 });
 });

@@ -1,7 +1,7 @@
 import {
   calculateDescriptor,
   calculateOrientation,
-} from '../../../../functions/search/verification/describeKeypoint.js';
+} from '../../../../functions/search/verification/keypointDescriptor.js';
 import { detectKeypoints } from '../../../../functions/search/verification/detectKeypoints.js';
 
 const SIZE_PX = 64;

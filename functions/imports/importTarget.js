@@ -1,16 +1,16 @@
 import { formatNumber } from '../../domain/common/formatting.js';
 import { MAX_PRODUCT_COUNT } from '../../domain/common/limits.js';
-import { readCatalogueProducts } from '../products/catalogueShards.js';
+import { listCatalogueProducts } from '../products/catalogueShards.js';
 import { getCodeKey } from '../products/getCodeKey.js';
-import { readRequiredRecord } from '../readRecords.js';
+import { getRecord } from '../records.js';
 
 const MISSING_PRICE_LIST_MESSAGE = 'This price list no longer exists. Choose another.';
 
 /** Returns the catalogue by code key, and the price list (null where priceListId is). */
-export async function loadImportTarget(context, priceListId) {
+export async function getImportTarget(context, priceListId) {
   const [products, priceList] = await Promise.all([
-    readCatalogueProducts(context),
-    priceListId && readRequiredRecord(context, 'PriceList', priceListId, MISSING_PRICE_LIST_MESSAGE),
+    listCatalogueProducts(context),
+    priceListId && getRecord(context, 'PriceList', priceListId, MISSING_PRICE_LIST_MESSAGE),
   ]);
   return {
     storedProducts: new Map(products.map((product) => [getCodeKey(product.code), product])),

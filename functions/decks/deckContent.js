@@ -4,11 +4,11 @@ import { getCalendarDate } from '../../domain/common/calendarDates.js';
 import { MAX_NOTE_LENGTH } from '../../domain/common/limits.js';
 import { isPriceListValid } from '../../domain/catalogue/priceLists.js';
 import { isSuperAdmin } from '../../domain/company/roles.js';
-import { loadCompanySettings } from '../company/loadCompanySettings.js';
-import { readRecord, readRecords, readRequiredRecord } from '../readRecords.js';
+import { getCompanySettings } from '../company/companySettings.js';
+import { findRecord, findRecords, getRecord } from '../records.js';
 import { requireOwnerOrSuperAdmin } from '../requests/requireOwner.js';
 import { idSchema } from '../requests/schemas.js';
-import { loadLogo, loadSlideImage } from './deckImages.js';
+import { findLogo, findSlideImage } from './deckImages.js';
 
 const MISSING_DECK_MESSAGE = 'This deck wasn’t found. Save it and try again.';
 const INVALID_ITEM_MESSAGE = 'A product in this deck can’t be read. Remove it and try again.';
@@ -22,8 +22,8 @@ const itemsSchema = array(
   }),
 ).strict();
 
-async function loadDeck(context, deckId) {
-  const deck = await readRequiredRecord(context, 'Deck', deckId, MISSING_DECK_MESSAGE);
+async function getDeck(context, deckId) {
+  const deck = await getRecord(context, 'Deck', deckId, MISSING_DECK_MESSAGE);
   requireOwnerOrSuperAdmin(context.caller, 'Deck', deck);
   return deck;
 }
@@ -32,7 +32,7 @@ function assertPrecondition(isSatisfied, message, userMessage) {
   if (!isSatisfied) throw new HttpsError('failed-precondition', message, { userMessage });
 }
 
-async function loadPriceList(context, priceListId, timeZone) {
+async function findPriceList(context, priceListId, timeZone) {
   if (priceListId === null) return null;
   const { caller } = context;
   assertPrecondition(
@@ -40,7 +40,7 @@ async function loadPriceList(context, priceListId, timeZone) {
     `PriceList ${priceListId} is not assigned to User ${caller.id}`,
     'This deck’s price list isn’t assigned to you. Choose another or turn prices off.',
   );
-  const priceList = await readRecord(context, 'PriceList', priceListId);
+  const priceList = await findRecord(context, 'PriceList', priceListId);
   const currentDate = getCalendarDate(Date.now(), timeZone);
   assertPrecondition(
     priceList && isPriceListValid(priceList, currentDate),
@@ -50,12 +50,12 @@ async function loadPriceList(context, priceListId, timeZone) {
   return priceList;
 }
 
-async function loadItems(context, { id, items }) {
+async function listDeckItems(context, { id, items }) {
   assertPrecondition(items.length > 0, `Deck ${id} has no items`, 'Add a product to this deck first.');
   assertPrecondition(itemsSchema.isValidSync(items), `Deck ${id} has a malformed item`, INVALID_ITEM_MESSAGE);
   const sortedItems = items.toSorted((first, second) => first.position - second.position);
   const productIds = sortedItems.map(({ productId }) => productId);
-  const products = await readRecords(context, 'Product', productIds);
+  const products = await findRecords(context, 'Product', productIds);
   const missingId = productIds.find((_, index) => products[index] === null);
   assertPrecondition(!missingId, `Product ${missingId} does not exist`, INVALID_ITEM_MESSAGE);
 
@@ -63,19 +63,19 @@ async function loadItems(context, { id, items }) {
     products.map(async (product, index) => ({
       product,
       note: sortedItems[index].note,
-      image: await loadSlideImage(context.mediaStore, product),
+      image: await findSlideImage(context.mediaStore, product),
     })),
   );
 }
 
 /** Returns all that the slides show. items are { product, note, image } in slide order. */
-export async function loadDeckContent(context, deckId) {
-  const [deck, company] = await Promise.all([loadDeck(context, deckId), loadCompanySettings(context)]);
+export async function getDeckContent(context, deckId) {
+  const [deck, company] = await Promise.all([getDeck(context, deckId), getCompanySettings(context)]);
   const [items, priceList, salesperson, logo] = await Promise.all([
-    loadItems(context, deck),
-    loadPriceList(context, deck.priceListId, company.timeZone),
-    readRecord(context, 'User', deck.ownerId),
-    loadLogo(context.mediaStore, company),
+    listDeckItems(context, deck),
+    findPriceList(context, deck.priceListId, company.timeZone),
+    findRecord(context, 'User', deck.ownerId),
+    findLogo(context.mediaStore, company),
   ]);
   return { deck, company, items, priceList, salesperson, logo };
 }

@@ -1,7 +1,7 @@
-import { readConfig } from '../../config/readConfig.js';
+import { parseConfig } from '../../config/parseConfig.js';
 
 test('derives an HTTPS functions origin from projectId', () => {
-  const { functionsOrigin } = readConfig({ apiKey: 'key', projectId: 'stone-and-tile' });
+  const { functionsOrigin } = parseConfig({ apiKey: 'key', projectId: 'stone-and-tile' });
 
   expect(functionsOrigin).toBe('https://us-central1-stone-and-tile.cloudfunctions.net');
 });
@@ -11,5 +11,5 @@ test.each([
   [{ apiKey: 'key' }, 'EXPO_PUBLIC_FIREBASE_PROJECT_ID'],
   [{ apiKey: 'key', projectId: 'http://example.com' }, 'EXPO_PUBLIC_FIREBASE_PROJECT_ID'],
 ])('refuses %j and names %s', (settings, variableName) => {
-  expect(() => readConfig(settings)).toThrow(variableName);
+  expect(() => parseConfig(settings)).toThrow(variableName);
 });

@@ -1,6 +1,6 @@
 import { renderAugmentedView } from './augmentation.js';
 import { decodeImage } from './decodeImage.js';
-import { describeView } from './describeView.js';
+import { calculateViewDescriptor } from './viewDescriptor.js';
 import { renderView, VIEW_SIZE_PX } from './renderView.js';
 import { createStratifiedSamplers } from './stratifiedSampling.js';
 
@@ -16,7 +16,7 @@ function decodeAtZoom(imageBuffer, zoom, maxAspectRatio) {
 }
 
 /** Returns VIEW_COUNT descriptors of augmented views, spread over the first MAX_IMAGE_COUNT images. */
-export async function describeProductViews(imageBuffers) {
+export async function calculateViewDescriptors(imageBuffers) {
   if (imageBuffers.length === 0) throw new RangeError('imageBuffers must contain at least one image');
   const images = await Promise.all(
     imageBuffers
@@ -27,7 +27,7 @@ export async function describeProductViews(imageBuffers) {
   );
   // A seed that differs between products shows the projection more conditions than one product's views hold.
   return createStratifiedSamplers(VIEW_COUNT, imageBuffers[0].length).map((sampleUniform, viewIndex) =>
-    describeView(renderAugmentedView(images[viewIndex % images.length], sampleUniform)),
+    calculateViewDescriptor(renderAugmentedView(images[viewIndex % images.length], sampleUniform)),
   );
 }
 

@@ -32,7 +32,7 @@ function buildPanel(rows, dimension, getLabel = (key) => key) {
     );
 }
 
-function summariseCurrency(records, { fy, currentDate, userNamesById }) {
+function summarizeCurrency(records, { fy, currentDate, userNamesById }) {
   const yearRecords = records.filter((record) => record.fy === fy);
   const previousRecords = records.filter((record) => record.fy !== fy);
   const previousDays = listRows(previousRecords, 'days');
@@ -63,10 +63,10 @@ function summariseCurrency(records, { fy, currentDate, userNamesById }) {
  * Returns one summary per currency, highest order count first. records are the SalesFigures of options.fy and
  * of the year before.
  */
-export function summariseFigures(records, options) {
+export function summarizeFigures(records, options) {
   const countOrders = (summary) => sumTotals(summary.quarters).orders;
   return groupItems(records, (record) => record.currency)
-    .map((group) => summariseCurrency(group, options))
+    .map((group) => summarizeCurrency(group, options))
     .sort(
       (first, second) =>
         countOrders(second) - countOrders(first) || first.currency.localeCompare(second.currency),
