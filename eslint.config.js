@@ -28,7 +28,7 @@ function restrictDirectories(directoryNames) {
   return {
     regex: `^(\\.\\.?/)+(${directoryNames.join('|')})/`,
     message:
-      'Imports run one way: navigation → screens → components, hooks → store → services → domain, ' +
+      'Imports run one way: navigation → screens → components → hooks → store → services → domain, ' +
       'and functions → domain. Only tests/ and benchmarks/ import dev/.',
   };
 }
@@ -46,18 +46,11 @@ function restrictImports(files, patterns) {
   };
 }
 
-const APP_LAYERS = [
-  ['navigation'],
-  ['screens'],
-  ['components', 'hooks'],
-  ['store'],
-  ['services'],
-  ['domain'],
-];
+const APP_LAYERS = ['navigation', 'screens', 'components', 'hooks', 'store', 'services', 'domain'];
 
 function restrictLayersAbove(directoryName) {
-  const layerIndex = APP_LAYERS.findIndex((layer) => layer.includes(directoryName));
-  return restrictDirectories([...APP_LAYERS.slice(0, layerIndex).flat(), 'functions']);
+  const layersAbove = APP_LAYERS.slice(0, APP_LAYERS.indexOf(directoryName));
+  return restrictDirectories([...layersAbove, 'functions', 'migrations']);
 }
 
 const importRestrictions = [
