@@ -34,6 +34,7 @@ export * from './layout/DetailLayout.js';
 export * from './layout/Flex.js';
 export * from './layout/FloatingTabBar.js';
 export * from './layout/FormScreen.js';
+export * from './layout/KeyboardAvoidingScreen.js';
 export * from './layout/OverlayHeader.js';
 export * from './layout/ScreenStatusBar.js';
 export * from './layout/ScrollContent.js';

@@ -1,11 +1,17 @@
 import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
-import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import logoMark from '../../assets/logo-mark.png';
 import signInTiles from '../../assets/sign-in-tiles.jpg';
 import { SignInForm } from '../../components/account/SignInForm.js';
-import { Column, ScreenStatusBar, ScrollContent, Text } from '../../components/ui/index.js';
+import {
+  Column,
+  KeyboardAvoidingScreen,
+  ScreenStatusBar,
+  ScrollContent,
+  Text,
+} from '../../components/ui/index.js';
 import { createThemedStyles, radii, shadows, spacing, useTheme } from '../../theme/index.js';
 
 const FORM_HEIGHT = 490;
@@ -19,7 +25,7 @@ export function SignInScreen() {
   const collageHeight = Math.max(useWindowDimensions().height - FORM_HEIGHT, MIN_COLLAGE_HEIGHT);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingScreen style={styles.screen}>
       <ScreenStatusBar hasDarkBackground />
       <ScrollContent isFullBleed bounces={false} focusedInputMargin={160}>
         <View aria-hidden style={{ height: collageHeight }}>
@@ -44,12 +50,12 @@ export function SignInScreen() {
           </Column>
         </View>
       </ScrollContent>
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingScreen>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  screen: { flex: 1, backgroundColor: colors.card },
+  screen: { backgroundColor: colors.card },
   panel: {
     marginTop: -radii.xl,
     paddingHorizontal: spacing.xl,

@@ -1,9 +1,8 @@
-import { useContext, useImperativeHandle, useRef, useState } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { FieldFrame } from './FieldFrame.js';
 import { Row } from '../layout/Flex.js';
-import { FocusedInputContext } from '../layout/ScrollContent.js';
 import { SecondaryText } from './Text.js';
 import { TextInput } from './TextInput.js';
 
@@ -32,7 +31,6 @@ export function TextField({
   const { field, fieldState } = useController({ control: form.control, name });
   const { ref: registerInput, value, onChange, onBlur } = field;
   const [isFocused, setIsFocused] = useState(false);
-  const setFocusedInput = useContext(FocusedInputContext);
   const inputRef = useRef(null);
   const focusInput = () => inputRef.current?.focus();
   useImperativeHandle(registerInput, () => ({ focus: focusInput }), []);
@@ -41,14 +39,8 @@ export function TextField({
     ? { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: () => form.setFocus(nextFieldName) }
     : { enterKeyHint: 'done' };
 
-  function handleFocus() {
-    setIsFocused(true);
-    setFocusedInput(inputRef.current);
-  }
-
   function handleBlur() {
     setIsFocused(false);
-    setFocusedInput(null);
     onBlur();
   }
 
@@ -69,7 +61,7 @@ export function TextField({
           aria-label={label}
           value={value}
           onChangeText={onChange}
-          onFocus={handleFocus}
+          onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           style={type === 'multiline' && styles.multiline}
           {...returnKeyProps}

@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { createContext, useCallback, useContext, useEffect, useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, MIN_TOUCH_SIZE, radii, shadows, spacing } from '../../../theme/index.js';
@@ -8,7 +9,6 @@ import { useTabBarClearance } from '../layout/FloatingTabBar.js';
 import { Icon } from '../controls/Icon.js';
 import { Text } from '../controls/Text.js';
 import { Touchable } from '../controls/Touchable.js';
-import { useKeyboardOverlap } from '../layout/useKeyboardOverlap.js';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 7000;
@@ -39,7 +39,7 @@ function Toast({ toast: { message, isError, action }, position, onDismiss }) {
   const styles = useStyles();
   const top = useSafeAreaInsets().top + spacing.sm;
   const bottom = useTabBarClearance();
-  const isKeyboardOpen = useKeyboardOverlap() > 0;
+  const isKeyboardOpen = useKeyboardState((state) => state.isVisible);
 
   function runAction() {
     onDismiss();

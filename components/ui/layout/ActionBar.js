@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, radii, readableWidth, shadows, spacing } from '../../../theme/index.js';
 import { Column, Row } from './Flex.js';
-import { useFooterPadding } from './KeyboardAvoidingScreen.js';
+import { useFooterHeight, useFooterPadding } from './KeyboardAvoidingScreen.js';
 import { Notice } from '../feedback/Notice.js';
 import { useToastPosition } from '../feedback/Toast.js';
 
@@ -11,13 +11,16 @@ export function ActionBar({ errorMessage, header, children }) {
   const styles = useStyles();
   const paddingBottom = useFooterPadding();
   const [barHeight, setBarHeight] = useState(0);
+  const { setFooterHeight } = useFooterHeight();
   useToastPosition('bottom', barHeight);
 
+  function handleLayout({ nativeEvent: { layout } }) {
+    setBarHeight(layout.height);
+    setFooterHeight(layout.height - paddingBottom);
+  }
+
   return (
-    <View
-      style={[styles.bar, { paddingBottom }]}
-      onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)}
-    >
+    <View style={[styles.bar, { paddingBottom }]} onLayout={handleLayout}>
       <Column gap="sm" style={readableWidth}>
         <Notice message={errorMessage} />
         {header}

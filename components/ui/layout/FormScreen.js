@@ -8,7 +8,7 @@ import { useAsyncAction } from '../feedback/useAsyncAction.js';
 
 /**
  * A screen around a react-hook-form form. If onSubmit(values) rejects, the input stays and the error shows.
- * Otherwise onSaved receives its result, and may leave the screen without the discard question.
+ * Otherwise onSaved receives its result, and may leave the screen without the discard confirmation.
  */
 export function FormScreen({
   form,

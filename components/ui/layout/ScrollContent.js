@@ -1,16 +1,28 @@
-import { createContext, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardEvents, useKeyboardState } from 'react-native-keyboard-controller';
 import { readableWidth, spacing } from '../../../theme/index.js';
-import { useStableCallback } from '../../../hooks/useStableCallback.js';
+import { useFooterHeight } from './KeyboardAvoidingScreen.js';
 
-// Room above the focused input for its label, and below it for its error message.
-const LABEL_MARGIN = 36;
+// Space below the focused input for its error message.
 const DEFAULT_FOCUSED_INPUT_MARGIN = 56;
 
-/** Holds a function that an input calls with itself on focus, and with null on blur. */
-export const FocusedInputContext = createContext(() => {});
+function useIsKeyboardFullyOpen() {
+  const [isFullyOpen, setIsFullyOpen] = useState(useKeyboardState((state) => state.isVisible));
 
-/** A padded, scrolling column that keeps the focused input visible when the keyboard shrinks it. */
+  useEffect(() => {
+    const subscriptions = [
+      KeyboardEvents.addListener('keyboardDidShow', () => setIsFullyOpen(true)),
+      KeyboardEvents.addListener('keyboardWillHide', () => setIsFullyOpen(false)),
+      KeyboardEvents.addListener('keyboardDidHide', () => setIsFullyOpen(false)),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, []);
+
+  return isFullyOpen;
+}
+
+/** A padded, scrolling column. Inside a KeyboardAvoidingScreen, it keeps the focused input above the footer. */
 export function ScrollContent({
   isFullBleed,
   isCentered,
@@ -20,49 +32,28 @@ export function ScrollContent({
   ...scrollViewProps
 }) {
   const scrollViewRef = useRef(null);
-  const contentRef = useRef(null);
-  const focusedInputRef = useRef(null);
-  const scrollOffsetRef = useRef(0);
-  const viewportHeightRef = useRef(Infinity);
+  const { footerHeight } = useFooterHeight();
+  const keyboardHeight = useKeyboardState((state) => state.height);
+  const isKeyboardFullyOpen = useIsKeyboardFullyOpen();
 
-  /** Scrolls the shortest distance. If the field is taller than the viewport, its label stays visible. */
-  function scrollToFocusedInput() {
-    focusedInputRef.current?.measureLayout(contentRef.current, (left, top, width, height) => {
-      const minOffset = top + height + focusedInputMargin - viewportHeightRef.current;
-      const maxOffset = Math.max(0, top - LABEL_MARGIN);
-      const y = Math.min(Math.max(scrollOffsetRef.current, minOffset), maxOffset);
-      if (y !== scrollOffsetRef.current) scrollViewRef.current?.scrollTo({ y });
-    });
-  }
-
-  const setFocusedInput = useStableCallback((input) => {
-    focusedInputRef.current = input;
-    scrollToFocusedInput();
-  });
-
-  function handleLayout({ nativeEvent }) {
-    viewportHeightRef.current = nativeEvent.layout.height;
-    scrollToFocusedInput();
-  }
-
-  function handleScroll({ nativeEvent }) {
-    scrollOffsetRef.current = nativeEvent.contentOffset.y;
-  }
+  // A sheet moves with the keyboard, so the input's position is valid only after the animation.
+  useEffect(() => {
+    if (isKeyboardFullyOpen) scrollViewRef.current.assureFocusedInputVisible();
+  }, [isKeyboardFullyOpen]);
 
   return (
-    <ScrollView
+    <KeyboardAwareScrollView
       ref={scrollViewRef}
+      enabled={isKeyboardFullyOpen}
+      bottomOffset={footerHeight + focusedInputMargin}
+      // Cancels the library's content inset, because KeyboardAvoidingScreen already shrinks this view.
+      extraKeyboardSpace={-keyboardHeight}
       contentContainerStyle={isCentered && styles.centered}
       keyboardShouldPersistTaps="handled"
-      scrollEventThrottle={16}
-      onLayout={handleLayout}
-      onScroll={handleScroll}
       {...scrollViewProps}
     >
-      <View ref={contentRef} collapsable={false} style={[!isFullBleed && styles.content, contentStyle]}>
-        <FocusedInputContext value={setFocusedInput}>{children}</FocusedInputContext>
-      </View>
-    </ScrollView>
+      <View style={[!isFullBleed && styles.content, contentStyle]}>{children}</View>
+    </KeyboardAwareScrollView>
   );
 }
 

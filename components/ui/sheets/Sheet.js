@@ -7,7 +7,11 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { createThemedStyles, radii, readableWidth, spacing } from '../../../theme/index.js';
 import { Column, Row } from '../layout/Flex.js';
 import { IconButton } from '../controls/IconButton.js';
-import { KeyboardAvoidingScreen, useFooterPadding } from '../layout/KeyboardAvoidingScreen.js';
+import {
+  KeyboardAvoidingScreen,
+  useFooterHeight,
+  useFooterPadding,
+} from '../layout/KeyboardAvoidingScreen.js';
 import { Notice } from '../feedback/Notice.js';
 import { ScreenStatusBar } from '../layout/ScreenStatusBar.js';
 import { ScrollContent } from '../layout/ScrollContent.js';
@@ -35,6 +39,22 @@ function useDragToDismiss(dismissSheet, hasUnsavedInput) {
       if (!shouldDismiss || hasUnsavedInput) dragOffset.set(withTiming(0));
     });
   return { dragGesture, dragStyle };
+}
+
+function SheetFooter({ errorMessage, children }) {
+  const styles = useStyles();
+  const { setFooterHeight } = useFooterHeight();
+
+  return (
+    <Column
+      gap="sm"
+      style={styles.footer}
+      onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+    >
+      <Notice message={errorMessage} />
+      <Row wrap>{children}</Row>
+    </Column>
+  );
 }
 
 /**
@@ -96,12 +116,7 @@ export function Sheet({
             {children}
           </ScrollContent>
         )}
-        {footer && (
-          <Column gap="sm" style={styles.footer}>
-            <Notice message={errorMessage} />
-            <Row wrap>{footer}</Row>
-          </Column>
-        )}
+        {footer && <SheetFooter errorMessage={errorMessage}>{footer}</SheetFooter>}
       </Animated.View>
     </KeyboardAvoidingScreen>
   );

@@ -51,6 +51,11 @@ jest.mock('expo-notifications', () => jest.requireActual('./notifications.js').n
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 
 jest.mock(
+  'react-native-keyboard-controller',
+  () => jest.requireActual('./keyboard.js').keyboardControllerMock,
+);
+
+jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
