@@ -25,8 +25,6 @@ const styles = StyleSheet.create({
     minHeight: typography.body.lineHeight,
     padding: 0,
     fontSize: typography.body.fontSize,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   filled: { fontWeight: typography.bodyMedium.fontWeight },
 });
