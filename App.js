@@ -1,9 +1,11 @@
 import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider, useDispatch, useSelector } from 'react-redux';
 import { ConnectionBoundary } from './components/account/ConnectionBoundary.js';
+import { ReportErrorContext } from './components/ui/feedback/useAsyncAction.js';
 import { ToastProvider } from './components/ui/index.js';
 import { ServicesContext, useServices } from './hooks/useServices.js';
 import { RootNavigator } from './navigation/RootNavigator.js';
@@ -16,7 +18,7 @@ function ThemedApp() {
   const dispatch = useDispatch();
   const appearance = useSelector((state) => state.preferences.appearance);
   const userId = useSelector((state) => state.auth.userId);
-  const { device } = useServices();
+  const { device, reportError } = useServices();
   useEffect(() => {
     device.setAppearance(appearance);
   }, [appearance, device]);
@@ -28,6 +30,7 @@ function ThemedApp() {
         <ToastProvider key={userId}>
           <ErrorBoundary
             FallbackComponent={RecoveryScreen}
+            onError={(error) => reportError(error)}
             onReset={() => dispatch(api.util.resetApiState())}
           >
             <RootNavigator />
@@ -46,11 +49,15 @@ export function App({ services }) {
     <GestureHandlerRootView>
       {/* Without initialMetrics, the first frame after the splash screen is empty. */}
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <ServicesContext value={services}>
-          <Provider store={store}>
-            <ThemedApp />
-          </Provider>
-        </ServicesContext>
+        <KeyboardProvider>
+          <ServicesContext value={services}>
+            <Provider store={store}>
+              <ReportErrorContext value={services.reportError}>
+                <ThemedApp />
+              </ReportErrorContext>
+            </Provider>
+          </ServicesContext>
+        </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

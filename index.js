@@ -13,6 +13,11 @@ const firebase = initializeFirebase({
   options: firebaseOptions,
   authPersistence: nativeDevice.getAuthPersistence(),
 });
-const services = createServices({ firebase, functionsOrigin, device: nativeDevice });
+const services = createServices({
+  firebase,
+  functionsOrigin,
+  device: nativeDevice,
+  reportError: console.error,
+});
 
 registerRootComponent(() => <App services={services} />);

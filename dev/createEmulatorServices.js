@@ -7,7 +7,7 @@ import { initializeFirebase } from '../services/initializeFirebase.js';
 import { EMULATOR_PROJECT_ID } from './emulatorAddresses.js';
 
 /** Returns the app's services, connected to the emulators at host and ports. */
-export function createEmulatorServices({ host, ports, device, appName, timeouts }) {
+export function createEmulatorServices({ host, ports, device, reportError, appName, timeouts }) {
   const firebase = initializeFirebase({
     options: { apiKey: 'emulator-api-key', projectId: EMULATOR_PROJECT_ID },
     authPersistence: device.getAuthPersistence(),
@@ -18,5 +18,5 @@ export function createEmulatorServices({ host, ports, device, appName, timeouts 
   connectFunctionsEmulator(firebase.functions, host, ports.functions);
   const functionsOrigin = `http://${host}:${ports.functions}/${EMULATOR_PROJECT_ID}/${FUNCTIONS_REGION}`;
 
-  return createServices({ firebase, functionsOrigin, device, timeouts });
+  return createServices({ firebase, functionsOrigin, device, reportError, timeouts });
 }

@@ -18,6 +18,7 @@ const services = createEmulatorServices({
   host: process.env.EXPO_PUBLIC_EMULATOR_HOST ?? '127.0.0.1',
   ports: getEmulatorPorts(Number(basePortParameter ?? process.env.EXPO_PUBLIC_EMULATOR_BASE_PORT)),
   device,
+  reportError: console.error,
 });
 
 registerRootComponent(() => <App services={services} />);

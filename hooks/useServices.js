@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 
 export const ServicesContext = createContext(null);
 
-/** For device adapters and image sources. Backend data goes through store/. */
+/** For device adapters, image sources and reportError. Backend data goes through store/. */
 export function useServices() {
   return useContext(ServicesContext);
 }

@@ -1,6 +1,6 @@
 import { useCallback, useLayoutEffect, useRef } from 'react';
 
-/** Returns a function with a fixed identity that calls the latest callback, so memoised rows do not re-render. */
+/** Returns a function with a fixed identity that calls the latest callback, so memoized rows do not re-render. */
 export function useStableCallback(callback) {
   const callbackRef = useRef(callback);
   useLayoutEffect(() => {

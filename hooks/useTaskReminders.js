@@ -10,14 +10,15 @@ function buildReminder({ id, title, leadName, leadId, dueAt }) {
 /** Keeps the phone's reminders equal to the user's future tasks, and opens the lead of a tapped one. */
 export function useTaskReminders() {
   const navigation = useNavigation();
-  const { reminders } = useServices().device;
+  const { device, reportError } = useServices();
+  const { reminders } = device;
   const { data: tasks, fulfilledTimeStamp } = useListFutureTasksQuery();
   const [tappedReminder, setTappedReminder] = useState(null);
 
   // fulfilledTimeStamp also reschedules unchanged tasks, in case permission has been granted since.
   useEffect(() => {
-    if (tasks) reminders.replaceAll(tasks.map(buildReminder));
-  }, [reminders, tasks, fulfilledTimeStamp]);
+    if (tasks) reminders.replaceAll(tasks.map(buildReminder)).catch(reportError);
+  }, [reminders, reportError, tasks, fulfilledTimeStamp]);
 
   const openLead = useEffectEvent((leadId) => {
     const leadRoute = { screen: 'LeadDetail', params: { leadId }, initial: false };

@@ -9,16 +9,25 @@ export const USER_MESSAGES = {
   'not-found': 'This record no longer exists.',
   conflict: 'This was changed on another device.',
   cancelled: 'Cancelled.',
-  refused: 'This request was refused.',
+  'invalid-request': 'This request was refused.',
   unconfirmed: 'We couldn’t confirm the result. It’s safe to try again.',
 };
 
-/** The only error that services throw. code is a key of USER_MESSAGES. */
+/** An expected failure of a service call. code is a key of USER_MESSAGES. */
 export class ServiceError extends UserError {
   constructor(code, message, userMessage = USER_MESSAGES[code]) {
     super(message, userMessage);
     this.name = 'ServiceError';
     this.code = code;
+  }
+}
+
+/** A failed HTTP request outside the Firebase SDKs. details has the shape of a callable function's. */
+export class TransportError extends Error {
+  constructor(message, details) {
+    super(message);
+    this.name = 'TransportError';
+    this.details = details;
   }
 }
 

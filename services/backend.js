@@ -21,6 +21,13 @@ const ERROR_CODES_BY_FIREBASE_CODE = {
 
 const PERMISSION_DENIED_CODES = ['permission-denied', 'functions/permission-denied'];
 
+const REQUEST_ERROR_NAMES = ['FirebaseError', 'TimeoutError', 'TransportError'];
+
+/** Firestore's invalid-argument means that the app built a malformed request, which no retry corrects. */
+function isRequestError(error) {
+  return REQUEST_ERROR_NAMES.includes(error.name) && error.code !== 'invalid-argument';
+}
+
 export function createBackend({ auth, firestore, functions, timeouts = DEFAULT_TIMEOUTS }) {
   const tokenRefreshesByUser = new Map();
   const activeControllers = new Set();
@@ -54,11 +61,10 @@ export function createBackend({ auth, firestore, functions, timeouts = DEFAULT_T
   }
 
   async function convertToServiceError(error) {
-    if (error instanceof ServiceError) return error;
     const knownCode = ERROR_CODES_BY_FIREBASE_CODE[error.code];
     if (knownCode) return new ServiceError(knownCode, error.message);
     if (error.details?.userMessage) {
-      return new ServiceError('refused', error.message, error.details.userMessage);
+      return new ServiceError('invalid-request', error.message, error.details.userMessage);
     }
 
     // The SDKs report a lost connection like a server fault, and a disabled account like any denial.
@@ -72,7 +78,8 @@ export function createBackend({ auth, firestore, functions, timeouts = DEFAULT_T
   }
 
   /**
-   * Refreshes the ID token, runs operation({ idToken, signal }), and rejects only with a ServiceError.
+   * Refreshes the ID token and runs operation({ idToken, signal }). An SDK, transport or timeout error
+   * becomes a ServiceError; any other is rethrown unchanged.
    * signal aborts on a timeout and on sign-out. Firestore Lite and callables accept no signal, so an
    * operation that reads and then writes must call assertNotAborted(signal) before its write.
    */
@@ -88,7 +95,7 @@ export function createBackend({ auth, firestore, functions, timeouts = DEFAULT_T
     } catch (error) {
       assertNotAborted(signal);
       controller.abort();
-      throw await convertToServiceError(error);
+      throw isRequestError(error) ? await convertToServiceError(error) : error;
     } finally {
       activeControllers.delete(controller);
     }
@@ -99,5 +106,7 @@ export function createBackend({ auth, firestore, functions, timeouts = DEFAULT_T
     return callBackend(async () => (await callable(data)).data, options);
   }
 
-  return { auth, firestore, callBackend, callFunction, probeAccess };
+  const isBackendReachable = async () => (await probeAccess()) !== 'unreachable';
+
+  return { auth, firestore, callBackend, callFunction, isBackendReachable };
 }

@@ -4,37 +4,40 @@ import { createAdminService } from './adminService.js';
 import { createAttachmentService } from './attachmentService.js';
 import { createBackend } from './backend.js';
 import { createCatalogueService } from './catalogueService.js';
-import { createConnectionService } from './connectionService.js';
 import { createDashboardService } from './dashboardService.js';
 import { createDeckService } from './deckService.js';
 import { createLeadService } from './leadService.js';
 import { createMediaStore } from './mediaStore.js';
 import { createOrderService } from './orderService.js';
-import { preferenceService } from './preferenceService.js';
+import { createPreferenceService } from './preferenceService.js';
 import { createQuoteService } from './quoteService.js';
 import { createTaskService } from './taskService.js';
 import { createUserService } from './userService.js';
 
-/** device holds the adapters of device/nativeDevice.js, or stand-ins with the same shape. */
-export function createServices({ firebase, functionsOrigin, device, timeouts }) {
+/**
+ * device holds the adapters of device/nativeDevice.js, or stand-ins with the same shape.
+ * reportError(error) receives each exception that the app does not expect.
+ */
+export function createServices({ firebase, functionsOrigin, device, reportError, timeouts }) {
   const backend = createBackend({ ...firebase, timeouts });
   const mediaStore = createMediaStore(backend, { functionsOrigin, files: device.files });
   const attachments = createAttachmentService(backend, { mediaStore, images: device.images });
 
   return {
     device,
+    reportError,
     account: createAccountService(backend),
     activities: createActivityService(backend, attachments),
     admin: createAdminService(backend, device),
     attachments,
     catalogue: createCatalogueService(backend),
-    connection: createConnectionService(backend),
+    connection: { isBackendReachable: backend.isBackendReachable },
     dashboard: createDashboardService(backend),
     decks: createDeckService(backend),
     leads: createLeadService(backend),
     mediaStore,
     orders: createOrderService(backend),
-    preferences: preferenceService,
+    preferences: createPreferenceService(device.storage),
     quotes: createQuoteService(backend),
     tasks: createTaskService(backend),
     users: createUserService(backend),

@@ -1,4 +1,5 @@
 import { doc, serverTimestamp, setDoc } from 'firebase/firestore/lite';
+import { MAX_DECK_ITEMS_BYTES } from '../domain/common/limits.js';
 import { buildDeckItem, isDeckTooLarge } from '../domain/decks/decks.js';
 import { listPage } from './paging.js';
 import { deleteRecord, filterByOwner, getRecord } from './records.js';
@@ -17,8 +18,8 @@ export function createDeckService({ auth, firestore, callBackend, callFunction }
   function writeDeck({ id, title, leadId, clientName, priceListId, items }) {
     if (isDeckTooLarge({ items })) {
       throw new ServiceError(
-        'refused',
-        `The items of Deck ${id} exceed MAX_DECK_ITEMS_BYTES`,
+        'invalid-request',
+        `The items of Deck ${id} exceed MAX_DECK_ITEMS_BYTES ${MAX_DECK_ITEMS_BYTES}`,
         'This deck has too much text. Shorten some notes.',
       );
     }

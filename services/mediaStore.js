@@ -1,18 +1,25 @@
+import { MAX_FILE_SIZE_BYTES } from '../domain/common/limits.js';
 import { validateFileSize } from '../domain/media/attachments.js';
 import { sanitizeFileName } from '../domain/media/fileNames.js';
-import { assertNotAborted, ServiceError } from './ServiceError.js';
+import { assertNotAborted, ServiceError, TransportError } from './ServiceError.js';
 
-/** Throws serveMedia's error in the shape of a callable function's, for callBackend to convert. */
+/** fetch rejects with a plain TypeError, and the file adapters with each platform's own errors. */
+function throwTransportError(error) {
+  throw new TransportError(`The request to serveMedia failed: ${error.message}`);
+}
+
+/** serveMedia sends an error as a callable function does. A gateway in front of it sends text or HTML. */
 function assertSuccess({ status, body }) {
   if (status < 300) return;
-  const { message, details } = JSON.parse(body).error;
-  throw Object.assign(new Error(`serveMedia returned status ${status}: ${message}`), { details });
+  const details = body.startsWith('{"error"') ? JSON.parse(body).error.details : undefined;
+  throw new TransportError(`serveMedia returned status ${status}: ${body}`, details);
 }
 
 /** The app's MediaStore. Every file passes through the serveMedia function with the user's ID token. */
 export function createMediaStore({ auth, callBackend }, { functionsOrigin, files }) {
   let latestIdToken = null;
   auth.onIdTokenChanged(async (authUser) => {
+    // An expired token cannot be renewed offline. A failed image then calls renewImageSource.
     latestIdToken = await authUser?.getIdToken().catch(() => null);
   });
 
@@ -38,9 +45,11 @@ export function createMediaStore({ auth, callBackend }, { functionsOrigin, files
     callSignal.addEventListener('abort', abortTransfer);
     signal.addEventListener('abort', abortTransfer);
     const transferOptions = { signal: transferController.signal, onProgress: reportProgress };
-    assertSuccess(
-      await files.uploadFile(request, file, transferOptions).finally(() => assertNotAborted(signal)),
-    );
+    const response = await files
+      .uploadFile(request, file, transferOptions)
+      .catch(throwTransportError)
+      .finally(() => assertNotAborted(signal));
+    assertSuccess(response);
   }
 
   return {
@@ -49,7 +58,11 @@ export function createMediaStore({ auth, callBackend }, { functionsOrigin, files
       const sizeBytes = await files.getFileSize(file.uri);
       const sizeError = validateFileSize({ ...file, sizeBytes });
       if (sizeError) {
-        throw new ServiceError('refused', `sizeBytes ${sizeBytes} exceeds MAX_FILE_SIZE_BYTES`, sizeError);
+        throw new ServiceError(
+          'invalid-request',
+          `sizeBytes ${sizeBytes} exceeds MAX_FILE_SIZE_BYTES ${MAX_FILE_SIZE_BYTES}`,
+          sizeError,
+        );
       }
 
       const sendFile = ({ idToken, signal: callSignal }) =>
@@ -61,15 +74,17 @@ export function createMediaStore({ auth, callBackend }, { functionsOrigin, files
     remove(url) {
       return callBackend(async ({ idToken, signal }) => {
         const { uri, headers } = buildRequest(url, idToken);
-        const response = await fetch(uri, { method: 'DELETE', headers, signal });
-        assertSuccess({ status: response.status, body: await response.text() });
+        const response = await fetch(uri, { method: 'DELETE', headers, signal }).catch(throwTransportError);
+        assertSuccess({ status: response.status, body: await response.text().catch(throwTransportError) });
       });
     },
 
     /** Downloads url to the private cache. Returns the local file { uri, fileName }. */
     get(url, fileName) {
       const downloadFile = ({ idToken, signal }) =>
-        files.downloadFile(buildRequest(url, idToken), sanitizeFileName(fileName), signal);
+        files
+          .downloadFile(buildRequest(url, idToken), sanitizeFileName(fileName), signal)
+          .catch(throwTransportError);
       return callBackend(downloadFile, { isLongRunning: true });
     },
 

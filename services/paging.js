@@ -14,7 +14,7 @@ import { convertToRecord } from './records.js';
 
 export const PAGE_SIZE = 25;
 
-/** A cursor is serialisable and keeps a timestamp's full precision, so no record repeats or is skipped. */
+/** A cursor is serializable and keeps a timestamp's full precision, so no record repeats or is skipped. */
 function buildCursor(snapshot, orderField) {
   const value = snapshot.get(orderField);
   return value instanceof Timestamp

@@ -1,16 +1,16 @@
-import { api, provideTags } from './api.js';
+import { api, createQueryFn, provideTags } from './api.js';
 
 export const { useGetSessionQuery, useSignInMutation, useSendPasswordResetMutation } = api.injectEndpoints({
   endpoints: (build) => ({
     getSession: build.query({
-      query: () => (services) => services.account.getSession(),
+      queryFn: createQueryFn((services) => services.account.getSession()),
       providesTags: provideTags('Session'),
     }),
     signIn: build.mutation({
-      query: (credentials) => (services) => services.account.signIn(credentials),
+      queryFn: createQueryFn((services, credentials) => services.account.signIn(credentials)),
     }),
     sendPasswordReset: build.mutation({
-      query: (email) => (services) => services.account.sendPasswordReset(email),
+      queryFn: createQueryFn((services, email) => services.account.sendPasswordReset(email)),
     }),
   }),
 });

@@ -1,13 +1,13 @@
-import { api } from './api.js';
+import { api, createQueryFn } from './api.js';
 
 export const { useSaveActivityMutation, useDeleteActivityMutation } = api.injectEndpoints({
   endpoints: (build) => ({
     saveActivity: build.mutation({
-      query: (activity) => (services) => services.activities.saveActivity(activity),
+      queryFn: createQueryFn((services, activity) => services.activities.saveActivity(activity)),
       invalidatesTags: ['Activity'],
     }),
     deleteActivity: build.mutation({
-      query: (activity) => (services) => services.activities.deleteActivity(activity),
+      queryFn: createQueryFn((services, activity) => services.activities.deleteActivity(activity)),
       invalidatesTags: ['Activity', 'Attachment'],
     }),
   }),

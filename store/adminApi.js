@@ -1,4 +1,4 @@
-import { api, provideTags } from './api.js';
+import { api, createQueryFn, provideTags } from './api.js';
 
 export const {
   useSaveCompanySettingsMutation,
@@ -11,30 +11,32 @@ export const {
 } = api.injectEndpoints({
   endpoints: (build) => ({
     saveCompanySettings: build.mutation({
-      query: (change) => (services) => services.admin.saveCompanySettings(change),
+      queryFn: createQueryFn((services, change) => services.admin.saveCompanySettings(change)),
       invalidatesTags: ['Session'],
     }),
     savePriceList: build.mutation({
-      query: (priceList) => (services) => services.admin.savePriceList(priceList),
+      queryFn: createQueryFn((services, priceList) => services.admin.savePriceList(priceList)),
       invalidatesTags: ['PriceList'],
     }),
     saveProduct: build.mutation({
-      query: (product) => (services) => services.admin.saveProduct(product),
+      queryFn: createQueryFn((services, product) => services.admin.saveProduct(product)),
       invalidatesTags: ['Product'],
     }),
     setProductImages: build.mutation({
-      query: (change) => (services) => services.admin.setProductImages(change),
+      queryFn: createQueryFn((services, change) => services.admin.setProductImages(change)),
       invalidatesTags: ['Product'],
     }),
     previewImport: build.query({
-      query: (options) => (services) => services.admin.previewImport(options),
+      queryFn: createQueryFn((services, options) => services.admin.previewImport(options)),
       providesTags: provideTags(),
       keepUnusedDataFor: 0,
     }),
     // These two run many times in a row; useBatchWrite reloads the catalogue once at the end.
     addProductImage: build.mutation({
-      query: (image) => (services) => services.admin.addProductImage(image),
+      queryFn: createQueryFn((services, image) => services.admin.addProductImage(image)),
     }),
-    applyImport: build.mutation({ query: (batch) => (services) => services.admin.applyImport(batch) }),
+    applyImport: build.mutation({
+      queryFn: createQueryFn((services, batch) => services.admin.applyImport(batch)),
+    }),
   }),
 });

@@ -1,5 +1,5 @@
-import { createApi } from '@reduxjs/toolkit/query/react';
-import { getUserMessage } from '../domain/common/UserError.js';
+import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
+import { getUserMessage, isUnexpectedError } from '../domain/common/UserError.js';
 import { USER_MESSAGES } from '../services/ServiceError.js';
 import { revokeSession } from './authSlice.js';
 import { backendLost } from './connectionSlice.js';
@@ -9,23 +9,33 @@ const QUERY_FAILURE_MESSAGES = {
   unconfirmed: 'The server didn’t answer. Try again.',
 };
 
-/** Each endpoint's `query` returns a function of the services; this runs it and reacts to its failure. */
-async function runServiceCall(serviceCall, { extra: services, dispatch, getState, type }) {
-  const { userId } = getState().auth;
-  try {
-    return { data: (await serviceCall(services)) ?? null };
-  } catch (error) {
-    const isSameUser = getState().auth.userId === userId;
-    if (isSameUser && error.code === 'offline') dispatch(backendLost());
-    if (isSameUser && error.code === 'account-disabled') await dispatch(revokeSession());
-    const userMessage = (type === 'query' && QUERY_FAILURE_MESSAGES[error.code]) || getUserMessage(error);
-    return { error: { code: error.code, message: error.message, userMessage } };
-  }
+/** Returns an endpoint's queryFn, which runs callService(services, argument) and reacts to its failure. */
+export function createQueryFn(callService) {
+  return async (argument, { extra: services, dispatch, getState, type }) => {
+    const { userId } = getState().auth;
+    try {
+      return { data: (await callService(services, argument)) ?? null };
+    } catch (error) {
+      if (isUnexpectedError(error)) services.reportError(error);
+      const isSameUser = getState().auth.userId === userId;
+      if (isSameUser && error.code === 'offline') dispatch(backendLost());
+      if (isSameUser && error.code === 'account-disabled') await dispatch(revokeSession());
+      const userMessage = (type === 'query' && QUERY_FAILURE_MESSAGES[error.code]) || getUserMessage(error);
+      return { error: { code: error.code, message: error.message, userMessage } };
+    }
+  };
+}
+
+/** Like createQueryFn, for an infinite query. listPage receives the query's options with the page's cursor. */
+export function createPageQueryFn(listPage) {
+  return createQueryFn((services, { queryArg, pageParam }) =>
+    listPage(services, { ...queryArg, cursor: pageParam }),
+  );
 }
 
 /** Each area injects its own endpoints. */
 export const api = createApi({
-  baseQuery: runServiceCall,
+  baseQuery: fakeBaseQuery(),
   tagTypes: [
     'Activity',
     'Attachment',

@@ -1,4 +1,4 @@
-import { api } from './api.js';
+import { api, createQueryFn } from './api.js';
 
 // The timeline shows each activity with its attachments.
 const invalidatesTags = ['Attachment', 'Activity'];
@@ -6,11 +6,11 @@ const invalidatesTags = ['Attachment', 'Activity'];
 export const { useUploadAttachmentMutation, useRemoveAttachmentMutation } = api.injectEndpoints({
   endpoints: (build) => ({
     uploadAttachment: build.mutation({
-      query: (upload) => (services) => services.attachments.uploadAttachment(upload),
+      queryFn: createQueryFn((services, upload) => services.attachments.uploadAttachment(upload)),
       invalidatesTags,
     }),
     removeAttachment: build.mutation({
-      query: (attachment) => (services) => services.attachments.removeAttachment(attachment),
+      queryFn: createQueryFn((services, attachment) => services.attachments.removeAttachment(attachment)),
       invalidatesTags,
     }),
   }),

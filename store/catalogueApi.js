@@ -1,4 +1,4 @@
-import { api, provideTags } from './api.js';
+import { api, createQueryFn, provideTags } from './api.js';
 
 export const {
   useListProductsQuery,
@@ -9,22 +9,22 @@ export const {
 } = api.injectEndpoints({
   endpoints: (build) => ({
     listProducts: build.query({
-      query: () => (services) => services.catalogue.listProducts(),
+      queryFn: createQueryFn((services) => services.catalogue.listProducts()),
       providesTags: provideTags('Product'),
     }),
     getProduct: build.query({
-      query: (productId) => (services) => services.catalogue.getProduct(productId),
+      queryFn: createQueryFn((services, productId) => services.catalogue.getProduct(productId)),
       providesTags: provideTags('Product'),
     }),
     findSimilarProducts: build.query({
-      query: (productId) => (services) => services.catalogue.findSimilarProducts(productId),
+      queryFn: createQueryFn((services, productId) => services.catalogue.findSimilarProducts(productId)),
       providesTags: provideTags('Product'),
     }),
     matchTile: build.mutation({
-      query: (imageBase64) => (services) => services.catalogue.matchTile(imageBase64),
+      queryFn: createQueryFn((services, imageBase64) => services.catalogue.matchTile(imageBase64)),
     }),
     listPriceLists: build.query({
-      query: (user) => (services) => services.catalogue.listPriceLists(user),
+      queryFn: createQueryFn((services, user) => services.catalogue.listPriceLists(user)),
       providesTags: provideTags('PriceList'),
     }),
   }),

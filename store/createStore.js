@@ -20,18 +20,22 @@ export function createStore(services) {
 /** Dispatches the stored appearance, and Auth and NetInfo events. The thunk returns the unsubscribe function. */
 export function startSubscriptions() {
   return (dispatch, getState, services) => {
+    const { files, network, reminders } = services.device;
+
     function handleUserChange(userId) {
       dispatch(userChanged(userId));
       if (userId !== null) return;
       dispatch(api.util.resetApiState());
-      services.device.files.clearCache();
-      services.device.reminders.clearAll();
+      Promise.all([files.clearCache(), reminders.clearAll()]).catch(services.reportError);
     }
 
-    services.preferences.getAppearance().then((appearance) => dispatch(appearanceChanged(appearance)));
+    services.preferences
+      .getAppearance()
+      .then((appearance) => dispatch(appearanceChanged(appearance)))
+      .catch(services.reportError);
     const unsubscribeFunctions = [
       services.account.subscribeToUserId(handleUserChange),
-      services.connection.subscribeToNetwork((hasNetwork) => dispatch(networkChanged(hasNetwork))),
+      network.subscribeToChanges((hasNetwork) => dispatch(networkChanged(hasNetwork))),
     ];
     return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
   };

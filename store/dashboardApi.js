@@ -1,9 +1,9 @@
-import { api, provideTags } from './api.js';
+import { api, createQueryFn, provideTags } from './api.js';
 
 export const { useGetSalesFiguresQuery } = api.injectEndpoints({
   endpoints: (build) => ({
     getSalesFigures: build.query({
-      query: (fy) => (services) => services.dashboard.getSalesFigures(fy),
+      queryFn: createQueryFn((services, fy) => services.dashboard.getSalesFigures(fy)),
       providesTags: provideTags('Order'),
     }),
   }),

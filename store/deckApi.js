@@ -1,4 +1,4 @@
-import { api, CURSOR_PAGING, provideTags } from './api.js';
+import { api, createPageQueryFn, createQueryFn, CURSOR_PAGING, provideTags } from './api.js';
 
 const invalidatesTags = ['Deck'];
 
@@ -13,28 +13,29 @@ export const {
   endpoints: (build) => ({
     listDecks: build.infiniteQuery({
       infiniteQueryOptions: CURSOR_PAGING,
-      query: (request) => (services) =>
-        services.decks.listDecks({ ...request.queryArg, cursor: request.pageParam }),
+      queryFn: createPageQueryFn((services, options) => services.decks.listDecks(options)),
       providesTags: provideTags('Deck'),
     }),
     // The editor reads a deck once, then holds its own copy.
     getDeck: build.query({
-      query: (deckKey) => (services) => services.decks.getDeck(deckKey.deckId),
+      queryFn: createQueryFn((services, deckId) => services.decks.getDeck(deckId)),
       providesTags: provideTags(),
       keepUnusedDataFor: 0,
     }),
     saveDeck: build.mutation({
-      query: (deck) => (services) => services.decks.saveDeck(deck),
+      queryFn: createQueryFn((services, deck) => services.decks.saveDeck(deck)),
       invalidatesTags,
     }),
     addToDeck: build.mutation({
-      query: (addition) => (services) => services.decks.addProduct(addition),
+      queryFn: createQueryFn((services, addition) => services.decks.addProduct(addition)),
       invalidatesTags,
     }),
     deleteDeck: build.mutation({
-      query: (deckId) => (services) => services.decks.deleteDeck(deckId),
+      queryFn: createQueryFn((services, deckId) => services.decks.deleteDeck(deckId)),
       invalidatesTags,
     }),
-    exportDeck: build.mutation({ query: (request) => (services) => services.decks.exportDeck(request) }),
+    exportDeck: build.mutation({
+      queryFn: createQueryFn((services, request) => services.decks.exportDeck(request)),
+    }),
   }),
 });

@@ -1,4 +1,4 @@
-import { api, CURSOR_PAGING, provideTags } from './api.js';
+import { api, createPageQueryFn, createQueryFn, CURSOR_PAGING, provideTags } from './api.js';
 
 export const {
   useListLeadsInfiniteQuery,
@@ -11,30 +11,28 @@ export const {
   endpoints: (build) => ({
     listLeads: build.infiniteQuery({
       infiniteQueryOptions: CURSOR_PAGING,
-      query: (request) => (services) =>
-        services.leads.listLeads({ ...request.queryArg, cursor: request.pageParam }),
+      queryFn: createPageQueryFn((services, options) => services.leads.listLeads(options)),
       providesTags: provideTags('Lead', 'Task'),
     }),
     listLeadRecords: build.infiniteQuery({
       infiniteQueryOptions: CURSOR_PAGING,
-      query: (request) => (services) =>
-        services.leads.listLeadRecords({ ...request.queryArg, cursor: request.pageParam }),
+      queryFn: createPageQueryFn((services, options) => services.leads.listLeadRecords(options)),
       providesTags: (result, error, { collectionName }) => provideTags(collectionName)(result, error),
     }),
     listLeadsWithPhone: build.query({
-      query: (phone) => (services) => services.leads.listLeadsWithPhone(phone),
+      queryFn: createQueryFn((services, phone) => services.leads.listLeadsWithPhone(phone)),
       providesTags: provideTags('Lead'),
     }),
     getLead: build.query({
-      query: (leadKey) => (services) => services.leads.getLead(leadKey),
+      queryFn: createQueryFn((services, leadKey) => services.leads.getLead(leadKey)),
       providesTags: provideTags('Lead', 'Task'),
     }),
     changeLeadStatus: build.mutation({
-      query: (change) => (services) => services.leads.changeStatus(change),
+      queryFn: createQueryFn((services, change) => services.leads.changeStatus(change)),
       invalidatesTags: ['Lead'],
     }),
     saveLead: build.mutation({
-      query: (lead) => (services) => services.leads.saveLead(lead),
+      queryFn: createQueryFn((services, lead) => services.leads.saveLead(lead)),
       invalidatesTags: ['Lead', 'Task', 'Deck', 'Quote'],
     }),
   }),

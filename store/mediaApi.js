@@ -1,9 +1,9 @@
-import { api } from './api.js';
+import { api, createQueryFn } from './api.js';
 
 export const { useDownloadFileMutation } = api.injectEndpoints({
   endpoints: (build) => ({
     downloadFile: build.mutation({
-      query: (file) => (services) => services.mediaStore.get(file.url, file.fileName),
+      queryFn: createQueryFn((services, file) => services.mediaStore.get(file.url, file.fileName)),
     }),
   }),
 });

@@ -1,4 +1,4 @@
-import { api, CURSOR_PAGING, provideTags } from './api.js';
+import { api, createPageQueryFn, createQueryFn, CURSOR_PAGING, provideTags } from './api.js';
 
 export const {
   useListOrdersInfiniteQuery,
@@ -10,22 +10,23 @@ export const {
   endpoints: (build) => ({
     listOrders: build.infiniteQuery({
       infiniteQueryOptions: CURSOR_PAGING,
-      query: (request) => (services) =>
-        services.orders.listOrders({ ...request.queryArg, cursor: request.pageParam }),
+      queryFn: createPageQueryFn((services, options) => services.orders.listOrders(options)),
       providesTags: provideTags('Order'),
     }),
     getOrder: build.query({
-      query: (orderId) => (services) => services.orders.getOrder(orderId),
+      queryFn: createQueryFn((services, orderId) => services.orders.getOrder(orderId)),
       providesTags: provideTags('Order'),
     }),
     convertQuote: build.mutation({
-      query: (quoteId) => (services) => services.orders.convertQuote(quoteId),
+      queryFn: createQueryFn((services, quoteId) => services.orders.convertQuote(quoteId)),
       invalidatesTags: ['Order', 'Quote', 'Lead'],
     }),
     cancelOrder: build.mutation({
-      query: (cancellation) => (services) => services.orders.cancelOrder(cancellation),
+      queryFn: createQueryFn((services, cancellation) => services.orders.cancelOrder(cancellation)),
       invalidatesTags: ['Order'],
     }),
-    exportOrderPdf: build.mutation({ query: (orderId) => (services) => services.orders.exportPdf(orderId) }),
+    exportOrderPdf: build.mutation({
+      queryFn: createQueryFn((services, orderId) => services.orders.exportPdf(orderId)),
+    }),
   }),
 });

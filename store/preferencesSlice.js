@@ -24,6 +24,6 @@ export const { appearanceChanged, priceListSelected } = preferencesSlice.actions
 export function saveAppearance(appearance) {
   return (dispatch, getState, services) => {
     dispatch(appearanceChanged(appearance));
-    return services.preferences.saveAppearance(appearance);
+    return services.preferences.saveAppearance(appearance).catch(services.reportError);
   };
 }

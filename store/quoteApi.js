@@ -1,4 +1,4 @@
-import { api, CURSOR_PAGING, provideTags } from './api.js';
+import { api, createPageQueryFn, createQueryFn, CURSOR_PAGING, provideTags } from './api.js';
 
 export const {
   useListQuotesInfiniteQuery,
@@ -15,43 +15,42 @@ export const {
   endpoints: (build) => ({
     listQuotes: build.infiniteQuery({
       infiniteQueryOptions: CURSOR_PAGING,
-      query: (request) => (services) =>
-        services.quotes.listQuotes({ ...request.queryArg, cursor: request.pageParam }),
+      queryFn: createPageQueryFn((services, options) => services.quotes.listQuotes(options)),
       providesTags: provideTags('Quote'),
     }),
     countQuotes: build.query({
-      query: (options) => (services) => services.quotes.countQuotes(options),
+      queryFn: createQueryFn((services, options) => services.quotes.countQuotes(options)),
       providesTags: provideTags('Quote'),
     }),
     getQuoteSummary: build.query({
-      query: (quoteId) => (services) => services.quotes.getQuoteSummary(quoteId),
+      queryFn: createQueryFn((services, quoteId) => services.quotes.getQuoteSummary(quoteId)),
       providesTags: provideTags(),
     }),
     getQuote: build.query({
-      query: (quoteKey) => (services) => services.quotes.getQuote(quoteKey),
+      queryFn: createQueryFn((services, quoteKey) => services.quotes.getQuote(quoteKey)),
       providesTags: provideTags('Quote'),
       keepUnusedDataFor: 0,
     }),
     saveDraft: build.mutation({
-      query: (change) => (services) => services.quotes.saveDraft(change),
+      queryFn: createQueryFn((services, change) => services.quotes.saveDraft(change)),
       // Rules deny a price that an admin has changed since the lists were read.
       invalidatesTags: (quote, error) =>
         error?.code === 'permission-denied' ? ['Session', 'PriceList'] : ['Quote'],
     }),
     verifyDraft: build.mutation({
-      query: (savedQuote) => (services) => services.quotes.verifyDraft(savedQuote),
+      queryFn: createQueryFn((services, savedQuote) => services.quotes.verifyDraft(savedQuote)),
       invalidatesTags: (quote, error, savedQuote) => (quote && savedQuote.number === null ? ['Quote'] : []),
     }),
     changeQuoteStatus: build.mutation({
-      query: (change) => (services) => services.quotes.changeStatus(change),
+      queryFn: createQueryFn((services, change) => services.quotes.changeStatus(change)),
       invalidatesTags: ['Quote'],
     }),
     deleteDraft: build.mutation({
-      query: (quoteKey) => (services) => services.quotes.deleteDraft(quoteKey),
+      queryFn: createQueryFn((services, quoteKey) => services.quotes.deleteDraft(quoteKey)),
       invalidatesTags: ['Quote'],
     }),
     exportQuotePdf: build.mutation({
-      query: (quoteId) => (services) => services.quotes.exportPdf(quoteId),
+      queryFn: createQueryFn((services, quoteId) => services.quotes.exportPdf(quoteId)),
     }),
   }),
 });

@@ -1,4 +1,4 @@
-import { api, CURSOR_PAGING, provideTags } from './api.js';
+import { api, createPageQueryFn, createQueryFn, CURSOR_PAGING, provideTags } from './api.js';
 
 export const {
   useListOpenTasksInfiniteQuery,
@@ -11,27 +11,27 @@ export const {
   endpoints: (build) => ({
     listOpenTasks: build.infiniteQuery({
       infiniteQueryOptions: CURSOR_PAGING,
-      query: (request) => (services) => services.tasks.listOpenTasks(request.pageParam),
+      queryFn: createPageQueryFn((services, { cursor }) => services.tasks.listOpenTasks(cursor)),
       providesTags: provideTags('Task'),
     }),
     listFutureTasks: build.query({
-      query: () => (services) => services.tasks.listFutureTasks(),
+      queryFn: createQueryFn((services) => services.tasks.listFutureTasks()),
       providesTags: provideTags('Task'),
     }),
     countDueTasks: build.query({
-      query: (endTime) => (services) => services.tasks.countDueTasks(endTime),
+      queryFn: createQueryFn((services, endTime) => services.tasks.countDueTasks(endTime)),
       providesTags: provideTags('Task'),
     }),
     saveTask: build.mutation({
-      query: (task) => (services) => services.tasks.saveTask(task),
+      queryFn: createQueryFn((services, task) => services.tasks.saveTask(task)),
       invalidatesTags: ['Task'],
     }),
     setTaskDone: build.mutation({
-      query: (change) => (services) => services.tasks.setTaskDone(change),
+      queryFn: createQueryFn((services, change) => services.tasks.setTaskDone(change)),
       invalidatesTags: ['Task'],
     }),
     deleteTask: build.mutation({
-      query: (taskId) => (services) => services.tasks.deleteTask(taskId),
+      queryFn: createQueryFn((services, taskId) => services.tasks.deleteTask(taskId)),
       invalidatesTags: ['Task'],
     }),
   }),

@@ -1,4 +1,4 @@
-import { api, provideTags } from './api.js';
+import { api, createQueryFn, provideTags } from './api.js';
 
 // An admin may be editing their own account.
 const invalidatesTags = ['User', 'Session'];
@@ -7,19 +7,19 @@ export const { useListUsersQuery, useCreateUserMutation, useUpdateUserMutation, 
   api.injectEndpoints({
     endpoints: (build) => ({
       listUsers: build.query({
-        query: () => (services) => services.users.listUsers(),
+        queryFn: createQueryFn((services) => services.users.listUsers()),
         providesTags: provideTags('User'),
       }),
       createUser: build.mutation({
-        query: (user) => (services) => services.users.createUser(user),
+        queryFn: createQueryFn((services, user) => services.users.createUser(user)),
         invalidatesTags,
       }),
       updateUser: build.mutation({
-        query: (user) => (services) => services.users.updateUser(user),
+        queryFn: createQueryFn((services, user) => services.users.updateUser(user)),
         invalidatesTags,
       }),
       setUserActive: build.mutation({
-        query: (change) => (services) => services.users.setUserActive(change),
+        queryFn: createQueryFn((services, change) => services.users.setUserActive(change)),
         invalidatesTags,
       }),
     }),

@@ -5,6 +5,7 @@ import { nativeDatePicker } from './nativeDatePicker.js';
 import { nativeFiles } from './nativeFiles.js';
 import { nativeHaptics } from './nativeHaptics.js';
 import { nativeImages } from './nativeImages.js';
+import { nativeNetwork } from './nativeNetwork.js';
 import { nativePickers } from './nativePickers.js';
 import { nativeReminders } from './nativeReminders.js';
 
@@ -28,6 +29,8 @@ export const nativeDevice = {
   files: nativeFiles,
   haptics: nativeHaptics,
   images: nativeImages,
+  network: nativeNetwork,
   pickers: nativePickers,
   reminders: nativeReminders,
+  storage: AsyncStorage,
 };

@@ -9,10 +9,8 @@ import {
 } from '../helpers/queryIndexes.js';
 import { callers, seedDraft, seedRecords, setUpRulesTests } from '../helpers/rulesEnvironment.js';
 
-// The Node projects cannot load these packages.
+// The Node projects cannot load this ES module.
 jest.mock('p-timeout', () => (promise) => promise);
-jest.mock('@react-native-community/netinfo', () => ({ configure: () => {} }));
-jest.mock('@react-native-async-storage/async-storage', () => ({}));
 
 const { firestore, uid, user } = callers.superAdmin;
 const auth = {

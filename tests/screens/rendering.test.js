@@ -10,6 +10,7 @@ import {
   seedDocuments,
   submitLine,
 } from '../helpers/phone/index.js';
+import { takeReportedErrors } from '../helpers/reportedErrors.js';
 
 test('editing one line of a 100-line quote renders only that row', async () => {
   const lines = Array.from({ length: 100 }, (_, index) =>
@@ -27,7 +28,7 @@ test('editing one line of a 100-line quote renders only that row', async () => {
   expect(formatArea.mock.calls).toEqual([['500', 'm2', 'en-IN']]);
 });
 
-test('a render error shows a recovery screen that restarts the app', async () => {
+test('a render error is reported, and shows a recovery screen that restarts the app', async () => {
   // React reports the caught error on the console.
   console.error.mockImplementationOnce(() => {});
   await Promise.all([seedDocuments('Quote', [buildQuote({ previewProductIds: null })]), renderApp()]);
@@ -36,4 +37,5 @@ test('a render error shows a recovery screen that restarts the app', async () =>
   await pressButton('Restart Tilecase');
 
   expect(await screen.findByText('Statuario Gold')).toBeOnTheScreen();
+  expect(takeReportedErrors()).toMatchObject([{ name: 'TypeError' }]);
 });

@@ -1,32 +1,40 @@
-import { useRef, useState } from 'react';
-import { getUserMessage } from '../../../domain/common/UserError.js';
+import { createContext, useCallback, useContext, useRef, useState } from 'react';
+import { getUserMessage, isUnexpectedError } from '../../../domain/common/UserError.js';
 import { useShowToast } from './Toast.js';
+
+/** Holds reportError(error), which receives an action's unexpected exceptions. */
+export const ReportErrorContext = createContext(null);
 
 /**
  * Tracks an async function for a button. run(...args) ignores calls while one is pending and never
  * rejects: a failure sets errorMessage to the error's userMessage and passes it to onError.
  */
 export function useAsyncAction(action, onError) {
-  const [state, setState] = useState({ isPending: false, errorMessage: null });
+  const reportError = useContext(ReportErrorContext);
+  const [isPending, setIsPending] = useState(false);
+  const [errorMessage, setErrorMessage] = useState(null);
+  const clearError = useCallback(() => setErrorMessage(null), []);
   // State updates only after a render, too late to stop the second tap of a double tap.
   const isPendingRef = useRef(false);
 
   async function run(...args) {
     if (isPendingRef.current) return;
     isPendingRef.current = true;
-    setState({ isPending: true, errorMessage: null });
-    let errorMessage = null;
+    setIsPending(true);
+    clearError();
     try {
       await action(...args);
     } catch (error) {
-      errorMessage = getUserMessage(error);
-      onError?.(errorMessage);
+      if (isUnexpectedError(error)) reportError(error);
+      const userMessage = getUserMessage(error);
+      setErrorMessage(userMessage);
+      onError?.(userMessage);
     }
     isPendingRef.current = false;
-    setState({ isPending: false, errorMessage });
+    setIsPending(false);
   }
 
-  return { ...state, run };
+  return { run, isPending, errorMessage, clearError };
 }
 
 /** Like useAsyncAction, for a control with no room for a message: a failure shows as a toast. */

@@ -25,6 +25,18 @@ afterEach(() => proxy.closeServers());
 
 const PRICE_LISTS = [buildPriceList(), buildPriceList({ id: 'price-list-2', name: 'Trade' })];
 
+const TOAST_DURATION_MS = 3000;
+
+/** Runs operation. It must start a timer of timeoutMs, and no such timer ever fires. */
+async function suspendTimersDuring(operation, timeoutMs) {
+  const setSystemTimeout = globalThis.setTimeout;
+  const ignoreTimer = jest.fn();
+  globalThis.setTimeout = (callback, delayMs, ...args) =>
+    delayMs === timeoutMs ? ignoreTimer() : setSystemTimeout(callback, delayMs, ...args);
+  await operation().finally(() => (globalThis.setTimeout = setSystemTimeout));
+  expect(ignoreTimer).toHaveBeenCalled();
+}
+
 async function switchUser() {
   await seedUser({ id: 'user-2', priceListIds: ['price-list-1', 'price-list-2'] });
   await signOut();
@@ -39,7 +51,7 @@ async function findEmptyQuoteList() {
 
 beforeEach(() => openDraft({ priceLists: PRICE_LISTS, ...proxy.appOptions }));
 
-test('the next user does not see the last one’s quotes', async () => {
+test('the next user does not see the previous user’s quotes', async () => {
   await pressButton('Back');
 
   await switchUser();
@@ -47,16 +59,19 @@ test('the next user does not see the last one’s quotes', async () => {
   expect(await findEmptyQuoteList()).toBeOnTheScreen();
 });
 
-test('the next user does not see the last one’s toast', async () => {
-  await saveQuote();
-  await pressButton('Back');
+test('the next user does not see the previous user’s toast', async () => {
+  await suspendTimersDuring(async () => {
+    await saveQuote();
+    await pressButton('Back');
+  }, TOAST_DURATION_MS);
+  expect(screen.getByText('Quote saved')).toBeOnTheScreen();
 
   await switchUser();
 
   expect(screen.queryByText('Quote saved')).not.toBeOnTheScreen();
 });
 
-test('the next user does not inherit the last one’s price list choice', async () => {
+test('the next user does not inherit the previous user’s price list choice', async () => {
   await pressButton('Back');
   await pressTab('Catalogue');
   await pressButton('Statuario Gold');
@@ -87,7 +102,7 @@ test.each([
   ['token refresh', /\/token/],
   ['function call', /exportQuotePdf/],
 ])(
-  'the late denial of the last user’s %s does not sign the next user out',
+  'the late denial of the previous user’s %s does not sign the next user out',
   async (description, urlPattern) => {
     const exchange = await proxy.interceptRequest(urlPattern, () => pressButton('Generate PDF'));
     await pressButton('Back');
