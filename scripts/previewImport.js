@@ -1,4 +1,4 @@
-// Parses a sheet as previewImport does for an empty catalogue. A refused file exits with code 1.
+// Parses a sheet as previewImport does for an empty catalogue. A rejected file exits with code 1.
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parseSheet } from '../functions/imports/parseSheet.js';

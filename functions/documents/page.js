@@ -1,6 +1,5 @@
 import { buffer } from 'node:stream/consumers';
 import { PDFDocument } from 'pdfkit';
-import { loadSubsetFonts } from './fonts.js';
 
 const A4_SIZE = { width: 595.28, height: 841.89 };
 export const PAGE_MARGIN = 44;
@@ -10,7 +9,6 @@ const CONTENT_BOTTOM = FOOTER_TOP - 12;
 
 /** Calls drawContent(pdf) on a new document, and resolves to the document's bytes. */
 export async function renderPdf({ title, author, size = 'A4' }, drawContent) {
-  await loadSubsetFonts();
   const pdf = new PDFDocument({
     size,
     margin: PAGE_MARGIN,

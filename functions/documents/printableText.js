@@ -1,12 +1,13 @@
 import anyAscii from 'any-ascii';
-import { splitScriptRuns, SUBSET_SYMBOLS } from './fonts.js';
+import { COMMON_SYMBOLS } from './fontFamilies.js';
+import { splitScriptRuns } from './fonts.js';
 
 const INVISIBLE_PATTERN = /[\p{Bidi_Control}\p{Variation_Selector}]|\u200D(?=\p{Extended_Pictographic})/gu;
 // anyAscii would spell out the name of an emoji.
 const DECORATION_PATTERN = /[\p{Extended_Pictographic}\p{Emoji_Component}✓]/u;
 // anyAscii gives "0", ">" and "<", which would change the meaning of a number beside them.
 const SUBSTITUTE_BY_SYMBOL = { '⌀': 'Ø', '→': '->', '←': '<-' };
-const UNCOMMON_TEXT_PATTERN = new RegExp(`[^\\p{ASCII}${SUBSET_SYMBOLS}]+`, 'gu');
+const UNCOMMON_TEXT_PATTERN = new RegExp(`[^\\p{ASCII}${COMMON_SYMBOLS}]+`, 'gu');
 
 function substituteCharacter(character, font) {
   if (font.hasGlyphForCodePoint(character.codePointAt(0))) return character;
