@@ -3,8 +3,7 @@ import { defineSecret, defineString } from 'firebase-functions/params';
 import { onInit } from 'firebase-functions/core';
 import { FUNCTIONS_REGION } from '../domain/common/functionsRegion.js';
 import { createFunctions } from './createFunctions.js';
-import { HttpMediaStore } from './media/HttpMediaStore.js';
-import { validateMediaStoreConfig } from './media/validateMediaStoreConfig.js';
+import { HttpMediaStore, validateMediaStoreConfig } from './media/HttpMediaStore.js';
 
 const mediaStoreUrl = defineString('MEDIA_STORE_URL', {
   description: 'The base URL of a server that accepts PUT, GET and DELETE',

@@ -19,3 +19,11 @@ export async function getRecord(context, collectionName, id, userMessage) {
   if (record) return record;
   throw new HttpsError('not-found', `${collectionName} ${id} does not exist`, { userMessage });
 }
+
+export function getQuote(context, quoteId) {
+  return getRecord(context, 'Quote', quoteId, 'This quote wasn’t found. Save it and try again.');
+}
+
+export function getOrder(context, orderId) {
+  return getRecord(context, 'Order', orderId, 'This order wasn’t found.');
+}

@@ -1,7 +1,15 @@
 import { HttpsError } from 'firebase-functions/https';
 import { formatFileSize } from '../../domain/common/formatting.js';
 import { MAX_FILE_SIZE_BYTES } from '../../domain/common/limits.js';
-import { detectAttachmentType } from './detectAttachmentType.js';
+import { detectFileType } from '../media/files.js';
+
+const ATTACHMENT_EXTENSIONS = ['pdf', 'docx', 'xlsx', 'jpg', 'png'];
+
+/** Returns the MIME type of bytes, or null if they are not of a type that can be attached. */
+export async function detectAttachmentType(bytes) {
+  const fileType = await detectFileType(bytes);
+  return ATTACHMENT_EXTENSIONS.includes(fileType?.ext) ? fileType.mime : null;
+}
 
 /** Returns { bytes, contentType } for a request body of an allowed size and type, and throws otherwise. */
 export async function parseAttachmentFile(bytes) {

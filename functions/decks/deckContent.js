@@ -1,7 +1,7 @@
 import { HttpsError } from 'firebase-functions/https';
-import { array, number, object, string } from 'yup';
+import { array, number, object } from 'yup';
 import { getCalendarDate } from '../../domain/common/calendarDates.js';
-import { MAX_NOTE_LENGTH } from '../../domain/common/limits.js';
+import { deckNoteSchema } from '../../domain/decks/deckSchemas.js';
 import { isPriceListValid } from '../../domain/catalogue/priceLists.js';
 import { isSuperAdmin } from '../../domain/company/roles.js';
 import { getCompanySettings } from '../company/companySettings.js';
@@ -17,7 +17,7 @@ const INVALID_ITEM_MESSAGE = 'A product in this deck can’t be read. Remove it 
 const itemsSchema = array(
   object({
     productId: idSchema,
-    note: string().defined().max(MAX_NOTE_LENGTH),
+    note: deckNoteSchema.fields.note,
     position: number().required().integer().min(0),
   }),
 ).strict();

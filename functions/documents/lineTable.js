@@ -39,8 +39,8 @@ function createProductCell(pdf, { line: { product }, thumbnail }, layout) {
 }
 
 function formatMeasured({ line: { measurement, wastePct }, locale }) {
-  // A stored line may have no surfaces field, which also means a typed area.
-  const fractionDigits = measurement.surfaces?.length ? MEASURED_FRACTION_DIGITS : MAX_TYPED_FRACTION_DIGITS;
+  const fractionDigits =
+    measurement.surfaces.length > 0 ? MEASURED_FRACTION_DIGITS : MAX_TYPED_FRACTION_DIGITS;
   const area = formatNumber(measurement.area, locale, fractionDigits);
   return [`${area} ${AREA_UNIT_LABELS[measurement.unit]}`, `+ ${formatPercent(wastePct, locale)} waste`];
 }

@@ -1,4 +1,5 @@
-import { joinDetails } from '../../domain/common/formatting.js';
+import { getCalendarDate } from '../../domain/common/calendarDates.js';
+import { formatCalendarDate, joinDetails } from '../../domain/common/formatting.js';
 import { formatPhoneNumber } from '../../domain/common/phoneNumbers.js';
 import { drawBanner, drawLetterhead } from './letterhead.js';
 import { drawLineTable } from './lineTable.js';
@@ -23,6 +24,10 @@ function listParties({ sale, lead, salesperson }) {
     { label: 'Site', name: sale.siteName, details: [lead.siteAddress] },
     { label: 'Prepared by', name: salesperson.name, details: listContactDetails(salesperson) },
   ];
+}
+
+export function formatTimestampDate(timestamp, timeZone) {
+  return formatCalendarDate(getCalendarDate(timestamp.toDate(), timeZone));
 }
 
 export function listCompanyNotes(company) {

@@ -2,6 +2,16 @@ import { assertFileSize, assertRelativePath, MediaStoreError } from './mediaStor
 
 const REQUEST_TIMEOUT_MS = 30_000;
 
+/** Returns config if it is complete and encrypts its traffic, and throws otherwise. */
+export function validateMediaStoreConfig(config) {
+  const protocol = URL.parse(config.baseUrl)?.protocol;
+  if (protocol !== 'https:') {
+    throw new Error(`MEDIA_STORE_URL must be set to an https:// URL, but its protocol is ${protocol}`);
+  }
+  if (!config.authorization) throw new Error('The secret MEDIA_STORE_AUTHORIZATION must be set');
+  return config;
+}
+
 /** A MediaStore on any server that accepts PUT, GET and DELETE. */
 export class HttpMediaStore {
   /** getConfig returns { baseUrl, authorization }, and is called for each request. */

@@ -6,7 +6,7 @@ import { MAX_FILE_SIZE_BYTES } from '../../domain/common/limits.js';
 
 const SEGMENT_PATTERN = /^[\w-][\w.-]*$/;
 
-/** The store could not be reached, or refused the request. */
+/** The store could not be reached, or rejected the request. */
 export class MediaStoreError extends Error {
   name = 'MediaStoreError';
 }

@@ -1,7 +1,7 @@
 import { HttpsError } from 'firebase-functions/https';
 import { formatFileSize } from '../../domain/common/formatting.js';
 import { MAX_FILE_SIZE_BYTES } from '../../domain/common/limits.js';
-import { detectFileType } from './detectFileType.js';
+import { detectFileType } from './files.js';
 import { convertImage } from './images.js';
 
 const PHOTO_CONTENT_TYPES = ['image/jpeg', 'image/png', 'image/webp'];

@@ -2,8 +2,7 @@ import { HttpsError } from 'firebase-functions/https';
 import { parseMediaPath } from '../../domain/media/mediaPaths.js';
 import { isSuperAdmin } from '../../domain/company/roles.js';
 import { removeAttachmentFile, storeAttachmentFile } from '../attachments/attachmentFiles.js';
-import { detectAttachmentType } from '../attachments/detectAttachmentType.js';
-import { parseAttachmentFile } from '../attachments/parseAttachmentFile.js';
+import { detectAttachmentType, parseAttachmentFile } from '../attachments/parseAttachmentFile.js';
 import { authenticateCaller } from '../requests/authenticateCaller.js';
 import { convertToHttpsError } from '../requests/convertToHttpsError.js';
 
@@ -12,7 +11,7 @@ async function verifyBearerToken(auth, request) {
   try {
     return await auth.verifyIdToken(idToken);
   } catch (error) {
-    throw new HttpsError('unauthenticated', `The bearer token was refused: ${error.code}`);
+    throw new HttpsError('unauthenticated', `verifyIdToken failed with code ${error.code}`);
   }
 }
 
@@ -47,7 +46,7 @@ async function routeRequest(services, request, response) {
   const { method } = request;
   const path = request.path.slice(1);
   const media = parseMediaPath(path);
-  if (!media) throw new HttpsError('not-found', 'The request path is not a media path');
+  if (!media) throw new HttpsError('not-found', `path ${JSON.stringify(path)} is not a media path`);
   const allowedMethods = media.isWritable ? Object.keys(HANDLERS_BY_METHOD) : ['GET'];
   if (!allowedMethods.includes(method)) {
     response.set('Allow', allowedMethods.join(', ')).sendStatus(405);

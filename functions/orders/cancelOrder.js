@@ -1,10 +1,9 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { calculateUpdatedFigures, writeFigures } from '../figures/figureDocuments.js';
 import { buildCancellationEntry } from '../figures/figureEntries.js';
-import { removeObsoleteFile } from '../media/removeObsoleteFile.js';
-import { getQuote } from '../quotes/loadQuote.js';
+import { removeObsoleteFile } from '../media/files.js';
+import { getOrder, getQuote } from '../records.js';
 import { requireOwner } from '../requests/requireOwner.js';
-import { getOrder } from './loadOrder.js';
 
 /** Cancels the order at instant (a Date). An order that is already cancelled is left unchanged. */
 export async function recordCancellation({ firestore, mediaStore, caller }, { orderId, reason, instant }) {

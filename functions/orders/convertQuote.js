@@ -7,9 +7,8 @@ import { calculateUpdatedFigures, writeFigures } from '../figures/figureDocument
 import { buildOrderEntry } from '../figures/figureEntries.js';
 import { allocateDocumentNumber, COUNTER_TRANSACTION_OPTIONS } from '../numbers/allocateDocumentNumber.js';
 import { assignQuoteNumber } from '../quotes/assignQuoteNumber.js';
-import { getQuote } from '../quotes/loadQuote.js';
 import { verifyQuote } from '../quotes/verifyQuote.js';
-import { findRecord } from '../records.js';
+import { findRecord, getQuote } from '../records.js';
 import { requireOwner } from '../requests/requireOwner.js';
 import { buildOrderDocument } from './buildOrderDocument.js';
 import { ensureOrderPdf } from './exportOrderPdf.js';

@@ -2,10 +2,9 @@ import { buildFileName } from '../../domain/media/fileNames.js';
 import { buildOrderPdfPath } from '../../domain/media/mediaPaths.js';
 import { getCompanySettings } from '../company/companySettings.js';
 import { getDocumentImages } from '../documents/documentImages.js';
-import { removeObsoleteFile } from '../media/removeObsoleteFile.js';
-import { findRecord } from '../records.js';
+import { removeObsoleteFile } from '../media/files.js';
+import { findRecord, getOrder } from '../records.js';
 import { requireOwnerOrSuperAdmin } from '../requests/requireOwner.js';
-import { getOrder } from './loadOrder.js';
 
 async function storeOrderPdf(context, order) {
   const { mediaStore } = context;

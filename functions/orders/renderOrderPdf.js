@@ -1,6 +1,9 @@
 import { calculateQuoteTotals } from '../../domain/quotes/pricing.js';
-import { formatTimestampDate } from '../documents/formatTimestampDate.js';
-import { listCompanyNotes, renderSalesDocument } from '../documents/renderSalesDocument.js';
+import {
+  formatTimestampDate,
+  listCompanyNotes,
+  renderSalesDocument,
+} from '../documents/renderSalesDocument.js';
 
 /** A cancelled order omits the terms and bank details, so that it cannot be read as a request for payment. */
 function buildStatusContent(order, company) {

@@ -1,8 +1,8 @@
 import { buildQuoteSearchTokens } from '../../domain/common/searchTokens.js';
 import { getCompanySettings } from '../company/companySettings.js';
 import { allocateDocumentNumber, COUNTER_TRANSACTION_OPTIONS } from '../numbers/allocateDocumentNumber.js';
+import { getQuote } from '../records.js';
 import { requireOwner } from '../requests/requireOwner.js';
-import { getQuote } from './loadQuote.js';
 
 /** Returns the quote's number, assigning one if needed. version is unchanged, so an open editor can still save. */
 export function ensureQuoteNumber({ firestore }, quoteId, timeZone) {

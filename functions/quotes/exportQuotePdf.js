@@ -2,10 +2,9 @@ import { buildFileName } from '../../domain/media/fileNames.js';
 import { buildQuotePdfPath } from '../../domain/media/mediaPaths.js';
 import { getCompanySettings } from '../company/companySettings.js';
 import { getDocumentImages } from '../documents/documentImages.js';
-import { findRecord } from '../records.js';
+import { findRecord, getQuote } from '../records.js';
 import { requireOwnerOrSuperAdmin } from '../requests/requireOwner.js';
 import { ensureQuoteNumber } from './assignQuoteNumber.js';
-import { getQuote } from './loadQuote.js';
 import { replaceQuotePdf } from './replaceQuotePdf.js';
 import { verifyQuote } from './verifyQuote.js';
 

@@ -1,6 +1,9 @@
 import { formatCalendarDate } from '../../domain/common/formatting.js';
-import { formatTimestampDate } from '../documents/formatTimestampDate.js';
-import { listCompanyNotes, renderSalesDocument } from '../documents/renderSalesDocument.js';
+import {
+  formatTimestampDate,
+  listCompanyNotes,
+  renderSalesDocument,
+} from '../documents/renderSalesDocument.js';
 
 /** Returns the bytes of the PDF. records.lines and records.totals come from verifyQuote. */
 export function renderQuotePdf({ quote, ...records }) {

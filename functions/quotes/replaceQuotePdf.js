@@ -1,5 +1,5 @@
 import { HttpsError } from 'firebase-functions/https';
-import { removeObsoleteFile } from '../media/removeObsoleteFile.js';
+import { removeObsoleteFile } from '../media/files.js';
 import { findRecord } from '../records.js';
 
 /** Sets pdfUrl unless the quote was saved or deleted during the export, then removes the unreferenced file. */

@@ -8,7 +8,8 @@ import { findRecord } from '../records.js';
 export async function authenticateCaller(context, decodedToken) {
   const user = decodedToken && (await findRecord(context, 'User', decodedToken.uid));
   if (!user?.active || user.role !== decodedToken.role) {
-    throw new HttpsError('unauthenticated', 'The ID token does not match an active User and its role', {
+    const message = `No active User matches uid ${decodedToken?.uid} and role ${decodedToken?.role}`;
+    throw new HttpsError('unauthenticated', message, {
       userMessage: 'Your session has ended. Sign in again.',
     });
   }

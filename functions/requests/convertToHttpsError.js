@@ -7,7 +7,8 @@ import { MediaStoreError } from '../media/mediaStoreContract.js';
 export function convertToHttpsError(error) {
   if (error instanceof HttpsError) return error;
   if (error instanceof ValidationError) {
-    return new HttpsError('invalid-argument', error.message, {
+    const message = `${error.path || 'data'} is invalid (${error.type}): ${error.message}`;
+    return new HttpsError('invalid-argument', message, {
       userMessage:
         error.params?.userMessage ?? 'Some details are missing or not valid. Check them and try again.',
     });

@@ -19,12 +19,7 @@ function requireSuperAdmin(caller) {
  * Returns a callable function that authenticates the caller, validates the data against inputFields (yup
  * schemas by field name) and runs handler({ ...services, caller }, data).
  */
-export function createCallable(
-  services,
-  handler,
-  inputFields,
-  { isAdminOnly = false, ...runtimeOptions } = {},
-) {
+export function createCallable(services, handler, inputFields, { isAdminOnly = false, ...runtimeOptions }) {
   const inputSchema = object(inputFields).required().noUnknown().strict();
 
   return onCall(runtimeOptions, async (request) => {
@@ -37,4 +32,9 @@ export function createCallable(
       throw convertToHttpsError(error);
     }
   });
+}
+
+/** Returns a callable function that only an active super admin may call. */
+export function createAdminCallable(services, handler, inputFields, runtimeOptions) {
+  return createCallable(services, handler, inputFields, { ...runtimeOptions, isAdminOnly: true });
 }

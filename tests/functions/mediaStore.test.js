@@ -1,6 +1,5 @@
 import { FakeMediaStore } from '../../dev/FakeMediaStore.js';
-import { HttpMediaStore } from '../../functions/media/HttpMediaStore.js';
-import { validateMediaStoreConfig } from '../../functions/media/validateMediaStoreConfig.js';
+import { HttpMediaStore, validateMediaStoreConfig } from '../../functions/media/HttpMediaStore.js';
 import { mediaStore as fakeMediaStore, resetBackend } from '../helpers/backend.js';
 import { startMediaServer } from '../helpers/mediaServer.js';
 import { TEST_MEDIA_DIRECTORY } from '../helpers/testEnvironment.js';

@@ -1,0 +1,19 @@
+import { onDocumentDeleted } from 'firebase-functions/firestore';
+import { createCallable } from '../requests/createCallable.js';
+import { DEFAULT_RUNTIME, MEDIA_RUNTIME, TRIGGER_RUNTIME } from '../requests/runtimeOptions.js';
+import { idSchema } from '../requests/schemas.js';
+import { assignQuoteNumber } from './assignQuoteNumber.js';
+import { exportQuotePdf } from './exportQuotePdf.js';
+import { removeQuotePdf } from './removeQuotePdf.js';
+
+export const QUOTE_PATH = 'Quote/{quoteId}';
+
+export function createQuoteFunctions(services) {
+  return {
+    assignQuoteNumber: createCallable(services, assignQuoteNumber, { quoteId: idSchema }, DEFAULT_RUNTIME),
+    exportQuotePdf: createCallable(services, exportQuotePdf, { quoteId: idSchema }, MEDIA_RUNTIME),
+    removeQuotePdf: onDocumentDeleted({ ...TRIGGER_RUNTIME, document: QUOTE_PATH }, ({ data }) =>
+      removeQuotePdf(services, data),
+    ),
+  };
+}
