@@ -11,16 +11,23 @@ process.env.NODE_OPTIONS ??= '--max-semi-space-size=64';
 
 // Global lookups are slow in Jest's sandbox. The image code makes them per pixel, and React per element.
 const INJECTED_GLOBALS = ['Array', 'Math', 'Object'];
+const GENERATED_DIRECTORIES = ['<rootDir>/dist/', '<rootDir>/dev/.cache/'];
+
+const TRANSFORMER_PATH = '<rootDir>/tests/helpers/babelTransformer.cjs';
 
 function createNodeProject(directoryName) {
   return {
+    // Projects with one id share a transform cache.
+    id: 'node',
     displayName: directoryName,
     testEnvironment: 'node',
     sandboxInjectedGlobals: INJECTED_GLOBALS,
+    modulePathIgnorePatterns: GENERATED_DIRECTORIES,
     testMatch: [`<rootDir>/tests/${directoryName}/**/*.test.js`],
+    transformIgnorePatterns: ['/node_modules/(?!p-timeout)'],
     transform: {
       '\\.js$': [
-        'babel-jest',
+        TRANSFORMER_PATH,
         {
           configFile: false,
           plugins: [
@@ -68,23 +75,39 @@ function createPhoneBabelOptions(platform) {
 // The acceptance checks, and the files that reach platform-specific code. iOS runs every file.
 const ANDROID_TEST_NAMES = ['acceptance/*', 'attachments', 'phone', 'platformFeatures'];
 
-function createPhoneProject(platform, testNames) {
+function createPhoneProject(platform) {
   return {
+    id: platform,
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testEnvironment: '<rootDir>/tests/helpers/phone/PhoneEnvironment.mjs',
-    testMatch: testNames.map((testName) => `<rootDir>/tests/screens/${testName}.test.js`),
     sandboxInjectedGlobals: INJECTED_GLOBALS,
+    modulePathIgnorePatterns: GENERATED_DIRECTORIES,
     resolver: 'react-native-worklets/jest/resolver.js',
     // Metro reads the package's react-native field, but Jest reads main.
     moduleNameMapper: { '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src' },
     setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/tests/helpers/phone/mockModules.js'],
-    setupFilesAfterEnv: ['<rootDir>/tests/helpers/phone/setUpTests.js'],
-    transform: { '\\.(mjs|[jt]sx?)$': ['babel-jest', createPhoneBabelOptions(platform)] },
+    transform: { '\\.(mjs|[jt]sx?)$': [TRANSFORMER_PATH, createPhoneBabelOptions(platform)] },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
       `/node_modules/(${COMMONJS_DIRECTORIES.join('|')})/`,
     ],
+  };
+}
+
+function createComponentProject(platform) {
+  return {
+    ...createPhoneProject(platform),
+    testMatch: ['<rootDir>/tests/components/**/*.test.js'],
+    setupFilesAfterEnv: ['<rootDir>/tests/helpers/components/setUpTests.js'],
+  };
+}
+
+function createScreenProject(platform, testNames) {
+  return {
+    ...createPhoneProject(platform),
+    testMatch: testNames.map((testName) => `<rootDir>/tests/screens/${testName}.test.js`),
+    setupFilesAfterEnv: ['<rootDir>/tests/helpers/phone/setUpTests.js'],
   };
 }
 
@@ -99,8 +122,13 @@ export default async function createConfig() {
     testTimeout: 120_000,
     projects: [
       ...['domain', 'rules', 'functions', 'browser'].map(createNodeProject),
-      createPhoneProject('ios', ['**/*']),
-      createPhoneProject('android', ANDROID_TEST_NAMES),
+      {
+        ...createNodeProject('services'),
+        setupFilesAfterEnv: ['<rootDir>/tests/helpers/services/setUpTests.js'],
+      },
+      ...['ios', 'android'].map(createComponentProject),
+      createScreenProject('ios', ['**/*']),
+      createScreenProject('android', ANDROID_TEST_NAMES),
     ],
   };
 }

@@ -1,10 +1,10 @@
-const password = 'tilecase-demo';
+export const TEST_PASSWORD = 'tilecase-demo';
 
 export const TEST_LOGINS = {
   executive: {
     uid: 'demo-executive',
     email: 'executive@tilecase.example',
-    password,
+    password: TEST_PASSWORD,
     name: 'Priya Nair',
     phone: '+919000000001',
     role: 'executive',
@@ -13,7 +13,7 @@ export const TEST_LOGINS = {
   partner: {
     uid: 'demo-partner',
     email: 'partner@tilecase.example',
-    password,
+    password: TEST_PASSWORD,
     name: 'Karthik Reddy',
     phone: '+919000000002',
     role: 'partner',
@@ -22,7 +22,7 @@ export const TEST_LOGINS = {
   admin: {
     uid: 'demo-admin',
     email: 'admin@tilecase.example',
-    password,
+    password: TEST_PASSWORD,
     name: 'Meera Rathore',
     phone: '+919000000003',
     role: 'super_admin',

@@ -1,6 +1,7 @@
 // Access to the test emulators through the Admin SDK, for the Node test projects.
 import { EMULATOR_PROJECT_ID } from '../../dev/emulatorAddresses.js';
 import { connectEmulatorBackend, resetEmulatorData } from '../../dev/seed/emulatorBackend.js';
+import { TEST_PASSWORD } from '../../dev/seed/testLogins.js';
 import { writeDocuments } from '../../dev/seed/writeDocuments.js';
 import { COMPANY_SETTINGS_PATH } from '../../domain/company/companySettings.js';
 import { FUNCTIONS_REGION } from '../../domain/common/functionsRegion.js';
@@ -10,7 +11,6 @@ import { TEST_BASE_PORT, TEST_MEDIA_DIRECTORY, TEST_PORTS } from './testEnvironm
 
 const ACCOUNTS_URL = `http://127.0.0.1:${TEST_PORTS.auth}/identitytoolkit.googleapis.com/v1/accounts`;
 export const FUNCTIONS_URL = `http://127.0.0.1:${TEST_PORTS.functions}/${EMULATOR_PROJECT_ID}/${FUNCTIONS_REGION}`;
-export const TEST_PASSWORD = 'test-password';
 
 const BACKEND_OPTIONS = { basePort: TEST_BASE_PORT, mediaDirectory: TEST_MEDIA_DIRECTORY };
 export const { auth, firestore, mediaStore } = connectEmulatorBackend(BACKEND_OPTIONS);

@@ -1,5 +1,6 @@
 // Each builder returns a record with its id. The default IDs refer to each other, and timestamps are Dates.
 import { calculateBrandTotals } from '../../domain/orders/brandTotals.js';
+import { getCalendarDate } from '../../domain/common/calendarDates.js';
 import { DEFAULT_COMPANY_SETTINGS } from '../../domain/company/companySettings.js';
 import { buildAttachmentPath } from '../../domain/media/mediaPaths.js';
 import { calculateLineTotals, calculateQuoteTotals } from '../../domain/quotes/pricing.js';
@@ -211,7 +212,12 @@ export function buildQuote({ lines = [buildQuoteLine()], discountPct = '0', ...o
 }
 
 /** A line without a product gets the default one. The totals follow from lines unless overridden. */
-export function buildOrder({ lines = [buildQuoteLine()], discountPct = '0', ...overrides } = {}) {
+export function buildOrder({
+  lines = [buildQuoteLine()],
+  discountPct = '0',
+  confirmedAt = new Date(),
+  ...overrides
+} = {}) {
   const { subtotal, total, previewProductIds } = buildQuote({ lines, discountPct });
   const orderLines = lines.map((line) => ({ product: buildProduct({ id: line.productId }), ...line }));
   return {
@@ -235,7 +241,8 @@ export function buildOrder({ lines = [buildQuoteLine()], discountPct = '0', ...o
     taxLabel: null,
     taxRatePct: null,
     brandTotals: calculateBrandTotals({ lines: orderLines, total }),
-    confirmedAt: new Date(),
+    confirmedAt,
+    confirmedOn: getCalendarDate(confirmedAt, buildCompanySettings().timeZone),
     cancelledAt: null,
     cancellationReason: null,
     documentUrl: null,

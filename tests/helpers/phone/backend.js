@@ -3,7 +3,7 @@ import { EMULATOR_PROJECT_ID } from '../../../dev/emulatorAddresses.js';
 import { DEMO_PRODUCTS } from '../../../dev/seed/demoProducts.js';
 import { listTileImages } from '../../../dev/tiles/tileImageCache.js';
 import { buildPriceListDocument } from '../../../functions/priceLists/buildPriceListDocument.js';
-import { saveProducts } from '../../../dev/seed/storeProducts.js';
+import { storeProducts } from '../../../dev/seed/storeProducts.js';
 import { firestore, mediaStore, seedDocuments } from '../backend.js';
 import { buildAttachment, buildCompanySettings } from '../builders.js';
 import { seedIndexedProducts } from '../searchIndex.js';
@@ -26,7 +26,7 @@ export async function seedAttachment(overrides) {
 }
 
 export function seedProducts(products) {
-  return saveProducts(
+  return storeProducts(
     { firestore, mediaStore },
     products.map((product) => ({ product, images: [] })),
   );

@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { AppState } from 'react-native';
-import { TEST_PASSWORD } from './backend.js';
+import { TEST_PASSWORD } from '../../../dev/seed/testLogins.js';
 
 const POLLING_OPTIONS = { interval: 30 };
 
