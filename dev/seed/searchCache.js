@@ -12,18 +12,18 @@ function getCachedResult(resultName, inputBuffers, createBytes) {
 }
 
 /** Returns the result of extractProductFeatures, from dev/.cache if possible. */
-export async function getDescription(images) {
-  let description;
+export async function getProductFeatures(images) {
+  let productFeatures;
   const getField = (fieldName) =>
     getCachedResult(fieldName, images, async () => {
-      description ??= await extractProductFeatures(images);
-      return description[fieldName];
+      productFeatures ??= await extractProductFeatures(images);
+      return productFeatures[fieldName];
     });
   return { descriptors: await getField('descriptors'), features: await getField('features') };
 }
 
 /** Returns the result of fitProjection, from dev/.cache if possible. */
-export function getProjection(descriptions) {
-  const descriptorsList = descriptions.map(({ descriptors }) => descriptors);
+export function getProjection(productFeaturesList) {
+  const descriptorsList = productFeaturesList.map(({ descriptors }) => descriptors);
   return getCachedResult('projection', descriptorsList, () => fitProjection(descriptorsList));
 }

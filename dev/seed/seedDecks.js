@@ -1,12 +1,12 @@
 import { DEMO_DECKS } from './demoDecks.js';
 import { getRelativeInstant } from './relativeDates.js';
-import { findRecord } from './seedQuotes.js';
+import { getDemoRecord } from './seedQuotes.js';
 import { writeDocuments } from './writeDocuments.js';
 
 function buildDeck({ leadId, title, ageDays, priceListId = null, notesByProductId }, { leads, products }) {
-  const lead = findRecord(leads, leadId);
+  const lead = getDemoRecord(leads, leadId);
   const items = Object.entries(notesByProductId).map(([productId, note], position) => ({
-    productId: findRecord(products, productId).id,
+    productId: getDemoRecord(products, productId).id,
     note,
     position,
   }));

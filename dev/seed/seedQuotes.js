@@ -8,9 +8,9 @@ import { DEMO_QUOTES } from './demoQuotes.js';
 import { DEMO_TIME_ZONE, getRelativeDate, getRelativeInstant } from './relativeDates.js';
 import { writeDocuments } from './writeDocuments.js';
 
-export function findRecord(records, id) {
+export function getDemoRecord(records, id) {
   const record = records.find((candidate) => candidate.id === id);
-  if (!record) throw new Error(`A demo record refers to id "${id}", which is not in the demo data`);
+  if (!record) throw new Error(`id "${id}" matches none of ${records.length} demo records`);
   return record;
 }
 
@@ -39,12 +39,12 @@ function buildQuoteLine(fields, product, priceList) {
 /** Returns { quote, lines } for a demoQuote that has a number. */
 export function buildQuoteRecords(demoQuote, { leads, products, priceLists }) {
   const { id, number, leadId, siteName, priceListId, discountPct = '0', rootQuoteId = null } = demoQuote;
-  const { ownerId, name: clientName } = findRecord(leads, leadId);
-  const priceList = findRecord(priceLists, priceListId);
+  const { ownerId, name: clientName } = getDemoRecord(leads, leadId);
+  const priceList = getDemoRecord(priceLists, priceListId);
   const lines = demoQuote.lines.map((line, index) =>
     buildQuoteLine(
       { ...line, id: `${id}-line-${index + 1}`, quoteId: id, ownerId },
-      findRecord(products, line.productId),
+      getDemoRecord(products, line.productId),
       priceList,
     ),
   );

@@ -1,7 +1,7 @@
 import { Decimal } from '../../domain/common/decimal.js';
 import { getUnitPrice } from '../../domain/catalogue/priceLists.js';
 import { buildLine } from './demoQuotes.js';
-import { findRecord, seedQuote } from './seedQuotes.js';
+import { getDemoRecord, seedQuote } from './seedQuotes.js';
 
 const PRICE_INCREASE = 60;
 const SHARED_FIELDS = { leadId: 'sunrise', siteName: 'First-floor extension', priceListId: 'retail' };
@@ -24,7 +24,7 @@ const LINES = [buildLine('amalfi-terrazzo', 'Waiting room', '28'), buildLine('me
 
 /** Saves an expired quote at earlier prices, and its draft revision at the current ones. */
 export async function seedRevision({ firestore }, seededRecords) {
-  const priceList = findRecord(seededRecords.priceLists, SHARED_FIELDS.priceListId);
+  const priceList = getDemoRecord(seededRecords.priceLists, SHARED_FIELDS.priceListId);
   const rootLines = LINES.map((line) => ({
     ...line,
     unitPrice: new Decimal(getUnitPrice(priceList, line.productId)).minus(PRICE_INCREASE).toFixed(2),

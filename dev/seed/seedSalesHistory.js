@@ -6,7 +6,7 @@ import { generateHistoryLeads, generateHistoryQuotes } from './demoSalesHistory.
 import { DEMO_SALESPEOPLE } from './demoSalespeople.js';
 import { DEMO_TIME_ZONE, getRelativeInstant } from './relativeDates.js';
 import { buildLead } from './seedLeads.js';
-import { buildQuoteRecords, findRecord } from './seedQuotes.js';
+import { buildQuoteRecords, getDemoRecord } from './seedQuotes.js';
 import { seedUser } from './seedUsers.js';
 import { writeDocuments } from './writeDocuments.js';
 
@@ -32,8 +32,8 @@ function buildSale(demoQuote, seededRecords, sequenceNumbers) {
   const orderedAt = addDays(quote.approvedAt, APPROVAL_TO_ORDER_DAYS);
   const order = buildOrderDocument({
     quote,
-    lines: lines.map((line) => ({ ...line, product: findRecord(seededRecords.products, line.productId) })),
-    lead: findRecord(seededRecords.leads, quote.leadId),
+    lines: lines.map((line) => ({ ...line, product: getDemoRecord(seededRecords.products, line.productId) })),
+    lead: getDemoRecord(seededRecords.leads, quote.leadId),
     confirmedAt: orderedAt,
     timeZone: DEMO_TIME_ZONE,
   });
@@ -60,7 +60,7 @@ export async function seedSalesHistory(context, { products, priceLists }) {
   );
   const leads = generateHistoryLeads().map(buildLead);
   // Every list prices the products of the project list.
-  const productIds = Object.keys(findRecord(priceLists, 'project').prices);
+  const productIds = Object.keys(getDemoRecord(priceLists, 'project').prices);
   const sales = generateHistoryQuotes(productIds).map((demoQuote) =>
     buildSale(demoQuote, { leads, products, priceLists }, sequenceNumbers),
   );

@@ -1,22 +1,22 @@
 import { findRecords } from '../../functions/records.js';
 import { listProductsWithChangedImages } from '../../functions/search/indexing/updateSearchIndex.js';
 import { buildSearchIndex } from './buildSearchIndex.js';
-import { getDescription, getProjection } from './searchCache.js';
+import { getProductFeatures, getProjection } from './searchCache.js';
 
 /** Indexes each stored { product, images }. A product whose images were saved since keeps its entry. */
 export async function seedSearchIndex(context, productInputs) {
-  const descriptionsById = new Map();
+  const featuresByProductId = new Map();
   for (const { product, images } of productInputs) {
-    descriptionsById.set(product.id, await getDescription(images));
+    featuresByProductId.set(product.id, await getProductFeatures(images));
   }
-  const projection = await getProjection([...descriptionsById.values()]);
+  const projection = await getProjection([...featuresByProductId.values()]);
 
-  const products = await findRecords(context, 'Product', [...descriptionsById.keys()]);
+  const products = await findRecords(context, 'Product', [...featuresByProductId.keys()]);
   const unindexedProducts = await listProductsWithChangedImages(context, products);
-  const descriptions = unindexedProducts.map(({ id, imageUrls }) => ({
+  const descriptorRecords = unindexedProducts.map(({ id, imageUrls }) => ({
     productId: id,
     imageUrls,
-    ...descriptionsById.get(id),
+    ...featuresByProductId.get(id),
   }));
-  await buildSearchIndex(context, { descriptions, projection });
+  await buildSearchIndex(context, { descriptorRecords, projection });
 }

@@ -4,7 +4,7 @@ import { findRecords } from '../records.js';
 import { isDocumentId } from '../requests/schemas.js';
 
 /** Omits malformed IDs and missing documents, because the rules cannot validate the items of lineIds. */
-async function getRecordsById(context, collectionName, ids, fieldMask) {
+async function findRecordsById(context, collectionName, ids, fieldMask) {
   const validIds = [...new Set(ids)].filter(isDocumentId);
   const records = await findRecords(context, collectionName, validIds, { fieldMask });
   return new Map(records.filter(Boolean).map((record) => [record.id, record]));
@@ -16,11 +16,11 @@ export async function buildSentQuotes(context, quotes) {
   const lineIds = quotes.flatMap((quote) => quote.lineIds);
   const [{ timeZone }, leadsById, linesById] = await Promise.all([
     getCompanySettings(context),
-    getRecordsById(context, 'Lead', leadIds, ['region', 'channel']),
-    getRecordsById(context, 'QuoteLine', lineIds, ['productId']),
+    findRecordsById(context, 'Lead', leadIds, ['region', 'channel']),
+    findRecordsById(context, 'QuoteLine', lineIds, ['productId']),
   ]);
   const productIds = [...linesById.values()].map((line) => line.productId);
-  const productsById = await getRecordsById(context, 'Product', productIds, ['brand']);
+  const productsById = await findRecordsById(context, 'Product', productIds, ['brand']);
 
   return quotes.map((quote) => {
     const lead = leadsById.get(quote.leadId);

@@ -16,12 +16,12 @@ function listFinancialYears(currentFy, earliestFy = currentFy) {
   return Array.from({ length: yearCount }, (_, index) => buildFinancialYear(startYear - index));
 }
 
-async function queryFigures(query) {
+async function listFigures(query) {
   const { docs } = await query.get();
   return docs.map((snapshot) => snapshot.data());
 }
 
-async function getUserNamesById(context, records) {
+async function findUserNamesById(context, records) {
   const userIds = new Set(listRows(records, 'executives').map((row) => row.executiveId));
   const users = await findRecords(context, 'User', [...userIds], { fieldMask: ['name'] });
   return new Map(users.filter(Boolean).map(({ id, name }) => [id, name]));
@@ -33,14 +33,14 @@ export async function getYearFigures(context, { fy, instant }) {
   const previousFy = getPreviousFinancialYear(fy);
   const [{ timeZone }, records, previousRecords, [earliestRecord]] = await Promise.all([
     getCompanySettings(context),
-    queryFigures(collection.where('fy', '==', fy)),
-    queryFigures(
+    listFigures(collection.where('fy', '==', fy)),
+    listFigures(
       collection.where('fy', '==', previousFy).select('fy', 'quarter', 'currency', 'groupings.days'),
     ),
-    queryFigures(collection.orderBy('fy').limit(1).select('fy')),
+    listFigures(collection.orderBy('fy').limit(1).select('fy')),
   ]);
   const currentDate = getCalendarDate(instant, timeZone);
-  const userNamesById = await getUserNamesById(context, records);
+  const userNamesById = await findUserNamesById(context, records);
   return {
     financialYears: listFinancialYears(getFinancialPeriod(currentDate).fy, earliestRecord?.fy),
     currencies: summarizeFigures([...records, ...previousRecords], { fy, currentDate, userNamesById }),

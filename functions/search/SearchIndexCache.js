@@ -4,24 +4,23 @@ import { findRecords } from '../records.js';
 import { listCurrentEntries } from './indexing/chunks.js';
 import { getManifest, runManifestTransaction, updateManifest } from './indexing/manifest.js';
 import { isRefitRunning, requestRefitIfDue } from './indexing/refitRequests.js';
-import { importMatching } from './loadMatching.js';
 
-async function requestUpgradeIfOutdated(context, { generation, pendingRefit }) {
-  const { DESCRIPTOR_VERSION } = await importMatching();
-  if (generation.descriptorVersion === DESCRIPTOR_VERSION || isRefitRunning(pendingRefit)) return;
-  await runManifestTransaction(context, (transactionContext, manifest) =>
+function requestUpgrade(context, descriptorVersion) {
+  return runManifestTransaction(context, (transactionContext, manifest) =>
     updateManifest(transactionContext, {
-      pendingRefit: requestRefitIfDue(transactionContext, manifest, DESCRIPTOR_VERSION),
+      pendingRefit: requestRefitIfDue(transactionContext, manifest, descriptorVersion),
     }),
   );
 }
 
-async function assertSearchableVersion({ descriptorVersion }) {
-  const { DESCRIPTOR_FORMATS } = await importMatching();
-  if (descriptorVersion in DESCRIPTOR_FORMATS) return;
+/** Throws if the stored index has another descriptorVersion, after requesting the refit that rebuilds it. */
+async function requireCurrentVersion(context, { generation, pendingRefit }) {
+  const { DESCRIPTOR_VERSION } = await import('./matching/index.js');
+  if (generation.descriptorVersion === DESCRIPTOR_VERSION) return;
+  if (!isRefitRunning(pendingRefit)) await requestUpgrade(context, DESCRIPTOR_VERSION);
   throw new HttpsError(
     'failed-precondition',
-    `descriptorVersion ${descriptorVersion} is not in DESCRIPTOR_FORMATS`,
+    `descriptorVersion ${generation.descriptorVersion} differs from DESCRIPTOR_VERSION ${DESCRIPTOR_VERSION}`,
     { userMessage: 'Photo search is being updated. Try again later.' },
   );
 }
@@ -38,7 +37,7 @@ async function listImmutableRecords(context, collectionName, ids, cachedRecords)
 async function getIndexState(context, { etag, generation }, cachedState) {
   if (!generation) return { ...cachedState, etag, activeIndex: null };
   const [{ createSearchIndex }, projections, chunks, inactiveProductIds] = await Promise.all([
-    importMatching(),
+    import('./matching/index.js'),
     listImmutableRecords(context, 'SearchProjection', [generation.projectionId], cachedState.projections),
     listImmutableRecords(context, 'SearchChunk', generation.chunkIds, cachedState.chunks),
     listInactiveProductIds(context),
@@ -65,8 +64,7 @@ export class SearchIndexCache {
     const manifest = await getManifest(context);
     const { etag, generation } = manifest;
     if (!generation) return null;
-    await requestUpgradeIfOutdated(context, manifest);
-    await assertSearchableVersion(generation);
+    await requireCurrentVersion(context, manifest);
     // A refresh in progress may predate etag, so the comparison follows it.
     await this.#refreshPromise;
     if (etag !== this.#state.etag) await (this.#refreshPromise ??= this.#refreshState(context));

@@ -1,7 +1,6 @@
 import { BYTES_PER_MEGABYTE } from '../../domain/common/limits.js';
 import { parsePhoto } from '../media/parsePhoto.js';
 import { findRecords } from '../records.js';
-import { importMatching } from './loadMatching.js';
 
 const MAX_PHOTO_SIZE_BYTES = 2 * BYTES_PER_MEGABYTE;
 
@@ -15,7 +14,7 @@ export async function matchTile(context, { imageBase64 }) {
   const activeIndex = await context.searchIndexCache.findActiveIndex(context);
   if (!activeIndex) return { matches: [] };
 
-  const { matchPhoto } = await importMatching();
+  const { matchPhoto } = await import('./matching/index.js');
   const matches = await matchPhoto(activeIndex.searchIndex, photo, {
     listFeatures: (productIds) => listFeatures(context, productIds),
   });

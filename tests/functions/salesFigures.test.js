@@ -1,5 +1,6 @@
 import { getYearFigures } from '../../functions/figures/getSalesFigures.js';
-import { callFunction, firestore, seedUser } from '../helpers/backend.js';
+import { confirmOrder } from '../../functions/orders/convertQuote.js';
+import { callFunction, firestore, seedQuote, seedUser } from '../helpers/backend.js';
 import { buildOrder, buildProduct, buildQuoteLine } from '../helpers/builders.js';
 import { seedQuotePrerequisites } from '../helpers/quoteExport.js';
 import { seedSalesFigures } from '../helpers/salesFigures.js';
@@ -52,7 +53,11 @@ test('totals each currency separately, highest order count first', async () => {
 });
 
 test('assigns an order to its quarter in the company time zone', async () => {
-  await seedSalesFigures([buildOrder({ confirmedAt: new Date('2027-03-31T19:00:00Z') })]);
+  await seedQuote({ status: 'approved', number: 'Q-2627-0001', validUntil: '2027-04-01' });
+  await confirmOrder(
+    { firestore, caller: { id: 'user-1' } },
+    { quoteId: 'quote-1', instant: new Date('2027-03-31T19:00:00Z') },
+  );
 
   const [figures] = (await getYear('2027-28')).currencies;
 

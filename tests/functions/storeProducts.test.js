@@ -1,88 +1,109 @@
 import { listCatalogueProducts } from '../../functions/products/catalogueShards.js';
-import { storeProducts } from '../../dev/seed/storeProducts.js';
-import { firestore, mediaStore, findDocument, resetBackend } from '../helpers/backend.js';
+import {
+  callFunction,
+  firestore,
+  mediaStore,
+  findDocument,
+  resetBackend,
+  seedUser,
+} from '../helpers/backend.js';
 import { buildProduct } from '../helpers/builders.js';
 import { createImage, getImageProperties } from '../helpers/images.js';
+import { waitForSearchRefit } from '../helpers/searchIndex.js';
+import { NEW_PRODUCT } from './imports/importedProducts.js';
+import { addProductImage, saveProduct } from './productRequests.js';
 
-const context = { firestore, mediaStore };
+let admin;
 
-beforeEach(resetBackend);
+beforeEach(async () => {
+  await resetBackend();
+  admin = await seedUser({ role: 'super_admin' });
+});
+afterEach(waitForSearchRefit);
 
-async function storeProduct(productInput) {
-  const [product] = await storeProducts(context, [productInput]);
-  return product;
+function addImage(bytes) {
+  return addProductImage('product-1', bytes, admin);
 }
 
-test.each([
-  [{ width: 4000, height: 3000, orientation: 6 }, 1500, 2000],
-  [{ width: 200, height: 1200, format: 'webp' }, 200, 1200],
-])('stores the image %j as a JPEG of %i × %i', async (imageOptions, width, height) => {
-  const { imageUrls } = await storeProduct({
-    product: buildProduct(),
-    images: [await createImage(imageOptions)],
+test('saveProduct stores a new product with no images', async () => {
+  const { id } = await saveProduct({}, admin);
+
+  expect({ id, ...(await findDocument('Product/product-1')) }).toEqual(
+    buildProduct({ imageUrls: [], thumbnailUrl: null }),
+  );
+});
+
+test('applyImport keeps the other products of a shard', async () => {
+  const products = Array.from({ length: 120 }, (_, index) => ({ ...NEW_PRODUCT, code: `N-${index}` }));
+
+  await callFunction('applyImport', { products: products.slice(0, 60), priceListId: null }, admin);
+  await callFunction('applyImport', { products: products.slice(60), priceListId: null }, admin);
+
+  expect(await listCatalogueProducts({ firestore })).toHaveLength(120);
+});
+
+describe('with a saved product', () => {
+  beforeEach(() => saveProduct({}, admin));
+
+  test.each([
+    [{ width: 4000, height: 3000, orientation: 6 }, 1500, 2000],
+    [{ width: 200, height: 1200, format: 'webp' }, 200, 1200],
+  ])('addProductImage stores the image %j as a JPEG of %i × %i', async (imageOptions, width, height) => {
+    const { imageUrls } = await addImage(await createImage(imageOptions));
+
+    expect(await getImageProperties(await mediaStore.get(imageUrls[0]))).toEqual({
+      format: 'jpeg',
+      width,
+      height,
+    });
   });
 
-  expect(await getImageProperties(await mediaStore.get(imageUrls[0]))).toEqual({
-    format: 'jpeg',
-    width,
-    height,
+  test('addProductImage stores a square thumbnail of a plank', async () => {
+    const { thumbnailUrl } = await addImage(await createImage({ width: 200, height: 1200 }));
+
+    expect(await getImageProperties(await mediaStore.get(thumbnailUrl))).toEqual({
+      format: 'jpeg',
+      width: 400,
+      height: 400,
+    });
   });
-});
 
-test('stores a square thumbnail of a plank', async () => {
-  const images = [await createImage({ width: 200, height: 1200 })];
+  test('an edit replaces the Product and its catalogue entry, which has no imageUrls', async () => {
+    await saveProduct({ active: false }, admin);
+    await addImage(await createImage());
 
-  const { thumbnailUrl } = await storeProduct({ product: buildProduct(), images });
-
-  expect(await getImageProperties(await mediaStore.get(thumbnailUrl))).toEqual({
-    format: 'jpeg',
-    width: 400,
-    height: 400,
+    const { imageUrls, ...catalogueFields } = await findDocument('Product/product-1');
+    expect(imageUrls).toEqual([expect.stringMatching(/^products\/product-1\/[0-9a-f]{16}\.jpg$/)]);
+    expect(await listCatalogueProducts({ firestore })).toEqual([
+      { ...catalogueFields, id: 'product-1', active: false },
+    ]);
   });
-});
 
-test('replaces the Product and its catalogue entry, which has no imageUrls', async () => {
-  await storeProduct({ product: buildProduct(), images: [] });
-  await storeProduct({ product: buildProduct({ active: false }), images: [await createImage()] });
+  test('saveProduct keeps the stored images', async () => {
+    const imageFields = await addImage(await createImage());
 
-  const { imageUrls, ...catalogueFields } = await findDocument('Product/product-1');
-  expect(imageUrls).toEqual([expect.stringMatching(/^products\/product-1\/[0-9a-f]{16}\.jpg$/)]);
-  expect(await listCatalogueProducts(context)).toEqual([
-    { ...catalogueFields, id: 'product-1', active: false },
-  ]);
-});
+    const { id } = await saveProduct({ name: 'Renamed' }, admin);
 
-test('keeps the stored images when images is not given', async () => {
-  const savedProduct = await storeProduct({ product: buildProduct(), images: [await createImage()] });
+    expect({ id, ...(await findDocument('Product/product-1')) }).toEqual(
+      buildProduct({ name: 'Renamed', ...imageFields }),
+    );
+  });
 
-  const products = await storeProducts(context, [
-    { product: buildProduct({ name: 'Renamed' }) },
-    { product: buildProduct({ id: 'product-2' }) },
-  ]);
+  test.each([
+    ['a file that is not an image', async () => Buffer.from('text')],
+    ['an image over 50 megapixels', () => createImage({ width: 7100, height: 7100 })],
+  ])('addProductImage rejects %s and saves nothing', async (_, createBytes) => {
+    await expect(addImage(await createBytes())).rejects.toMatchObject({ code: 'invalid-argument' });
 
-  expect(products).toEqual([{ ...savedProduct, name: 'Renamed' }, buildProduct({ id: 'product-2' })]);
-  expect(await findDocument('Product/product-1')).toMatchObject({ imageUrls: savedProduct.imageUrls });
-});
+    expect(await listCatalogueProducts({ firestore })).toMatchObject([{ thumbnailUrl: null }]);
+  });
 
-test('keeps the other products of a shard', async () => {
-  const inputs = Array.from({ length: 120 }, (_, index) => ({
-    product: buildProduct({ id: `product-${index}` }),
-    images: [],
-  }));
+  test('addProductImage rejects a ninth image and saves nothing', async () => {
+    const imageUrls = Array.from({ length: 8 }, (_, index) => `products/product-1/${index}.jpg`);
+    await firestore.doc('Product/product-1').update({ imageUrls });
 
-  await storeProducts(context, inputs.slice(0, 60));
-  await storeProducts(context, inputs.slice(60));
+    await expect(addImage(await createImage())).rejects.toMatchObject({ code: 'invalid-argument' });
 
-  expect(await listCatalogueProducts(context)).toHaveLength(120);
-});
-
-test.each([
-  ['a file that is not an image', async () => [Buffer.from('text')]],
-  ['an image over 50 megapixels', async () => [await createImage({ width: 7100, height: 7100 })]],
-  ['nine images', async () => Array(9).fill(await createImage())],
-])('refuses %s and saves nothing', async (_, createImages) => {
-  const input = { product: buildProduct(), images: await createImages() };
-
-  await expect(storeProduct(input)).rejects.toMatchObject({ code: 'invalid-argument' });
-  expect(await listCatalogueProducts(context)).toEqual([]);
+    expect(await findDocument('Product/product-1')).toMatchObject({ imageUrls });
+  });
 });

@@ -10,8 +10,8 @@ function sampleGeometry({ width, height }, sampleUniform) {
   const maxSkewAngle = sampleUniform(0, 1) < FREE_ROTATION_PROBABILITY ? Math.PI / 4 : 0.1;
   const quarterTurnCount = Math.floor(sampleUniform(0, 4));
   return {
-    centreX: sampleUniform(marginPx, width - marginPx),
-    centreY: sampleUniform(marginPx, height - marginPx),
+    centerX: sampleUniform(marginPx, width - marginPx),
+    centerY: sampleUniform(marginPx, height - marginPx),
     stepX: step,
     stepY: step * sampleUniform(0.82, 1.22),
     angle: (quarterTurnCount * Math.PI) / 2 + sampleUniform(-maxSkewAngle, maxSkewAngle),

@@ -27,16 +27,14 @@ export function convertToOpponentPlanes({ size, pixels }) {
 }
 
 /** Returns the plane's median, and its spread: the log-compressed offsets of other quantiles from it. */
-export function calculateDistribution(plane, spreadUnit) {
+function calculateDistribution(plane) {
   const [median, ...quantiles] = estimateQuantiles(plane.values, [0.5, ...SPREAD_FRACTIONS]);
-  return { median, spread: quantiles.map((quantile) => Math.asinh((quantile - median) / spreadUnit)) };
+  return { median, spread: quantiles.map((quantile) => Math.asinh((quantile - median) / SPREAD_UNIT)) };
 }
 
 /** Returns COLOUR_LENGTH medians in units of MEDIAN_DEVIATIONS, followed by the spreads. */
 export function calculateColourFeatures({ luminance, chromaPlanes }) {
-  const distributions = [luminance, ...chromaPlanes].map((plane) =>
-    calculateDistribution(plane, SPREAD_UNIT),
-  );
+  const distributions = [luminance, ...chromaPlanes].map(calculateDistribution);
   return [
     ...distributions.map(({ median }, index) => median / MEDIAN_DEVIATIONS[index]),
     ...distributions.flatMap(({ spread }) => spread),

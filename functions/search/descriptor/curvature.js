@@ -20,17 +20,17 @@ export function calculateDerivatives({ size, values }) {
   let index = 0;
   for (let y = 1; y < size - 1; y += stride) {
     for (let x = 1; x < size - 1; x += stride) {
-      const centre = y * size + x;
-      const above = centre - size;
-      const below = centre + size;
-      const curvatureX = values[centre - 1] - 2 * values[centre] + values[centre + 1];
-      const curvatureY = values[above] - 2 * values[centre] + values[below];
+      const center = y * size + x;
+      const above = center - size;
+      const below = center + size;
+      const curvatureX = values[center - 1] - 2 * values[center] + values[center + 1];
+      const curvatureY = values[above] - 2 * values[center] + values[below];
       const diagonal = values[below + 1] - values[below - 1] - values[above + 1] + values[above - 1];
       trace[index] = curvatureX + curvatureY;
       cosine[index] = curvatureX - curvatureY;
       sine[index] = DIAGONAL_WEIGHT * diagonal;
       magnitude[index] = Math.sqrt(trace[index] ** 2 + cosine[index] ** 2 + sine[index] ** 2) + MIN_MAGNITUDE;
-      gradientX[index] = (values[centre + 1] - values[centre - 1]) / 2;
+      gradientX[index] = (values[center + 1] - values[center - 1]) / 2;
       gradientY[index] = (values[below] - values[above]) / 2;
       index += 1;
     }

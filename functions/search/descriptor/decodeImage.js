@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { MAX_IMAGE_PIXEL_COUNT } from '../../../domain/common/limits.js';
 
-/** Returns { width, height, pixels } in RGB, upright, centre-cropped to at most maxAspectRatio. */
+/** Returns { width, height, pixels } in RGB, upright, center-cropped to at most maxAspectRatio. */
 export async function decodeImage(imageBuffer, { shortEdgePx, maxAspectRatio }) {
   const image = sharp(imageBuffer, { autoOrient: true, limitInputPixels: MAX_IMAGE_PIXEL_COUNT });
   const { autoOrient: original } = await image.metadata();

@@ -36,9 +36,9 @@ export async function renderQueryViews(imageBuffer) {
   const [whole, zoomed] = await Promise.all(
     [1, QUERY_CORNER_ZOOM].map((zoom) => decodeAtZoom(imageBuffer, zoom, 1)),
   );
-  const centres = [VIEW_SIZE_PX / 2, zoomed.width - VIEW_SIZE_PX / 2];
-  const corners = centres.flatMap((centreY) =>
-    centres.map((centreX) => renderView(zoomed, { centreX, centreY, stepX: 1, stepY: 1, angle: 0 })),
+  const centers = [VIEW_SIZE_PX / 2, zoomed.width - VIEW_SIZE_PX / 2];
+  const corners = centers.flatMap((centerY) =>
+    centers.map((centerX) => renderView(zoomed, { centerX, centerY, stepX: 1, stepY: 1, angle: 0 })),
   );
   return [{ size: VIEW_SIZE_PX, pixels: new Uint8ClampedArray(whole.pixels) }, ...corners];
 }

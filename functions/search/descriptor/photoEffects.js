@@ -6,7 +6,7 @@ const NOISE_LENGTH = 2 ** 16;
 const generateRandom = new Alea('noise');
 const NOISE = Float32Array.from({ length: NOISE_LENGTH }, () => 2 * generateRandom() - 1);
 
-/** Draws an antialiased line whose normal points at angle, offsetPx from the view's centre. */
+/** Draws an antialiased line whose normal points at angle, offsetPx from the view's center. */
 export function drawGroutLine({ size, pixels }, { angle, offsetPx, widthPx, intensity }) {
   const cosine = Math.cos(angle);
   const sine = Math.sin(angle);
@@ -40,15 +40,15 @@ export function applyLighting({ size, pixels }, { gains, shadingX, shadingY, gla
   }
 }
 
-/** Moves each interior pixel by strength towards its neighbours' mean. A negative strength sharpens. */
+/** Moves each interior pixel by strength towards its neighbors' mean. A negative strength sharpens. */
 export function blurView({ size, pixels }, strength) {
   const source = pixels.slice();
   const rowLength = 3 * size;
   for (let row = 1; row < size - 1; row += 1) {
     for (let index = row * rowLength + 3; index < (row + 1) * rowLength - 3; index += 1) {
-      const neighbourSum =
+      const neighborSum =
         source[index - 3] + source[index + 3] + source[index - rowLength] + source[index + rowLength];
-      pixels[index] = source[index] + strength * (neighbourSum / 4 - source[index]);
+      pixels[index] = source[index] + strength * (neighborSum / 4 - source[index]);
     }
   }
 }

@@ -11,14 +11,14 @@ export function blurPlane({ size, values }) {
     const row = y * size;
     const previousRow = y > 0 ? row - size : row;
     const nextRow = y < size - 1 ? row + size : row;
-    let centre = values[previousRow] + 2 * values[row] + values[nextRow];
-    let left = centre;
+    let center = values[previousRow] + 2 * values[row] + values[nextRow];
+    let left = center;
     for (let x = 0; x < size; x += 1) {
       const nextX = x < size - 1 ? x + 1 : x;
       const right = values[previousRow + nextX] + 2 * values[row + nextX] + values[nextRow + nextX];
-      blurred.values[row + x] = (left + 2 * centre + right) / 16;
-      left = centre;
-      centre = right;
+      blurred.values[row + x] = (left + 2 * center + right) / 16;
+      left = center;
+      center = right;
     }
   }
   return blurred;

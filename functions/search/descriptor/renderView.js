@@ -9,10 +9,10 @@ export function reflectCoordinate(coordinate, length) {
 }
 
 /**
- * Resamples a square RGB view bilinearly. centreX and centreY are in image pixels, stepX and stepY are image
+ * Resamples a square RGB view bilinearly. centerX and centerY are in image pixels, stepX and stepY are image
  * pixels per view pixel, and angle is in radians.
  */
-export function renderView(image, { centreX, centreY, stepX, stepY, angle }, size = VIEW_SIZE_PX) {
+export function renderView(image, { centerX, centerY, stepX, stepY, angle }, size = VIEW_SIZE_PX) {
   const { width, height, pixels: source } = image;
   const pixels = new Uint8ClampedArray(3 * size * size);
   const [cosine, sine] = [Math.cos(angle), Math.sin(angle)];
@@ -20,8 +20,8 @@ export function renderView(image, { centreX, centreY, stepX, stepY, angle }, siz
     for (let x = 0; x < size; x += 1) {
       const offsetX = (x - size / 2) * stepX;
       const offsetY = (y - size / 2) * stepY;
-      const sourceX = reflectCoordinate(centreX + offsetX * cosine - offsetY * sine, width);
-      const sourceY = reflectCoordinate(centreY + offsetX * sine + offsetY * cosine, height);
+      const sourceX = reflectCoordinate(centerX + offsetX * cosine - offsetY * sine, width);
+      const sourceY = reflectCoordinate(centerY + offsetX * sine + offsetY * cosine, height);
       const column = sourceX | 0;
       const row = sourceY | 0;
       for (let channel = 0; channel < 3; channel += 1) {

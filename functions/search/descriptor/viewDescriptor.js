@@ -10,14 +10,12 @@ import {
 import { buildPyramid } from './planes.js';
 
 export const DESCRIPTOR_LENGTH = 318;
-export const LEVEL_COUNT = 5;
+const LEVEL_COUNT = 5;
 // Coarser levels have too few pixels to fill a histogram.
 const CURVATURE_LEVEL_COUNT = 4;
 const PATTERN_LEVEL_COUNT = 2;
-// Faint chroma detail depends on JPEG compression more than on the surface.
-const CHROMA_AMPLITUDE_OFFSET = 0.03;
 
-export function calculateLevelFeatures({ smoothed, bandPass }) {
+function calculateLevelFeatures({ smoothed, bandPass }) {
   const tensor = calculateStructureTensor(smoothed);
   return [
     ...calculateLuminanceContrast(bandPass),
@@ -27,9 +25,9 @@ export function calculateLevelFeatures({ smoothed, bandPass }) {
 }
 
 /** A chroma plane is half-size, so its level n pairs with luminance level n + 1. */
-export function calculateChromaTexture(chromaPlane, luminancePyramid, amplitudeOffset) {
+function calculateChromaTexture(chromaPlane, luminancePyramid) {
   return buildPyramid(chromaPlane, LEVEL_COUNT - 1).flatMap(({ bandPass }, levelIndex) =>
-    calculateChromaContrast(bandPass, luminancePyramid[levelIndex + 1].bandPass, amplitudeOffset),
+    calculateChromaContrast(bandPass, luminancePyramid[levelIndex + 1].bandPass),
   );
 }
 
@@ -45,11 +43,7 @@ export function calculateViewDescriptor(view) {
     ...pyramid
       .slice(0, CURVATURE_LEVEL_COUNT)
       .flatMap(({ smoothed }) => calculateCurvatureFeatures(smoothed)),
-    ...pyramid
-      .slice(0, PATTERN_LEVEL_COUNT)
-      .flatMap(({ plane }) => calculateBinaryPatternHistogram(plane, 1)),
-    ...planes.chromaPlanes.flatMap((plane) =>
-      calculateChromaTexture(plane, pyramid, CHROMA_AMPLITUDE_OFFSET),
-    ),
+    ...pyramid.slice(0, PATTERN_LEVEL_COUNT).flatMap(({ plane }) => calculateBinaryPatternHistogram(plane)),
+    ...planes.chromaPlanes.flatMap((plane) => calculateChromaTexture(plane, pyramid)),
   ];
 }

@@ -5,6 +5,12 @@ import { findRecord } from '../../records.js';
 const MAX_CHUNK_SIZE_BYTES = 1_000_000;
 const ENTRY_OVERHEAD_BYTES = 64;
 
+/** Returns a chunk entry. descriptors, and so vectors, are null for a product whose images were removed. */
+export async function projectEntry(projection, productId, descriptors) {
+  const { projectProduct } = await import('../matching/index.js');
+  return { productId, vectors: descriptors && projectProduct(projection, descriptors) };
+}
+
 /** Returns [{ id, entries }] with the { productId, vectors } entries in their original order. */
 export function packChunks(entries) {
   const chunks = [];

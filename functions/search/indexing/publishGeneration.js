@@ -1,9 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { importMatching } from '../loadMatching.js';
-import { appendEntries, packChunks } from './chunks.js';
-import { buildDescriptorQuery } from './descriptions.js';
+import { appendEntries, packChunks, projectEntry } from './chunks.js';
+import { buildDescriptorQuery } from './descriptorRecords.js';
 import { getManifest, runManifestTransaction, updateManifest } from './manifest.js';
-import { projectEntry } from './projectEntry.js';
 import { requestRefitIfDue } from './refitRequests.js';
 
 async function projectSnapshots(projection, snapshots) {
@@ -16,7 +14,7 @@ async function projectSnapshots(projection, snapshots) {
 
 /** Writes one document per request, because a whole generation exceeds Firestore's request limit. */
 async function writeGeneration(firestore, generationNumber, projection) {
-  const { DESCRIPTOR_VERSION } = await importMatching();
+  const { DESCRIPTOR_VERSION } = await import('../matching/index.js');
   // Streamed, because the descriptors of a full catalogue do not fit in memory.
   const entries = await projectSnapshots(projection, buildDescriptorQuery(firestore).stream());
   const chunks = packChunks(entries);

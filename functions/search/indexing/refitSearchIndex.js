@@ -1,6 +1,5 @@
 import { findRecord } from '../../records.js';
-import { importMatching } from '../loadMatching.js';
-import { buildDescriptorQuery } from './descriptions.js';
+import { buildDescriptorQuery } from './descriptorRecords.js';
 import { getManifest, runManifestTransaction, updateManifest } from './manifest.js';
 import { publishGeneration } from './publishGeneration.js';
 import { indexProduct } from './updateSearchIndex.js';
@@ -26,7 +25,7 @@ function clearIndexIfEmpty(context) {
 }
 
 async function runRefit(context, refitId) {
-  const { DESCRIPTOR_VERSION, fitProjection } = await importMatching();
+  const { DESCRIPTOR_VERSION, fitProjection } = await import('../matching/index.js');
   await upgradeDescriptors(context, DESCRIPTOR_VERSION);
   if (await clearIndexIfEmpty(context)) return;
   const { docs } = await buildDescriptorQuery(context.firestore).limit(MAX_SAMPLE_SIZE).get();

@@ -41,7 +41,7 @@ export function calculateWhitening(covariance, ridge) {
  * Returns, as rows, the axisCount eigenvectors of covariance with the largest eigenvalues. A Wiener weight
  * shortens the axes on which products barely differ, since those add mostly noise to a distance.
  */
-export function findWeightedAxes(covariance, axisCount, minVariance) {
+export function calculateWeightedAxes(covariance, axisCount, minVariance) {
   const { eigenvectorMatrix, realEigenvalues } = new EigenvalueDecomposition(covariance, {
     assumeSymmetric: true,
   });
@@ -58,7 +58,7 @@ function fitDiscriminantAxes(productViews, axisCount) {
   const whitening = calculateWhitening(within, RIDGE);
   const whitenedBetween = whitening.mmul(between).mmul(whitening.transpose());
   const minVariance = PRIOR_BETWEEN_VARIANCE / productViews.length;
-  return { mean, axes: findWeightedAxes(whitenedBetween, axisCount, minVariance).mmul(whitening) };
+  return { mean, axes: calculateWeightedAxes(whitenedBetween, axisCount, minVariance).mmul(whitening) };
 }
 
 /** Returns a projection that copies a descriptor's colour values and reduces its texture values. */

@@ -1,6 +1,6 @@
-export { extractProductFeatures } from './describeProduct.js';
-export { DESCRIPTOR_FORMATS, DESCRIPTOR_VERSION } from './descriptorFormats.js';
+// Functions import this module on first use, so that those without visual search start faster.
 export { fitProjection } from './fitProjection.js';
 export { matchPhoto } from './matchPhoto.js';
+export { DESCRIPTOR_VERSION, extractProductFeatures } from './productFeatures.js';
 export { projectProduct } from './projection.js';
-export { createSearchIndex, findSimilarProductIds } from './searchIndex.js';
+export { createSearchIndex, listSimilarProductIds } from './searchIndex.js';

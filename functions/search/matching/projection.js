@@ -4,26 +4,26 @@ import { decodeFloatRows, encodeFloatRows, splitRows } from './serialization.js'
 
 export const VECTOR_LENGTH = 96;
 // A projected value counts standard deviations of one product's views, so a byte spans 64 either way.
-const QUANTISATION_STEP = 0.5;
-const MAX_VALUE = 127 * QUANTISATION_STEP;
+const QUANTIZATION_STEP = 0.5;
+const MAX_VALUE = 127 * QUANTIZATION_STEP;
 
 export function encodeProjection({ mean, axes }) {
   return encodeFloatRows([mean, ...axes]);
 }
 
-export function decodeProjection(projection, descriptorLength) {
-  const [mean, ...axes] = decodeFloatRows(projection, descriptorLength);
+export function decodeProjection(projection) {
+  const [mean, ...axes] = decodeFloatRows(projection, DESCRIPTOR_LENGTH);
   return { mean, axes };
 }
 
 /** Returns descriptor's coordinates on axes, clamped to the range that encodeVectors can store. */
 export function projectDescriptor({ mean, axes }, descriptor) {
-  const centred = mean.map((value, index) => descriptor[index] - value);
-  return axes.map((axis) => Math.max(-MAX_VALUE, Math.min(MAX_VALUE, calculateDotProduct(axis, centred))));
+  const centered = mean.map((value, index) => descriptor[index] - value);
+  return axes.map((axis) => Math.max(-MAX_VALUE, Math.min(MAX_VALUE, calculateDotProduct(axis, centered))));
 }
 
 export function encodeVectors(vectors) {
-  return Buffer.from(Int8Array.from(vectors.flat(), (value) => Math.round(value / QUANTISATION_STEP)).buffer);
+  return Buffer.from(Int8Array.from(vectors.flat(), (value) => Math.round(value / QUANTIZATION_STEP)).buffer);
 }
 
 export function decodeVectors(bytes) {
@@ -32,13 +32,13 @@ export function decodeVectors(bytes) {
   }
   const steps = new Int8Array(bytes.buffer, bytes.byteOffset, bytes.length);
   const values = new Float32Array(steps.length);
-  for (let index = 0; index < steps.length; index += 1) values[index] = steps[index] * QUANTISATION_STEP;
+  for (let index = 0; index < steps.length; index += 1) values[index] = steps[index] * QUANTIZATION_STEP;
   return splitRows(values, VECTOR_LENGTH);
 }
 
-/** Returns one quantised vector per view in descriptors. */
+/** Returns one quantized vector per view in descriptors. */
 export function projectProduct(projection, descriptors) {
-  const decodedProjection = decodeProjection(projection, DESCRIPTOR_LENGTH);
+  const decodedProjection = decodeProjection(projection);
   const views = decodeFloatRows(descriptors, DESCRIPTOR_LENGTH);
   return encodeVectors(views.map((view) => projectDescriptor(decodedProjection, view)));
 }

@@ -1,13 +1,10 @@
-import { DESCRIPTOR_FORMATS, DESCRIPTOR_VERSION } from './descriptorFormats.js';
 import { calculateCentroid, calculateSquaredDistance } from './distances.js';
 import { decodeProjection, decodeVectors } from './projection.js';
 
-/** Entries keep their vectors quantised; a search decodes only those of the nearest centroids. */
-export function createSearchIndex({ projection, entries, descriptorVersion = DESCRIPTOR_VERSION }) {
-  const format = DESCRIPTOR_FORMATS[descriptorVersion];
+/** Entries keep their vectors quantized; a search decodes only those of the nearest centroids. */
+export function createSearchIndex({ projection, entries }) {
   return {
-    format,
-    projection: decodeProjection(projection, format.descriptorLength),
+    projection: decodeProjection(projection),
     entries: entries.map(({ productId, vectors }) => ({
       productId,
       vectors,
@@ -16,7 +13,7 @@ export function createSearchIndex({ projection, entries, descriptorVersion = DES
   };
 }
 
-export function findNearestEntries(entries, vector, count) {
+export function listNearestEntries(entries, vector, count) {
   return entries
     .map((entry) => ({ entry, distance: calculateSquaredDistance(entry.centroid, vector) }))
     .sort((first, second) => first.distance - second.distance)
@@ -25,9 +22,9 @@ export function findNearestEntries(entries, vector, count) {
 }
 
 /** Returns up to count other products, most similar first, or none when productId is not indexed. */
-export function findSimilarProductIds({ entries }, productId, count) {
+export function listSimilarProductIds({ entries }, productId, count) {
   const productEntry = entries.find((entry) => entry.productId === productId);
   if (!productEntry) return [];
   const otherEntries = entries.filter((entry) => entry !== productEntry);
-  return findNearestEntries(otherEntries, productEntry.centroid, count).map((entry) => entry.productId);
+  return listNearestEntries(otherEntries, productEntry.centroid, count).map((entry) => entry.productId);
 }

@@ -21,7 +21,7 @@ function countBitsPerByte(word) {
 }
 
 /** Returns the descriptor at offset as an object, whose fields a search loop reads faster than elements. */
-export function readDescriptor(words, offset) {
+export function unpackDescriptor(words, offset) {
   return {
     word0: words[offset],
     word1: words[offset + 1],
@@ -30,7 +30,7 @@ export function readDescriptor(words, offset) {
   };
 }
 
-/** Returns the number of bits that differ between a readDescriptor result and the descriptor at offset. */
+/** Returns the number of bits that differ between a result of unpackDescriptor and the descriptor at offset. */
 export function calculateHammingDistance({ word0, word1, word2, word3 }, words, offset) {
   const byteCounts =
     countBitsPerByte(word0 ^ words[offset]) +

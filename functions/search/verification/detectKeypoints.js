@@ -11,16 +11,16 @@ const MIN_RESPONSE = 0.03;
 // Coarse blobs survive blur, noise and distance, so they outrank fine blobs of equal contrast.
 const SCALE_WEIGHT_EXPONENT = 0.75;
 
-function getLevelSigma(level) {
+function calculateLevelSigma(level) {
   return BASE_SIGMA * 2 ** (level / LEVELS_PER_OCTAVE);
 }
 
-/** baseImage has a blur of BASE_SIGMA. Each searched response level has a neighbour on both sides. */
+/** baseImage has a blur of BASE_SIGMA. Each searched response level has a neighbor on both sides. */
 function buildOctave(baseImage) {
   const blurredImages = [baseImage];
   const responses = [];
   for (let level = 0; level < LEVELS_PER_OCTAVE + 2; level += 1) {
-    const addedSigma = Math.sqrt(getLevelSigma(level + 1) ** 2 - getLevelSigma(level) ** 2);
+    const addedSigma = Math.sqrt(calculateLevelSigma(level + 1) ** 2 - calculateLevelSigma(level) ** 2);
     blurredImages.push(blurImage(blurredImages[level], addedSigma));
     responses.push(subtractImages(blurredImages[level], blurredImages[level + 1]));
   }
@@ -29,9 +29,9 @@ function buildOctave(baseImage) {
 
 /** Whether no value in the 3 × 3 window at index lies further from zero than value, on its side of zero. */
 function isWindowExtremum({ data, width }, index, value) {
-  for (let rowCentre = index - width; rowCentre <= index + width; rowCentre += width) {
-    for (let neighbour = rowCentre - 1; neighbour <= rowCentre + 1; neighbour += 1) {
-      if (value > 0 ? data[neighbour] > value : data[neighbour] < value) return false;
+  for (let rowCenter = index - width; rowCenter <= index + width; rowCenter += width) {
+    for (let neighbor = rowCenter - 1; neighbor <= rowCenter + 1; neighbor += 1) {
+      if (value > 0 ? data[neighbor] > value : data[neighbor] < value) return false;
     }
   }
   return true;
@@ -49,7 +49,7 @@ function isOnStraightLine({ data, width }, index) {
   return trace ** 2 * MAX_CURVATURE_RATIO >= determinant * (MAX_CURVATURE_RATIO + 1) ** 2;
 }
 
-function isBlobCentre(responses, level, index) {
+function isBlobCenter(responses, level, index) {
   const value = responses[level].data[index];
   return (
     Math.abs(value) >= MIN_RESPONSE &&
@@ -60,26 +60,26 @@ function isBlobCentre(responses, level, index) {
   );
 }
 
-/** Returns the vertex, from -0.5 to 0.5, of the parabola through an extremum and its two neighbours. */
+/** Returns the vertex, from -0.5 to 0.5, of the parabola through an extremum and its two neighbors. */
 function interpolatePeakOffset(previous, peak, next) {
   const curvature = previous - 2 * peak + next;
   return curvature === 0 ? 0 : (previous - next) / (2 * curvature);
 }
 
-function findLevelKeypoints({ blurredImages, responses }, level, stridePx) {
+function detectLevelKeypoints({ blurredImages, responses }, level, stridePx) {
   const { data, width, height } = responses[level];
   const keypoints = [];
   for (let y = BORDER_PX; y < height - BORDER_PX; y += 1) {
     for (let x = BORDER_PX; x < width - BORDER_PX; x += 1) {
       const index = y * width + x;
-      if (!isBlobCentre(responses, level, index)) continue;
+      if (!isBlobCenter(responses, level, index)) continue;
       const peak = data[index];
       const levelOffset = interpolatePeakOffset(
         responses[level - 1].data[index],
         peak,
         responses[level + 1].data[index],
       );
-      const sigma = getLevelSigma(level + levelOffset) * stridePx;
+      const sigma = calculateLevelSigma(level + levelOffset) * stridePx;
       keypoints.push({
         x: (x + interpolatePeakOffset(data[index - 1], peak, data[index + 1])) * stridePx,
         y: (y + interpolatePeakOffset(data[index - width], peak, data[index + width])) * stridePx,
@@ -104,7 +104,7 @@ export function detectKeypoints(image, maxCount) {
   for (let stridePx = 1; Math.min(baseImage.width, baseImage.height) >= MIN_OCTAVE_SIZE_PX; stridePx *= 2) {
     const octave = buildOctave(baseImage);
     for (let level = 1; level <= LEVELS_PER_OCTAVE; level += 1) {
-      keypoints.push(...findLevelKeypoints(octave, level, stridePx));
+      keypoints.push(...detectLevelKeypoints(octave, level, stridePx));
     }
     baseImage = downsampleImage(octave.blurredImages[LEVELS_PER_OCTAVE]);
   }

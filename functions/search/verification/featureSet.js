@@ -1,4 +1,4 @@
-import { calculateHammingDistance, DESCRIPTOR_WORD_COUNT, readDescriptor } from './binaryDescriptor.js';
+import { calculateHammingDistance, DESCRIPTOR_WORD_COUNT, unpackDescriptor } from './binaryDescriptor.js';
 import { calculateDescriptor, calculateOrientation } from './keypointDescriptor.js';
 
 const POSE_LENGTH = 4;
@@ -42,7 +42,7 @@ export function matchFeatureSets(querySet, productSet) {
   const matches = [];
   for (let offset = 0; offset < querySet.descriptors.length; offset += DESCRIPTOR_WORD_COUNT) {
     const { productOffset, distance } = findNearestDescriptor(
-      readDescriptor(querySet.descriptors, offset),
+      unpackDescriptor(querySet.descriptors, offset),
       productSet.descriptors,
     );
     if (distance <= MAX_HAMMING_DISTANCE) {

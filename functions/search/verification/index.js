@@ -12,7 +12,7 @@ const MAX_QUERY_KEYPOINT_COUNT = 260;
 const MAX_FACE_KEYPOINT_COUNT = 900;
 
 /** A bright blob never matches a dark one, so separate sets halve the comparisons. */
-async function extractImageFeatures(imageBuffer, pixelCount, maxKeypointCount) {
+async function extractImageKeypoints(imageBuffer, pixelCount, maxKeypointCount) {
   const keypoints = detectKeypoints(await decodeLuminance(imageBuffer, pixelCount), maxKeypointCount);
   return {
     bright: createFeatureSet(keypoints.filter(({ isBright }) => isBright)),
@@ -21,30 +21,30 @@ async function extractImageFeatures(imageBuffer, pixelCount, maxKeypointCount) {
 }
 
 /** Returns a Buffer to store with the product. The images share the product's keypoint limit equally. */
-export async function extractProductFeatures(imageBuffers) {
+export async function extractProductKeypoints(imageBuffers) {
   const maxKeypointCount = Math.min(
     MAX_FACE_KEYPOINT_COUNT,
     Math.floor(MAX_PRODUCT_KEYPOINT_COUNT / imageBuffers.length),
   );
   const faces = await Promise.all(
-    imageBuffers.map((buffer) => extractImageFeatures(buffer, PRODUCT_PIXEL_COUNT, maxKeypointCount)),
+    imageBuffers.map((buffer) => extractImageKeypoints(buffer, PRODUCT_PIXEL_COUNT, maxKeypointCount)),
   );
   return serialize(faces);
 }
 
-export function extractQueryFeatures(imageBuffer) {
-  return extractImageFeatures(imageBuffer, QUERY_PIXEL_COUNT, MAX_QUERY_KEYPOINT_COUNT);
+export function extractQueryKeypoints(imageBuffer) {
+  return extractImageKeypoints(imageBuffer, QUERY_PIXEL_COUNT, MAX_QUERY_KEYPOINT_COUNT);
 }
 
 /**
  * Returns the number of geometrically consistent matches with the product's best face. Colour is ignored, so
  * all shades of one printed design get similar counts.
  */
-export function countMatchingFeatures(queryFeatures, productFeatures) {
-  const inlierCounts = deserialize(productFeatures).map((face) =>
+export function countMatchingFeatures(queryKeypoints, productKeypoints) {
+  const inlierCounts = deserialize(productKeypoints).map((face) =>
     countInliers([
-      ...matchFeatureSets(queryFeatures.bright, face.bright),
-      ...matchFeatureSets(queryFeatures.dark, face.dark),
+      ...matchFeatureSets(queryKeypoints.bright, face.bright),
+      ...matchFeatureSets(queryKeypoints.dark, face.dark),
     ]),
   );
   return Math.max(0, ...inlierCounts);

@@ -6,7 +6,7 @@ const ORIENTATION_CELL_SIGMAS = 0.7;
 const DESCRIPTOR_CELL_SIGMAS = 1.6;
 const ORIENTATION_WINDOW_CELLS = 4.5;
 
-/** Returns the gradient of each cell in a GRID_SIZE² grid, centred on the keypoint and rotated by angle. */
+/** Returns the gradient of each cell in a GRID_SIZE² grid, centered on the keypoint and rotated by angle. */
 function sampleGradients({ x, y, sigma, octaveImage, stridePx }, angle, cellSigmas) {
   const stepX = Math.cos(angle) * sigma * cellSigmas;
   const stepY = Math.sin(angle) * sigma * cellSigmas;

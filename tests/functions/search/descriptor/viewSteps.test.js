@@ -9,7 +9,7 @@ import {
 import { reflectCoordinate, renderView } from '../../../../functions/search/descriptor/renderView.js';
 import { createImage } from '../../../helpers/images.js';
 
-function buildGreyView(intensities) {
+function buildGrayView(intensities) {
   return {
     size: Math.sqrt(intensities.length),
     pixels: Uint8ClampedArray.from(intensities.flatMap((value) => [value, value, value])),
@@ -35,9 +35,9 @@ test.each([
 });
 
 test('renderView interpolates between pixels', () => {
-  const image = { width: 2, height: 2, pixels: buildGreyView([0, 40, 80, 120]).pixels };
+  const image = { width: 2, height: 2, pixels: buildGrayView([0, 40, 80, 120]).pixels };
 
-  const view = renderView(image, { centreX: 0.5, centreY: 0.5, stepX: 0.5, stepY: 0.5, angle: 0 }, 2);
+  const view = renderView(image, { centerX: 0.5, centerY: 0.5, stepX: 0.5, stepY: 0.5, angle: 0 }, 2);
 
   expect(getIntensities(view)).toEqual([0, 20, 40, 60]);
 });
@@ -65,15 +65,15 @@ test.each([
   ['scaleContrast keeps the mean', scaleContrast, 2, [5, 25, 45, 65]],
   ['applyLighting multiplies by the gain', applyLighting, DOUBLE_EXPOSURE, [40, 60, 80, 100]],
 ])('%s', (_, applyEffect, options, expectedIntensities) => {
-  const view = buildGreyView([20, 30, 40, 50]);
+  const view = buildGrayView([20, 30, 40, 50]);
 
   applyEffect(view, options);
 
   expect(getIntensities(view)).toEqual(expectedIntensities);
 });
 
-test('blurView moves a pixel towards its neighbours', () => {
-  const view = buildGreyView([0, 0, 0, 0, 100, 0, 0, 0, 0]);
+test('blurView moves a pixel towards its neighbors', () => {
+  const view = buildGrayView([0, 0, 0, 0, 100, 0, 0, 0, 0]);
 
   blurView(view, 0.25);
 
@@ -81,7 +81,7 @@ test('blurView moves a pixel towards its neighbours', () => {
 });
 
 test('addNoise stays within amplitude', () => {
-  const view = buildGreyView(Array(100).fill(50));
+  const view = buildGrayView(Array(100).fill(50));
 
   addNoise(view, { amplitude: 1, phase: 0.5 });
 

@@ -17,15 +17,16 @@ function createTexture(width, height) {
     .toBuffer();
 }
 
-const descriptions = {};
-const listFeatures = async (productIds) => productIds.map((productId) => descriptions[productId].features);
+const featuresByProductId = {};
+const listFeatures = async (productIds) =>
+  productIds.map((productId) => featuresByProductId[productId].features);
 let searchIndex;
 
 beforeAll(async () => {
-  descriptions.striped = await extractProductFeatures([await createTexture(4, 90)]);
-  descriptions.speckled = await extractProductFeatures([await createTexture(50, 50)]);
-  const projection = fitProjection(Object.values(descriptions).map(({ descriptors }) => descriptors));
-  const entries = Object.entries(descriptions).map(([productId, { descriptors }]) => ({
+  featuresByProductId.striped = await extractProductFeatures([await createTexture(4, 90)]);
+  featuresByProductId.speckled = await extractProductFeatures([await createTexture(50, 50)]);
+  const projection = fitProjection(Object.values(featuresByProductId).map(({ descriptors }) => descriptors));
+  const entries = Object.entries(featuresByProductId).map(([productId, { descriptors }]) => ({
     productId,
     vectors: projectProduct(projection, descriptors),
   }));
@@ -51,7 +52,7 @@ test.each([
 test('extractProductFeatures is deterministic', async () => {
   const { descriptors } = await extractProductFeatures([await createTexture(4, 90)]);
 
-  expect(descriptors.equals(descriptions.striped.descriptors)).toBe(true);
+  expect(descriptors.equals(featuresByProductId.striped.descriptors)).toBe(true);
 });
 
 test('extractProductFeatures rejects an empty image list', async () => {

@@ -4,14 +4,14 @@ import { calculateMahalanobisDistances } from '../../../../functions/search/matc
 import {
   calculateCovariances,
   calculateWhitening,
-  findWeightedAxes,
+  calculateWeightedAxes,
 } from '../../../../functions/search/matching/fitProjection.js';
 import {
   decodeVectors,
   encodeVectors,
   projectDescriptor,
 } from '../../../../functions/search/matching/projection.js';
-import { findSimilarProductIds } from '../../../../functions/search/matching/searchIndex.js';
+import { listSimilarProductIds } from '../../../../functions/search/matching/searchIndex.js';
 import { decodeFloatRows, encodeFloatRows } from '../../../../functions/search/matching/serialization.js';
 
 test('calculateCovariances separates variance within and between products', () => {
@@ -23,13 +23,13 @@ test('calculateCovariances separates variance within and between products', () =
   expect([mean[0], within.get(0, 0), between.get(0, 0)]).toEqual([6, 1, 25]);
 });
 
-test('calculateWhitening divides by the regularised standard deviation', () => {
+test('calculateWhitening divides by the regularized standard deviation', () => {
   expect(calculateWhitening(Matrix.diag([8]), 1).get(0, 0)).toBeCloseTo(0.25);
 });
 
-test('findWeightedAxes returns the axis of largest variance first', () => {
+test('calculateWeightedAxes returns the axis of largest variance first', () => {
   expect(
-    findWeightedAxes(Matrix.diag([1, 9, 4]), 1, 0)
+    calculateWeightedAxes(Matrix.diag([1, 9, 4]), 1, 0)
       .abs()
       .round()
       .getRow(0),
@@ -40,11 +40,11 @@ test.each([
   [100, 1],
   [0.5, 0.71],
   [0, 0.24],
-])('findWeightedAxes gives an axis of variance %d the length %d', (variance, expectedLength) => {
-  expect(findWeightedAxes(Matrix.diag([variance]), 1, 0.03).norm()).toBeCloseTo(expectedLength);
+])('calculateWeightedAxes gives an axis of variance %d the length %d', (variance, expectedLength) => {
+  expect(calculateWeightedAxes(Matrix.diag([variance]), 1, 0.03).norm()).toBeCloseTo(expectedLength);
 });
 
-test('projectDescriptor centres, projects and clamps', () => {
+test('projectDescriptor centers, projects and clamps', () => {
   expect(projectDescriptor({ mean: [1], axes: [[2], [-100]] }, [4])).toEqual([6, -63.5]);
 });
 
@@ -81,14 +81,14 @@ test.each([
 test.each([
   ['white', ['ivory', 'black']],
   ['absent', []],
-])('findSimilarProductIds of %s returns %j', (productId, expectedIds) => {
+])('listSimilarProductIds of %s returns %j', (productId, expectedIds) => {
   const entries = [
     { productId: 'black', centroid: [0] },
     { productId: 'white', centroid: [9] },
     { productId: 'ivory', centroid: [8] },
   ];
 
-  expect(findSimilarProductIds({ entries }, productId, 5)).toEqual(expectedIds);
+  expect(listSimilarProductIds({ entries }, productId, 5)).toEqual(expectedIds);
 });
 
 test('summarizeKnownResults takes truePositiveRate over correct top matches only', () => {

@@ -5,23 +5,23 @@ import { createDesignProducts, renderFace } from '../../../../benchmarks/searchA
 import { simulatePhoto } from '../../../../benchmarks/searchAccuracy/hardSet/simulatePhoto.js';
 import {
   countMatchingFeatures,
-  extractProductFeatures,
-  extractQueryFeatures,
+  extractProductKeypoints,
+  extractQueryKeypoints,
 } from '../../../../functions/search/verification/index.js';
 
 const [paleMarble] = createDesignProducts(0);
 let faces;
-let productFeatures;
-let queryFeatures;
+let productKeypoints;
+let queryKeypoints;
 
 beforeAll(async () => {
   faces = [await renderFace(paleMarble, 0), await renderFace(paleMarble, 1)];
-  productFeatures = await extractProductFeatures(faces);
-  queryFeatures = await extractQueryFeatures(await simulatePhoto(faces[1], alea('photo')));
+  productKeypoints = await extractProductKeypoints(faces);
+  queryKeypoints = await extractQueryKeypoints(await simulatePhoto(faces[1], alea('photo')));
 });
 
 test("recognises a photograph of a product's second face", () => {
-  expect(countMatchingFeatures(queryFeatures, productFeatures)).toBeGreaterThanOrEqual(15);
+  expect(countMatchingFeatures(queryKeypoints, productKeypoints)).toBeGreaterThanOrEqual(15);
 });
 
 test('recognises a blurred close-up of a third of the tile width', async () => {
@@ -31,13 +31,13 @@ test('recognises a blurred close-up of a third of the tile width', async () => {
     .blur(2)
     .toBuffer();
 
-  expect(countMatchingFeatures(await extractQueryFeatures(closeUp), productFeatures)).toBeGreaterThanOrEqual(
-    6,
-  );
+  expect(
+    countMatchingFeatures(await extractQueryKeypoints(closeUp), productKeypoints),
+  ).toBeGreaterThanOrEqual(6);
 });
 
 test('finds only chance matches with another face of the same marble', async () => {
-  expect(countMatchingFeatures(queryFeatures, await extractProductFeatures([faces[0]]))).toBeLessThan(5);
+  expect(countMatchingFeatures(queryKeypoints, await extractProductKeypoints([faces[0]]))).toBeLessThan(5);
 });
 
 test.each([
@@ -48,17 +48,17 @@ test.each([
     .png()
     .toBuffer();
 
-  expect(countMatchingFeatures(queryFeatures, await extractProductFeatures([plainImage]))).toBe(0);
+  expect(countMatchingFeatures(queryKeypoints, await extractProductKeypoints([plainImage]))).toBe(0);
 });
 
 test('finds no match with a product that has no images', async () => {
-  expect(countMatchingFeatures(queryFeatures, await extractProductFeatures([]))).toBe(0);
+  expect(countMatchingFeatures(queryKeypoints, await extractProductKeypoints([]))).toBe(0);
 });
 
 test('stores a product in under 60 KB', () => {
-  expect(productFeatures.length).toBeLessThan(60_000);
+  expect(productKeypoints.length).toBeLessThan(60_000);
 });
 
 test('rejects a buffer that is not an image', async () => {
-  await expect(extractQueryFeatures(Buffer.from('text'))).rejects.toThrow('unsupported image format');
+  await expect(extractQueryKeypoints(Buffer.from('text'))).rejects.toThrow('unsupported image format');
 });

@@ -1,7 +1,7 @@
 import {
   calculateHammingDistance,
   packBits,
-  readDescriptor,
+  unpackDescriptor,
 } from '../../../../functions/search/verification/binaryDescriptor.js';
 import { countInliers, fitTransform } from '../../../../functions/search/verification/countInliers.js';
 import { matchFeatureSets } from '../../../../functions/search/verification/featureSet.js';
@@ -34,7 +34,7 @@ test.each([
   [[0b1, 0b11, 0b10101, 0xff000000], 14],
   [[-1, -1, -1, -1], 128],
 ])('measures the Hamming distance of %j from zero as %d', (words, expectedDistance) => {
-  expect(calculateHammingDistance(readDescriptor(words, 0), [0, 0, 0, 0], 0)).toBe(expectedDistance);
+  expect(calculateHammingDistance(unpackDescriptor(words, 0), [0, 0, 0, 0], 0)).toBe(expectedDistance);
 });
 
 test('matches a keypoint to the nearest descriptor', () => {

@@ -2,23 +2,21 @@ import isEqual from 'fast-deep-equal';
 import { FieldValue } from 'firebase-admin/firestore';
 import { calculateContentHash } from '../../media/images.js';
 import { findRecord, findRecords } from '../../records.js';
-import { importMatching } from '../loadMatching.js';
-import { appendEntries } from './chunks.js';
+import { appendEntries, projectEntry } from './chunks.js';
 import { runManifestTransaction, updateManifest } from './manifest.js';
-import { projectEntry } from './projectEntry.js';
 import { requestRefitIfDue } from './refitRequests.js';
 
-/** A concurrent save may have replaced the images while they were being described. */
-async function excludeSupersededDescriptions(context, descriptions) {
-  const productIds = descriptions.map(({ productId }) => productId);
+/** A concurrent save may have replaced the images during the feature extraction. */
+async function excludeSupersededRecords(context, records) {
+  const productIds = records.map(({ productId }) => productId);
   const products = await findRecords(context, 'Product', productIds);
-  return descriptions.filter(({ imageUrls }, index) => isEqual(imageUrls, products[index]?.imageUrls));
+  return records.filter(({ imageUrls }, index) => isEqual(imageUrls, products[index]?.imageUrls));
 }
 
-async function appendDescriptions(context, generation, descriptions) {
+async function appendRecordEntries(context, generation, records) {
   const { projection } = await findRecord(context, 'SearchProjection', generation.projectionId);
   const entries = await Promise.all(
-    descriptions.map(({ productId, descriptors }) => projectEntry(projection, productId, descriptors)),
+    records.map(({ productId, descriptors }) => projectEntry(projection, productId, descriptors)),
   );
   return appendEntries(context, generation, entries);
 }
@@ -27,20 +25,20 @@ async function appendDescriptions(context, generation, descriptions) {
  * Stores each { productId, imageUrls, descriptors, features } and its index entry in one transaction, which
  * Firestore limits to 10 MiB. Without a usable projection, the requested refit creates the entries.
  */
-export async function saveDescriptions(context, descriptions) {
-  const { DESCRIPTOR_VERSION } = await importMatching();
+export async function saveDescriptorRecords(context, records) {
+  const { DESCRIPTOR_VERSION } = await import('../matching/index.js');
 
   await runManifestTransaction(context, async (transactionContext, manifest) => {
     const { firestore, transaction } = transactionContext;
-    const currentDescriptions = await excludeSupersededDescriptions(transactionContext, descriptions);
-    if (currentDescriptions.length === 0) return;
+    const currentRecords = await excludeSupersededRecords(transactionContext, records);
+    if (currentRecords.length === 0) return;
     const descriptorRevision = manifest.descriptorRevision + 1;
     const generation =
       manifest.generation?.descriptorVersion === DESCRIPTOR_VERSION
-        ? await appendDescriptions(transactionContext, manifest.generation, currentDescriptions)
+        ? await appendRecordEntries(transactionContext, manifest.generation, currentRecords)
         : manifest.generation;
 
-    for (const { productId, ...fields } of currentDescriptions) {
+    for (const { productId, ...fields } of currentRecords) {
       const data = {
         ...fields,
         descriptorVersion: DESCRIPTOR_VERSION,
