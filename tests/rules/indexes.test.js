@@ -82,7 +82,7 @@ setUpRulesTests();
 
 test('has arguments for every service method that reads records', () => {
   const readMethodPaths = Object.entries(services)
-    .filter(([serviceName]) => !['mediaStore', 'preferences'].includes(serviceName))
+    .filter(([serviceName]) => !['mediaStore', 'preferences', 'reportError'].includes(serviceName))
     .flatMap(([serviceName, service]) => Object.keys(service).map((name) => `${serviceName}.${name}`))
     .filter((methodPath) => /\.(count|find|get|list|search)/.test(methodPath));
 

@@ -4,6 +4,7 @@ import { App } from '../../../App.js';
 import { createEmulatorServices } from '../../../dev/createEmulatorServices.js';
 import { nativeDevice } from '../../../services/device/nativeDevice.js';
 import { buildPriceList, buildProduct } from '../builders.js';
+import { reportError } from '../reportedErrors.js';
 import { TEST_PORTS } from '../testEnvironment.js';
 import { seedCompanySettings, seedPriceLists, seedProducts, seedUser } from './backend.js';
 
@@ -14,6 +15,7 @@ function createServices(serviceOptions) {
     host: '127.0.0.1',
     ports: TEST_PORTS,
     device: nativeDevice,
+    reportError,
     ...serviceOptions,
   });
 }
