@@ -1,7 +1,7 @@
 rules_version = '2';
 
 // Whatever is not allowed here is denied, Counter included. docs/security.md describes the model.
-// The limits repeat domain/limits.js and domain/roles.js.
+// The limits repeat domain/common/limits.js and domain/company/roles.js, and tests/rules compares them.
 service cloud.firestore {
   match /databases/{database}/documents {
     // Documents
@@ -98,6 +98,10 @@ service cloud.firestore {
 
     function isPositiveDecimal(value) {
       return value != '0' && value.matches('(0|[1-9][0-9]{0,8})([.][0-9]{0,11}[1-9])?');
+    }
+
+    function isEnteredArea(value) {
+      return isPositiveDecimal(value) && value.matches('[0-9]+([.][0-9]{1,4})?');
     }
 
     // float() rounds 100000.000000000001 down to the limit, so the limit is compared as a string.
@@ -408,7 +412,7 @@ service cloud.firestore {
           && isText(line.roomName, 0, 200)
           && hasExactKeys(line.measurement, ['unit', 'area', 'surfaces'])
           && line.measurement.unit in ['m2', 'sqft']
-          && isPositiveDecimal(line.measurement.area)
+          && isEnteredArea(line.measurement.area)
           && line.measurement.surfaces is list && line.measurement.surfaces.size() <= 30
           && isAreaM2(line.areaM2)
           && isPercentage(line.wastePct, 30)

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
-import { formatCount, joinDetails } from '../../domain/common/formatting.js';
 import { matchFileNames } from '../../domain/catalogue/imageFileMatching.js';
+import { formatCount, joinDetails } from '../../domain/common/formatting.js';
 import { useAddProductImageMutation } from '../../store/adminApi.js';
 import { PickedFileThumbnail } from '../attachments/PickedFileList.js';
 import {
@@ -38,7 +38,7 @@ function MatchRow({ match: { pickedFile, product }, outcome }) {
   );
 }
 
-/** Adds each picked image to the product whose code is in its file name. A refused image does not stop the rest. */
+/** Adds each picked image to the product whose code is in its file name. A rejected image does not stop the rest. */
 export function ImageMatchSheet({ pickedFiles, products, onClose }) {
   const [addProductImage] = useAddProductImageMutation();
   // Maps a file's uri to ADDED or to its error.

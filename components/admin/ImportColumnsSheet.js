@@ -1,17 +1,6 @@
 import { useForm } from 'react-hook-form';
+import { IMPORT_FIELDS } from '../../domain/catalogue/importFields.js';
 import { Column, FormSheet, OptionField, Row } from '../ui/index.js';
-
-export const IMPORT_FIELD_LABELS = {
-  code: 'Code',
-  name: 'Name',
-  brand: 'Brand',
-  finish: 'Finish',
-  colour: 'Colour',
-  size: 'Size',
-  piecesPerBox: 'Pieces per box',
-  boxCoverage: 'Box coverage',
-  price: 'Price',
-};
 
 /** Closes with the corrected columnMapping, from each field to a column index or null. */
 export function ImportColumnsSheet({ columns, columnMapping, onClose }) {
@@ -32,7 +21,7 @@ export function ImportColumnsSheet({ columns, columnMapping, onClose }) {
       onSubmit={onClose}
     >
       <Row align="flex-start" wrap>
-        {Object.entries(IMPORT_FIELD_LABELS).map(([name, label]) => (
+        {Object.entries(IMPORT_FIELDS).map(([name, { label }]) => (
           <Column key={name} style={{ flexBasis: '45%', flexGrow: 1 }}>
             <OptionField form={form} name={name} label={label} options={options} />
           </Column>

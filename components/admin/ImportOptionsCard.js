@@ -1,10 +1,10 @@
+import { getFieldLabel, IMPORT_FIELDS, PRICE_BASIS_LABELS } from '../../domain/catalogue/importFields.js';
 import { formatPriceListSummary } from '../../domain/catalogue/priceLists.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { useSession } from '../../hooks/useSession.js';
 import { Card, OptionSheet, PickerField, SegmentedControl, useOpenSheet } from '../ui/index.js';
-import { IMPORT_FIELD_LABELS, ImportColumnsSheet } from './ImportColumnsSheet.js';
+import { ImportColumnsSheet } from './ImportColumnsSheet.js';
 
-const PRICE_BASIS_LABELS = { box: 'Per box', m2: 'Per m²', sqft: 'Per sq ft' };
 const NO_PRICES_OPTION = { value: null, label: 'Don’t import prices' };
 
 /** priceListId is undefined until the admin chooses, and null for no prices. onChange receives the changed options. */
@@ -23,10 +23,10 @@ export function ImportOptionsCard({
     })),
     NO_PRICES_OPTION,
   ];
-  const mappedLabels = Object.entries(IMPORT_FIELD_LABELS)
-    .filter(([name]) => columnMapping[name] !== null)
-    .map(([, label]) => label);
-  const hasEveryColumn = mappedLabels.length === Object.keys(IMPORT_FIELD_LABELS).length;
+  const mappedLabels = Object.keys(IMPORT_FIELDS)
+    .filter((field) => columnMapping[field] !== null)
+    .map(getFieldLabel);
+  const hasEveryColumn = mappedLabels.length === Object.keys(IMPORT_FIELDS).length;
 
   async function changeColumns() {
     const correctedMapping = await openSheet(ImportColumnsSheet, { columns, columnMapping });

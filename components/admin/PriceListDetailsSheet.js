@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm, useWatch } from 'react-hook-form';
-import { priceListDetailsSchema } from '../../domain/company/adminSchemas.js';
+import { priceListDetailsSchema } from '../../domain/catalogue/priceListSchemas.js';
 import { useSavePriceListMutation } from '../../store/adminApi.js';
 import { CalendarDateField } from '../forms/CalendarDateField.js';
 import { Button, FormSheet, Notice, Row, TextField, useShowToast } from '../ui/index.js';

@@ -35,7 +35,7 @@ export function ProductImagesCard({ productId }) {
     const imageCount = imageUrls.length + pickedFiles.length;
     if (imageCount > MAX_PRODUCT_IMAGE_COUNT) {
       throw new UserError(
-        `imageCount ${imageCount} exceeds MAX_PRODUCT_IMAGE_COUNT`,
+        `imageCount ${imageCount} exceeds MAX_PRODUCT_IMAGE_COUNT ${MAX_PRODUCT_IMAGE_COUNT}`,
         `A product can have up to ${MAX_PRODUCT_IMAGE_COUNT} images.`,
       );
     }

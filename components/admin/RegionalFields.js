@@ -1,7 +1,7 @@
 import { getAllCountries, getCountry } from 'countries-and-timezones';
 import { useController } from 'react-hook-form';
-import { AREA_UNIT_LABELS } from '../../domain/quotes/area.js';
 import { formatNumber } from '../../domain/common/formatting.js';
+import { AREA_UNIT_LABELS } from '../../domain/quotes/area.js';
 import { SearchableOptionSheet } from '../forms/SearchableOptionSheet.js';
 import { Card, listOptions, OptionField, PickerField, Row, useOpenSheet } from '../ui/index.js';
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { splitIntoChunks } from '../../domain/common/arrays.js';
-import { validateFileSize } from '../../domain/media/attachments.js';
 import { IMPORT_BATCH_SIZE, MAX_IMPORT_SIZE_BYTES } from '../../domain/common/limits.js';
 import { UserError } from '../../domain/common/UserError.js';
+import { validateFileSize } from '../../domain/media/attachments.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useApplyImportMutation, usePreviewImportQuery } from '../../store/adminApi.js';
@@ -27,7 +27,10 @@ export function useImport() {
     if (!pickedFile) return;
     const sizeError = validateFileSize(pickedFile, MAX_IMPORT_SIZE_BYTES);
     if (sizeError) {
-      throw new UserError(`sizeBytes ${pickedFile.sizeBytes} exceeds MAX_IMPORT_SIZE_BYTES`, sizeError);
+      throw new UserError(
+        `sizeBytes ${pickedFile.sizeBytes} exceeds MAX_IMPORT_SIZE_BYTES ${MAX_IMPORT_SIZE_BYTES}`,
+        sizeError,
+      );
     }
     setChosenOptions({ pickedFile, columnMapping: null, priceBasis: null });
   }

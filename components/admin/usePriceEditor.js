@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { adjustPrices, diffPrices, replacePrice } from '../../domain/catalogue/priceChanges.js';
-import { buildAdjustmentSchema, buildPriceSchema } from '../../domain/company/adminSchemas.js';
+import { buildAdjustmentSchema, buildPriceSchema } from '../../domain/catalogue/priceListSchemas.js';
 import { useSavePriceListMutation } from '../../store/adminApi.js';
 import { DecimalSheet } from '../forms/DecimalSheet.js';
 import { useOpenSheet, useShowToast } from '../ui/index.js';

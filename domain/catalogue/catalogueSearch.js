@@ -1,5 +1,5 @@
-import { listCodeWords, listSizeWords, splitCatalogueWords } from './catalogueWords.js';
 import { formatTileSize } from '../common/formatting.js';
+import { listCodeWords, listSizeWords, splitCatalogueWords } from './catalogueWords.js';
 
 export const FACET_NAMES = ['brand', 'finish', 'size', 'colour'];
 
@@ -77,7 +77,7 @@ export function buildCatalogueIndex(allProducts) {
 }
 
 /** Returns the indexes of the products in which every word of searchText starts a word. */
-function findTextMatches({ indexedTexts, productIndexes }, searchText) {
+function listTextMatches({ indexedTexts, productIndexes }, searchText) {
   return splitCatalogueWords(searchText).reduce((matchingIndexes, word) => {
     const wordPrefix = joinWords([word]);
     return matchingIndexes.filter((productIndex) => indexedTexts[productIndex].includes(wordPrefix));
@@ -116,7 +116,7 @@ function applySelections(productIndexes, selections) {
  */
 export function searchCatalogue(catalogueIndex, { searchText = '', filters = {} }) {
   const { products, facets } = catalogueIndex;
-  const textMatches = findTextMatches(catalogueIndex, searchText);
+  const textMatches = listTextMatches(catalogueIndex, searchText);
   const { matches, matchesByIgnoredFacet } = applySelections(textMatches, listSelections(facets, filters));
 
   function countMatches(facet) {

@@ -1,6 +1,6 @@
 import { groupBy } from '../common/arrays.js';
-import { splitFileName } from '../media/fileNames.js';
 import { splitSearchWords } from '../common/searchTokens.js';
+import { splitFileName } from '../media/fileNames.js';
 
 /** Returns every run of consecutive words, joined. */
 function listWordRuns(words) {

@@ -7,6 +7,11 @@ export class UserError extends Error {
   }
 }
 
+/** An error without a userMessage is a defect, unless it only says that the work was aborted. */
+export function isUnexpectedError(error) {
+  return error.userMessage === undefined && error.name !== 'AbortError';
+}
+
 export function getUserMessage(error) {
-  return error.userMessage ?? 'Something went wrong. Try again.';
+  return error.userMessage ?? 'Something went wrong. If it keeps happening, tell your administrator.';
 }

@@ -3,6 +3,7 @@ import { getAllTimezones } from 'countries-and-timezones';
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
+import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 
 const NUMERIC_DATE_OPTIONS = { year: 'numeric', month: '2-digit', day: '2-digit' };
@@ -35,6 +36,10 @@ export function getCalendarDate(instant, timeZone) {
 /** Returns the calendar date of date in the device's time zone. */
 export function getLocalCalendarDate(date) {
   return formatISO(date, { representation: 'date' });
+}
+
+export function isCalendarDate(text) {
+  return /^[12]\d{3}-\d{2}-\d{2}$/.test(text) && isValid(parseISO(text));
 }
 
 export function addCalendarDays(calendarDate, dayCount) {

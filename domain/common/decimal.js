@@ -6,3 +6,8 @@ export const Decimal = BaseDecimal.clone({ precision: 40, rounding: BaseDecimal.
 export function sumDecimals(values) {
   return values.reduce((sum, value) => sum.plus(value), new Decimal(0));
 }
+
+/** A canonical decimal has no exponent, no group separator and no redundant zero. */
+export function isCanonicalDecimal(text) {
+  return /^-?\d+(\.\d+)?$/.test(text) && new Decimal(text).toFixed() === text;
+}

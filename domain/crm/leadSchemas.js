@@ -1,17 +1,16 @@
 import { object, string } from 'yup';
+import {
+  buildPhoneSchema,
+  buildRequiredTextSchema,
+  buildTextSchema,
+  emailSchema,
+  makeOptional,
+} from '../common/fields.js';
 import { MAX_NOTE_LENGTH } from '../common/limits.js';
-import { normalizePhoneNumber } from '../common/phoneNumbers.js';
-import { buildTextSchema, emailSchema, makeOptional } from '../common/fields.js';
-
-export function buildPhoneSchema(phoneCountry) {
-  return makeOptional(buildTextSchema())
-    .transform((text) => text && (normalizePhoneNumber(text, phoneCountry) ?? text))
-    .test('phone', 'Enter a full phone number', (phone) => !phone || normalizePhoneNumber(phone) !== null);
-}
 
 export function buildLeadSchema({ phoneCountry }) {
   return object({
-    name: buildTextSchema().required('Enter the client’s name'),
+    name: buildRequiredTextSchema('Enter the client’s name'),
     company: makeOptional(buildTextSchema()),
     phone: buildPhoneSchema(phoneCountry),
     email: makeOptional(emailSchema),
@@ -19,7 +18,7 @@ export function buildLeadSchema({ phoneCountry }) {
   });
 }
 
-const taskTitleSchema = buildTextSchema().required('Enter what to do');
+const taskTitleSchema = buildRequiredTextSchema('Enter what to do');
 
 export const taskSchema = object({ title: taskTitleSchema });
 

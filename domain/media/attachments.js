@@ -1,8 +1,8 @@
 // A picked file is { uri, fileName, mimeType, sizeBytes }.
-import { splitFileName } from './fileNames.js';
-import { FILE_TYPES, getFileType } from './fileTypes.js';
 import { formatFileSize } from '../common/formatting.js';
 import { MAX_FILE_SIZE_BYTES } from '../common/limits.js';
+import { splitFileName } from './fileNames.js';
+import { FILE_TYPES, getFileType } from './fileTypes.js';
 
 const DOCUMENT_EXTENSIONS = ['pdf', 'docx', 'xlsx'];
 

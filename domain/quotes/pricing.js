@@ -1,6 +1,6 @@
 // Amounts, areas and percentages are decimal strings, in parameters and in results.
-import { convertAreaToM2 } from './area.js';
 import { Decimal, sumDecimals } from '../common/decimal.js';
+import { convertAreaToM2 } from './area.js';
 
 export const DEFAULT_WASTE_PCT = '10';
 

@@ -1,7 +1,7 @@
 import { boolean, lazy, object, string } from 'yup';
+import { buildPercentSchema, buildTextSchema, makeOptional } from '../common/fields.js';
 import { MAX_NOTE_LENGTH, MAX_WASTE_PCT } from '../common/limits.js';
 import { getDiscountLimitPct } from '../company/roles.js';
-import { buildPercentSchema, buildTextSchema, makeOptional } from '../common/fields.js';
 import { buildAreaSchema, buildConstantSchema, buildSurfacesSchema } from './measurementSchemas.js';
 
 function buildDiscountSchema({ role, locale }) {
@@ -18,11 +18,7 @@ export function buildQuoteLineSchema({ role, locale }) {
       isMeasured: boolean(),
       area: isMeasured ? buildConstantSchema(null) : buildAreaSchema({ unit, locale }),
       surfaces: isMeasured ? buildSurfacesSchema({ unit, locale }) : buildConstantSchema([]),
-      wastePct: buildPercentSchema({
-        locale,
-        maxPct: MAX_WASTE_PCT,
-        limitMessage: `The limit is ${MAX_WASTE_PCT}%`,
-      }),
+      wastePct: buildPercentSchema({ locale, maxPct: MAX_WASTE_PCT }),
       discountPct: buildDiscountSchema({ role, locale }),
     }),
   );
@@ -37,7 +33,3 @@ export function buildQuoteSchema({ role, locale }) {
 }
 
 export const rejectionSchema = object({ reason: makeOptional(buildTextSchema(MAX_NOTE_LENGTH)) });
-
-export const cancellationSchema = object({
-  reason: buildTextSchema(MAX_NOTE_LENGTH).required('Enter a reason'),
-});

@@ -1,10 +1,9 @@
 // A surface is { kind, length, lengthInches, width, widthInches, count }, with decimal strings.
 // Its sides are in metres when areaUnit is 'm2', and in feet and inches when it is 'sqft'.
 import { Decimal, sumDecimals } from '../common/decimal.js';
+import { AREA_DECIMAL_PLACES } from '../common/limits.js';
 
 const INCHES_PER_FOOT = 12;
-
-export const AREA_DECIMAL_PLACES = 4;
 
 function calculateSideLength(length, inches, areaUnit) {
   return areaUnit === 'sqft'

@@ -1,11 +1,7 @@
-import { isSupportedCountry } from 'libphonenumber-js/min';
-import { array, number, object, string } from 'yup';
-import { AREA_UNIT_LABELS } from '../../domain/quotes/area.js';
-import { MAX_LIST_ITEM_COUNT, MAX_NOTE_LENGTH, MAX_VALIDITY_DAY_COUNT } from '../../domain/common/limits.js';
-import { buildFieldTest, nameSchema, textSchema } from '../requests/schemas.js';
-
-// A quote copies taxRatePct, and firestore.rules requires this form there.
-const PERCENTAGE_PATTERN = /^(100|[1-9]?\d(\.\d?[1-9])?)$/;
+import { string } from 'yup';
+import { buildFieldTest, buildTextSchema } from '../../domain/common/fields.js';
+import { buildCompanySchema } from '../../domain/company/companySchemas.js';
+import { DEFAULT_COMPANY_SETTINGS } from '../../domain/company/companySettings.js';
 
 function isSupportedLocale(locale) {
   try {
@@ -24,31 +20,15 @@ function isNamedTimeZone(timeZone) {
   }
 }
 
-const noteSchema = string().defined().max(MAX_NOTE_LENGTH);
-const nameListSchema = array(nameSchema).required().max(MAX_LIST_ITEM_COUNT);
+const companySchema = buildCompanySchema(DEFAULT_COMPANY_SETTINGS);
+const textSchema = buildTextSchema();
 
-const settingsSchema = object({
-  name: nameSchema,
+// locale and timeZone depend on the server's Intl data, so the form cannot test them.
+const settingsSchema = companySchema.shape({
   logoUrl: textSchema.nullable(),
-  address: noteSchema,
-  phone: textSchema,
-  email: textSchema.email(),
-  taxId: textSchema,
-  bankDetails: noteSchema,
-  quoteTerms: noteSchema,
-  taxNote: noteSchema,
-  taxLabel: textSchema.min(1).nullable(),
-  taxRatePct: textSchema.matches(PERCENTAGE_PATTERN).nullable(),
-  defaultValidityDays: number().required().integer().min(1).max(MAX_VALIDITY_DAY_COUNT),
-  areaUnit: string().required().oneOf(Object.keys(AREA_UNIT_LABELS)),
   locale: textSchema.test(buildFieldTest('locale', isSupportedLocale, 'This number format isn’t known.')),
   timeZone: textSchema.test(buildFieldTest('time-zone', isNamedTimeZone, 'This time zone isn’t known.')),
-  phoneCountry: textSchema
-    .nullable()
-    .test(buildFieldTest('country', (country) => isSupportedCountry(country), 'This country isn’t known.')),
-  regions: nameListSchema,
-  channels: nameListSchema,
-  leadSources: nameListSchema,
+  phoneCountry: companySchema.fields.phoneCountry.nullable(),
 });
 
 export const COMPANY_SETTINGS_FIELDS = {

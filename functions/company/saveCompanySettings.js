@@ -1,7 +1,7 @@
 import { HttpsError } from 'firebase-functions/https';
 import { COMPANY_SETTINGS_PATH } from '../../domain/company/companySettings.js';
 import { parsePhoto } from '../media/parsePhoto.js';
-import { removeObsoleteFile } from '../media/removeObsoleteFile.js';
+import { removeObsoleteFile } from '../media/files.js';
 import { calculateValidityRange } from '../priceLists/buildPriceListDocument.js';
 import { getCompanySettings } from './companySettings.js';
 import { saveCompanyLogo } from './saveCompanyLogo.js';

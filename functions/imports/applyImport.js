@@ -1,39 +1,56 @@
+import { normalizeProductCode } from '../../domain/catalogue/productSchemas.js';
+import { groupItems } from '../../domain/common/arrays.js';
 import { generateId } from '../../domain/common/ids.js';
-import { BYTES_PER_MEGABYTE } from '../../domain/common/limits.js';
+import { BYTES_PER_MEGABYTE, MAX_PRODUCT_COUNT } from '../../domain/common/limits.js';
 import { mergePrices } from '../priceLists/savePriceList.js';
 import { calculateLargestShardSize, groupProductsByShard } from '../products/catalogueShards.js';
-import { getCodeKey } from '../products/getCodeKey.js';
 import { writeProducts } from '../products/writeProducts.js';
 import { createImportError } from './importErrors.js';
-import { findChangedFields, findMissingFields } from './importFields.js';
-import { findProductLimitError, getImportTarget } from './importTarget.js';
+import {
+  getImportTarget,
+  listChangedFields,
+  listMissingFields,
+  validateProductCount,
+} from './importTarget.js';
 
 const NEW_PRODUCT_DEFAULTS = { finish: '', colour: '', thumbnailUrl: null, active: true };
 // Firestore limits a transaction to 10 MiB, and it also writes the shards' Products and the price list.
 const MAX_SHARD_BYTES_PER_TRANSACTION = 3 * BYTES_PER_MEGABYTE;
 
-function validateRows(rows, storedProducts) {
-  if (new Set(rows.map(({ code }) => getCodeKey(code))).size < rows.length) {
-    throw createImportError('products has a duplicate code', 'A code appears twice. Choose the file again.');
+function assertRowsValid(rows, storedProducts) {
+  const duplicateRows = groupItems(rows, ({ code }) => normalizeProductCode(code)).find(
+    (group) => group.length > 1,
+  );
+  if (duplicateRows) {
+    throw createImportError(
+      `products has the duplicate code ${duplicateRows[0].code}`,
+      'A code appears twice. Choose the file again.',
+    );
   }
-  const newRows = rows.filter(({ code }) => !storedProducts.has(getCodeKey(code)));
-  const incompleteRow = newRows.find((row) => findMissingFields(row).length > 0);
+  const newRows = rows.filter(({ code }) => !storedProducts.has(normalizeProductCode(code)));
+  const incompleteRow = newRows.find((row) => listMissingFields(row).length > 0);
   if (incompleteRow) {
     throw createImportError(
-      `New product ${incompleteRow.code} is missing ${findMissingFields(incompleteRow).join(', ')}`,
+      `New product ${incompleteRow.code} is missing ${listMissingFields(incompleteRow).join(', ')}`,
       `Code “${incompleteRow.code}” isn’t in the catalogue. Choose the file again to see what changed.`,
     );
   }
-  const limitError = findProductLimitError(storedProducts.size + newRows.length);
-  if (limitError) throw createImportError('products would exceed MAX_PRODUCT_COUNT', limitError);
+  const productCount = storedProducts.size + newRows.length;
+  const limitError = validateProductCount(productCount);
+  if (limitError) {
+    throw createImportError(
+      `productCount ${productCount} exceeds MAX_PRODUCT_COUNT ${MAX_PRODUCT_COUNT}`,
+      limitError,
+    );
+  }
 }
 
 /** Returns { id, row, product, unitPrice, isChanged }, where product is the stored one with the fields of row. */
 function mergeRow(row, storedProducts) {
   const { code, newId, unitPrice, ...fields } = row;
-  const storedProduct = storedProducts.get(getCodeKey(code));
+  const storedProduct = storedProducts.get(normalizeProductCode(code));
   const product = { ...(storedProduct ?? { ...NEW_PRODUCT_DEFAULTS, id: newId, code }), ...fields };
-  const isChanged = !storedProduct || findChangedFields(storedProduct, fields).length > 0;
+  const isChanged = !storedProduct || listChangedFields(storedProduct, fields).length > 0;
   return { id: product.id, row, product, unitPrice, isChanged };
 }
 
@@ -62,7 +79,7 @@ function writePrices({ firestore, transaction }, priceList, entries) {
 /** Reads the whole catalogue in context.transaction, so no other write can take a code after it is checked. */
 async function writeNextRows(context, rows, priceListId) {
   const { storedProducts, priceList } = await getImportTarget(context, priceListId);
-  validateRows(rows, storedProducts);
+  assertRowsValid(rows, storedProducts);
   const allEntries = rows.map((row) => mergeRow(row, storedProducts));
   const deferredEntries = selectDeferredEntries(allEntries, storedProducts);
   const entries = allEntries.filter((entry) => !deferredEntries.has(entry));

@@ -2,7 +2,7 @@
 const SIGNIFICANT_DIGIT_COUNT = 15;
 
 /** Returns a cell (string, number, boolean, Date or null) as one trimmed line. */
-export function getCellText(cell) {
+export function formatCell(cell) {
   if (typeof cell === 'number') return String(Number(cell.toPrecision(SIGNIFICANT_DIGIT_COUNT)));
   if (cell instanceof Date) return cell.toDateString();
   return String(cell ?? '')
@@ -12,6 +12,6 @@ export function getCellText(cell) {
     .trim();
 }
 
-export function getNonEmptyTexts(cells) {
-  return cells.map(getCellText).filter(Boolean);
+export function listNonEmptyTexts(cells) {
+  return cells.map(formatCell).filter(Boolean);
 }

@@ -1,4 +1,4 @@
-import { getCellText, getNonEmptyTexts } from './cellText.js';
+import { formatCell, listNonEmptyTexts } from './cellText.js';
 import { extractUnit } from './units.js';
 
 export const HEADER_SEARCH_ROW_COUNT = 50;
@@ -39,7 +39,7 @@ function classifyHeader(header) {
 }
 
 /** Returns the indexes of the headers that name field equally well. */
-export function findFieldColumns(headers, field) {
+export function listFieldColumns(headers, field) {
   const matches = headers
     .map((header, index) => ({ ...classifyHeader(header), index }))
     .filter((match) => match.field === field);
@@ -48,7 +48,7 @@ export function findFieldColumns(headers, field) {
 }
 
 function countHeaderFields(cells) {
-  const fields = new Set(cells.map((cell) => classifyHeader(getCellText(cell)).field).filter(Boolean));
+  const fields = new Set(cells.map((cell) => classifyHeader(formatCell(cell)).field).filter(Boolean));
   return fields.size >= MIN_HEADER_FIELD_COUNT ? fields.size : 0;
 }
 
@@ -62,7 +62,7 @@ export function findHeaderRow(rows) {
   const candidates = rows.slice(0, HEADER_SEARCH_ROW_COUNT).map((cells, headerIndex) => ({
     headerIndex,
     fieldCount: countHeaderFields(cells),
-    cellCount: getNonEmptyTexts(cells).length,
+    cellCount: listNonEmptyTexts(cells).length,
   }));
   return candidates.sort(compareHeaderRows)[0] ?? { headerIndex: 0, fieldCount: 0, cellCount: 0 };
 }

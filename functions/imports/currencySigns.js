@@ -1,3 +1,5 @@
+import { CURRENCY_CODES } from '../../domain/common/currencies.js';
+
 // A sign is a symbol such as "$" or "US$", an ISO 4217 code, or a key of SIGN_BY_ALIAS.
 const SIGN_BY_ALIAS = {
   DHS: 'AED',
@@ -9,7 +11,7 @@ const SIGN_BY_ALIAS = {
   RS: 'INR',
   RUPEES: 'INR',
 };
-const WORDS = [...Object.keys(SIGN_BY_ALIAS), ...Intl.supportedValuesOf('currency')];
+const WORDS = [...Object.keys(SIGN_BY_ALIAS), ...CURRENCY_CODES];
 const WORD = String.raw`(?<!\p{L})(?:${WORDS.join('|')})(?!\p{L})`;
 const SYMBOL = String.raw`(?<!\p{L})[A-Z]{1,2}\$|\p{Sc}`;
 const SIGN_PATTERN = new RegExp(`${SYMBOL}|${WORD}`, 'giu');
@@ -23,12 +25,12 @@ export function removeCurrencySign(amountText) {
   return amountText.replace(OUTER_SIGN_PATTERN, '');
 }
 
-export function findCurrencySigns(text) {
+export function listCurrencySigns(text) {
   return text.normalize('NFKC').match(SIGN_PATTERN) ?? [];
 }
 
-export function findHeadingCurrencySigns(text) {
-  return findCurrencySigns(text.replace(HOMOGRAPH_PATTERN, ''));
+export function listHeadingCurrencySigns(text) {
+  return listCurrencySigns(text.replace(HOMOGRAPH_PATTERN, ''));
 }
 
 function getCurrencySymbol(currency, currencyDisplay) {

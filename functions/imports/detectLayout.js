@@ -1,7 +1,7 @@
-import { getCellText } from './cellText.js';
-import { findFieldColumns } from './columns.js';
-import { findDecimalSeparators } from './numberCells.js';
-import { getFieldLabel, IMPORT_FIELDS } from './importFields.js';
+import { getFieldLabel, IMPORT_FIELDS } from '../../domain/catalogue/importFields.js';
+import { formatCell } from './cellText.js';
+import { listFieldColumns } from './columns.js';
+import { listDecimalSeparators } from './numberCells.js';
 import { extractUnit } from './units.js';
 
 const NUMBER_FIELDS = ['piecesPerBox', 'boxCoverage', 'price'];
@@ -10,8 +10,8 @@ const PADDED_FORMAT_PATTERN = /^0{2,}$/;
 
 function buildColumns({ headers, records }) {
   return headers.map((header, index) => {
-    const sampleRecord = records.find(({ cells }) => getCellText(cells[index]));
-    return { header, sample: getCellText(sampleRecord?.cells[index]) };
+    const sampleRecord = records.find(({ cells }) => formatCell(cells[index]));
+    return { header, sample: formatCell(sampleRecord?.cells[index]) };
   });
 }
 
@@ -19,7 +19,7 @@ function detectMapping(headers) {
   const columnMapping = {};
   const warnings = [];
   for (const field of Object.keys(IMPORT_FIELDS)) {
-    const [index = null, otherIndex] = findFieldColumns(headers, field);
+    const [index = null, otherIndex] = listFieldColumns(headers, field);
     columnMapping[field] = index;
     if (otherIndex !== undefined) {
       warnings.push(
@@ -30,7 +30,7 @@ function detectMapping(headers) {
   return { columnMapping, warnings };
 }
 
-function findMappingError(columnMapping, headers) {
+function validateMapping(columnMapping, headers) {
   if (columnMapping.code === null) return 'No column is chosen for Code. Choose the one with product codes.';
   const indexes = Object.values(columnMapping).filter((index) => index !== null);
   if (indexes.length === 1) {
@@ -48,7 +48,7 @@ function findMappingError(columnMapping, headers) {
 function detectDecimalSeparators(records, columnMapping) {
   const columnSeparators = NUMBER_FIELDS.map((field) => {
     const distinctCells = new Set(records.map(({ cells }) => cells[columnMapping[field]]));
-    return findDecimalSeparators(field, [...distinctCells]);
+    return listDecimalSeparators(field, [...distinctCells]);
   });
   const sheetSeparators = [...new Set(columnSeparators.flat())];
   return Object.fromEntries(
@@ -72,7 +72,7 @@ export function detectLayout(table, overrides) {
     columns,
     columnCount: headers.length,
     columnMapping,
-    mappingError: findMappingError(columnMapping, headers),
+    mappingError: validateMapping(columnMapping, headers),
     warnings,
     hasPaddedCodes: codeFormats.some((format) => PADDED_FORMAT_PATTERN.test(format)),
     priceBasis: overrides.priceBasis ?? findHeaderUnit('price') ?? samplePriceUnit ?? 'box',

@@ -1,41 +1,32 @@
-import isEqual from 'fast-deep-equal';
-import { MAX_PRICE_DIGIT_COUNT } from '../../domain/common/limits.js';
+import { array, number, object, string } from 'yup';
+import { IMPORT_FIELDS, PRICE_BASIS_LABELS } from '../../domain/catalogue/importFields.js';
+import { isUnitPrice } from '../../domain/catalogue/priceListSchemas.js';
+import { buildFieldTest } from '../../domain/common/fields.js';
+import { IMPORT_BATCH_SIZE } from '../../domain/common/limits.js';
+import { PRODUCT_FIELDS } from '../products/productFields.js';
+import { idSchema } from '../requests/schemas.js';
 
-/** The keys are those of columnMapping. A new product needs every isRequired field. */
-export const IMPORT_FIELDS = {
-  code: { label: 'Code', property: 'code', isRequired: true },
-  name: { label: 'Name', property: 'name', isRequired: true },
-  brand: { label: 'Brand', property: 'brand', isRequired: true },
-  finish: { label: 'Finish', property: 'finish' },
-  colour: { label: 'Colour', property: 'colour' },
-  size: { label: 'Size', property: 'sizeMm', isRequired: true },
-  piecesPerBox: { label: 'Pieces per box', property: 'piecesPerBox', isRequired: true },
-  boxCoverage: { label: 'Box coverage', property: 'boxCoverageM2', isRequired: true },
-  price: { label: 'Price', property: 'unitPrice' },
+const priceListIdSchema = idSchema.notRequired().defined();
+const columnIndexSchema = number().integer().min(0).nullable().defined();
+const columnIndexFields = Object.fromEntries(
+  Object.keys(IMPORT_FIELDS).map((field) => [field, columnIndexSchema]),
+);
+
+const productSchema = object(PRODUCT_FIELDS)
+  .omit(['id', 'active'])
+  .partial()
+  .shape({ code: PRODUCT_FIELDS.code, unitPrice: string().test(buildFieldTest('price', isUnitPrice)) })
+  .noUnknown();
+
+export const PREVIEW_IMPORT_FIELDS = {
+  fileName: string().required(),
+  fileBase64: string().defined(),
+  priceListId: priceListIdSchema,
+  columnMapping: object(columnIndexFields).noUnknown().nullable(),
+  priceBasis: string().oneOf(Object.keys(PRICE_BASIS_LABELS)).nullable(),
 };
 
-export const MAX_VALUES = {
-  size: 10_000,
-  piecesPerBox: 10_000,
-  boxCoverage: 1000,
-  price: 10 ** MAX_PRICE_DIGIT_COUNT - 1,
+export const APPLY_IMPORT_FIELDS = {
+  products: array(productSchema.required()).required().max(IMPORT_BATCH_SIZE),
+  priceListId: priceListIdSchema,
 };
-
-/** Returns the keys of the IMPORT_FIELDS that product needs before it can be created. */
-export function findMissingFields(product) {
-  return Object.entries(IMPORT_FIELDS)
-    .filter(([, { property, isRequired }]) => isRequired && product[property] === undefined)
-    .map(([field]) => field);
-}
-
-/** Returns the keys of the IMPORT_FIELDS, code and price aside, that product sets to another value. */
-export function findChangedFields(storedProduct, product) {
-  return Object.entries(IMPORT_FIELDS)
-    .filter(([field, { property }]) => !['code', 'price'].includes(field) && product[property] !== undefined)
-    .filter(([, { property }]) => !isEqual(product[property], storedProduct[property]))
-    .map(([field]) => field);
-}
-
-export function getFieldLabel(field) {
-  return IMPORT_FIELDS[field].label;
-}

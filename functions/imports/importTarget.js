@@ -1,25 +1,42 @@
+import isEqual from 'fast-deep-equal';
+import { IMPORT_FIELDS } from '../../domain/catalogue/importFields.js';
+import { normalizeProductCode } from '../../domain/catalogue/productSchemas.js';
 import { formatNumber } from '../../domain/common/formatting.js';
 import { MAX_PRODUCT_COUNT } from '../../domain/common/limits.js';
 import { listCatalogueProducts } from '../products/catalogueShards.js';
-import { getCodeKey } from '../products/getCodeKey.js';
 import { getRecord } from '../records.js';
 
 const MISSING_PRICE_LIST_MESSAGE = 'This price list no longer exists. Choose another.';
 
-/** Returns the catalogue by code key, and the price list (null where priceListId is). */
+/** Returns the catalogue by normalized code, and the price list (null where priceListId is). */
 export async function getImportTarget(context, priceListId) {
   const [products, priceList] = await Promise.all([
     listCatalogueProducts(context),
     priceListId && getRecord(context, 'PriceList', priceListId, MISSING_PRICE_LIST_MESSAGE),
   ]);
   return {
-    storedProducts: new Map(products.map((product) => [getCodeKey(product.code), product])),
+    storedProducts: new Map(products.map((product) => [normalizeProductCode(product.code), product])),
     priceList,
   };
 }
 
+/** Returns the keys of the IMPORT_FIELDS that product needs before it can be created. */
+export function listMissingFields(product) {
+  return Object.entries(IMPORT_FIELDS)
+    .filter(([, { property, isRequired }]) => isRequired && product[property] === undefined)
+    .map(([field]) => field);
+}
+
+/** Returns the keys of the IMPORT_FIELDS, code and price aside, that product sets to another value. */
+export function listChangedFields(storedProduct, product) {
+  return Object.entries(IMPORT_FIELDS)
+    .filter(([field, { property }]) => !['code', 'price'].includes(field) && product[property] !== undefined)
+    .filter(([, { property }]) => !isEqual(product[property], storedProduct[property]))
+    .map(([field]) => field);
+}
+
 /** Returns the message for the admin, or null within the limit. */
-export function findProductLimitError(productCount) {
+export function validateProductCount(productCount) {
   if (productCount <= MAX_PRODUCT_COUNT) return null;
   return `This import would bring the catalogue to ${formatNumber(productCount, 'en')} products. The limit is ${formatNumber(MAX_PRODUCT_COUNT, 'en')}. Remove some new rows.`;
 }

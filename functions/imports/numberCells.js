@@ -1,11 +1,11 @@
+import { getFieldLabel, IMPORT_FIELDS } from '../../domain/catalogue/importFields.js';
 import { Decimal } from '../../domain/common/decimal.js';
 import { parseDecimalWithSeparator } from '../../domain/common/decimalInput.js';
 import { formatNumber } from '../../domain/common/formatting.js';
 import { MAX_NAME_LENGTH } from '../../domain/common/limits.js';
-import { getCellText } from './cellText.js';
+import { formatCell } from './cellText.js';
 import { removeCurrencySign } from './currencySigns.js';
 import { RowError } from './importErrors.js';
-import { getFieldLabel, MAX_VALUES } from './importFields.js';
 import { extractUnit } from './units.js';
 
 // What "2 pcs/box", "62 per sq ft" and "1,480/-" end with once the unit is removed.
@@ -13,12 +13,12 @@ const SUFFIX_PATTERN = / *(\/|per) *(box|carton|ctn|-)?$/i;
 const EXPONENT_PATTERN = /^\d([.,]\d+)?e[+-]?\d{1,2}$/i;
 
 export function createCellError(field, cell, explanation) {
-  return new RowError(`${getFieldLabel(field)} “${getCellText(cell)}” ${explanation}`);
+  return new RowError(`${getFieldLabel(field)} “${formatCell(cell)}” ${explanation}`);
 }
 
 /** Returns the cell's unit, and a { separator, value } for each decimal separator under which it is a number. */
 function listNumberCandidates(field, cell) {
-  const text = getCellText(cell).normalize('NFKC');
+  const text = formatCell(cell).normalize('NFKC');
   if (typeof cell === 'number' || EXPONENT_PATTERN.test(text)) {
     return { unit: null, candidates: [{ separator: null, value: text.replace(',', '.') }] };
   }
@@ -32,7 +32,7 @@ function listNumberCandidates(field, cell) {
 }
 
 /** Returns the distinct decimal separators that the unambiguous cells of a column use. */
-export function findDecimalSeparators(field, cells) {
+export function listDecimalSeparators(field, cells) {
   const separators = cells
     .filter((cell) => typeof cell === 'string' && cell.length <= MAX_NAME_LENGTH)
     .map((cell) => listNumberCandidates(field, cell).candidates)
@@ -58,8 +58,10 @@ export function parseNumberCell(field, cell, decimalSeparator) {
 }
 
 export function assertInRange(field, cell, value) {
-  if (Number(value) <= 0) throw createCellError(field, cell, 'is too low. Enter more than 0.');
-  if (Number(value) > MAX_VALUES[field]) {
-    throw createCellError(field, cell, `is too high. The limit is ${formatNumber(MAX_VALUES[field], 'en')}.`);
+  const { maxValue } = IMPORT_FIELDS[field];
+  const decimal = new Decimal(value);
+  if (decimal.lessThanOrEqualTo(0)) throw createCellError(field, cell, 'is too low. Enter more than 0.');
+  if (decimal.greaterThan(maxValue)) {
+    throw createCellError(field, cell, `is too high. The limit is ${formatNumber(maxValue, 'en')}.`);
   }
 }

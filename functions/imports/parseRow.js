@@ -1,14 +1,13 @@
-import { convertAreaToM2 } from '../../domain/quotes/area.js';
+import { getFieldLabel } from '../../domain/catalogue/importFields.js';
 import { Decimal } from '../../domain/common/decimal.js';
-import { MAX_NAME_LENGTH } from '../../domain/common/limits.js';
-import { getCellText, getNonEmptyTexts } from './cellText.js';
+import { AREA_DECIMAL_PLACES, MAX_NAME_LENGTH } from '../../domain/common/limits.js';
+import { convertAreaToM2 } from '../../domain/quotes/area.js';
+import { formatCell, listNonEmptyTexts } from './cellText.js';
 import { RowError } from './importErrors.js';
 import { assertInRange, createCellError, parseNumberCell } from './numberCells.js';
-import { getFieldLabel } from './importFields.js';
 import { calculateTileAreaM2, parseSizeCell } from './sizeCells.js';
 
 const TEXT_FIELDS = ['name', 'brand', 'finish', 'colour'];
-const COVERAGE_DECIMAL_PLACES = 4;
 // Nominal sizes differ from real ones by a few percent, and units by a factor of 6 or more in area.
 const UNIT_MATCH_TOLERANCE = 0.1;
 const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?E\+\d+$/i;
@@ -16,7 +15,7 @@ const FORMULA_ERROR_PATTERN = /^#(N\/A|NAME\?|(REF|VALUE|NUM|NULL|DIV\/0)!)$/;
 
 /** Returns the row's non-empty cells by field. */
 function selectCells(cells, { columnMapping, columnCount }) {
-  const [extraText] = getNonEmptyTexts(cells.slice(columnCount));
+  const [extraText] = listNonEmptyTexts(cells.slice(columnCount));
   if (extraText) {
     throw new RowError(
       `“${extraText}” is past the last heading. Put quotes around values that hold a comma.`,
@@ -25,7 +24,7 @@ function selectCells(cells, { columnMapping, columnCount }) {
   const cellsByField = {};
   for (const [field, index] of Object.entries(columnMapping)) {
     const cell = index === null ? null : cells[index];
-    const text = getCellText(cell);
+    const text = formatCell(cell);
     if (text.length > MAX_NAME_LENGTH) {
       throw createCellError(
         field,
@@ -46,7 +45,7 @@ function selectCells(cells, { columnMapping, columnCount }) {
 
 function parseCode(cell, { hasPaddedCodes }) {
   // Exporters write ="00417" or '00417 so that a spreadsheet keeps the zeros.
-  const code = getCellText(getCellText(cell).replace(/^="(.*)"$|^'(\d+)$/, '$1$2'));
+  const code = formatCell(formatCell(cell).replace(/^="(.*)"$|^'(\d+)$/, '$1$2'));
   if (!code) throw new RowError(`${getFieldLabel('code')} is empty. Enter one, or delete the row.`);
   if (SCIENTIFIC_NOTATION_PATTERN.test(code)) {
     throw createCellError('code', cell, 'was shortened by the spreadsheet. Format it as text and retype it.');
@@ -91,7 +90,7 @@ function parsePacking({ size, piecesPerBox, boxCoverage }, layout) {
   if (boxCoverage === undefined) return { packing };
 
   const exactCoverageM2 = findMatchingCoverage(packing.sizeMm) ?? coverageCandidates[0];
-  packing.boxCoverageM2 = new Decimal(exactCoverageM2).toDecimalPlaces(COVERAGE_DECIMAL_PLACES).toFixed();
+  packing.boxCoverageM2 = new Decimal(exactCoverageM2).toDecimalPlaces(AREA_DECIMAL_PLACES).toFixed();
   assertInRange('boxCoverage', boxCoverage, packing.boxCoverageM2);
   return { packing, exactCoverageM2 };
 }
@@ -113,7 +112,7 @@ export function parseRow(rowCells, layout) {
   const cells = selectCells(rowCells, layout);
   const product = { code: parseCode(cells.code, layout) };
   for (const field of TEXT_FIELDS) {
-    if (field in cells) product[field] = getCellText(cells[field]);
+    if (field in cells) product[field] = formatCell(cells[field]);
   }
   const { packing, exactCoverageM2 } = parsePacking(cells, layout);
   const rate = 'price' in cells ? parseRate(cells.price, layout) : null;

@@ -1,15 +1,16 @@
-import { convertAreaToM2 } from '../../domain/quotes/area.js';
+import { getFieldLabel } from '../../domain/catalogue/importFields.js';
+import { normalizeProductCode } from '../../domain/catalogue/productSchemas.js';
 import { formatCount, formatTileSize } from '../../domain/common/formatting.js';
-import { getCodeKey } from '../products/getCodeKey.js';
-import { getNonEmptyTexts } from './cellText.js';
+import { convertAreaToM2 } from '../../domain/quotes/area.js';
+import { listNonEmptyTexts } from './cellText.js';
 import { detectLayout } from './detectLayout.js';
-import { findCurrencyError } from './findCurrencyError.js';
 import { RowError } from './importErrors.js';
+import { listMissingFields } from './importTarget.js';
 import { assertInRange, createCellError } from './numberCells.js';
 import { parseRow } from './parseRow.js';
-import { findMissingFields, getFieldLabel } from './importFields.js';
 import { readTable } from './readTable.js';
 import { calculateTileAreaM2 } from './sizeCells.js';
+import { validateCurrency } from './validateCurrency.js';
 
 const COVERAGE_TOLERANCE = '0.02';
 
@@ -39,7 +40,7 @@ function listRowWarnings(product, storedProduct, { columnMapping }) {
 }
 
 function assertComplete(product) {
-  const missingLabels = findMissingFields(product).map(getFieldLabel).join(', ');
+  const missingLabels = listMissingFields(product).map(getFieldLabel).join(', ');
   if (!missingLabels) return;
   throw createCellError(
     'code',
@@ -50,7 +51,7 @@ function assertComplete(product) {
 
 function parseProduct(cells, layout, storedProducts) {
   const { product, rate, exactCoverageM2 } = parseRow(cells, layout);
-  const storedProduct = storedProducts.get(getCodeKey(product.code));
+  const storedProduct = storedProducts.get(normalizeProductCode(product.code));
   if (!storedProduct) assertComplete(product);
   if (rate) {
     const coverageM2 = exactCoverageM2 ?? storedProduct.boxCoverageM2;
@@ -64,14 +65,14 @@ function parseRecords(records, layout, storedProducts) {
   const errors = [];
   const warnings = [];
   for (const { row, cells } of records) {
-    const texts = getNonEmptyTexts(cells);
+    const texts = listNonEmptyTexts(cells);
     if (texts.length === 1) {
       warnings.push({ row, message: `Skipped, because the row holds only “${texts[0]}”.` });
       continue;
     }
     try {
       const { product, storedProduct } = parseProduct(cells, layout, storedProducts);
-      const earlierEntry = entriesByCode.get(getCodeKey(product.code));
+      const earlierEntry = entriesByCode.get(normalizeProductCode(product.code));
       if (earlierEntry) {
         throw createCellError(
           'code',
@@ -79,7 +80,7 @@ function parseRecords(records, layout, storedProducts) {
           `is repeated from row ${earlierEntry.row}. Keep one row.`,
         );
       }
-      entriesByCode.set(getCodeKey(product.code), { row, product, storedProduct });
+      entriesByCode.set(normalizeProductCode(product.code), { row, product, storedProduct });
       warnings.push(...listRowWarnings(product, storedProduct, layout).map((message) => ({ row, message })));
     } catch (error) {
       if (!(error instanceof RowError)) throw error;
@@ -90,15 +91,15 @@ function parseRecords(records, layout, storedProducts) {
 }
 
 /** Every row is new to an empty catalogue, so a missing column is one error and not one per row. */
-function findMissingColumnError({ columnMapping }, storedProducts) {
-  const unmappedFields = findMissingFields({}).filter((field) => columnMapping[field] === null);
+function validateRequiredColumns({ columnMapping }, storedProducts) {
+  const unmappedFields = listMissingFields({}).filter((field) => columnMapping[field] === null);
   if (storedProducts.size > 0 || columnMapping.name === null || unmappedFields.length === 0) return null;
   return `New products need a column for: ${unmappedFields.map(getFieldLabel).join(', ')}. Choose it, or add it to the file.`;
 }
 
 /**
  * Returns { layout, entries, errors, warnings }, with a { row, product, storedProduct } entry per valid row.
- * file is { fileName, bytes }; storedProducts maps getCodeKey(code) to a product; currency is the price list's.
+ * file is { fileName, bytes }; storedProducts maps normalizeProductCode(code) to a product; currency is the price list's.
  */
 export async function parseSheet(
   file,
@@ -109,8 +110,8 @@ export async function parseSheet(
   const sheetWarnings = [...table.warnings, ...layout.warnings].map((message) => ({ row: null, message }));
   const sheetError =
     layout.mappingError ??
-    findMissingColumnError(layout, storedProducts) ??
-    findCurrencyError(table, layout, currency);
+    validateRequiredColumns(layout, storedProducts) ??
+    validateCurrency(table, layout, currency);
   if (sheetError) {
     return { layout, entries: [], errors: [{ row: null, message: sheetError }], warnings: sheetWarnings };
   }

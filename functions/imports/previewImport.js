@@ -1,7 +1,7 @@
+import { getFieldLabel } from '../../domain/catalogue/importFields.js';
 import { formatCurrency, formatTileSize, joinDetails } from '../../domain/common/formatting.js';
 import { getCompanySettings } from '../company/companySettings.js';
-import { findProductLimitError, getImportTarget } from './importTarget.js';
-import { findChangedFields, getFieldLabel } from './importFields.js';
+import { getImportTarget, listChangedFields, validateProductCount } from './importTarget.js';
 
 function formatPriceChange({ product, storedProduct }, priceList, locale) {
   if (!priceList || !product.unitPrice) return null;
@@ -16,7 +16,7 @@ function buildRowChange(entry, priceList, locale) {
   const { row, product, storedProduct } = entry;
   const priceChange = formatPriceChange(entry, priceList, locale);
   const summary = storedProduct
-    ? joinDetails(priceChange, ...findChangedFields(storedProduct, product).map(getFieldLabel))
+    ? joinDetails(priceChange, ...listChangedFields(storedProduct, product).map(getFieldLabel))
     : joinDetails(product.brand, formatTileSize(product.sizeMm), priceChange);
   return { row, isNew: !storedProduct, name: product.name ?? storedProduct.name, summary, product };
 }
@@ -38,7 +38,7 @@ export async function previewImport(
   const changes = entries
     .map((entry) => buildRowChange(entry, priceList, locale))
     .filter(({ summary }) => summary);
-  const limitError = findProductLimitError(storedProducts.size + changes.filter(({ isNew }) => isNew).length);
+  const limitError = validateProductCount(storedProducts.size + changes.filter(({ isNew }) => isNew).length);
 
   return {
     columns: layout.columns,

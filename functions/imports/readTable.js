@@ -1,6 +1,6 @@
 import { formatFileSize, formatNumber } from '../../domain/common/formatting.js';
 import { MAX_IMPORT_SIZE_BYTES, MAX_PRODUCT_COUNT } from '../../domain/common/limits.js';
-import { getCellText, getNonEmptyTexts } from './cellText.js';
+import { formatCell, listNonEmptyTexts } from './cellText.js';
 import { findHeaderRow } from './columns.js';
 import { createImportError } from './importErrors.js';
 import { readCsv } from './readCsv.js';
@@ -11,19 +11,19 @@ const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
 const TOTAL_LABEL_PATTERN = /^(grand|sub)?[ -]?totals?\W*$/i;
 
 function isDataRow(cells, headers) {
-  const [firstText] = getNonEmptyTexts(cells);
-  const isRepeatedHeader = headers.every((header, index) => header === getCellText(cells[index]));
+  const [firstText] = listNonEmptyTexts(cells);
+  const isRepeatedHeader = headers.every((header, index) => header === formatCell(cells[index]));
   return firstText !== undefined && !TOTAL_LABEL_PATTERN.test(firstText) && !isRepeatedHeader;
 }
 
 /** A row of units directly below the header row is part of the headers. */
 function splitRows(rows, headerIndex) {
   const titleRecords = rows.slice(0, headerIndex).map((cells, index) => ({ row: index + 1, cells }));
-  const headerTexts = (rows[headerIndex] ?? []).map(getCellText);
-  const nextTexts = (rows[headerIndex + 1] ?? []).map(getCellText);
+  const headerTexts = (rows[headerIndex] ?? []).map(formatCell);
+  const nextTexts = (rows[headerIndex + 1] ?? []).map(formatCell);
   const hasUnitRow = nextTexts.every(isUnitText);
   const headers = headerTexts.map((text, index) =>
-    hasUnitRow ? getNonEmptyTexts([text, nextTexts[index]]).join(' ') : text,
+    hasUnitRow ? listNonEmptyTexts([text, nextTexts[index]]).join(' ') : text,
   );
   const records = [];
   for (let index = headerIndex + (hasUnitRow ? 2 : 1); index < rows.length; index += 1) {

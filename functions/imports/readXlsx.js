@@ -55,7 +55,7 @@ export async function readXlsx(bytes) {
   });
   if (sheet === null) {
     throw createImportError(
-      'The workbook exceeds MAX_EXPANDED_SIZE_BYTES or matches OUT_OF_RANGE_CELL_PATTERN',
+      `The workbook of ${bytes.length} bytes expands past ${MAX_EXPANDED_SIZE_BYTES} bytes or has a cell past ZZ99999`,
       'This workbook is too large once opened. Copy only the product rows and columns into a new one.',
     );
   }

@@ -1,5 +1,5 @@
 import { Decimal } from '../../domain/common/decimal.js';
-import { getCellText } from './cellText.js';
+import { formatCell } from './cellText.js';
 import { assertInRange, createCellError } from './numberCells.js';
 import { extractUnit } from './units.js';
 
@@ -22,7 +22,7 @@ function parseSide(text, defaultUnit) {
 
 /** A third dimension is the thickness, which products do not store. */
 function parseSides(cell, headerUnit) {
-  const [firstText, secondText = '', thicknessText = '0'] = getCellText(cell).split(/[x×*]|\bby\b/i);
+  const [firstText, secondText = '', thicknessText = '0'] = formatCell(cell).split(/[x×*]|\bby\b/i);
   const cellUnit = extractUnit('size', `${firstText} ${secondText}`).unit;
   const sides = [firstText, secondText].map((text) => parseSide(text, cellUnit ?? headerUnit));
   const thickness = parseSide(thicknessText, null);

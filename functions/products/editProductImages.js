@@ -1,7 +1,7 @@
 // Files are stored before a Product refers to them and removed afterwards, so a failure breaks no reference.
 import { HttpsError } from 'firebase-functions/https';
 import { parsePhoto } from '../media/parsePhoto.js';
-import { removeObsoleteFile } from '../media/removeObsoleteFile.js';
+import { removeObsoleteFile } from '../media/files.js';
 import { getRecord } from '../records.js';
 import { updateSearchIndex } from '../search/indexing/updateSearchIndex.js';
 import {
@@ -63,7 +63,7 @@ async function removeImageFiles(mediaStore, imageUrls) {
 export async function addProductImage(context, { productId, imageBase64 }) {
   const image = await createGalleryImage(productId, await parsePhoto(imageBase64));
   const getImageUrls = (product) => appendImageUrl(product, image.url);
-  // Also checked before the upload, so that a refusal leaves no file.
+  // Also checked before the upload, so that a rejected request leaves no file.
   getImageUrls(await getProduct(context, productId));
   await putJpeg(context.mediaStore, image);
   // A concurrent removal can make any new image the first.

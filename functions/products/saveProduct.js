@@ -1,13 +1,15 @@
 import { HttpsError } from 'firebase-functions/https';
+import { normalizeProductCode } from '../../domain/catalogue/productSchemas.js';
 import { formatNumber } from '../../domain/common/formatting.js';
 import { MAX_PRODUCT_COUNT } from '../../domain/common/limits.js';
-import { updateSearchIndex } from '../search/indexing/updateSearchIndex.js';
+import { invalidateSearchIndexCaches } from '../search/indexing/updateSearchIndex.js';
 import { listCatalogueProducts } from './catalogueShards.js';
-import { getCodeKey } from './getCodeKey.js';
 import { writeProducts } from './writeProducts.js';
 
 function assertUniqueCode(code, otherProducts) {
-  const duplicate = otherProducts.find((product) => getCodeKey(product.code) === getCodeKey(code));
+  const duplicate = otherProducts.find(
+    (product) => normalizeProductCode(product.code) === normalizeProductCode(code),
+  );
   if (!duplicate) return;
   throw new HttpsError('already-exists', `Product ${duplicate.id} already has code ${code}`, {
     userMessage: `${duplicate.name} already has the code ${duplicate.code}.`,
@@ -35,6 +37,6 @@ export async function saveProduct(context, product) {
     assertProductCount(otherProducts.length + 1);
     await writeProducts(transactionContext, [product]);
   });
-  await updateSearchIndex(context, []);
+  await invalidateSearchIndexCaches(context);
   return { id: product.id };
 }

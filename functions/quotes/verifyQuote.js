@@ -1,13 +1,10 @@
 // Security rules have no decimal arithmetic, so the server recalculates a quote before it relies on it.
 import { HttpsError } from 'firebase-functions/https';
+import { isCanonicalDecimal } from '../../domain/common/decimal.js';
 import { convertAreaToM2 } from '../../domain/quotes/area.js';
-import { Decimal } from '../../domain/common/decimal.js';
 import { calculateQuoteTotals } from '../../domain/quotes/pricing.js';
 import { findRecords } from '../records.js';
 import { isDocumentId } from '../requests/schemas.js';
-
-const AREA_DECIMAL_PLACES = 12;
-const DECIMAL_PATTERN = /^\d+(\.\d+)?$/;
 
 function assertConsistent(isConsistent, message) {
   if (isConsistent) return;
@@ -35,8 +32,8 @@ async function listReferencedRecords(context, collectionName, ids) {
 }
 
 function calculateMeasuredAreaM2({ area, unit }) {
-  assertConsistent(DECIMAL_PATTERN.test(area), `measurement.area ${area} is not a decimal`);
-  return new Decimal(convertAreaToM2(area, unit)).toDecimalPlaces(AREA_DECIMAL_PLACES).toFixed();
+  assertConsistent(isCanonicalDecimal(area), `measurement.area ${area} is not a decimal`);
+  return convertAreaToM2(area, unit);
 }
 
 /**

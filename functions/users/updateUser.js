@@ -24,7 +24,7 @@ async function requireOtherSuperAdmin({ firestore, transaction, auth }, userId) 
 }
 
 /** Copies the User to its account. The transaction locks the User, so an older copy cannot be written last. */
-function synchroniseAccount({ firestore, auth }, userId) {
+function synchronizeAccount({ firestore, auth }, userId) {
   return firestore.runTransaction(async (transaction) => {
     const { name, role, active } = await findRecord({ firestore, transaction }, 'User', userId);
     await auth.setCustomUserClaims(userId, { role, active });
@@ -45,6 +45,6 @@ export async function updateUser(context, { id, ...changes }) {
     }
     transaction.update(context.firestore.collection('User').doc(id), changes);
   });
-  await synchroniseAccount(context, id);
+  await synchronizeAccount(context, id);
   return { id };
 }

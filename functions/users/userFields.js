@@ -1,18 +1,17 @@
-import { array, boolean, string } from 'yup';
-import { ROLE_LABELS } from '../../domain/company/roles.js';
-import { idSchema, nameSchema, textSchema } from '../requests/schemas.js';
+import { array, boolean } from 'yup';
+import { MAX_LIST_ITEM_COUNT } from '../../domain/common/limits.js';
+import { buildUserSchema } from '../../domain/company/accountSchemas.js';
+import { DEFAULT_COMPANY_SETTINGS } from '../../domain/company/companySettings.js';
+import { idSchema } from '../requests/schemas.js';
 
-const MAX_ASSIGNED_PRICE_LIST_COUNT = 200;
+const { email, ...profileFields } = buildUserSchema(DEFAULT_COMPANY_SETTINGS).fields;
 
 export const USER_PROFILE_FIELDS = {
+  ...profileFields,
   id: idSchema,
-  name: nameSchema,
-  phone: textSchema.nullable(),
-  role: string().required().oneOf(Object.keys(ROLE_LABELS)),
-  region: textSchema,
-  priceListIds: array(idSchema).required().max(MAX_ASSIGNED_PRICE_LIST_COUNT),
+  priceListIds: array(idSchema).required().max(MAX_LIST_ITEM_COUNT),
 };
 
-export const NEW_USER_FIELDS = { ...USER_PROFILE_FIELDS, email: nameSchema.email() };
+export const NEW_USER_FIELDS = { ...USER_PROFILE_FIELDS, email };
 
 export const USER_ACTIVE_FIELDS = { id: idSchema, active: boolean().required() };

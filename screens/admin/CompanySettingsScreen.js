@@ -4,7 +4,7 @@ import { LogoField } from '../../components/admin/LogoField.js';
 import { RegionalFields } from '../../components/admin/RegionalFields.js';
 import { Card, FormScreen, Row, SectionHeader, TextField, useShowToast } from '../../components/ui/index.js';
 import { formatDecimalInput } from '../../domain/common/decimalInput.js';
-import { buildCompanySchema } from '../../domain/company/adminSchemas.js';
+import { buildCompanySchema } from '../../domain/company/companySchemas.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useSaveCompanySettingsMutation } from '../../store/adminApi.js';
 
@@ -30,8 +30,7 @@ export function CompanySettingsScreen({ navigation }) {
     resolver: yupResolver(buildCompanySchema(company)),
   });
 
-  function submitSettings({ pickedLogo, defaultValidityDays, ...fields }) {
-    const settings = { ...fields, defaultValidityDays: Number(defaultValidityDays) };
+  function submitSettings({ pickedLogo, ...settings }) {
     return saveCompanySettings({ settings, pickedLogo }).unwrap();
   }
 

@@ -19,9 +19,9 @@ import {
   useDiscardGuard,
   useOpenSheet,
 } from '../../components/ui/index.js';
+import { formatPriceListSummary } from '../../domain/catalogue/priceLists.js';
 import { formatCount, formatCurrency } from '../../domain/common/formatting.js';
 import { generateId } from '../../domain/common/ids.js';
-import { formatPriceListSummary } from '../../domain/catalogue/priceLists.js';
 import { useCatalogueSearch } from '../../hooks/useCatalogue.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { useSearchText } from '../../hooks/useSearchText.js';

@@ -1,9 +1,9 @@
 import { AdminList } from '../../components/admin/AdminList.js';
 import { PriceListDetailsSheet } from '../../components/admin/PriceListDetailsSheet.js';
 import { Badge, Button, EmptyState, IconTile, RowCard, useOpenSheet } from '../../components/ui/index.js';
+import { formatPriceListSummary, isPriceListValid } from '../../domain/catalogue/priceLists.js';
 import { formatCount } from '../../domain/common/formatting.js';
 import { generateId } from '../../domain/common/ids.js';
-import { formatPriceListSummary, isPriceListValid } from '../../domain/catalogue/priceLists.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { useSession } from '../../hooks/useSession.js';
 

@@ -11,9 +11,9 @@ import {
   TextField,
   useShowToast,
 } from '../../components/ui/index.js';
+import { buildProductSchema } from '../../domain/catalogue/productSchemas.js';
 import { formatDecimalInput } from '../../domain/common/decimalInput.js';
 import { generateId } from '../../domain/common/ids.js';
-import { buildProductSchema } from '../../domain/company/adminSchemas.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useSaveProductMutation } from '../../store/adminApi.js';
 
@@ -34,21 +34,11 @@ function buildInput(
   locale,
 ) {
   const numberTexts = {
-    widthMm: String(sizeMm.w),
-    heightMm: String(sizeMm.h),
+    sizeMm: { w: String(sizeMm.w), h: String(sizeMm.h) },
     piecesPerBox: String(piecesPerBox),
     boxCoverageM2: formatDecimalInput(boxCoverageM2, locale),
   };
   return { code, name, brand, finish, colour, active, ...numberTexts };
-}
-
-function buildProduct(id, { widthMm, heightMm, piecesPerBox, ...fields }) {
-  return {
-    ...fields,
-    id,
-    sizeMm: { w: Number(widthMm), h: Number(heightMm) },
-    piecesPerBox: Number(piecesPerBox),
-  };
 }
 
 /** Edits route.params.product, or creates a product when there is none. */
@@ -65,7 +55,7 @@ export function ProductFormScreen({ navigation, route }) {
   const isActive = useWatch({ control: form.control, name: 'active' });
 
   async function submitProduct(values) {
-    const product = buildProduct(productId, values);
+    const product = { ...values, id: productId };
     await saveProduct(product).unwrap();
     return product;
   }
@@ -101,7 +91,7 @@ export function ProductFormScreen({ navigation, route }) {
         </Row>
         <Row align="flex-start">
           <TextField form={form} name="finish" label="Finish" type="name" nextFieldName="colour" fill />
-          <TextField form={form} name="colour" label="Colour" type="name" nextFieldName="widthMm" fill />
+          <TextField form={form} name="colour" label="Colour" type="name" nextFieldName="sizeMm.w" fill />
         </Row>
         <CheckboxRow
           title="In the catalogue"
@@ -113,8 +103,8 @@ export function ProductFormScreen({ navigation, route }) {
       <SectionHeader title="Size and packing" />
       <Card gap="sm">
         <Row align="flex-start">
-          <TextField form={form} name="widthMm" label="Width" type="integer" unit="mm" fill />
-          <TextField form={form} name="heightMm" label="Length" type="integer" unit="mm" fill />
+          <TextField form={form} name="sizeMm.w" label="Width" type="integer" unit="mm" fill />
+          <TextField form={form} name="sizeMm.h" label="Length" type="integer" unit="mm" fill />
         </Row>
         <Row align="flex-start">
           <TextField form={form} name="piecesPerBox" label="Pieces per box" type="integer" fill />

@@ -15,12 +15,12 @@ import {
   TextField,
   useShowToast,
 } from '../../components/ui/index.js';
+import { formatPriceListSummary } from '../../domain/catalogue/priceLists.js';
 import { toggleValue } from '../../domain/common/arrays.js';
 import { generateId } from '../../domain/common/ids.js';
 import { formatPhoneNumber } from '../../domain/common/phoneNumbers.js';
-import { formatPriceListSummary } from '../../domain/catalogue/priceLists.js';
+import { buildUserSchema } from '../../domain/company/accountSchemas.js';
 import { isSuperAdmin, ROLE_LABELS } from '../../domain/company/roles.js';
-import { buildUserSchema } from '../../domain/company/adminSchemas.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useSendPasswordResetMutation } from '../../store/accountApi.js';

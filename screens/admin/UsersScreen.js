@@ -1,8 +1,8 @@
 import { AdminList } from '../../components/admin/AdminList.js';
 import { Avatar, Badge, Button, Chevron, EmptyState, RowCard } from '../../components/ui/index.js';
 import { joinDetails } from '../../domain/common/formatting.js';
-import { ROLE_LABELS } from '../../domain/company/roles.js';
 import { matchesSearchText } from '../../domain/common/searchTokens.js';
+import { ROLE_LABELS } from '../../domain/company/roles.js';
 import { useSearchText } from '../../hooks/useSearchText.js';
 import { useListUsersQuery } from '../../store/userApi.js';
 

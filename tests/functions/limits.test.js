@@ -1,8 +1,8 @@
+import { cancellationSchema } from '../../domain/orders/orderSchemas.js';
 import { COMPANY_SETTINGS_FIELDS } from '../../functions/company/companyFields.js';
 import { createThumbnail } from '../../functions/media/images.js';
 import { PRICE_LIST_FIELDS } from '../../functions/priceLists/priceListFields.js';
 import { PRODUCT_FIELDS } from '../../functions/products/productFields.js';
-import { reasonSchema } from '../../functions/requests/schemas.js';
 import { NEW_USER_FIELDS } from '../../functions/users/userFields.js';
 import { createImage } from '../helpers/images.js';
 
@@ -14,7 +14,7 @@ test.each([
   ['a user name', 200, NEW_USER_FIELDS.name],
   ['a company name', 200, companyFields.name],
   ['quote terms', 5000, companyFields.quoteTerms],
-  ['a cancellation reason', 5000, reasonSchema],
+  ['a cancellation reason', 5000, cancellationSchema.fields.reason],
 ])('accepts %s of %i characters and refuses one more', (_, maxLength, schema) => {
   expect(schema.isValidSync('क'.repeat(maxLength))).toBe(true);
   expect(schema.isValidSync('क'.repeat(maxLength + 1))).toBe(false);

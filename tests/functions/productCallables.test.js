@@ -85,12 +85,15 @@ describe('saveProduct', () => {
     });
   });
 
-  test.each([{ boxCoverageM2: '0' }, { piecesPerBox: 1.5 }, { sizeMm: { w: 600 } }, { code: 'AU-1001 ' }])(
-    'refuses %j',
-    async (overrides) => {
-      await expect(saveProduct(overrides)).rejects.toMatchObject({ code: 'invalid-argument' });
-    },
-  );
+  test.each([
+    { boxCoverageM2: '0' },
+    { boxCoverageM2: '999999999' },
+    { piecesPerBox: 1.5 },
+    { sizeMm: { w: 600 } },
+    { code: 'AU-1001 ' },
+  ])('refuses %j', async (overrides) => {
+    await expect(saveProduct(overrides)).rejects.toMatchObject({ code: 'invalid-argument' });
+  });
 });
 
 describe('addProductImage', () => {

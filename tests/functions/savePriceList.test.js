@@ -27,12 +27,16 @@ test("starts a list at midnight in the company's time zone", async () => {
   expect((await findDocument('PriceList/retail')).startsAt.toDate()).toEqual(new Date('2026-03-31T18:30Z'));
 });
 
-test('adds, changes and removes prices, and keeps the others', async () => {
-  await savePriceList({ priceChanges: { a: '1.00', b: '2.00', c: '3.00' } });
+test.each([
+  ['adds', { c: '0.01' }, { a: '1.00', b: '2.00', c: '0.01' }],
+  ['changes', { b: '2.50' }, { a: '1.00', b: '2.50' }],
+  ['removes', { b: null }, { a: '1.00' }],
+])('%s one price without touching the others', async (_, priceChanges, expectedPrices) => {
+  await savePriceList({ priceChanges: { a: '1.00', b: '2.00' } });
 
-  await savePriceList({ priceChanges: { b: '2.50', c: null, d: '0.01' } });
+  await savePriceList({ priceChanges });
 
-  expect((await findDocument('PriceList/retail')).prices).toEqual({ a: '1.00', b: '2.50', d: '0.01' });
+  expect((await findDocument('PriceList/retail')).prices).toEqual(expectedPrices);
 });
 
 test.each([
@@ -50,11 +54,22 @@ test.each([
   });
 });
 
-test('accepts 20,000 prices and refuses one more', async () => {
-  const entries = Array.from({ length: 20_000 }, (_, index) => [`product-${index}`, '1480.00']);
-  await savePriceList({ priceChanges: Object.fromEntries(entries) });
+describe('the limit of 20,000 prices', () => {
+  const priceChanges = Object.fromEntries(
+    Array.from({ length: 20_000 }, (_, index) => [`product-${index}`, '1480.00']),
+  );
 
-  await expect(savePriceList({ priceChanges: { extra: '1.00' } })).rejects.toMatchObject({
-    details: { userMessage: 'A price list can have up to 20,000 prices.' },
+  test('stores 20,000', async () => {
+    await savePriceList({ priceChanges });
+
+    expect(Object.keys((await findDocument('PriceList/retail')).prices)).toHaveLength(20_000);
+  });
+
+  test('refuses one more', async () => {
+    await savePriceList({ priceChanges });
+
+    await expect(savePriceList({ priceChanges: { extra: '1.00' } })).rejects.toMatchObject({
+      details: { userMessage: 'A price list can have up to 20,000 prices.' },
+    });
   });
 });

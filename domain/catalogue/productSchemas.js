@@ -1,0 +1,39 @@
+import { boolean, object } from 'yup';
+import {
+  buildPositiveDecimalSchema,
+  buildPositiveIntegerSchema,
+  buildRequiredTextSchema,
+  buildTextSchema,
+} from '../common/fields.js';
+import {
+  AREA_DECIMAL_PLACES,
+  MAX_BOX_COVERAGE_M2,
+  MAX_PIECES_PER_BOX,
+  MAX_TILE_SIDE_MM,
+} from '../common/limits.js';
+
+/** Product codes are unique ignoring case. */
+export function normalizeProductCode(code) {
+  return code.toLowerCase();
+}
+
+export function buildProductSchema({ locale }) {
+  const sideSchema = buildPositiveIntegerSchema({ locale, maxValue: MAX_TILE_SIDE_MM });
+
+  return object({
+    // trim() makes a function reject a padded code, which would pass for a different one.
+    code: buildRequiredTextSchema('Enter a code').trim(),
+    name: buildRequiredTextSchema('Enter a name'),
+    brand: buildRequiredTextSchema('Enter a brand'),
+    finish: buildTextSchema(),
+    colour: buildTextSchema(),
+    sizeMm: object({ w: sideSchema, h: sideSchema }).required().noUnknown(),
+    piecesPerBox: buildPositiveIntegerSchema({ locale, maxValue: MAX_PIECES_PER_BOX }),
+    boxCoverageM2: buildPositiveDecimalSchema({
+      locale,
+      maxValue: MAX_BOX_COVERAGE_M2,
+      maxDecimalPlaces: AREA_DECIMAL_PLACES,
+    }),
+    active: boolean().required(),
+  });
+}

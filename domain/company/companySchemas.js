@@ -1,0 +1,66 @@
+import { isSupportedCountry } from 'libphonenumber-js/min';
+import { array, object, string } from 'yup';
+import {
+  buildFieldTest,
+  buildPercentSchema,
+  buildPositiveIntegerSchema,
+  buildRequiredTextSchema,
+  buildTextSchema,
+  emailSchema,
+  makeOptional,
+} from '../common/fields.js';
+import {
+  MAX_LIST_ITEM_COUNT,
+  MAX_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
+  MAX_TAX_RATE_PCT,
+  MAX_VALIDITY_DAY_COUNT,
+} from '../common/limits.js';
+import { AREA_UNIT_LABELS } from '../quotes/area.js';
+
+function splitDistinctLines(text) {
+  const lines = text.split('\n').map((line) => line.trim());
+  return [...new Set(lines.filter(Boolean))];
+}
+
+const nameSchema = buildRequiredTextSchema().strict();
+
+// The names are tested on the array, because a text field cannot show the error of an element.
+const nameListSchema = array()
+  .transform((_, text) => splitDistinctLines(text))
+  .required()
+  .max(MAX_LIST_ITEM_COUNT, `Use ${MAX_LIST_ITEM_COUNT} lines or fewer`)
+  .test('names', `Use ${MAX_NAME_LENGTH} characters or fewer on each line`, (names) =>
+    names.every((name) => nameSchema.isValidSync(name)),
+  );
+
+const countrySchema = string()
+  .required('Choose a country')
+  .test(buildFieldTest('country', (country) => isSupportedCountry(country), 'This country isn’t known.'));
+
+export function buildCompanySchema({ locale }) {
+  const noteSchema = buildTextSchema(MAX_NOTE_LENGTH);
+
+  return object({
+    name: buildRequiredTextSchema('Enter the company’s name'),
+    address: noteSchema,
+    phone: buildTextSchema(),
+    email: emailSchema,
+    taxId: buildTextSchema(),
+    bankDetails: noteSchema,
+    quoteTerms: noteSchema,
+    taxNote: noteSchema,
+    taxLabel: makeOptional(buildTextSchema()),
+    taxRatePct: buildPercentSchema({ locale, maxPct: MAX_TAX_RATE_PCT, emptyValue: null }),
+    defaultValidityDays: buildPositiveIntegerSchema({
+      locale,
+      maxValue: MAX_VALIDITY_DAY_COUNT,
+      rangeMessage: `Enter 1 to ${MAX_VALIDITY_DAY_COUNT}`,
+    }),
+    areaUnit: string().required().oneOf(Object.keys(AREA_UNIT_LABELS)),
+    phoneCountry: countrySchema,
+    regions: nameListSchema,
+    channels: nameListSchema,
+    leadSources: nameListSchema,
+  });
+}

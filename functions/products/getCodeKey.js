@@ -1,4 +1,0 @@
-/** Product codes are unique ignoring case. */
-export function getCodeKey(code) {
-  return code.toLowerCase();
-}
