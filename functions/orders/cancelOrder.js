@@ -14,10 +14,7 @@ export async function recordCancellation({ firestore, mediaStore, caller }, { or
     if (order.status === 'cancelled') return null;
 
     const quote = await getQuote(context, order.quoteId);
-    // An order without confirmedOn is not in the figures.
-    if (order.confirmedOn) {
-      writeFigures(context, await calculateUpdatedFigures(context, buildCancellationEntry(order)));
-    }
+    writeFigures(context, await calculateUpdatedFigures(context, buildCancellationEntry(order)));
     const rootQuoteReference = firestore.collection('Quote').doc(quote.rootQuoteId ?? quote.id);
     transaction.update(rootQuoteReference, { confirmedOrderId: FieldValue.delete() });
     transaction.update(firestore.collection('Order').doc(orderId), {
