@@ -1,4 +1,5 @@
 import { generateId } from '../domain/common/ids.js';
+import { classifySaveFailure } from '../domain/quotes/classifySaveFailure.js';
 import { countQuotesByStatus, findQuoteWithLines, listQuotePage } from './quoteQueries.js';
 import { commitDeletion, commitDraft, commitStatus } from './quoteWrites.js';
 import { findRecord, getRecord } from './records.js';
@@ -10,17 +11,22 @@ function buildConflictError(quoteId, version) {
 }
 
 /** The app validates a draft first, so a denial means that an admin has changed what rules compare it with. */
-function explainDenial(error) {
-  if (error.code !== 'permission-denied') return error;
+function buildDenialError(quoteId, error) {
+  const message = `Rules denied the write of Quote ${quoteId}: ${error.message}`;
   return new ServiceError(
     error.code,
-    error.message,
+    message,
     'Your prices or limits have changed. Check them and try again.',
   );
 }
 
+/** Returns false when the backend is unreachable or error is an unexpected exception. */
+function canRereadAfter(error) {
+  return error instanceof ServiceError && error.code !== 'offline';
+}
+
 export function createQuoteService({ firestore, callBackend, callFunction }) {
-  // Saves that failed on this phone but may have committed, because the response can be what was lost.
+  // The saveIds of this device's failed writes, any of which may have committed.
   const unconfirmedSaveIds = new Set();
 
   const findQuote = (quoteKey) => callBackend(() => findQuoteWithLines(firestore, quoteKey));
@@ -37,25 +43,36 @@ export function createQuoteService({ firestore, callBackend, callFunction }) {
       return await callBackend(() => commitDraft(firestore, { draft, savedQuote, saveId }));
     } catch (error) {
       unconfirmedSaveIds.add(saveId);
-      if (error.code === 'offline') throw error;
+      if (!canRereadAfter(error)) throw error;
 
       const storedQuote = await findQuote({ quoteId: draft.id, ownerId: draft.ownerId });
-      if (storedQuote?.saveId === saveId) return storedQuote;
-      if (storedQuote?.saveId === savedQuote?.saveId && storedQuote?.status === savedQuote?.status) {
-        throw explainDenial(error);
+      switch (
+        classifySaveFailure({ errorCode: error.code, saveId, savedQuote, storedQuote, unconfirmedSaveIds })
+      ) {
+        case 'committed':
+          return storedQuote;
+        case 'earlier-save-committed':
+          return writeDraft(draft, storedQuote);
+        case 'not-committed':
+          throw error;
+        case 'denied':
+          throw buildDenialError(draft.id, error);
+        case 'conflict':
+          throw buildConflictError(draft.id, savedQuote?.version ?? 0);
       }
-      if (storedQuote?.status === 'draft' && unconfirmedSaveIds.has(storedQuote.saveId)) {
-        return writeDraft(draft, storedQuote);
-      }
-      throw buildConflictError(draft.id, savedQuote?.version);
     }
   }
 
   /** The draft is saved even if numbering fails; the next save or export numbers it. */
   async function assignNumber(quote) {
     if (quote.number !== null) return quote;
-    const { number } = await callFunction('assignQuoteNumber', { quoteId: quote.id }).catch(() => quote);
-    return { ...quote, number };
+    try {
+      const { number } = await callFunction('assignQuoteNumber', { quoteId: quote.id });
+      return { ...quote, number };
+    } catch (error) {
+      if (error instanceof ServiceError) return quote;
+      throw error;
+    }
   }
 
   async function assertUnchanged(quote) {
@@ -77,7 +94,7 @@ export function createQuoteService({ firestore, callBackend, callFunction }) {
     try {
       await callBackend(() => commitStatus(firestore, quote.id, statusFields));
     } catch (error) {
-      if (error.code === 'offline') throw error;
+      if (!canRereadAfter(error)) throw error;
       // Rules deny the retry of a change whose response was lost.
       const { status } = await getQuoteSummary(quote.id);
       if (status === statusFields.status) return;
