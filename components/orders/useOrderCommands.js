@@ -1,4 +1,4 @@
-import { cancellationSchema } from '../../domain/quotes/quoteSchemas.js';
+import { cancellationSchema } from '../../domain/orders/orderSchemas.js';
 import { useFileActions } from '../media/useFileActions.js';
 import { useCancelOrderMutation, useExportOrderPdfMutation } from '../../store/orderApi.js';
 import { ReasonSheet } from '../quotes/ReasonSheet.js';

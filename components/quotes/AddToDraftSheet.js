@@ -27,8 +27,9 @@ export function AddToDraftSheet({ draft, product, line, onClose }) {
   async function saveLine(editedLine) {
     const savedQuote = await getQuote({ quoteId: draft.id, ownerId: draft.ownerId }).unwrap();
     const validationError = validateDraft(savedQuote);
-    if (validationError)
+    if (validationError) {
       throw new UserError(`Product ${product.id} cannot be added to Quote ${draft.id}`, validationError);
+    }
     const lines = upsertLine(savedQuote.lines, editedLine);
     await saveDraft({ draft: { ...savedQuote, lines }, savedQuote }).unwrap();
   }

@@ -24,10 +24,10 @@ import { SuppliedQuantity } from './SuppliedQuantity.js';
 import { useQuoteLineForm } from './useQuoteLineForm.js';
 
 /**
- * Closes with the edited line, after the optional onSubmit(line) resolves. A new line has no onRemove.
- * With stepLabel the line is one of a series, and Skip closes with null.
+ * Closes with { action: 'submit', line } after the optional onSubmit(line) resolves. With isExistingLine it can
+ * close with { action: 'remove' }. With stepLabel the line is one of a series, and it can close with { action: 'skip' }.
  */
-export function QuoteLineSheet({ line, currency, stepLabel, onSubmit, onRemove, onClose }) {
+export function QuoteLineSheet({ line, currency, isExistingLine, stepLabel, onSubmit, onClose }) {
   const openSheet = useOpenSheet();
   const { haptics } = useServices().device;
   const { locale } = useSession().company;
@@ -39,7 +39,7 @@ export function QuoteLineSheet({ line, currency, stepLabel, onSubmit, onRemove, 
     const editedLine = buildEditedLine(values);
     await onSubmit?.(editedLine);
     haptics.playSuccess();
-    onClose(editedLine);
+    onClose({ action: 'submit', line: editedLine });
   }
 
   async function removeLine() {
@@ -48,9 +48,7 @@ export function QuoteLineSheet({ line, currency, stepLabel, onSubmit, onRemove, 
       message: 'Its measurements are removed with it.',
       confirmLabel: 'Remove',
     });
-    if (!isConfirmed) return;
-    onClose();
-    onRemove();
+    if (isConfirmed) onClose({ action: 'remove' });
   }
 
   return (
@@ -58,15 +56,18 @@ export function QuoteLineSheet({ line, currency, stepLabel, onSubmit, onRemove, 
       title={formatProductName(product)}
       subtitle={`${formatPrice(line.unitPrice, currency, locale)} / box of ${formatNumber(line.boxCoverageM2, locale, 4)} m²`}
       leading={<Thumbnail url={product?.thumbnailUrl} />}
-      headerAction={onRemove && <IconButton icon="trash-2" label="Remove line" onPress={removeLine} />}
+      headerAction={isExistingLine && <IconButton icon="trash-2" label="Remove line" onPress={removeLine} />}
       form={form}
-      submitLabel={joinDetails(onRemove ? 'Update line' : 'Add to quote', lineTotal)}
+      submitLabel={joinDetails(isExistingLine ? 'Update line' : 'Add to quote', lineTotal)}
       onSubmit={submitLine}
     >
       {stepLabel && (
-        <SectionHeader title={stepLabel} action={{ label: 'Skip', onPress: () => onClose(null) }} />
+        <SectionHeader
+          title={stepLabel}
+          action={{ label: 'Skip', onPress: () => onClose({ action: 'skip' }) }}
+        />
       )}
-      <AreaFields form={form} input={input} measuredLine={measuredLine} autoFocus={!onRemove} />
+      <AreaFields form={form} input={input} measuredLine={measuredLine} autoFocus={!isExistingLine} />
       <Row align="flex-start">
         <TextField form={form} name="wastePct" label="Waste" type="decimal" unit="%" fill />
         <TextField form={form} name="discountPct" label="Discount" type="decimal" unit="%" fill />
@@ -74,4 +75,10 @@ export function QuoteLineSheet({ line, currency, stepLabel, onSubmit, onRemove, 
       <SuppliedQuantity line={measuredLine} areaUnit={input.unit} />
     </FormSheet>
   );
+}
+
+/** Returns openLineSheet(props), which resolves with the sheet's result or { action: 'dismiss' }. */
+export function useOpenLineSheet() {
+  const openSheet = useOpenSheet();
+  return async (props) => (await openSheet(QuoteLineSheet, props)) ?? { action: 'dismiss' };
 }

@@ -4,7 +4,7 @@ import { calculateBoxCount, calculateSuppliedQuantity } from '../../domain/quote
 import { useSession } from '../../hooks/useSession.js';
 import { Column, InsetCard, Row, SecondaryText, Text } from '../ui/index.js';
 
-function Figure({ value, label }) {
+function QuantityStat({ value, label }) {
   const { locale } = useSession().company;
   const valueLabel = value === null ? '—' : formatNumber(value, locale);
 
@@ -26,9 +26,9 @@ export function SuppliedQuantity({ line, areaUnit }) {
   return (
     <InsetCard>
       <Row gap="xs" align="flex-start">
-        <Figure value={boxes} label={boxes === 1 ? 'box' : 'boxes'} />
-        <Figure value={quantity && quantity.pieceCount} label="pieces" />
-        <Figure
+        <QuantityStat value={boxes} label={boxes === 1 ? 'box' : 'boxes'} />
+        <QuantityStat value={quantity && quantity.pieceCount} label="pieces" />
+        <QuantityStat
           value={quantity && convertAreaFromM2(quantity.suppliedAreaM2, areaUnit)}
           label={`${AREA_UNIT_LABELS[areaUnit]} supplied`}
         />

@@ -3,21 +3,22 @@ import { buildLine } from '../../domain/quotes/quoteDrafts.js';
 import { useOpenSheet, useShowToast } from '../ui/index.js';
 import { AddToDraftSheet } from './AddToDraftSheet.js';
 import { DraftPickerSheet } from './DraftPickerSheet.js';
-import { QuoteLineSheet } from './QuoteLineSheet.js';
+import { useOpenLineSheet } from './QuoteLineSheet.js';
 
 /** Returns addToQuote(product), which asks for a draft and an area without leaving the screen. */
 export function useAddToQuote() {
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
+  const openLineSheet = useOpenLineSheet();
   const showToast = useShowToast();
 
   async function addToDraft(product, draft, priceList) {
-    const addedLine = await openSheet(AddToDraftSheet, {
+    const result = await openSheet(AddToDraftSheet, {
       draft,
       product,
       line: buildLine(product, priceList),
     });
-    if (!addedLine) return;
+    if (result?.action !== 'submit') return;
     showToast({
       message: `Added to ${draft.number ?? 'the draft'}`,
       action: { label: 'View', onPress: () => navigation.navigate('Quote', { quoteId: draft.id }) },
@@ -25,11 +26,11 @@ export function useAddToQuote() {
   }
 
   async function addToNewQuote(product, priceList) {
-    const line = await openSheet(QuoteLineSheet, {
+    const { action, line } = await openLineSheet({
       line: buildLine(product, priceList),
       currency: priceList.currency,
     });
-    if (line) {
+    if (action === 'submit') {
       navigation.navigate('NewQuote', { priceListId: priceList.id, initialFields: { lines: [line] } });
     }
   }

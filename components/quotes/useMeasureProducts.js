@@ -1,25 +1,24 @@
 import { buildLine } from '../../domain/quotes/quoteDrafts.js';
-import { useOpenSheet } from '../ui/index.js';
-import { QuoteLineSheet } from './QuoteLineSheet.js';
+import { useOpenLineSheet } from './QuoteLineSheet.js';
 
 /**
  * Returns measureProducts(products, priceList), which asks for each product's area in turn and resolves
  * with the lines. Dismissing a sheet keeps the lines entered so far.
  */
 export function useMeasureProducts() {
-  const openSheet = useOpenSheet();
+  const openLineSheet = useOpenLineSheet();
 
   return async function measureProducts(products, priceList) {
     const lines = [];
     for (const [index, product] of products.entries()) {
       const stepLabel = products.length > 1 ? `Product ${index + 1} of ${products.length}` : null;
-      const line = await openSheet(QuoteLineSheet, {
+      const { action, line } = await openLineSheet({
         line: buildLine(product, priceList),
         currency: priceList.currency,
         stepLabel,
       });
-      if (line === undefined) break;
-      if (line !== null) lines.push(line);
+      if (action === 'dismiss') break;
+      if (action === 'submit') lines.push(line);
     }
     return lines;
   };

@@ -53,15 +53,15 @@ export function buildLine(product, priceList) {
 /** Replaces the line that has line.id, or appends line. Other lines keep their identity. */
 export function upsertLine(lines, line) {
   const isNew = !lines.some(({ id }) => id === line.id);
-  return isNew ? [...lines, line] : lines.map((other) => (other.id === line.id ? line : other));
+  return isNew ? [...lines, line] : lines.map((otherLine) => (otherLine.id === line.id ? line : otherLine));
 }
 
 /** A copied line, or one saved under another role, can have a discount above limitPct. */
 export function findLineOverDiscountLimit(lines, limitPct) {
-  return lines.find(({ discountPct }) => new Decimal(discountPct).greaterThan(limitPct));
+  return lines.find(({ discountPct }) => new Decimal(discountPct).greaterThan(limitPct)) ?? null;
 }
 
-export function findUnpricedLines(lines, priceList) {
+export function listUnpricedLines(lines, priceList) {
   return lines.filter((line) => getUnitPrice(priceList, line.productId) === null);
 }
 
@@ -70,8 +70,8 @@ export function repriceLine(line, priceList) {
   return { ...line, priceListId: priceList.id, unitPrice, previousUnitPrice: null };
 }
 
-/** Returns the lines that rules would refuse: their price is neither already saved nor the list's current one. */
-export function findOutdatedLines(lines, savedLines, priceList) {
+/** Returns the lines that rules would deny: their price is neither already saved nor the list's current one. */
+export function listOutdatedLines(lines, savedLines, priceList) {
   const hasSavedPrice = (line) =>
     savedLines.some(
       ({ id, priceListId, unitPrice }) =>

@@ -3,22 +3,19 @@ import { QuoteDetailScreen } from './QuoteDetailScreen.js';
 import { QuoteEditorScreen } from './QuoteEditorScreen.js';
 import { PendingScreen } from '../../components/ui/index.js';
 import { getReadableOwnerId } from '../../domain/company/roles.js';
+import { useFreshResult } from '../../hooks/useFreshResult.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useGetQuoteQuery } from '../../store/quoteApi.js';
 
 /** Opens the user's own draft in the editor, and any other quote read-only. */
 export function QuoteScreen({ route }) {
   const { user } = useSession();
-  // routeKey gives each visit its own cache entry, so the editor never starts from an older version.
-  const quoteQuery = useGetQuoteQuery({
-    quoteId: route.params.quoteId,
-    ownerId: getReadableOwnerId(user),
-    routeKey: route.key,
-  });
+  const quoteKey = { quoteId: route.params.quoteId, ownerId: getReadableOwnerId(user) };
+  const quoteQuery = useFreshResult(useGetQuoteQuery(quoteKey, { refetchOnMountOrArgChange: true }));
   const quote = quoteQuery.currentData;
 
   if (!quote) return <PendingScreen title="Quote" query={quoteQuery} />;
-  return <LoadedQuote quote={quote} refetch={quoteQuery.refetch} />;
+  return <LoadedQuote key={quote.id} quote={quote} refetch={quoteQuery.refetch} />;
 }
 
 function LoadedQuote({ quote, refetch }) {

@@ -1,4 +1,4 @@
-import { validateNewLine, findOutdatedLines, upsertLine } from '../../domain/quotes/quoteDrafts.js';
+import { validateNewLine, listOutdatedLines, upsertLine } from '../../domain/quotes/quoteDrafts.js';
 import { buildPriceList, buildProduct, buildQuoteLine } from '../helpers/builders.js';
 
 const priceList = buildPriceList();
@@ -7,11 +7,11 @@ test('allows the 100th line', () => {
   expect(validateNewLine({ lineCount: 99, priceList, product: buildProduct() })).toBeNull();
 });
 
-test('refuses the 101st line', () => {
+test('rejects the 101st line', () => {
   expect(validateNewLine({ lineCount: 100, priceList })).toBe('A quote can have up to 100 lines.');
 });
 
-test('refuses a product that has no price in the list', () => {
+test('rejects a product that has no price in the list', () => {
   const product = buildProduct({ id: 'product-2' });
 
   expect(validateNewLine({ lineCount: 0, priceList, product })).toBe(
@@ -30,11 +30,11 @@ test('replacing a line keeps the identity of the others', () => {
 test('a saved price is not outdated by a change to the list', () => {
   const line = buildQuoteLine({ unitPrice: '900.00' });
 
-  expect(findOutdatedLines([line], [line], priceList)).toEqual([]);
+  expect(listOutdatedLines([line], [line], priceList)).toEqual([]);
 });
 
 test('an unsaved price is outdated by a change to the list', () => {
   const line = buildQuoteLine({ unitPrice: '900.00' });
 
-  expect(findOutdatedLines([line], [], priceList)).toEqual([line]);
+  expect(listOutdatedLines([line], [], priceList)).toEqual([line]);
 });

@@ -47,7 +47,7 @@ describe('Add to quote', () => {
     expect(await screen.findByLabelText('Total ₹16,000.00')).toBeOnTheScreen();
   });
 
-  test('refuses an unpriced product and says why', async () => {
+  test('disables an unpriced product and shows the reason', async () => {
     await pressButton('Add Nordic Ash to quote');
 
     await screen.findByText('Nordic Ash has no price in Retail.');
@@ -84,7 +84,7 @@ describe('a line that is open in the catalogue’s line sheet', () => {
   });
 });
 
-test('the editor’s product picker refuses an unpriced product and says why', async () => {
+test('the editor’s product picker disables an unpriced product and shows the reason', async () => {
   await openDraft(CATALOGUE);
 
   await pressButton('Add product');

@@ -28,7 +28,7 @@ describe('editing a sent quote and saving twice', () => {
     await screen.findByText('Draft');
   });
 
-  test('makes one draft', async () => {
+  test('creates one draft', async () => {
     const drafts = (await listDocuments('Quote')).filter(({ status }) => status === 'draft');
 
     expect(drafts).toMatchObject([{ rootQuoteId: 'quote-1', version: 2 }]);

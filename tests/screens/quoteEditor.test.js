@@ -54,7 +54,7 @@ describe('the first quote, for a new client', () => {
   });
 });
 
-test('Save without a client says so and writes nothing', async () => {
+test('Save without a client shows a validation error and writes nothing', async () => {
   await openNewQuote();
 
   await pressButton('Save');

@@ -39,7 +39,7 @@ describe('with several price lists', () => {
   });
 });
 
-test('the price list sheet says when the user has no list', async () => {
+test('the price list sheet shows its empty state when the user has no list', async () => {
   await openDraft({ priceListIds: [] });
 
   await pressButton(/^Price list: /);

@@ -34,7 +34,7 @@ test('saves the follow-up that is offered after Mark sent', async () => {
   ]);
 });
 
-test('refuses to send a draft that is past its date', async () => {
+test('Mark sent shows an error when validUntil has passed', async () => {
   setPhoneTime('2024-06-16T12:00+05:30');
   await openDraft({ quote: { validUntil: '2024-06-15' } });
 

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { buildTask } from '../../../domain/crm/tasks.js';
 import { UserError } from '../../../domain/common/UserError.js';
 import { useSession } from '../../../hooks/useSession.js';
@@ -6,6 +7,7 @@ import { useChangeQuoteStatusMutation, useDeleteDraftMutation } from '../../../s
 import { TaskSheet } from '../../tasks/TaskSheet.js';
 import {
   ConfirmSheet,
+  useCommands,
   useConfirmDeletion,
   useDiscardGuard,
   useOpenSheet,
@@ -13,7 +15,6 @@ import {
 } from '../../ui/index.js';
 import { useCopyQuote } from '../useCopyQuote.js';
 import { useQuotePdf } from '../useQuotePdf.js';
-import { useInputCommands } from './useInputCommands.js';
 
 const FOLLOW_UP_DAY_COUNT = 3;
 const RELOAD_PROMPT = {
@@ -30,9 +31,9 @@ const MARK_SENT_PROMPT = {
   cancelLabel: 'Keep as draft',
 };
 
-/** The editor's buttons. All but deleteDraft save the draft first. */
+/** The editor's buttons. All but deleteDraft save the draft first. An edit clears errorMessage. */
 export function useEditorCommands(editor) {
-  const { draft, hasInvalidDiscount } = editor;
+  const { draft } = editor;
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
   const confirmDeletion = useConfirmDeletion();
@@ -72,8 +73,7 @@ export function useEditorCommands(editor) {
     reloadQuote();
   }
 
-  const input = { draft, hasInvalidDiscount };
-  return useInputCommands(input, {
+  const { commands, pendingName, errorMessage, clearError } = useCommands({
     async saveQuote() {
       await saveDraft();
       showToast({ message: 'Quote saved' });
@@ -99,4 +99,7 @@ export function useEditorCommands(editor) {
       navigation.goBack();
     },
   });
+  useEffect(clearError, [clearError, draft]);
+
+  return { commands, pendingName, errorMessage };
 }

@@ -27,7 +27,11 @@ function buildInput(
   };
 }
 
-/** The editor's state. Lines are held outside the form, which would copy every line on each change. */
+/**
+ * The editor's state. Lines are held outside the form, which would copy every line on each change.
+ * saveStatus is 'new' before the first write, 'unconfirmed' from the start of a write until one succeeds,
+ * and 'saved' after that.
+ */
 export function useQuoteDraft({ initialDraft, isNew }) {
   const { user, company } = useSession();
   const [writeDraft] = useSaveDraftMutation();
@@ -38,6 +42,7 @@ export function useQuoteDraft({ initialDraft, isNew }) {
     [user, company],
   );
   const [initialInput] = useState(() => buildInput(initialDraft, company.locale));
+  const [saveStatus, setSaveStatus] = useState(isNew ? 'new' : 'saved');
   const [lastSave, setLastSave] = useState(() => ({
     quote: isNew ? null : initialDraft,
     input: initialInput,
@@ -49,9 +54,15 @@ export function useQuoteDraft({ initialDraft, isNew }) {
 
   const discountPct = castIfValid(schema.fields.discountPct, input.discountPct);
   const hasInvalidDiscount = discountPct === null;
-  const hasUnsavedChanges = !isEqual(input, lastSave.input) || !isEqual(lines, lastSave.lines);
+  const draft = useMemo(
+    () => ({ ...initialDraft, ...input, discountPct: discountPct ?? '0', lines }),
+    [initialDraft, input, discountPct, lines],
+  );
+  const isEdited = !isEqual(input, lastSave.input) || !isEqual(lines, lastSave.lines);
+  // An unconfirmed write may have committed, so input that equals lastSave can differ from what is stored.
+  const hasUnsavedChanges = isEdited || saveStatus === 'unconfirmed';
 
-  // The form validates a field when it is typed in, and a copied discount was not.
+  // The form validates on change only, and a copied or stored discountPct can be invalid from the start.
   useEffect(() => {
     if (hasInvalidDiscount) form.trigger('discountPct');
   }, [form, hasInvalidDiscount]);
@@ -67,29 +78,34 @@ export function useQuoteDraft({ initialDraft, isNew }) {
     );
   }
 
+  async function validateDraft() {
+    assertLineDiscountsAllowed();
+    await form.trigger(undefined, { shouldFocus: true });
+    const values = await schema.validate(input).catch((error) => {
+      const value = JSON.stringify(input[error.path]);
+      throw new UserError(`${error.path} ${value} of Quote ${draft.id} is invalid`, error.message);
+    });
+    return { ...draft, ...values };
+  }
+
   /** Resolves with the saved quote. */
   async function saveDraft() {
-    if (lastSave.quote && !hasUnsavedChanges) {
+    if (saveStatus === 'saved' && !isEdited) {
       const quote = await verifyDraft(lastSave.quote).unwrap();
       setLastSave({ ...lastSave, quote });
       return quote;
     }
-    assertLineDiscountsAllowed();
-    await form.trigger(undefined, { shouldFocus: true });
-    const values = await schema.validate(input).catch((error) => {
-      throw new UserError(`Quote field ${error.path} is invalid`, error.message);
-    });
-    const draft = { ...initialDraft, ...values, lines };
-    // A failed save may have committed, so restoring the earlier input must still count as a change.
-    setLastSave({ ...lastSave, input: null });
-    const quote = await writeDraft({ draft, savedQuote: lastSave.quote }).unwrap();
+    const validDraft = await validateDraft();
+    setSaveStatus('unconfirmed');
+    const quote = await writeDraft({ draft: validDraft, savedQuote: lastSave.quote }).unwrap();
+    setSaveStatus('saved');
     setLastSave({ quote, input, lines });
     return quote;
   }
 
   return {
     form,
-    draft: { ...initialDraft, ...input, discountPct: discountPct ?? '0', lines },
+    draft,
     savedQuote: lastSave.quote,
     hasUnsavedChanges,
     hasInvalidDiscount,

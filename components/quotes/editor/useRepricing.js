@@ -1,5 +1,5 @@
 import { formatCount } from '../../../domain/common/formatting.js';
-import { findOutdatedLines, findUnpricedLines, repriceLine } from '../../../domain/quotes/quoteDrafts.js';
+import { listOutdatedLines, listUnpricedLines, repriceLine } from '../../../domain/quotes/quoteDrafts.js';
 import { useProductsById } from '../../../hooks/useCatalogue.js';
 import { usePriceLists } from '../../../hooks/usePriceLists.js';
 import { PriceListSheet } from '../../catalogue/PriceListSheet.js';
@@ -11,12 +11,12 @@ export function useRepricing({ form, draft, savedQuote, setLines }) {
   const productsById = useProductsById();
   const currentPriceList = usePriceLists().findValidPriceList(draft.priceListId);
   const outdatedLines = currentPriceList
-    ? findOutdatedLines(draft.lines, savedQuote?.lines ?? [], currentPriceList)
+    ? listOutdatedLines(draft.lines, savedQuote?.lines ?? [], currentPriceList)
     : [];
 
-  /** Returns false, and says why, if priceList lacks a price for one of lines. */
+  /** Returns false and shows an error toast if priceList lacks a price for one of lines. */
   function checkPricesExist(lines, priceList) {
-    const [unpricedLine] = findUnpricedLines(lines, priceList);
+    const [unpricedLine] = listUnpricedLines(lines, priceList);
     if (!unpricedLine) return true;
     const productName = productsById.get(unpricedLine.productId)?.name ?? 'A product';
     showToast({

@@ -2,20 +2,19 @@ import { useState } from 'react';
 import { useAsyncAction } from './useAsyncAction.js';
 
 /**
- * Tracks the async functions behind a screen's buttons, of which one runs at a time.
- * commands has the keys of actionsByName; pendingName is the key of the running one, or null.
+ * Runs the async actions of a screen's buttons one at a time, with a shared errorMessage.
+ * commands has the keys of actionsByName; pendingName is the key of the running action, or null.
  */
 export function useCommands(actionsByName) {
   const [lastName, setLastName] = useState(null);
-  const { run, isPending, errorMessage } = useAsyncAction((name, args) => {
+  const { run, isPending, errorMessage, clearError } = useAsyncAction((name, ...args) => {
     setLastName(name);
     return actionsByName[name](...args);
   });
-  const commandEntries = Object.keys(actionsByName).map((name) => [name, (...args) => run(name, args)]);
 
-  return {
-    commands: Object.fromEntries(commandEntries),
-    pendingName: isPending ? lastName : null,
-    errorMessage,
-  };
+  const commands = {};
+  for (const name of Object.keys(actionsByName)) {
+    commands[name] = (...args) => run(name, ...args);
+  }
+  return { commands, pendingName: isPending ? lastName : null, errorMessage, clearError };
 }
