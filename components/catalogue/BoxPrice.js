@@ -1,11 +1,11 @@
 import { formatPrice } from '../../domain/common/formatting.js';
-import { getUnitPrice } from '../../domain/catalogue/priceLists.js';
+import { findUnitPrice } from '../../domain/catalogue/priceLists.js';
 import { useSession } from '../../hooks/useSession.js';
 import { Row, SecondaryText, Text } from '../ui/index.js';
 
 export function BoxPrice({ productId, priceList, variant = 'amount' }) {
   const { locale } = useSession().company;
-  const unitPrice = getUnitPrice(priceList, productId);
+  const unitPrice = findUnitPrice(priceList, productId);
   if (unitPrice === null) {
     return (
       <Text variant="bodyMedium" color="secondaryText">

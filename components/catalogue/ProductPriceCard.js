@@ -1,7 +1,7 @@
 import { useDispatch } from 'react-redux';
 import { AREA_UNIT_LABELS } from '../../domain/quotes/area.js';
 import { formatCurrency, joinDetails } from '../../domain/common/formatting.js';
-import { getUnitPrice } from '../../domain/catalogue/priceLists.js';
+import { findUnitPrice } from '../../domain/catalogue/priceLists.js';
 import { calculateAreaRate } from '../../domain/quotes/pricing.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { useSession } from '../../hooks/useSession.js';
@@ -11,7 +11,7 @@ import { BoxPrice } from './BoxPrice.js';
 import { NoPriceListNotice, PriceListSheet } from './PriceListSheet.js';
 
 function formatAreaRates({ id, boxCoverageM2 }, priceList, locale) {
-  const unitPrice = getUnitPrice(priceList, id);
+  const unitPrice = findUnitPrice(priceList, id);
   if (unitPrice === null) return `This product is not in ${priceList.name}.`;
   const rates = Object.entries(AREA_UNIT_LABELS).map(([areaUnit, unitLabel]) => {
     const rate = calculateAreaRate({ unitPrice, boxCoverageM2 }, areaUnit);

@@ -1,4 +1,4 @@
-import { getUnitPrice } from '../../domain/catalogue/priceLists.js';
+import { findUnitPrice } from '../../domain/catalogue/priceLists.js';
 import { validateNewLine, upsertLine } from '../../domain/quotes/quoteDrafts.js';
 import { UserError } from '../../domain/common/UserError.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
@@ -10,7 +10,7 @@ export function AddToDraftSheet({ draft, product, line, onClose }) {
   const [getQuote] = useLazyGetQuoteQuery();
   const [saveDraft] = useSaveDraftMutation();
   const priceList = usePriceLists().findValidPriceList(draft.priceListId);
-  const unitPrice = getUnitPrice(priceList, product.id) ?? line.unitPrice;
+  const unitPrice = findUnitPrice(priceList, product.id) ?? line.unitPrice;
 
   function validateDraft({ status, priceListId, lineIds }) {
     if (status !== 'draft') return 'This quote has been sent, so it can’t be changed.';

@@ -1,6 +1,6 @@
 import { addHours } from 'date-fns/addHours';
 import { PREVIEW_PRODUCT_COUNT } from '../../domain/common/limits.js';
-import { getUnitPrice } from '../../domain/catalogue/priceLists.js';
+import { findUnitPrice } from '../../domain/catalogue/priceLists.js';
 import { calculateLineTotals, calculateQuoteTotals, DEFAULT_WASTE_PCT } from '../../domain/quotes/pricing.js';
 import { buildQuoteSearchTokens } from '../../domain/common/searchTokens.js';
 import { allocateDocumentNumber } from '../../functions/numbers/allocateDocumentNumber.js';
@@ -24,7 +24,7 @@ function buildStatusFields({ status, rejectionReason = null }, createdAt) {
 
 function buildQuoteLine(fields, product, priceList) {
   const line = {
-    unitPrice: getUnitPrice(priceList, product.id),
+    unitPrice: findUnitPrice(priceList, product.id),
     previousUnitPrice: null,
     ...fields,
     priceListId: priceList.id,

@@ -1,5 +1,5 @@
 import { Decimal } from '../../domain/common/decimal.js';
-import { getUnitPrice } from '../../domain/catalogue/priceLists.js';
+import { findUnitPrice } from '../../domain/catalogue/priceLists.js';
 import { buildLine } from './demoQuotes.js';
 import { getDemoRecord, seedQuote } from './seedQuotes.js';
 
@@ -27,7 +27,7 @@ export async function seedRevision({ firestore }, seededRecords) {
   const priceList = getDemoRecord(seededRecords.priceLists, SHARED_FIELDS.priceListId);
   const rootLines = LINES.map((line) => ({
     ...line,
-    unitPrice: new Decimal(getUnitPrice(priceList, line.productId)).minus(PRICE_INCREASE).toFixed(2),
+    unitPrice: new Decimal(findUnitPrice(priceList, line.productId)).minus(PRICE_INCREASE).toFixed(2),
   }));
   const revisionLines = rootLines.map(({ unitPrice, ...line }) => ({
     ...line,

@@ -14,7 +14,7 @@ export function sortPriceLists(priceLists, currentDate) {
 }
 
 /** Returns the price per box, or null when priceList is null or has no price for productId. */
-export function getUnitPrice(priceList, productId) {
+export function findUnitPrice(priceList, productId) {
   return priceList?.prices[productId] ?? null;
 }
 
@@ -29,5 +29,5 @@ export function formatPriceListSummary(priceList, currentDate) {
 }
 
 export function isQuotable(product, priceList) {
-  return product.active && getUnitPrice(priceList, product.id) !== null;
+  return product.active && findUnitPrice(priceList, product.id) !== null;
 }

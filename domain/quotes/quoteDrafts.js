@@ -3,7 +3,7 @@ import { addCalendarDays } from '../common/calendarDates.js';
 import { Decimal } from '../common/decimal.js';
 import { generateId } from '../common/ids.js';
 import { MAX_QUOTE_LINE_COUNT } from '../common/limits.js';
-import { getUnitPrice } from '../catalogue/priceLists.js';
+import { findUnitPrice } from '../catalogue/priceLists.js';
 import { DEFAULT_WASTE_PCT } from './pricing.js';
 
 export function buildDraft({ user, company, currentDate, priceList }) {
@@ -28,7 +28,7 @@ export function buildDraft({ user, company, currentDate, priceList }) {
 export function validateNewLine({ lineCount, priceList, product }) {
   if (lineCount >= MAX_QUOTE_LINE_COUNT) return `A quote can have up to ${MAX_QUOTE_LINE_COUNT} lines.`;
   if (!priceList) return 'This quote’s price list is no longer available. Choose another.';
-  const isUnpriced = product && getUnitPrice(priceList, product.id) === null;
+  const isUnpriced = product && findUnitPrice(priceList, product.id) === null;
   return isUnpriced ? `${product.name} has no price in ${priceList.name}.` : null;
 }
 
@@ -38,7 +38,7 @@ export function buildLine(product, priceList) {
     id: generateId(),
     productId: product.id,
     priceListId: priceList.id,
-    unitPrice: getUnitPrice(priceList, product.id),
+    unitPrice: findUnitPrice(priceList, product.id),
     previousUnitPrice: null,
     boxCoverageM2: product.boxCoverageM2,
     piecesPerBox: product.piecesPerBox,
@@ -62,11 +62,11 @@ export function findLineOverDiscountLimit(lines, limitPct) {
 }
 
 export function listUnpricedLines(lines, priceList) {
-  return lines.filter((line) => getUnitPrice(priceList, line.productId) === null);
+  return lines.filter((line) => findUnitPrice(priceList, line.productId) === null);
 }
 
 export function repriceLine(line, priceList) {
-  const unitPrice = getUnitPrice(priceList, line.productId);
+  const unitPrice = findUnitPrice(priceList, line.productId);
   return { ...line, priceListId: priceList.id, unitPrice, previousUnitPrice: null };
 }
 
@@ -78,6 +78,6 @@ export function listOutdatedLines(lines, savedLines, priceList) {
         id === line.id && priceListId === line.priceListId && unitPrice === line.unitPrice,
     );
   return lines.filter(
-    (line) => line.unitPrice !== getUnitPrice(priceList, line.productId) && !hasSavedPrice(line),
+    (line) => line.unitPrice !== findUnitPrice(priceList, line.productId) && !hasSavedPrice(line),
   );
 }

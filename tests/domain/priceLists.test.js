@@ -1,4 +1,4 @@
-import { getUnitPrice, isPriceListValid } from '../../domain/catalogue/priceLists.js';
+import { findUnitPrice, isPriceListValid } from '../../domain/catalogue/priceLists.js';
 import { buildPriceList } from '../helpers/builders.js';
 
 test.each([
@@ -12,13 +12,13 @@ test.each([
 });
 
 test("returns a product's price per box", () => {
-  expect(getUnitPrice(buildPriceList(), 'product-1')).toBe('1000.00');
+  expect(findUnitPrice(buildPriceList(), 'product-1')).toBe('1000.00');
 });
 
 test('returns null for a product that the list omits', () => {
-  expect(getUnitPrice(buildPriceList(), 'product-2')).toBeNull();
+  expect(findUnitPrice(buildPriceList(), 'product-2')).toBeNull();
 });
 
 test('returns null when there is no price list', () => {
-  expect(getUnitPrice(null, 'product-1')).toBeNull();
+  expect(findUnitPrice(null, 'product-1')).toBeNull();
 });

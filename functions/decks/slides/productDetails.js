@@ -7,7 +7,7 @@ import {
   formatTileSize,
   joinDetails,
 } from '../../../domain/common/formatting.js';
-import { getUnitPrice } from '../../../domain/catalogue/priceLists.js';
+import { findUnitPrice } from '../../../domain/catalogue/priceLists.js';
 import { calculateAreaRate } from '../../../domain/quotes/pricing.js';
 import { buildRule } from './elements.js';
 import { SLIDE_TEXT_STYLES } from './styles.js';
@@ -48,7 +48,7 @@ export function buildAttributes(product, { areaUnit, locale }, column) {
 }
 
 function listPriceRows({ id, boxCoverageM2 }, priceList, locale) {
-  const unitPrice = getUnitPrice(priceList, id);
+  const unitPrice = findUnitPrice(priceList, id);
   if (unitPrice === null) return [{ text: 'Price on request', style: subheading, maxHeight: 26 }];
   const areaRates = Object.entries(AREA_UNIT_LABELS).map(([areaUnit, unitLabel]) => {
     const rate = calculateAreaRate({ unitPrice, boxCoverageM2 }, areaUnit);
