@@ -7,7 +7,6 @@ import {
   storeDerivedImages,
 } from '../../functions/products/productImages.js';
 import { writeProducts } from '../../functions/products/writeProducts.js';
-import { updateSearchIndex } from '../../functions/search/indexing/updateSearchIndex.js';
 
 /** Stores images and the smaller copies of the first one. Returns { imageUrls, thumbnailUrl }. */
 export async function storeProductImages(mediaStore, productId, images) {
@@ -37,8 +36,8 @@ async function prepareProduct(mediaStore, { product, images }) {
 }
 
 /**
- * The storage step of saveProducts, without the search index update. All shards together can exceed
- * Firestore's transaction size limit, so each commits separately.
+ * Stores each { product, images } without indexing it, and returns the products in input order. images (Buffers)
+ * is optional. All shards together can exceed Firestore's transaction size limit, so each commits separately.
  */
 export async function storeProducts({ firestore, mediaStore }, productInputs) {
   const products = await Promise.all(productInputs.map((input) => prepareProduct(mediaStore, input)));
@@ -49,15 +48,4 @@ export async function storeProducts({ firestore, mediaStore }, productInputs) {
   );
   const storedProductsById = new Map(storedGroups.flat().map((product) => [product.id, product]));
   return products.map(({ id }) => storedProductsById.get(id));
-}
-
-/**
- * Saves each { product, images } and updates the search index. images (Buffers) replace the product's images;
- * without images, the product keeps those it has. Returns the saved products in input order.
- */
-export async function saveProducts(context, productInputs) {
-  const products = await storeProducts(context, productInputs);
-  const productsWithReplacedImages = products.filter((_, index) => productInputs[index].images);
-  await updateSearchIndex(context, productsWithReplacedImages);
-  return products;
 }

@@ -1,6 +1,4 @@
 import { isDeepStrictEqual } from 'node:util';
-import { getCalendarDate } from '../../domain/common/calendarDates.js';
-import { getCompanySettings } from '../company/companySettings.js';
 import { findRecords } from '../records.js';
 import { buildSentQuotes } from './buildSentQuotes.js';
 import { buildFigures, writeFigures } from './figureDocuments.js';
@@ -19,20 +17,6 @@ async function mapPages(query, mapPage) {
     ({ docs } = await pageQuery.startAfter(docs.at(-1)).get());
   }
   return results;
-}
-
-/** Returns orders, after storing confirmedOn in those that lack it. */
-async function ensureConfirmationDates({ firestore }, orders) {
-  const { timeZone } = await getCompanySettings({ firestore });
-  const batch = firestore.batch();
-  const datedOrders = orders.map((order) => {
-    if (order.confirmedOn) return order;
-    const confirmedOn = getCalendarDate(order.confirmedAt.toDate(), timeZone);
-    batch.update(firestore.collection('Order').doc(order.id), { confirmedOn });
-    return { ...order, confirmedOn };
-  });
-  await batch.commit();
-  return datedOrders;
 }
 
 /** Returns the SentQuote record of each sent quote in rootQuotes, after creating the missing ones. */
@@ -60,16 +44,16 @@ async function attemptRebuild({ firestore }) {
   const ordersQuery = firestore
     .collection('Order')
     .where('status', '==', 'confirmed')
-    .select('confirmedAt', ...ORDER_ENTRY_FIELDS);
+    .select(...ORDER_ENTRY_FIELDS);
   const quotesQuery = firestore
     .collection('Quote')
     .where('rootQuoteId', '==', null)
     .select('ownerId', 'leadId', 'lineIds', 'currency', 'sentAt');
 
   const initialVersions = listVersions(await figuresQuery.get());
-  const orders = await mapPages(ordersQuery, (page) => ensureConfirmationDates({ firestore }, page));
+  const orderEntries = await mapPages(ordersQuery, (orders) => orders.map(buildOrderEntry));
   const sentQuotes = await mapPages(quotesQuery, (page) => ensureSentQuotes({ firestore }, page));
-  const records = buildFigures([...orders.map(buildOrderEntry), ...sentQuotes.map(buildSentQuoteEntry)]);
+  const records = buildFigures([...orderEntries, ...sentQuotes.map(buildSentQuoteEntry)]);
 
   return firestore.runTransaction(async (transaction) => {
     const storedFigures = await transaction.get(figuresQuery);
@@ -80,7 +64,7 @@ async function attemptRebuild({ firestore }) {
     );
     for (const snapshot of obsoleteSnapshots) transaction.delete(snapshot.ref);
     for (const record of records) writeFigures({ firestore, transaction }, record);
-    return { orderCount: orders.length, quoteCount: sentQuotes.length };
+    return { orderCount: orderEntries.length, quoteCount: sentQuotes.length };
   });
 }
 
