@@ -11,7 +11,7 @@ export function AttachmentThumbnail({ attachment: { kind, url } }) {
 }
 
 export function AttachmentStrip({ attachments }) {
-  const opening = useToastAction(useOpenAttachment());
+  const openAction = useToastAction(useOpenAttachment());
 
   return (
     <Row wrap>
@@ -19,7 +19,7 @@ export function AttachmentStrip({ attachments }) {
         <Touchable
           key={attachment.id}
           aria-label={`Open ${attachment.fileName}`}
-          onPress={() => opening.run(attachment, attachments)}
+          onPress={() => openAction.run(attachment, attachments)}
         >
           <AttachmentThumbnail attachment={attachment} />
         </Touchable>

@@ -6,7 +6,8 @@ import { ConfirmSheet, MenuSheet, useOpenSheet, useShowToast } from '../ui/index
 export function usePickAttachments() {
   const openSheet = useOpenSheet();
   const showToast = useShowToast();
-  const { pickers, openSettings } = useServices().device;
+  const { device, reportError } = useServices();
+  const { pickers, openSettings } = device;
 
   async function takePhoto() {
     if (await pickers.requestCameraPermission()) return pickers.takePhoto();
@@ -29,7 +30,8 @@ export function usePickAttachments() {
     },
   ];
 
-  function reportPickerFailure() {
+  function reportPickerFailure(error) {
+    reportError(error);
     showToast({ message: 'That couldn’t be opened. Try again.', isError: true });
   }
 
@@ -37,8 +39,9 @@ export function usePickAttachments() {
     const menu = { title: 'Attach', subtitle: 'Images, PDF, DOCX or XLSX, up to 20 MB', actions: sources };
     const pickedFiles = (await openSheet(MenuSheet, menu).catch(reportPickerFailure)) ?? [];
     const validationErrors = pickedFiles.map(validateAttachment);
-    if (validationErrors.some(Boolean))
+    if (validationErrors.some(Boolean)) {
       showToast({ message: validationErrors.filter(Boolean).join('\n'), isError: true });
+    }
     return pickedFiles.filter((pickedFile, index) => validationErrors[index] === null);
   };
 }

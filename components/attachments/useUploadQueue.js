@@ -20,7 +20,7 @@ export function useUploadQueue() {
     setUploads((current) => current.map((upload) => (upload.id === id ? { ...upload, ...changes } : upload)));
   }
 
-  function unlistUpload(id) {
+  function dequeueUpload(id) {
     abortControllers.delete(id);
     setUploads((current) => current.filter((upload) => upload.id !== id));
   }
@@ -30,7 +30,7 @@ export function useUploadQueue() {
     const onProgress = (progress) => updateUpload(upload.id, { progress });
     const { error } = await uploadAttachment({ ...upload, signal, onProgress });
     if (error) updateUpload(upload.id, { errorMessage: error.userMessage });
-    else unlistUpload(upload.id);
+    else dequeueUpload(upload.id);
   }
 
   function startUpload(upload) {
@@ -48,7 +48,7 @@ export function useUploadQueue() {
 
   function cancelUpload(upload) {
     abortControllers.get(upload.id)?.abort();
-    unlistUpload(upload.id);
+    dequeueUpload(upload.id);
     // The server may already hold the file or its record.
     lastUploadRef.current = lastUploadRef.current.then(() => removeAttachment(upload));
   }

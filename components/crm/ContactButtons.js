@@ -10,7 +10,7 @@ const CONTACT_METHODS = [
   { name: 'directions', label: 'Directions', icon: 'map-pin' },
 ];
 
-/** Links to the phone's own apps. onCall runs once the dialler has opened. */
+/** Links to the phone's own apps. onCall runs once the dialer has opened. */
 export function ContactButtons({ lead, onCall }) {
   const styles = useStyles();
   const showToast = useShowToast();
@@ -19,10 +19,11 @@ export function ContactButtons({ lead, onCall }) {
   async function openContactMethod(name) {
     try {
       await Linking.openURL(urls[name]);
-      if (name === 'call') onCall();
     } catch {
       showToast({ message: 'No app on this phone opened this link.', isError: true });
+      return;
     }
+    if (name === 'call') onCall();
   }
 
   return (

@@ -6,7 +6,7 @@ import { TaskSheet } from '../tasks/TaskSheet.js';
 import { useOpenSheet, useShowToast } from '../ui/index.js';
 import { ActivitySheet } from './ActivitySheet.js';
 
-/** What the owner can add to lead. addUploads comes from useUploadQueue. */
+/** Returns the actions that add records to lead. addUploads comes from useUploadQueue. */
 export function useLeadActions(lead, addUploads) {
   const navigation = useNavigation();
   const openSheet = useOpenSheet();

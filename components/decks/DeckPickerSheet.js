@@ -14,13 +14,13 @@ import {
   useAsyncAction,
 } from '../ui/index.js';
 
-/** Adds product to the chosen deck and closes with that deck, or closes with null to ask for a new deck. */
+/** Adds product to the chosen deck and closes with { action: 'add', deck }, or closes with { action: 'create' }. */
 export function DeckPickerSheet({ product, onClose }) {
   const decksQuery = useListDecksInfiniteQuery({ ownerId: useSession().user.id });
   const [addToDeck] = useAddToDeckMutation();
   const addition = useAsyncAction(async (deck) => {
     await addToDeck({ deckId: deck.id, product }).unwrap();
-    onClose(deck);
+    onClose({ action: 'add', deck });
   });
 
   function renderDeck(deck) {
@@ -45,7 +45,7 @@ export function DeckPickerSheet({ product, onClose }) {
       subtitle={product.name}
       listHeight={SHORT_LIST_HEIGHT}
       errorMessage={addition.errorMessage}
-      footer={<Button label="New deck" icon="plus" fill onPress={() => onClose(null)} />}
+      footer={<Button label="New deck" icon="plus" fill onPress={() => onClose({ action: 'create' })} />}
     >
       {addition.isPending ? (
         <LoadingState />

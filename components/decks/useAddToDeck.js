@@ -13,14 +13,17 @@ export function useAddToDeck() {
   const { haptics } = useServices().device;
   const createDeck = useCreateDeck();
 
-  return async function addToDeck(product) {
-    const deck = await openSheet(DeckPickerSheet, { product });
-    if (deck === null) await createDeck(buildDeck([product]));
-    if (!deck) return;
+  function showAddedToast(deck) {
     haptics.playSuccess();
     showToast({
       message: `Added to ${deck.title}`,
       action: { label: 'View', onPress: () => navigation.navigate('DeckEditor', { deckId: deck.id }) },
     });
+  }
+
+  return async function addToDeck(product) {
+    const result = await openSheet(DeckPickerSheet, { product });
+    if (result?.action === 'create') await createDeck(buildDeck([product]));
+    if (result?.action === 'add') showAddedToast(result.deck);
   };
 }

@@ -14,9 +14,10 @@ export function useDeckEditor(storedDeck) {
   const openSheet = useOpenSheet();
   const showToast = useShowToast();
   const [writeDeck] = useSaveDeckMutation();
-  const [savedDeck, setSavedDeck] = useState(storedDeck);
+  // status is 'unconfirmed' until a response arrives, because a failed save may have committed.
+  const [lastSave, setLastSave] = useState({ status: 'confirmed', deck: storedDeck });
   const [deck, setDeck] = useState(storedDeck);
-  const hasUnsavedChanges = !isEqual(deck, savedDeck);
+  const hasUnsavedChanges = lastSave.status === 'unconfirmed' || !isEqual(deck, lastSave.deck);
   const updateItems = (transformItems) =>
     setDeck((current) => ({ ...current, items: transformItems(current.items) }));
 
@@ -50,15 +51,14 @@ export function useDeckEditor(storedDeck) {
 
   async function editDetails() {
     const details = await openSheet(DeckDetailsSheet, { deck });
-    setDeck((current) => ({ ...current, ...details }));
+    if (details) setDeck((current) => ({ ...current, ...details }));
   }
 
   async function saveDeck() {
     if (!hasUnsavedChanges) return;
-    // The stored deck is unknown until a response arrives, because a failed save may have committed.
-    setSavedDeck(null);
+    setLastSave({ status: 'unconfirmed', deck });
     await writeDeck(deck).unwrap();
-    setSavedDeck(deck);
+    setLastSave({ status: 'confirmed', deck });
   }
 
   return { deck, hasUnsavedChanges, moveItem, removeItem, setNote, addProducts, editDetails, saveDeck };

@@ -8,18 +8,18 @@ import { Badge, Card, CheckMark, ListRow, Touchable, useOpenSheet, useShowToast 
 import { DueBadge } from './DueBadge.js';
 import { TaskSheet } from './TaskSheet.js';
 
-/** isChecked shows the user's choice at once, until the refreshed task replaces the one they ticked. */
+/** isChecked is optimistic until the refetched task replaces the one that was toggled. */
 function useTaskCheckbox(task) {
   const showToast = useShowToast();
   const { haptics } = useServices().device;
   const [writeDone] = useSetTaskDoneMutation();
-  const [choice, setChoice] = useState(null);
+  const [optimisticUpdate, setOptimisticUpdate] = useState(null);
 
   async function setDone(done) {
-    setChoice({ task, done });
+    setOptimisticUpdate({ task, done });
     const { error } = await writeDone({ taskId: task.id, done });
     if (error) {
-      setChoice(null);
+      setOptimisticUpdate(null);
       showToast({ message: error.userMessage, isError: true });
     } else if (done) {
       haptics.playSuccess();
@@ -27,7 +27,7 @@ function useTaskCheckbox(task) {
     }
   }
 
-  const isChecked = choice?.task === task ? choice.done : task.done;
+  const isChecked = optimisticUpdate?.task === task ? optimisticUpdate.done : task.done;
   return { isChecked, toggleDone: () => setDone(!isChecked) };
 }
 

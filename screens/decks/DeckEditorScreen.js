@@ -16,6 +16,7 @@ import {
   useDiscardGuard,
 } from '../../components/ui/index.js';
 import { formatCount, joinDetails } from '../../domain/common/formatting.js';
+import { useFreshResult } from '../../hooks/useFreshResult.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useGetDeckQuery } from '../../store/deckApi.js';
@@ -96,8 +97,7 @@ function DeckEditor({ storedDeck, navigation }) {
 }
 
 export function DeckEditorScreen({ navigation, route }) {
-  // routeKey gives each visit its own cache entry, so the editor never starts from an older version.
-  const deckQuery = useGetDeckQuery({ deckId: route.params.deckId, routeKey: route.key });
+  const deckQuery = useFreshResult(useGetDeckQuery(route.params.deckId, { refetchOnMountOrArgChange: true }));
   if (!deckQuery.currentData) return <PendingScreen title="Deck" query={deckQuery} />;
   return <DeckEditor key={route.params.deckId} storedDeck={deckQuery.currentData} navigation={navigation} />;
 }
