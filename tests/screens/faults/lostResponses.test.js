@@ -47,83 +47,109 @@ async function openDeckForm(appOptions) {
   await pressButton('New deck');
 }
 
-describe('a lost response', () => {
-  test.each([
-    ['Lead', openClientForm, 'Name', 'Add client'],
-    ['Activity', openActivityForm, 'Notes', 'Save activity'],
-    ['Task', openTaskForm, 'Task', 'Save task'],
-    ['Deck', openDeckForm, 'Title', 'Create deck'],
-  ])('keeps the input, and a retry leaves one %s', async (collectionName, openForm, label, buttonName) => {
+describe.each([
+  ['Lead', openClientForm, 'Name', 'Add client'],
+  ['Activity', openActivityForm, 'Notes', 'Save activity'],
+  ['Task', openTaskForm, 'Task', 'Save task'],
+  ['Deck', openDeckForm, 'Title', 'Create deck'],
+])('a lost response to a new %s', (collectionName, openForm, label, buttonName) => {
+  beforeEach(async () => {
     await openForm(proxy.appOptions);
     await fillFields({ [label]: 'Lotus Hotel' });
-
     await proxy.dropResponse(COMMIT_URL_PATTERN, () => pressButton(buttonName));
-
     await screen.findByText(UNCONFIRMED_MESSAGE);
+  });
+
+  test('keeps the input', () => {
     expect(screen.getByDisplayValue('Lotus Hotel')).toBeOnTheScreen();
+  });
+
+  test('leaves one record after a retry', async () => {
     await pressButton(buttonName);
+
     await waitFor(() => expect(screen.queryAllByDisplayValue('Lotus Hotel').length).toBe(0));
     expect(await listDocuments(collectionName)).toHaveLength(1);
     expect(proxy.countRequests(COMMIT_URL_PATTERN)).toBe(2);
   });
+});
 
-  test('to a status change is reported as a success', async () => {
-    await openQuote('Sent', { quote: { status: 'sent' }, ...proxy.appOptions });
+test('a lost response to a status change is reported as a success', async () => {
+  await openQuote('Sent', { quote: { status: 'sent' }, ...proxy.appOptions });
 
-    await proxy.dropResponse(COMMIT_URL_PATTERN, () => pressButton('Mark approved'));
+  await proxy.dropResponse(COMMIT_URL_PATTERN, () => pressButton('Mark approved'));
 
-    await screen.findByText('Marked approved');
-    expect(await listDocuments('Quote')).toMatchObject([{ status: 'approved' }]);
-  });
+  await screen.findByText('Marked approved');
+  expect(await listDocuments('Quote')).toMatchObject([{ status: 'approved' }]);
+});
 
-  test('to a conversion opens its one order', async () => {
-    await openQuote('Approved', { quote: { status: 'approved' }, ...proxy.appOptions });
-    await pressButton('Convert to order');
+test('a lost response to a conversion opens its one order', async () => {
+  await openQuote('Approved', { quote: { status: 'approved' }, ...proxy.appOptions });
+  await pressButton('Convert to order');
 
-    await proxy.dropResponse(/convertQuote/, () => pressButton('Confirm order'));
+  await proxy.dropResponse(/convertQuote/, () => pressButton('Confirm order'));
 
-    await screen.findByText('Linked quote');
-    expect(await listDocuments('Order')).toHaveLength(1);
-  });
+  await screen.findByText('Linked quote');
+  expect(await listDocuments('Order')).toHaveLength(1);
+});
 
-  test('to an attachment’s file, then to its record, leaves one of each after a retry', async () => {
+test.each([
+  ['file', /serveMedia/],
+  ['record', COMMIT_URL_PATTERN],
+])(
+  'a lost response to an attachment’s %s leaves one attachment after a retry',
+  async (partName, urlPattern) => {
     await openAttachMenu(proxy.appOptions);
-
-    await proxy.dropResponse(/serveMedia/, () => pickDocument(buildPdfFile()));
-    await proxy.dropResponse(COMMIT_URL_PATTERN, () => pressButton('Retry upload'));
-
+    await proxy.dropResponse(urlPattern, () => pickDocument(buildPdfFile()));
     await screen.findByText(UNCONFIRMED_MESSAGE);
+
     await pressButton('Retry upload');
+
     await waitFor(() => expect(screen.queryAllByLabelText('Cancel upload').length).toBe(0));
     expect(await listDocuments('Attachment')).toMatchObject([{ fileName: 'Floor plan.pdf' }]);
     expect(new Set(listUploadPaths()).size).toBe(1);
-  });
+  },
+);
 
-  test('to an import keeps the preview, and a retry leaves one product', async () => {
+describe('a lost response to an import', () => {
+  beforeEach(async () => {
     await openAdminSection('Import', { products: [], ...proxy.appOptions });
     await pickCsvFile([
       'Code,Name,Brand,Size,Pieces per box,Box coverage,Price',
       'KH-21,Kota Blue,Kaveri,600x600,4,1.44,800',
     ]);
-
     await proxy.dropResponse(/applyImport/, () => pressButton('Import 1 row'));
-
     await screen.findByText(UNCONFIRMED_MESSAGE);
+  });
+
+  test('keeps the preview', () => {
+    expect(screen.getByRole('button', { name: 'Import 1 row' })).toBeOnTheScreen();
+  });
+
+  test('leaves one product after a retry', async () => {
     await pressButton('Import 1 row');
+
     await screen.findByText('1 row imported');
     expect(await listDocuments('Product')).toMatchObject([{ code: 'KH-21' }]);
   });
+});
 
-  test('to a new user keeps the input, and a retry leaves one account', async () => {
+describe('a lost response to a new user', () => {
+  beforeEach(async () => {
     await openAdminSection('Users', proxy.appOptions);
     await pressButton(/^(New|Add)/);
     await fillFields({ Name: 'Ravi Nair', Email: 'ravi@example.com' });
     await chooseOption('Region', 'West');
-
     await proxy.dropResponse(/createUser/, () => pressButton('Create and send email'));
-
     await screen.findByText(UNCONFIRMED_MESSAGE);
+  });
+
+  test('keeps the input', () => {
+    expect(screen.getByDisplayValue('Ravi Nair')).toBeOnTheScreen();
+  });
+
+  test('leaves one account after a retry', async () => {
     await pressButton('Create and send email');
+
     await screen.findByText('A set-password email went to ravi@example.com');
     const executives = (await listDocuments('User')).filter(({ role }) => role === 'executive');
     expect(executives).toMatchObject([{ name: 'Ravi Nair' }]);

@@ -2,10 +2,11 @@
 import { once } from 'node:events';
 import http from 'node:http';
 import { buffer } from 'node:stream/consumers';
-import { waitFor } from '@testing-library/react-native';
-import { DEFAULT_TIMEOUTS } from '../../../services/backend.js';
-import { TEST_PORTS } from '../testEnvironment.js';
-import { expireTimersAfter } from './clock.js';
+import { setTimeout as sleep } from 'node:timers/promises';
+import pTimeout from 'p-timeout';
+import { DEFAULT_TIMEOUTS } from '../../services/backend.js';
+import { TEST_PORTS } from './testEnvironment.js';
+import { expireTimersAfter } from './phone/clock.js';
 
 export const COMMIT_URL_PATTERN = /:commit/;
 export const UNCONFIRMED_MESSAGE = 'We couldn’t confirm the result. It’s safe to try again.';
@@ -14,6 +15,7 @@ const HOST = '127.0.0.1';
 const EMULATOR_NAMES = ['auth', 'firestore', 'functions'];
 // No other timer has this duration, and it outlasts a test.
 const HUNG_TIMEOUT_MS = 654_321;
+const INTERCEPT_TIMEOUT_MS = 30_000;
 
 /** Reads request in full, so that it can be forwarded after the app has abandoned it. */
 async function readExchange(request, response, port) {
@@ -26,16 +28,25 @@ async function readExchange(request, response, port) {
     return { upstreamResponse, body: await buffer(upstreamResponse) };
   }
 
+  /** Forwards the request. Returns releaseResponse(), which sends the emulator's response to the app. */
+  async function holdResponse() {
+    const { upstreamResponse, body } = await forwardRequest();
+    return () => response.writeHead(upstreamResponse.statusCode, upstreamResponse.headers).end(body);
+  }
+
   return {
+    holdResponse,
     isClosed: () => socket.destroyed,
     refuseRequest: () => socket.destroy(),
+    /** Forwards a duplicate, whose response the app never receives. Returns its HTTP status. */
+    repeatRequest: async () => (await forwardRequest()).upstreamResponse.statusCode,
     async dropResponse() {
       await forwardRequest();
       socket.destroy();
     },
     async deliverResponse() {
-      const { upstreamResponse, body } = await forwardRequest();
-      response.writeHead(upstreamResponse.statusCode, upstreamResponse.headers).end(body);
+      const releaseResponse = await holdResponse();
+      releaseResponse();
     },
   };
 }
@@ -48,10 +59,12 @@ export async function startFaultProxy() {
   const handlerPromises = [];
   let interceptor = null;
   let isReachable = true;
+  let latencyMs = 0;
 
   async function handleRequest(request, response, port) {
     const exchange = await readExchange(request, response, port);
     requestUrls.push(request.url);
+    if (latencyMs > 0) await sleep(latencyMs);
     if (!isReachable) return exchange.refuseRequest();
     if (!interceptor?.urlPattern.test(request.url)) return exchange.deliverResponse();
     interceptor.onExchange(exchange);
@@ -68,13 +81,19 @@ export async function startFaultProxy() {
     return server;
   }
 
-  /** Runs sendRequest and returns the first exchange that matches urlPattern, not yet forwarded. */
+  /**
+   * Returns the next exchange that matches urlPattern, not yet forwarded. The optional sendRequest
+   * causes the request, and must resolve without waiting for its response.
+   */
   async function interceptRequest(urlPattern, sendRequest) {
-    const onExchange = jest.fn();
-    interceptor = { urlPattern, onExchange };
-    await sendRequest();
-    await waitFor(() => expect(onExchange).toHaveBeenCalled());
-    return onExchange.mock.lastCall[0];
+    const exchangePromise = new Promise((resolve) => {
+      interceptor = { urlPattern, onExchange: resolve };
+    });
+    await sendRequest?.();
+    return pTimeout(exchangePromise, {
+      milliseconds: INTERCEPT_TIMEOUT_MS,
+      message: `No request matched urlPattern ${urlPattern} within ${INTERCEPT_TIMEOUT_MS} ms`,
+    });
   }
 
   const servers = await Promise.all(EMULATOR_NAMES.map(startServer));
@@ -98,6 +117,10 @@ export async function startFaultProxy() {
     },
     setReachable(value) {
       isReachable = value;
+    },
+    /** Delays each later request by delayMs. */
+    setLatency(delayMs) {
+      latencyMs = delayMs;
     },
     countRequests: (urlPattern) => requestUrls.filter((url) => urlPattern.test(url)).length,
     /** Resolves once the emulators have answered every forwarded request. */
