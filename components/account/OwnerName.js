@@ -3,7 +3,7 @@ import { useSession } from '../../hooks/useSession.js';
 import { useListUsersQuery } from '../../store/userApi.js';
 import { Icon, Row, SecondaryText } from '../ui/index.js';
 
-/** Names the owner of someone else's record, which only a super admin sees. */
+/** Shows the owner's name on another user's record, which only a super admin sees. */
 export function OwnerName({ ownerId, suffix }) {
   const isOwnRecord = ownerId === useSession().user.id;
   const { data: users } = useListUsersQuery(undefined, { skip: isOwnRecord });

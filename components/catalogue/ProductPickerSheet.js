@@ -17,7 +17,7 @@ import { FilterChips, NO_FILTERS } from './FilterChips.js';
 import { ProductRow } from './ProductRow.js';
 
 /**
- * Closes with up to maxCount products, in the order they were ticked.
+ * Closes with up to maxCount products, in selection order.
  * validateProduct(product) returns why a product cannot be chosen, or null.
  */
 export function ProductPickerSheet({ validateProduct, maxCount, onClose }) {
@@ -30,8 +30,9 @@ export function ProductPickerSheet({ validateProduct, maxCount, onClose }) {
 
   function renderProduct(product) {
     const validationError = validateProduct(product);
-    if (validationError)
+    if (validationError) {
       return <ProductRow product={product} titleColor="secondaryText" subtitle={validationError} />;
+    }
     const isChecked = selectedIds.includes(product.id);
     return (
       <ProductRow

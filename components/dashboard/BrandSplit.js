@@ -11,14 +11,15 @@ const RING_WIDTH = 18;
 const CENTER = DIAMETER / 2;
 const RING = { cx: CENTER, cy: CENTER, r: CENTER - RING_WIDTH / 2, strokeWidth: RING_WIDTH, fill: 'none' };
 
-const getArcLength = (sharePct) => (2 * Math.PI * RING.r * sharePct) / 100;
+const calculateArcLength = (sharePct) => (2 * Math.PI * RING.r * sharePct) / 100;
 
 /** A channel's revenue by brand. The legend carries the figures for screen readers. */
 export function BrandSplit({ row, period }) {
   const { colors } = useTheme();
   const brands = rankRows(row.brands, period.quarter).filter(({ sharePct }) => sharePct > 0);
   const slices = mergeSmallestShares(brands, colors.chartSeries.length);
-  const getStartPct = (index) => slices.slice(0, index).reduce((sum, { sharePct }) => sum + sharePct, 0);
+  const calculateStartPct = (index) =>
+    slices.slice(0, index).reduce((sum, { sharePct }) => sum + sharePct, 0);
 
   return (
     <Row gap="lg">
@@ -30,8 +31,8 @@ export function BrandSplit({ row, period }) {
               key={index}
               {...RING}
               stroke={colors.chartSeries[index]}
-              strokeDasharray={[getArcLength(sharePct), getArcLength(100)]}
-              strokeDashoffset={-getArcLength(getStartPct(index))}
+              strokeDasharray={[calculateArcLength(sharePct), calculateArcLength(100)]}
+              strokeDashoffset={-calculateArcLength(calculateStartPct(index))}
             />
           ))}
         </Svg>

@@ -8,10 +8,10 @@ function KpiTile({ label, text, change, changeUnit }) {
   const styles = useStyles();
   const direction = change < 0 ? 'down' : 'up';
   const changeText = `${Math.abs(change)}${changeUnit}`;
-  const changeDescription = change ? `, ${direction} ${changeText} on last year` : '';
+  const changeLabel = change ? `, ${direction} ${changeText} on last year` : '';
 
   return (
-    <Column accessible aria-label={`${label} ${text}${changeDescription}`} style={styles.tile}>
+    <Column accessible aria-label={`${label} ${text}${changeLabel}`} style={styles.tile}>
       <Text variant="detail" color="onPrimary" numberOfLines={1}>
         {label}
       </Text>

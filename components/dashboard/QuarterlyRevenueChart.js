@@ -26,7 +26,7 @@ export function QuarterlyRevenueChart({ quarters, previousQuarters, period, heig
     1,
     ...[...quarters, ...(previousQuarters ?? [])].map(({ revenue }) => Number(revenue)),
   );
-  const getBarHeight = (revenue) => Math.max(MIN_BAR_HEIGHT, (Number(revenue) / maxRevenue) * height);
+  const calculateBarHeight = (revenue) => Math.max(MIN_BAR_HEIGHT, (Number(revenue) / maxRevenue) * height);
   const Container = onSelectQuarter ? Touchable : View;
 
   function renderQuarter({ revenue }, index) {
@@ -57,7 +57,7 @@ export function QuarterlyRevenueChart({ quarters, previousQuarters, period, heig
             </Text>
             <Bar
               width={BAR_WIDTH}
-              height={getBarHeight(revenue)}
+              height={calculateBarHeight(revenue)}
               fill={colors.chartSeries[0]}
               opacity={period.quarter === null || isSelected ? 1 : 0.3}
             />
@@ -65,7 +65,7 @@ export function QuarterlyRevenueChart({ quarters, previousQuarters, period, heig
           {previousRevenue && (
             <Bar
               width={PREVIOUS_BAR_WIDTH}
-              height={getBarHeight(previousRevenue)}
+              height={calculateBarHeight(previousRevenue)}
               fill={colors.chartComparison}
             />
           )}

@@ -11,7 +11,7 @@ function useImageSource(url) {
   const { mediaStore } = useServices();
   const initialSource = useMemo(() => (url ? mediaStore.getImageSource(url) : null), [mediaStore, url]);
   const [retry, setRetry] = useState(null);
-  // A failure while offline is forgotten on reconnection.
+  // Going offline resets the retry state, so the image loads again on reconnection.
   const isOffline = useSelector((state) => state.connection.isOffline);
   const hasRetried = retry !== null && retry.url === url;
   if (isOffline && hasRetried) setRetry(null);

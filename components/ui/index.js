@@ -1,4 +1,3 @@
-export * from '../../hooks/useStableCallback.js';
 export * from './controls/Button.js';
 export * from './controls/CheckboxRow.js';
 export * from './controls/CheckMark.js';

@@ -15,7 +15,6 @@ import {
   ScrollContent,
   SearchField,
   useRefreshControl,
-  useStableCallback,
   useTabBarClearance,
 } from '../../components/ui/index.js';
 import { formatCount } from '../../domain/common/formatting.js';
@@ -24,6 +23,7 @@ import { useCatalogueSearch } from '../../hooks/useCatalogue.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { useSearchText } from '../../hooks/useSearchText.js';
 import { useSession } from '../../hooks/useSession.js';
+import { useStableCallback } from '../../hooks/useStableCallback.js';
 
 function formatMatchCount(matchCount, productCount) {
   const totalLabel = formatCount(productCount, 'product');

@@ -2,7 +2,6 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useServices } from '../../../hooks/useServices.js';
 import { createThemedStyles, readableWidth, spacing } from '../../../theme/index.js';
 import { Button } from '../controls/Button.js';
 import { Card } from '../layout/Card.js';
@@ -16,10 +15,6 @@ const OFFLINE_TITLE = 'Offline — reconnect to continue';
 export function OfflineBanner({ isRetrying, onRetry }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { device } = useServices();
-
-  // The back button would otherwise pop the covered screen.
-  useEffect(() => device.blockBackButton(), [device]);
 
   useEffect(() => {
     Keyboard.dismiss();

@@ -30,17 +30,3 @@ export function QueryBoundary({ query, skeleton, isCompact, children }) {
   }
   return <LoadingState skeleton={skeleton} />;
 }
-
-/** Returns one query result whose data has the keys of queriesByName. */
-export function combineQueries(queriesByName) {
-  const queries = Object.values(queriesByName);
-  const dataEntries = Object.entries(queriesByName).map(([name, query]) => [name, query.currentData]);
-  const hasAllData = dataEntries.every(([, data]) => data !== undefined);
-
-  return {
-    currentData: hasAllData ? Object.fromEntries(dataEntries) : undefined,
-    error: queries.find((query) => query.error)?.error,
-    isFetching: queries.some((query) => query.isFetching),
-    refetch: () => Promise.all(queries.map((query) => query.refetch())),
-  };
-}

@@ -22,7 +22,7 @@ export function IconTile({ icon, tone = 'primary', size = 40 }) {
   );
 }
 
-function getInitials(name) {
+function formatInitials(name) {
   const words = name
     .trim()
     .split(/[\s&]+/)
@@ -37,7 +37,7 @@ export function Avatar({ name, size = 40 }) {
   return (
     <TintedTile size={size} borderRadius={radii.pill}>
       <Text variant={size > 48 ? 'subheading' : 'detailStrong'} color="primary" allowFontScaling={false}>
-        {getInitials(name)}
+        {formatInitials(name)}
       </Text>
     </TintedTile>
   );

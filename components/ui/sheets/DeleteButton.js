@@ -10,7 +10,7 @@ export function useConfirmDeletion() {
     openSheet(ConfirmSheet, { title: `Delete this ${noun}?`, message, confirmLabel: 'Delete' });
 }
 
-/** Asks first, then awaits onDelete(). A failure shows as a toast. */
+/** Shows a confirmation, then awaits onDelete(). A failure shows as a toast. */
 export function DeleteButton({ noun, message, onDelete }) {
   const confirmDeletion = useConfirmDeletion();
   const deletion = useToastAction(async () => {

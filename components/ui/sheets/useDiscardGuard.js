@@ -16,7 +16,7 @@ export function useConfirmDiscard() {
 }
 
 /**
- * Asks before a back button or a swipe removes a screen that has unsaved input.
+ * Shows the discard confirmation before a back button or a swipe removes a screen that has unsaved input.
  * Returns a function that disables the guard, to call before leaving after a save or a deletion.
  */
 export function useDiscardGuard(hasUnsavedInput) {
