@@ -10,7 +10,7 @@ export * from './dashboard.js';
 export { pickDate } from './datePicker.js';
 export * from './decks.js';
 export { dragRow } from './dragGesture.js';
-export * from './faultProxy.js';
+export * from '../faultProxy.js';
 export { cancelDirectoryPicker, listCachedFileNames, pickedDirectory } from './fileSystem.js';
 export { unreleasedImageObjects } from './imageManipulator.js';
 export * from './interactions.js';
