@@ -8,7 +8,7 @@ setUpTests();
 // The timeout covers the first render, which loads React Native's lazy modules.
 configure({ asyncUtilTimeout: 10_000 });
 // React captures a stack trace for each element that it creates, and Jest's limit is 100 frames.
-Error.stackTraceLimit = 10;
+Error.stackTraceLimit = 3;
 // The preset's mock function would record each of React's calls.
 performance.now = Date.now;
 

@@ -2,8 +2,9 @@ module.exports = {
   extends: '../../../babel.config.cjs',
   overrides: [
     {
-      // Reanimated's index imports about 300 modules, and the app uses a quarter of them.
-      test: /node_modules[/\\]react-native-reanimated[/\\]/,
+      // Each module loads on first use, so a test file neither transforms nor runs the modules it does not need.
+      // tests/ is excluded because its helpers register Jest hooks when they load.
+      exclude: '../..',
       presets: [['babel-preset-expo', { lazyImports: () => true }]],
     },
   ],
