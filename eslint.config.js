@@ -95,11 +95,39 @@ const hermesRestrictions = {
   },
 };
 
+// navigation/guardScreen.js stops a closed screen from navigating or opening dialogs. These rules forbid bypassing it.
+const screenGuardRestrictions = {
+  files: ['{components,hooks,navigation,screens}/**'],
+  rules: {
+    'no-restricted-syntax': [
+      'error',
+      {
+        selector:
+          'JSXOpeningElement[name.object.name="Stack"] > JSXAttribute[name.name="component"] > * > ' +
+          'Identifier[name!=/^Guarded|Navigator$/]',
+        message: 'Register guardScreen(Screen), so that a closed screen cannot navigate.',
+      },
+      {
+        selector:
+          'MemberExpression[property.name="getParent"], ImportSpecifier[imported.name=/NavigationContainerRef/]',
+        message: 'Navigate through the navigation prop or useNavigation(), which guardScreen wraps.',
+      },
+      {
+        selector:
+          'ImportDeclaration[source.value=/^expo-(sharing|image-picker|document-picker|intent-launcher)$|services.device/], ' +
+          'ImportDeclaration[source.value="react-native"] > ImportSpecifier[imported.name=/^(Alert|Modal|Share)$/]',
+        message: 'Open a dialog through useOpenSheet() or useServices().device, which guardScreen wraps.',
+      },
+    ],
+  },
+};
+
 export default defineConfig([
   globalIgnores(['dist/', 'android/', 'ios/', '**/.expo/', 'dev/.cache/', 'dev/.data/']),
   expoConfig,
   importRestrictions,
   hermesRestrictions,
+  screenGuardRestrictions,
   {
     rules: { curly: ['error', 'multi-line'], 'import/named': 'error' },
     settings: { 'import/ignore': ['node_modules'] },

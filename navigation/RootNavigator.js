@@ -7,10 +7,15 @@ import { LaunchScreen, SHEET_ROUTE_NAME, SheetScreen } from '../components/ui/in
 import { SignInScreen } from '../screens/account/SignInScreen.js';
 import { ImageViewerScreen } from '../screens/media/ImageViewerScreen.js';
 import { useTheme } from '../theme/index.js';
+import { guardScreen } from './guardScreen.js';
 import { FADE_SCREEN_OPTIONS, SHEET_SCREEN_OPTIONS, STACK_SCREEN_OPTIONS } from './screenOptions.js';
 import { TabNavigator } from './TabNavigator.js';
 
 const Stack = createStackNavigator();
+
+const GuardedImageViewerScreen = guardScreen(ImageViewerScreen);
+const GuardedSheetScreen = guardScreen(SheetScreen);
+const GuardedSignInScreen = guardScreen(SignInScreen);
 
 function RootStack({ children }) {
   const sheetOptions = { ...SHEET_SCREEN_OPTIONS, ...(useReducedMotion() && FADE_SCREEN_OPTIONS) };
@@ -18,7 +23,7 @@ function RootStack({ children }) {
   return (
     <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
       {children}
-      <Stack.Screen name={SHEET_ROUTE_NAME} component={SheetScreen} options={sheetOptions} />
+      <Stack.Screen name={SHEET_ROUTE_NAME} component={GuardedSheetScreen} options={sheetOptions} />
     </Stack.Navigator>
   );
 }
@@ -30,7 +35,7 @@ function AuthenticatedStack() {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen
           name="ImageViewer"
-          component={ImageViewerScreen}
+          component={GuardedImageViewerScreen}
           options={{ ...FADE_SCREEN_OPTIONS, gestureEnabled: false }}
         />
       </RootStack>
@@ -41,7 +46,7 @@ function AuthenticatedStack() {
 function SignInStack() {
   return (
     <RootStack>
-      <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="SignIn" component={GuardedSignInScreen} />
     </RootStack>
   );
 }

@@ -17,6 +17,7 @@ import { NewQuoteScreen } from '../screens/quotes/NewQuoteScreen.js';
 import { QuoteScreen } from '../screens/quotes/QuoteScreen.js';
 import { QuotesScreen } from '../screens/quotes/QuotesScreen.js';
 import { ADMIN_SCREENS } from './adminScreens.js';
+import { guardScreen } from './guardScreen.js';
 import { STACK_SCREEN_OPTIONS } from './screenOptions.js';
 
 const Stack = createStackNavigator();
@@ -39,16 +40,14 @@ const getRouteId = ({ params }) => params?.leadId;
 
 /** The first entry of ownScreens is the tab's first screen. */
 function createTabStack(ownScreens) {
+  const screens = Object.entries({ ...ownScreens, ...DETAIL_SCREENS }).map(([name, Screen]) => (
+    <Stack.Screen key={name} name={name} component={guardScreen(Screen)} getId={getRouteId} />
+  ));
+
   return function TabStack() {
     const screenOptions = { ...STACK_SCREEN_OPTIONS, ...(useReducedMotion() && { animation: 'fade' }) };
 
-    return (
-      <Stack.Navigator screenOptions={screenOptions}>
-        {Object.entries({ ...ownScreens, ...DETAIL_SCREENS }).map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} getId={getRouteId} />
-        ))}
-      </Stack.Navigator>
-    );
+    return <Stack.Navigator screenOptions={screenOptions}>{screens}</Stack.Navigator>;
   };
 }
 

@@ -6,6 +6,7 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, MIN_TOUCH_SIZE, radii, shadows, spacing } from '../../../theme/index.js';
 import { useTabBarClearance } from '../layout/FloatingTabBar.js';
+import { ScreenOpenContext } from '../layout/ScreenOpenContext.js';
 import { Icon } from '../controls/Icon.js';
 import { Text } from '../controls/Text.js';
 import { Touchable } from '../controls/Touchable.js';
@@ -16,9 +17,26 @@ const LONG_DURATION_MS = 7000;
 const ToastContext = createContext(null);
 const ToastPositionContext = createContext(null);
 
-/** Returns showToast({ message, isError, action: { label, onPress } }). */
+/** Returns showToast({ message, isError, action: { label, onPress } }). action shows while the calling screen is open. */
 export function useShowToast() {
-  return useContext(ToastContext);
+  const setToast = useContext(ToastContext);
+  const isScreenOpen = useContext(ScreenOpenContext);
+  return useCallback(
+    ({ action, ...toast }) => setToast({ ...toast, action: isScreenOpen() && action, isScreenOpen }),
+    [isScreenOpen, setToast],
+  );
+}
+
+/** On unmount, removes the action from a toast of the screen that isScreenOpen belongs to. */
+export function useRemoveToastAction(isScreenOpen) {
+  const setToast = useContext(ToastContext);
+  useEffect(
+    () => () =>
+      setToast((toast) =>
+        toast?.action && toast.isScreenOpen === isScreenOpen ? { ...toast, action: null } : toast,
+      ),
+    [isScreenOpen, setToast],
+  );
 }
 
 /** While the calling screen is focused, toasts stay offset away from edge, which is 'top' or 'bottom'. */

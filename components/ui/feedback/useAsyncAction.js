@@ -1,5 +1,6 @@
 import { createContext, useCallback, useContext, useRef, useState } from 'react';
 import { getUserMessage, isUnexpectedError } from '../../../domain/common/UserError.js';
+import { ScreenOpenContext } from '../layout/ScreenOpenContext.js';
 import { useShowToast } from './Toast.js';
 
 /** Holds reportError(error), which receives an action's unexpected exceptions. */
@@ -8,9 +9,12 @@ export const ReportErrorContext = createContext(null);
 /**
  * Tracks an async function for a button. run(...args) ignores calls while one is pending and never
  * rejects: a failure sets errorMessage to the error's userMessage and passes it to onError.
+ * If the screen has closed meanwhile, the message shows as a toast instead.
  */
 export function useAsyncAction(action, onError) {
   const reportError = useContext(ReportErrorContext);
+  const isScreenOpen = useContext(ScreenOpenContext);
+  const showToast = useShowToast();
   const [isPending, setIsPending] = useState(false);
   const [errorMessage, setErrorMessage] = useState(null);
   const clearError = useCallback(() => setErrorMessage(null), []);
@@ -28,7 +32,8 @@ export function useAsyncAction(action, onError) {
       if (isUnexpectedError(error)) reportError(error);
       const userMessage = getUserMessage(error);
       setErrorMessage(userMessage);
-      onError?.(userMessage);
+      if (isScreenOpen()) onError?.(userMessage);
+      else showToast({ message: userMessage, isError: true });
     }
     isPendingRef.current = false;
     setIsPending(false);

@@ -1,7 +1,8 @@
 // Route params must be serialisable, so a sheet's component, props and callback are held here by ID.
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useContext } from 'react';
 import { Keyboard } from 'react-native';
+import { ScreenOpenContext } from '../layout/ScreenOpenContext.js';
 
 export const SHEET_ROUTE_NAME = 'Sheet';
 
@@ -19,15 +20,16 @@ export function resolveSheetRequest(sheetId, result) {
 
 /**
  * Returns openSheet(Component, props). Component also receives onClose(result); the promise resolves
- * with that result, or with undefined when the user dismisses the sheet.
+ * with that result, or with undefined when the user dismisses the sheet or the calling screen has closed.
  */
 export function useOpenSheet() {
   const navigation = useNavigation();
+  const isScreenOpen = useContext(ScreenOpenContext);
 
   return useCallback(
     (Component, props = {}) => {
       const isDoubleTap = pendingRequests.get(lastSheetId)?.Component === Component;
-      if (isDoubleTap) return Promise.resolve(undefined);
+      if (isDoubleTap || !isScreenOpen()) return Promise.resolve(undefined);
 
       return new Promise((resolve) => {
         const sheetId = addSheetRequest({ Component, props, resolve });
@@ -35,7 +37,7 @@ export function useOpenSheet() {
         navigation.dispatch(StackActions.push(SHEET_ROUTE_NAME, { sheetId }));
       });
     },
-    [navigation],
+    [isScreenOpen, navigation],
   );
 }
 

@@ -12,4 +12,5 @@ export {
 } from '../phone/interactions.js';
 export { hideKeyboard, showKeyboard } from '../phone/keyboard.js';
 export { takeReportedErrors } from '../reportedErrors.js';
+export { createDeferred } from './deferred.js';
 export * from './render.js';

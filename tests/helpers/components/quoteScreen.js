@@ -16,18 +16,44 @@ export function buildQuoteRecord({ lines = [buildQuoteLine()], ...overrides } = 
 }
 
 /** Returns stub services with two priced products. quoteStubs become services.quotes. */
-export function buildQuoteServices(quoteStubs) {
+export function buildQuoteServices(quoteStubs, catalogueStubs) {
   return {
-    catalogue: { listProducts: async () => PRODUCTS, listPriceLists: async () => [PRICE_LIST] },
+    catalogue: {
+      listProducts: async () => PRODUCTS,
+      listPriceLists: async () => [PRICE_LIST],
+      ...catalogueStubs,
+    },
     quotes: quoteStubs,
   };
 }
 
-/** Renders QuoteScreen on buildQuoteRecord(overrides). */
-export async function renderQuote(overrides) {
+/** Each write succeeds. An exported file is named after the quote's version. */
+function buildQuoteStubs(quote) {
+  return {
+    getQuote: async () => quote,
+    getQuoteSummary: async () => quote,
+    saveDraft: jest.fn(async ({ draft, savedQuote }) => ({
+      ...savedQuote,
+      ...draft,
+      version: savedQuote.version + 1,
+    })),
+    sendQuote: jest.fn(async (savedQuote) => ({ ...savedQuote, status: 'sent' })),
+    exportPdf: jest.fn(async ({ version }) => ({
+      url: 'quotes/quote-1',
+      fileName: `version-${version}.pdf`,
+    })),
+  };
+}
+
+/** Renders QuoteScreen on buildQuoteRecord(overrides). quotes and catalogue override stubs; options go to renderScreen. */
+export async function renderQuote(overrides, { quotes, catalogue, ...options } = {}) {
   const quote = buildQuoteRecord(overrides);
-  const services = buildQuoteServices({ getQuote: async () => quote });
-  const result = renderScreen(QuoteScreen, { params: { quoteId: quote.id }, services });
+  const services = {
+    ...buildQuoteServices({ ...buildQuoteStubs(quote), ...quotes }, catalogue),
+    device: { files: { shareFile: jest.fn() } },
+    mediaStore: { get: async (url, fileName) => ({ fileName }) },
+  };
+  const result = renderScreen(QuoteScreen, { params: { quoteId: quote.id }, services, ...options });
   await screen.findByText('Subtotal');
   return result;
 }

@@ -14,6 +14,7 @@ import {
 import { getCalendarDate } from '../../../domain/common/calendarDates.js';
 import { ServicesContext } from '../../../hooks/useServices.js';
 import { SessionContext } from '../../../hooks/useSession.js';
+import { guardScreen } from '../../../navigation/guardScreen.js';
 import { SHEET_SCREEN_OPTIONS, STACK_SCREEN_OPTIONS } from '../../../navigation/screenOptions.js';
 import { nativeDatePicker } from '../../../services/device/nativeDatePicker.js';
 import { userChanged } from '../../../store/authSlice.js';
@@ -65,10 +66,10 @@ export function renderScreen(
     >
       <Stack.Navigator screenOptions={{ ...STACK_SCREEN_OPTIONS, animation: 'none' }}>
         <Stack.Screen name="Previous" component={PreviousScreen} />
-        <Stack.Screen name="Current" component={Screen} />
+        <Stack.Screen name="Current" component={guardScreen(Screen)} />
         <Stack.Screen
           name={SHEET_ROUTE_NAME}
-          component={SheetScreen}
+          component={guardScreen(SheetScreen)}
           options={{ ...SHEET_SCREEN_OPTIONS, animation: 'none' }}
         />
       </Stack.Navigator>
