@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { readableWidth, spacing } from '../../../theme/index.js';
 import { useTabBarClearance } from '../layout/FloatingTabBar.js';
+import { UnreadableRow } from './UnreadableRow.js';
 
 export const LIST_BEHAVIOR_PROPS = {
   keyExtractor: (item) => item.id,
@@ -31,7 +32,11 @@ export function List({
   return (
     <FlashList
       data={items}
-      renderItem={({ item, index }) => <ListItem gap={gap}>{renderItem(item, index)}</ListItem>}
+      renderItem={({ item, index }) => (
+        <ListItem gap={gap}>
+          {item.isUnreadable ? <UnreadableRow id={item.id} isInSheet={isInSheet} /> : renderItem(item, index)}
+        </ListItem>
+      )}
       ListEmptyComponent={emptyState}
       contentContainerStyle={{
         paddingTop: spacing[topGap],

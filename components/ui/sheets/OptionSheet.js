@@ -4,9 +4,9 @@ import { ListRow } from '../lists/ListRow.js';
 import { Sheet } from './Sheet.js';
 
 /** options are { value, label, description, isDisabled }. Closes with the chosen value. */
-export function OptionSheet({ title, options, selectedValue, onClose }) {
+export function OptionSheet({ title, subtitle, options, selectedValue, onClose }) {
   return (
-    <Sheet title={title}>
+    <Sheet title={title} subtitle={subtitle}>
       <Column role="radiogroup">
         {options.map(({ value, label, description, isDisabled }) => (
           <ListRow
