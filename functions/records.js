@@ -1,3 +1,4 @@
+import { Timestamp } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 
 /** Returns each document as { id, ...fields }, or null where it is missing. Reads in context.transaction if set. */
@@ -26,4 +27,14 @@ export function getQuote(context, quoteId) {
 
 export function getOrder(context, orderId) {
   return getRecord(context, 'Order', orderId, 'This order wasn’t found.');
+}
+
+/** Returns record for a response, with each top-level Timestamp as epoch milliseconds. */
+export function serializeRecord(record) {
+  return Object.fromEntries(
+    Object.entries(record).map(([name, value]) => [
+      name,
+      value instanceof Timestamp ? value.toMillis() : value,
+    ]),
+  );
 }

@@ -23,10 +23,19 @@ export async function seedOrders(context, seededRecords) {
     const ownerId = await seedQuote(context.firestore, demoQuote, seededRecords);
     const ownerContext = { ...context, caller: { id: ownerId } };
     const confirmedAt = getRelativeInstant(-ageDays);
-    const orderId = await confirmOrder(ownerContext, { quoteId: demoQuote.id, instant: confirmedAt });
+    const orderId = await confirmOrder(ownerContext, {
+      quoteId: demoQuote.id,
+      expectedVersion: 1,
+      instant: confirmedAt,
+    });
     if (cancellationReason) {
       const instant = addDays(confirmedAt, ORDER_TO_CANCELLATION_DAYS);
-      await recordCancellation(ownerContext, { orderId, reason: cancellationReason, instant });
+      await recordCancellation(ownerContext, {
+        orderId,
+        expectedVersion: 1,
+        reason: cancellationReason,
+        instant,
+      });
     }
   }
 }

@@ -2,9 +2,11 @@ import { addHours } from 'date-fns/addHours';
 import { PREVIEW_PRODUCT_COUNT } from '../../domain/common/limits.js';
 import { findUnitPrice } from '../../domain/catalogue/priceLists.js';
 import { calculateLineTotals, calculateQuoteTotals, DEFAULT_WASTE_PCT } from '../../domain/quotes/pricing.js';
+import { INITIAL_LINK_FIELDS } from '../../domain/quotes/quoteChains.js';
 import { buildQuoteSearchTokens } from '../../domain/common/searchTokens.js';
 import { allocateDocumentNumber } from '../../functions/numbers/allocateDocumentNumber.js';
 import { DEMO_QUOTES } from './demoQuotes.js';
+import { freezeStoredQuote } from './freezeStoredQuote.js';
 import { DEMO_TIME_ZONE, getRelativeDate, getRelativeInstant } from './relativeDates.js';
 import { writeDocuments } from './writeDocuments.js';
 
@@ -76,6 +78,7 @@ export function buildQuoteRecords(demoQuote, { leads, products, priceLists }) {
     pdfUrl: null,
     orderId: null,
     orderedAt: null,
+    ...INITIAL_LINK_FIELDS,
   };
   return { quote, lines };
 }
@@ -91,6 +94,7 @@ export async function seedQuote(firestore, demoQuote, seededRecords) {
   const { quote, lines } = buildQuoteRecords({ ...demoQuote, number }, seededRecords);
   await writeDocuments(firestore, 'QuoteLine', lines);
   await writeDocuments(firestore, 'Quote', [quote]);
+  if (quote.status !== 'draft') await freezeStoredQuote({ firestore }, quote.id);
   return quote.ownerId;
 }
 

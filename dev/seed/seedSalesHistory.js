@@ -1,7 +1,9 @@
 import { addDays } from 'date-fns/addDays';
 import { getCalendarDate } from '../../domain/common/calendarDates.js';
 import { formatDocumentNumber, getFinancialPeriod } from '../../domain/orders/financialYear.js';
+import { getCompanySettings } from '../../functions/company/companySettings.js';
 import { buildOrderDocument } from '../../functions/orders/buildOrderDocument.js';
+import { buildQuoteSnapshot } from '../../functions/quotes/quoteSnapshots.js';
 import { generateHistoryLeads, generateHistoryQuotes } from './demoSalesHistory.js';
 import { DEMO_SALESPEOPLE } from './demoSalespeople.js';
 import { DEMO_TIME_ZONE, getRelativeInstant } from './relativeDates.js';
@@ -22,33 +24,37 @@ function allocateNumber(sequenceNumbers, prefix, instant) {
   return formatDocumentNumber({ prefix, fy, sequenceNumber });
 }
 
-/** Returns { quote, lines }, and the order of an approved demoQuote. */
+/** Returns { quote, lines, snapshot }, and the order of an approved demoQuote. */
 function buildSale(demoQuote, seededRecords, sequenceNumbers) {
+  const { company, leads, products } = seededRecords;
   const number = allocateNumber(sequenceNumbers, 'Q', getRelativeInstant(-demoQuote.ageDays));
   const { quote, lines } = buildQuoteRecords({ ...demoQuote, number }, seededRecords);
-  if (quote.status !== 'approved') return { quote, lines };
-
-  const orderId = `${quote.id}-order`;
-  const orderedAt = addDays(quote.approvedAt, APPROVAL_TO_ORDER_DAYS);
-  const order = buildOrderDocument({
+  const lead = getDemoRecord(leads, quote.leadId);
+  const snapshot = buildQuoteSnapshot({
     quote,
-    lines: lines.map((line) => ({ ...line, product: getDemoRecord(seededRecords.products, line.productId) })),
-    lead: getDemoRecord(seededRecords.leads, quote.leadId),
-    confirmedAt: orderedAt,
-    timeZone: DEMO_TIME_ZONE,
+    lines: lines.map((line) => ({ ...line, product: getDemoRecord(products, line.productId) })),
+    company,
+    lead,
+    owner: DEMO_SALESPEOPLE.find(({ profile }) => profile.uid === quote.ownerId).profile,
   });
-  return {
-    quote: {
-      ...quote,
-      status: 'ordered',
-      orderId,
-      confirmedOrderId: orderId,
-      orderedAt,
-      updatedAt: orderedAt,
-    },
-    lines,
-    order: { ...order, id: orderId, number: allocateNumber(sequenceNumbers, 'SO', orderedAt) },
+  if (quote.status !== 'approved') return { quote, lines, snapshot };
+
+  const orderedAt = addDays(quote.approvedAt, APPROVAL_TO_ORDER_DAYS);
+  const order = {
+    ...buildOrderDocument({ quote, lines: snapshot.lines, lead, company, confirmedAt: orderedAt }),
+    id: `${quote.id}-order`,
+    number: allocateNumber(sequenceNumbers, 'SO', orderedAt),
   };
+  const orderedQuote = {
+    ...quote,
+    status: 'ordered',
+    orderId: order.id,
+    confirmedOrderId: order.id,
+    confirmedOrderNumber: order.number,
+    orderedAt,
+    updatedAt: orderedAt,
+  };
+  return { quote: orderedQuote, lines, snapshot, order };
 }
 
 /** Quotes are created in their final status, so no trigger runs. Rebuild the figures afterwards. */
@@ -58,11 +64,12 @@ export async function seedSalesHistory(context, { products, priceLists }) {
   const sequenceNumbers = new Map(
     counterSnapshots.map((snapshot) => [snapshot.id, snapshot.get('lastSequenceNumber')]),
   );
+  const company = await getCompanySettings(context);
   const leads = generateHistoryLeads().map(buildLead);
   // Every list prices the products of the project list.
   const productIds = Object.keys(getDemoRecord(priceLists, 'project').prices);
   const sales = generateHistoryQuotes(productIds).map((demoQuote) =>
-    buildSale(demoQuote, { leads, products, priceLists }, sequenceNumbers),
+    buildSale(demoQuote, { company, leads, products, priceLists }, sequenceNumbers),
   );
   const orders = sales.flatMap((sale) => sale.order ?? []);
   const wonLeadIds = new Set(orders.map((order) => order.leadId));
@@ -70,6 +77,7 @@ export async function seedSalesHistory(context, { products, priceLists }) {
     Lead: leads.map((lead) => ({ ...lead, status: wonLeadIds.has(lead.id) ? 'won' : 'qualified' })),
     Quote: sales.map((sale) => sale.quote),
     QuoteLine: sales.flatMap((sale) => sale.lines),
+    QuoteSnapshot: sales.map((sale) => ({ ...sale.snapshot, id: sale.quote.id })),
     Order: orders,
     Counter: [...sequenceNumbers].map(([id, lastSequenceNumber]) => ({ id, lastSequenceNumber })),
   };

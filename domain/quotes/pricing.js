@@ -49,6 +49,12 @@ export function calculateQuoteTotals({ lines, discountPct, taxRatePct = null }) 
   };
 }
 
+/** Returns the exact discount on one line after both discounts: 20 and 20 make 36. */
+export function calculateCombinedDiscountPct({ lineDiscountPct, overallDiscountPct }) {
+  const remainingPct = applyDiscount(applyDiscount(100, lineDiscountPct), overallDiscountPct);
+  return new Decimal(100).minus(remainingPct).toFixed();
+}
+
 /** Returns the line discounts and the overall discount combined, as a percentage of the list price. */
 export function calculateEffectiveDiscountPct(quote) {
   const undiscountedLines = quote.lines.map((line) => ({ ...line, discountPct: '0' }));

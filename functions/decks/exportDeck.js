@@ -3,6 +3,7 @@ import { buildFileName } from '../../domain/media/fileNames.js';
 import { MAX_FILE_SIZE_BYTES } from '../../domain/common/limits.js';
 import { buildDeckExportPath, parseMediaPath } from '../../domain/media/mediaPaths.js';
 import { findRecord } from '../records.js';
+import { requireVersion } from '../requests/versions.js';
 import { getDeckContent } from './deckContent.js';
 
 /** removeDeckExports may have run before the file at url was stored. */
@@ -14,8 +15,9 @@ async function discardExportIfDeleted(context, deckId, url) {
   });
 }
 
-async function exportDeck(context, deckId, extension, renderDeck) {
+async function exportDeck(context, { deckId, expectedVersion }, extension, renderDeck) {
   const content = await getDeckContent(context, deckId);
+  if (expectedVersion !== undefined) requireVersion('Deck', content.deck, expectedVersion);
   const bytes = await renderDeck(content);
   if (bytes.length > MAX_FILE_SIZE_BYTES) {
     throw new HttpsError(
@@ -36,12 +38,12 @@ async function exportDeck(context, deckId, extension, renderDeck) {
 
 // Each renderer is imported on first use, so that other functions start without loading its library.
 
-export async function exportDeckPdf(context, { deckId }) {
+export async function exportDeckPdf(context, input) {
   const { renderDeckPdf } = await import('./renderDeckPdf.js');
-  return exportDeck(context, deckId, 'pdf', renderDeckPdf);
+  return exportDeck(context, input, 'pdf', renderDeckPdf);
 }
 
-export async function exportDeckPptx(context, { deckId }) {
+export async function exportDeckPptx(context, input) {
   const { renderDeckPptx } = await import('./renderDeckPptx.js');
-  return exportDeck(context, deckId, 'pptx', renderDeckPptx);
+  return exportDeck(context, input, 'pptx', renderDeckPptx);
 }

@@ -13,15 +13,11 @@ function listContactDetails({ phone, email }) {
   return [phone && formatPhoneNumber(phone), email];
 }
 
-function listParties({ sale, lead, salesperson }) {
-  const clientDetails = [lead.name, lead.company, ...listContactDetails(lead)];
+function listParties({ sale, client, salesperson }) {
+  const companyName = client.company === sale.clientName ? null : client.company;
   return [
-    {
-      label: 'Prepared for',
-      name: sale.clientName,
-      details: clientDetails.filter((detail) => detail !== sale.clientName),
-    },
-    { label: 'Site', name: sale.siteName, details: [lead.siteAddress] },
+    { label: 'Prepared for', name: sale.clientName, details: [companyName, ...listContactDetails(client)] },
+    { label: 'Site', name: sale.siteName, details: [client.siteAddress] },
     { label: 'Prepared by', name: salesperson.name, details: listContactDetails(salesperson) },
   ];
 }
@@ -39,8 +35,8 @@ export function listCompanyNotes(company) {
 }
 
 /**
- * Returns the bytes of a PDF. records.sale is a Quote or an Order, and its logo and thumbnails come from
- * getDocumentImages. fields is a list of { label, value }, and notes a list of { label, text }.
+ * Returns the bytes of a PDF. records has the fields of a QuoteSnapshot, sale (a Quote or an Order), its totals,
+ * and the result of getDocumentImages. fields is a list of { label, value }, and notes a list of { label, text }.
  */
 export function renderSalesDocument(records, { title, fields, notes, bannerText }) {
   const { sale, lines, totals, company, logo, thumbnails } = records;

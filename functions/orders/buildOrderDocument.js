@@ -1,20 +1,14 @@
 import { calculateBrandTotals } from '../../domain/orders/brandTotals.js';
 import { getCalendarDate } from '../../domain/common/calendarDates.js';
+import { getFigureDimensions } from '../figures/figureEntries.js';
 import { escapeBrandKey } from './brandKeys.js';
 
-function buildOrderLine({ product, ...line }) {
-  const { id, code, name, brand, finish, sizeMm, thumbnailUrl } = product;
-  return { ...line, product: { id, code, name, brand, finish, sizeMm, thumbnailUrl } };
-}
-
-/**
- * Returns every Order field but number. lines come from verifyQuote. The order copies them, so a later product
- * or lead edit does not change it.
- */
-export function buildOrderDocument({ quote, lines, lead, confirmedAt, timeZone }) {
+/** Returns every Order field but number. lines are those of the QuoteSnapshot; lead and company are current. */
+export function buildOrderDocument({ quote, lines, lead, company, confirmedAt }) {
   const brandEntries = Object.entries(calculateBrandTotals({ lines, total: quote.total }));
   return {
     status: 'confirmed',
+    version: 1,
     quoteId: quote.id,
     quoteNumber: quote.number,
     ownerId: quote.ownerId,
@@ -24,7 +18,8 @@ export function buildOrderDocument({ quote, lines, lead, confirmedAt, timeZone }
     currency: quote.currency,
     region: lead.region,
     channel: lead.channel,
-    lines: lines.map(buildOrderLine),
+    figureDimensions: getFigureDimensions(lead, company),
+    lines,
     previewProductIds: quote.previewProductIds,
     discountPct: quote.discountPct,
     subtotal: quote.subtotal,
@@ -33,7 +28,7 @@ export function buildOrderDocument({ quote, lines, lead, confirmedAt, timeZone }
     taxRatePct: quote.taxRatePct,
     brandTotals: Object.fromEntries(brandEntries.map(([brand, amount]) => [escapeBrandKey(brand), amount])),
     confirmedAt,
-    confirmedOn: getCalendarDate(confirmedAt, timeZone),
+    confirmedOn: getCalendarDate(confirmedAt, company.timeZone),
     cancelledAt: null,
     cancellationReason: null,
     documentUrl: null,

@@ -1,34 +1,47 @@
-import { FieldValue } from 'firebase-admin/firestore';
 import { calculateUpdatedFigures, writeFigures } from '../figures/figureDocuments.js';
 import { buildCancellationEntry } from '../figures/figureEntries.js';
 import { removeObsoleteFile } from '../media/files.js';
+import { listSentVersions, updateSentVersions } from '../quotes/quoteChains.js';
 import { getOrder, getQuote } from '../records.js';
 import { requireOwner } from '../requests/requireOwner.js';
+import { requireVersion } from '../requests/versions.js';
+
+/** Reads and writes in context.transaction. */
+async function writeCancellation(context, order, { reason, instant }) {
+  const sentVersions = await listSentVersions(context, await getQuote(context, order.quoteId));
+  writeFigures(context, await calculateUpdatedFigures(context, buildCancellationEntry(order)));
+  updateSentVersions(context, sentVersions, {
+    chainFields: { confirmedOrderId: null, confirmedOrderNumber: null },
+    quoteId: order.quoteId,
+    quoteFields: { orderCancelledAt: instant },
+  });
+  context.transaction.update(context.firestore.collection('Order').doc(order.id), {
+    status: 'cancelled',
+    version: order.version + 1,
+    cancelledAt: instant,
+    cancellationReason: reason.trim(),
+    documentUrl: null,
+  });
+}
 
 /** Cancels the order at instant (a Date). An order that is already cancelled is left unchanged. */
-export async function recordCancellation({ firestore, mediaStore, caller }, { orderId, reason, instant }) {
+export async function recordCancellation(
+  { firestore, mediaStore, caller },
+  { orderId, expectedVersion, reason, instant },
+) {
   const obsoleteUrl = await firestore.runTransaction(async (transaction) => {
     const context = { firestore, transaction };
     const order = await getOrder(context, orderId);
     requireOwner(caller, 'Order', order);
     if (order.status === 'cancelled') return null;
-
-    const quote = await getQuote(context, order.quoteId);
-    writeFigures(context, await calculateUpdatedFigures(context, buildCancellationEntry(order)));
-    const rootQuoteReference = firestore.collection('Quote').doc(quote.rootQuoteId ?? quote.id);
-    transaction.update(rootQuoteReference, { confirmedOrderId: FieldValue.delete() });
-    transaction.update(firestore.collection('Order').doc(orderId), {
-      status: 'cancelled',
-      cancelledAt: instant,
-      cancellationReason: reason.trim(),
-      documentUrl: null,
-    });
+    requireVersion('Order', order, expectedVersion);
+    await writeCancellation(context, order, { reason, instant });
     return order.documentUrl;
   });
   if (obsoleteUrl) await removeObsoleteFile(mediaStore, obsoleteUrl);
 }
 
-export async function cancelOrder(context, { orderId, reason }) {
-  await recordCancellation(context, { orderId, reason, instant: new Date() });
-  return { orderId };
+export async function cancelOrder(context, input) {
+  await recordCancellation(context, { ...input, instant: new Date() });
+  return { orderId: input.orderId };
 }

@@ -6,10 +6,12 @@ import { getCompanySettings } from '../company/companySettings.js';
 import { calculateUpdatedFigures, writeFigures } from '../figures/figureDocuments.js';
 import { buildOrderEntry } from '../figures/figureEntries.js';
 import { allocateDocumentNumber, COUNTER_TRANSACTION_OPTIONS } from '../numbers/allocateDocumentNumber.js';
-import { assignQuoteNumber } from '../quotes/assignQuoteNumber.js';
-import { verifyQuote } from '../quotes/verifyQuote.js';
+import { listSentVersions, updateSentVersions } from '../quotes/quoteChains.js';
+import { getQuoteSnapshot } from '../quotes/quoteSnapshots.js';
+import { verifyFigures } from '../quotes/verifyQuote.js';
 import { findRecord, getQuote } from '../records.js';
 import { requireOwner } from '../requests/requireOwner.js';
+import { requireVersion } from '../requests/versions.js';
 import { buildOrderDocument } from './buildOrderDocument.js';
 import { ensureOrderPdf } from './exportOrderPdf.js';
 
@@ -26,56 +28,65 @@ function requireApprovedQuote(quote, currentDate) {
 
 function requireNoConfirmedOrder({ id, confirmedOrderId }) {
   if (!confirmedOrderId) return;
-  throw new HttpsError('failed-precondition', `Root Quote ${id} has confirmedOrderId ${confirmedOrderId}`, {
+  throw new HttpsError('failed-precondition', `Quote ${id} has confirmedOrderId ${confirmedOrderId}`, {
     userMessage: 'Another version of this quote already has an order. Cancel that order first.',
   });
 }
 
-async function writeOrder(context, { quoteId, instant, timeZone }) {
-  const { firestore, transaction, caller } = context;
-  const quote = await getQuote(context, quoteId);
-  if (quote.orderId) return quote.orderId;
-  requireApprovedQuote(quote, getCalendarDate(instant, timeZone));
-
-  const rootQuote = quote.rootQuoteId ? await getQuote(context, quote.rootQuoteId) : quote;
-  requireOwner(caller, 'Quote', rootQuote);
-  requireNoConfirmedOrder(rootQuote);
-  const { lines } = await verifyQuote(context, quote);
-  const lead = await findRecord(context, 'Lead', quote.leadId);
-  const order = buildOrderDocument({ quote, lines, lead, confirmedAt: instant, timeZone });
-  const figures = await calculateUpdatedFigures(context, buildOrderEntry(order));
-  const number = await allocateDocumentNumber(context, { prefix: 'SO', instant, timeZone });
-
-  const orderReference = firestore.collection('Order').doc();
-  const orderId = orderReference.id;
-  const quotes = firestore.collection('Quote');
-  transaction.create(orderReference, { ...order, number });
-  writeFigures(context, figures);
-  transaction.update(quotes.doc(quoteId), {
-    status: 'ordered',
-    orderId,
-    orderedAt: instant,
+function markLeadWon({ firestore, transaction }, lead, instant) {
+  // Also for a lead that is already won, so that a delayed status change cannot undo this one.
+  const version = lead.version + 1;
+  transaction.update(firestore.collection('Lead').doc(lead.id), {
+    status: 'won',
+    version,
     updatedAt: instant,
   });
-  transaction.update(quotes.doc(rootQuote.id), { confirmedOrderId: orderId });
-  transaction.update(firestore.collection('Lead').doc(lead.id), { status: 'won', updatedAt: instant });
+}
+
+/** Returns the ID of the new order. Reads and writes in context.transaction. */
+async function createOrder(context, { quote, company, instant }) {
+  const { lines } = await getQuoteSnapshot(context, quote.id);
+  // A quote from format 1 was sent without verification.
+  verifyFigures(quote, lines);
+  const [lead, sentVersions] = await Promise.all([
+    findRecord(context, 'Lead', quote.leadId),
+    listSentVersions(context, quote),
+  ]);
+  const order = buildOrderDocument({ quote, lines, lead, company, confirmedAt: instant });
+  const figures = await calculateUpdatedFigures(context, buildOrderEntry(order));
+  const number = await allocateDocumentNumber(context, { prefix: 'SO', instant, timeZone: company.timeZone });
+
+  const orderReference = context.firestore.collection('Order').doc();
+  const orderId = orderReference.id;
+  context.transaction.create(orderReference, { ...order, number });
+  writeFigures(context, figures);
+  updateSentVersions(context, sentVersions, {
+    chainFields: { confirmedOrderId: orderId, confirmedOrderNumber: number },
+    quoteId: quote.id,
+    quoteFields: { status: 'ordered', orderId, orderedAt: instant, updatedAt: instant },
+  });
+  markLeadWon(context, lead, instant);
   return orderId;
 }
 
 /** Returns the ID of the quote's order, confirming one at instant (a Date) if the quote has none. */
-export async function confirmOrder(context, { quoteId, instant }) {
-  const [quote, { timeZone }] = await Promise.all([getQuote(context, quoteId), getCompanySettings(context)]);
-  requireOwner(context.caller, 'Quote', quote);
-  if (!quote.number) await assignQuoteNumber(context, { quoteId });
+export async function confirmOrder({ firestore, caller }, { quoteId, expectedVersion, instant }) {
+  const company = await getCompanySettings({ firestore });
 
-  return context.firestore.runTransaction(
-    (transaction) => writeOrder({ ...context, transaction }, { quoteId, instant, timeZone }),
-    COUNTER_TRANSACTION_OPTIONS,
-  );
+  return firestore.runTransaction(async (transaction) => {
+    const context = { firestore, transaction };
+    const quote = await getQuote(context, quoteId);
+    requireOwner(caller, 'Quote', quote);
+    if (quote.orderId) return quote.orderId;
+    requireApprovedQuote(quote, getCalendarDate(instant, company.timeZone));
+    requireNoConfirmedOrder(quote);
+    requireVersion('Quote', quote, expectedVersion);
+    return createOrder(context, { quote, company, instant });
+  }, COUNTER_TRANSACTION_OPTIONS);
 }
 
-export async function convertQuote(context, { quoteId }) {
-  const orderId = await confirmOrder(context, { quoteId, instant: new Date() });
+export async function convertQuote(context, input) {
+  const orderId = await confirmOrder(context, { ...input, instant: new Date() });
   // The order is committed, and exportOrderPdf generates a missing document, so a failure here is only logged.
   await ensureOrderPdf(context, orderId).catch(logWarning);
   return { orderId };

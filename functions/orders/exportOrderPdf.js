@@ -1,22 +1,18 @@
 import { buildFileName } from '../../domain/media/fileNames.js';
 import { buildOrderPdfPath } from '../../domain/media/mediaPaths.js';
-import { getCompanySettings } from '../company/companySettings.js';
 import { getDocumentImages } from '../documents/documentImages.js';
 import { removeObsoleteFile } from '../media/files.js';
-import { findRecord, getOrder } from '../records.js';
+import { getQuoteSnapshot } from '../quotes/quoteSnapshots.js';
+import { getOrder } from '../records.js';
 import { requireOwnerOrSuperAdmin } from '../requests/requireOwner.js';
 
 async function storeOrderPdf(context, order) {
   const { mediaStore } = context;
-  const [company, lead, salesperson] = await Promise.all([
-    getCompanySettings(context),
-    findRecord(context, 'Lead', order.leadId),
-    findRecord(context, 'User', order.ownerId),
-  ]);
+  const { company, client, salesperson } = await getQuoteSnapshot(context, order.quoteId);
   const images = await getDocumentImages(mediaStore, company, order.lines);
   // Imported on first use, so that other functions start without loading pdfkit.
   const { renderOrderPdf } = await import('./renderOrderPdf.js');
-  const bytes = await renderOrderPdf({ order, lead, salesperson, company, ...images });
+  const bytes = await renderOrderPdf({ order, client, salesperson, company, ...images });
   const { url } = await mediaStore.put({ bytes, contentType: 'application/pdf' }, buildOrderPdfPath(order));
   return url;
 }

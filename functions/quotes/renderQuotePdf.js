@@ -5,13 +5,14 @@ import {
   renderSalesDocument,
 } from '../documents/renderSalesDocument.js';
 
-/** Returns the bytes of the PDF. records.lines and records.totals come from verifyQuote. */
+/** Returns the bytes of the PDF. renderSalesDocument describes records. */
 export function renderQuotePdf({ quote, ...records }) {
-  const { company } = records;
+  const { company, replacedNumber } = records;
   const fields = [
     { label: 'Date', value: formatTimestampDate(quote.sentAt ?? quote.updatedAt, company.timeZone) },
     { label: 'Valid until', value: formatCalendarDate(quote.validUntil) },
   ];
+  if (replacedNumber) fields.push({ label: 'Replaces', value: replacedNumber });
   return renderSalesDocument(
     { ...records, sale: quote },
     { title: 'Quotation', fields, notes: listCompanyNotes(company) },

@@ -2,11 +2,11 @@ import { HttpsError } from 'firebase-functions/https';
 import { removeObsoleteFile } from '../media/files.js';
 import { findRecord } from '../records.js';
 
-/** Sets pdfUrl unless the quote was saved or deleted during the export, then removes the unreferenced file. */
+/** Sets pdfUrl unless a draft was saved, sent or deleted during the export, then removes the unreferenced file. */
 export async function replaceQuotePdf({ firestore, mediaStore }, quote, url) {
   const { isCurrent, previousUrl } = await firestore.runTransaction(async (transaction) => {
     const storedQuote = await findRecord({ firestore, transaction }, 'Quote', quote.id);
-    const isCurrent = storedQuote?.version === quote.version;
+    const isCurrent = quote.status !== 'draft' || storedQuote?.version === quote.version;
     if (isCurrent) transaction.update(firestore.collection('Quote').doc(quote.id), { pdfUrl: url });
     return { isCurrent, previousUrl: storedQuote?.pdfUrl };
   });

@@ -36,12 +36,28 @@ function calculateMeasuredAreaM2({ area, unit }) {
   return convertAreaToM2(area, unit);
 }
 
+/** Returns the totals of quote and its lines, or throws if a stored figure differs from the recalculated one. */
+export function verifyFigures(quote, lines) {
+  const { id: quoteId, lineIds, priceListId } = quote;
+  assertConsistent(
+    lines.length === lineIds.length,
+    `Quote ${quoteId} has ${lines.length} lines, expected ${lineIds.length}`,
+  );
+  const totals = calculateQuoteTotals({ ...quote, lines });
+  lines.forEach((line, index) => {
+    const areaM2 = calculateMeasuredAreaM2(line.measurement);
+    assertFields('QuoteLine', line, { priceListId, areaM2, ...totals.lines[index] });
+  });
+  assertFields('Quote', quote, { subtotal: totals.subtotal, total: totals.total });
+  return totals;
+}
+
 /**
- * Returns { lines, totals }, with the lines in order and each with its product, or throws if a stored figure
- * differs from the recalculated one. Reads in context.transaction if set.
+ * Reads the lines of quote and verifies their figures. Returns { lines, totals }, with the lines in order and
+ * each with its product. Reads in context.transaction if set.
  */
 export async function verifyQuote(context, quote) {
-  const { id: quoteId, lineIds, ownerId, priceListId } = quote;
+  const { id: quoteId, lineIds, ownerId } = quote;
   if (lineIds.length === 0) {
     throw new HttpsError('failed-precondition', `Quote ${quoteId} has no lineIds`, {
       userMessage: 'Add a product to this quote first.',
@@ -50,16 +66,10 @@ export async function verifyQuote(context, quote) {
   assertConsistent(new Set(lineIds).size === lineIds.length, `Quote ${quoteId} has duplicate lineIds`);
 
   const lines = await listReferencedRecords(context, 'QuoteLine', lineIds);
-  // Checked first, because the messages below would disclose the figures of another user's line.
+  // Checked first, because the messages of verifyFigures would disclose the figures of another user's line.
   const areLinesOwned = lines.every((line) => line.quoteId === quoteId && line.ownerId === ownerId);
   assertConsistent(areLinesOwned, `Quote ${quoteId} has lineIds of another quote`);
-
-  const totals = calculateQuoteTotals({ ...quote, lines });
-  lines.forEach((line, index) => {
-    const areaM2 = calculateMeasuredAreaM2(line.measurement);
-    assertFields('QuoteLine', line, { priceListId, areaM2, ...totals.lines[index] });
-  });
-  assertFields('Quote', quote, { subtotal: totals.subtotal, total: totals.total });
+  const totals = verifyFigures(quote, lines);
 
   const productIds = lines.map((line) => line.productId);
   const products = await listReferencedRecords(context, 'Product', productIds);

@@ -11,7 +11,13 @@ const LAST_VALID_MINUTE = new Date('2026-06-15T18:29:00Z');
 beforeEach(() => seedQuotePrerequisites());
 
 function seedApprovedQuote(overrides) {
-  return seedQuote({ status: 'approved', number: 'Q-2627-0007', validUntil: '2026-06-15', ...overrides });
+  return seedQuote({
+    status: 'approved',
+    number: 'Q-2627-0007',
+    sentAt: new Date(),
+    validUntil: '2026-06-15',
+    ...overrides,
+  });
 }
 
 function seedApprovedRevision() {
@@ -19,8 +25,13 @@ function seedApprovedRevision() {
   return seedApprovedQuote({ id: 'quote-2', rootQuoteId: 'quote-1', lines });
 }
 
-function runConversion(overrides, context = OWNER_CONTEXT) {
-  return confirmOrder(context, { quoteId: 'quote-1', instant: LAST_VALID_MINUTE, ...overrides });
+function runConversion(overrides) {
+  return confirmOrder(OWNER_CONTEXT, {
+    quoteId: 'quote-1',
+    expectedVersion: 1,
+    instant: LAST_VALID_MINUTE,
+    ...overrides,
+  });
 }
 
 async function countOrders() {
@@ -60,7 +71,7 @@ test('marks the lead won', async () => {
 
   await runConversion();
 
-  expect(await findDocument('Lead/lead-1')).toMatchObject({ status: 'won' });
+  expect(await findDocument('Lead/lead-1')).toMatchObject({ status: 'won', version: 2 });
 });
 
 test('refuses a quote at midnight after validUntil in the company time zone', async () => {
@@ -128,11 +139,11 @@ describe('after a cancellation', () => {
   beforeEach(async () => {
     await Promise.all([seedApprovedQuote(), seedApprovedRevision()]);
     orderId = await runConversion();
-    await cancelOrder(OWNER_CONTEXT, { orderId, reason: 'Wrong shade' });
+    await cancelOrder(OWNER_CONTEXT, { orderId, expectedVersion: 1, reason: 'Wrong shade' });
   });
 
   test('converts a revision', async () => {
-    const confirmedOrderId = await runConversion({ quoteId: 'quote-2' });
+    const confirmedOrderId = await runConversion({ quoteId: 'quote-2', expectedVersion: 3 });
 
     expect(await findDocument('Quote/quote-1')).toMatchObject({
       status: 'ordered',
@@ -142,9 +153,9 @@ describe('after a cancellation', () => {
   });
 
   test('ignores a repeated cancellation', async () => {
-    const confirmedOrderId = await runConversion({ quoteId: 'quote-2' });
+    const confirmedOrderId = await runConversion({ quoteId: 'quote-2', expectedVersion: 3 });
 
-    await cancelOrder(OWNER_CONTEXT, { orderId, reason: 'Retry' });
+    await cancelOrder(OWNER_CONTEXT, { orderId, expectedVersion: 1, reason: 'Retry' });
 
     expect(await findDocument('Quote/quote-1')).toMatchObject({ confirmedOrderId });
     expect(await findDocument(`Order/${orderId}`)).toMatchObject({

@@ -90,3 +90,25 @@ test.each([
     details: { userMessage: expect.stringContaining(expectedMessage) },
   });
 });
+
+describe('a deck at version 2', () => {
+  beforeEach(() => seedDeck({ version: 2 }));
+
+  function requestVersion(expectedVersion) {
+    return callFunction('exportDeckPdf', { deckId: 'deck-1', expectedVersion }, owner);
+  }
+
+  test('is exported with expectedVersion 2', async () => {
+    expect(await requestVersion(2)).toMatchObject({ url: 'documents/user-1/decks/deck-1.pdf' });
+  });
+
+  test('is not exported with expectedVersion 1', async () => {
+    await expect(requestVersion(1)).rejects.toMatchObject({ code: 'aborted' });
+  });
+});
+
+test('rejects a deck with a null item', async () => {
+  await seedDeck({ items: [null] });
+
+  await expect(requestExport(owner)).rejects.toThrow('has a malformed item');
+});

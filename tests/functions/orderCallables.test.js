@@ -19,9 +19,14 @@ beforeEach(async () => {
 });
 
 async function convertApprovedQuote(overrides) {
-  await seedQuote({ status: 'approved', ...overrides });
-  const { orderId } = await callFunction('convertQuote', { quoteId: 'quote-1' }, owner);
+  await seedQuote({ status: 'approved', number: 'Q-2627-0001', ...overrides });
+  const { orderId } = await callFunction('convertQuote', { quoteId: 'quote-1', expectedVersion: 1 }, owner);
   return orderId;
+}
+
+async function seedOrder(overrides) {
+  await seedQuote({ status: 'ordered', orderId: 'order-1' });
+  await seedDocuments('Order', [buildOrder(overrides)]);
 }
 
 describe('the confirmation that a conversion stores', () => {
@@ -77,7 +82,7 @@ describe('a conversion while the media store fails', () => {
 test('replaces the confirmation with a document that states the cancellation', async () => {
   const orderId = await convertApprovedQuote();
 
-  await callFunction('cancelOrder', { orderId, reason: 'Wrong shade' }, owner);
+  await callFunction('cancelOrder', { orderId, expectedVersion: 1, reason: 'Wrong shade' }, owner);
 
   const text = extractPdfText(await downloadOrderPdf(orderId, owner));
   expect(text).toMatch(/This order was cancelled on .* Wrong shade/);
@@ -86,7 +91,7 @@ test('replaces the confirmation with a document that states the cancellation', a
 
 test('keeps each room heading on the page of its first line', async () => {
   const lines = Array.from({ length: 30 }, (_, index) => buildQuoteLine({ roomName: `Suite ${index}` }));
-  await seedDocuments('Order', [buildOrder({ lines })]);
+  await seedOrder({ lines });
 
   const pages = extractPdfPages(await downloadOrderPdf('order-1', owner));
 
@@ -99,13 +104,13 @@ test('prints a measured area with two decimals', async () => {
     { kind: 'floor', length: '3.25', lengthInches: '0', width: '2.15', widthInches: '0', count: '1' },
   ];
   const line = buildQuoteLine({ areaM2: '6.9875', measurement: { unit: 'm2', area: '6.9875', surfaces } });
-  await seedDocuments('Order', [buildOrder({ lines: [line] })]);
+  await seedOrder({ lines: [line] });
 
   expect(extractPdfText(await downloadOrderPdf('order-1', owner))).toContain('Statuario Gold 6.99 m²');
 });
 
 describe('an existing order', () => {
-  beforeEach(() => seedDocuments('Order', [buildOrder()]));
+  beforeEach(() => seedOrder());
 
   test('is exported for a super admin', async () => {
     const admin = await seedUser({ id: 'user-2', role: 'super_admin' });
@@ -116,11 +121,19 @@ describe('an existing order', () => {
     });
   });
 
+  test('is not cancelled at another version', async () => {
+    const cancellation = { orderId: 'order-1', expectedVersion: 2, reason: 'Wrong shade' };
+
+    await expect(callFunction('cancelOrder', cancellation, owner)).rejects.toMatchObject({ code: 'aborted' });
+  });
+
   test.each([
     ['blank', ' '],
     ['5001 characters', 'a'.repeat(5001)],
   ])('is not cancelled when reason is %s', async (_name, reason) => {
-    await expect(callFunction('cancelOrder', { orderId: 'order-1', reason }, owner)).rejects.toMatchObject({
+    await expect(
+      callFunction('cancelOrder', { orderId: 'order-1', expectedVersion: 1, reason }, owner),
+    ).rejects.toMatchObject({
       code: 'invalid-argument',
     });
   });

@@ -1,4 +1,5 @@
-import { seedQuote } from '../helpers/backend.js';
+import { seedDocuments, seedQuote } from '../helpers/backend.js';
+import { buildLead } from '../helpers/builders.js';
 import { extractPdfText, listPdfFontNames, listWordsOnLine } from '../helpers/pdfText.js';
 import { downloadQuotePdf, seedQuotePrerequisites } from '../helpers/quoteExport.js';
 
@@ -9,6 +10,7 @@ beforeAll(async () => {
 });
 
 async function exportWithClientName(clientName) {
+  await seedDocuments('Lead', [buildLead({ name: clientName })]);
   await seedQuote({ clientName, number: 'Q-2627-0001' });
   return downloadQuotePdf(owner);
 }

@@ -22,7 +22,7 @@ describe('a one-line quote', () => {
 
   beforeAll(async () => {
     const owner = await seedQuotePrerequisites();
-    await seedQuote({ number: 'Q-2627-0007', updatedAt: new Date('2026-05-31T19:00Z') });
+    await seedQuote({ status: 'sent', number: 'Q-2627-0007', sentAt: new Date('2026-05-31T19:00Z') });
     text = extractPdfText(await downloadQuotePdf(owner));
   });
 
@@ -73,7 +73,11 @@ describe('a short quote', () => {
     ['21.6 m² 15 boxes', { lines: [buildQuoteLine({ areaM2: '21.6', wastePct: '0' })] }],
     ['48 m² 35 boxes', { lines: [buildQuoteLine({ areaM2: '48', wastePct: '5' })] }],
     ['155 sq ft 10 boxes', { lines: [buildQuoteLine(SQUARE_FEET)] }],
-    ['Total ₹16,000.00 GST 18% ₹2,880.00 Total with tax ₹18,880.00', { taxLabel: 'GST', taxRatePct: '18' }],
+    [
+      'Total ₹16,000.00 GST 18% ₹2,880.00 Total with tax ₹18,880.00',
+      { status: 'sent', taxLabel: 'GST', taxRatePct: '18' },
+    ],
+    ['Date 1 Jun 2026', { updatedAt: new Date('2026-05-31T19:00Z') }],
     ['Lake View House', { siteName: 'Lake\u0002View\u000BHouse' }],
   ])('prints %s', async (expected, overrides) => {
     expect(extractPdfText(await exportQuote(overrides))).toMatch(expected);
@@ -116,7 +120,8 @@ describe('60 lines with long names and long terms', () => {
     const lines = Array.from({ length: 60 }, (_, index) =>
       buildQuoteLine({ id: `line-${index}`, roomName: 'Terrace' }),
     );
-    await seedQuote({ lines, clientName: 'W'.repeat(150) });
+    await seedDocuments('Lead', [buildLead({ name: 'W'.repeat(150) })]);
+    await seedQuote({ lines });
     pdfBytes = await downloadQuotePdf(owner);
     pages = extractPdfPages(pdfBytes);
   });
