@@ -25,10 +25,15 @@ service cloud.firestore {
     // Callers
 
     // An ID token stays valid for an hour after its user is disabled or demoted, so User is checked.
+    // minAuthTime has a default so that the app can read Metadata/format before a migration.
+    function matchesToken(user) {
+      return user.active == true
+        && user.role == request.auth.token.role
+        && user.get('minAuthTime', 0) <= request.auth.token.auth_time;
+    }
+
     function isActiveUser() {
-      return request.auth != null
-        && getData('User', request.auth.uid).active == true
-        && getData('User', request.auth.uid).role == request.auth.token.role;
+      return request.auth != null && matchesToken(getData('User', request.auth.uid));
     }
 
     // Reads the claim, so it is valid only after isActiveUser().
@@ -60,6 +65,38 @@ service cloud.firestore {
 
     function canDeleteOwnedDocument() {
       return isActiveUser() && isOwner(resource.data);
+    }
+
+    // Versions
+
+    function getDeletionPath(collectionName, documentId) {
+      return /databases/$(database)/documents/Deletion/$(collectionName + '_' + documentId);
+    }
+
+    // Denies a create that arrives after the record's deletion.
+    function isNotDeleted(collectionName, documentId) {
+      return resource != null || !existsAfter(getDeletionPath(collectionName, documentId));
+    }
+
+    // Denies a write from a stale copy, and a request that is late or repeated.
+    function hasNextVersion() {
+      return request.resource.data.version is int
+        && request.resource.data.version == (resource == null ? 1 : resource.data.version + 1);
+    }
+
+    // A delete has no data, so the Deletion in its batch states the version that the caller saw.
+    function canDeleteVersion(collectionName, documentId) {
+      return canDeleteOwnedDocument()
+        && getAfter(getDeletionPath(collectionName, documentId)).data.version
+          == resource.data.get('version', 1);
+    }
+
+    // Copying a lead's name is not a save, so an editor that has the record open keeps a current version.
+    function canCopyLeadName(nameKey, derivedKeys) {
+      return canUpdateOwnedDocument()
+        && getChangedKeys().hasOnly(derivedKeys.concat([nameKey]))
+        && request.resource.data[nameKey] == getDataAfterBatch('Lead', resource.data.leadId).name
+        && getDataAfterBatch('Lead', resource.data.leadId).updatedAt == request.time;
     }
 
     // Field types
@@ -109,14 +146,30 @@ service cloud.firestore {
       return isPositiveDecimal(value) && value.matches('100000|[0-9]{1,5}([.].*)?');
     }
 
+    function calculateUtcMidnight(date) {
+      let dateParts = date.split('-');
+      return timestamp.date(int(dateParts[0]), int(dateParts[1]), int(dateParts[2]));
+    }
+
     function isCalendarDate(value) {
-      return value.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])');
+      return value.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
+        && calculateUtcMidnight(value).day() == int(value.split('-')[2]);
     }
 
     // Prices
 
+    function getDiscountLimitPct() {
+      return hasRole('executive') ? 30 : 50;
+    }
+
     function isAllowedDiscount(discountPct) {
-      return isPercentage(discountPct, hasRole('executive') ? 30 : 50);
+      return isPercentage(discountPct, getDiscountLimitPct());
+    }
+
+    // The tolerance absorbs floating-point error. sendQuote repeats the check in decimal arithmetic.
+    function isAllowedCombinedDiscount(linePct, quotePct) {
+      let combinedPct = 100 - (100 - float(linePct)) * (100 - float(quotePct)) / 100;
+      return combinedPct <= getDiscountLimitPct() + 0.000000001;
     }
 
     function canAccessPriceList(priceListId) {
@@ -137,6 +190,10 @@ service cloud.firestore {
       allow read: if isActiveUser() && (hasRole('super_admin') || userId == request.auth.uid);
     }
 
+    match /Metadata/format {
+      allow get: if isActiveUser();
+    }
+
     match /CompanySettings/{settingsId} {
       allow read: if isActiveUser();
     }
@@ -153,18 +210,43 @@ service cloud.firestore {
       allow read: if isActiveUser() && canAccessPriceList(priceListId);
     }
 
+    match /QuoteSnapshot/{quoteId} {
+      allow get: if canReadOwnedDocument() || canAccessMissingDocument();
+    }
+
     match /Order/{orderId} {
       allow read: if canReadOwnedDocument();
     }
 
     // Collections that their owner writes
 
+    match /Deletion/{deletionId} {
+      // The record's own rule checks its owner and version. It may also be missing, so a delete can be repeated.
+      function isRecordMissingAfterBatch() {
+        let collectionName = deletionId.split('_')[0];
+        let documentId = deletionId[collectionName.size() + 1:deletionId.size()];
+        return collectionName in ['Activity', 'Attachment', 'Deck', 'Quote', 'Task']
+          && !existsAfter(/databases/$(database)/documents/$(collectionName)/$(documentId));
+      }
+
+      function isValidDeletion(deletion) {
+        return hasExactKeys(deletion, ['ownerId', 'version', 'deletedAt'])
+          && deletion.version is int
+          && deletion.deletedAt == request.time
+          && isRecordMissingAfterBatch();
+      }
+
+      allow create: if canCreateOwnedDocument() && isValidDeletion(request.resource.data);
+      allow update: if canUpdateOwnedDocument() && isValidDeletion(request.resource.data);
+    }
+
     match /Lead/{leadId} {
       function isValidLead(lead) {
         return hasExactKeys(lead, [
             'ownerId', 'name', 'company', 'phone', 'email', 'siteAddress', 'source', 'channel', 'region',
-            'status', 'searchTokens', 'createdAt', 'updatedAt'
+            'status', 'searchTokens', 'version', 'createdAt', 'updatedAt'
           ])
+          && hasNextVersion()
           && isText(lead.name, 1, 200)
           && isNullableText(lead.company, 200)
           && isNullableText(lead.phone, 200)
@@ -188,7 +270,6 @@ service cloud.firestore {
         && isValidLead(request.resource.data);
     }
 
-    // The app retries a create by writing every field again, so one check covers creates and updates.
     function canWriteChildOfLead() {
       return resource == null
         ? canCreateOwnedDocument() && isOwner(getData('Lead', request.resource.data.leadId))
@@ -197,7 +278,9 @@ service cloud.firestore {
 
     match /Activity/{activityId} {
       function isValidActivity(activity) {
-        return hasExactKeys(activity, ['ownerId', 'leadId', 'type', 'at', 'notes', 'outcome'])
+        return hasExactKeys(activity, ['ownerId', 'leadId', 'type', 'at', 'notes', 'outcome', 'version'])
+          && hasNextVersion()
+          && isNotDeleted('Activity', activityId)
           && isId(activity.leadId)
           && activity.type in ['call', 'meeting', 'site_visit']
           && activity.at is timestamp
@@ -208,12 +291,16 @@ service cloud.firestore {
       allow read: if canReadOwnedDocument();
       allow get: if canAccessMissingDocument();
       allow create, update: if canWriteChildOfLead() && isValidActivity(request.resource.data);
-      allow delete: if canDeleteOwnedDocument() || canAccessMissingDocument();
+      allow delete: if canDeleteVersion('Activity', activityId) || canAccessMissingDocument();
     }
 
     match /Task/{taskId} {
       function isValidTask(task) {
-        return hasExactKeys(task, ['ownerId', 'leadId', 'leadName', 'title', 'dueAt', 'done', 'doneAt'])
+        return hasExactKeys(task, [
+            'ownerId', 'leadId', 'leadName', 'title', 'dueAt', 'done', 'doneAt', 'version'
+          ])
+          && hasNextVersion()
+          && isNotDeleted('Task', taskId)
           && isId(task.leadId)
           && isText(task.leadName, 1, 200)
           && isText(task.title, 1, 200)
@@ -225,9 +312,11 @@ service cloud.firestore {
       allow read: if canReadOwnedDocument();
       allow get: if canAccessMissingDocument();
       allow create, update: if canWriteChildOfLead() && isValidTask(request.resource.data);
-      allow delete: if canDeleteOwnedDocument() || canAccessMissingDocument();
+      allow update: if canCopyLeadName('leadName', []);
+      allow delete: if canDeleteVersion('Task', taskId) || canAccessMissingDocument();
     }
 
+    // An attachment is never edited, so its version is 1 and is not stored. A repeated upload rewrites it.
     match /Attachment/{attachmentId} {
       // An activity has its lead's owner, so a matching leadId also proves ownership.
       function hasParentInLead(attachment) {
@@ -241,6 +330,7 @@ service cloud.firestore {
             'ownerId', 'leadId', 'parentType', 'parentId', 'kind', 'url', 'fileName', 'sizeBytes',
             'uploadedAt'
           ])
+          && isNotDeleted('Attachment', attachmentId)
           && isId(attachment.leadId)
           && isId(attachment.parentId)
           && hasParentInLead(attachment)
@@ -257,15 +347,17 @@ service cloud.firestore {
       allow read: if canReadOwnedDocument();
       allow get: if canAccessMissingDocument();
       allow create, update: if canWriteChildOfLead() && isValidAttachment(request.resource.data);
-      allow delete: if canDeleteOwnedDocument() || canAccessMissingDocument();
+      allow delete: if canDeleteVersion('Attachment', attachmentId) || canAccessMissingDocument();
     }
 
     // A deck stores no price. An export validates the items, and the caller's access to the price list.
     match /Deck/{deckId} {
       function isValidDeck(deck) {
         return hasExactKeys(deck, [
-            'ownerId', 'leadId', 'clientName', 'title', 'items', 'priceListId', 'updatedAt'
+            'ownerId', 'leadId', 'clientName', 'title', 'items', 'priceListId', 'version', 'updatedAt'
           ])
+          && hasNextVersion()
+          && isNotDeleted('Deck', deckId)
           && (deck.leadId == null || (isId(deck.leadId) && isOwner(getData('Lead', deck.leadId))))
           && isNullableText(deck.clientName, 200)
           && isText(deck.title, 1, 200)
@@ -278,15 +370,16 @@ service cloud.firestore {
       allow get: if canAccessMissingDocument();
       allow create: if canCreateOwnedDocument() && isValidDeck(request.resource.data);
       allow update: if canUpdateOwnedDocument() && isValidDeck(request.resource.data);
-      allow delete: if canDeleteOwnedDocument() || canAccessMissingDocument();
+      allow update: if canCopyLeadName('clientName', []);
+      allow delete: if canDeleteVersion('Deck', deckId) || canAccessMissingDocument();
     }
 
     match /Quote/{quoteId} {
       function listEditableKeys() {
         return [
           'leadId', 'clientName', 'siteName', 'priceListId', 'currency', 'validUntil', 'discountPct',
-          'subtotal', 'total', 'lineIds', 'previewProductIds', 'searchTokens', 'version', 'saveId',
-          'updatedAt'
+          'subtotal', 'total', 'taxLabel', 'taxRatePct', 'lineIds', 'previewProductIds', 'searchTokens',
+          'version', 'saveId', 'updatedAt'
         ];
       }
 
@@ -295,10 +388,11 @@ service cloud.firestore {
           && isText(quote.clientName, 1, 200)
           && isText(quote.siteName, 0, 200)
           && isId(quote.priceListId)
-          && isCalendarDate(quote.validUntil)
           && isAllowedDiscount(quote.discountPct)
           && isMoney(quote.subtotal)
           && isMoney(quote.total)
+          && isNullableText(quote.taxLabel, 200)
+          && (quote.taxRatePct == null || isPercentage(quote.taxRatePct, 100))
           && isStringList(quote.lineIds, 100)
           && quote.lineIds.toSet().size() == quote.lineIds.size()
           && isStringList(quote.previewProductIds, 4)
@@ -309,73 +403,71 @@ service cloud.firestore {
 
       function hasInitialFields(quote) {
         let initialValues = {
-          'status': 'draft', 'version': 1, 'createdAt': request.time,
+          'status': 'draft', 'createdAt': request.time,
           'sentAt': null, 'approvedAt': null, 'rejectedAt': null, 'rejectionReason': null,
-          'number': null, 'pdfUrl': null, 'orderId': null, 'orderedAt': null
+          'number': null, 'pdfUrl': null, 'orderId': null, 'orderedAt': null, 'orderCancelledAt': null,
+          'supersedes': null, 'supersededBy': null, 'confirmedOrderId': null, 'confirmedOrderNumber': null
         };
-        let immutableKeys = ['ownerId', 'rootQuoteId', 'taxLabel', 'taxRatePct'];
+        let immutableKeys = ['ownerId', 'rootQuoteId'];
         return hasExactKeys(quote, listEditableKeys().concat(immutableKeys).concat(initialValues.keys()))
           && quote.diff(initialValues).changedKeys().size() == 0;
       }
 
       // A chain of revisions yields one order, so a revision cannot be the root of another chain.
       // A draft cannot be a root, because it can be deleted.
-      function isValidRootQuote(quote) {
-        return isOwner(quote) && quote.rootQuoteId == null && quote.status != 'draft';
+      function isValidRootQuote(rootQuote, revision) {
+        return isOwner(rootQuote)
+          && rootQuote.rootQuoteId == null
+          && rootQuote.status != 'draft'
+          && rootQuote.leadId == revision.leadId;
+      }
+
+      function hasValidClient(quote) {
+        return isOwner(getData('Lead', quote.leadId))
+          && (quote.rootQuoteId == null || isValidRootQuote(getData('Quote', quote.rootQuoteId), quote));
+      }
+
+      // A date starts first in UTC+14.
+      function isValidityWithinLimit(validUntil) {
+        return isCalendarDate(validUntil)
+          && calculateUtcMidnight(validUntil) <= request.time + duration.value(365 * 24 + 14, 'h');
       }
 
       function isValidNewDraft(quote) {
         return hasInitialFields(quote)
+          && isNotDeleted('Quote', quoteId)
           && hasValidEditableFields(quote)
-          && isNullableText(quote.taxLabel, 200)
-          && (quote.taxRatePct == null || isPercentage(quote.taxRatePct, 100))
-          && isOwner(getData('Lead', quote.leadId))
-          && hasUsablePriceList(quote)
-          && (quote.rootQuoteId == null || isValidRootQuote(getData('Quote', quote.rootQuoteId)));
+          && isValidityWithinLimit(quote.validUntil)
+          && hasValidClient(quote)
+          && hasUsablePriceList(quote);
       }
 
       // A draft stays editable after its price list expires or is unassigned.
       function isValidDraftEdit(quote) {
         return resource.data.status == 'draft'
           && getChangedKeys().hasOnly(listEditableKeys())
-          && quote.version is int
-          && quote.version == resource.data.version + 1
           && quote.saveId != resource.data.saveId
           && hasValidEditableFields(quote)
-          && (areUnchanged(['leadId']) || isOwner(getData('Lead', quote.leadId)))
+          && (areUnchanged(['validUntil']) || isValidityWithinLimit(quote.validUntil))
+          && (areUnchanged(['leadId']) || hasValidClient(quote))
           && (areUnchanged(['priceListId', 'currency']) || hasUsablePriceList(quote));
-      }
-
-      // Renaming a lead is not a save, so an editor that has the draft open keeps a current version.
-      function isValidClientRename(quote) {
-        return resource.data.status == 'draft'
-          && getChangedKeys().hasOnly(['clientName', 'searchTokens'])
-          && isText(quote.clientName, 1, 200)
-          && isStringList(quote.searchTokens, 400);
       }
 
       // A date ends last in UTC-12, 36 hours after it starts in UTC.
       function isUnexpiredInAnyTimeZone(quote) {
-        let dateParts = quote.validUntil.split('-');
-        let startOfDay = timestamp.date(int(dateParts[0]), int(dateParts[1]), int(dateParts[2]));
-        return request.time < startOfDay + duration.value(36, 'h');
+        return request.time < calculateUtcMidnight(quote.validUntil) + duration.value(36, 'h');
       }
 
       function isTransition(fromStatus, toStatus, transitionKeys) {
         return resource.data.status == fromStatus
           && request.resource.data.status == toStatus
-          && getChangedKeys().hasOnly(transitionKeys.concat(['status', 'updatedAt']));
-      }
-
-      function isValidSend(quote) {
-        return isTransition('draft', 'sent', ['sentAt'])
-          && quote.sentAt == request.time
-          && quote.lineIds.size() > 0
-          && quote.number != null;
+          && getChangedKeys().hasOnly(transitionKeys.concat(['status', 'version', 'updatedAt']));
       }
 
       function isValidApproval(quote) {
-        return isTransition('sent', 'approved', ['approvedAt']) && quote.approvedAt == request.time;
+        return isTransition('sent', 'approved', ['approvedAt'])
+          && quote.approvedAt == request.time
+          && quote.confirmedOrderId == null;
       }
 
       function isValidRejection(quote) {
@@ -384,20 +476,23 @@ service cloud.firestore {
           && isNullableText(quote.rejectionReason, 5000);
       }
 
+      // Only sendQuote and convertQuote make the other transitions.
       function isValidStatusChange(quote) {
-        return (isValidSend(quote) || isValidApproval(quote) || isValidRejection(quote))
+        return (isValidApproval(quote) || isValidRejection(quote))
           && quote.updatedAt == request.time
           && isUnexpiredInAnyTimeZone(quote);
       }
 
       allow read: if canReadOwnedDocument();
-      allow get: if canAccessMissingDocument();
-      allow create: if canCreateOwnedDocument() && isValidNewDraft(request.resource.data);
+      allow get, delete: if canAccessMissingDocument();
+      allow create: if canCreateOwnedDocument() && hasNextVersion() && isValidNewDraft(request.resource.data);
       allow update: if canUpdateOwnedDocument()
-        && (isValidDraftEdit(request.resource.data)
-          || isValidStatusChange(request.resource.data)
-          || isValidClientRename(request.resource.data));
-      allow delete: if canDeleteOwnedDocument() && resource.data.status == 'draft';
+        && hasNextVersion()
+        && (isValidDraftEdit(request.resource.data) || isValidStatusChange(request.resource.data));
+      allow update: if canCopyLeadName('clientName', ['searchTokens'])
+        && resource.data.status == 'draft'
+        && isStringList(request.resource.data.searchTokens, 400);
+      allow delete: if canDeleteVersion('Quote', quoteId) && resource.data.status == 'draft';
     }
 
     // A batch may read 20 distinct documents, so these rules read only documents that all lines share.
@@ -439,7 +534,8 @@ service cloud.firestore {
           && lineId in quote.lineIds
           && line.priceListId == quote.priceListId
           && (isPriceUnchanged || hasListPrice(line, quote))
-          && hasValidLineFields(line);
+          && hasValidLineFields(line)
+          && isAllowedCombinedDiscount(line.discountPct, quote.discountPct);
       }
 
       // Only a draft can be deleted, so this never holds for a line of a quote in another status.
@@ -453,7 +549,7 @@ service cloud.firestore {
       }
 
       allow read: if canReadOwnedDocument();
-      allow get: if canAccessMissingDocument();
+      allow get, delete: if canAccessMissingDocument();
       allow create: if canCreateOwnedDocument() && isValidLine(request.resource.data, false);
       allow update: if canUpdateOwnedDocument()
         && areUnchanged(['quoteId', 'productId'])

@@ -1,5 +1,4 @@
 import { getCalendarDate } from '../../domain/common/calendarDates.js';
-import { getCompanySettings } from '../company/companySettings.js';
 import { findRecords } from '../records.js';
 import { isDocumentId } from '../requests/schemas.js';
 
@@ -11,11 +10,10 @@ async function findRecordsById(context, collectionName, ids, fieldMask) {
 }
 
 /** Returns the SentQuote record of each quote, from the current state of its lead and products. */
-export async function buildSentQuotes(context, quotes) {
+export async function buildSentQuotes(context, quotes, { timeZone }) {
   const leadIds = quotes.map((quote) => quote.leadId);
   const lineIds = quotes.flatMap((quote) => quote.lineIds);
-  const [{ timeZone }, leadsById, linesById] = await Promise.all([
-    getCompanySettings(context),
+  const [leadsById, linesById] = await Promise.all([
     findRecordsById(context, 'Lead', leadIds, ['region', 'channel']),
     findRecordsById(context, 'QuoteLine', lineIds, ['productId']),
   ]);

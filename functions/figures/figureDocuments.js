@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { error as logError } from 'firebase-functions/logger';
 import { getFinancialPeriod } from '../../domain/orders/financialYear.js';
 import { groupItems } from '../../domain/common/arrays.js';
 import { findRecord } from '../records.js';
@@ -22,17 +23,24 @@ export function buildFigures(entries) {
 }
 
 /**
- * Returns the stored SalesFigures record with entry added. It is separate from writeFigures because a
- * transaction's reads must precede all of its writes.
+ * Returns the SalesFigures records that adding entry changes. It is separate from writeFigures because a
+ * transaction's reads must precede all of its writes. A malformed document is skipped, so it fails no order.
  */
 export async function calculateUpdatedFigures(context, entry) {
   const documentKey = getDocumentKey(entry);
   const figures = await findRecord(context, 'SalesFigures', documentKey.id);
-  return { ...documentKey, groupings: addEntries(figures?.groupings ?? {}, [entry]) };
+  try {
+    return [{ ...documentKey, groupings: addEntries(figures ? figures.groupings : {}, [entry]) }];
+  } catch (error) {
+    logError(`SalesFigures ${documentKey.id} is malformed; run figures:rebuild`, error);
+    return [];
+  }
 }
 
-export function writeFigures({ firestore, transaction }, { id, ...fields }) {
-  const reference = firestore.collection('SalesFigures').doc(id);
-  if (fields.groupings.days.length === 0) transaction.delete(reference);
-  else transaction.set(reference, fields);
+export function writeFigures({ firestore, transaction }, records) {
+  for (const { id, ...fields } of records) {
+    const reference = firestore.collection('SalesFigures').doc(id);
+    if (fields.groupings.days.length === 0) transaction.delete(reference);
+    else transaction.set(reference, fields);
+  }
 }

@@ -1,19 +1,22 @@
 import { Decimal } from '../../domain/common/decimal.js';
 import { unescapeBrandKey } from '../orders/brandKeys.js';
+import { OTHER_KEY } from './figureRows.js';
 
 /** The Order fields that buildOrderEntry reads. */
 export const ORDER_ENTRY_FIELDS = [
   'confirmedOn',
   'currency',
-  'region',
-  'channel',
+  'figureDimensions',
   'ownerId',
   'total',
   'brandTotals',
 ];
 
-function getDimensions({ currency, region, channel, ownerId }) {
-  return { currency, region, channel, executiveId: ownerId };
+/** Returns the rows under which a sale counts. A lead can hold any text, so an unlisted value gets no row. */
+export function getFigureDimensions({ region, channel }, { regions, channels }) {
+  const getRowKey = (value, listedValues) =>
+    value === '' || listedValues.includes(value) ? value : OTHER_KEY;
+  return { region: getRowKey(region, regions), channel: getRowKey(channel, channels) };
 }
 
 function negateRevenue(row) {
@@ -22,7 +25,9 @@ function negateRevenue(row) {
 
 export function buildOrderEntry(order) {
   return {
-    ...getDimensions(order),
+    ...order.figureDimensions,
+    currency: order.currency,
+    executiveId: order.ownerId,
     date: order.confirmedOn,
     revenue: order.total,
     orders: 1,
@@ -39,9 +44,11 @@ export function buildCancellationEntry(order) {
   return { ...negateRevenue(entry), orders: -1, brands: entry.brands.map(negateRevenue) };
 }
 
-export function buildSentQuoteEntry(sentQuote) {
+export function buildSentQuoteEntry(sentQuote, companySettings) {
   return {
-    ...getDimensions(sentQuote),
+    ...getFigureDimensions(sentQuote, companySettings),
+    currency: sentQuote.currency,
+    executiveId: sentQuote.ownerId,
     date: sentQuote.sentOn,
     revenue: '0.00',
     orders: 0,

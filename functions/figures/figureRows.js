@@ -3,6 +3,10 @@
 import { sumDecimals } from '../../domain/common/decimal.js';
 import { groupItems } from '../../domain/common/arrays.js';
 
+export const OTHER_KEY = 'Other';
+// Five groupings of this size and the days of a quarter fit in a document, which Firestore limits to 1 MiB.
+const MAX_GROUPING_SIZE_BYTES = 190_000;
+
 /** Storing these groupings, and not every combination of dimensions, keeps a document to a few hundred rows. */
 const DIMENSIONS_BY_GROUPING = {
   days: ['date'],
@@ -26,7 +30,18 @@ function mergeRows(rows, dimensions) {
   const getDimensionEntries = (row) => dimensions.map((dimension) => [dimension, row[dimension]]);
   return groupItems(rows, (row) => JSON.stringify(getDimensionEntries(row)))
     .map((group) => ({ ...Object.fromEntries(getDimensionEntries(group[0])), ...sumTotals(group) }))
-    .filter((row) => row.orders !== 0 || row.quotes !== 0);
+    .filter((row) => row.orders !== 0 || row.quotes !== 0 || row.revenue !== '0.00');
+}
+
+/** Returns rows with those beyond MAX_GROUPING_SIZE_BYTES merged into the OTHER_KEY row, so the totals stay exact. */
+function limitRows(rows, dimensions) {
+  const otherKeys = Object.fromEntries(dimensions.map((dimension) => [dimension, OTHER_KEY]));
+  let sizeBytes = 0;
+  const limitedRows = rows.map((row) => {
+    sizeBytes += Buffer.byteLength(JSON.stringify(row));
+    return sizeBytes > MAX_GROUPING_SIZE_BYTES ? { ...row, ...otherKeys } : row;
+  });
+  return mergeRows(limitedRows, dimensions);
 }
 
 /** Returns groupings (rows by grouping name; {} for none) with entries added. */
@@ -35,7 +50,8 @@ export function addEntries(groupings, entries) {
   return Object.fromEntries(
     Object.entries(DIMENSIONS_BY_GROUPING).map(([name, dimensions]) => {
       const addedRows = dimensions.includes('brand') ? brandEntries : entries;
-      return [name, mergeRows([...(groupings[name] ?? []), ...addedRows], dimensions)];
+      const rows = mergeRows([...(groupings[name] ?? []), ...addedRows], dimensions);
+      return [name, limitRows(rows, dimensions)];
     }),
   );
 }

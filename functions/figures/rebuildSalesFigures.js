@@ -1,8 +1,14 @@
 import { isDeepStrictEqual } from 'node:util';
+import { getCompanySettings } from '../company/companySettings.js';
 import { findRecords } from '../records.js';
 import { buildSentQuotes } from './buildSentQuotes.js';
 import { buildFigures, writeFigures } from './figureDocuments.js';
-import { buildOrderEntry, buildSentQuoteEntry, ORDER_ENTRY_FIELDS } from './figureEntries.js';
+import {
+  buildOrderEntry,
+  buildSentQuoteEntry,
+  getFigureDimensions,
+  ORDER_ENTRY_FIELDS,
+} from './figureEntries.js';
 
 const PAGE_SIZE = 2000;
 const MAX_ATTEMPTS = 3;
@@ -19,14 +25,28 @@ async function mapPages(query, mapPage) {
   return results;
 }
 
+/** Returns the entry of each order. Stores changed figureDimensions, which a cancellation subtracts from. */
+async function reclassifyOrders({ firestore }, orders, companySettings) {
+  const batch = firestore.batch();
+  const entries = orders.map((order) => {
+    const figureDimensions = getFigureDimensions(order, companySettings);
+    if (!isDeepStrictEqual(figureDimensions, order.figureDimensions)) {
+      batch.update(firestore.collection('Order').doc(order.id), { figureDimensions });
+    }
+    return buildOrderEntry({ ...order, figureDimensions });
+  });
+  await batch.commit();
+  return entries;
+}
+
 /** Returns the SentQuote record of each sent quote in rootQuotes, after creating the missing ones. */
-function ensureSentQuotes({ firestore }, rootQuotes) {
+function ensureSentQuotes({ firestore }, rootQuotes, companySettings) {
   const quotes = rootQuotes.filter((quote) => quote.sentAt);
   const quoteIds = quotes.map((quote) => quote.id);
   return firestore.runTransaction(async (transaction) => {
     const storedRecords = await findRecords({ firestore, transaction }, 'SentQuote', quoteIds);
     const unrecordedQuotes = quotes.filter((_, index) => !storedRecords[index]);
-    const newRecords = await buildSentQuotes({ firestore }, unrecordedQuotes);
+    const newRecords = await buildSentQuotes({ firestore }, unrecordedQuotes, companySettings);
     for (const { id, ...fields } of newRecords) {
       transaction.create(firestore.collection('SentQuote').doc(id), fields);
     }
@@ -44,16 +64,22 @@ async function attemptRebuild({ firestore }) {
   const ordersQuery = firestore
     .collection('Order')
     .where('status', '==', 'confirmed')
-    .select(...ORDER_ENTRY_FIELDS);
+    .select('region', 'channel', ...ORDER_ENTRY_FIELDS);
   const quotesQuery = firestore
     .collection('Quote')
     .where('rootQuoteId', '==', null)
     .select('ownerId', 'leadId', 'lineIds', 'currency', 'sentAt');
 
+  const companySettings = await getCompanySettings({ firestore });
   const initialVersions = listVersions(await figuresQuery.get());
-  const orderEntries = await mapPages(ordersQuery, (orders) => orders.map(buildOrderEntry));
-  const sentQuotes = await mapPages(quotesQuery, (page) => ensureSentQuotes({ firestore }, page));
-  const records = buildFigures([...orderEntries, ...sentQuotes.map(buildSentQuoteEntry)]);
+  const orderEntries = await mapPages(ordersQuery, (page) =>
+    reclassifyOrders({ firestore }, page, companySettings),
+  );
+  const sentQuotes = await mapPages(quotesQuery, (page) =>
+    ensureSentQuotes({ firestore }, page, companySettings),
+  );
+  const quoteEntries = sentQuotes.map((sentQuote) => buildSentQuoteEntry(sentQuote, companySettings));
+  const records = buildFigures([...orderEntries, ...quoteEntries]);
 
   return firestore.runTransaction(async (transaction) => {
     const storedFigures = await transaction.get(figuresQuery);
@@ -63,7 +89,7 @@ async function attemptRebuild({ firestore }) {
       ({ id }) => !records.some((record) => record.id === id),
     );
     for (const snapshot of obsoleteSnapshots) transaction.delete(snapshot.ref);
-    for (const record of records) writeFigures({ firestore, transaction }, record);
+    writeFigures({ firestore, transaction }, records);
     return { orderCount: orderEntries.length, quoteCount: sentQuotes.length };
   });
 }

@@ -1,3 +1,4 @@
+import { getCompanySettings } from '../company/companySettings.js';
 import { findRecord } from '../records.js';
 import { buildSentQuotes } from './buildSentQuotes.js';
 import { calculateUpdatedFigures, writeFigures } from './figureDocuments.js';
@@ -14,8 +15,12 @@ export function countSentQuote({ firestore }, { quoteId, sentAt }) {
     // An event can be redelivered after the database was restored to an earlier state.
     if (!quote?.sentAt?.isEqual(sentAt)) return;
 
-    const [{ id, ...sentQuote }] = await buildSentQuotes({ firestore }, [quote]);
-    writeFigures(context, await calculateUpdatedFigures(context, buildSentQuoteEntry(sentQuote)));
+    const companySettings = await getCompanySettings({ firestore });
+    const [{ id, ...sentQuote }] = await buildSentQuotes({ firestore }, [quote], companySettings);
+    writeFigures(
+      context,
+      await calculateUpdatedFigures(context, buildSentQuoteEntry(sentQuote, companySettings)),
+    );
     transaction.create(firestore.collection('SentQuote').doc(id), sentQuote);
   });
 }

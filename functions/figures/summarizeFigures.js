@@ -1,6 +1,6 @@
 import { sumDecimals } from '../../domain/common/decimal.js';
 import { groupItems } from '../../domain/common/arrays.js';
-import { sumTotals } from './figureRows.js';
+import { OTHER_KEY, sumTotals } from './figureRows.js';
 
 const QUARTERS = [1, 2, 3, 4];
 
@@ -51,10 +51,8 @@ function summarizeCurrency(records, { fy, currentDate, userNamesById }) {
       const brandRows = channelBrands.filter((row) => row.channel === channelRow.key);
       return { ...channelRow, brands: buildPanel(brandRows, 'brand') };
     }),
-    executives: buildPanel(
-      listRows(yearRecords, 'executives'),
-      'executiveId',
-      (id) => userNamesById.get(id) ?? '',
+    executives: buildPanel(listRows(yearRecords, 'executives'), 'executiveId', (id) =>
+      id === OTHER_KEY ? OTHER_KEY : (userNamesById.get(id) ?? ''),
     ),
   };
 }

@@ -10,7 +10,7 @@ import {
   seedQuote,
   seedUser,
 } from '../helpers/backend.js';
-import { buildDeck, buildOrder } from '../helpers/builders.js';
+import { buildDeck, buildOrder, buildQuoteLine } from '../helpers/builders.js';
 import { seedQuotePrerequisites } from '../helpers/quoteExport.js';
 
 const OK = 'ok';
@@ -21,8 +21,13 @@ const INVALID = 'invalid-argument';
 // The last column is the outcome for the owner, another executive, a partner and a super admin.
 const CALLABLE_ROWS = [
   ['assignQuoteNumber', { quoteId: 'quote-1' }, [OK, DENIED, DENIED, DENIED]],
-  ['convertQuote', { quoteId: 'quote-1' }, [OK, DENIED, DENIED, DENIED]],
-  ['cancelOrder', { orderId: 'order-1', reason: 'Wrong shade' }, [OK, DENIED, DENIED, DENIED]],
+  ['sendQuote', { quoteId: 'draft-quote', expectedVersion: 1 }, [OK, DENIED, DENIED, DENIED]],
+  ['convertQuote', { quoteId: 'quote-1', expectedVersion: 1 }, [OK, DENIED, DENIED, DENIED]],
+  [
+    'cancelOrder',
+    { orderId: 'order-1', expectedVersion: 1, reason: 'Wrong shade' },
+    [OK, DENIED, DENIED, DENIED],
+  ],
   ['exportQuotePdf', { quoteId: 'quote-1' }, [OK, DENIED, DENIED, OK]],
   ['exportOrderPdf', { orderId: 'order-1' }, [OK, DENIED, DENIED, OK]],
   ['exportDeckPdf', { deckId: 'deck-1' }, [OK, DENIED, DENIED, OK]],
@@ -34,10 +39,11 @@ const CALLABLE_ROWS = [
   ['applyImport', {}, [DENIED, DENIED, DENIED, INVALID]],
   ['createUser', {}, [DENIED, DENIED, DENIED, INVALID]],
   ['previewImport', {}, [DENIED, DENIED, DENIED, INVALID]],
+  ['removeProductImage', {}, [DENIED, DENIED, DENIED, INVALID]],
   ['saveCompanySettings', {}, [DENIED, DENIED, DENIED, INVALID]],
   ['savePriceList', {}, [DENIED, DENIED, DENIED, INVALID]],
   ['saveProduct', {}, [DENIED, DENIED, DENIED, INVALID]],
-  ['setProductImages', {}, [DENIED, DENIED, DENIED, INVALID]],
+  ['setFirstProductImage', {}, [DENIED, DENIED, DENIED, INVALID]],
   ['setUserActive', {}, [DENIED, DENIED, DENIED, INVALID]],
   ['updateUser', {}, [DENIED, DENIED, DENIED, INVALID]],
 ];
@@ -71,13 +77,19 @@ beforeAll(async () => {
     superAdmin: await seedUser({ id: 'admin', role: 'super_admin' }),
     disabled: await seedUser({ id: 'disabled', role: 'super_admin' }),
     demoted: await seedUser({ id: 'demoted', role: 'super_admin' }),
+    revokedSession: await seedUser({
+      id: 'revoked',
+      role: 'super_admin',
+      minAuthTime: Number.MAX_SAFE_INTEGER,
+    }),
     selfRegistered: await registerAccount('self-registered@example.com'),
     signedOut: null,
   };
   // The account stays enabled: unlike production, the emulator refuses the token of a disabled account.
   await firestore.doc('User/disabled').update({ active: false });
   await firestore.doc('User/demoted').update({ role: 'partner' });
-  await seedQuote({ status: 'approved' });
+  await seedQuote({ status: 'approved', number: 'Q-2627-0001' });
+  await seedQuote({ id: 'draft-quote', lines: [buildQuoteLine({ id: 'line-2', quoteId: 'draft-quote' })] });
   await seedDocuments('Order', [buildOrder()]);
   await seedDocuments('Deck', [buildDeck()]);
 });
@@ -94,6 +106,7 @@ function buildExpectedOutcomes([owner, otherExecutive, partner, superAdmin], err
   const errorCodes = {
     disabled: errorCode,
     demoted: errorCode,
+    revokedSession: errorCode,
     selfRegistered: errorCode,
     signedOut: errorCode,
   };

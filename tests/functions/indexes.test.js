@@ -1,22 +1,25 @@
 import { Query } from 'firebase-admin/firestore';
 import { getYearFigures } from '../../functions/figures/getSalesFigures.js';
 import { rebuildSalesFigures } from '../../functions/figures/rebuildSalesFigures.js';
+import { sendQuote } from '../../functions/quotes/sendQuote.js';
 import { SearchIndexCache } from '../../functions/search/SearchIndexCache.js';
 import { createUser } from '../../functions/users/createUser.js';
 import { updateUser } from '../../functions/users/updateUser.js';
-import { auth, firestore, resetBackend, seedUser } from '../helpers/backend.js';
+import { auth, firestore, mediaStore, seedQuote, seedUser } from '../helpers/backend.js';
 import { buildProduct, buildUser } from '../helpers/builders.js';
 import { createImage } from '../helpers/images.js';
 import { findExemptFields, getCompositeIndex } from '../helpers/queryIndexes.js';
+import { seedQuotePrerequisites } from '../helpers/quoteExport.js';
 import { seedIndexedProducts } from '../helpers/searchIndex.js';
 
-const context = { auth, firestore };
+const context = { auth, firestore, mediaStore };
 
 /** Runs each server operation that filters or sorts, and returns the StructuredQuery of each query. */
 async function captureQueries() {
   const serializeSpy = jest.spyOn(Query.prototype, 'toProto');
   await createUser(context, buildUser({ id: 'user-2', role: 'super_admin', priceListIds: [] }));
-  await updateUser(context, { id: 'user-2', active: false });
+  await updateUser(context, { id: 'user-2', expectedVersion: 1, changes: { active: false } });
+  await sendQuote({ ...context, caller: buildUser() }, { quoteId: 'quote-1', expectedVersion: 1 });
   await rebuildSalesFigures(context);
   await getYearFigures(context, { fy: '2026-27', instant: new Date() });
   await seedIndexedProducts([{ product: buildProduct(), images: [await createImage()] }]);
@@ -29,8 +32,9 @@ async function captureQueries() {
 let queries;
 
 beforeAll(async () => {
-  await resetBackend();
-  await seedUser({ role: 'super_admin' });
+  await seedQuotePrerequisites();
+  await seedQuote();
+  await seedUser({ id: 'admin-1', role: 'super_admin' });
   queries = await captureQueries();
 });
 

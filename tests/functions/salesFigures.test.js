@@ -56,7 +56,7 @@ test('assigns an order to its quarter in the company time zone', async () => {
   await seedQuote({ status: 'approved', number: 'Q-2627-0001', validUntil: '2027-04-01' });
   await confirmOrder(
     { firestore, caller: { id: 'user-1' } },
-    { quoteId: 'quote-1', instant: new Date('2027-03-31T19:00:00Z') },
+    { quoteId: 'quote-1', expectedVersion: 1, instant: new Date('2027-03-31T19:00:00Z') },
   );
 
   const [figures] = (await getYear('2027-28')).currencies;

@@ -9,8 +9,8 @@ import { countSentQuote } from '../../functions/figures/recordSentQuote.js';
 import { summarizeFigures } from '../../functions/figures/summarizeFigures.js';
 import { cancelOrder } from '../../functions/orders/cancelOrder.js';
 import { confirmOrder } from '../../functions/orders/convertQuote.js';
-import { firestore, mediaStore, seedDocuments, seedQuote } from '../helpers/backend.js';
-import { buildLead, buildOrder, buildProduct, buildQuoteLine } from '../helpers/builders.js';
+import { firestore, mediaStore, seedCompanySettings, seedDocuments, seedQuote } from '../helpers/backend.js';
+import { buildLead, buildOrder, buildProduct, buildQuoteLine, buildUser } from '../helpers/builders.js';
 import { seedQuotePrerequisites } from '../helpers/quoteExport.js';
 
 const LABELS = ['', 'West', '__proto__', '~West', 'a/b.c', 'पश्चिम'];
@@ -48,8 +48,10 @@ async function recordSale({ ownerId, region, channel, lines, instant, outcome, .
   });
   await countSentQuote(context, { quoteId, sentAt: Timestamp.fromDate(instant) });
   if (outcome === 'sent') return;
-  const orderId = await confirmOrder(context, { quoteId, instant });
-  if (outcome === 'cancelled') await cancelOrder(context, { orderId, reason: 'Postponed' });
+  const orderId = await confirmOrder(context, { quoteId, expectedVersion: 1, instant });
+  if (outcome === 'cancelled') {
+    await cancelOrder(context, { orderId, expectedVersion: 1, reason: 'Postponed' });
+  }
 }
 
 describe('the summary of any orders', () => {
@@ -105,6 +107,9 @@ test('gives the same figures incrementally and in a rebuild', async () => {
     fc.asyncProperty(fc.array(saleArbitrary, { minLength: 12, maxLength: 16 }), async (sales) => {
       await seedQuotePrerequisites();
       await seedDocuments('Product', PRODUCTS);
+      await seedDocuments('User', [buildUser({ id: 'user-2' }), buildUser({ id: 'user-3' })]);
+      // The last label counts as Other.
+      await seedCompanySettings({ regions: LABELS.slice(1, -1), channels: LABELS.slice(1, -1) });
       for (const [index, sale] of sales.entries()) await recordSale(sale, `quote-${index}`);
       const incrementalFigures = await getYear();
 

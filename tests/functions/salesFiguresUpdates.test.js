@@ -94,7 +94,7 @@ test('keeps the region of a sent quote after a lead edit and a rebuild', async (
 
 test('counts revenue once for two simultaneous conversions and a retry', async () => {
   await seedQuote({ status: 'approved', number: 'Q-2627-0001' });
-  const runConversion = () => confirmOrder(CONTEXT, { quoteId: 'quote-1', instant });
+  const runConversion = () => confirmOrder(CONTEXT, { quoteId: 'quote-1', expectedVersion: 1, instant });
 
   await Promise.all([runConversion(), runConversion()]);
   await runConversion();
@@ -105,11 +105,11 @@ test('counts revenue once for two simultaneous conversions and a retry', async (
 
 test('subtracts a cancelled order once from its original date after a time zone change', async () => {
   await seedQuote({ status: 'approved', number: 'Q-2627-0001' });
-  const orderId = await confirmOrder(CONTEXT, { quoteId: 'quote-1', instant });
+  const orderId = await confirmOrder(CONTEXT, { quoteId: 'quote-1', expectedVersion: 1, instant });
   await seedCompanySettings({ timeZone: 'America/Los_Angeles' });
 
-  await cancelOrder(CONTEXT, { orderId, reason: 'Postponed' });
-  await cancelOrder(CONTEXT, { orderId, reason: 'Postponed' });
+  await cancelOrder(CONTEXT, { orderId, expectedVersion: 1, reason: 'Postponed' });
+  await cancelOrder(CONTEXT, { orderId, expectedVersion: 1, reason: 'Postponed' });
 
   expect(await listCurrencies()).toEqual([]);
 });

@@ -14,6 +14,7 @@ import { TEST_PORTS } from './testEnvironment.js';
 // A project of its own, so that these writes trigger no function.
 const PROJECT_ID = 'demo-tilecase-rules';
 const EMULATOR_HOST = '127.0.0.1';
+export const AUTH_TIME_SECONDS = 1000;
 
 function connectClient(appName, mockUserToken) {
   const firestore = getFirestore(initializeApp({ projectId: PROJECT_ID }, appName));
@@ -26,7 +27,7 @@ function buildCaller(uid, role, userOverrides = {}) {
   return {
     uid,
     user: buildUser({ id: uid, role, ...userOverrides }),
-    firestore: connectClient(uid, { sub: uid, role, active: true }),
+    firestore: connectClient(uid, { sub: uid, role, active: true, auth_time: AUTH_TIME_SECONDS }),
   };
 }
 
@@ -38,6 +39,7 @@ export const callers = {
   superAdmin: buildCaller('user-4', 'super_admin'),
   disabledUser: buildCaller('user-5', 'super_admin', { active: false }),
   demotedUser: buildCaller('user-6', 'super_admin', { role: 'executive' }),
+  revokedSession: buildCaller('user-9', 'super_admin', { minAuthTime: AUTH_TIME_SECONDS + 1 }),
   accountWithoutUser: { ...buildCaller('user-7', 'super_admin'), user: null },
   signedOut: { uid: 'user-8', user: buildUser({ id: 'user-8' }), firestore: connectClient('signed-out') },
 };

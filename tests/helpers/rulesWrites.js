@@ -32,13 +32,25 @@ function deleteLines(batch, firestore, lineIds) {
   lineIds.forEach((lineId) => batch.delete(doc(firestore, 'QuoteLine', lineId)));
 }
 
+/** Returns a batch that writes only the Deletion of documentPath. */
+export function createDeletionBatch({ firestore, uid }, documentPath, overrides) {
+  const deletion = getStoredFields({ ownerId: uid, version: 1, deletedAt: serverTimestamp(), ...overrides });
+  return writeBatch(firestore).set(doc(firestore, 'Deletion', documentPath.replace('/', '_')), deletion);
+}
+
+export function deleteDocument(caller, documentPath, deletionOverrides) {
+  return createDeletionBatch(caller, documentPath, deletionOverrides)
+    .delete(doc(caller.firestore, documentPath))
+    .commit();
+}
+
 export function createLead({ firestore }, overrides = {}) {
   const lead = { ...buildLead({ id: 'new-lead' }), ...CREATION_TIMESTAMPS, ...overrides };
   return setRecord(firestore, 'Lead', lead);
 }
 
 export function updateLead({ firestore }, changes = {}) {
-  return updateDoc(doc(firestore, 'Lead/lead-1'), { updatedAt: serverTimestamp(), ...changes });
+  return updateDoc(doc(firestore, 'Lead/lead-1'), { version: 2, updatedAt: serverTimestamp(), ...changes });
 }
 
 export function saveActivity({ firestore }, overrides) {
@@ -50,7 +62,7 @@ export function saveTask({ firestore }, overrides) {
 }
 
 export function updateTask({ firestore }, changes) {
-  return updateDoc(doc(firestore, 'Task/task-1'), changes);
+  return updateDoc(doc(firestore, 'Task/task-1'), { version: 2, ...changes });
 }
 
 export function saveAttachment({ firestore }, overrides) {
@@ -79,11 +91,11 @@ export function updateDraft(
   return batch.commit();
 }
 
-/** Sending also requires quote-1 to have a number. */
 export function changeQuoteStatus({ firestore }, status, overrides = {}) {
   const timestampField = TIMESTAMP_FIELD_BY_STATUS[status];
   const fields = {
     status,
+    version: 2,
     updatedAt: serverTimestamp(),
     ...(timestampField && { [timestampField]: serverTimestamp() }),
     ...overrides,
@@ -91,8 +103,9 @@ export function changeQuoteStatus({ firestore }, status, overrides = {}) {
   return updateDoc(doc(firestore, 'Quote/quote-1'), getStoredFields(fields));
 }
 
-export function deleteQuote({ firestore }, { lineIds = ['line-1'] } = {}) {
-  const batch = writeBatch(firestore).delete(doc(firestore, 'Quote/quote-1'));
+export function deleteQuote(caller, { lineIds = ['line-1'] } = {}) {
+  const { firestore } = caller;
+  const batch = createDeletionBatch(caller, 'Quote/quote-1').delete(doc(firestore, 'Quote/quote-1'));
   deleteLines(batch, firestore, lineIds);
   return batch.commit();
 }

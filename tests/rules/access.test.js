@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { assertSucceeds } from '@firebase/rules-unit-testing';
 import {
   collection,
   deleteDoc,
@@ -18,6 +19,7 @@ import {
   buildUser,
 } from '../helpers/builders.js';
 import {
+  AUTH_TIME_SECONDS,
   callers,
   listAllowedCallers,
   seedDraft,
@@ -29,6 +31,7 @@ import {
   createDraft,
   createLead,
   createLine,
+  deleteDocument,
   deleteLine,
   deleteQuote,
   updateDraft,
@@ -52,10 +55,12 @@ function listAllowedForQuery(collectionName, ...constraints) {
 
 const SERVER_COLLECTION_ROWS = [
   ['User', buildUser(), ['owner', 'superAdmin'], ['superAdmin']],
+  ['Metadata', { id: 'format', version: 2 }, ACTIVE_CALLERS, []],
   ['CompanySettings', buildCompanySettings({ id: 'company' }), ACTIVE_CALLERS, ACTIVE_CALLERS],
   ['Product', buildProduct(), ACTIVE_CALLERS, ACTIVE_CALLERS],
   ['CatalogueShard', { id: '0', productsJson: '[]' }, ACTIVE_CALLERS, ACTIVE_CALLERS],
   ['PriceList', buildPriceList(), ACTIVE_CALLERS, ['superAdmin']],
+  ['QuoteSnapshot', { id: 'quote-1', ownerId: callers.owner.uid }, ['owner', 'superAdmin'], []],
   ['Order', buildOrder(), ['owner', 'superAdmin'], ['superAdmin']],
   ['Counter', { id: 'Q-2026-27', lastSequenceNumber: 1 }, [], []],
   ['SalesFigures', { id: '2026-27-Q1-INR-0', fy: '2026-27', quarter: 1 }, [], []],
@@ -67,8 +72,17 @@ const SERVER_COLLECTION_ROWS = [
   ['SearchRefitRequest', { id: 'refit-1' }, [], []],
   ['UnknownCollection', { id: 'document-1', ownerId: callers.owner.uid }, [], []],
 ];
-// Tested below, in crmAccess.test.js and in decks.test.js.
-const OWNED_COLLECTION_NAMES = ['Lead', 'Quote', 'QuoteLine', 'Activity', 'Task', 'Attachment', 'Deck'];
+// Tested below, and in crmAccess.test.js, decks.test.js and deletions.test.js.
+const OWNED_COLLECTION_NAMES = [
+  'Lead',
+  'Quote',
+  'QuoteLine',
+  'Activity',
+  'Task',
+  'Attachment',
+  'Deck',
+  'Deletion',
+];
 
 test('has a row for every collection in firestore.rules', () => {
   const matches = readFileSync('firestore.rules', 'utf8').matchAll(/match \/(?!databases)([^/\s]+)/g);
@@ -115,16 +129,35 @@ test('allows only active users to read their own User document', async () => {
   expect(allowedCallers).toEqual(ACTIVE_CALLERS);
 });
 
-test.each([{ role: 'super_admin' }, { active: true }, { priceListIds: ['dealer'] }])(
-  'denies every caller writing %j to their own User document',
-  async (changes) => {
-    const allowedCallers = await listAllowedCallers(({ firestore, uid }) =>
-      setDoc(doc(firestore, 'User', uid), changes, { merge: true }),
-    );
+test.each([
+  { role: 'super_admin' },
+  { active: true },
+  { priceListIds: ['dealer'] },
+  { minAuthTime: 0 },
+  { version: 2 },
+])('denies every caller writing %j to their own User document', async (changes) => {
+  const allowedCallers = await listAllowedCallers(({ firestore, uid }) =>
+    setDoc(doc(firestore, 'User', uid), changes, { merge: true }),
+  );
 
-    expect(allowedCallers).toEqual([]);
-  },
-);
+  expect(allowedCallers).toEqual([]);
+});
+
+test('allows a session that started at minAuthTime', async () => {
+  await seedRecords({ User: [buildUser({ minAuthTime: AUTH_TIME_SECONDS })] });
+
+  await assertSucceeds(getDoc(doc(callers.owner.firestore, 'User/user-1')));
+});
+
+test('allows a User that is not migrated yet to read Metadata/format', async () => {
+  await seedRecords({ User: [{ id: 'user-1', role: 'executive', active: true }] });
+
+  await assertSucceeds(getDoc(doc(callers.owner.firestore, 'Metadata/format')));
+});
+
+test('allows get of a missing QuoteSnapshot to active users', async () => {
+  expect(await listAllowedForDocument(getDoc, 'QuoteSnapshot/missing')).toEqual(ACTIVE_CALLERS);
+});
 
 test('allows only a super admin to read an unassigned price list', async () => {
   await seedPriceList({ id: 'dealer' });
@@ -202,7 +235,7 @@ describe.each(Object.entries({ createLead, createDraft, createLine }))('%s', (_,
   });
 });
 
-describe.each(Object.entries({ updateLead, updateDraft, updateLine, deleteLine, deleteQuote }))(
+describe.each(Object.entries({ updateLead, updateDraft, updateLine, deleteLine }))(
   '%s',
   (_, changeRecord) => {
     test('is allowed only to the owner', async () => {
@@ -221,6 +254,23 @@ describe.each(Object.entries({ updateLead, updateDraft, updateLine, deleteLine, 
     });
   },
 );
+
+describe('deleteQuote', () => {
+  test('is allowed only to the owner', async () => {
+    await seedDraft();
+
+    expect(await listAllowedCallers(deleteQuote)).toEqual(['owner']);
+  });
+
+  test('is allowed only to active users', async () => {
+    const allowedCallers = await listAllowedCallers(async (caller) => {
+      await seedDraft({ id: caller.uid, ownerId: caller.uid });
+      await deleteDocument(caller, `Quote/${caller.uid}`);
+    });
+
+    expect(allowedCallers).toEqual(ACTIVE_CALLERS);
+  });
+});
 
 test.each(Object.entries({ updateLead, updateDraft, updateLine }))(
   '%s cannot change ownerId',

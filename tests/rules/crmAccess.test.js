@@ -1,8 +1,8 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import { collection, deleteDoc, doc, getDoc, getDocs, query, where } from 'firebase/firestore/lite';
+import { collection, doc, getDoc, getDocs, query, where } from 'firebase/firestore/lite';
 import { buildLead } from '../helpers/builders.js';
 import { callers, listAllowedCallers, seedRecords, setUpRulesTests } from '../helpers/rulesEnvironment.js';
-import { saveActivity, saveAttachment, saveTask } from '../helpers/rulesWrites.js';
+import { deleteDocument, saveActivity, saveAttachment, saveTask } from '../helpers/rulesWrites.js';
 
 const { owner, otherExecutive } = callers;
 
@@ -18,12 +18,13 @@ beforeEach(() =>
 );
 
 describe.each([
-  ['Activity', 'activity-1', saveActivity],
-  ['Task', 'task-1', saveTask],
-  ['Attachment', 'attachment-1', saveAttachment],
-])('%s', (collectionName, id, saveRecord) => {
+  ['Activity', 'activity-1', saveActivity, { version: 2 }],
+  ['Task', 'task-1', saveTask, { version: 2 }],
+  ['Attachment', 'attachment-1', saveAttachment, {}],
+])('%s', (collectionName, id, saveRecord, updateFields) => {
+  const updateRecord = (caller, changes) => saveRecord(caller, { ...updateFields, ...changes });
   const getRecord = ({ firestore }) => getDoc(doc(firestore, collectionName, id));
-  const deleteRecord = ({ firestore }) => deleteDoc(doc(firestore, collectionName, id));
+  const deleteRecord = (caller) => deleteDocument(caller, `${collectionName}/${id}`);
   const listRecords = ({ firestore }, ...constraints) =>
     getDocs(query(collection(firestore, collectionName), ...constraints));
   const listOwnerRecords = (caller) => listRecords(caller, where('ownerId', '==', owner.uid));
@@ -45,7 +46,7 @@ describe.each([
     ['get', ['owner', 'superAdmin'], getRecord],
     ['a query by ownerId', ['owner', 'superAdmin'], listOwnerRecords],
     ['a query across owners', ['superAdmin'], listRecords],
-    ['update', ['owner'], saveRecord],
+    ['update', ['owner'], updateRecord],
     ['delete', ['owner'], deleteRecord],
   ])('allows %s to %j', async (_, expected, sendRequest) => {
     await saveRecord(owner);
@@ -72,6 +73,7 @@ describe.each([
   ])('denies %s', async (_, caller, changes) => {
     await saveRecord(owner);
 
-    await assertFails(saveRecord(caller, changes));
+    await assertFails(updateRecord(caller, changes));
+    await assertSucceeds(updateRecord(owner));
   });
 });

@@ -61,7 +61,7 @@ test.each([
   await assertSucceeds(updateTask(owner, { done, doneAt }));
 });
 
-test('allows a change of leadName on a done task', async () => {
+test('allows a save of leadName on a done task', async () => {
   await saveTask(owner, { done: true });
 
   await assertSucceeds(updateTask(owner, { leadName: 'Banyan Architects' }));

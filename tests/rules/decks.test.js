@@ -1,12 +1,12 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import { collection, deleteDoc, doc, getDoc, getDocs, query, where } from 'firebase/firestore/lite';
+import { collection, doc, getDoc, getDocs, query, where } from 'firebase/firestore/lite';
 import { buildDeck, buildLead } from '../helpers/builders.js';
 import { callers, listAllowedCallers, seedRecords, setUpRulesTests } from '../helpers/rulesEnvironment.js';
-import { saveDeck } from '../helpers/rulesWrites.js';
+import { deleteDocument, saveDeck } from '../helpers/rulesWrites.js';
 
 const { owner, otherExecutive } = callers;
 const getDeck = ({ firestore }) => getDoc(doc(firestore, 'Deck/deck-1'));
-const deleteDeck = ({ firestore }) => deleteDoc(doc(firestore, 'Deck/deck-1'));
+const deleteDeck = (caller) => deleteDocument(caller, 'Deck/deck-1');
 const listDecks = ({ firestore }, ...constraints) =>
   getDocs(query(collection(firestore, 'Deck'), ...constraints));
 const listOwnerDecks = (caller) => listDecks(caller, where('ownerId', '==', owner.uid));
@@ -31,11 +31,11 @@ test.each([
   ['get', ['owner', 'superAdmin'], getDeck],
   ['a query by ownerId', ['owner', 'superAdmin'], listOwnerDecks],
   ['a query across owners', ['superAdmin'], listDecks],
-  ['update', ['owner'], (caller) => saveDeck(caller, { leadId: null })],
+  ['update', ['owner'], (caller) => saveDeck(caller, { leadId: null, version: 2 })],
   [
     "update with the caller's ownerId",
     ['owner'],
-    (caller) => saveDeck(caller, { ownerId: caller.uid, leadId: null }),
+    (caller) => saveDeck(caller, { ownerId: caller.uid, leadId: null, version: 2 }),
   ],
   ['delete', ['owner'], deleteDeck],
 ])('allows %s to %j', async (_, expected, sendRequest) => {
@@ -73,7 +73,7 @@ describe.each([
   test('is denied in an update', async () => {
     await saveDeck(owner, validFields);
 
-    await assertFails(saveDeck(owner, invalidFields));
-    await assertSucceeds(saveDeck(owner, validFields));
+    await assertFails(saveDeck(owner, { ...invalidFields, version: 2 }));
+    await assertSucceeds(saveDeck(owner, { ...validFields, version: 2 }));
   });
 });

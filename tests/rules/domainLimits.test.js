@@ -1,5 +1,6 @@
 // firestore.rules cannot import domain/, so these tests fail when only one of the two changes.
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
+import { addCalendarDays, getCalendarDate } from '../../domain/common/calendarDates.js';
 import * as limits from '../../domain/common/limits.js';
 import { getDiscountLimitPct } from '../../domain/company/roles.js';
 import { ACTIVITY_TYPE_LABELS, LEAD_STATUS_LABELS } from '../../domain/crm/leads.js';
@@ -18,6 +19,8 @@ import {
 } from '../helpers/rulesWrites.js';
 
 const { owner } = callers;
+// UTC+14, where a date starts first.
+const EARLIEST_TIME_ZONE = 'Pacific/Kiritimati';
 
 function createMeasuredLine(overrides) {
   return createLine(owner, { measurement: { ...buildQuoteLine().measurement, ...overrides } });
@@ -51,6 +54,14 @@ const LIMITED_WRITES = [
     'MAX_TAX_RATE_PCT',
     limits.MAX_TAX_RATE_PCT,
     (ratePct) => createDraft(owner, { taxRatePct: String(ratePct) }),
+  ],
+  [
+    'MAX_VALIDITY_DAY_COUNT',
+    limits.MAX_VALIDITY_DAY_COUNT,
+    (dayCount) =>
+      updateDraft(owner, {
+        validUntil: addCalendarDays(getCalendarDate(new Date(), EARLIEST_TIME_ZONE), dayCount),
+      }),
   ],
   ['MAX_AREA_M2', limits.MAX_AREA_M2, (areaM2) => createLine(owner, { areaM2: String(areaM2) })],
   ['MAX_WASTE_PCT', limits.MAX_WASTE_PCT, (wastePct) => createLine(owner, { wastePct: String(wastePct) })],

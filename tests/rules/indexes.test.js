@@ -1,3 +1,4 @@
+import { FORMAT_VERSION } from '../../domain/common/dataFormat.js';
 import { QUOTE_STATUS_LABELS } from '../../domain/quotes/quoteStatus.js';
 import { createServices } from '../../services/createServices.js';
 import { buildActivity, buildDeck, buildOrder, buildProduct } from '../helpers/builders.js';
@@ -52,6 +53,8 @@ const ARGUMENTS_BY_METHOD = {
   'orders.getOrder': ['order-1'],
   'orders.listOrders': addOwnerFilters({ status: 'confirmed' }),
   'quotes.countQuotes': addOwnerFilters({ currentDate }),
+  'quotes.findQuote': addOwnerFilters({ quoteId: 'quote-1' }),
+  'quotes.getClientName': ['lead-1'],
   'quotes.getQuote': addOwnerFilters({ quoteId: 'quote-1' }),
   'quotes.getQuoteSummary': ['quote-1'],
   'quotes.listQuotes': addOwnerFilters(
@@ -97,6 +100,7 @@ describe("the app's queries", () => {
     await seedRecords({
       Activity: [buildActivity()],
       Deck: [buildDeck()],
+      Metadata: [{ id: 'format', version: FORMAT_VERSION }],
       Order: [buildOrder()],
       Product: [buildProduct()],
     });

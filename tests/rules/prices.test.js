@@ -35,6 +35,21 @@ describe.each(Object.entries({ createDraft, updateDraft, createLine, updateLine 
   });
 });
 
+test.each([
+  ['owner', '30', '30', '0'],
+  ['owner', '20', '12.51', '12.5'],
+  ['partner', '20', '37.51', '37.5'],
+])(
+  'for %s with %s percent overall, denies %s on a line and allows %s',
+  async (callerName, discountPct, excessivePct, limitPct) => {
+    const caller = callers[callerName];
+    await seedDraft({ ownerId: caller.uid, discountPct });
+
+    await assertFails(updateLine(caller, { ownerId: caller.uid, discountPct: excessivePct }));
+    await assertSucceeds(updateLine(caller, { ownerId: caller.uid, discountPct: limitPct }));
+  },
+);
+
 test.each(['-5', '1e1', 'NaN', '10\n', '010', '10.0', '30.000000000000000001', '', 10, null])(
   'denies the non-canonical discount %j',
   async (discountPct) => {

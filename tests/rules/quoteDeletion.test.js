@@ -24,6 +24,12 @@ test('deletes a draft with the maximum number of lines in one batch', async () =
   await assertSucceeds(deleteQuote(owner, { lineIds }));
 });
 
+test('allows a repeated deletion of a draft and its lines', async () => {
+  await deleteQuote(owner);
+
+  await assertSucceeds(deleteQuote(owner));
+});
+
 test.each(['sent', 'approved', 'rejected', 'ordered'])(
   'denies deleting a quote that is %s',
   async (status) => {
