@@ -8,6 +8,9 @@ export const USER_MESSAGES = {
   'permission-denied': 'You don’t have permission to do this.',
   'not-found': 'This record no longer exists.',
   conflict: 'This was changed on another device.',
+  'stale-version': 'This was changed on another device. Check it and try again.',
+  'app-outdated': 'Update Tilecase to continue',
+  unreadable: 'This record is damaged and can’t be opened. Tell your administrator.',
   cancelled: 'Cancelled.',
   'invalid-request': 'This request was refused.',
   unconfirmed: 'We couldn’t confirm the result. It’s safe to try again.',
@@ -19,6 +22,20 @@ export class ServiceError extends UserError {
     super(message, userMessage);
     this.name = 'ServiceError';
     this.code = code;
+  }
+}
+
+/**
+ * Another device has changed storedRecord in a way that cannot be combined with changes. fieldNames lists the
+ * fields at issue, and is empty when the action needed the whole record to be unchanged.
+ */
+export class ConflictError extends ServiceError {
+  constructor({ storedRecord, fieldNames, changes }) {
+    super(
+      'conflict',
+      `Record ${storedRecord.id} has version ${storedRecord.version}, conflicting in [${fieldNames}]`,
+    );
+    this.conflict = { storedRecord, fieldNames, changes };
   }
 }
 

@@ -4,17 +4,17 @@ import {
   signInWithEmailAndPassword,
   signOut,
 } from 'firebase/auth';
-import { doc, getDoc } from 'firebase/firestore/lite';
-import { COMPANY_SETTINGS_PATH, DEFAULT_COMPANY_SETTINGS } from '../domain/company/companySettings.js';
-import { getRecord } from './records.js';
+import { getCompanySettings } from './companyService.js';
+import { getFormatVersion, getRecord } from './records.js';
 
 export function createAccountService({ auth, firestore, callBackend }) {
   async function getSession() {
-    const [user, companySnapshot] = await Promise.all([
+    const [user, company, formatVersion] = await Promise.all([
       getRecord(firestore, 'User', auth.currentUser.uid),
-      getDoc(doc(firestore, COMPANY_SETTINGS_PATH)),
+      getCompanySettings(firestore),
+      getFormatVersion(firestore),
     ]);
-    return { user, company: { ...DEFAULT_COMPANY_SETTINGS, ...companySnapshot.data() } };
+    return { user, company, formatVersion };
   }
 
   return {

@@ -1,8 +1,10 @@
-import { doc, getDoc } from 'firebase/firestore/lite';
 import { httpsCallable } from 'firebase/functions';
 import pTimeout from 'p-timeout';
-import { COMPANY_SETTINGS_PATH } from '../domain/company/companySettings.js';
+import { FORMAT_VERSION } from '../domain/common/dataFormat.js';
+import { createDocumentWrites } from './documentWrites.js';
+import { getFormatVersion } from './records.js';
 import { assertNotAborted, ServiceError, USER_MESSAGES } from './ServiceError.js';
+import { createVersionedWrites } from './versionedWrites.js';
 
 export const DEFAULT_TIMEOUTS = { requestMs: 15_000, longRequestMs: 180_000, probeMs: 5000 };
 
@@ -16,6 +18,7 @@ const ERROR_CODES_BY_FIREBASE_CODE = {
   'auth/wrong-password': 'wrong-password',
   'auth/invalid-credential': 'wrong-password',
   'auth/too-many-requests': 'too-many-attempts',
+  'functions/aborted': 'stale-version',
   'functions/unauthenticated': 'account-disabled',
 };
 
@@ -50,11 +53,11 @@ export function createBackend({ auth, firestore, functions, timeouts = DEFAULT_T
     return tokenRefreshesByUser.get(authUser);
   }
 
-  /** Reads a document that every active user may read. Returns 'allowed', 'denied' or 'unreachable'. */
+  /** Reads a document that every active user may read. Returns 'allowed', 'outdated', 'denied' or 'unreachable'. */
   async function probeAccess() {
     try {
-      await pTimeout(getDoc(doc(firestore, COMPANY_SETTINGS_PATH)), { milliseconds: timeouts.probeMs });
-      return 'allowed';
+      const formatVersion = await pTimeout(getFormatVersion(firestore), { milliseconds: timeouts.probeMs });
+      return formatVersion > FORMAT_VERSION ? 'outdated' : 'allowed';
     } catch (error) {
       return error.code === 'permission-denied' ? 'denied' : 'unreachable';
     }
@@ -72,6 +75,7 @@ export function createBackend({ auth, firestore, functions, timeouts = DEFAULT_T
     if (access === 'unreachable') {
       return new ServiceError('offline', error.message, USER_MESSAGES.unconfirmed);
     }
+    if (access === 'outdated') return new ServiceError('app-outdated', error.message);
     if (access === 'denied' && auth.currentUser) return new ServiceError('account-disabled', error.message);
     const code = PERMISSION_DENIED_CODES.includes(error.code) ? 'permission-denied' : 'unconfirmed';
     return new ServiceError(code, error.message);
@@ -108,5 +112,7 @@ export function createBackend({ auth, firestore, functions, timeouts = DEFAULT_T
 
   const isBackendReachable = async () => (await probeAccess()) !== 'unreachable';
 
-  return { auth, firestore, callBackend, callFunction, isBackendReachable };
+  const client = { auth, firestore, callBackend, callFunction, isBackendReachable };
+  const { saveRecord, deleteRecord } = createVersionedWrites(client);
+  return { ...client, saveRecord, ...createDocumentWrites({ ...client, saveRecord, deleteRecord }) };
 }

@@ -4,6 +4,7 @@ import { createAdminService } from './adminService.js';
 import { createAttachmentService } from './attachmentService.js';
 import { createBackend } from './backend.js';
 import { createCatalogueService } from './catalogueService.js';
+import { createCompanyService } from './companyService.js';
 import { createDashboardService } from './dashboardService.js';
 import { createDeckService } from './deckService.js';
 import { createLeadService } from './leadService.js';
@@ -31,6 +32,7 @@ export function createServices({ firebase, functionsOrigin, device, reportError,
     admin: createAdminService(backend, device),
     attachments,
     catalogue: createCatalogueService(backend),
+    company: createCompanyService(backend, device),
     connection: { isBackendReachable: backend.isBackendReachable },
     dashboard: createDashboardService(backend),
     decks: createDeckService(backend),

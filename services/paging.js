@@ -10,7 +10,7 @@ import {
   where,
 } from 'firebase/firestore/lite';
 import { buildQueryTokens } from '../domain/common/searchTokens.js';
-import { convertToRecord } from './records.js';
+import { convertToListItem } from './records.js';
 
 export const PAGE_SIZE = 25;
 
@@ -42,7 +42,7 @@ export async function listPage(
     ),
   );
   const nextCursor = docs.length === PAGE_SIZE ? buildCursor(docs[PAGE_SIZE - 1], orderField) : null;
-  return { items: docs.map(convertToRecord), nextCursor };
+  return { items: docs.map(convertToListItem), nextCursor };
 }
 
 /**
@@ -53,7 +53,9 @@ export async function searchPage(firestore, { searchText, filters, ...pageOption
   const tokens = buildQueryTokens(searchText);
   const tokenFilters = tokens.slice(0, 1).map((token) => where('searchTokens', 'array-contains', token));
   const page = await listPage(firestore, { ...pageOptions, filters: [...filters, ...tokenFilters] });
-  const items = page.items.filter((record) => tokens.every((token) => record.searchTokens.includes(token)));
+  const items = page.items.filter(
+    (record) => record.isUnreadable || tokens.every((token) => record.searchTokens.includes(token)),
+  );
 
   if (items.length > 0 || page.nextCursor === null) return { items, nextCursor: page.nextCursor };
   return searchPage(firestore, { ...pageOptions, searchText, filters, cursor: page.nextCursor });

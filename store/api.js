@@ -20,8 +20,12 @@ export function createQueryFn(callService) {
       const isSameUser = getState().auth.userId === userId;
       if (isSameUser && error.code === 'offline') dispatch(backendLost());
       if (isSameUser && error.code === 'account-disabled') await dispatch(revokeSession());
+      // The session then names the newer format, and SessionProvider replaces the app.
+      if (error.code === 'app-outdated' && type === 'mutation') {
+        dispatch(api.util.invalidateTags(['Session']));
+      }
       const userMessage = (type === 'query' && QUERY_FAILURE_MESSAGES[error.code]) || getUserMessage(error);
-      return { error: { code: error.code, message: error.message, userMessage } };
+      return { error: { code: error.code, message: error.message, userMessage, conflict: error.conflict } };
     }
   };
 }

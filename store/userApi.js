@@ -1,26 +1,21 @@
 import { api, createQueryFn, provideTags } from './api.js';
 
-// An admin may be editing their own account.
-const invalidatesTags = ['User', 'Session'];
+// An admin may be editing their own account. After a rejection the list stays, so the action can be retried.
+const invalidatesTags = (user, error) => (error?.code === 'invalid-request' ? [] : ['User', 'Session']);
 
-export const { useListUsersQuery, useCreateUserMutation, useUpdateUserMutation, useSetUserActiveMutation } =
-  api.injectEndpoints({
-    endpoints: (build) => ({
-      listUsers: build.query({
-        queryFn: createQueryFn((services) => services.users.listUsers()),
-        providesTags: provideTags('User'),
-      }),
-      createUser: build.mutation({
-        queryFn: createQueryFn((services, user) => services.users.createUser(user)),
-        invalidatesTags,
-      }),
-      updateUser: build.mutation({
-        queryFn: createQueryFn((services, user) => services.users.updateUser(user)),
-        invalidatesTags,
-      }),
-      setUserActive: build.mutation({
-        queryFn: createQueryFn((services, change) => services.users.setUserActive(change)),
-        invalidatesTags,
-      }),
+export const { useListUsersQuery, useSaveUserMutation, useSetUserActiveMutation } = api.injectEndpoints({
+  endpoints: (build) => ({
+    listUsers: build.query({
+      queryFn: createQueryFn((services) => services.users.listUsers()),
+      providesTags: provideTags('User'),
     }),
-  });
+    saveUser: build.mutation({
+      queryFn: createQueryFn((services, change) => services.users.saveUser(change)),
+      invalidatesTags,
+    }),
+    setUserActive: build.mutation({
+      queryFn: createQueryFn((services, change) => services.users.setUserActive(change)),
+      invalidatesTags,
+    }),
+  }),
+});

@@ -2,6 +2,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect, useMemo } from 'react';
 import { useDispatch } from 'react-redux';
 import { getCalendarDate } from '../../domain/common/calendarDates.js';
+import { FORMAT_VERSION } from '../../domain/common/dataFormat.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
 import { useForegroundEffect } from '../../hooks/useForegroundEffect.js';
 import { SessionContext } from '../../hooks/useSession.js';
@@ -10,6 +11,7 @@ import { api } from '../../store/api.js';
 import { signOut } from '../../store/authSlice.js';
 import { useListProductsQuery } from '../../store/catalogueApi.js';
 import { Button, CenteredScreen, ErrorState, LaunchScreen } from '../ui/index.js';
+import { FormatMismatchScreen } from './FormatMismatchScreen.js';
 
 const CATALOGUE_REFRESH_INTERVAL_MS = 15 * millisecondsInMinute;
 
@@ -18,7 +20,8 @@ export function SessionProvider({ children }) {
   const dispatch = useDispatch();
   const { data, error, isFetching, refetch } = useGetSessionQuery();
   const currentTime = useCurrentTime();
-  const currentDate = data && getCalendarDate(currentTime, data.company.timeZone);
+  const isReady = data?.formatVersion === FORMAT_VERSION;
+  const currentDate = isReady && getCalendarDate(currentTime, data.company.timeZone);
   const session = useMemo(() => ({ ...data, currentDate }), [data, currentDate]);
   useForegroundEffect(() => dispatch(api.util.invalidateTags(['Session', 'Task'])));
   // The catalogue loads beside the session and stays cached until sign-out.
@@ -31,7 +34,12 @@ export function SessionProvider({ children }) {
     return () => clearInterval(timer);
   }, [dispatch]);
 
-  if (data) return <SessionContext value={session}>{children}</SessionContext>;
+  if (isReady) return <SessionContext value={session}>{children}</SessionContext>;
+  if (data) {
+    return (
+      <FormatMismatchScreen formatVersion={data.formatVersion} isChecking={isFetching} onCheck={refetch} />
+    );
+  }
   if (!error || isFetching) return <LaunchScreen />;
 
   return (

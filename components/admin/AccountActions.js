@@ -7,7 +7,8 @@ export function AccountActions({ user: { id, name, email } }) {
   const showToast = useShowToast();
   const [sendPasswordReset] = useSendPasswordResetMutation();
   const [setUserActive] = useSetUserActiveMutation();
-  const isActive = useListUsersQuery().data?.find((user) => user.id === id).active;
+  const listedUser = useListUsersQuery().data?.find((user) => user.id === id);
+  const isActive = listedUser?.active;
 
   const passwordEmail = useToastAction(async () => {
     await sendPasswordReset(email).unwrap();
@@ -21,7 +22,7 @@ export function AccountActions({ user: { id, name, email } }) {
       confirmLabel: 'Disable',
     };
     if (isActive && !(await openSheet(ConfirmSheet, prompt))) return;
-    await setUserActive({ id, active: !isActive }).unwrap();
+    await setUserActive({ record: listedUser, active: !isActive }).unwrap();
     showToast({ message: isActive ? 'Account disabled' : 'Account enabled' });
   });
 

@@ -8,11 +8,13 @@ import { Card, listOptions, OptionField, PickerField, Row, useOpenSheet } from '
 const NUMBER_FORMAT_LOCALES = ['en-GB', 'en-IN', 'de-DE', 'fr-FR'];
 const SAMPLE_NUMBER = 1234567.89;
 
+export const formatSampleNumber = (locale) => formatNumber(SAMPLE_NUMBER, locale);
+
 /** Returns one option per distinct number format, preferring currentLocale. */
 function listLocaleOptions(currentLocale) {
   const options = [currentLocale, ...NUMBER_FORMAT_LOCALES].map((value) => ({
     value,
-    label: formatNumber(SAMPLE_NUMBER, value),
+    label: formatSampleNumber(value),
   }));
   return options.filter((option) => option === options.find(({ label }) => label === option.label));
 }

@@ -2,6 +2,7 @@ export const COMPANY_SETTINGS_PATH = 'CompanySettings/company';
 
 /** The values in force for every field that the company has not saved. */
 export const DEFAULT_COMPANY_SETTINGS = {
+  version: 0,
   name: '',
   logoUrl: null,
   address: '',

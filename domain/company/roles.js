@@ -4,7 +4,7 @@ export const ROLE_LABELS = {
   super_admin: 'Super admin',
 };
 
-/** The limit applies to the line discount and to the overall discount separately. */
+/** The limit applies to each discount field, and to their combined effect on every line. */
 export function getDiscountLimitPct(role) {
   return role === 'executive' ? 30 : 50;
 }

@@ -1,7 +1,8 @@
-import { string } from 'yup';
+import { mixed, string } from 'yup';
 import { buildFieldTest, buildTextSchema } from '../../domain/common/fields.js';
 import { buildCompanySchema } from '../../domain/company/companySchemas.js';
 import { DEFAULT_COMPANY_SETTINGS } from '../../domain/company/companySettings.js';
+import { buildChangesSchema, versionSchema } from '../requests/versions.js';
 
 function isSupportedLocale(locale) {
   try {
@@ -25,13 +26,15 @@ const textSchema = buildTextSchema();
 
 // locale and timeZone depend on the server's Intl data, so the form cannot test them.
 const settingsSchema = companySchema.shape({
-  logoUrl: textSchema.nullable(),
+  // The server names a new logo, so a caller can only remove one.
+  logoUrl: mixed().nullable().oneOf([null]),
   locale: textSchema.test(buildFieldTest('locale', isSupportedLocale, 'This number format isn’t known.')),
   timeZone: textSchema.test(buildFieldTest('time-zone', isNamedTimeZone, 'This time zone isn’t known.')),
   phoneCountry: companySchema.fields.phoneCountry.nullable(),
 });
 
 export const COMPANY_SETTINGS_FIELDS = {
-  settings: settingsSchema.required().noUnknown(),
+  expectedVersion: versionSchema,
+  changes: buildChangesSchema(settingsSchema.fields),
   logoBase64: string().defined().min(1).nullable(),
 };

@@ -1,17 +1,9 @@
-import { HttpsError } from 'firebase-functions/https';
 import { COMPANY_SETTINGS_PATH } from '../../domain/company/companySettings.js';
 import { parsePhoto } from '../media/parsePhoto.js';
-import { removeObsoleteFile } from '../media/files.js';
 import { calculateValidityRange } from '../priceLists/buildPriceListDocument.js';
+import { requireVersion } from '../requests/versions.js';
 import { getCompanySettings } from './companySettings.js';
 import { saveCompanyLogo } from './saveCompanyLogo.js';
-
-function requireStoredLogoUrl(storedSettings, logoUrl) {
-  if (logoUrl === null || logoUrl === storedSettings.logoUrl) return logoUrl;
-  throw new HttpsError('failed-precondition', `logoUrl ${logoUrl} is neither null nor the stored value`, {
-    userMessage: 'The logo has changed. Open the company settings again.',
-  });
-}
 
 async function updateValidityRanges({ firestore, transaction }, timeZone) {
   const { docs } = await transaction.get(firestore.collection('PriceList').select('validFrom', 'validTo'));
@@ -20,21 +12,25 @@ async function updateValidityRanges({ firestore, transaction }, timeZone) {
   }
 }
 
-/** Replaces the settings and returns { logoUrl }. logoBase64 takes precedence over settings.logoUrl. */
-export async function saveCompanySettings({ firestore, mediaStore }, { settings, logoBase64 }) {
-  const newLogoUrl = logoBase64 && (await saveCompanyLogo({ mediaStore }, await parsePhoto(logoBase64)));
+/**
+ * Applies changes, and the logo in logoBase64 if there is one. Returns the saved settings.
+ * A replaced logo's file stays, because sent quotes print it.
+ */
+export async function saveCompanySettings(
+  { firestore, mediaStore },
+  { expectedVersion, changes, logoBase64 },
+) {
+  const logoChange = logoBase64 && {
+    logoUrl: await saveCompanyLogo({ mediaStore }, await parsePhoto(logoBase64)),
+  };
 
-  const { logoUrl, previousLogoUrl } = await firestore.runTransaction(async (transaction) => {
+  return firestore.runTransaction(async (transaction) => {
     const context = { firestore, transaction };
     const storedSettings = await getCompanySettings(context);
-    const logoUrl = newLogoUrl ?? requireStoredLogoUrl(storedSettings, settings.logoUrl);
+    requireVersion('CompanySettings', storedSettings, expectedVersion);
+    const settings = { ...storedSettings, ...changes, ...logoChange, version: expectedVersion + 1 };
     if (settings.timeZone !== storedSettings.timeZone) await updateValidityRanges(context, settings.timeZone);
-    transaction.set(firestore.doc(COMPANY_SETTINGS_PATH), { ...settings, logoUrl });
-    return { logoUrl, previousLogoUrl: storedSettings.logoUrl };
+    transaction.set(firestore.doc(COMPANY_SETTINGS_PATH), settings);
+    return settings;
   });
-
-  if (previousLogoUrl && previousLogoUrl !== logoUrl) {
-    await removeObsoleteFile(mediaStore, previousLogoUrl);
-  }
-  return { logoUrl };
 }

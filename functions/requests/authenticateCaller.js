@@ -7,8 +7,9 @@ import { findRecord } from '../records.js';
  */
 export async function authenticateCaller(context, decodedToken) {
   const user = decodedToken && (await findRecord(context, 'User', decodedToken.uid));
-  if (!user?.active || user.role !== decodedToken.role) {
-    const message = `No active User matches uid ${decodedToken?.uid} and role ${decodedToken?.role}`;
+  if (!user?.active || user.role !== decodedToken.role || decodedToken.auth_time < user.minAuthTime) {
+    const { uid, role, auth_time: authTime } = decodedToken ?? {};
+    const message = `No active User matches uid ${uid}, role ${role} and auth_time ${authTime}`;
     throw new HttpsError('unauthenticated', message, {
       userMessage: 'Your session has ended. Sign in again.',
     });

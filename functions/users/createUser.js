@@ -1,6 +1,8 @@
 import { HttpsError } from 'firebase-functions/https';
 import { findRecord } from '../records.js';
-import { updateUser } from './updateUser.js';
+import { synchronizeAccount } from './updateUser.js';
+
+const INITIAL_FIELDS = { active: true, minAuthTime: 0, version: 1 };
 
 function buildEmailInUseError(userId) {
   return new HttpsError('already-exists', `email belongs to User ${userId}`, {
@@ -32,12 +34,15 @@ function createUserDocument({ firestore }, { id, ...fields }) {
   const userCollection = firestore.collection('User');
   return firestore.runTransaction(async (transaction) => {
     const { docs } = await transaction.get(userCollection.where('email', '==', fields.email));
-    if (docs.length === 0) transaction.create(userCollection.doc(id), { ...fields, active: true });
+    if (docs.length === 0) transaction.create(userCollection.doc(id), { ...fields, ...INITIAL_FIELDS });
     else if (docs[0].id !== id) throw buildEmailInUseError(docs[0].id);
   });
 }
 
-/** Creates a User and its account, which has no password. A retry with the same id completes the work. */
+/**
+ * Creates a User and its account, which has no password, and returns the User. A retry with the same id
+ * completes the account and leaves the User as stored, so a late request undoes no later change.
+ */
 export async function createUser(context, { email: typedEmail, ...profile }) {
   const email = typedEmail.toLowerCase();
   const storedUser = await findRecord(context, 'User', profile.id);
@@ -49,5 +54,6 @@ export async function createUser(context, { email: typedEmail, ...profile }) {
       userMessage: `This user was already created with the email ${storedUser.email}.`,
     });
   }
-  return updateUser(context, profile);
+  await synchronizeAccount(context, profile.id);
+  return findRecord(context, 'User', profile.id);
 }

@@ -1,6 +1,8 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { HttpsError } from 'firebase-functions/https';
 import { isSuperAdmin } from '../../domain/company/roles.js';
 import { findRecord, getRecord } from '../records.js';
+import { requireVersion } from '../requests/versions.js';
 
 const MAX_ACCOUNT_LOOKUP_COUNT = 100;
 
@@ -23,28 +25,66 @@ async function requireOtherSuperAdmin({ firestore, transaction, auth }, userId) 
   });
 }
 
-/** Copies the User to its account. The transaction locks the User, so an older copy cannot be written last. */
-function synchronizeAccount({ firestore, auth }, userId) {
+/** The transaction locks the User, so an older copy cannot be written last. */
+function copyUserToAccount({ firestore, auth }, userId) {
   return firestore.runTransaction(async (transaction) => {
     const { name, role, active } = await findRecord({ firestore, transaction }, 'User', userId);
     await auth.setCustomUserClaims(userId, { role, active });
     await auth.updateUser(userId, { displayName: name, disabled: !active });
+    if (!active) await auth.revokeRefreshTokens(userId);
+  });
+}
+
+/** Copies the User to its account. The failure is explicit, since the stored User would suggest success. */
+export async function synchronizeAccount(context, userId) {
+  try {
+    await copyUserToAccount(context, userId);
+  } catch (error) {
+    throw new HttpsError('unavailable', `Updating Auth account ${userId} failed: ${error.message}`, {
+      userMessage: 'Their sign-in account wasn’t updated. Try again.',
+    });
+  }
+}
+
+/** A token's auth_time is in whole seconds, so every session that exists now is older than the next second. */
+function buildRevocationFields() {
+  return { minAuthTime: Math.floor(Date.now() / 1000) + 1 };
+}
+
+function writeChanges(context, { id, expectedVersion, changes }) {
+  return context.firestore.runTransaction(async (transaction) => {
+    const transactionContext = { ...context, transaction };
+    const user = await getRecord(transactionContext, 'User', id, 'This user wasn’t found.');
+    requireVersion('User', user, expectedVersion);
+    if (isActiveSuperAdmin(user) && !isActiveSuperAdmin({ ...user, ...changes })) {
+      await requireOtherSuperAdmin(transactionContext, id);
+    }
+    const data = {
+      ...changes,
+      ...(changes.active === false && buildRevocationFields()),
+      version: user.version + 1,
+    };
+    transaction.update(context.firestore.collection('User').doc(id), data);
+    return { ...user, ...data };
   });
 }
 
 /**
- * Applies changes to the User, then to its Auth account. Access needs an active User and a matching role
- * claim, so a failure between the two grants nothing, and a retry completes the change.
+ * Applies changes to the User, then to its Auth account, and returns the User. Access needs an active User
+ * and a matching role claim, so a failure between the two grants nothing, and a retry completes the change.
  */
-export async function updateUser(context, { id, ...changes }) {
-  await context.firestore.runTransaction(async (transaction) => {
-    const transactionContext = { ...context, transaction };
-    const user = await getRecord(transactionContext, 'User', id, 'This user wasn’t found.');
-    if (isActiveSuperAdmin(user) && !isActiveSuperAdmin({ ...user, ...changes })) {
-      await requireOtherSuperAdmin(transactionContext, id);
-    }
-    transaction.update(context.firestore.collection('User').doc(id), changes);
+export async function updateUser(context, request) {
+  const user = await writeChanges(context, request).catch(async (error) => {
+    // That retry carries the version from before the change.
+    if (error.code === 'aborted') await synchronizeAccount(context, request.id);
+    throw error;
   });
-  await synchronizeAccount(context, id);
-  return { id };
+  // An account enabled within a second of being disabled could otherwise start a session that counts as revoked.
+  if (user.active) await sleep(Math.max(0, user.minAuthTime * 1000 - Date.now()));
+  await synchronizeAccount(context, user.id);
+  return user;
+}
+
+export function setUserActive(context, { id, expectedVersion, active }) {
+  return updateUser(context, { id, expectedVersion, changes: { active } });
 }

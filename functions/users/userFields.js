@@ -3,15 +3,14 @@ import { MAX_LIST_ITEM_COUNT } from '../../domain/common/limits.js';
 import { buildUserSchema } from '../../domain/company/accountSchemas.js';
 import { DEFAULT_COMPANY_SETTINGS } from '../../domain/company/companySettings.js';
 import { idSchema } from '../requests/schemas.js';
+import { buildChangesSchema, versionSchema } from '../requests/versions.js';
 
-const { email, ...profileFields } = buildUserSchema(DEFAULT_COMPANY_SETTINGS).fields;
+const { email, ...formFields } = buildUserSchema(DEFAULT_COMPANY_SETTINGS).fields;
+const profileFields = { ...formFields, priceListIds: array(idSchema).required().max(MAX_LIST_ITEM_COUNT) };
+const keyFields = { id: idSchema, expectedVersion: versionSchema };
 
-export const USER_PROFILE_FIELDS = {
-  ...profileFields,
-  id: idSchema,
-  priceListIds: array(idSchema).required().max(MAX_LIST_ITEM_COUNT),
-};
+export const NEW_USER_FIELDS = { ...profileFields, id: idSchema, email };
 
-export const NEW_USER_FIELDS = { ...USER_PROFILE_FIELDS, email };
+export const USER_CHANGE_FIELDS = { ...keyFields, changes: buildChangesSchema(profileFields) };
 
-export const USER_ACTIVE_FIELDS = { id: idSchema, active: boolean().required() };
+export const USER_ACTIVE_FIELDS = { ...keyFields, active: boolean().required() };

@@ -1,14 +1,24 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { COMPANY_CONFLICT_FIELDS } from '../../components/admin/companyConflictFields.js';
 import { LogoField } from '../../components/admin/LogoField.js';
 import { RegionalFields } from '../../components/admin/RegionalFields.js';
-import { Card, FormScreen, Row, SectionHeader, TextField, useShowToast } from '../../components/ui/index.js';
+import {
+  Card,
+  FormScreen,
+  Row,
+  SectionHeader,
+  TextField,
+  useConflictResolution,
+  useShowToast,
+} from '../../components/ui/index.js';
 import { formatDecimalInput } from '../../domain/common/decimalInput.js';
 import { buildCompanySchema } from '../../domain/company/companySchemas.js';
 import { useSession } from '../../hooks/useSession.js';
-import { useSaveCompanySettingsMutation } from '../../store/adminApi.js';
+import { useSaveCompanySettingsMutation } from '../../store/accountApi.js';
 
-function buildInput(company) {
+function buildInput({ version, ...company }) {
   return {
     ...company,
     pickedLogo: null,
@@ -23,15 +33,21 @@ function buildInput(company) {
 
 export function CompanySettingsScreen({ navigation }) {
   const showToast = useShowToast();
-  const { company } = useSession();
-  const [saveCompanySettings] = useSaveCompanySettingsMutation();
+  // The session refreshes while the form is open, but the input is based on the settings that it opened with.
+  const [company] = useState(useSession().company);
+  const [writeSettings] = useSaveCompanySettingsMutation();
+  const saveSettings = useConflictResolution(
+    (change) => writeSettings(change).unwrap(),
+    COMPANY_CONFLICT_FIELDS,
+  );
   const form = useForm({
     defaultValues: buildInput(company),
     resolver: yupResolver(buildCompanySchema(company)),
   });
 
   function submitSettings({ pickedLogo, ...settings }) {
-    return saveCompanySettings({ settings, pickedLogo }).unwrap();
+    const values = { ...settings, logoUrl: pickedLogo?.uri ?? settings.logoUrl };
+    return saveSettings({ record: company, values, pickedLogo });
   }
 
   function finishEditing() {

@@ -13,6 +13,7 @@ import {
   OptionField,
   SectionHeader,
   TextField,
+  useConflictResolution,
   useShowToast,
 } from '../../components/ui/index.js';
 import { formatPriceListSummary } from '../../domain/catalogue/priceLists.js';
@@ -24,7 +25,7 @@ import { isSuperAdmin, ROLE_LABELS } from '../../domain/company/roles.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useSendPasswordResetMutation } from '../../store/accountApi.js';
-import { useCreateUserMutation, useUpdateUserMutation } from '../../store/userApi.js';
+import { useSaveUserMutation } from '../../store/userApi.js';
 
 function buildInput({
   name = '',
@@ -35,6 +36,21 @@ function buildInput({
   priceListIds = [],
 } = {}) {
   return { name, email, phone: formatPhoneNumber(phone ?? ''), role, region, priceListIds };
+}
+
+function buildConflictFields(priceLists) {
+  function formatPriceLists(priceListIds) {
+    const names = priceLists.filter(({ id }) => priceListIds.includes(id)).map(({ name }) => name);
+    return names.join(', ');
+  }
+
+  return {
+    name: { label: 'Name' },
+    phone: { label: 'Phone', formatValue: formatPhoneNumber },
+    role: { label: 'Role', formatValue: (role) => ROLE_LABELS[role] },
+    region: { label: 'Region' },
+    priceListIds: { label: 'Price lists', formatValue: formatPriceLists },
+  };
 }
 
 function PriceListChoices({ form }) {
@@ -72,8 +88,12 @@ export function UserFormScreen({ navigation, route }) {
   const storedUser = route.params?.user;
   const showToast = useShowToast();
   const { company } = useSession();
-  const [createUser] = useCreateUserMutation();
-  const [updateUser] = useUpdateUserMutation();
+  const { priceLists } = usePriceLists();
+  const [writeUser] = useSaveUserMutation();
+  const saveUser = useConflictResolution(
+    (change) => writeUser(change).unwrap(),
+    buildConflictFields(priceLists),
+  );
   const [sendPasswordReset] = useSendPasswordResetMutation();
   const [id] = useState(() => storedUser?.id ?? generateId());
   const form = useForm({
@@ -82,12 +102,9 @@ export function UserFormScreen({ navigation, route }) {
   });
 
   /** Resolves with the toast to show. */
-  async function saveUser({ email, ...fields }) {
-    if (storedUser) {
-      await updateUser({ ...fields, id }).unwrap();
-      return { message: 'User saved' };
-    }
-    await createUser({ ...fields, id, email }).unwrap();
+  async function submitUser(values) {
+    const { email } = await saveUser({ id, record: storedUser ?? null, values });
+    if (storedUser) return { message: 'User saved' };
     const { error } = await sendPasswordReset(email);
     if (error) {
       return {
@@ -109,7 +126,7 @@ export function UserFormScreen({ navigation, route }) {
       subtitle={storedUser?.email}
       form={form}
       submitLabel={storedUser ? 'Save user' : 'Create and send email'}
-      onSubmit={saveUser}
+      onSubmit={submitUser}
       onSaved={finishEditing}
     >
       <Card gap="sm">

@@ -21,6 +21,8 @@ beforeEach(async () => {
   admin = await seedUser({ id: 'admin', role: 'super_admin' });
 });
 
+const changeUser = (id, changes) => updateUser(context, { id, expectedVersion: 1, changes });
+
 async function runWithFailure(service, methodName, runOperation) {
   const spy = jest.spyOn(service, methodName).mockRejectedValue(new Error('Injected failure'));
   await expect(runOperation().finally(() => spy.mockRestore())).rejects.toThrow('Injected failure');
@@ -38,6 +40,8 @@ describe('createUser', () => {
         id: undefined,
         email: 'ravi@example.com',
         active: true,
+        minAuthTime: 0,
+        version: 1,
       });
     });
 
@@ -48,6 +52,16 @@ describe('createUser', () => {
         customClaims: { role: 'partner', active: true },
       });
     });
+  });
+
+  test('undoes no later change when it arrives late', async () => {
+    await createUser(context, NEW_USER);
+    await changeUser('ravi', { role: 'executive' });
+
+    await createUser(context, NEW_USER);
+
+    expect(await findDocument('User/ravi')).toMatchObject({ role: 'executive', version: 2 });
+    expect((await auth.getUser('ravi')).customClaims).toMatchObject({ role: 'executive' });
   });
 
   test.each([
@@ -90,7 +104,11 @@ describe('createUser', () => {
 test('updateUser changes the User and the role claim', async () => {
   await seedUser({ id: 'ravi' });
 
-  await callFunction('updateUser', PROFILE, admin);
+  await callFunction(
+    'updateUser',
+    { id: 'ravi', expectedVersion: 1, changes: { name: 'Ravi Rao', role: 'partner', priceListIds: [] } },
+    admin,
+  );
 
   expect(await findDocument('User/ravi')).toMatchObject({
     name: 'Ravi Rao',
@@ -105,9 +123,9 @@ test.each([
   { active: true, disabled: false },
 ])('setUserActive gives a disabled user %j', async ({ active, disabled }) => {
   await seedUser({ id: 'ravi' });
-  await callFunction('setUserActive', { id: 'ravi', active: false }, admin);
+  await callFunction('setUserActive', { id: 'ravi', expectedVersion: 1, active: false }, admin);
 
-  await callFunction('setUserActive', { id: 'ravi', active }, admin);
+  await callFunction('setUserActive', { id: 'ravi', expectedVersion: 2, active }, admin);
 
   expect(await findDocument('User/ravi')).toMatchObject({ active });
   expect(await auth.getUser('ravi')).toMatchObject({ disabled, customClaims: { active } });
@@ -116,7 +134,7 @@ test.each([
 describe.each([{ active: false }, { role: 'executive' }])(
   'when Auth fails during the change %j',
   (changes) => {
-    const applyChanges = () => updateUser(context, { id: 'ravi', ...changes });
+    const applyChanges = () => changeUser('ravi', changes);
     let user;
 
     beforeEach(async () => {
@@ -129,7 +147,7 @@ describe.each([{ active: false }, { role: 'executive' }])(
     });
 
     test('a retry updates the claims', async () => {
-      await applyChanges();
+      await expect(applyChanges()).rejects.toMatchObject({ code: 'aborted' });
 
       expect((await auth.getUser('ravi')).customClaims).toMatchObject(changes);
     });
@@ -138,18 +156,16 @@ describe.each([{ active: false }, { role: 'executive' }])(
 
 describe('the last active super admin', () => {
   test.each([{ active: false }, { role: 'partner' }])('cannot be given %j', async (changes) => {
-    await expect(updateUser(context, { id: 'admin', ...changes })).rejects.toMatchObject({
+    await expect(changeUser('admin', changes)).rejects.toMatchObject({
       code: 'failed-precondition',
     });
   });
 
   test('is not replaced by a user whose promotion failed halfway', async () => {
     await seedUser({ id: 'ravi' });
-    await runWithFailure(auth, 'setCustomUserClaims', () =>
-      updateUser(context, { id: 'ravi', role: 'super_admin' }),
-    );
+    await runWithFailure(auth, 'setCustomUserClaims', () => changeUser('ravi', { role: 'super_admin' }));
 
-    await expect(updateUser(context, { id: 'admin', active: false })).rejects.toMatchObject({
+    await expect(changeUser('admin', { active: false })).rejects.toMatchObject({
       code: 'failed-precondition',
     });
   });
@@ -158,8 +174,8 @@ describe('the last active super admin', () => {
     await seedUser({ id: 'ravi', role: 'super_admin' });
 
     const results = await Promise.allSettled([
-      updateUser(context, { id: 'admin', active: false }),
-      updateUser(context, { id: 'ravi', role: 'partner' }),
+      changeUser('admin', { active: false }),
+      changeUser('ravi', { role: 'partner' }),
     ]);
 
     expect(results.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);

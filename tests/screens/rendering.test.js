@@ -31,7 +31,10 @@ test('editing one line of a 100-line quote renders only that row', async () => {
 test('a render error is reported, and shows a recovery screen that restarts the app', async () => {
   // React reports the caught error on the console.
   console.error.mockImplementationOnce(() => {});
-  await Promise.all([seedDocuments('Quote', [buildQuote({ previewProductIds: null })]), renderApp()]);
+  await Promise.all([seedDocuments('Quote', [buildQuote()]), renderApp()]);
+  jest.spyOn(formatting, 'formatRelativeDay').mockImplementation(() => {
+    throw new TypeError('Injected failure');
+  });
   await pressTab('Quotes');
 
   await pressButton('Restart Tilecase');

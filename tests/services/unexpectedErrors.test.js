@@ -10,10 +10,14 @@ beforeEach(async () => {
 });
 
 test.each([
-  ['a TypeError in a service', { items: null }, 'TypeError'],
+  ['a TypeError in a service', { items: [{ position: 0n }] }, 'TypeError'],
   ['a value that Firestore cannot store', { title: undefined }, 'FirebaseError'],
 ])('%s is reported, and suggests no retry', async (description, deckFields, expectedName) => {
-  const { error } = await phone.runMutation('saveDeck', buildDeck(deckFields));
+  const { error } = await phone.runMutation('saveDeck', {
+    id: 'deck-1',
+    record: buildDeck(),
+    values: deckFields,
+  });
 
   expect(error.userMessage).toBe(DEFECT_MESSAGE);
   expect(takeReportedErrors()).toMatchObject([{ name: expectedName }]);

@@ -1,8 +1,25 @@
+import { FORMAT_VERSION } from '../../../domain/common/dataFormat.js';
 import { fillField, pressButton, selectTab, waitForText } from '../../preview/pageActions.js';
 import { TEST_LOGINS } from '../../seed/testLogins.js';
 import { replaceInResponses } from '../firestoreRoutes.js';
 
+async function reloadWithFormatVersion(page, formatVersion) {
+  await replaceInResponses(page, [[/(Metadata\/format.*?"integerValue":\s*")\d+/s, `$1${formatVersion}`]]);
+  await page.reload();
+  await waitForText(page, 'Check again');
+}
+
 export const scenarios = [
+  {
+    name: 'update--app-outdated',
+    login: 'executive',
+    arrange: ({ page }) => reloadWithFormatVersion(page, FORMAT_VERSION + 1),
+  },
+  {
+    name: 'update--data-outdated',
+    login: 'executive',
+    arrange: ({ page }) => reloadWithFormatVersion(page, FORMAT_VERSION - 1),
+  },
   {
     name: 'launch--loading',
     login: 'executive',
@@ -15,10 +32,10 @@ export const scenarios = [
   {
     name: 'recovery--render-error',
     login: 'executive',
-    expectedConsoleErrors: /TypeError/,
+    expectedConsoleErrors: /RangeError/,
     async arrange({ page }) {
-      await replaceInResponses(page, [[/previewProductIds/g, 'unknownField']]);
-      await selectTab(page, 'Quotes');
+      await replaceInResponses(page, [['en-IN', 'invalid_locale']]);
+      await page.reload();
       await waitForText(page, 'Restart Tilecase');
     },
   },
