@@ -12,6 +12,7 @@ function buildActivities(lead) {
     at: getRelativeDateTime(dayOffset, time),
     notes,
     outcome,
+    version: 1,
   }));
 }
 

@@ -29,5 +29,5 @@ const DEMO_COMPANY = {
 
 export async function seedCompany(context) {
   const logoUrl = await saveCompanyLogo(context, await renderDemoCompanyLogo());
-  await context.firestore.doc(COMPANY_SETTINGS_PATH).set({ ...DEMO_COMPANY, logoUrl });
+  await context.firestore.doc(COMPANY_SETTINGS_PATH).set({ ...DEMO_COMPANY, logoUrl, version: 1 });
 }

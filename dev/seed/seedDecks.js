@@ -18,6 +18,7 @@ function buildDeck({ leadId, title, ageDays, priceListId = null, notesByProductI
     title,
     items,
     priceListId,
+    version: 1,
     updatedAt: getRelativeInstant(-ageDays),
   };
 }

@@ -1,4 +1,5 @@
 import { rebuildSalesFigures } from '../../functions/figures/rebuildSalesFigures.js';
+import { writeFormatVersion } from '../../migrations/formatVersion.js';
 import { seedActivities } from './seedActivities.js';
 import { seedAttachments } from './seedAttachments.js';
 import { seedCompany } from './seedCompany.js';
@@ -22,6 +23,7 @@ export async function seedDemoRecords({ onProgress, demoProducts, ...context }) 
     seedLeads(context),
     seedCompany(context),
     seedUsers(context),
+    writeFormatVersion(context),
   ]);
   const products = await seedProducts(context, onProgress, demoProducts);
   onProgress('Saving quotes and orders');

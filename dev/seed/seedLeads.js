@@ -13,6 +13,7 @@ export function buildLead({ ageDays, ...fields }, index) {
     siteAddress: null,
     phone: `+9190000000${FIRST_PHONE_SUFFIX + index}`,
     email: `${fields.id}@example.com`,
+    version: 1,
     createdAt,
     updatedAt: createdAt,
     ...fields,

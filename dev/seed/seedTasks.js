@@ -16,6 +16,7 @@ function buildTasks(lead) {
       dueAt,
       done,
       doneAt: done ? dueAt : null,
+      version: 1,
     };
   });
 }

@@ -9,7 +9,7 @@ const PRICE_LIST_IDS_BY_ROLE = {
 export async function seedUser({ firestore, auth }, { uid, password, ...profile }) {
   await auth.createUser({ uid, password, email: profile.email, displayName: profile.name });
   await auth.setCustomUserClaims(uid, { role: profile.role, active: true });
-  await firestore.doc(`User/${uid}`).set({ ...profile, active: true });
+  await firestore.doc(`User/${uid}`).set({ ...profile, active: true, minAuthTime: 0, version: 1 });
 }
 
 export async function seedUsers(context) {

@@ -1,3 +1,5 @@
+import { writeFormatVersion } from '../../migrations/formatVersion.js';
+import { migrateProject } from '../../migrations/migrateProject.js';
 import { resetEmulatorData } from '../seed/emulatorBackend.js';
 import { seedDemoRecords, seedDemoSearchIndex } from '../seed/seedDemoData.js';
 import { listDemoProductInputs } from '../seed/seedProducts.js';
@@ -7,6 +9,11 @@ import { logProgress } from './progress.js';
 
 const SEED_MARKER_PATH = 'DevServer/seed';
 const DEFERRED_SEED_MARKER_PATH = 'DevServer/deferredSeed';
+
+async function seedEmptyCompany(backend) {
+  await writeFormatVersion(backend);
+  await seedUser(backend, { ...TEST_LOGINS.admin, region: '', priceListIds: [] });
+}
 
 /**
  * prepare is optional work that fills a cache while the emulators start.
@@ -23,15 +30,16 @@ export const DATA_SETS = {
   empty: {
     directory: 'dev/.data/empty',
     logins: [TEST_LOGINS.admin],
-    seed: (backend) => seedUser(backend, { ...TEST_LOGINS.admin, region: '', priceListIds: [] }),
+    seed: seedEmptyCompany,
   },
 };
 
 /** The marker is written last and exported with the data, so an interrupted seed is redone. */
-export async function seedIfIncomplete(dataSet, backend, backendOptions) {
+export async function seedOrMigrate(dataSet, backend, backendOptions) {
   const markerReference = backend.firestore.doc(SEED_MARKER_PATH);
   if ((await markerReference.get()).exists) {
     logProgress(`Restored the data in ${dataSet.directory}`);
+    await migrateProject(backend);
     return;
   }
   await resetEmulatorData(backendOptions);

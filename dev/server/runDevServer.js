@@ -3,7 +3,7 @@ import pTimeout from 'p-timeout';
 import { DEV_BASE_PORT, getEmulatorPorts } from '../emulatorAddresses.js';
 import { LOOPBACK_HOST, startEmulators } from '../emulators.js';
 import { connectEmulatorBackend } from '../seed/emulatorBackend.js';
-import { DATA_SETS, seedDeferredIfIncomplete, seedIfIncomplete } from './dataSets.js';
+import { DATA_SETS, seedDeferredIfIncomplete, seedOrMigrate } from './dataSets.js';
 import { compilePreviewBundle, EXPO_PORT, startExpoServer } from './expoServer.js';
 import { formatInstructions } from './instructions.js';
 import { getLanAddress } from './lanAddress.js';
@@ -23,7 +23,7 @@ async function waitForExit(serverName, server) {
 async function prepareBackend(dataSet, { emulatorsPromise, backendOptions }) {
   await Promise.all([emulatorsPromise, dataSet.prepare?.(logProgress)]);
   const backend = connectEmulatorBackend(backendOptions);
-  await seedIfIncomplete(dataSet, backend, backendOptions);
+  await seedOrMigrate(dataSet, backend, backendOptions);
   return backend;
 }
 

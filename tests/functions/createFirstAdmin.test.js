@@ -28,6 +28,21 @@ test('admin:create adds an active super admin to an empty project', async () => 
   });
 });
 
+test('admin:create records the current format in an empty project', async () => {
+  await runCreateFirstAdmin({ email: 'meera@example.com', name: 'Meera Shah' });
+
+  expect(await findDocument('Metadata/format')).toEqual({ version: 2 });
+});
+
+test('admin:create refuses a project that is not migrated', async () => {
+  await seedUser();
+  await firestore.doc('Metadata/format').delete();
+
+  await expect(runCreateFirstAdmin({ email: 'meera@example.com', name: 'Meera Shah' })).rejects.toThrow(
+    'Stored format 1 is not FORMAT_VERSION 2',
+  );
+});
+
 test('admin:create prints the link that sets the password', async () => {
   const { stdout } = await runCreateFirstAdmin({ email: 'meera@example.com', name: 'Meera Shah' });
 
@@ -39,7 +54,7 @@ test('admin:create enables its account again if it was disabled', async () => {
   await runCreateFirstAdmin(options);
   const { uid } = await auth.getUserByEmail(options.email);
   await seedUser({ role: 'super_admin' });
-  await updateUser({ auth, firestore }, { id: uid, active: false });
+  await updateUser({ auth, firestore }, { id: uid, expectedVersion: 1, changes: { active: false } });
 
   await runCreateFirstAdmin(options);
 

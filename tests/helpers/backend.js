@@ -6,7 +6,17 @@ import { writeDocuments } from '../../dev/seed/writeDocuments.js';
 import { COMPANY_SETTINGS_PATH } from '../../domain/company/companySettings.js';
 import { FUNCTIONS_REGION } from '../../domain/common/functionsRegion.js';
 import { countSentQuote } from '../../functions/figures/recordSentQuote.js';
-import { buildCompanySettings, buildQuote, buildQuoteLine, buildUser } from './builders.js';
+import { buildQuoteSnapshot } from '../../functions/quotes/quoteSnapshots.js';
+import { findRecords } from '../../functions/records.js';
+import { writeFormatVersion } from '../../migrations/formatVersion.js';
+import {
+  buildCompanySettings,
+  buildLead,
+  buildProduct,
+  buildQuote,
+  buildQuoteLine,
+  buildUser,
+} from './builders.js';
 import { TEST_BASE_PORT, TEST_MEDIA_DIRECTORY, TEST_PORTS } from './testEnvironment.js';
 
 const ACCOUNTS_URL = `http://127.0.0.1:${TEST_PORTS.auth}/identitytoolkit.googleapis.com/v1/accounts`;
@@ -67,21 +77,47 @@ export async function seedCompanySettings(overrides) {
   await firestore.doc(COMPANY_SETTINGS_PATH).set(buildCompanySettings(overrides));
 }
 
-export async function seedQuote({ lines = [buildQuoteLine()], ...overrides } = {}) {
-  await seedDocuments('QuoteLine', lines);
-  await seedDocuments('Quote', [buildQuote({ lines, ...overrides })]);
+/** The builders' defaults replace each record that is not stored yet. */
+async function seedQuoteSnapshot(quote, lines) {
+  const productIds = lines.map(({ productId }) => productId);
+  const [products, company = buildCompanySettings(), lead = buildLead(), owner = buildUser()] =
+    await Promise.all([
+      findRecords({ firestore }, 'Product', productIds),
+      findDocument(COMPANY_SETTINGS_PATH),
+      findDocument(`Lead/${quote.leadId}`),
+      findDocument(`User/${quote.ownerId}`),
+    ]);
+  const productLines = lines.map((line, index) => ({
+    ...line,
+    product: products[index] ?? buildProduct({ id: line.productId }),
+  }));
+  const snapshot = buildQuoteSnapshot({ quote, lines: productLines, company, lead, owner });
+  await seedDocuments('QuoteSnapshot', [{ id: quote.id, ...snapshot }]);
 }
 
-/** Creates the account and its User document. id defaults to 'user-1'. Returns the user with password and idToken. */
-export async function seedUser(overrides) {
-  const user = buildUser(overrides);
+/** Stores the quote, its lines and, unless it is a draft, its QuoteSnapshot. */
+export async function seedQuote({ lines = [buildQuoteLine()], ...overrides } = {}) {
+  const quote = buildQuote({ lines, ...overrides });
+  await seedDocuments('QuoteLine', lines);
+  if (quote.status !== 'draft') await seedQuoteSnapshot(quote, lines);
+  await seedDocuments('Quote', [quote]);
+}
+
+/** Creates the Auth account of user. Returns user with password and idToken. */
+export async function seedAccount(user) {
   const credentials = { email: user.email, password: TEST_PASSWORD };
   await auth.createUser({ uid: user.id, ...credentials });
   await auth.setCustomUserClaims(user.id, { role: user.role, active: user.active });
-  await seedDocuments('User', [user]);
   const signInUrl = `${ACCOUNTS_URL}:signInWithPassword?key=test`;
   const { idToken } = await postJson(signInUrl, { ...credentials, returnSecureToken: true });
   return { ...user, ...credentials, idToken };
+}
+
+/** Like seedAccount, and also stores the User and the format version. id defaults to 'user-1'. */
+export async function seedUser(overrides) {
+  const user = buildUser(overrides);
+  await Promise.all([seedDocuments('User', [user]), writeFormatVersion({ firestore })]);
+  return seedAccount(user);
 }
 
 /** Signs up as any client can, so the account has no User and no claims. Resolves to { idToken }. */

@@ -1,9 +1,10 @@
 // Each builder returns a record with its id. The default IDs refer to each other, and timestamps are Dates.
 import { calculateBrandTotals } from '../../domain/orders/brandTotals.js';
-import { getCalendarDate } from '../../domain/common/calendarDates.js';
+import { addCalendarDays, getCalendarDate } from '../../domain/common/calendarDates.js';
 import { DEFAULT_COMPANY_SETTINGS } from '../../domain/company/companySettings.js';
 import { buildAttachmentPath } from '../../domain/media/mediaPaths.js';
 import { calculateLineTotals, calculateQuoteTotals } from '../../domain/quotes/pricing.js';
+import { INITIAL_LINK_FIELDS } from '../../domain/quotes/quoteChains.js';
 import { buildLeadSearchTokens, buildQuoteSearchTokens } from '../../domain/common/searchTokens.js';
 
 export function buildCompanySettings(overrides = {}) {
@@ -23,8 +24,14 @@ export function buildCompanySettings(overrides = {}) {
     regions: ['West', 'South'],
     channels: ['Retail', 'Architect'],
     leadSources: ['Walk-in', 'Referral'],
+    version: 1,
     ...overrides,
   };
+}
+
+/** Returns the calendar date dayOffset days from today in the company's time zone. */
+export function getCompanyDate(dayOffset) {
+  return addCalendarDays(getCalendarDate(new Date(), buildCompanySettings().timeZone), dayOffset);
 }
 
 export function buildUser({ id = 'user-1', ...overrides } = {}) {
@@ -37,6 +44,8 @@ export function buildUser({ id = 'user-1', ...overrides } = {}) {
     region: 'West',
     priceListIds: ['price-list-1'],
     active: true,
+    minAuthTime: 0,
+    version: 1,
     ...overrides,
   };
 }
@@ -55,6 +64,7 @@ export function buildProduct(overrides = {}) {
     boxCoverageM2: '1.44',
     piecesPerBox: 2,
     active: true,
+    version: 1,
     ...overrides,
   };
 }
@@ -68,6 +78,8 @@ export function buildPriceList(overrides = {}) {
     prices: { 'product-1': '1000.00' },
     validFrom: '2020-01-01',
     validTo: null,
+    adjustmentIds: [],
+    version: 1,
     ...overrides,
   };
 }
@@ -85,6 +97,7 @@ export function buildLead(overrides = {}) {
     channel: 'Architect',
     region: 'West',
     status: 'new',
+    version: 1,
     createdAt: new Date(),
     updatedAt: new Date(),
     ...overrides,
@@ -101,6 +114,7 @@ export function buildActivity(overrides = {}) {
     at: new Date(),
     notes: 'Budget agreed for three rooms.',
     outcome: null,
+    version: 1,
     ...overrides,
   };
 }
@@ -116,6 +130,7 @@ export function buildTask({ done = false, ...overrides } = {}) {
     dueAt: new Date('2099-06-15T10:30:00Z'),
     done,
     doneAt: done ? new Date() : null,
+    version: 1,
     ...overrides,
   };
 }
@@ -146,6 +161,7 @@ export function buildDeck(overrides = {}) {
     title: 'Lakeview villa selection',
     items: [{ productId: 'product-1', note: '', position: 0 }],
     priceListId: null,
+    version: 1,
     updatedAt: new Date(),
     ...overrides,
   };
@@ -174,7 +190,12 @@ export function buildQuoteLine({ areaM2 = '20', ...overrides } = {}) {
 }
 
 /** lines is not a stored field: it sets lineIds, previewProductIds, subtotal and total unless overridden. */
-export function buildQuote({ lines = [buildQuoteLine()], discountPct = '0', ...overrides } = {}) {
+export function buildQuote({
+  lines = [buildQuoteLine()],
+  discountPct = '0',
+  status = 'draft',
+  ...overrides
+} = {}) {
   const { subtotal, total } = calculateQuoteTotals({ lines, discountPct });
   const quote = {
     id: 'quote-1',
@@ -184,8 +205,9 @@ export function buildQuote({ lines = [buildQuoteLine()], discountPct = '0', ...o
     siteName: 'Lake House',
     priceListId: 'price-list-1',
     currency: 'INR',
-    status: 'draft',
-    validUntil: '2099-06-15',
+    status,
+    // A draft that is valid for over a year cannot be printed or sent.
+    validUntil: status === 'draft' ? getCompanyDate(30) : '2099-06-15',
     discountPct,
     subtotal,
     total,
@@ -206,6 +228,7 @@ export function buildQuote({ lines = [buildQuoteLine()], discountPct = '0', ...o
     pdfUrl: null,
     orderId: null,
     orderedAt: null,
+    ...INITIAL_LINK_FIELDS,
     ...overrides,
   };
   return { searchTokens: buildQuoteSearchTokens(quote), ...quote };
@@ -216,6 +239,8 @@ export function buildOrder({
   lines = [buildQuoteLine()],
   discountPct = '0',
   confirmedAt = new Date(),
+  region = 'West',
+  channel = 'Architect',
   ...overrides
 } = {}) {
   const { subtotal, total, previewProductIds } = buildQuote({ lines, discountPct });
@@ -231,8 +256,9 @@ export function buildOrder({
     clientName: 'Banyan Design Studio',
     siteName: 'Lake House',
     currency: 'INR',
-    region: 'West',
-    channel: 'Architect',
+    region,
+    channel,
+    figureDimensions: { region, channel },
     lines: orderLines,
     previewProductIds,
     discountPct,
@@ -246,6 +272,7 @@ export function buildOrder({
     cancelledAt: null,
     cancellationReason: null,
     documentUrl: null,
+    version: 1,
     ...overrides,
   };
 }

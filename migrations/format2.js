@@ -1,0 +1,79 @@
+import { splitIntoChunks } from '../domain/common/arrays.js';
+import { getCompanySettings } from '../functions/company/companySettings.js';
+import { getFigureDimensions } from '../functions/figures/figureEntries.js';
+import { rebuildSalesFigures } from '../functions/figures/rebuildSalesFigures.js';
+import { addMissingFields, listPages, updateDocuments } from './documentUpdates.js';
+import { migrateQuoteChain } from './quoteChains.js';
+
+const CONCURRENT_CHAIN_COUNT = 10;
+
+/** The new fields whose initial value is a constant. */
+const DEFAULT_FIELDS_BY_COLLECTION = {
+  Activity: { version: 1 },
+  CompanySettings: { version: 1 },
+  Deck: { version: 1 },
+  Lead: { version: 1 },
+  Order: { version: 1 },
+  PriceList: { version: 1, adjustmentIds: [] },
+  Product: { version: 1 },
+  Task: { version: 1 },
+  User: { version: 1, minAuthTime: 0 },
+};
+
+async function addDefaultFields(context) {
+  for (const [collectionName, defaultFields] of Object.entries(DEFAULT_FIELDS_BY_COLLECTION)) {
+    await addMissingFields(context, collectionName, defaultFields);
+  }
+}
+
+function addCatalogueEntryFields({ firestore }) {
+  return updateDocuments(firestore.collection('CatalogueShard'), (shard) => {
+    const entries = JSON.parse(shard.productsJson);
+    // The first spread keeps the key order, so a complete entry serializes unchanged.
+    const productsJson = JSON.stringify(
+      entries.map((entry) => ({ ...entry, ...DEFAULT_FIELDS_BY_COLLECTION.Product, ...entry })),
+    );
+    return productsJson === shard.productsJson ? {} : { productsJson };
+  });
+}
+
+/** Format 1 kept the sessions of a disabled user, which would resume once the user was enabled. */
+async function revokeDisabledSessions({ auth, firestore }) {
+  const { docs } = await firestore.collection('User').where('active', '==', false).get();
+  for (const { id, ref } of docs.filter((snapshot) => snapshot.get('minAuthTime') === 0)) {
+    await auth.revokeRefreshTokens(id).catch((error) => {
+      if (error.code !== 'auth/user-not-found') throw error;
+    });
+    await ref.update({ minAuthTime: Math.floor(Date.now() / 1000) });
+  }
+}
+
+async function migrateQuoteChains(context) {
+  const query = context.firestore.collection('Quote').select('rootQuoteId', 'supersededBy');
+  for await (const snapshots of listPages(query)) {
+    const rootQuoteIds = snapshots
+      .filter((snapshot) => snapshot.get('supersededBy') === undefined)
+      .map((snapshot) => snapshot.get('rootQuoteId') ?? snapshot.id);
+    for (const chunk of splitIntoChunks([...new Set(rootQuoteIds)], CONCURRENT_CHAIN_COUNT)) {
+      await Promise.all(chunk.map((rootQuoteId) => migrateQuoteChain(context, rootQuoteId)));
+    }
+  }
+}
+
+async function addFigureDimensions(context) {
+  const companySettings = await getCompanySettings(context);
+  const query = context.firestore.collection('Order').select('region', 'channel', 'figureDimensions');
+  await updateDocuments(query, (order) =>
+    order.figureDimensions ? {} : { figureDimensions: getFigureDimensions(order, companySettings) },
+  );
+}
+
+/** Each step is idempotent and leaves format 2 records as they are, so a rerun resumes an interrupted one. */
+export const FORMAT_2_STEPS = [
+  { description: 'Adding new fields', run: addDefaultFields },
+  { description: 'Updating the catalogue', run: addCatalogueEntryFields },
+  { description: 'Revoking the sessions of disabled users', run: revokeDisabledSessions },
+  { description: 'Freezing sent quotes', run: migrateQuoteChains },
+  { description: 'Classifying orders', run: addFigureDimensions },
+  { description: 'Rebuilding the sales figures', run: rebuildSalesFigures },
+];

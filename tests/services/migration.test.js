@@ -1,0 +1,213 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
+import { EMULATOR_PROJECT_ID } from '../../dev/emulatorAddresses.js';
+import { FORMAT_2_STEPS } from '../../migrations/format2.js';
+import { migrateProject } from '../../migrations/migrateProject.js';
+import { extractPdfText } from '../helpers/pdfText.js';
+import { downloadExport, downloadOrderPdf } from '../helpers/quoteExport.js';
+import { FORMAT_1_FIXTURE, getDocumentsByPath, seedFormat1Project } from '../helpers/services/format1.js';
+import {
+  auth,
+  buildActivity,
+  buildAttachment,
+  buildCompanySettings,
+  buildDeck,
+  buildLead,
+  buildOrder,
+  buildPriceList,
+  buildProduct,
+  buildQuote,
+  buildQuoteLine,
+  buildTask,
+  buildUser,
+  callFunction,
+  findDocument,
+  firestore,
+  listDocuments,
+  openPhone,
+  seedDocuments,
+} from '../helpers/services/index.js';
+import { ADMIN_SDK_VARIABLES } from '../helpers/testEnvironment.js';
+
+const { documents, pdfTexts } = FORMAT_1_FIXTURE;
+const context = { auth, firestore };
+let usersById;
+
+beforeEach(async () => {
+  usersById = await seedFormat1Project();
+});
+
+async function exportQuoteText(quoteId) {
+  return extractPdfText(await downloadExport('exportQuotePdf', { quoteId }, usersById['user-1']));
+}
+
+function migrateUntil(description) {
+  return migrateProject(context, (message) => {
+    if (message === description) throw new Error(`Interrupted before "${description}"`);
+  });
+}
+
+test('npm run migrate records format 2', async () => {
+  const scriptArguments = ['scripts/migrate.js', '--project', EMULATOR_PROJECT_ID];
+
+  await promisify(execFile)(process.execPath, scriptArguments, { env: ADMIN_SDK_VARIABLES });
+
+  expect(await findDocument('Metadata/format')).toEqual({ version: 2 });
+});
+
+test('the app reads format 1 from a project that is not migrated', async () => {
+  const { services } = await openPhone(usersById['user-1']);
+
+  expect(await services.account.getSession()).toMatchObject({ formatVersion: 1 });
+});
+
+test('refuses a newer format', async () => {
+  await firestore.doc('Metadata/format').set({ version: 3 });
+
+  await expect(migrateProject(context)).rejects.toThrow('Stored format 3 is newer than FORMAT_VERSION 2');
+});
+
+test('an interrupted migration records no format', async () => {
+  await expect(migrateUntil(FORMAT_2_STEPS.at(-1).description)).rejects.toThrow('Interrupted');
+
+  expect(await findDocument('Metadata/format')).toBeUndefined();
+});
+
+test('a rerun completes an interrupted migration', async () => {
+  await expect(migrateUntil('Freezing sent quotes')).rejects.toThrow('Interrupted');
+
+  await migrateProject(context);
+
+  expect(await exportQuoteText('revision')).toBe(pdfTexts['Quote/revision']);
+});
+
+test('upgrades a collection of several pages', async () => {
+  const tasks = Array.from({ length: 450 }, (_, index) => ({
+    ...documents['Task/task-1'],
+    id: `task-${index}`,
+  }));
+  await seedDocuments('Task', tasks);
+
+  await migrateProject(context);
+
+  expect((await listDocuments('Task')).filter(({ version }) => version === 1)).toHaveLength(450);
+});
+
+describe('after the migration', () => {
+  beforeEach(() => migrateProject(context));
+
+  test('every format 1 field outside the read models has its value', async () => {
+    const sourceEntries = Object.entries(documents).filter(
+      ([path]) => !/^(CatalogueShard|SalesFigures)\//.test(path),
+    );
+
+    expect(await getDocumentsByPath()).toMatchObject(Object.fromEntries(sourceEntries));
+  });
+
+  test('every record has the fields of a new one', async () => {
+    const newRecordsByCollection = {
+      Activity: buildActivity(),
+      Attachment: buildAttachment(),
+      CompanySettings: buildCompanySettings(),
+      Deck: buildDeck(),
+      Lead: buildLead(),
+      Order: buildOrder(),
+      PriceList: buildPriceList(),
+      Product: buildProduct(),
+      Quote: buildQuote(),
+      QuoteLine: buildQuoteLine(),
+      Task: buildTask(),
+      User: buildUser(),
+    };
+
+    const missingFields = Object.entries(await getDocumentsByPath()).flatMap(([path, data]) =>
+      Object.keys(newRecordsByCollection[path.split('/')[0]] ?? {})
+        .filter((fieldName) => fieldName !== 'id' && !(fieldName in data))
+        .map((fieldName) => `${path}.${fieldName}`),
+    );
+
+    expect(missingFields).toEqual([]);
+  });
+
+  test('a second run changes nothing, not even an edited record', async () => {
+    await firestore.doc('Lead/lead-1').update({ company: 'Banyan LLP', version: 2 });
+    const documentsByPath = await getDocumentsByPath();
+
+    await migrateProject(context);
+
+    expect(await getDocumentsByPath()).toEqual(documentsByPath);
+  });
+
+  test('the app opens every kind of record', async () => {
+    const { services } = await openPhone(usersById['user-1']);
+    const ownerId = 'user-1';
+
+    expect(await services.account.getSession()).toMatchObject({
+      formatVersion: 2,
+      company: { taxRatePct: '18' },
+    });
+    expect(await services.catalogue.listProducts()).toMatchObject([{ version: 1 }, { version: 1 }]);
+    expect(await services.leads.getLead({ leadId: 'lead-1', ownerId })).toMatchObject({
+      status: 'won',
+      nextTask: { id: 'task-1' },
+    });
+    expect(await services.decks.getDeck('deck-1')).toMatchObject({ items: [{ productId: 'product-1' }] });
+    expect(await services.quotes.getQuote({ quoteId: 'draft', ownerId })).toMatchObject({
+      total: '16000.00',
+      lines: [{ areaM2: '20' }],
+    });
+    expect(await services.quotes.getQuote({ quoteId: 'superseded', ownerId })).toMatchObject({
+      supersededBy: { number: 'Q-2627-0003', total: '30172.48' },
+    });
+    expect(await services.orders.getOrder(documents['Quote/ordered'].orderId)).toMatchObject({
+      number: 'SO-2627-0001',
+    });
+  });
+
+  test('the app saves an edit', async () => {
+    const { services } = await openPhone(usersById['user-1']);
+    const record = await services.leads.getLead({ leadId: 'lead-1', ownerId: 'user-1' });
+
+    await services.leads.saveLead({ id: 'lead-1', record, values: { name: 'Banyan Studio' } });
+
+    expect(await findDocument('Lead/lead-1')).toMatchObject({ name: 'Banyan Studio', version: 2 });
+  });
+
+  test.each(['superseded', 'revision', 'ordered'])(
+    'quote "%s" prints as it did, whatever changes later',
+    async (quoteId) => {
+      await firestore.doc('CompanySettings/company').update({ quoteTerms: 'Pay in full.' });
+      await firestore.doc('Product/product-1').update({ name: 'Statuario Silver' });
+
+      expect(await exportQuoteText(quoteId)).toBe(pdfTexts[`Quote/${quoteId}`]);
+    },
+  );
+
+  test.each(['ordered', 'cancelled'])('the order of quote "%s" prints as it did', async (quoteId) => {
+    const { orderId } = documents[`Quote/${quoteId}`];
+
+    const pdfText = extractPdfText(await downloadOrderPdf(orderId, usersById['user-1']));
+
+    expect(pdfText).toBe(pdfTexts[`Order/${orderId}`]);
+  });
+
+  test('an approved quote converts at its total', async () => {
+    const request = { quoteId: 'revision', expectedVersion: documents['Quote/revision'].version };
+
+    const { orderId } = await callFunction('convertQuote', request, usersById['user-1']);
+
+    expect(await findDocument(`Order/${orderId}`)).toMatchObject({ status: 'confirmed', total: '30172.48' });
+  });
+
+  test('the dashboard counts the confirmed order', async () => {
+    const figures = await callFunction('salesFigures', { fy: '2026-27' }, usersById['admin-1']);
+
+    expect(figures.currencies[0].quarters[3]).toEqual({ revenue: '16000.00', orders: 1, quotes: 3 });
+  });
+
+  test('the sessions of a disabled user are revoked', async () => {
+    const { minAuthTime } = await findDocument('User/user-2');
+
+    expect(minAuthTime).toBeGreaterThan(0);
+  });
+});
