@@ -1,7 +1,6 @@
 import { useMemo, useState } from 'react';
 import { matchFileNames } from '../../domain/catalogue/imageFileMatching.js';
 import { formatCount, joinDetails } from '../../domain/common/formatting.js';
-import { useAddProductImageMutation } from '../../store/adminApi.js';
 import { PickedFileThumbnail } from '../attachments/PickedFileList.js';
 import {
   Badge,
@@ -13,6 +12,7 @@ import {
   Sheet,
   useAsyncAction,
 } from '../ui/index.js';
+import { useAddProductImage } from './useAddProductImage.js';
 import { useBatchWrite } from './useBatchWrite.js';
 
 const ADDED = 'added';
@@ -40,7 +40,7 @@ function MatchRow({ match: { pickedFile, product }, outcome }) {
 
 /** Adds each picked image to the product whose code is in its file name. A rejected image does not stop the rest. */
 export function ImageMatchSheet({ pickedFiles, products, onClose }) {
-  const [addProductImage] = useAddProductImageMutation();
+  const addImage = useAddProductImage();
   // Maps a file's uri to ADDED or to its error.
   const [outcomes, setOutcomes] = useState({});
   const matches = useMemo(() => {
@@ -57,9 +57,12 @@ export function ImageMatchSheet({ pickedFiles, products, onClose }) {
   const pendingMatches = matches.filter(({ id, product }) => product && outcomes[id] !== ADDED);
 
   async function uploadMatch({ id, pickedFile, product }) {
-    const { error } = await addProductImage({ productId: product.id, pickedFile });
-    if (error?.code === 'offline') throw error;
-    setOutcomes((current) => ({ ...current, [id]: error ?? ADDED }));
+    const outcome = await addImage(product, pickedFile).then(
+      () => ADDED,
+      (error) => error,
+    );
+    if (outcome.code === 'offline') throw outcome;
+    setOutcomes((current) => ({ ...current, [id]: outcome }));
   }
 
   const { progress, writeAll } = useBatchWrite(uploadMatch);

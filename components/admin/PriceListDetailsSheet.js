@@ -1,15 +1,34 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm, useWatch } from 'react-hook-form';
 import { priceListDetailsSchema } from '../../domain/catalogue/priceListSchemas.js';
+import { formatCalendarDate } from '../../domain/common/formatting.js';
 import { useSavePriceListMutation } from '../../store/adminApi.js';
 import { CalendarDateField } from '../forms/CalendarDateField.js';
-import { Button, FormSheet, Notice, Row, TextField, useShowToast } from '../ui/index.js';
+import {
+  Button,
+  FormSheet,
+  Notice,
+  Row,
+  TextField,
+  useConflictResolution,
+  useShowToast,
+} from '../ui/index.js';
 
-/** Saves priceList's name, currency and dates. A duplicate passes its prices as priceChanges. */
-export function PriceListDetailsSheet({ title, priceList, priceChanges = {}, onClose }) {
-  const { id, name, currency, validFrom, validTo, prices } = priceList;
+const formatDate = (date) => formatCalendarDate(date);
+
+const CONFLICT_FIELDS = {
+  name: { label: 'Name' },
+  currency: { label: 'Currency' },
+  validFrom: { label: 'Valid from', formatValue: formatDate },
+  validTo: { label: 'Valid to', formatValue: formatDate },
+};
+
+/** Saves priceList's name, currency and dates. A new list has version 0, and a duplicate also has a source. */
+export function PriceListDetailsSheet({ title, priceList, source, onClose }) {
+  const { id, version, name, currency, validFrom, validTo, prices } = priceList;
   const showToast = useShowToast();
-  const [savePriceList] = useSavePriceListMutation();
+  const [sendPriceList] = useSavePriceListMutation();
+  const savePriceList = useConflictResolution((save) => sendPriceList(save).unwrap(), CONFLICT_FIELDS);
   const form = useForm({
     defaultValues: { name, currency, validFrom, validTo },
     resolver: yupResolver(priceListDetailsSchema),
@@ -18,7 +37,7 @@ export function PriceListDetailsSheet({ title, priceList, priceChanges = {}, onC
   const isCurrencyChanged = input.currency !== currency && Object.keys(prices).length > 0;
 
   async function submitDetails(details) {
-    await savePriceList({ ...details, id, priceChanges }).unwrap();
+    await savePriceList({ id, record: version > 0 ? priceList : null, values: details, source });
     showToast({ message: `${details.name} saved` });
     onClose();
   }

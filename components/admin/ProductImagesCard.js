@@ -1,7 +1,7 @@
 import { MAX_PRODUCT_IMAGE_COUNT } from '../../domain/common/limits.js';
 import { UserError } from '../../domain/common/UserError.js';
 import { useServices } from '../../hooks/useServices.js';
-import { useAddProductImageMutation, useSetProductImagesMutation } from '../../store/adminApi.js';
+import { useRemoveProductImageMutation, useSetFirstProductImageMutation } from '../../store/adminApi.js';
 import { useGetProductQuery } from '../../store/catalogueApi.js';
 import { Thumbnail } from '../media/MediaImage.js';
 import {
@@ -17,6 +17,7 @@ import {
   useConfirmDeletion,
   useOpenSheet,
 } from '../ui/index.js';
+import { useAddProductImage } from './useAddProductImage.js';
 import { useBatchWrite } from './useBatchWrite.js';
 
 /** A stored product's images. Each change is saved at once. */
@@ -25,10 +26,12 @@ export function ProductImagesCard({ productId }) {
   const confirmDeletion = useConfirmDeletion();
   const { pickers } = useServices().device;
   const productQuery = useGetProductQuery(productId);
-  const imageUrls = productQuery.data?.imageUrls ?? [];
-  const [addProductImage] = useAddProductImageMutation();
-  const [setProductImages] = useSetProductImagesMutation();
-  const { writeAll } = useBatchWrite((pickedFile) => addProductImage({ productId, pickedFile }).unwrap());
+  const product = productQuery.data;
+  const imageUrls = product?.imageUrls ?? [];
+  const addImage = useAddProductImage();
+  const [setFirstImage] = useSetFirstProductImageMutation();
+  const [removeImage] = useRemoveProductImageMutation();
+  const { writeAll } = useBatchWrite((pickedFile) => addImage(product, pickedFile));
 
   async function addImages() {
     const pickedFiles = await pickers.pickPhotos({ isMultiple: true });
@@ -43,20 +46,19 @@ export function ProductImagesCard({ productId }) {
   }
 
   function changeImage(url) {
-    const otherUrls = imageUrls.filter((other) => other !== url);
-    const saveUrls = (urls) => setProductImages({ productId, imageUrls: urls }).unwrap();
+    const image = { product, imageUrl: url };
     const actions = [
       {
         label: 'Make it the first image',
         icon: 'star',
         isDisabled: url === imageUrls[0],
-        onPress: () => saveUrls([url, ...otherUrls]),
+        onPress: () => setFirstImage(image).unwrap(),
       },
       {
         label: 'Delete image',
         icon: 'trash-2',
         isDestructive: true,
-        onPress: async () => (await confirmDeletion('image')) && saveUrls(otherUrls),
+        onPress: async () => (await confirmDeletion('image')) && removeImage(image).unwrap(),
       },
     ];
     return openSheet(MenuSheet, { title: 'Image', actions });
@@ -71,11 +73,9 @@ export function ProductImagesCard({ productId }) {
           imageUrls.length > 0 && (
             <Row wrap>
               {imageUrls.map((url, index) => (
-                // A change sends the whole list, so it must not start from one that is being refreshed.
                 <Touchable
                   key={url}
                   aria-label={`Image ${index + 1}`}
-                  disabled={productQuery.isFetching}
                   onPress={() => commands.changeImage(url)}
                 >
                   <Thumbnail url={url} size={68} />
@@ -93,6 +93,7 @@ export function ProductImagesCard({ productId }) {
         label="Add images"
         icon="image"
         variant="outline"
+        isDisabled={!product}
         isLoading={pendingName !== null}
         onPress={commands.addImages}
       />

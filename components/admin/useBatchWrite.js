@@ -3,7 +3,7 @@ import { useDispatch } from 'react-redux';
 import { api } from '../../store/api.js';
 
 /**
- * writeAll(requests) awaits sendRequest(request) for each request in turn, stops at the first
+ * writeAll(requests) awaits sendRequest(request, previousResult) for each request in turn, stops at the first
  * failure, and reloads the catalogue. progress is from 0 to 1 meanwhile, and otherwise null.
  */
 export function useBatchWrite(sendRequest) {
@@ -11,9 +11,10 @@ export function useBatchWrite(sendRequest) {
   const [progress, setProgress] = useState(null);
 
   async function sendAll(requests) {
+    let previousResult = null;
     for (const [index, request] of requests.entries()) {
       setProgress(index / requests.length);
-      await sendRequest(request);
+      previousResult = await sendRequest(request, previousResult);
     }
   }
 

@@ -8,6 +8,8 @@ import { useServices } from '../../hooks/useServices.js';
 import { useApplyImportMutation, usePreviewImportQuery } from '../../store/adminApi.js';
 import { useBatchWrite } from './useBatchWrite.js';
 
+const OUTDATED_PREVIEW_MESSAGE = 'Products or prices have changed. Check the new preview, then import again.';
+
 /** options is null until a file is chosen. Nothing is written before applyChanges(). */
 export function useImport() {
   const { pickers } = useServices().device;
@@ -19,7 +21,15 @@ export function useImport() {
   const priceListId = options?.priceListId ?? null;
   const previewQuery = usePreviewImportQuery({ ...options, priceListId }, { skip: options === null });
   const [applyImport] = useApplyImportMutation();
-  const { progress, writeAll } = useBatchWrite((products) => applyImport({ products, priceListId }).unwrap());
+  const { progress, writeAll } = useBatchWrite(sendBatch);
+
+  async function sendBatch(products, previousResult) {
+    const expectedPriceListVersion = (previousResult ?? previewQuery.currentData).priceListVersion;
+    const { data, error } = await applyImport({ products, priceListId, expectedPriceListVersion });
+    if (error?.code === 'stale-version') throw new UserError(error.message, OUTDATED_PREVIEW_MESSAGE);
+    if (error) throw error;
+    return data;
+  }
 
   async function chooseFile() {
     // Providers report CSV files under many MIME types, so the server decides what it can read.

@@ -1,18 +1,39 @@
 import { useMemo, useState } from 'react';
-import { adjustPrices, diffPrices, replacePrice } from '../../domain/catalogue/priceChanges.js';
+import { calculatePrices, diffPrices } from '../../domain/catalogue/priceChanges.js';
+import {
+  addAdjustment,
+  addPriceChange,
+  buildPriceSave,
+  getPriceFieldProductId,
+  NO_PRICE_EDITS,
+  removeSavedEdits,
+} from '../../domain/catalogue/priceEdits.js';
 import { buildAdjustmentSchema, buildPriceSchema } from '../../domain/catalogue/priceListSchemas.js';
-import { useSavePriceListMutation } from '../../store/adminApi.js';
+import { formatCurrency, joinDetails } from '../../domain/common/formatting.js';
+import { useProductsById } from '../../hooks/useCatalogue.js';
+import { useSession } from '../../hooks/useSession.js';
+import { useSavePricesMutation } from '../../store/adminApi.js';
 import { DecimalSheet } from '../forms/DecimalSheet.js';
-import { useOpenSheet, useShowToast } from '../ui/index.js';
+import { useConflictResolution, useOpenSheet, useShowToast } from '../ui/index.js';
 
-/** The edited copy of priceList's prices. Only the changed ones are saved, so other admins' edits survive. */
-export function usePriceEditor({ id, name, currency, validFrom, validTo, prices: initialPrices }) {
+/** prices are priceList's with the unsaved edits applied, and changedPrices are those that differ from its own. */
+export function usePriceEditor(priceList) {
   const openSheet = useOpenSheet();
   const showToast = useShowToast();
-  const [savePriceList] = useSavePriceListMutation();
-  const [savedPrices, setSavedPrices] = useState(initialPrices);
-  const [prices, setPrices] = useState(initialPrices);
-  const priceChanges = useMemo(() => diffPrices(savedPrices, prices), [savedPrices, prices]);
+  const { locale } = useSession().company;
+  const productsById = useProductsById();
+  const [sendPrices] = useSavePricesMutation();
+  const [edits, setEdits] = useState(NO_PRICE_EDITS);
+  const prices = useMemo(() => calculatePrices(priceList, edits), [priceList, edits]);
+  const changedPrices = useMemo(() => diffPrices(priceList.prices, prices), [priceList, prices]);
+
+  function getConflictField(fieldName) {
+    const product = productsById.get(getPriceFieldProductId(fieldName));
+    const formatValue = (unitPrice, { currency }) => formatCurrency(unitPrice, currency, locale);
+    return product && { label: joinDetails(product.name, product.code), formatValue };
+  }
+
+  const saveEdits = useConflictResolution((save) => sendPrices(save).unwrap(), getConflictField);
 
   async function editPrice(product) {
     const result = await openSheet(DecimalSheet, {
@@ -20,14 +41,17 @@ export function usePriceEditor({ id, name, currency, validFrom, validTo, prices:
       subtitle: product.code,
       label: 'Price per box',
       placeholder: 'No price',
-      unit: currency,
+      unit: priceList.currency,
       initialValue: prices[product.id],
       buildSchema: buildPriceSchema,
     });
-    if (result) setPrices((current) => replacePrice(current, product.id, result.value));
+    if (!result) return;
+    setEdits((current) =>
+      addPriceChange(current, priceList, { productId: product.id, unitPrice: result.value }),
+    );
   }
 
-  /** sign is '+' or '-'. */
+  /** sign is '' for a rise and '-' for a reduction. */
   async function adjustAll(title, sign) {
     const result = await openSheet(DecimalSheet, {
       title,
@@ -35,14 +59,14 @@ export function usePriceEditor({ id, name, currency, validFrom, validTo, prices:
       unit: '%',
       buildSchema: buildAdjustmentSchema,
     });
-    if (result) setPrices((current) => adjustPrices(current, `${sign}${result.value}`));
+    if (result) setEdits((current) => addAdjustment(current, `${sign}${result.value}`));
   }
 
   async function savePrices() {
-    await savePriceList({ id, name, currency, validFrom, validTo, priceChanges }).unwrap();
-    setSavedPrices(prices);
+    const savedList = await saveEdits(buildPriceSave(priceList, edits));
+    setEdits((current) => removeSavedEdits(current, edits, savedList));
     showToast({ message: 'Prices saved' });
   }
 
-  return { prices, priceChanges, editPrice, adjustAll, savePrices };
+  return { edits, prices, changedPrices, editPrice, adjustAll, savePrices };
 }

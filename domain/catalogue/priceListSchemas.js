@@ -21,7 +21,7 @@ const currencyTest = buildFieldTest(
 
 const dateOrderTest = buildFieldTest(
   'date-order',
-  (validTo, { parent }) => validTo >= parent.validFrom,
+  (validTo, { parent }) => parent.validFrom === undefined || validTo >= parent.validFrom,
   'The end date can’t be before the start date.',
   'Can’t be before the start',
 );

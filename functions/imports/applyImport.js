@@ -2,9 +2,10 @@ import { normalizeProductCode } from '../../domain/catalogue/productSchemas.js';
 import { groupItems } from '../../domain/common/arrays.js';
 import { generateId } from '../../domain/common/ids.js';
 import { BYTES_PER_MEGABYTE, MAX_PRODUCT_COUNT } from '../../domain/common/limits.js';
-import { mergePrices } from '../priceLists/savePriceList.js';
+import { assertPriceCount } from '../priceLists/savePriceList.js';
 import { calculateLargestShardSize, groupProductsByShard } from '../products/catalogueShards.js';
 import { writeProducts } from '../products/writeProducts.js';
+import { requireVersion } from '../requests/versions.js';
 import { createImportError } from './importErrors.js';
 import {
   getImportTarget,
@@ -45,13 +46,28 @@ function assertRowsValid(rows, storedProducts) {
   }
 }
 
-/** Returns { id, row, product, unitPrice, isChanged }, where product is the stored one with the fields of row. */
-function mergeRow(row, storedProducts) {
-  const { code, newId, unitPrice, ...fields } = row;
+/** In the result, product is the next version of storedProduct, with the fields of row. */
+function mergeRow(row, { storedProducts, priceList }) {
+  const { code, newId, expectedVersion, unitPrice, ...fields } = row;
   const storedProduct = storedProducts.get(normalizeProductCode(code));
-  const product = { ...(storedProduct ?? { ...NEW_PRODUCT_DEFAULTS, id: newId, code }), ...fields };
-  const isChanged = !storedProduct || listChangedFields(storedProduct, fields).length > 0;
-  return { id: product.id, row, product, unitPrice, isChanged };
+  const baseProduct = storedProduct ?? { ...NEW_PRODUCT_DEFAULTS, id: newId, code };
+  return {
+    id: baseProduct.id,
+    row,
+    storedProduct,
+    product: { ...baseProduct, ...fields, version: expectedVersion + 1 },
+    isChanged: !storedProduct || listChangedFields(storedProduct, fields).length > 0,
+    isPriceChanged: Boolean(priceList && unitPrice) && unitPrice !== priceList.prices[baseProduct.id],
+  };
+}
+
+/** Only what the batch would write must be as previewed, so a repeat of an applied batch succeeds. */
+function requirePreviewedVersions(entries, priceList, expectedPriceListVersion) {
+  for (const { row, storedProduct, isChanged, isPriceChanged } of entries) {
+    // A price per m² was converted with the previewed product's coverage.
+    if (isChanged || isPriceChanged) requireVersion('Product', storedProduct, row.expectedVersion);
+    if (isPriceChanged) requireVersion('PriceList', priceList, expectedPriceListVersion);
+  }
 }
 
 /** Returns the Set of the changed entries whose shards do not fit in one transaction. */
@@ -64,48 +80,53 @@ function selectDeferredEntries(entries, storedProducts) {
   return new Set([...entriesByShardId.values()].slice(maxShardCount).flat());
 }
 
-/** Returns the number of prices that changed. */
 function writePrices({ firestore, transaction }, priceList, entries) {
-  const priceChanges = entries
-    .filter(({ id, unitPrice }) => unitPrice && unitPrice !== priceList.prices[id])
-    .map(({ id, unitPrice }) => [id, unitPrice]);
-  if (priceChanges.length > 0) {
-    const prices = mergePrices(priceList.prices, Object.fromEntries(priceChanges));
-    transaction.update(firestore.collection('PriceList').doc(priceList.id), { prices });
-  }
-  return priceChanges.length;
+  const prices = {
+    ...priceList.prices,
+    ...Object.fromEntries(entries.map(({ id, row }) => [id, row.unitPrice])),
+  };
+  assertPriceCount(prices);
+  transaction.update(firestore.collection('PriceList').doc(priceList.id), {
+    prices,
+    version: priceList.version + 1,
+  });
 }
 
 /** Reads the whole catalogue in context.transaction, so no other write can take a code after it is checked. */
-async function writeNextRows(context, rows, priceListId) {
-  const { storedProducts, priceList } = await getImportTarget(context, priceListId);
+async function writeNextRows(context, { rows, priceListId, priceListVersion }) {
+  const target = await getImportTarget(context, priceListId);
+  const { storedProducts, priceList } = target;
+  const allEntries = rows.map((row) => mergeRow(row, target));
+  requirePreviewedVersions(allEntries, priceList, priceListVersion);
   assertRowsValid(rows, storedProducts);
-  const allEntries = rows.map((row) => mergeRow(row, storedProducts));
   const deferredEntries = selectDeferredEntries(allEntries, storedProducts);
   const entries = allEntries.filter((entry) => !deferredEntries.has(entry));
 
   const changedProducts = entries.filter(({ isChanged }) => isChanged).map(({ product }) => product);
+  const repricedEntries = entries.filter(({ isPriceChanged }) => isPriceChanged);
   await writeProducts(context, changedProducts);
+  if (repricedEntries.length > 0) writePrices(context, priceList, repricedEntries);
   return {
     productCount: changedProducts.length,
-    priceCount: priceList ? writePrices(context, priceList, entries) : 0,
+    priceCount: repricedEntries.length,
     remainingRows: [...deferredEntries].map(({ row }) => row),
   };
 }
 
-/** Writes only what differs, so a repeat completes a failed attempt. Returns the counts written. */
-export async function applyImport(context, { products, priceListId }) {
-  const { firestore } = context;
+/** Writes only what differs. Returns the counts written, and the priceListVersion that the next batch expects. */
+export async function applyImport({ firestore }, { products, priceListId, expectedPriceListVersion }) {
   const counts = { productCount: 0, priceCount: 0 };
+  let priceListVersion = expectedPriceListVersion;
   // A new product's ID determines its shard, so it must be the same in every transaction.
   let rows = products.map((product) => ({ ...product, newId: generateId() }));
   while (rows.length > 0) {
     const result = await firestore.runTransaction((transaction) =>
-      writeNextRows({ firestore, transaction }, rows, priceListId),
+      writeNextRows({ firestore, transaction }, { rows, priceListId, priceListVersion }),
     );
     counts.productCount += result.productCount;
     counts.priceCount += result.priceCount;
+    if (result.priceCount > 0) priceListVersion += 1;
     rows = result.remainingRows;
   }
-  return counts;
+  return { ...counts, priceListVersion };
 }

@@ -5,6 +5,7 @@ import { buildFieldTest } from '../../domain/common/fields.js';
 import { IMPORT_BATCH_SIZE } from '../../domain/common/limits.js';
 import { PRODUCT_FIELDS } from '../products/productFields.js';
 import { idSchema } from '../requests/schemas.js';
+import { versionSchema } from '../requests/versions.js';
 
 const priceListIdSchema = idSchema.notRequired().defined();
 const columnIndexSchema = number().integer().min(0).nullable().defined();
@@ -13,9 +14,13 @@ const columnIndexFields = Object.fromEntries(
 );
 
 const productSchema = object(PRODUCT_FIELDS)
-  .omit(['id', 'active'])
+  .omit(['active'])
   .partial()
-  .shape({ code: PRODUCT_FIELDS.code, unitPrice: string().test(buildFieldTest('price', isUnitPrice)) })
+  .shape({
+    code: PRODUCT_FIELDS.code,
+    expectedVersion: versionSchema,
+    unitPrice: string().test(buildFieldTest('price', isUnitPrice)),
+  })
   .noUnknown();
 
 export const PREVIEW_IMPORT_FIELDS = {
@@ -29,4 +34,5 @@ export const PREVIEW_IMPORT_FIELDS = {
 export const APPLY_IMPORT_FIELDS = {
   products: array(productSchema.required()).required().max(IMPORT_BATCH_SIZE),
   priceListId: priceListIdSchema,
+  expectedPriceListVersion: versionSchema.nullable(),
 };

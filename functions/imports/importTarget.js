@@ -3,16 +3,14 @@ import { IMPORT_FIELDS } from '../../domain/catalogue/importFields.js';
 import { normalizeProductCode } from '../../domain/catalogue/productSchemas.js';
 import { formatNumber } from '../../domain/common/formatting.js';
 import { MAX_PRODUCT_COUNT } from '../../domain/common/limits.js';
+import { getPriceList } from '../priceLists/savePriceList.js';
 import { listCatalogueProducts } from '../products/catalogueShards.js';
-import { getRecord } from '../records.js';
-
-const MISSING_PRICE_LIST_MESSAGE = 'This price list no longer exists. Choose another.';
 
 /** Returns the catalogue by normalized code, and the price list (null where priceListId is). */
 export async function getImportTarget(context, priceListId) {
   const [products, priceList] = await Promise.all([
     listCatalogueProducts(context),
-    priceListId && getRecord(context, 'PriceList', priceListId, MISSING_PRICE_LIST_MESSAGE),
+    priceListId && getPriceList(context, priceListId),
   ]);
   return {
     storedProducts: new Map(products.map((product) => [normalizeProductCode(product.code), product])),

@@ -18,7 +18,13 @@ function buildRowChange(entry, priceList, locale) {
   const summary = storedProduct
     ? joinDetails(priceChange, ...listChangedFields(storedProduct, product).map(getFieldLabel))
     : joinDetails(product.brand, formatTileSize(product.sizeMm), priceChange);
-  return { row, isNew: !storedProduct, name: product.name ?? storedProduct.name, summary, product };
+  return {
+    row,
+    isNew: !storedProduct,
+    name: product.name ?? storedProduct.name,
+    summary,
+    product: { ...product, expectedVersion: storedProduct?.version ?? 0 },
+  };
 }
 
 export async function previewImport(
@@ -44,6 +50,7 @@ export async function previewImport(
     columns: layout.columns,
     columnMapping: layout.columnMapping,
     priceBasis: layout.priceBasis,
+    priceListVersion: priceList?.version ?? null,
     // Batches are applied one by one, so a sheet past the limit would otherwise be half written.
     changes: limitError ? [] : changes,
     unchangedCount: entries.length - changes.length,

@@ -13,7 +13,8 @@ export function calculateValidityRange({ validFrom, validTo }, timeZone) {
   return { startsAt, endsAt };
 }
 
-export function buildPriceListDocument({ name, currency, prices, validFrom, validTo }, timeZone) {
-  const validityRange = calculateValidityRange({ validFrom, validTo }, timeZone);
-  return { name, currency, prices, validFrom, validTo, ...validityRange };
+export function buildPriceListDocument(priceList, timeZone) {
+  const { name, currency, prices, validFrom, validTo, adjustmentIds = [], version = 1 } = priceList;
+  const validityRange = calculateValidityRange(priceList, timeZone);
+  return { name, currency, prices, validFrom, validTo, ...validityRange, adjustmentIds, version };
 }

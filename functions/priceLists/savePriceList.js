@@ -1,33 +1,76 @@
 import { HttpsError } from 'firebase-functions/https';
+import { calculatePrices } from '../../domain/catalogue/priceChanges.js';
+import { isUnitPrice, priceListDetailsSchema } from '../../domain/catalogue/priceListSchemas.js';
 import { formatNumber } from '../../domain/common/formatting.js';
-import { MAX_PRODUCT_COUNT } from '../../domain/common/limits.js';
+import { MAX_PRODUCT_COUNT, MAX_UNIT_PRICE } from '../../domain/common/limits.js';
 import { getCompanySettings } from '../company/companySettings.js';
-import { findRecord } from '../records.js';
+import { findRecord, getRecord } from '../records.js';
+import { requireVersion } from '../requests/versions.js';
 import { buildPriceListDocument } from './buildPriceListDocument.js';
+import { MAX_ADJUSTMENT_COUNT } from './priceListFields.js';
 
-export function mergePrices(prices, priceChanges) {
-  const entries = Object.entries({ ...prices, ...priceChanges }).filter(([, price]) => price !== null);
-  if (entries.length > MAX_PRODUCT_COUNT) {
-    throw new HttpsError(
-      'invalid-argument',
-      `priceCount ${entries.length} exceeds MAX_PRODUCT_COUNT ${MAX_PRODUCT_COUNT}`,
-      {
-        userMessage: `A price list can have up to ${formatNumber(MAX_PRODUCT_COUNT, 'en')} prices.`,
-      },
-    );
-  }
-  return Object.fromEntries(entries);
+export function assertPriceCount(prices) {
+  const priceCount = Object.keys(prices).length;
+  if (priceCount <= MAX_PRODUCT_COUNT) return;
+  throw new HttpsError(
+    'invalid-argument',
+    `priceCount ${priceCount} exceeds MAX_PRODUCT_COUNT ${MAX_PRODUCT_COUNT}`,
+    {
+      userMessage: `A price list can have up to ${formatNumber(MAX_PRODUCT_COUNT, 'en')} prices.`,
+    },
+  );
 }
 
-/** Creates or edits a list. priceChanges maps a product ID to its new price, or to null to remove the price. */
-export async function savePriceList({ firestore }, { id, priceChanges, ...details }) {
-  await firestore.runTransaction(async (transaction) => {
+function assertPricesInRange(prices) {
+  const excessivePrice = Object.values(prices).find((unitPrice) => !isUnitPrice(unitPrice));
+  if (!excessivePrice) return;
+  throw new HttpsError(
+    'invalid-argument',
+    `unitPrice ${excessivePrice} exceeds MAX_UNIT_PRICE ${MAX_UNIT_PRICE}`,
+    {
+      userMessage: 'This rise would make a price too large.',
+    },
+  );
+}
+
+export function getPriceList(context, priceListId) {
+  return getRecord(context, 'PriceList', priceListId, 'This price list no longer exists. Choose another.');
+}
+
+async function buildNewPriceList(context, sourceId) {
+  if (sourceId === null) return { prices: {}, adjustmentIds: [] };
+  const { prices, adjustmentIds } = await getPriceList(context, sourceId);
+  return { prices, adjustmentIds };
+}
+
+function applyPriceEdits(priceList, { adjustments, priceChanges }) {
+  const prices = calculatePrices(priceList, { adjustments, priceChanges });
+  assertPriceCount(prices);
+  if (adjustments.length > 0) assertPricesInRange(prices);
+  const adjustmentIds = new Set([...priceList.adjustmentIds, ...adjustments.map(({ id }) => id)]);
+  return { prices, adjustmentIds: [...adjustmentIds].slice(-MAX_ADJUSTMENT_COUNT) };
+}
+
+/**
+ * Creates or edits a list, and returns it without its validity range. changes holds its name, currency and dates.
+ * A new list starts from the stored prices of sourceId, unless that is null.
+ */
+export function savePriceList({ firestore }, request) {
+  const { id, expectedVersion, changes } = request;
+
+  return firestore.runTransaction(async (transaction) => {
     const context = { firestore, transaction };
     const { timeZone } = await getCompanySettings(context);
-    const storedPriceList = await findRecord(context, 'PriceList', id);
-    const prices = mergePrices(storedPriceList?.prices, priceChanges);
-    const fields = buildPriceListDocument({ ...details, prices }, timeZone);
-    transaction.set(firestore.collection('PriceList').doc(id), fields);
+    const storedList = await findRecord(context, 'PriceList', id);
+    requireVersion('PriceList', storedList, expectedVersion);
+    const baseList = storedList ?? (await buildNewPriceList(context, request.sourceId));
+    const { name, currency, validFrom, validTo } = { ...baseList, ...changes };
+    const details = { name, currency, validFrom, validTo };
+    // Each of two admins can change one date validly, and a new list can lack a field.
+    await priceListDetailsSchema.validate(details, { strict: true });
+
+    const priceList = { ...details, ...applyPriceEdits(baseList, request), id, version: expectedVersion + 1 };
+    transaction.set(firestore.collection('PriceList').doc(id), buildPriceListDocument(priceList, timeZone));
+    return priceList;
   });
-  return { id };
 }

@@ -1,8 +1,10 @@
+// Each function changes the stored list of images, can be repeated, and returns the product.
 // Files are stored before a Product refers to them and removed afterwards, so a failure breaks no reference.
 import { HttpsError } from 'firebase-functions/https';
-import { parsePhoto } from '../media/parsePhoto.js';
 import { removeObsoleteFile } from '../media/files.js';
+import { parsePhoto } from '../media/parsePhoto.js';
 import { getRecord } from '../records.js';
+import { requireVersion } from '../requests/versions.js';
 import { updateSearchIndex } from '../search/indexing/updateSearchIndex.js';
 import {
   assertImageCount,
@@ -14,33 +16,27 @@ import {
 } from './productImages.js';
 import { writeProducts } from './writeProducts.js';
 
-function getProduct(context, productId) {
-  const userMessage = 'This product wasn’t found. Save it and try again.';
-  return getRecord(context, 'Product', productId, userMessage);
+async function getExpectedProduct(context, { productId, expectedVersion }) {
+  const product = await getRecord(
+    context,
+    'Product',
+    productId,
+    'This product wasn’t found. Save it and try again.',
+  );
+  requireVersion('Product', product, expectedVersion);
+  return product;
 }
 
-/** Sets imageUrls to getImageUrls(product) in a transaction. Returns { product, previousImageUrls }. */
-function updateImageUrls({ firestore }, productId, getImageUrls) {
-  return firestore.runTransaction(async (transaction) => {
-    const context = { firestore, transaction };
-    const storedProduct = await getProduct(context, productId);
-    const product = { ...storedProduct, ...buildImageFields(getImageUrls(storedProduct)) };
-    await writeProducts(context, [product]);
-    return { product, previousImageUrls: storedProduct.imageUrls };
+/** Checks the version again, because files were transferred after the caller read the product. */
+async function saveImageUrls(context, request, imageUrls) {
+  const { firestore } = context;
+  const [product] = await firestore.runTransaction(async (transaction) => {
+    const storedProduct = await getExpectedProduct({ firestore, transaction }, request);
+    const changes = { ...buildImageFields(imageUrls), version: storedProduct.version + 1 };
+    return writeProducts({ firestore, transaction }, [{ ...storedProduct, ...changes }]);
   });
-}
-
-function appendImageUrl(product, imageUrl) {
-  const imageUrls = [...new Set([...product.imageUrls, imageUrl])];
-  assertImageCount(imageUrls.length);
-  return imageUrls;
-}
-
-function requireStoredImageUrls(product, imageUrls) {
-  if (imageUrls.every((url) => product.imageUrls.includes(url))) return imageUrls;
-  throw new HttpsError('failed-precondition', `imageUrls is not a subset of those of Product ${product.id}`, {
-    userMessage: 'This product’s images have changed. Open it again.',
-  });
+  await updateSearchIndex(context, [product]);
+  return product;
 }
 
 async function prepareFirstImage(mediaStore, url) {
@@ -53,36 +49,41 @@ async function prepareFirstImage(mediaStore, url) {
   await storeDerivedImages(mediaStore, { bytes: file.bytes, url });
 }
 
-/** Keeps both thumbnails, because orders refer to them. */
-async function removeImageFiles(mediaStore, imageUrls) {
-  const fileUrls = imageUrls.flatMap((url) => [url, buildDerivedImageUrls(url).slideUrl]);
-  await Promise.all(fileUrls.map((url) => removeObsoleteFile(mediaStore, url)));
-}
-
-/** Appends an image unless the product has it. Returns { imageUrls, thumbnailUrl }. */
-export async function addProductImage(context, { productId, imageBase64 }) {
-  const image = await createGalleryImage(productId, await parsePhoto(imageBase64));
-  const getImageUrls = (product) => appendImageUrl(product, image.url);
-  // Also checked before the upload, so that a rejected request leaves no file.
-  getImageUrls(await getProduct(context, productId));
+/** Appends an image unless the product has it. */
+export async function addProductImage(context, request) {
+  const product = await getExpectedProduct(context, request);
+  const image = await createGalleryImage(product.id, await parsePhoto(request.imageBase64));
+  const imageUrls = [...new Set([...product.imageUrls, image.url])];
+  assertImageCount(imageUrls.length);
   await putJpeg(context.mediaStore, image);
-  // A concurrent removal can make any new image the first.
-  await storeDerivedImages(context.mediaStore, image);
-
-  const { product } = await updateImageUrls(context, productId, getImageUrls);
-  await updateSearchIndex(context, [product]);
-  return buildImageFields(product.imageUrls);
+  if (imageUrls[0] === image.url) await storeDerivedImages(context.mediaStore, image);
+  return saveImageUrls(context, request, imageUrls);
 }
 
-/** Reorders or removes stored images. Returns { imageUrls, thumbnailUrl }. */
-export async function setProductImages(context, { productId, imageUrls }) {
-  const getImageUrls = (product) => requireStoredImageUrls(product, imageUrls);
-  const [firstImageUrl] = getImageUrls(await getProduct(context, productId));
-  if (firstImageUrl) await prepareFirstImage(context.mediaStore, firstImageUrl);
+export async function setFirstProductImage(context, request) {
+  const { productId, imageUrl } = request;
+  const { imageUrls } = await getExpectedProduct(context, request);
+  if (!imageUrls.includes(imageUrl)) {
+    throw new HttpsError('failed-precondition', `Product ${productId} has no imageUrl ${imageUrl}`, {
+      userMessage: 'This image was deleted on another device.',
+    });
+  }
+  await prepareFirstImage(context.mediaStore, imageUrl);
+  return saveImageUrls(context, request, [...new Set([imageUrl, ...imageUrls])]);
+}
 
-  const { product, previousImageUrls } = await updateImageUrls(context, productId, getImageUrls);
-  const removedImageUrls = previousImageUrls.filter((url) => !imageUrls.includes(url));
-  await removeImageFiles(context.mediaStore, removedImageUrls);
-  await updateSearchIndex(context, [product]);
-  return buildImageFields(imageUrls);
+/** Keeps the image's thumbnails, because sent quotes and orders refer to them. */
+export async function removeProductImage(context, request) {
+  const { imageUrl } = request;
+  const { imageUrls } = await getExpectedProduct(context, request);
+  const remainingUrls = imageUrls.filter((url) => url !== imageUrl);
+  if (imageUrls[0] === imageUrl && remainingUrls.length > 0) {
+    await prepareFirstImage(context.mediaStore, remainingUrls[0]);
+  }
+  const product = await saveImageUrls(context, request, remainingUrls);
+  if (imageUrls.includes(imageUrl)) {
+    const fileUrls = [imageUrl, buildDerivedImageUrls(imageUrl).slideUrl];
+    await Promise.all(fileUrls.map((url) => removeObsoleteFile(context.mediaStore, url)));
+  }
+  return product;
 }

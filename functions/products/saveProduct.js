@@ -1,9 +1,13 @@
 import { HttpsError } from 'firebase-functions/https';
+import { object } from 'yup';
 import { normalizeProductCode } from '../../domain/catalogue/productSchemas.js';
 import { formatNumber } from '../../domain/common/formatting.js';
 import { MAX_PRODUCT_COUNT } from '../../domain/common/limits.js';
+import { findRecord } from '../records.js';
+import { requireVersion } from '../requests/versions.js';
 import { invalidateSearchIndexCaches } from '../search/indexing/updateSearchIndex.js';
 import { listCatalogueProducts } from './catalogueShards.js';
+import { PRODUCT_FIELDS } from './productFields.js';
 import { writeProducts } from './writeProducts.js';
 
 function assertUniqueCode(code, otherProducts) {
@@ -27,16 +31,25 @@ function assertProductCount(productCount) {
   );
 }
 
-/** Creates or edits one product, which keeps its images. */
-export async function saveProduct(context, product) {
-  await context.firestore.runTransaction(async (transaction) => {
+/** Reads the whole catalogue, which blocks other product writes until the transaction ends. */
+async function assertFitsCatalogue(context, product) {
+  const otherProducts = (await listCatalogueProducts(context)).filter(({ id }) => id !== product.id);
+  assertUniqueCode(product.code, otherProducts);
+  assertProductCount(otherProducts.length + 1);
+}
+
+/** Creates or edits one product, and returns it. A new product needs every field in changes. */
+export async function saveProduct(context, { id, expectedVersion, changes }) {
+  if (expectedVersion === 0) await object(PRODUCT_FIELDS).validate(changes, { strict: true });
+
+  const [savedProduct] = await context.firestore.runTransaction(async (transaction) => {
     const transactionContext = { ...context, transaction };
-    const catalogueProducts = await listCatalogueProducts(transactionContext);
-    const otherProducts = catalogueProducts.filter(({ id }) => id !== product.id);
-    assertUniqueCode(product.code, otherProducts);
-    assertProductCount(otherProducts.length + 1);
-    await writeProducts(transactionContext, [product]);
+    const storedProduct = await findRecord(transactionContext, 'Product', id);
+    requireVersion('Product', storedProduct, expectedVersion);
+    const product = { ...storedProduct, ...changes, id, version: expectedVersion + 1 };
+    if ('code' in changes) await assertFitsCatalogue(transactionContext, product);
+    return writeProducts(transactionContext, [product]);
   });
   await invalidateSearchIndexCaches(context);
-  return { id: product.id };
+  return savedProduct;
 }

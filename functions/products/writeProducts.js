@@ -1,6 +1,8 @@
 import { findRecords } from '../records.js';
 import { groupProductsByShard, mergeShardProducts } from './catalogueShards.js';
 
+const NEW_PRODUCT_FIELDS = { imageUrls: [], thumbnailUrl: null, version: 1 };
+
 /** Completes each product that has no imageUrls with the image fields of its stored Product. */
 async function addStoredImageFields(context, products) {
   const productIds = products.filter(({ imageUrls }) => !imageUrls).map(({ id }) => id);
@@ -9,8 +11,7 @@ async function addStoredImageFields(context, products) {
   });
   const recordsById = new Map(productIds.map((id, index) => [id, records[index]]));
   return products.map((product) => ({
-    imageUrls: [],
-    thumbnailUrl: null,
+    ...NEW_PRODUCT_FIELDS,
     ...recordsById.get(product.id),
     ...product,
   }));

@@ -23,7 +23,7 @@ export function ImportScreen({ navigation }) {
   async function confirmImport() {
     await applyChanges();
     showToast({ message: `${formatCount(rowCount, 'row')} imported` });
-    if (navigation.isFocused()) navigation.goBack();
+    navigation.goBack();
   }
 
   const { commands, pendingName, errorMessage } = useCommands({ chooseFile, confirmImport });
@@ -67,7 +67,7 @@ export function ImportScreen({ navigation }) {
           <Button
             label={`Import ${formatCount(rowCount, 'row')}`}
             fill
-            isDisabled={rowCount === 0}
+            isDisabled={rowCount === 0 || previewQuery.isFetching}
             isLoading={pendingName === 'confirmImport'}
             onPress={commands.confirmImport}
           />

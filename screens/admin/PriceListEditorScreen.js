@@ -33,27 +33,28 @@ export function PriceListEditorScreen({ route }) {
   const openSheet = useOpenSheet();
   const { company, currentDate } = useSession();
   const priceList = usePriceLists().priceLists.find(({ id }) => id === route.params.priceListId);
-  const { prices, priceChanges, editPrice, adjustAll, savePrices } = usePriceEditor(priceList);
+  const { edits, prices, changedPrices, editPrice, adjustAll, savePrices } = usePriceEditor(priceList);
   const [tabName, setTabName] = useState('all');
   const { searchText, fieldProps } = useSearchText();
   const { products } = useCatalogueSearch({ searchText });
   const saving = useAsyncAction(savePrices);
-  const changeCount = Object.keys(priceChanges).length;
+  const changeCount = Object.keys(changedPrices).length;
+  const unchangedLabel = saving.errorMessage ? 'Save again' : 'No changes';
   useDiscardGuard(changeCount > 0);
 
   const productsByTab = {
     all: products,
     unpriced: products.filter(({ id }) => !prices[id]),
-    changed: products.filter(({ id }) => id in priceChanges),
+    changed: products.filter(({ id }) => id in changedPrices),
   };
   const countsByTab = { unpriced: productsByTab.unpriced.length, changed: productsByTab.changed.length };
 
   function duplicateList() {
-    const copy = { ...priceList, id: generateId(), name: `Copy of ${priceList.name}` };
+    const copy = { ...priceList, id: generateId(), version: 0, name: `Copy of ${priceList.name}` };
     openSheet(PriceListDetailsSheet, {
       title: 'Duplicate price list',
       priceList: copy,
-      priceChanges: prices,
+      source: { sourceId: priceList.id, adjustments: edits.adjustments, priceChanges: edits.priceChanges },
     });
   }
 
@@ -64,7 +65,7 @@ export function PriceListEditorScreen({ route }) {
         icon: 'edit-2',
         onPress: () => openSheet(PriceListDetailsSheet, { title: 'Price list', priceList }),
       },
-      { label: 'Raise all prices', icon: 'trending-up', onPress: () => adjustAll('Raise all prices', '+') },
+      { label: 'Raise all prices', icon: 'trending-up', onPress: () => adjustAll('Raise all prices', '') },
       { label: 'Lower all prices', icon: 'trending-down', onPress: () => adjustAll('Lower all prices', '-') },
       { label: 'Duplicate', icon: 'copy', onPress: duplicateList },
     ];
@@ -73,7 +74,7 @@ export function PriceListEditorScreen({ route }) {
 
   function renderProduct(product) {
     const price = prices[product.id] ? (
-      <Text variant="bodyStrong" color={product.id in priceChanges ? 'primary' : 'text'}>
+      <Text variant="bodyStrong" color={product.id in changedPrices ? 'primary' : 'text'}>
         {formatCurrency(prices[product.id], priceList.currency, company.locale)}
       </Text>
     ) : (
@@ -114,9 +115,10 @@ export function PriceListEditorScreen({ route }) {
       />
       <ActionBar errorMessage={saving.errorMessage}>
         <Button
-          label={changeCount > 0 ? `Save ${formatCount(changeCount, 'change')}` : 'No changes'}
+          label={changeCount > 0 ? `Save ${formatCount(changeCount, 'change')}` : unchangedLabel}
           fill
-          isDisabled={changeCount === 0}
+          // After a failure, saving no changes still makes the server reject the earlier request.
+          isDisabled={changeCount === 0 && !saving.errorMessage}
           isLoading={saving.isPending}
           onPress={saving.run}
         />

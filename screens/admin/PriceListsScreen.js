@@ -16,6 +16,7 @@ export function PriceListsScreen({ navigation }) {
     const currency = priceLists[0]?.currency ?? '';
     const priceList = {
       id: generateId(),
+      version: 0,
       name: '',
       currency,
       validFrom: currentDate,

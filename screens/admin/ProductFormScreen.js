@@ -9,10 +9,12 @@ import {
   Row,
   SectionHeader,
   TextField,
+  useConflictResolution,
   useShowToast,
 } from '../../components/ui/index.js';
 import { buildProductSchema } from '../../domain/catalogue/productSchemas.js';
 import { formatDecimalInput } from '../../domain/common/decimalInput.js';
+import { formatTileSize } from '../../domain/common/formatting.js';
 import { generateId } from '../../domain/common/ids.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useSaveProductMutation } from '../../store/adminApi.js';
@@ -29,6 +31,18 @@ const EMPTY_PRODUCT = {
   active: true,
 };
 
+const CONFLICT_FIELDS = {
+  code: { label: 'Code' },
+  name: { label: 'Name' },
+  brand: { label: 'Brand' },
+  finish: { label: 'Finish' },
+  colour: { label: 'Colour' },
+  sizeMm: { label: 'Size', formatValue: formatTileSize },
+  piecesPerBox: { label: 'Pieces per box' },
+  boxCoverageM2: { label: 'Box covers', formatValue: (areaM2) => `${areaM2} m²` },
+  active: { label: 'In the catalogue' },
+};
+
 function buildInput(
   { code, name, brand, finish, colour, sizeMm, piecesPerBox, boxCoverageM2, active },
   locale,
@@ -43,10 +57,11 @@ function buildInput(
 
 /** Edits route.params.product, or creates a product when there is none. */
 export function ProductFormScreen({ navigation, route }) {
-  const storedProduct = route.params?.product;
+  const storedProduct = route.params?.product ?? null;
   const showToast = useShowToast();
   const { company } = useSession();
-  const [saveProduct] = useSaveProductMutation();
+  const [sendProduct] = useSaveProductMutation();
+  const saveProduct = useConflictResolution((save) => sendProduct(save).unwrap(), CONFLICT_FIELDS);
   const [productId] = useState(() => storedProduct?.id ?? generateId());
   const form = useForm({
     defaultValues: buildInput(storedProduct ?? EMPTY_PRODUCT, company.locale),
@@ -54,11 +69,7 @@ export function ProductFormScreen({ navigation, route }) {
   });
   const isActive = useWatch({ control: form.control, name: 'active' });
 
-  async function submitProduct(values) {
-    const product = { ...values, id: productId };
-    await saveProduct(product).unwrap();
-    return product;
-  }
+  const submitProduct = (values) => saveProduct({ id: productId, record: storedProduct, values });
 
   function finishEditing(product) {
     showToast({ message: storedProduct ? 'Product saved' : 'Product saved. Add its images next.' });

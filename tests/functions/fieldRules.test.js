@@ -61,7 +61,7 @@ test.each([
   ['', false],
 ])('the validity of currency %j is %s in the form and the function', (currency, expected) => {
   expect(priceListDetailsSchema.fields.currency.isValidSync(currency)).toBe(expected);
-  expect(PRICE_LIST_FIELDS.currency.isValidSync(currency, STRICT)).toBe(expected);
+  expect(PRICE_LIST_FIELDS.changes.isValidSync({ currency }, STRICT)).toBe(expected);
 });
 
 test.each(['1.440', '01.44', '1,44', 1.44])('a function refuses the non-canonical decimal %j', (coverage) => {

@@ -1,7 +1,7 @@
+import { priceListDetailsSchema } from '../../domain/catalogue/priceListSchemas.js';
 import { cancellationSchema } from '../../domain/orders/orderSchemas.js';
 import { COMPANY_SETTINGS_FIELDS } from '../../functions/company/companyFields.js';
 import { createThumbnail } from '../../functions/media/images.js';
-import { PRICE_LIST_FIELDS } from '../../functions/priceLists/priceListFields.js';
 import { PRODUCT_FIELDS } from '../../functions/products/productFields.js';
 import { NEW_USER_FIELDS } from '../../functions/users/userFields.js';
 import { createImage } from '../helpers/images.js';
@@ -10,7 +10,7 @@ const companyFields = COMPANY_SETTINGS_FIELDS.settings.fields;
 
 test.each([
   ['a product name', 200, PRODUCT_FIELDS.name],
-  ['a price list name', 200, PRICE_LIST_FIELDS.name],
+  ['a price list name', 200, priceListDetailsSchema.fields.name],
   ['a user name', 200, NEW_USER_FIELDS.name],
   ['a company name', 200, companyFields.name],
   ['quote terms', 5000, companyFields.quoteTerms],

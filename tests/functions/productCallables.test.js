@@ -12,6 +12,7 @@ import {
 import { buildProduct } from '../helpers/builders.js';
 import { createImage } from '../helpers/images.js';
 import { waitForSearchRefit } from '../helpers/searchIndex.js';
+import * as productRequests from './productRequests.js';
 
 const productId = 'product-1';
 
@@ -30,24 +31,21 @@ async function seedProduct(colors) {
   return product;
 }
 
-function saveProduct(overrides) {
-  return callFunction(
-    'saveProduct',
-    buildProduct({ imageUrls: undefined, thumbnailUrl: undefined, ...overrides }),
-    admin,
-  );
-}
-
-async function addImage(color) {
-  const imageBase64 = (await createImage({ color })).toString('base64');
-  return callFunction('addProductImage', { productId, imageBase64 }, admin);
-}
-
-function setImages(imageUrls) {
-  return callFunction('setProductImages', { productId, imageUrls }, admin);
-}
+const saveProduct = (overrides) => productRequests.saveProduct(overrides, admin);
+const addImage = async (color) =>
+  productRequests.addProductImage(productId, await createImage({ color }), admin);
+const setFirstImage = (imageUrl) => productRequests.setFirstProductImage(productId, imageUrl, admin);
+const removeFirstImage = () => productRequests.removeFirstProductImage(productId, admin);
 
 describe('saveProduct', () => {
+  test('refuses a new product that lacks a field', async () => {
+    const request = { id: productId, expectedVersion: 0, changes: { code: 'N-1', name: 'Slate' } };
+
+    await expect(callFunction('saveProduct', request, admin)).rejects.toMatchObject({
+      code: 'invalid-argument',
+    });
+  });
+
   test('updates the Product and its shard', async () => {
     await seedProduct([]);
 
@@ -138,12 +136,12 @@ describe('addProductImage', () => {
   });
 });
 
-describe('setProductImages', () => {
+describe('reordering and removing images', () => {
   test('derives the thumbnail from the new first image', async () => {
-    const [redUrl, blueUrl] = (await seedProduct(['red', 'blue'])).imageUrls;
+    const [, blueUrl] = (await seedProduct(['red', 'blue'])).imageUrls;
     const thumbnailUrl = blueUrl.replace('.jpg', '-thumbnail.jpg');
 
-    await setImages([blueUrl, redUrl]);
+    await setFirstImage(blueUrl);
 
     expect(await listCatalogueProducts({ firestore })).toMatchObject([{ thumbnailUrl }]);
     expect(await mediaStore.get(thumbnailUrl)).not.toBeNull();
@@ -152,13 +150,13 @@ describe('setProductImages', () => {
   test('returns no thumbnailUrl once every image is removed', async () => {
     await seedProduct(['red']);
 
-    expect(await setImages([])).toEqual({ imageUrls: [], thumbnailUrl: null });
+    expect(await removeFirstImage()).toMatchObject({ imageUrls: [], thumbnailUrl: null });
   });
 
   test('deletes the file of a removed image', async () => {
     const { imageUrls } = await seedProduct(['red']);
 
-    await setImages([]);
+    await removeFirstImage();
 
     expect(await mediaStore.get(imageUrls[0])).toBeNull();
   });
@@ -166,7 +164,7 @@ describe('setProductImages', () => {
   test('keeps the thumbnails of a removed image, which orders show', async () => {
     const { thumbnailUrl } = await seedProduct(['red']);
 
-    await setImages([]);
+    await removeFirstImage();
 
     expect(await mediaStore.get(thumbnailUrl)).not.toBeNull();
     expect(await mediaStore.get(thumbnailUrl.replace('-thumbnail', '-print'))).not.toBeNull();
@@ -176,15 +174,32 @@ describe('setProductImages', () => {
     await saveProduct();
     await addImage('red');
 
-    await setImages([]);
+    await removeFirstImage();
 
     expect(await findDocument('SearchDescriptor/product-1')).toMatchObject({ descriptors: null });
+  });
+
+  test('stores the thumbnail of the image that a removal makes the first', async () => {
+    await seedProduct(['red', 'blue']);
+
+    const { thumbnailUrl } = await removeFirstImage();
+
+    expect(await mediaStore.get(thumbnailUrl)).not.toBeNull();
+  });
+
+  test("does not delete another product's file", async () => {
+    const [imageUrl] = (await seedProduct(['red'])).imageUrls;
+    await saveProduct({ id: 'product-2', code: 'N-1' });
+
+    await productRequests.removeProductImage('product-2', imageUrl, admin);
+
+    expect(await mediaStore.get(imageUrl)).not.toBeNull();
   });
 
   test('refuses a URL that the product lacks', async () => {
     await saveProduct();
 
-    await expect(setImages(['attachments/user-2/file-1'])).rejects.toMatchObject({
+    await expect(setFirstImage('attachments/user-2/file-1')).rejects.toMatchObject({
       code: 'failed-precondition',
     });
   });

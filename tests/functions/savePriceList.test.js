@@ -6,7 +6,7 @@ import {
   seedUser,
 } from '../helpers/backend.js';
 
-const DETAILS = { id: 'retail', name: 'Retail', currency: 'INR', validFrom: '2026-04-01', validTo: null };
+const DETAILS = { name: 'Retail', currency: 'INR', validFrom: '2026-04-01', validTo: null };
 
 let admin;
 
@@ -15,8 +15,14 @@ beforeEach(async () => {
   admin = await seedUser({ role: 'super_admin' });
 });
 
-function savePriceList(overrides) {
-  return callFunction('savePriceList', { ...DETAILS, priceChanges: {}, ...overrides }, admin);
+async function savePriceList({ id = 'retail', priceChanges = {}, adjustments = [], ...details } = {}) {
+  const expectedVersion = (await findDocument('PriceList/retail'))?.version ?? 0;
+  const changes = { ...DETAILS, ...details };
+  return callFunction(
+    'savePriceList',
+    { id, expectedVersion, sourceId: null, changes, priceChanges, adjustments },
+    admin,
+  );
 }
 
 test("starts a list at midnight in the company's time zone", async () => {
@@ -46,11 +52,22 @@ test.each([
   [{ priceChanges: { a: '0.00' } }, 'more than 0'],
   [{ priceChanges: { a: '-1.00' } }, 'more than 0'],
   [{ priceChanges: { a: 1.25 } }, 'more than 0'],
+  [{ name: undefined }, 'not valid'],
+  [{ adjustments: [{ id: 'a', changePct: '-100' }] }, 'not valid'],
+  [{ adjustments: [{ id: 'a', changePct: '--5' }] }, 'not valid'],
   [{ id: '__list__' }, 'not valid'],
 ])('refuses %j', async (overrides, expectedText) => {
   await expect(savePriceList(overrides)).rejects.toMatchObject({
     code: 'invalid-argument',
     details: { userMessage: expect.stringContaining(expectedText) },
+  });
+});
+
+test('refuses a rise that takes a price past the limit', async () => {
+  await savePriceList({ priceChanges: { a: '999999999999.99' } });
+
+  await expect(savePriceList({ adjustments: [{ id: 'rise', changePct: '1' }] })).rejects.toMatchObject({
+    details: { userMessage: 'This rise would make a price too large.' },
   });
 });
 

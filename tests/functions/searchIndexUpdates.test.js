@@ -4,7 +4,7 @@ import { buildPendingRefit } from '../../functions/search/indexing/refitRequests
 import { refitSearchIndex } from '../../functions/search/indexing/refitSearchIndex.js';
 import { firestore, mediaStore, findDocument, resetBackend, seedUser } from '../helpers/backend.js';
 import { seedIndexedProducts, waitForSearchRefit } from '../helpers/searchIndex.js';
-import { addProductImage, saveProduct, setProductImages } from './productRequests.js';
+import { addProductImage, removeFirstProductImage, saveProduct } from './productRequests.js';
 import { buildProductInputs, getTileImage, searchProductIds } from './searchFixtures.js';
 
 const MANIFEST_PATH = 'SearchIndex/manifest';
@@ -71,14 +71,14 @@ describe('with two indexed products and a warm instance', () => {
   });
 
   test.each(['marble', 'oak'])('finds %s by its replaced image', async (productId) => {
-    const { imageUrls } = await addProductImage(productId, await getTileImage('zellige'), admin);
-    await setProductImages(productId, imageUrls.slice(1), admin);
+    await addProductImage(productId, await getTileImage('zellige'), admin);
+    await removeFirstProductImage(productId, admin);
 
     expect(await findBestMatch('zellige')).toBe(productId);
   });
 
   test.each([
-    ['its images are removed', () => setProductImages('oak', [], admin)],
+    ['its images are removed', () => removeFirstProductImage('oak', admin)],
     ['it is deactivated', () => setProductActive('oak', false)],
   ])('omits a product after %s', async (_, updateProduct) => {
     await updateProduct();
@@ -95,8 +95,8 @@ describe('with two indexed products and a warm instance', () => {
   });
 
   test('returns no match after every image is removed', async () => {
-    await setProductImages('marble', [], admin);
-    await setProductImages('oak', [], admin);
+    await removeFirstProductImage('marble', admin);
+    await removeFirstProductImage('oak', admin);
     await waitForSearchRefit();
 
     expect(await searchProductIds('oak', admin)).toEqual([]);

@@ -13,6 +13,8 @@ import { waitForSearchRefit } from '../helpers/searchIndex.js';
 import { NEW_PRODUCT } from './imports/importedProducts.js';
 import { addProductImage, saveProduct } from './productRequests.js';
 
+const NO_PRICE_LIST = { priceListId: null, expectedPriceListVersion: null };
+
 let admin;
 
 beforeEach(async () => {
@@ -36,8 +38,8 @@ test('saveProduct stores a new product with no images', async () => {
 test('applyImport keeps the other products of a shard', async () => {
   const products = Array.from({ length: 120 }, (_, index) => ({ ...NEW_PRODUCT, code: `N-${index}` }));
 
-  await callFunction('applyImport', { products: products.slice(0, 60), priceListId: null }, admin);
-  await callFunction('applyImport', { products: products.slice(60), priceListId: null }, admin);
+  await callFunction('applyImport', { ...NO_PRICE_LIST, products: products.slice(0, 60) }, admin);
+  await callFunction('applyImport', { ...NO_PRICE_LIST, products: products.slice(60) }, admin);
 
   expect(await listCatalogueProducts({ firestore })).toHaveLength(120);
 });
@@ -80,12 +82,12 @@ describe('with a saved product', () => {
   });
 
   test('saveProduct keeps the stored images', async () => {
-    const imageFields = await addImage(await createImage());
+    const { imageUrls, thumbnailUrl } = await addImage(await createImage());
 
     const { id } = await saveProduct({ name: 'Renamed' }, admin);
 
     expect({ id, ...(await findDocument('Product/product-1')) }).toEqual(
-      buildProduct({ name: 'Renamed', ...imageFields }),
+      buildProduct({ name: 'Renamed', imageUrls, thumbnailUrl, version: 3 }),
     );
   });
 

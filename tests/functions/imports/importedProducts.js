@@ -4,6 +4,7 @@ import { firestore, resetBackend, seedUser } from '../../helpers/backend.js';
 import { buildPriceList, buildProduct } from '../../helpers/builders.js';
 
 export const NEW_PRODUCT = {
+  expectedVersion: 0,
   code: 'N-1',
   name: 'Slate',
   brand: 'Aurelia',
@@ -12,6 +13,9 @@ export const NEW_PRODUCT = {
   boxCoverageM2: '1.44',
   unitPrice: '900.00',
 };
+
+/** Identifies the product of seedImportTarget in an import row. */
+export const STORED_PRODUCT = { expectedVersion: 1, code: 'AU-1001' };
 
 /** Resets the backend to one product, AU-1001, priced in price-list-1. Returns a super admin. */
 export async function seedImportTarget() {

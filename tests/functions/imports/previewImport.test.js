@@ -70,7 +70,9 @@ describe('a sheet with unrecognized headers', () => {
   test('prices a stored product with the chosen columns and basis', async () => {
     const { changes } = await previewWithOverrides(['AU-1001', 62]);
 
-    expect(changes.map(({ product }) => product)).toEqual([{ code: 'AU-1001', unitPrice: '961.00' }]);
+    expect(changes.map(({ product }) => product)).toEqual([
+      { code: 'AU-1001', unitPrice: '961.00', expectedVersion: 1 },
+    ]);
   });
 
   test('reports an unknown code', async () => {
