@@ -1,7 +1,8 @@
-import { useImperativeHandle, useRef, useState } from 'react';
+import { useContext, useImperativeHandle, useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { FieldFrame } from './FieldFrame.js';
+import { FormSavingContext } from './formSubmission.js';
 import { Row } from '../layout/Flex.js';
 import { SecondaryText } from './Text.js';
 import { TextInput } from './TextInput.js';
@@ -31,6 +32,7 @@ export function TextField({
   const { field, fieldState } = useController({ control: form.control, name });
   const { ref: registerInput, value, onChange, onBlur } = field;
   const [isFocused, setIsFocused] = useState(false);
+  const isSaving = useContext(FormSavingContext);
   const inputRef = useRef(null);
   const focusInput = () => inputRef.current?.focus();
   useImperativeHandle(registerInput, () => ({ focus: focusInput }), []);
@@ -60,6 +62,7 @@ export function TextField({
           ref={inputRef}
           aria-label={label}
           value={value}
+          editable={!isSaving}
           onChangeText={onChange}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}

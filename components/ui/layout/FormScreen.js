@@ -4,7 +4,7 @@ import { Button } from '../controls/Button.js';
 import { DetailLayout } from './DetailLayout.js';
 import { ScrollContent } from './ScrollContent.js';
 import { useDiscardGuard } from '../sheets/useDiscardGuard.js';
-import { useAsyncAction } from '../feedback/useAsyncAction.js';
+import { FormSavingContext, useFormSubmission } from '../controls/formSubmission.js';
 
 /**
  * A screen around a react-hook-form form. If onSubmit(values) rejects, the input stays and the error shows.
@@ -29,11 +29,13 @@ export function FormScreen({
     onSaved(result);
   }
 
-  const submission = useAsyncAction(() => form.handleSubmit(submitValues)());
+  const submission = useFormSubmission(form, submitValues);
 
   return (
     <DetailLayout {...layoutProps}>
-      <ScrollContent>{children}</ScrollContent>
+      <FormSavingContext value={submission.isSaving}>
+        <ScrollContent>{children}</ScrollContent>
+      </FormSavingContext>
       <ActionBar errorMessage={submission.errorMessage ?? validationMessage}>
         <Button label={submitLabel} fill isLoading={submission.isPending} onPress={submission.run} />
       </ActionBar>

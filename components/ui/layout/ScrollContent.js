@@ -1,7 +1,8 @@
-import { useEffect, useRef, useState } from 'react';
+import { useContext, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardEvents, useKeyboardState } from 'react-native-keyboard-controller';
 import { readableWidth, spacing } from '../../../theme/index.js';
+import { FormSavingContext } from '../controls/formSubmission.js';
 import { useFooterHeight } from './KeyboardAvoidingScreen.js';
 
 // Space below the focused input for its error message.
@@ -32,6 +33,7 @@ export function ScrollContent({
   ...scrollViewProps
 }) {
   const scrollViewRef = useRef(null);
+  const isSaving = useContext(FormSavingContext);
   const { footerHeight } = useFooterHeight();
   const keyboardHeight = useKeyboardState((state) => state.height);
   const isKeyboardFullyOpen = useIsKeyboardFullyOpen();
@@ -52,12 +54,15 @@ export function ScrollContent({
       keyboardShouldPersistTaps="handled"
       {...scrollViewProps}
     >
-      <View style={[!isFullBleed && styles.content, contentStyle]}>{children}</View>
+      <View style={[!isFullBleed && styles.content, isSaving && styles.readOnly, contentStyle]}>
+        {children}
+      </View>
     </KeyboardAwareScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  readOnly: { pointerEvents: 'none' },
   centered: { flexGrow: 1, justifyContent: 'center' },
   content: { ...readableWidth, padding: spacing.lg, gap: spacing.md },
 });

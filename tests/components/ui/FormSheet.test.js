@@ -5,6 +5,7 @@ import { object, string } from 'yup';
 import { FormSheet, TextField } from '../../../components/ui/index.js';
 import { UserError } from '../../../domain/common/UserError.js';
 import {
+  createDeferred,
   fillFields,
   fireEvent,
   pressButton,
@@ -47,6 +48,18 @@ test('submits once after a double tap', async () => {
 
   await screen.findByRole('button', { name: 'Save', busy: false });
   expect(onSubmit.mock.calls).toEqual([[{ name: 'Ravi Iyer' }]]);
+});
+
+test('makes its fields read-only until the save settles', async () => {
+  const request = createDeferred();
+  renderSheet(NameSheet, { onSubmit: () => request.promise });
+  await fillFields({ Name: 'Ravi Iyer' });
+
+  await pressButton('Save');
+  await waitFor(() => expect(screen.getByLabelText('Name')).toBeDisabled());
+  request.resolve();
+
+  await waitFor(() => expect(screen.getByLabelText('Name')).toBeEnabled());
 });
 
 test('keeps the input and shows the message when onSubmit rejects', async () => {
