@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { countDaysBetween } from '../../domain/common/calendarDates.js';
 import { formatCalendarDate, formatCount, formatRelativeDay } from '../../domain/common/formatting.js';
+import { hasOrderOnOtherVersion, isQuoteOpen } from '../../domain/quotes/quoteChains.js';
 import { EXPIRABLE_STATUSES } from '../../domain/quotes/quoteStatus.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
 import { useSession } from '../../hooks/useSession.js';
@@ -26,8 +27,16 @@ function ValidityBadge({ validUntil }) {
 function DateBadge({ quote }) {
   const currentTime = useCurrentTime();
 
-  if (EXPIRABLE_STATUSES.includes(quote.status)) return <ValidityBadge validUntil={quote.validUntil} />;
+  if (quote.orderCancelledAt) return <QuoteStatusBadge quote={quote} />;
+  if (EXPIRABLE_STATUSES.includes(quote.status) && isQuoteOpen(quote)) {
+    return <ValidityBadge validUntil={quote.validUntil} />;
+  }
   return <Badge label={formatRelativeDay(quote.updatedAt, currentTime)} />;
+}
+
+function formatChainNote(quote) {
+  if (hasOrderOnOtherVersion(quote)) return `Another version became ${quote.confirmedOrderNumber}`;
+  return quote.supersededBy && `Superseded by ${quote.supersededBy.number ?? 'a revision'}`;
 }
 
 export function QuoteCard({ quote, isInStatusTab }) {
@@ -36,6 +45,7 @@ export function QuoteCard({ quote, isInStatusTab }) {
   return (
     <SalesDocumentCard
       record={quote}
+      note={formatChainNote(quote)}
       badge={isInStatusTab ? <DateBadge quote={quote} /> : <QuoteStatusBadge quote={quote} />}
       onPress={() => navigation.navigate('Quote', { quoteId: quote.id })}
     />

@@ -13,5 +13,6 @@ const STATUS_TONES = {
 
 export function QuoteStatusBadge({ quote }) {
   const status = getQuoteStatus(quote, useSession().currentDate);
+  if (quote.orderCancelledAt) return <Badge label="Order cancelled" tone="error" />;
   return <Badge label={QUOTE_STATUS_LABELS[status]} tone={STATUS_TONES[status]} />;
 }

@@ -3,10 +3,12 @@ import { formatCount } from '../../domain/common/formatting.js';
 import { useGetQuoteSummaryQuery } from '../../store/quoteApi.js';
 import { Notice } from '../ui/index.js';
 
-/** Links a revision to the first quote of its chain. */
-export function RevisionNotice({ quote: { rootQuoteId, lines } }) {
+/** Links a revision to the version that it supersedes, or will supersede once it is sent. */
+export function RevisionNotice({ quote: { rootQuoteId, supersedes, lines } }) {
   const navigation = useNavigation();
-  const rootNumber = useGetQuoteSummaryQuery(rootQuoteId).data?.number ?? 'an earlier quote';
+  const { data: rootQuote } = useGetQuoteSummaryQuery(rootQuoteId, { skip: Boolean(supersedes) });
+  const earlierQuote = supersedes ??
+    rootQuote?.supersededBy ?? { id: rootQuoteId, number: rootQuote?.number };
   const changedCount = lines.filter((line) => line.previousUnitPrice !== null).length;
   const changeSummary =
     changedCount > 0 ? ` ${formatCount(changedCount, 'price has', 'prices have')} changed.` : '';
@@ -14,8 +16,8 @@ export function RevisionNotice({ quote: { rootQuoteId, lines } }) {
   return (
     <Notice
       tone="info"
-      message={`Revision of ${rootNumber}.${changeSummary}`}
-      action={{ label: 'View', onPress: () => navigation.push('Quote', { quoteId: rootQuoteId }) }}
+      message={`Revision of ${earlierQuote.number ?? 'an earlier quote'}.${changeSummary}`}
+      action={{ label: 'View', onPress: () => navigation.push('Quote', { quoteId: earlierQuote.id }) }}
     />
   );
 }

@@ -6,7 +6,7 @@ import { Thumbnail } from '../media/MediaImage.js';
 import { Card, Column, Divider, Row, SecondaryText, Text } from '../ui/index.js';
 
 /** The list card of a quote or an order. */
-export function SalesDocumentCard({ record, badge, onPress }) {
+export function SalesDocumentCard({ record, badge, note, onPress }) {
   const { locale } = useSession().company;
   const productsById = useProductsById();
 
@@ -23,6 +23,7 @@ export function SalesDocumentCard({ record, badge, onPress }) {
           {record.clientName}
         </Text>
         {record.siteName !== '' && <SecondaryText numberOfLines={1}>{record.siteName}</SecondaryText>}
+        {note && <SecondaryText color="warning">{note}</SecondaryText>}
         <OwnerName ownerId={record.ownerId} />
       </Column>
       <Divider />

@@ -1,5 +1,6 @@
 import { formatCalendarDate, formatCount } from '../../domain/common/formatting.js';
 import { calculateQuoteTotals } from '../../domain/quotes/pricing.js';
+import { hasOrderOnOtherVersion } from '../../domain/quotes/quoteChains.js';
 import { getQuoteStatus } from '../../domain/quotes/quoteStatus.js';
 import { useSession } from '../../hooks/useSession.js';
 import {
@@ -17,6 +18,7 @@ import { QuotePdfButton } from '../../components/quotes/QuotePdfButton.js';
 import { RevisionNotice } from '../../components/quotes/RevisionNotice.js';
 import { TotalsCard } from '../../components/quotes/TotalsCard.js';
 import { TotalSummary } from '../../components/quotes/TotalSummary.js';
+import { NewerVersionNotice } from '../../components/quotes/detail/NewerVersionNotice.js';
 import { QuoteStatusCard } from '../../components/quotes/detail/QuoteStatusCard.js';
 import { useDetailCommands } from '../../components/quotes/detail/useDetailCommands.js';
 
@@ -36,7 +38,7 @@ export function QuoteDetailScreen({ quote, refetch }) {
   const totals = calculateQuoteTotals(quote);
   const status = getQuoteStatus(quote, currentDate);
   const isOwner = quote.ownerId === user.id;
-  const nextAction = isOwner && NEXT_ACTIONS[status];
+  const nextAction = isOwner && NEXT_ACTIONS[hasOrderOnOtherVersion(quote) ? 'ordered' : status];
   const title = quote.number ?? 'Quote';
 
   function openMenu() {
@@ -60,6 +62,7 @@ export function QuoteDetailScreen({ quote, refetch }) {
       action={{ icon: 'more-horizontal', label: 'More actions', onPress: openMenu }}
     >
       <ScrollContent refreshControl={refreshControl}>
+        {quote.supersededBy && <NewerVersionNotice supersededBy={quote.supersededBy} />}
         {quote.rootQuoteId && <RevisionNotice quote={quote} />}
         <QuoteStatusCard quote={quote} status={status} isOwner={isOwner} onReject={commands.markRejected} />
         <SectionHeader title={formatCount(quote.lines.length, 'product')} />

@@ -27,9 +27,9 @@ const EMPTY_MESSAGES = {
 
 function formatSubtitle(counts) {
   if (!counts) return 'Your quotations';
-  return counts.sent === 0
+  return counts.awaitingReply === 0
     ? 'None awaiting a reply'
-    : `${formatCount(counts.sent, 'quote')} awaiting a reply`;
+    : `${formatCount(counts.awaitingReply, 'quote')} awaiting a reply`;
 }
 
 export function QuotesScreen({ navigation }) {

@@ -1,16 +1,25 @@
+import { hasOrderOnOtherVersion } from '../../../domain/quotes/quoteChains.js';
 import { Button, Card, Divider, Notice, Row, SecondaryText } from '../../ui/index.js';
 import { ClientSummary } from '../ClientSummary.js';
 import { QuoteStatusBadge } from '../QuoteStatusBadge.js';
 import { StatusTimeline } from './StatusTimeline.js';
 
 export function QuoteStatusCard({ quote, status, isOwner, onReject }) {
+  const isOtherVersionOrdered = hasOrderOnOtherVersion(quote);
+
   return (
     <Card>
       <ClientSummary record={quote} badge={<QuoteStatusBadge quote={quote} />} />
       <Divider />
       <StatusTimeline quote={quote} status={status} />
       <Notice tone="neutral" message={quote.rejectionReason} />
-      {isOwner && status === 'sent' && (
+      {isOtherVersionOrdered && (
+        <Notice
+          tone="neutral"
+          message={`Another version of this quote became order ${quote.confirmedOrderNumber}.`}
+        />
+      )}
+      {isOwner && status === 'sent' && !isOtherVersionOrdered && (
         <>
           <Row wrap>
             <Button label="Mark rejected" variant="outline" fill onPress={onReject} />

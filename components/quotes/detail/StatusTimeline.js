@@ -15,8 +15,10 @@ function listSteps(quote, status, timeZone) {
     icon: 'check',
     tone: 'success',
   });
-  const firstSteps = [buildStep('Created', quote.createdAt), buildStep('Sent', quote.sentAt)];
+  const sendingStep = buildStep('Sent', quote.sentAt);
+  const firstSteps = [buildStep('Created', quote.createdAt), sendingStep];
   const approvalStep = buildStep('Approved', quote.approvedAt);
+  const orderStep = buildStep('Ordered', quote.orderedAt);
 
   if (status === 'rejected') {
     return [...firstSteps, { ...buildStep('Rejected', quote.rejectedAt), icon: 'x', tone: 'error' }];
@@ -25,7 +27,11 @@ function listSteps(quote, status, timeZone) {
     const expiryStep = { label: 'Expired', date: quote.validUntil, icon: 'clock', tone: 'warning' };
     return [...firstSteps, approvalStep, expiryStep].filter((step) => step.date);
   }
-  return [...firstSteps, approvalStep, buildStep('Ordered', quote.orderedAt)];
+  if (quote.orderCancelledAt) {
+    const cancellationStep = { ...buildStep('Cancelled', quote.orderCancelledAt), icon: 'x', tone: 'error' };
+    return [sendingStep, approvalStep, orderStep, cancellationStep];
+  }
+  return [...firstSteps, approvalStep, orderStep];
 }
 
 export function StatusTimeline({ quote, status }) {

@@ -9,6 +9,7 @@ import { ConfirmSheet, useCommands, useOpenSheet, useShowToast } from '../../ui/
 import { ReasonSheet } from '../ReasonSheet.js';
 import { useCopyQuote } from '../useCopyQuote.js';
 import { useQuotePdf } from '../useQuotePdf.js';
+import { formatNewerVersion } from './NewerVersionNotice.js';
 
 export function useDetailCommands(quote) {
   const navigation = useNavigation();
@@ -20,8 +21,28 @@ export function useDetailCommands(quote) {
   const { reviseQuote, duplicateQuote } = useCopyQuote();
   const [changeStatus] = useChangeQuoteStatusMutation();
   const [convertQuote] = useConvertQuoteMutation();
+  const totalText = formatCurrency(quote.total, quote.currency, locale);
+
+  /** A client may return to a superseded version, so the user first sees the newer one's number and total. */
+  function confirmEarlierVersion(confirmLabel) {
+    return openSheet(ConfirmSheet, {
+      title: 'There is a newer version',
+      message: `This quote (${totalText}) was superseded by ${formatNewerVersion(quote.supersededBy, locale)}. Continue only if ${quote.clientName} chose this earlier one.`,
+      confirmLabel,
+    });
+  }
+
+  function confirmOrder() {
+    if (quote.supersededBy) return confirmEarlierVersion('Order this one');
+    return openSheet(ConfirmSheet, {
+      title: 'Confirm this order?',
+      message: `This creates an order of ${totalText} for ${quote.clientName}.`,
+      confirmLabel: 'Confirm order',
+    });
+  }
 
   async function markApproved() {
+    if (quote.supersededBy && !(await confirmEarlierVersion('Approve this one'))) return;
     await changeStatus({ quote, status: 'approved' }).unwrap();
     showToast({ message: 'Marked approved' });
   }
@@ -38,25 +59,21 @@ export function useDetailCommands(quote) {
   }
 
   async function convertToOrder() {
-    const isConfirmed = await openSheet(ConfirmSheet, {
-      title: 'Confirm this order?',
-      message: `This creates an order of ${formatCurrency(quote.total, quote.currency, locale)} for ${quote.clientName}.`,
-      confirmLabel: 'Confirm order',
-    });
-    if (!isConfirmed) return;
-    const { orderId } = await convertQuote(quote.id).unwrap();
+    if (!(await confirmOrder())) return;
+    const { orderId } = await convertQuote(quote).unwrap();
     haptics.playSuccess();
     navigation.navigate('OrderDetail', { orderId });
   }
 
-  return useCommands({
+  const actions = {
     markApproved,
     markRejected,
     convertToOrder,
-    openOrder: () => navigation.navigate('OrderDetail', { orderId: quote.orderId }),
+    openOrder: () => navigation.navigate('OrderDetail', { orderId: quote.confirmedOrderId ?? quote.orderId }),
     reviseQuote: () => reviseQuote(quote),
     duplicateQuote: () => duplicateQuote(quote),
     sharePdf: () => sharePdf(quote),
     savePdf: () => savePdf(quote),
-  });
+  };
+  return useCommands(actions, { resetKey: quote.status });
 }

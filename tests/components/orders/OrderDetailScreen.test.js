@@ -1,0 +1,67 @@
+import { OrderDetailScreen } from '../../../screens/orders/OrderDetailScreen.js';
+import {
+  buildLead,
+  buildOrder,
+  buildProduct,
+  fillFields,
+  pressButton,
+  pressElement,
+  renderScreen,
+  screen,
+  waitFor,
+} from '../../helpers/components/index.js';
+
+const saveLead = jest.fn(async ({ record, values }) => ({ ...record, ...values }));
+
+function renderOrder(lead) {
+  const services = {
+    catalogue: { listProducts: async () => [buildProduct()] },
+    leads: { getLead: jest.fn(async () => lead), saveLead },
+    orders: {
+      getOrder: async () => buildOrder(),
+      cancelOrder: jest.fn(async () => ({ orderId: 'order-1' })),
+    },
+  };
+  return renderScreen(OrderDetailScreen, { params: { orderId: 'order-1' }, services });
+}
+
+async function cancelOrder() {
+  await pressButton('Cancel order');
+  await fillFields({ Reason: 'Site closed' });
+  await pressButton('Cancel order');
+}
+
+test.each([
+  ['Mark Lost', 'lost'],
+  ['Move to Qualified', 'qualified'],
+])('after a cancellation, %s saves the lead as %s', async (optionName, status) => {
+  const lead = buildLead({ status: 'won' });
+  renderOrder(lead);
+  await cancelOrder();
+
+  await pressElement('radio', optionName);
+
+  await screen.findByText(/^Lead marked/);
+  expect(saveLead).toHaveBeenCalledWith({ id: 'lead-1', record: lead, values: { status } });
+});
+
+test('after a cancellation, "Keep as Won" saves nothing', async () => {
+  renderOrder(buildLead({ status: 'won' }));
+  await cancelOrder();
+
+  await pressElement('radio', 'Keep as Won');
+
+  await screen.findByRole('button', { name: 'Download confirmation' });
+  expect(saveLead).not.toHaveBeenCalled();
+});
+
+test('dismissing the cancellation neither cancels the order nor reads the lead', async () => {
+  const { services, navigationRef } = renderOrder(buildLead({ status: 'won' }));
+  await pressButton('Cancel order');
+
+  await pressButton('Close');
+
+  await waitFor(() => expect(navigationRef.getCurrentRoute().name).toBe('Current'));
+  expect(services.orders.cancelOrder).not.toHaveBeenCalled();
+  expect(services.leads.getLead).not.toHaveBeenCalled();
+});

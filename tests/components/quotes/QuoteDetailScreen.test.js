@@ -1,0 +1,158 @@
+import { QuoteCard } from '../../../components/quotes/QuoteCard.js';
+import { QuoteScreen } from '../../../screens/quotes/QuoteScreen.js';
+import { ServiceError, USER_MESSAGES } from '../../../services/ServiceError.js';
+import { api } from '../../../store/api.js';
+import {
+  buildPriceList,
+  buildProduct,
+  buildQuote,
+  buildQuoteLine,
+  createDeferred,
+  pressButton,
+  renderComponent,
+  renderScreen,
+  screen,
+  waitFor,
+  waitForTextRemoval,
+} from '../../helpers/components/index.js';
+
+const supersededBy = { id: 'quote-2', number: 'Q-2627-0002', total: '12000.00', currency: 'INR' };
+const OTHER_VERSION_ORDER = { confirmedOrderId: 'order-2', confirmedOrderNumber: 'SO-2627-0002' };
+const CANCELED_ORDER = { status: 'ordered', orderId: 'order-1', orderCancelledAt: Date.now() };
+
+function renderQuote({ lines = [buildQuoteLine()], ...overrides }) {
+  const quote = { ...buildQuote({ status: 'sent', number: 'Q-2627-0001', ...overrides }), lines };
+  const services = {
+    catalogue: { listProducts: async () => [buildProduct()], listPriceLists: async () => [buildPriceList()] },
+    orders: { convertQuote: jest.fn(async () => ({ orderId: 'order-1' })) },
+    quotes: { getQuote: jest.fn(async () => quote), changeStatus: jest.fn(async () => quote) },
+  };
+  return { quote, ...renderScreen(QuoteScreen, { params: { quoteId: quote.id }, services }) };
+}
+
+test('shows the product name of the snapshot instead of the catalogue’s', async () => {
+  renderQuote({ lines: [{ ...buildQuoteLine(), product: buildProduct({ name: 'Statuario Classic' }) }] });
+
+  expect(await screen.findByText('Statuario Classic')).toBeOnTheScreen();
+});
+
+test('a revision links to the version that it supersedes', async () => {
+  const { onNavigate } = renderQuote({
+    rootQuoteId: 'quote-8',
+    supersedes: { id: 'quote-9', number: 'Q-2627-0009' },
+  });
+
+  await pressButton('View');
+
+  expect(screen.getByText('Revision of Q-2627-0009.')).toBeOnTheScreen();
+  expect(onNavigate).toHaveBeenCalledWith('Quote', { quoteId: 'quote-9' });
+});
+
+describe('a superseded quote', () => {
+  test('links to the newer version', async () => {
+    const { onNavigate } = renderQuote({ supersededBy });
+
+    await pressButton('View the newer version');
+
+    expect(screen.getByText('Superseded by Q-2627-0002 (₹12,000.00).')).toBeOnTheScreen();
+    expect(onNavigate).toHaveBeenCalledWith('Quote', { quoteId: 'quote-2' });
+  });
+
+  test.each([
+    ['sent', 'Mark approved', 'Approve this one', ({ quotes }) => quotes.changeStatus],
+    ['approved', 'Convert to order', 'Order this one', ({ orders }) => orders.convertQuote],
+  ])(
+    'with status %s, %s first names the newer version and its total',
+    async (status, buttonName, confirmLabel, getStub) => {
+      const { services } = renderQuote({ status, supersededBy });
+
+      await pressButton(buttonName);
+      await screen.findByText(/^This quote \(₹16,000.00\) was superseded by Q-2627-0002 \(₹12,000.00\)/);
+      expect(getStub(services)).not.toHaveBeenCalled();
+      await pressButton(confirmLabel);
+
+      await waitFor(() => expect(getStub(services)).toHaveBeenCalledTimes(1));
+    },
+  );
+});
+
+test.each(['sent', 'approved'])(
+  'with status %s and an order on another version, the only action opens that order',
+  async (status) => {
+    const { onNavigate } = renderQuote({ status, ...OTHER_VERSION_ORDER });
+
+    await pressButton('View order');
+
+    expect(screen.queryAllByRole('button', { name: /Mark|Convert/ })).toEqual([]);
+    expect(onNavigate).toHaveBeenCalledWith('OrderDetail', { orderId: 'order-2' });
+  },
+);
+
+test('the quote of a cancelled order shows the cancellation', async () => {
+  renderQuote(CANCELED_ORDER);
+
+  expect(await screen.findByText('Order cancelled')).toBeOnTheScreen();
+});
+
+describe('an unconfirmed result', () => {
+  const error = new ServiceError('unconfirmed', 'The request timed out');
+
+  function refetchWithStatus({ quote, services, store }, status) {
+    services.quotes.getQuote.mockResolvedValue({ ...quote, status });
+    store.dispatch(api.util.invalidateTags(['Quote']));
+  }
+
+  test('of Mark approved clears once the quote is approved', async () => {
+    const rendered = renderQuote({ status: 'sent' });
+    rendered.services.quotes.changeStatus.mockRejectedValue(error);
+    await pressButton('Mark approved');
+    await screen.findByText(USER_MESSAGES.unconfirmed);
+
+    refetchWithStatus(rendered, 'approved');
+
+    await waitForTextRemoval(USER_MESSAGES.unconfirmed);
+    expect(screen.getByRole('button', { name: 'Convert to order' })).toBeEnabled();
+  });
+
+  test('of Convert clears once the quote is ordered', async () => {
+    const rendered = renderQuote({ status: 'approved' });
+    rendered.services.orders.convertQuote.mockRejectedValue(error);
+    await pressButton('Convert to order');
+    await pressButton('Confirm order');
+    await screen.findByText(USER_MESSAGES.unconfirmed);
+
+    refetchWithStatus(rendered, 'ordered');
+
+    await waitForTextRemoval(USER_MESSAGES.unconfirmed);
+    expect(screen.getByRole('button', { name: 'View order' })).toBeEnabled();
+  });
+});
+
+test('a conversion that finishes after Back does not open the order', async () => {
+  const { services, onNavigate } = renderQuote({ status: 'approved' });
+  const conversion = createDeferred();
+  services.orders.convertQuote.mockReturnValue(conversion.promise);
+  await pressButton('Convert to order');
+  await pressButton('Confirm order');
+  await pressButton('Back');
+
+  conversion.resolve({ orderId: 'order-1' });
+
+  await waitFor(() => expect(services.device.haptics.playSuccess).toHaveBeenCalled());
+  expect(onNavigate).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['Superseded by Q-2627-0002', { supersededBy }],
+  ['Another version became SO-2627-0002', OTHER_VERSION_ORDER],
+  ['Order cancelled', CANCELED_ORDER],
+])('a list card shows "%s" instead of a validity date', async (expectedText, overrides) => {
+  const services = { catalogue: { listProducts: async () => [] } };
+
+  renderComponent(<QuoteCard quote={buildQuote({ status: 'sent', ...overrides })} isInStatusTab />, {
+    services,
+  });
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  expect(screen.queryByText(/^Valid until/)).not.toBeOnTheScreen();
+});
