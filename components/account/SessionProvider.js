@@ -24,8 +24,8 @@ export function SessionProvider({ children }) {
   const currentDate = isReady && getCalendarDate(currentTime, data.company.timeZone);
   const session = useMemo(() => ({ ...data, currentDate }), [data, currentDate]);
   useForegroundEffect(() => dispatch(api.util.invalidateTags(['Session', 'Task'])));
-  // The catalogue loads beside the session and stays cached until sign-out.
-  useListProductsQuery();
+  // The catalogue loads beside the session and stays cached until sign-out. A migration makes it load again.
+  useListProductsQuery(undefined, { skip: Boolean(data) && !isReady, refetchOnMountOrArgChange: true });
 
   // Firestore Lite has no listeners, and the catalogue is too large to reload on every return to the app.
   useEffect(() => {
