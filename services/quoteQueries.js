@@ -1,7 +1,9 @@
 import { orderBy, where } from 'firebase/firestore/lite';
+import { calculateQuoteTotals } from '../domain/quotes/pricing.js';
 import { EXPIRABLE_STATUSES, QUOTE_STATUS_LABELS } from '../domain/quotes/quoteStatus.js';
 import { searchPage } from './paging.js';
 import { countRecords, filterByOwner, findRecord, listRecords } from './records.js';
+import { ServiceError } from './ServiceError.js';
 
 /** Mirrors getQuoteStatus, so each quote is in exactly one tab. */
 function buildStatusQuery(status, currentDate) {
@@ -25,22 +27,50 @@ export function listQuotePage(firestore, { ownerId, status, currentDate, searchT
   return searchPage(firestore, { ...statusQuery, collectionName: 'Quote', filters, searchText, cursor });
 }
 
+/** Returns a count for each status, and awaitingReply: the sent quotes for which isQuoteOpen holds. */
 export async function countQuotesByStatus(firestore, { ownerId, currentDate }) {
-  const countEntries = Object.keys(QUOTE_STATUS_LABELS).map(async (status) => {
+  function countQuotes(status, ...extraFilters) {
     const { filters, orderField, direction } = buildStatusQuery(status, currentDate);
     // With the list's ordering, the count uses the list's index.
-    const constraints = [...filterByOwner(ownerId), ...filters, orderBy(orderField, direction)];
-    return [status, await countRecords(firestore, 'Quote', ...constraints)];
-  });
-  return Object.fromEntries(await Promise.all(countEntries));
+    const constraints = [
+      ...filterByOwner(ownerId),
+      ...filters,
+      ...extraFilters,
+      orderBy(orderField, direction),
+    ];
+    return countRecords(firestore, 'Quote', ...constraints);
+  }
+
+  const [awaitingReply, ...countEntries] = await Promise.all([
+    countQuotes('sent', where('supersededBy', '==', null), where('confirmedOrderId', '==', null)),
+    ...Object.keys(QUOTE_STATUS_LABELS).map(async (status) => [status, await countQuotes(status)]),
+  ]);
+  return { ...Object.fromEntries(countEntries), awaitingReply };
 }
 
-/** Returns the quote with `lines` in order, or null. ownerId lets both reads run at once. */
-export async function findQuoteWithLines(firestore, { quoteId, ownerId }) {
-  const [quote, lines] = await Promise.all([
+async function findQuoteDocuments(firestore, { quoteId, ownerId }) {
+  const [quote, snapshot, storedLines] = await Promise.all([
     findRecord(firestore, 'Quote', quoteId),
+    findRecord(firestore, 'QuoteSnapshot', quoteId),
     listRecords(firestore, 'QuoteLine', ...filterByOwner(ownerId), where('quoteId', '==', quoteId)),
   ]);
   if (!quote) return null;
-  return { ...quote, lines: quote.lineIds.flatMap((lineId) => lines.filter((line) => line.id === lineId)) };
+  const lines =
+    snapshot?.lines ?? quote.lineIds.flatMap((lineId) => storedLines.filter(({ id }) => id === lineId));
+  return { ...quote, lines };
+}
+
+const hasAllLines = (quote) => quote.lines.length === quote.lineIds.length;
+
+/**
+ * Returns the quote with `lines` in order, or null. The lines of a sent quote carry their frozen `product`.
+ * ownerId lets the reads run at once. A save can commit between them, so they are repeated if they disagree.
+ */
+export async function findQuoteWithLines(firestore, quoteKey) {
+  const quote = await findQuoteDocuments(firestore, quoteKey);
+  if (!quote || (hasAllLines(quote) && calculateQuoteTotals(quote).subtotal === quote.subtotal)) return quote;
+
+  const rereadQuote = await findQuoteDocuments(firestore, quoteKey);
+  if (!rereadQuote || hasAllLines(rereadQuote)) return rereadQuote;
+  throw new ServiceError('unreadable', `Quote ${quote.id} has lineIds without a valid QuoteLine`);
 }

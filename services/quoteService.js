@@ -1,14 +1,7 @@
-import { generateId } from '../domain/common/ids.js';
-import { classifySaveFailure } from '../domain/quotes/classifySaveFailure.js';
 import { countQuotesByStatus, findQuoteWithLines, listQuotePage } from './quoteQueries.js';
-import { commitDeletion, commitDraft, commitStatus } from './quoteWrites.js';
-import { findRecord, getRecord } from './records.js';
-import { assertNotAborted, ServiceError } from './ServiceError.js';
-
-function buildConflictError(quoteId, version) {
-  const message = `Quote ${quoteId} changed since version ${version} was read`;
-  return new ServiceError('conflict', message, 'This quote was changed on another device.');
-}
+import { addLineWrites, buildDraftData, buildDraftValues, buildStatusData } from './quoteWrites.js';
+import { getRecord } from './records.js';
+import { ConflictError, ServiceError } from './ServiceError.js';
 
 /** The app validates a draft first, so a denial means that an admin has changed what rules compare it with. */
 function buildDenialError(quoteId, error) {
@@ -20,16 +13,20 @@ function buildDenialError(quoteId, error) {
   );
 }
 
-/** Returns false when the backend is unreachable or error is an unexpected exception. */
-function canRereadAfter(error) {
-  return error instanceof ServiceError && error.code !== 'offline';
+function buildConflictError(storedQuote) {
+  return new ConflictError({ storedRecord: storedQuote, fieldNames: [], changes: {} });
 }
 
-export function createQuoteService({ firestore, callBackend, callFunction }) {
-  // The saveIds of this device's failed writes, any of which may have committed.
-  const unconfirmedSaveIds = new Set();
-
+export function createQuoteService({
+  firestore,
+  callBackend,
+  callFunction,
+  saveRecord,
+  saveDocument,
+  deleteDocument,
+}) {
   const findQuote = (quoteKey) => callBackend(() => findQuoteWithLines(firestore, quoteKey));
+  const getQuoteSummary = (quoteId) => callBackend(() => getRecord(firestore, 'Quote', quoteId));
 
   async function getQuote(quoteKey) {
     const quote = await findQuote(quoteKey);
@@ -37,33 +34,13 @@ export function createQuoteService({ firestore, callBackend, callFunction }) {
     return quote;
   }
 
-  async function writeDraft(draft, savedQuote) {
-    const saveId = generateId();
-    try {
-      return await callBackend(() => commitDraft(firestore, { draft, savedQuote, saveId }));
-    } catch (error) {
-      unconfirmedSaveIds.add(saveId);
-      if (!canRereadAfter(error)) throw error;
-
-      const storedQuote = await findQuote({ quoteId: draft.id, ownerId: draft.ownerId });
-      switch (
-        classifySaveFailure({ errorCode: error.code, saveId, savedQuote, storedQuote, unconfirmedSaveIds })
-      ) {
-        case 'committed':
-          return storedQuote;
-        case 'earlier-save-committed':
-          return writeDraft(draft, storedQuote);
-        case 'not-committed':
-          throw error;
-        case 'denied':
-          throw buildDenialError(draft.id, error);
-        case 'conflict':
-          throw buildConflictError(draft.id, savedQuote?.version ?? 0);
-      }
-    }
+  async function findStoredDraft({ id, ownerId }) {
+    const quote = await findQuote({ quoteId: id, ownerId });
+    if (quote && quote.status !== 'draft') throw buildConflictError(quote);
+    return quote;
   }
 
-  /** The draft is saved even if numbering fails; the next save or export numbers it. */
+  /** The draft is saved even if numbering fails; the next save, export or send numbers it. */
   async function assignNumber(quote) {
     if (quote.number !== null) return quote;
     try {
@@ -75,48 +52,78 @@ export function createQuoteService({ firestore, callBackend, callFunction }) {
     }
   }
 
-  async function assertUnchanged(quote) {
-    const storedQuote = await callBackend(() => findRecord(firestore, 'Quote', quote.id));
-    if (storedQuote?.saveId !== quote.saveId) throw buildConflictError(quote.id, quote.version);
+  /** Writes draft and its changed lines in one batch, over savedQuote (null if new). Returns the saved quote. */
+  async function saveDraft({ draft, savedQuote }) {
+    const values = buildDraftValues(draft);
+    const { lines } = values;
+    const quote = await saveDocument({
+      collectionName: 'Quote',
+      id: draft.id,
+      record: savedQuote,
+      values,
+      buildData: buildDraftData,
+      addWrites: (batch, changes, baseQuote) =>
+        addLineWrites(firestore, batch, { lines, baseLines: baseQuote?.lines ?? [] }),
+      findStoredRecord: () => findStoredDraft(draft),
+    }).catch((error) => {
+      throw error.code === 'permission-denied' ? buildDenialError(draft.id, error) : error;
+    });
+    return assignNumber({ ...quote, lines });
   }
 
   /** Replaces saveDraft for a draft with no edits: checks that savedQuote is the stored version. */
   async function verifyDraft(savedQuote) {
-    await assertUnchanged(savedQuote);
+    const storedQuote = await getQuoteSummary(savedQuote.id);
+    if (storedQuote.version !== savedQuote.version) throw buildConflictError(storedQuote);
     return assignNumber(savedQuote);
   }
 
-  const getQuoteSummary = (quoteId) => callBackend(() => getRecord(firestore, 'Quote', quoteId));
-
-  async function changeStatus({ quote, ...statusFields }) {
-    if (quote.status === 'draft') await assertUnchanged(quote);
-    if (quote.number === null) await callFunction('assignQuoteNumber', { quoteId: quote.id });
-    try {
-      await callBackend(() => commitStatus(firestore, quote.id, statusFields));
-    } catch (error) {
-      if (!canRereadAfter(error)) throw error;
-      // Rules deny the retry of a change whose response was lost.
-      const { status } = await getQuoteSummary(quote.id);
-      if (status === statusFields.status) return;
-      throw status === quote.status ? error : buildConflictError(quote.id, quote.version);
-    }
+  function sendQuote(quote) {
+    const request = { quoteId: quote.id, expectedVersion: quote.version };
+    return saveRecord({
+      collectionName: 'Quote',
+      id: quote.id,
+      record: quote,
+      values: { status: 'sent' },
+      guardedFields: ['saveId'],
+      isRepeatable: false,
+      writeChanges: async () => (await callFunction('sendQuote', request)).quote,
+    });
   }
 
-  async function deleteDraft(quoteKey, signal) {
-    const quote = await findQuoteWithLines(firestore, quoteKey);
-    assertNotAborted(signal);
-    if (quote) await commitDeletion(firestore, quote);
+  /** An approval is not repeated past a newer version or an order that the user has not seen. */
+  function changeStatus({ quote, ...values }) {
+    return saveDocument({
+      collectionName: 'Quote',
+      id: quote.id,
+      record: quote,
+      values,
+      guardedFields: values.status === 'approved' ? ['supersededBy', 'confirmedOrderId'] : [],
+      buildData: buildStatusData,
+    });
+  }
+
+  function deleteDraft(savedQuote) {
+    return deleteDocument({
+      collectionName: 'Quote',
+      record: savedQuote,
+      addWrites: (batch) => addLineWrites(firestore, batch, { lines: [], baseLines: savedQuote.lines }),
+    });
   }
 
   return {
+    findQuote,
     getQuote,
     getQuoteSummary,
-    changeStatus,
-    deleteDraft: (quoteKey) => callBackend(({ signal }) => deleteDraft(quoteKey, signal)),
-    countQuotes: (options) => callBackend(() => countQuotesByStatus(firestore, options)),
-    saveDraft: async ({ draft, savedQuote }) => assignNumber(await writeDraft(draft, savedQuote)),
+    saveDraft,
     verifyDraft,
+    sendQuote,
+    changeStatus,
+    deleteDraft,
+    getClientName: async (leadId) => (await callBackend(() => getRecord(firestore, 'Lead', leadId))).name,
+    countQuotes: (options) => callBackend(() => countQuotesByStatus(firestore, options)),
     listQuotes: (options) => callBackend(() => listQuotePage(firestore, options)),
-    exportPdf: (quoteId) => callFunction('exportQuotePdf', { quoteId }, { isLongRunning: true }),
+    exportPdf: ({ id, version }) =>
+      callFunction('exportQuotePdf', { quoteId: id, expectedVersion: version }, { isLongRunning: true }),
   };
 }

@@ -1,91 +1,78 @@
+// The Firestore data of a quote's writes.
 import isEqual from 'fast-deep-equal';
-import { doc, serverTimestamp, updateDoc, writeBatch } from 'firebase/firestore/lite';
+import { doc, serverTimestamp } from 'firebase/firestore/lite';
+import { omitFields, pickFields } from '../domain/common/changes.js';
+import { generateId } from '../domain/common/ids.js';
 import { PREVIEW_PRODUCT_COUNT } from '../domain/common/limits.js';
-import { calculateLineTotals, calculateQuoteTotals } from '../domain/quotes/pricing.js';
 import { buildQuoteSearchTokens } from '../domain/common/searchTokens.js';
+import { calculateLineTotals, calculateQuoteTotals } from '../domain/quotes/pricing.js';
+import { INITIAL_LINK_FIELDS } from '../domain/quotes/quoteChains.js';
+import { DRAFT_FIELD_NAMES } from '../domain/quotes/quoteDrafts.js';
 
-const STATUS_TIMESTAMP_FIELDS = { sent: 'sentAt', approved: 'approvedAt', rejected: 'rejectedAt' };
+const STATUS_TIMESTAMP_FIELDS = { approved: 'approvedAt', rejected: 'rejectedAt' };
 
-function buildEditableFields(draft, savedQuote, saveId) {
-  const { leadId, clientName, siteName, priceListId, currency, validUntil, discountPct, lines } = draft;
-  const { subtotal, total } = calculateQuoteTotals(draft);
+const INITIAL_FIELDS = {
+  ...INITIAL_LINK_FIELDS,
+  status: 'draft',
+  number: null,
+  pdfUrl: null,
+  orderId: null,
+  sentAt: null,
+  approvedAt: null,
+  rejectedAt: null,
+  rejectionReason: null,
+  orderedAt: null,
+};
+
+/**
+ * Returns the values of one save. Every save changes saveId, so two devices' saves always conflict:
+ * merging them would store a total that neither user has seen.
+ */
+export function buildDraftValues(draft) {
+  const lineKey = { quoteId: draft.id, ownerId: draft.ownerId };
+  return {
+    ...pickFields(draft, DRAFT_FIELD_NAMES),
+    rootQuoteId: draft.rootQuoteId,
+    lines: draft.lines.map((line) => ({ ...line, ...calculateLineTotals(line), ...lineKey })),
+    saveId: generateId(),
+  };
+}
+
+/** Returns the Quote data that applies changes to baseQuote, which is null for a new quote. */
+export function buildDraftData(changes, baseQuote) {
+  const quote = { ...baseQuote, ...changes };
+  const { subtotal, total } = calculateQuoteTotals(quote);
+  const productIds = new Set(quote.lines.map((line) => line.productId));
+  const hasNameChange = 'clientName' in changes || 'siteName' in changes;
 
   return {
-    leadId,
-    clientName,
-    siteName,
-    priceListId,
-    currency,
-    validUntil,
-    discountPct,
+    ...(!baseQuote && { ...INITIAL_FIELDS, createdAt: serverTimestamp() }),
+    ...omitFields(changes, ['lines']),
+    ...(hasNameChange && { searchTokens: buildQuoteSearchTokens(quote) }),
     subtotal,
     total,
-    lineIds: lines.map((line) => line.id),
-    previewProductIds: [...new Set(lines.map((line) => line.productId))].slice(0, PREVIEW_PRODUCT_COUNT),
-    searchTokens: buildQuoteSearchTokens({ number: savedQuote?.number, clientName, siteName }),
-    version: (savedQuote?.version ?? 0) + 1,
-    saveId,
-  };
-}
-
-function buildCreationFields({ ownerId, rootQuoteId, taxLabel, taxRatePct }) {
-  return {
-    ownerId,
-    rootQuoteId,
-    taxLabel,
-    taxRatePct,
-    status: 'draft',
-    number: null,
-    pdfUrl: null,
-    orderId: null,
-    sentAt: null,
-    approvedAt: null,
-    rejectedAt: null,
-    rejectionReason: null,
-    orderedAt: null,
-  };
-}
-
-function addLineWrites(firestore, batch, draft, savedLines) {
-  for (const line of draft.lines) {
-    const isUnchanged = savedLines.some((savedLine) => isEqual(savedLine, line));
-    if (isUnchanged) continue;
-    const { id, ...fields } = line;
-    const data = { ...fields, ...calculateLineTotals(line), quoteId: draft.id, ownerId: draft.ownerId };
-    batch.set(doc(firestore, 'QuoteLine', id), data);
-  }
-  for (const { id } of savedLines) {
-    if (!draft.lines.some((line) => line.id === id)) batch.delete(doc(firestore, 'QuoteLine', id));
-  }
-}
-
-/** Writes draft and its changed lines in one batch, over savedQuote (null if new). Returns the saved quote. */
-export async function commitDraft(firestore, { draft, savedQuote, saveId }) {
-  const batch = writeBatch(firestore);
-  const quoteReference = doc(firestore, 'Quote', draft.id);
-  const editableFields = buildEditableFields(draft, savedQuote, saveId);
-  const creationFields = buildCreationFields(draft);
-  const data = { ...editableFields, updatedAt: serverTimestamp() };
-
-  if (savedQuote) batch.update(quoteReference, data);
-  else batch.set(quoteReference, { ...creationFields, ...data, createdAt: serverTimestamp() });
-  addLineWrites(firestore, batch, draft, savedQuote?.lines ?? []);
-  await batch.commit();
-
-  return { ...creationFields, ...savedQuote, ...editableFields, id: draft.id, lines: draft.lines };
-}
-
-/** statusFields are status and, for a rejection, rejectionReason. */
-export function commitStatus(firestore, quoteId, statusFields) {
-  return updateDoc(doc(firestore, 'Quote', quoteId), {
-    ...statusFields,
-    [STATUS_TIMESTAMP_FIELDS[statusFields.status]]: serverTimestamp(),
+    lineIds: quote.lines.map((line) => line.id),
+    previewProductIds: [...productIds].slice(0, PREVIEW_PRODUCT_COUNT),
     updatedAt: serverTimestamp(),
-  });
+  };
 }
 
-export function commitDeletion(firestore, quote) {
-  const batch = writeBatch(firestore).delete(doc(firestore, 'Quote', quote.id));
-  for (const line of quote.lines) batch.delete(doc(firestore, 'QuoteLine', line.id));
-  return batch.commit();
+/** Adds the writes that turn baseLines into lines. */
+export function addLineWrites(firestore, batch, { lines, baseLines }) {
+  for (const line of lines) {
+    if (baseLines.some((baseLine) => isEqual(baseLine, line))) continue;
+    batch.set(doc(firestore, 'QuoteLine', line.id), omitFields(line, ['id']));
+  }
+  for (const { id } of baseLines) {
+    if (!lines.some((line) => line.id === id)) batch.delete(doc(firestore, 'QuoteLine', id));
+  }
+}
+
+/** changes are status and, for a rejection, rejectionReason. */
+export function buildStatusData(changes) {
+  return {
+    ...changes,
+    [STATUS_TIMESTAMP_FIELDS[changes.status]]: serverTimestamp(),
+    updatedAt: serverTimestamp(),
+  };
 }

@@ -18,12 +18,12 @@ export const {
       providesTags: provideTags('Order'),
     }),
     convertQuote: build.mutation({
-      queryFn: createQueryFn((services, quoteId) => services.orders.convertQuote(quoteId)),
+      queryFn: createQueryFn((services, quote) => services.orders.convertQuote(quote)),
       invalidatesTags: ['Order', 'Quote', 'Lead'],
     }),
     cancelOrder: build.mutation({
       queryFn: createQueryFn((services, cancellation) => services.orders.cancelOrder(cancellation)),
-      invalidatesTags: ['Order'],
+      invalidatesTags: ['Order', 'Quote'],
     }),
     exportOrderPdf: build.mutation({
       queryFn: createQueryFn((services, orderId) => services.orders.exportPdf(orderId)),

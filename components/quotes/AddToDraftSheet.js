@@ -38,6 +38,7 @@ export function AddToDraftSheet({ draft, product, line, onClose }) {
     <QuoteLineSheet
       line={{ ...line, unitPrice }}
       currency={draft.currency}
+      overallDiscountPct={draft.discountPct}
       onSubmit={saveLine}
       onClose={onClose}
     />

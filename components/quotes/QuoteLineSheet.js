@@ -27,12 +27,23 @@ import { useQuoteLineForm } from './useQuoteLineForm.js';
  * Closes with { action: 'submit', line } after the optional onSubmit(line) resolves. With isExistingLine it can
  * close with { action: 'remove' }. With stepLabel the line is one of a series, and it can close with { action: 'skip' }.
  */
-export function QuoteLineSheet({ line, currency, isExistingLine, stepLabel, onSubmit, onClose }) {
+export function QuoteLineSheet({
+  line,
+  currency,
+  overallDiscountPct,
+  isExistingLine,
+  stepLabel,
+  onSubmit,
+  onClose,
+}) {
   const openSheet = useOpenSheet();
   const { haptics } = useServices().device;
   const { locale } = useSession().company;
   const product = useProductsById().get(line.productId);
-  const { form, input, measuredLine, pricedLine, buildEditedLine } = useQuoteLineForm(line);
+  const { form, input, measuredLine, pricedLine, buildEditedLine } = useQuoteLineForm(
+    line,
+    overallDiscountPct,
+  );
   const lineTotal = pricedLine && formatCurrency(calculateLineTotals(pricedLine).lineTotal, currency, locale);
 
   async function submitLine(values) {

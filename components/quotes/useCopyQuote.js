@@ -3,6 +3,7 @@ import { buildDuplicateFields, buildRevisionFields, copyLines } from '../../doma
 import { UserError } from '../../domain/common/UserError.js';
 import { useProductsById } from '../../hooks/useCatalogue.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
+import { useLazyGetClientNameQuery } from '../../store/quoteApi.js';
 import { PriceListSheet } from '../catalogue/PriceListSheet.js';
 import { ClientPickerSheet } from '../crm/ClientPickerSheet.js';
 import { useOpenSheet } from '../ui/index.js';
@@ -15,6 +16,7 @@ export function useCopyQuote() {
   const confirmOmissions = useConfirmOmissions();
   const productsById = useProductsById();
   const { priceListsQuery, findValidPriceList } = usePriceLists();
+  const [getClientName] = useLazyGetClientNameQuery();
 
   async function openCopy(quote, buildFields) {
     if (!priceListsQuery.data || !quote.lines.every((line) => productsById.has(line.productId))) {
@@ -31,7 +33,10 @@ export function useCopyQuote() {
   }
 
   return {
-    reviseQuote: (quote) => openCopy(quote, (lines) => buildRevisionFields(quote, lines)),
+    async reviseQuote(quote) {
+      const clientName = await getClientName(quote.leadId).unwrap();
+      await openCopy(quote, (lines) => buildRevisionFields(quote, lines, clientName));
+    },
     async duplicateQuote(quote) {
       const lead = await openSheet(ClientPickerSheet);
       if (lead) await openCopy(quote, (lines) => buildDuplicateFields(quote, lines, lead));

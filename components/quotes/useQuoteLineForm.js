@@ -44,11 +44,11 @@ function applyValues(line, values) {
 }
 
 /** measuredLine is null until the area and waste are valid, and pricedLine until the discount is too. */
-export function useQuoteLineForm(line) {
+export function useQuoteLineForm(line, overallDiscountPct) {
   const { user, company } = useSession();
   const schema = useMemo(
-    () => buildQuoteLineSchema({ role: user.role, locale: company.locale }),
-    [user, company],
+    () => buildQuoteLineSchema({ role: user.role, locale: company.locale, overallDiscountPct }),
+    [user, company, overallDiscountPct],
   );
   const form = useForm({
     defaultValues: buildInput(line, company),

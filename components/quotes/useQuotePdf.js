@@ -6,7 +6,7 @@ export function useQuotePdf() {
   const { shareFile, saveFile } = useFileActions();
 
   return {
-    sharePdf: async (quote) => shareFile(await exportQuotePdf(quote.id).unwrap()),
-    savePdf: async (quote) => saveFile(await exportQuotePdf(quote.id).unwrap()),
+    sharePdf: async (quote) => shareFile(await exportQuotePdf(quote).unwrap()),
+    savePdf: async (quote) => saveFile(await exportQuotePdf(quote).unwrap()),
   };
 }

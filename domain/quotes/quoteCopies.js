@@ -1,5 +1,8 @@
 import { isQuotable } from '../catalogue/priceLists.js';
-import { buildLine } from './quoteDrafts.js';
+import { pickFields } from '../common/changes.js';
+import { generateId } from '../common/ids.js';
+import { getRootQuoteId } from './quoteChains.js';
+import { buildLine, DRAFT_FIELD_NAMES } from './quoteDrafts.js';
 
 /**
  * Copies quote's lines at priceList's current prices and each product's current packing.
@@ -22,10 +25,16 @@ export function copyLines(quote, { priceList, productsById }) {
   return { lines, omittedProducts: [...omittedProducts] };
 }
 
-/** Returns the draft fields of a revision. Every revision names the first quote of its chain. */
-export function buildRevisionFields(quote, lines) {
-  const { id, rootQuoteId, leadId, clientName, siteName, discountPct } = quote;
-  return { rootQuoteId: rootQuoteId ?? id, leadId, clientName, siteName, discountPct, lines };
+/** Returns the draft fields of a revision. clientName is the lead's current name. */
+export function buildRevisionFields(quote, lines, clientName) {
+  const { leadId, siteName, discountPct } = quote;
+  return { rootQuoteId: getRootQuoteId(quote), leadId, clientName, siteName, discountPct, lines };
+}
+
+/** Returns the fields of a new draft that holds the input of draft, whose own quote has been sent or deleted. */
+export function buildRecoveredFields(draft, rootQuoteId) {
+  const lines = draft.lines.map((line) => ({ ...line, id: generateId() }));
+  return { ...pickFields(draft, DRAFT_FIELD_NAMES), rootQuoteId, lines };
 }
 
 /** Returns the draft fields of an unlinked copy for lead. */

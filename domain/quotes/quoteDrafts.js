@@ -6,6 +6,18 @@ import { MAX_QUOTE_LINE_COUNT } from '../common/limits.js';
 import { findUnitPrice } from '../catalogue/priceLists.js';
 import { DEFAULT_WASTE_PCT } from './pricing.js';
 
+export const DRAFT_FIELD_NAMES = [
+  'leadId',
+  'clientName',
+  'siteName',
+  'priceListId',
+  'currency',
+  'validUntil',
+  'discountPct',
+  'taxLabel',
+  'taxRatePct',
+];
+
 export function buildDraft({ user, company, currentDate, priceList }) {
   return {
     id: generateId(),
@@ -61,23 +73,30 @@ export function findLineOverDiscountLimit(lines, limitPct) {
   return lines.find(({ discountPct }) => new Decimal(discountPct).greaterThan(limitPct)) ?? null;
 }
 
+export function calculateMaxLineDiscountPct(lines) {
+  return Decimal.max(0, ...lines.map((line) => line.discountPct)).toFixed();
+}
+
 export function listUnpricedLines(lines, priceList) {
   return lines.filter((line) => findUnitPrice(priceList, line.productId) === null);
 }
 
 export function repriceLine(line, priceList) {
   const unitPrice = findUnitPrice(priceList, line.productId);
+  if (line.priceListId === priceList.id && line.unitPrice === unitPrice) return line;
   return { ...line, priceListId: priceList.id, unitPrice, previousUnitPrice: null };
+}
+
+export function hasSavedPrice(line, savedLines) {
+  return savedLines.some(
+    ({ id, priceListId, unitPrice }) =>
+      id === line.id && priceListId === line.priceListId && unitPrice === line.unitPrice,
+  );
 }
 
 /** Returns the lines that rules would deny: their price is neither already saved nor the list's current one. */
 export function listOutdatedLines(lines, savedLines, priceList) {
-  const hasSavedPrice = (line) =>
-    savedLines.some(
-      ({ id, priceListId, unitPrice }) =>
-        id === line.id && priceListId === line.priceListId && unitPrice === line.unitPrice,
-    );
   return lines.filter(
-    (line) => line.unitPrice !== findUnitPrice(priceList, line.productId) && !hasSavedPrice(line),
+    (line) => line.unitPrice !== findUnitPrice(priceList, line.productId) && !hasSavedPrice(line, savedLines),
   );
 }

@@ -14,10 +14,12 @@ import { PDF_COMMAND_NAMES, QuotePdfButton } from '../../components/quotes/Quote
 import { RevisionNotice } from '../../components/quotes/RevisionNotice.js';
 import { TotalsCard } from '../../components/quotes/TotalsCard.js';
 import { TotalSummary } from '../../components/quotes/TotalSummary.js';
+import { DraftChangeCards } from '../../components/quotes/editor/DraftChangeCards.js';
 import { QuoteDetailsCard } from '../../components/quotes/editor/QuoteDetailsCard.js';
 import { QuoteLinesSection } from '../../components/quotes/editor/QuoteLinesSection.js';
 import { useEditorCommands } from '../../components/quotes/editor/useEditorCommands.js';
 import { useQuoteDraft } from '../../components/quotes/editor/useQuoteDraft.js';
+import { useRepricing } from '../../components/quotes/editor/useRepricing.js';
 
 function formatTitle({ draft, savedQuote }) {
   if (savedQuote) return savedQuote.number ?? 'Not numbered yet';
@@ -28,7 +30,11 @@ export function QuoteEditorScreen({ initialDraft, isNew }) {
   const openSheet = useOpenSheet();
   const editor = useQuoteDraft({ initialDraft, isNew });
   const { form, draft, savedQuote, hasUnsavedChanges, hasInvalidDiscount } = editor;
-  const { commands, pendingName, errorMessage } = useEditorCommands(editor);
+  const repricing = useRepricing(editor);
+  const { commands, pendingName, errorMessage } = useEditorCommands({
+    editor,
+    confirmPrices: repricing.confirmPrices,
+  });
   const isSaving = pendingName !== null && !PDF_COMMAND_NAMES.includes(pendingName);
   const totals = calculateQuoteTotals(draft);
   const title = formatTitle(editor);
@@ -62,7 +68,8 @@ export function QuoteEditorScreen({ initialDraft, isNew }) {
     >
       <ScrollContent>
         {draft.rootQuoteId && <RevisionNotice quote={draft} />}
-        <QuoteDetailsCard editor={editor} />
+        <DraftChangeCards editor={editor} repricing={repricing} />
+        <QuoteDetailsCard editor={editor} onChangePriceList={repricing.changePriceList} />
         <QuoteLinesSection editor={editor} />
         <TotalsCard
           quote={draft}

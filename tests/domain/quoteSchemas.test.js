@@ -1,4 +1,4 @@
-import { buildQuoteLineSchema } from '../../domain/quotes/quoteSchemas.js';
+import { buildQuoteLineSchema, buildQuoteSchema } from '../../domain/quotes/quoteSchemas.js';
 
 const VALID_INPUT = { roomName: '', unit: 'm2', area: '20', wastePct: '10', discountPct: '0' };
 
@@ -36,4 +36,26 @@ test('applies the area limit after converting sq ft', () => {
 
 test('allows a partner a 50% discount', () => {
   expect(validateLine({ discountPct: '50' }, 'partner').discountPct).toBe('50');
+});
+
+describe('a quote whose highest line discount is 20%', () => {
+  const schema = buildQuoteSchema({
+    role: 'executive',
+    locale: 'en-IN',
+    currentDate: '2026-06-01',
+    lineDiscountPct: '20',
+  });
+  const input = { leadId: 'lead-1', siteName: '', validUntil: '2027-06-01', discountPct: '12.5' };
+
+  test('accepts a combined discount of exactly 30% and a validity of 365 days', () => {
+    expect(schema.validateSync(input)).toEqual(input);
+  });
+
+  test.each([
+    ['discountPct', '20', '20% and 20% overall make 36%. Your discount limit is 30%'],
+    ['discountPct', 'ten', 'Enter a number'],
+    ['validUntil', '2027-06-02', 'Choose a validity date within a year'],
+  ])('rejects %s %j with "%s"', (fieldName, text, expectedMessage) => {
+    expect(() => schema.validateSync({ ...input, [fieldName]: text })).toThrow(expectedMessage);
+  });
 });

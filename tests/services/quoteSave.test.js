@@ -133,14 +133,25 @@ describe('saving an edited draft', () => {
     expect(await findStoredQuote()).toMatchObject({ siteName: 'River House', version: 2 });
   });
 
-  test('fails as a conflict after another phone’s deletion', async () => {
+  test('fails as not found after another phone’s deletion', async () => {
     const otherPhone = await openPhone(user);
-    await otherPhone.runMutation('deleteDraft', QUOTE_KEY).unwrap();
+    await otherPhone.runMutation('deleteDraft', savedQuote).unwrap();
 
     const { error } = await saveSiteName('Hill House');
 
-    expect(error.code).toBe('conflict');
+    expect(error.code).toBe('not-found');
     expect(await listDocuments('Quote')).toEqual([]);
+  });
+
+  test('keeps a client name that a lead rename changed meanwhile', async () => {
+    await seedQuote({ number: 'Q-2627-0001', clientName: 'Banyan Architects' });
+
+    await saveSiteName('Hill House').unwrap();
+
+    expect(await findStoredQuote()).toMatchObject({
+      siteName: 'Hill House',
+      clientName: 'Banyan Architects',
+    });
   });
 
   test('is denied when its request arrives again after a newer save', async () => {

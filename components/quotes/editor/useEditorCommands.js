@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
-import { buildTask } from '../../../domain/crm/tasks.js';
 import { UserError } from '../../../domain/common/UserError.js';
+import { buildTask } from '../../../domain/crm/tasks.js';
 import { useSession } from '../../../hooks/useSession.js';
-import { useChangeQuoteStatusMutation, useDeleteDraftMutation } from '../../../store/quoteApi.js';
+import { useExportQuotePdfMutation } from '../../../store/quoteApi.js';
+import { useFileActions } from '../../media/useFileActions.js';
 import { TaskSheet } from '../../tasks/TaskSheet.js';
 import {
   ConfirmSheet,
@@ -14,16 +14,9 @@ import {
   useShowToast,
 } from '../../ui/index.js';
 import { useCopyQuote } from '../useCopyQuote.js';
-import { useQuotePdf } from '../useQuotePdf.js';
+import { useDraftRecovery } from './useDraftRecovery.js';
 
 const FOLLOW_UP_DAY_COUNT = 3;
-const RELOAD_PROMPT = {
-  title: 'Changed on another device',
-  message:
-    'Nothing was saved or sent. Reload to see the latest version, which replaces what is on this screen.',
-  confirmLabel: 'Reload',
-  cancelLabel: 'Not now',
-};
 const MARK_SENT_PROMPT = {
   title: 'Mark as sent?',
   message: 'A sent quote is locked. Later changes go into a revision.',
@@ -32,74 +25,88 @@ const MARK_SENT_PROMPT = {
 };
 
 /** The editor's buttons. All but deleteDraft save the draft first. An edit clears errorMessage. */
-export function useEditorCommands(editor) {
-  const { draft } = editor;
+export function useEditorCommands({ editor, confirmPrices }) {
+  const { draft, saveAllEdits, getLatestState } = editor;
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
   const confirmDeletion = useConfirmDeletion();
   const showToast = useShowToast();
+  const { currentDate } = useSession();
   const disableDiscardGuard = useDiscardGuard(editor.hasUnsavedChanges);
-  const isPastValidity = draft.validUntil < useSession().currentDate;
-  const { sharePdf, savePdf } = useQuotePdf();
+  const { openSentQuote, recoverFromError } = useDraftRecovery({ editor, disableDiscardGuard });
+  const { shareFile, saveFile } = useFileActions();
   const { duplicateQuote } = useCopyQuote();
-  const [changeStatus] = useChangeQuoteStatusMutation();
-  const [deleteDraft] = useDeleteDraftMutation();
+  const [exportQuotePdf] = useExportQuotePdfMutation();
 
-  function reloadQuote() {
-    disableDiscardGuard();
-    navigation.replace('Quote', { quoteId: draft.id });
+  /** Resolves with true if the draft can go to the client. The server checks products, packing and tax. */
+  async function confirmReadyToShare() {
+    if (draft.lines.length === 0) {
+      throw new UserError(`Quote ${draft.id} has no lines`, 'Add a product first');
+    }
+    if (draft.validUntil < currentDate) {
+      throw new UserError(`validUntil ${draft.validUntil} has passed`, 'Choose a new validity date first');
+    }
+    return confirmPrices();
   }
 
-  async function offerReloadOnConflict(error) {
-    if (error.code === 'conflict' && (await openSheet(ConfirmSheet, RELOAD_PROMPT))) reloadQuote();
-    throw error;
+  /** Exports again if the user edits meanwhile, so the file matches the screen. */
+  async function exportPdf() {
+    const file = await exportQuotePdf(await saveAllEdits()).unwrap();
+    return getLatestState().isSaved ? file : exportPdf();
   }
 
-  const saveDraft = () => editor.saveDraft().catch(offerReloadOnConflict);
-
-  function saveDraftWithLines() {
-    if (draft.lines.length === 0) throw new UserError('draft.lines is empty', 'Add a product first');
-    return saveDraft();
-  }
-
-  async function offerMarkSent(quote) {
+  async function offerMarkSent() {
+    const { savedQuote, isSaved } = getLatestState();
+    // Sending would lock out a newer edit, or the input of a sheet that the user has opened meanwhile.
+    if (!isSaved || !navigation.isFocused()) return;
     if (!(await openSheet(ConfirmSheet, MARK_SENT_PROMPT))) return;
-    await changeStatus({ quote, status: 'sent' }).unwrap().catch(offerReloadOnConflict);
+    const sentQuote = await editor.sendQuote(savedQuote);
     const task = buildTask(
-      { id: draft.leadId, name: draft.clientName },
-      { title: `Follow up on ${quote.number ?? 'the quote'}`, dayCount: FOLLOW_UP_DAY_COUNT },
+      { id: sentQuote.leadId, name: sentQuote.clientName },
+      { title: `Follow up on ${sentQuote.number}`, dayCount: FOLLOW_UP_DAY_COUNT },
     );
     await openSheet(TaskSheet, { task, newTaskHeading: 'Sent. Add a follow-up?' });
-    reloadQuote();
+    await openSentQuote(sentQuote);
   }
 
-  const { commands, pendingName, errorMessage, clearError } = useCommands({
-    async saveQuote() {
-      await saveDraft();
-      showToast({ message: 'Quote saved' });
-    },
-    async sharePdf() {
-      const quote = await saveDraftWithLines();
-      await sharePdf(quote);
-      if (!isPastValidity) await offerMarkSent(quote);
-    },
-    savePdf: async () => savePdf(await saveDraftWithLines()),
-    async markSent() {
-      if (isPastValidity) {
-        throw new UserError(`validUntil ${draft.validUntil} has passed`, 'Choose a new validity date first');
-      }
-      await offerMarkSent(await saveDraftWithLines());
-    },
-    duplicateQuote: async () => duplicateQuote(await saveDraft()),
-    async deleteDraft() {
-      if (!(await confirmDeletion('draft'))) return;
-      await deleteDraft({ quoteId: draft.id, ownerId: draft.ownerId }).unwrap();
-      showToast({ message: 'Draft deleted' });
-      disableDiscardGuard();
-      navigation.goBack();
-    },
-  });
-  useEffect(clearError, [clearError, draft]);
+  async function saveQuote() {
+    await editor.saveDraft();
+    showToast({ message: 'Quote saved' });
+  }
 
-  return { commands, pendingName, errorMessage };
+  async function sharePdf() {
+    if (!(await confirmReadyToShare())) return;
+    await shareFile(await exportPdf());
+    await offerMarkSent();
+  }
+
+  async function savePdf() {
+    if (await confirmReadyToShare()) await saveFile(await exportPdf());
+  }
+
+  async function markSent() {
+    if (!(await confirmReadyToShare())) return;
+    await saveAllEdits();
+    await offerMarkSent();
+  }
+
+  async function deleteDraft() {
+    if (!(await confirmDeletion('draft'))) return;
+    await editor.deleteDraft();
+    showToast({ message: 'Draft deleted' });
+    disableDiscardGuard();
+    navigation.goBack();
+  }
+
+  return useCommands(
+    {
+      saveQuote: () => saveQuote().catch(recoverFromError),
+      sharePdf: () => sharePdf().catch(recoverFromError),
+      savePdf: () => savePdf().catch(recoverFromError),
+      markSent: () => markSent().catch(recoverFromError),
+      duplicateQuote: () => saveAllEdits().then(duplicateQuote, recoverFromError),
+      deleteDraft: () => deleteDraft().catch(recoverFromError),
+    },
+    { resetKey: draft },
+  );
 }

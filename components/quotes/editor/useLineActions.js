@@ -26,12 +26,17 @@ export function useLineActions({ draft, setLines }) {
       maxCount: MAX_QUOTE_LINE_COUNT - draft.lines.length,
     });
     if (!products) return;
-    const addedLines = await measureProducts(products, priceList);
+    const addedLines = await measureProducts(products, priceList, draft.discountPct);
     if (addedLines.length > 0) setLines((lines) => [...lines, ...addedLines]);
   }
 
   const editLine = useStableCallback(async (line) => {
-    const result = await openLineSheet({ line, currency: draft.currency, isExistingLine: true });
+    const result = await openLineSheet({
+      line,
+      currency: draft.currency,
+      overallDiscountPct: draft.discountPct,
+      isExistingLine: true,
+    });
     if (result.action === 'submit') setLines((lines) => upsertLine(lines, result.line));
     if (result.action === 'remove') setLines((lines) => lines.filter(({ id }) => id !== line.id));
   });

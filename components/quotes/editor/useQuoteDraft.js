@@ -1,115 +1,92 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import isEqual from 'fast-deep-equal';
-import { useEffect, useMemo, useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
-import { formatDecimalInput } from '../../../domain/common/decimalInput.js';
-import { findLineOverDiscountLimit } from '../../../domain/quotes/quoteDrafts.js';
-import { getDiscountLimitPct } from '../../../domain/company/roles.js';
-import { castIfValid } from '../../../domain/common/fields.js';
-import { buildQuoteSchema } from '../../../domain/quotes/quoteSchemas.js';
-import { UserError } from '../../../domain/common/UserError.js';
-import { useProductsById } from '../../../hooks/useCatalogue.js';
+import { useRef, useState } from 'react';
 import { useSession } from '../../../hooks/useSession.js';
-import { useSaveDraftMutation, useVerifyDraftMutation } from '../../../store/quoteApi.js';
-
-function buildInput(
-  { leadId, clientName, siteName, priceListId, currency, validUntil, discountPct },
-  locale,
-) {
-  return {
-    leadId,
-    clientName,
-    siteName,
-    priceListId,
-    currency,
-    validUntil,
-    discountPct: formatDecimalInput(discountPct, locale),
-  };
-}
+import { useStableCallback } from '../../../hooks/useStableCallback.js';
+import {
+  useDeleteDraftMutation,
+  useSaveDraftMutation,
+  useSendQuoteMutation,
+  useVerifyDraftMutation,
+} from '../../../store/quoteApi.js';
+import { buildContent, useDraftForm } from './useDraftForm.js';
 
 /**
- * The editor's state. Lines are held outside the form, which would copy every line on each change.
- * saveStatus is 'new' before the first write, 'unconfirmed' from the start of a write until one succeeds,
- * and 'saved' after that.
+ * The editor's input, from useDraftForm, with the writes of its quote. saveStatus is one of:
+ * - 'new': no write has started.
+ * - 'saved': savedQuote is the result of the last write.
+ * - 'save-unconfirmed': a save is running or has failed, and may have committed.
+ * - 'action-unconfirmed': a send or a deletion got no answer, and may have committed or may still arrive.
  */
 export function useQuoteDraft({ initialDraft, isNew }) {
-  const { user, company } = useSession();
-  const [writeDraft] = useSaveDraftMutation();
-  const [verifyDraft] = useVerifyDraftMutation();
-  const productsById = useProductsById();
-  const schema = useMemo(
-    () => buildQuoteSchema({ role: user.role, locale: company.locale }),
-    [user, company],
+  const { locale } = useSession().company;
+  const draftForm = useDraftForm(initialDraft);
+  const [requestSave] = useSaveDraftMutation();
+  const [requestVerification] = useVerifyDraftMutation();
+  const [requestSend] = useSendQuoteMutation();
+  const [requestDeletion] = useDeleteDraftMutation();
+  const [lastSave, setLastSave] = useState(() =>
+    isNew
+      ? { status: 'new', quote: null, content: buildContent({ ...initialDraft, lines: [] }, locale) }
+      : { status: 'saved', quote: initialDraft, content: buildContent(initialDraft, locale) },
   );
-  const [initialInput] = useState(() => buildInput(initialDraft, company.locale));
-  const [saveStatus, setSaveStatus] = useState(isNew ? 'new' : 'saved');
-  const [lastSave, setLastSave] = useState(() => ({
-    quote: isNew ? null : initialDraft,
-    input: initialInput,
-    lines: isNew ? [] : initialDraft.lines,
-  }));
-  const form = useForm({ defaultValues: initialInput, resolver: yupResolver(schema), mode: 'onChange' });
-  const input = useWatch({ control: form.control });
-  const [lines, setLines] = useState(initialDraft.lines);
+  // A command spans several renders, during which the user can edit. It reads the latest state through these.
+  const lastSaveRef = useRef(lastSave);
+  const getDraftForm = useStableCallback(() => draftForm);
 
-  const discountPct = castIfValid(schema.fields.discountPct, input.discountPct);
-  const hasInvalidDiscount = discountPct === null;
-  const draft = useMemo(
-    () => ({ ...initialDraft, ...input, discountPct: discountPct ?? '0', lines }),
-    [initialDraft, input, discountPct, lines],
-  );
-  const isEdited = !isEqual(input, lastSave.input) || !isEqual(lines, lastSave.lines);
-  // An unconfirmed write may have committed, so input that equals lastSave can differ from what is stored.
-  const hasUnsavedChanges = isEdited || saveStatus === 'unconfirmed';
-
-  // The form validates on change only, and a copied or stored discountPct can be invalid from the start.
-  useEffect(() => {
-    if (hasInvalidDiscount) form.trigger('discountPct');
-  }, [form, hasInvalidDiscount]);
-
-  function assertLineDiscountsAllowed() {
-    const limitPct = getDiscountLimitPct(user.role);
-    const line = findLineOverDiscountLimit(lines, limitPct);
-    if (!line) return;
-    const productName = productsById.get(line.productId)?.name ?? `line ${lines.indexOf(line) + 1}`;
-    throw new UserError(
-      `discountPct ${line.discountPct} of QuoteLine ${line.id} exceeds limitPct ${limitPct}`,
-      `Your discount limit is ${limitPct}%. Lower the discount on ${productName}.`,
-    );
+  function updateLastSave(changes) {
+    lastSaveRef.current = { ...lastSaveRef.current, ...changes };
+    setLastSave(lastSaveRef.current);
   }
 
-  async function validateDraft() {
-    assertLineDiscountsAllowed();
-    await form.trigger(undefined, { shouldFocus: true });
-    const values = await schema.validate(input).catch((error) => {
-      const value = JSON.stringify(input[error.path]);
-      throw new UserError(`${error.path} ${value} of Quote ${draft.id} is invalid`, error.message);
-    });
-    return { ...draft, ...values };
+  function getLatestState() {
+    const { draft, content } = getDraftForm();
+    const { status, quote, content: savedContent } = lastSaveRef.current;
+    const isEdited = !isEqual(content, savedContent);
+    return { draft, savedQuote: quote, isEdited, isSaved: status === 'saved' && !isEdited };
   }
 
-  /** Resolves with the saved quote. */
   async function saveDraft() {
-    if (saveStatus === 'saved' && !isEdited) {
-      const quote = await verifyDraft(lastSave.quote).unwrap();
-      setLastSave({ ...lastSave, quote });
-      return quote;
+    const { savedQuote, isSaved } = getLatestState();
+    if (isSaved) {
+      updateLastSave({ quote: await requestVerification(savedQuote).unwrap() });
+      return;
     }
-    const validDraft = await validateDraft();
-    setSaveStatus('unconfirmed');
-    const quote = await writeDraft({ draft: validDraft, savedQuote: lastSave.quote }).unwrap();
-    setSaveStatus('saved');
-    setLastSave({ quote, input, lines });
-    return quote;
+    const { content, validateDraft } = getDraftForm();
+    const draft = await validateDraft();
+    updateLastSave({ status: 'save-unconfirmed' });
+    const quote = await requestSave({ draft, savedQuote }).unwrap();
+    updateLastSave({ status: 'saved', quote, content });
   }
+
+  /** Resolves with a saved quote that equals what the editor shows, including edits made during a save. */
+  async function saveAllEdits() {
+    while (!getLatestState().isSaved) await saveDraft();
+    return getLatestState().savedQuote;
+  }
+
+  function recordActionFailure(error) {
+    if (['offline', 'unconfirmed'].includes(error.code)) updateLastSave({ status: 'action-unconfirmed' });
+    throw error;
+  }
+
+  /** Continues from storedQuote, showing draft. */
+  function loadStoredQuote(storedQuote, draft) {
+    updateLastSave({ status: 'saved', quote: storedQuote, content: buildContent(storedQuote, locale) });
+    draftForm.replaceDraft(draft);
+  }
+
+  const isEdited = !isEqual(draftForm.content, lastSave.content);
 
   return {
-    form,
-    draft,
+    ...draftForm,
     savedQuote: lastSave.quote,
-    hasUnsavedChanges,
-    hasInvalidDiscount,
-    setLines,
+    saveStatus: lastSave.status,
+    hasUnsavedChanges: isEdited || lastSave.status === 'save-unconfirmed',
+    getLatestState,
     saveDraft,
+    saveAllEdits,
+    loadStoredQuote,
+    sendQuote: (quote) => requestSend(quote).unwrap().catch(recordActionFailure),
+    deleteDraft: () => requestDeletion(getLatestState().savedQuote).unwrap().catch(recordActionFailure),
   };
 }

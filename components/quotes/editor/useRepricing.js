@@ -1,22 +1,46 @@
+import isEqual from 'fast-deep-equal';
+import { useState } from 'react';
 import { formatCount } from '../../../domain/common/formatting.js';
-import { listOutdatedLines, listUnpricedLines, repriceLine } from '../../../domain/quotes/quoteDrafts.js';
+import { listPriceChangeMessages } from '../../../domain/quotes/draftUpdates.js';
+import {
+  hasSavedPrice,
+  listOutdatedLines,
+  listUnpricedLines,
+  repriceLine,
+} from '../../../domain/quotes/quoteDrafts.js';
 import { useProductsById } from '../../../hooks/useCatalogue.js';
 import { usePriceLists } from '../../../hooks/usePriceLists.js';
+import { useSession } from '../../../hooks/useSession.js';
 import { PriceListSheet } from '../../catalogue/PriceListSheet.js';
 import { ConfirmSheet, useOpenSheet, useShowToast } from '../../ui/index.js';
 
-export function useRepricing({ form, draft, savedQuote, setLines }) {
+/** messages lists the draft's prices that are not current, until the user updates or keeps them. */
+export function useRepricing({ draft, savedQuote, updateDraft }) {
   const openSheet = useOpenSheet();
   const showToast = useShowToast();
   const productsById = useProductsById();
-  const currentPriceList = usePriceLists().findValidPriceList(draft.priceListId);
-  const outdatedLines = currentPriceList
-    ? listOutdatedLines(draft.lines, savedQuote?.lines ?? [], currentPriceList)
-    : [];
+  const { company, currentDate } = useSession();
+  const { priceListsQuery, priceLists, findValidPriceList } = usePriceLists();
+  const [acknowledgedMessages, setAcknowledgedMessages] = useState([]);
 
-  /** Returns false and shows an error toast if priceList lacks a price for one of lines. */
-  function checkPricesExist(lines, priceList) {
-    const [unpricedLine] = listUnpricedLines(lines, priceList);
+  const validPriceList = findValidPriceList(draft.priceListId);
+  const changeMessages = listPriceChangeMessages(draft, {
+    priceList: priceLists.find(({ id }) => id === draft.priceListId),
+    productsById,
+    currentDate,
+    locale: company.locale,
+  });
+  const messages =
+    priceListsQuery.data && !isEqual(changeMessages, acknowledgedMessages) ? changeMessages : [];
+  // Rules accept a price that is not the list's only if it is already saved.
+  const savedLines = savedQuote?.lines ?? [];
+  const canKeepPrices = validPriceList
+    ? listOutdatedLines(draft.lines, savedLines, validPriceList).length === 0
+    : savedQuote !== null && draft.lines.every((line) => hasSavedPrice(line, savedLines));
+
+  /** Returns false and shows an error toast if priceList lacks the price of a line. */
+  function checkPricesExist(priceList) {
+    const [unpricedLine] = listUnpricedLines(draft.lines, priceList);
     if (!unpricedLine) return true;
     const productName = productsById.get(unpricedLine.productId)?.name ?? 'A product';
     showToast({
@@ -24,6 +48,11 @@ export function useRepricing({ form, draft, savedQuote, setLines }) {
       isError: true,
     });
     return false;
+  }
+
+  function applyPriceList(priceList) {
+    const lines = draft.lines.map((line) => repriceLine(line, priceList));
+    updateDraft({ priceListId: priceList.id, currency: priceList.currency, lines });
   }
 
   function confirmRepricing(priceList) {
@@ -36,19 +65,36 @@ export function useRepricing({ form, draft, savedQuote, setLines }) {
 
   async function changePriceList() {
     const priceList = await openSheet(PriceListSheet, { selectedId: draft.priceListId });
-    if (!priceList || priceList.id === draft.priceListId || !checkPricesExist(draft.lines, priceList)) return;
-    if (draft.lines.length > 0 && !(await confirmRepricing(priceList))) return;
-    form.setValue('priceListId', priceList.id);
-    form.setValue('currency', priceList.currency);
-    setLines((lines) => lines.map((line) => repriceLine(line, priceList)));
+    if (!priceList || priceList.id === draft.priceListId || !checkPricesExist(priceList)) return;
+    if (draft.lines.length === 0 || (await confirmRepricing(priceList))) applyPriceList(priceList);
   }
 
-  function updateOutdatedPrices() {
-    if (!checkPricesExist(outdatedLines, currentPriceList)) return;
-    setLines((lines) =>
-      lines.map((line) => (outdatedLines.includes(line) ? repriceLine(line, currentPriceList) : line)),
-    );
+  async function updatePrices() {
+    if (!validPriceList) await changePriceList();
+    else if (checkPricesExist(validPriceList)) applyPriceList(validPriceList);
   }
 
-  return { changePriceList, hasOutdatedPrices: outdatedLines.length > 0, updateOutdatedPrices };
+  const keepPrices = () => setAcknowledgedMessages(changeMessages);
+
+  /** Resolves with true if the quoted prices stand. After an update it is false, so the user sees the new total first. */
+  async function confirmPrices() {
+    if (messages.length === 0) return true;
+    const remainingCount = messages.length - 1;
+    const isConfirmed = await openSheet(ConfirmSheet, {
+      title: 'Update the prices first?',
+      message:
+        remainingCount > 0
+          ? `${messages[0]} ${formatCount(remainingCount, 'other price')} also changed.`
+          : messages[0],
+      confirmLabel: 'Update prices',
+      cancelLabel: canKeepPrices ? 'Keep quoted prices' : 'Not now',
+    });
+    if (isConfirmed) await updatePrices();
+    // A dismissed sheet resolves with undefined, which is no decision.
+    const isKept = isConfirmed === false && canKeepPrices;
+    if (isKept) keepPrices();
+    return isKept;
+  }
+
+  return { messages, canKeepPrices, changePriceList, updatePrices, keepPrices, confirmPrices };
 }

@@ -7,7 +7,7 @@ import {
   waitForText,
 } from '../../preview/pageActions.js';
 import { buildScenario } from '../buildScenario.js';
-import { emptyCollection } from '../firestoreRoutes.js';
+import { emptyCollection, replaceInResponses } from '../firestoreRoutes.js';
 
 const login = 'executive';
 
@@ -52,6 +52,22 @@ export const scenarios = [
   buildScenario('quote-editor--new', openNewQuote),
   buildScenario('quote-editor--missing-client', openNewQuote, 'Save'),
   buildScenario('quote-editor--draft', openDraft),
+  buildScenario('quote-editor--outdated', async (page) => {
+    await replaceInResponses(page, [
+      [/("boxCoverageM2": ?\{\s*"stringValue": ?")[^"]+/, '$12.16'],
+      [/("unitPrice": ?\{\s*"stringValue": ?")[^"]+/, '$1950.00'],
+    ]);
+    await openDraft(page);
+  }),
+  buildScenario('quote-editor--conflict', async (page) => {
+    await openDraft(page);
+    await replaceInResponses(page, [
+      [/("version": ?\{\s*"integerValue": ?")\d+/, '$199'],
+      [/("siteName": ?\{\s*"stringValue": ?")[^"]*/, '$1Sea View, second floor'],
+    ]);
+    await pressButton(page, 'Save');
+    await waitForText(page, 'Changed on another device');
+  }),
   buildScenario('quote-editor--menu', openDraft, 'More actions'),
   buildScenario('client-picker--loaded', openNewQuote, 'Choose a client'),
   buildScenario('new-client--invalid', openNewQuote, 'Choose a client', 'New client', 'Add client'),

@@ -1,0 +1,99 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useEffect, useMemo, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { pickFields } from '../../../domain/common/changes.js';
+import { formatDecimalInput } from '../../../domain/common/decimalInput.js';
+import { castIfValid } from '../../../domain/common/fields.js';
+import { UserError } from '../../../domain/common/UserError.js';
+import { getDiscountLimitPct } from '../../../domain/company/roles.js';
+import {
+  calculateMaxLineDiscountPct,
+  DRAFT_FIELD_NAMES,
+  findLineOverDiscountLimit,
+} from '../../../domain/quotes/quoteDrafts.js';
+import { buildQuoteSchema } from '../../../domain/quotes/quoteSchemas.js';
+import { useProductsById } from '../../../hooks/useCatalogue.js';
+import { useSession } from '../../../hooks/useSession.js';
+
+/** Returns what the editor holds for draft: the form's input, and the lines. */
+export function buildContent(draft, locale) {
+  const input = {
+    ...pickFields(draft, DRAFT_FIELD_NAMES),
+    discountPct: formatDecimalInput(draft.discountPct, locale),
+  };
+  return { input, lines: draft.lines };
+}
+
+/** The editor's input. Lines are held outside the form, which would copy every line on each change. */
+export function useDraftForm(initialDraft) {
+  const { user, company, currentDate } = useSession();
+  const { role } = user;
+  const { locale } = company;
+  const productsById = useProductsById();
+  const [lines, setLines] = useState(initialDraft.lines);
+  const lineDiscountPct = useMemo(() => calculateMaxLineDiscountPct(lines), [lines]);
+  const schema = useMemo(
+    () => buildQuoteSchema({ role, locale, currentDate, lineDiscountPct }),
+    [role, locale, currentDate, lineDiscountPct],
+  );
+  const form = useForm({
+    defaultValues: buildContent(initialDraft, locale).input,
+    resolver: yupResolver(schema),
+    mode: 'onChange',
+  });
+  const input = useWatch({ control: form.control });
+  const discountPct = castIfValid(schema.fields.discountPct, input.discountPct);
+  const draft = useMemo(
+    () => ({ ...initialDraft, ...input, discountPct: discountPct ?? '0', lines }),
+    [initialDraft, input, discountPct, lines],
+  );
+
+  // The form validates a field on change only, and the limit of discountPct depends on the lines and the role.
+  useEffect(() => {
+    form.trigger('discountPct');
+  }, [form, schema, discountPct]);
+
+  /** changes may hold lines, and any field but discountPct. */
+  function updateDraft({ lines: changedLines, ...fields }) {
+    for (const [fieldName, value] of Object.entries(fields)) form.setValue(fieldName, value);
+    if (changedLines) setLines(changedLines);
+  }
+
+  function replaceDraft(newDraft) {
+    form.reset(buildContent(newDraft, locale).input);
+    setLines(newDraft.lines);
+  }
+
+  function assertLineDiscountsAllowed() {
+    const limitPct = getDiscountLimitPct(role);
+    const line = findLineOverDiscountLimit(lines, limitPct);
+    if (!line) return;
+    const productName = productsById.get(line.productId)?.name ?? `line ${lines.indexOf(line) + 1}`;
+    throw new UserError(
+      `discountPct ${line.discountPct} of QuoteLine ${line.id} exceeds limitPct ${limitPct}`,
+      `Your discount limit is ${limitPct}%. Lower the discount on ${productName}.`,
+    );
+  }
+
+  /** Resolves with the draft to store. */
+  async function validateDraft() {
+    assertLineDiscountsAllowed();
+    await form.trigger(undefined, { shouldFocus: true });
+    const values = await schema.validate(input).catch((error) => {
+      const value = JSON.stringify(input[error.path]);
+      throw new UserError(`${error.path} ${value} of Quote ${draft.id} is invalid`, error.message);
+    });
+    return { ...draft, ...values };
+  }
+
+  return {
+    form,
+    draft,
+    content: { input, lines },
+    hasInvalidDiscount: discountPct === null,
+    setLines,
+    updateDraft,
+    replaceDraft,
+    validateDraft,
+  };
+}

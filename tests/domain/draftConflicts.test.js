@@ -1,0 +1,55 @@
+import { listStoredChangeMessages, rebaseDraft } from '../../domain/quotes/draftConflicts.js';
+import { buildProduct, buildQuote, buildQuoteLine } from '../helpers/builders.js';
+
+function buildVersion(areasByLineId, fields) {
+  const lines = Object.entries(areasByLineId).map(([id, areaM2]) => buildQuoteLine({ id, areaM2 }));
+  return { ...buildQuote({ lines, ...fields }), lines };
+}
+
+const savedQuote = buildVersion({ hall: '20', bath: '5' });
+
+test.each([
+  [
+    'both additions',
+    { hall: '20', bath: '5', porch: '8' },
+    { hall: '20', bath: '5', den: '9' },
+    { hall: '20', bath: '5', den: '9', porch: '8' },
+  ],
+  [
+    'edits of different lines',
+    { hall: '30', bath: '5' },
+    { hall: '20', bath: '6' },
+    { hall: '30', bath: '6' },
+  ],
+  [
+    'the draft’s edit of the same line',
+    { hall: '30', bath: '5' },
+    { hall: '40', bath: '5' },
+    { hall: '30', bath: '5' },
+  ],
+  ['both removals', { hall: '20' }, { bath: '5' }, {}],
+  [
+    'an edited line that the other device removed',
+    { hall: '30', bath: '5' },
+    { bath: '5' },
+    { bath: '5', hall: '30' },
+  ],
+])('a rebase keeps %s', (description, draftAreas, storedAreas, expectedAreas) => {
+  const { lines } = rebaseDraft(buildVersion(draftAreas), {
+    savedQuote,
+    storedQuote: buildVersion(storedAreas),
+  });
+
+  expect(Object.fromEntries(lines.map(({ id, areaM2 }) => [id, areaM2]))).toEqual(expectedAreas);
+});
+
+test('lists the other device’s changes', () => {
+  const storedQuote = buildVersion({ hall: '20' }, { siteName: 'River House' });
+  const productsById = new Map([['product-1', buildProduct()]]);
+
+  expect(listStoredChangeMessages({ savedQuote, storedQuote }, { productsById, locale: 'en-IN' })).toEqual([
+    'Site: River House',
+    'Total: ₹16,000.00',
+    'Removed Statuario Gold',
+  ]);
+});
