@@ -1,26 +1,28 @@
-import { doc, setDoc, where } from 'firebase/firestore/lite';
-import { deleteRecord, filterByOwner, listRecords } from './records.js';
+import { where } from 'firebase/firestore/lite';
+import { filterByOwner, listRecords } from './records.js';
 
-export function createActivityService({ auth, firestore, callBackend }, attachmentService) {
-  function writeActivity({ id, leadId, type, at, notes, outcome }) {
-    const ownerId = auth.currentUser.uid;
-    return setDoc(doc(firestore, 'Activity', id), {
-      ownerId,
-      leadId,
-      type,
-      at: new Date(at),
-      notes,
-      outcome,
-    });
+function buildActivityData(changes) {
+  return { ...changes, ...('at' in changes && { at: new Date(changes.at) }) };
+}
+
+export function createActivityService(
+  { firestore, callBackend, saveDocument, deleteDocument },
+  attachmentService,
+) {
+  function saveActivity({ id, record, values }) {
+    return saveDocument({ collectionName: 'Activity', id, record, values, buildData: buildActivityData });
   }
 
-  /** Deletes the attachments first, so a failure never leaves one without its activity. */
-  async function deleteActivity({ id, ownerId }) {
-    const filters = [...filterByOwner(ownerId), where('parentId', '==', id)];
+  /**
+   * Deletes the activity first, so a stale deletion removes no file. An attachment that a later
+   * failure leaves behind stays in its lead's list, and a retry removes it.
+   */
+  async function deleteActivity(record) {
+    await deleteDocument({ collectionName: 'Activity', record });
+    const filters = [...filterByOwner(record.ownerId), where('parentId', '==', record.id)];
     const attachments = await callBackend(() => listRecords(firestore, 'Attachment', ...filters));
     await Promise.all(attachments.map(attachmentService.removeAttachment));
-    await callBackend(() => deleteRecord(firestore, 'Activity', id));
   }
 
-  return { saveActivity: (activity) => callBackend(() => writeActivity(activity)), deleteActivity };
+  return { saveActivity, deleteActivity };
 }

@@ -1,9 +1,11 @@
 import { doc, serverTimestamp, setDoc } from 'firebase/firestore/lite';
 import { buildAttachmentMetadata, MAX_IMAGE_EDGE_PX } from '../domain/media/attachments.js';
 import { buildAttachmentPath } from '../domain/media/mediaPaths.js';
-import { deleteRecord } from './records.js';
 
-export function createAttachmentService({ auth, firestore, callBackend }, { mediaStore, images }) {
+export function createAttachmentService(
+  { auth, firestore, callBackend, deleteDocument },
+  { mediaStore, images },
+) {
   const getUrl = (attachmentId) => buildAttachmentPath(auth.currentUser?.uid, attachmentId);
 
   /** The record is written after the file, so a failed upload leaves none. A retry with the same id replaces both. */
@@ -34,7 +36,7 @@ export function createAttachmentService({ auth, firestore, callBackend }, { medi
   /** The file is removed first, so a failure leaves the record for a retry. */
   async function removeAttachment({ id }) {
     await mediaStore.remove(getUrl(id));
-    await callBackend(() => deleteRecord(firestore, 'Attachment', id));
+    await deleteDocument({ collectionName: 'Attachment', record: { id } });
   }
 
   return { uploadAttachment, removeAttachment };

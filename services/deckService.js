@@ -1,11 +1,25 @@
-import { doc, serverTimestamp, setDoc } from 'firebase/firestore/lite';
+import { serverTimestamp } from 'firebase/firestore/lite';
 import { MAX_DECK_ITEMS_BYTES } from '../domain/common/limits.js';
-import { buildDeckItem, isDeckTooLarge } from '../domain/decks/decks.js';
+import { appendDeckItems, isDeckTooLarge } from '../domain/decks/decks.js';
+import { mergeDeckItems } from '../domain/decks/mergeDeckItems.js';
 import { listPage } from './paging.js';
-import { deleteRecord, filterByOwner, getRecord } from './records.js';
-import { assertNotAborted, ServiceError } from './ServiceError.js';
+import { filterByOwner, getRecord } from './records.js';
+import { ServiceError } from './ServiceError.js';
 
-export function createDeckService({ auth, firestore, callBackend, callFunction }) {
+const EXPORT_FUNCTION_NAMES = { pdf: 'exportDeckPdf', pptx: 'exportDeckPptx' };
+
+function buildDeckData(deckId, changes) {
+  if ('items' in changes && isDeckTooLarge(changes)) {
+    throw new ServiceError(
+      'invalid-request',
+      `The items of Deck ${deckId} exceed MAX_DECK_ITEMS_BYTES ${MAX_DECK_ITEMS_BYTES}`,
+      'This deck has too much text. Shorten some notes.',
+    );
+  }
+  return { ...changes, updatedAt: serverTimestamp() };
+}
+
+export function createDeckService({ firestore, callBackend, callFunction, saveDocument, deleteDocument }) {
   function listDecks({ ownerId, cursor }) {
     return listPage(firestore, {
       collectionName: 'Deck',
@@ -15,47 +29,32 @@ export function createDeckService({ auth, firestore, callBackend, callFunction }
     });
   }
 
-  function writeDeck({ id, title, leadId, clientName, priceListId, items }) {
-    if (isDeckTooLarge({ items })) {
-      throw new ServiceError(
-        'invalid-request',
-        `The items of Deck ${id} exceed MAX_DECK_ITEMS_BYTES ${MAX_DECK_ITEMS_BYTES}`,
-        'This deck has too much text. Shorten some notes.',
-      );
-    }
-    return setDoc(doc(firestore, 'Deck', id), {
-      ownerId: auth.currentUser.uid,
-      title,
-      leadId,
-      clientName,
-      priceListId,
-      items: items.map(({ productId, note }, position) => ({ productId, note, position })),
-      updatedAt: serverTimestamp(),
+  function saveDeck({ id, record, values }) {
+    return saveDocument({
+      collectionName: 'Deck',
+      id,
+      record,
+      values,
+      buildData: (changes) => buildDeckData(id, changes),
+      mergeFunctions: { items: mergeDeckItems },
     });
   }
 
-  /** Rereads the deck, so a cached list cannot overwrite newer edits and a retry adds nothing twice. */
-  async function appendProduct({ deckId, product }, signal) {
-    const deck = await getRecord(firestore, 'Deck', deckId);
-    if (deck.items.some(({ productId }) => productId === product.id)) return;
-    assertNotAborted(signal);
-    await writeDeck({ ...deck, items: [...deck.items, buildDeckItem(product)] });
+  function addProduct({ deck, product }) {
+    return saveDeck({ id: deck.id, record: deck, values: { items: appendDeckItems(deck.items, [product]) } });
   }
 
-  function exportDeck({ deckId, format }) {
-    return callFunction(
-      format === 'pdf' ? 'exportDeckPdf' : 'exportDeckPptx',
-      { deckId },
-      { isLongRunning: true },
-    );
+  function exportDeck({ deck, format }) {
+    const data = { deckId: deck.id, expectedVersion: deck.version };
+    return callFunction(EXPORT_FUNCTION_NAMES[format], data, { isLongRunning: true });
   }
 
   return {
     listDecks: (options) => callBackend(() => listDecks(options)),
     getDeck: (deckId) => callBackend(() => getRecord(firestore, 'Deck', deckId)),
-    saveDeck: (deck) => callBackend(() => writeDeck(deck)),
-    addProduct: (addition) => callBackend(({ signal }) => appendProduct(addition, signal)),
-    deleteDeck: (deckId) => callBackend(() => deleteRecord(firestore, 'Deck', deckId)),
+    saveDeck,
+    addProduct,
+    deleteDeck: (record) => deleteDocument({ collectionName: 'Deck', record }),
     exportDeck,
   };
 }

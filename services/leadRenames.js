@@ -1,8 +1,11 @@
-import { doc, serverTimestamp, where } from 'firebase/firestore/lite';
+import { doc, where } from 'firebase/firestore/lite';
 import { buildQuoteSearchTokens } from '../domain/common/searchTokens.js';
 import { filterByOwner, listRecords } from './records.js';
 
-/** Adds to batch the writes that copy name to lead's tasks, decks and drafts. Sent quotes and orders keep theirs. */
+/**
+ * Adds to batch the writes that copy name to lead's tasks, decks and drafts. Sent quotes and orders keep theirs.
+ * A copy does not increment its record's version, so it conflicts with no open editor.
+ */
 export async function addRenameWrites(firestore, batch, lead, name) {
   const filters = [...filterByOwner(lead.ownerId), where('leadId', '==', lead.id)];
   const [tasks, decks, drafts] = await Promise.all([
@@ -15,7 +18,7 @@ export async function addRenameWrites(firestore, batch, lead, name) {
     batch.update(doc(firestore, 'Task', task.id), { leadName: name });
   }
   for (const deck of decks) {
-    batch.update(doc(firestore, 'Deck', deck.id), { clientName: name, updatedAt: serverTimestamp() });
+    batch.update(doc(firestore, 'Deck', deck.id), { clientName: name });
   }
   for (const draft of drafts) {
     const searchTokens = buildQuoteSearchTokens({ ...draft, clientName: name });

@@ -1,27 +1,22 @@
-import { doc, limit, serverTimestamp, setDoc, updateDoc, where, writeBatch } from 'firebase/firestore/lite';
+import { limit, serverTimestamp, where } from 'firebase/firestore/lite';
 import { buildLeadSearchTokens, normalizeLeadSearchText } from '../domain/common/searchTokens.js';
 import { listLeadRecordPage } from './leadRecords.js';
 import { addRenameWrites } from './leadRenames.js';
 import { searchPage } from './paging.js';
-import { filterByOwner, findRecord, getRecord, listRecords } from './records.js';
-import { assertNotAborted } from './ServiceError.js';
+import { filterByOwner, getRecord, listRecords } from './records.js';
 
-export function createLeadService({ auth, firestore, callBackend }) {
-  async function updateLead(storedLead, data, signal) {
-    const batch = writeBatch(firestore).update(doc(firestore, 'Lead', storedLead.id), data);
-    if (data.name !== storedLead.name) await addRenameWrites(firestore, batch, storedLead, data.name);
-    assertNotAborted(signal);
-    return batch.commit();
-  }
+function buildLeadData(changes, baseLead) {
+  return {
+    ...changes,
+    searchTokens: buildLeadSearchTokens({ ...baseLead, ...changes }),
+    updatedAt: serverTimestamp(),
+    ...(!baseLead && { createdAt: serverTimestamp() }),
+  };
+}
 
-  /** Creates or updates, so a retry after a lost response leaves one lead. */
-  async function writeLead({ id, ...fields }, signal) {
-    const data = { ...fields, searchTokens: buildLeadSearchTokens(fields), updatedAt: serverTimestamp() };
-    const storedLead = await findRecord(firestore, 'Lead', id);
-    if (storedLead) return updateLead(storedLead, data, signal);
-    assertNotAborted(signal);
-    const creationFields = { ownerId: auth.currentUser.uid, createdAt: serverTimestamp() };
-    return setDoc(doc(firestore, 'Lead', id), { ...data, ...creationFields });
+export function createLeadService({ auth, firestore, callBackend, saveDocument }) {
+  async function addWrites(batch, changes, baseLead) {
+    if (baseLead && 'name' in changes) await addRenameWrites(firestore, batch, baseLead, changes.name);
   }
 
   /** Returns the open tasks of up to 30 leads, the earliest first. */
@@ -72,16 +67,12 @@ export function createLeadService({ auth, firestore, callBackend }) {
     );
   }
 
-  function writeStatus({ leadId, status }) {
-    return updateDoc(doc(firestore, 'Lead', leadId), { status, updatedAt: serverTimestamp() });
-  }
-
   return {
     listLeads: (options) => callBackend(() => listLeads(options)),
     listLeadRecords: (options) => callBackend(() => listLeadRecordPage(firestore, options)),
     listLeadsWithPhone: (phone) => callBackend(() => listLeadsWithPhone(phone)),
     getLead: (leadKey) => callBackend(() => getLead(leadKey)),
-    saveLead: (lead) => callBackend(({ signal }) => writeLead(lead, signal)),
-    changeStatus: (change) => callBackend(() => writeStatus(change)),
+    saveLead: ({ id, record, values }) =>
+      saveDocument({ collectionName: 'Lead', id, record, values, buildData: buildLeadData, addWrites }),
   };
 }

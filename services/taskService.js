@@ -1,11 +1,20 @@
-import { doc, limit, orderBy, serverTimestamp, setDoc, updateDoc, where } from 'firebase/firestore/lite';
+import { limit, orderBy, serverTimestamp, where } from 'firebase/firestore/lite';
 import { listPage } from './paging.js';
-import { countRecords, deleteRecord, filterByOwner, listRecords } from './records.js';
+import { countRecords, filterByOwner, listRecords } from './records.js';
 
 // iOS keeps at most 64 scheduled notifications.
 const MAX_REMINDER_COUNT = 60;
 
-export function createTaskService({ auth, firestore, callBackend }) {
+function buildTaskData(changes, baseTask) {
+  return {
+    ...(!baseTask && { done: false, doneAt: null }),
+    ...changes,
+    ...('dueAt' in changes && { dueAt: new Date(changes.dueAt) }),
+    ...('done' in changes && { doneAt: changes.done ? serverTimestamp() : null }),
+  };
+}
+
+export function createTaskService({ auth, firestore, callBackend, saveDocument, deleteDocument }) {
   const filterOwnOpenTasks = () => [...filterByOwner(auth.currentUser.uid), where('done', '==', false)];
 
   function listOpenTasks(cursor) {
@@ -27,21 +36,12 @@ export function createTaskService({ auth, firestore, callBackend }) {
     return listRecords(firestore, 'Task', ...filterOwnOpenTasks(), ...constraints);
   }
 
-  function writeOpenTask({ id, leadId, leadName, title, dueAt }) {
-    const data = { ownerId: auth.currentUser.uid, leadId, leadName, title, dueAt: new Date(dueAt) };
-    return setDoc(doc(firestore, 'Task', id), { ...data, done: false, doneAt: null });
-  }
-
-  function writeDone({ taskId, done }) {
-    return updateDoc(doc(firestore, 'Task', taskId), { done, doneAt: done ? serverTimestamp() : null });
-  }
-
   return {
     listOpenTasks: (cursor) => callBackend(() => listOpenTasks(cursor)),
     listFutureTasks: () => callBackend(listFutureTasks),
     countDueTasks: (endTime) => callBackend(() => countDueTasks(endTime)),
-    saveTask: (task) => callBackend(() => writeOpenTask(task)),
-    setTaskDone: (change) => callBackend(() => writeDone(change)),
-    deleteTask: (taskId) => callBackend(() => deleteRecord(firestore, 'Task', taskId)),
+    saveTask: ({ id, record, values }) =>
+      saveDocument({ collectionName: 'Task', id, record, values, buildData: buildTaskData }),
+    deleteTask: (record) => deleteDocument({ collectionName: 'Task', record }),
   };
 }

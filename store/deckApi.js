@@ -5,6 +5,7 @@ const invalidatesTags = ['Deck'];
 export const {
   useListDecksInfiniteQuery,
   useGetDeckQuery,
+  useLazyGetDeckQuery,
   useSaveDeckMutation,
   useAddToDeckMutation,
   useDeleteDeckMutation,
@@ -23,7 +24,7 @@ export const {
       keepUnusedDataFor: 0,
     }),
     saveDeck: build.mutation({
-      queryFn: createQueryFn((services, deck) => services.decks.saveDeck(deck)),
+      queryFn: createQueryFn((services, change) => services.decks.saveDeck(change)),
       invalidatesTags,
     }),
     addToDeck: build.mutation({
@@ -31,7 +32,7 @@ export const {
       invalidatesTags,
     }),
     deleteDeck: build.mutation({
-      queryFn: createQueryFn((services, deckId) => services.decks.deleteDeck(deckId)),
+      queryFn: createQueryFn((services, deck) => services.decks.deleteDeck(deck)),
       invalidatesTags,
     }),
     exportDeck: build.mutation({

@@ -5,8 +5,8 @@ export const {
   useListLeadRecordsInfiniteQuery,
   useListLeadsWithPhoneQuery,
   useGetLeadQuery,
+  useLazyGetLeadQuery,
   useSaveLeadMutation,
-  useChangeLeadStatusMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
     listLeads: build.infiniteQuery({
@@ -27,13 +27,11 @@ export const {
       queryFn: createQueryFn((services, leadKey) => services.leads.getLead(leadKey)),
       providesTags: provideTags('Lead', 'Task'),
     }),
-    changeLeadStatus: build.mutation({
-      queryFn: createQueryFn((services, change) => services.leads.changeStatus(change)),
-      invalidatesTags: ['Lead'],
-    }),
     saveLead: build.mutation({
-      queryFn: createQueryFn((services, lead) => services.leads.saveLead(lead)),
-      invalidatesTags: ['Lead', 'Task', 'Deck', 'Quote'],
+      queryFn: createQueryFn((services, change) => services.leads.saveLead(change)),
+      // Tasks, decks and drafts hold a copy of the name.
+      invalidatesTags: (lead, error, { values }) =>
+        'name' in values ? ['Lead', 'Task', 'Deck', 'Quote'] : ['Lead'],
     }),
   }),
 });

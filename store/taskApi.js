@@ -5,7 +5,6 @@ export const {
   useListFutureTasksQuery,
   useCountDueTasksQuery,
   useSaveTaskMutation,
-  useSetTaskDoneMutation,
   useDeleteTaskMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
@@ -23,15 +22,11 @@ export const {
       providesTags: provideTags('Task'),
     }),
     saveTask: build.mutation({
-      queryFn: createQueryFn((services, task) => services.tasks.saveTask(task)),
-      invalidatesTags: ['Task'],
-    }),
-    setTaskDone: build.mutation({
-      queryFn: createQueryFn((services, change) => services.tasks.setTaskDone(change)),
+      queryFn: createQueryFn((services, change) => services.tasks.saveTask(change)),
       invalidatesTags: ['Task'],
     }),
     deleteTask: build.mutation({
-      queryFn: createQueryFn((services, taskId) => services.tasks.deleteTask(taskId)),
+      queryFn: createQueryFn((services, task) => services.tasks.deleteTask(task)),
       invalidatesTags: ['Task'],
     }),
   }),

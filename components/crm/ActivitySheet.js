@@ -3,13 +3,28 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { ACTIVITY_TYPE_LABELS } from '../../domain/crm/leads.js';
 import { activitySchema } from '../../domain/crm/leadSchemas.js';
-import { buildTask } from '../../domain/crm/tasks.js';
-import { useSaveTask } from '../../hooks/useSaveTask.js';
+import { buildTask, formatDateTime } from '../../domain/crm/tasks.js';
 import { useDeleteActivityMutation, useSaveActivityMutation } from '../../store/activityApi.js';
 import { PickedFileList } from '../attachments/PickedFileList.js';
 import { DateTimeFields } from '../forms/DateTimeFields.js';
+import { useDeletionConflict } from '../forms/useDeletionConflict.js';
 import { TaskFields } from '../tasks/TaskFields.js';
-import { CheckboxRow, DeleteButton, FormSheet, SegmentedControl, TextField } from '../ui/index.js';
+import { useSaveTask } from '../tasks/useSaveTask.js';
+import {
+  CheckboxRow,
+  DeleteButton,
+  FormSheet,
+  SegmentedControl,
+  TextField,
+  useConflictResolution,
+} from '../ui/index.js';
+
+const CONFLICT_FIELDS = {
+  type: { label: 'Type', formatValue: (type) => ACTIVITY_TYPE_LABELS[type] },
+  at: { label: 'Date and time', formatValue: formatDateTime },
+  notes: { label: 'Notes' },
+  outcome: { label: 'Outcome' },
+};
 
 function buildInput({ type, at, notes, outcome }, { title, dueAt }) {
   return { type, at, notes, outcome: outcome ?? '', hasFollowUp: false, title, dueAt };
@@ -17,8 +32,11 @@ function buildInput({ type, at, notes, outcome }, { title, dueAt }) {
 
 /** Saves activity and an optional follow-up. Closes with { pickedFiles }, which the caller uploads. */
 export function ActivitySheet({ lead, activity, isNew, onClose }) {
-  const [saveActivity] = useSaveActivityMutation();
-  const [deleteActivity] = useDeleteActivityMutation();
+  const [writeActivity] = useSaveActivityMutation();
+  const [requestDeletion] = useDeleteActivityMutation();
+  const saveActivity = useConflictResolution((change) => writeActivity(change).unwrap(), CONFLICT_FIELDS);
+  const deleteActivity = useDeletionConflict(requestDeletion, 'activity');
+  const [record, setRecord] = useState(isNew ? null : activity);
   const saveTask = useSaveTask();
   const [followUp] = useState(() => buildTask(lead, { title: 'Follow up' }));
   const [pickedFiles, setPickedFiles] = useState([]);
@@ -29,14 +47,17 @@ export function ActivitySheet({ lead, activity, isNew, onClose }) {
   const [type, hasFollowUp] = useWatch({ control: form.control, name: ['type', 'hasFollowUp'] });
   const setField = (name, value) => form.setValue(name, value, { shouldDirty: true });
 
-  async function submitActivity(values) {
-    await saveActivity({ ...activity, ...values }).unwrap();
-    if (values.hasFollowUp) await saveTask({ ...followUp, title: values.title, dueAt: values.dueAt });
+  async function submitActivity({ hasFollowUp: savesFollowUp, title, dueAt, ...fields }) {
+    const values = { ...fields, leadId: lead.id };
+    const savedActivity = await saveActivity({ id: activity.id, record, values });
+    // If the follow-up fails, the next submission sends only what has been edited since.
+    setRecord({ ...(record ?? savedActivity), ...values });
+    if (savesFollowUp) await saveTask(followUp, { title, dueAt });
     onClose({ pickedFiles });
   }
 
   async function removeActivity() {
-    await deleteActivity(activity).unwrap();
+    await deleteActivity(activity);
     onClose();
   }
 

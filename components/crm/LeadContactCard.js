@@ -2,7 +2,6 @@ import { StyleSheet } from 'react-native';
 import { joinDetails } from '../../domain/common/formatting.js';
 import { LEAD_STATUS_LABELS } from '../../domain/crm/leads.js';
 import { formatPhoneNumber } from '../../domain/common/phoneNumbers.js';
-import { useChangeLeadStatusMutation } from '../../store/leadApi.js';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/index.js';
 import { OwnerName } from '../account/OwnerName.js';
 import {
@@ -21,10 +20,11 @@ import {
 } from '../ui/index.js';
 import { ContactButtons } from './ContactButtons.js';
 import { LeadStatusBadge } from './LeadCard.js';
+import { useSaveLead } from './useSaveLead.js';
 
 function StatusButton({ lead }) {
   const openSheet = useOpenSheet();
-  const [changeStatus] = useChangeLeadStatusMutation();
+  const saveLead = useSaveLead();
   const label = LEAD_STATUS_LABELS[lead.status];
   const statusChange = useToastAction(async () => {
     const status = await openSheet(OptionSheet, {
@@ -32,7 +32,7 @@ function StatusButton({ lead }) {
       options: listOptions(LEAD_STATUS_LABELS),
       selectedValue: lead.status,
     });
-    if (status) await changeStatus({ leadId: lead.id, status }).unwrap();
+    if (status) await saveLead({ id: lead.id, record: lead, values: { status } });
   });
   return (
     <Touchable aria-label={`Status: ${label}`} onPress={statusChange.run} style={styles.statusButton}>

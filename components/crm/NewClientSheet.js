@@ -6,7 +6,7 @@ import { useLeadForm } from './useLeadForm.js';
 /** The short form for a lead. Closes with the saved lead. */
 export function NewClientSheet({ initialName, onClose }) {
   const { channels } = useSession().company;
-  const { form, leadId, saveValues } = useLeadForm({ name: initialName });
+  const { form, leadId, saveValues } = useLeadForm(null, { name: initialName });
 
   return (
     <FormSheet

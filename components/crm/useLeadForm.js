@@ -5,7 +5,7 @@ import { generateId } from '../../domain/common/ids.js';
 import { formatPhoneNumber } from '../../domain/common/phoneNumbers.js';
 import { buildLeadSchema } from '../../domain/crm/leadSchemas.js';
 import { useSession } from '../../hooks/useSession.js';
-import { useSaveLeadMutation } from '../../store/leadApi.js';
+import { useSaveLead } from './useSaveLead.js';
 
 function buildInput(lead, user) {
   return {
@@ -21,22 +21,17 @@ function buildInput(lead, user) {
   };
 }
 
-/** initialLead is a stored lead, or some fields of a new one. saveValues(values) resolves with the saved lead. */
-export function useLeadForm(initialLead) {
+/** storedLead is null for a new lead. saveValues(values) resolves with the saved lead. */
+export function useLeadForm(storedLead, initialFields = {}) {
   const { user, company } = useSession();
-  const [saveLead] = useSaveLeadMutation();
-  const [leadId] = useState(() => initialLead.id ?? generateId());
+  const saveLead = useSaveLead();
+  const [leadId] = useState(() => storedLead?.id ?? generateId());
   const form = useForm({
-    defaultValues: buildInput(initialLead, user),
+    defaultValues: buildInput(storedLead ?? initialFields, user),
     resolver: yupResolver(buildLeadSchema(company)),
   });
 
-  async function saveValues({ status, ...fields }) {
-    // An order can mark the lead won while the form is open, so an untouched status is not written.
-    const lead = { ...fields, ...(status !== initialLead.status && { status }), id: leadId };
-    await saveLead(lead).unwrap();
-    return lead;
-  }
+  const saveValues = (values) => saveLead({ id: leadId, record: storedLead, values });
 
   return { form, leadId, saveValues };
 }

@@ -3,7 +3,6 @@ import { useProductsById } from '../../hooks/useCatalogue.js';
 import { createThemedStyles, shadows, spacing } from '../../theme/index.js';
 import { Thumbnail } from '../media/MediaImage.js';
 import { Badge, Card, Icon, ListRow, MenuSheet, Touchable, useOpenSheet } from '../ui/index.js';
-import { DeckNoteSheet } from './DeckNoteSheet.js';
 
 const DRAG_DELAY_MS = 200;
 
@@ -14,11 +13,6 @@ export function DeckItemRow({ item, editor, isDragging, onDragStart }) {
   const product = useProductsById([item.productId]).get(item.productId);
   const productName = formatProductName(product);
   const dragProps = { onLongPress: onDragStart, delayLongPress: DRAG_DELAY_MS };
-
-  async function editNote() {
-    const result = await openSheet(DeckNoteSheet, { productName, note: item.note });
-    if (result) editor.setNote(item, result.note);
-  }
 
   function openMenu() {
     const { items } = editor.deck;
@@ -50,7 +44,7 @@ export function DeckItemRow({ item, editor, isDragging, onDragStart }) {
         leading={<Thumbnail url={product?.thumbnailUrl} size={56} />}
         trailing={product?.active === false && <Badge tone="warning" label="Not sold" />}
         style={styles.row}
-        {...(editor && { onPress: editNote, ...dragProps })}
+        {...(editor && { onPress: () => editor.editNote(item, productName), ...dragProps })}
       />
       {editor && (
         <Touchable

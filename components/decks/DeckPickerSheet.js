@@ -19,7 +19,7 @@ export function DeckPickerSheet({ product, onClose }) {
   const decksQuery = useListDecksInfiniteQuery({ ownerId: useSession().user.id });
   const [addToDeck] = useAddToDeckMutation();
   const addition = useAsyncAction(async (deck) => {
-    await addToDeck({ deckId: deck.id, product }).unwrap();
+    await addToDeck({ deck, product }).unwrap();
     onClose({ action: 'add', deck });
   });
 

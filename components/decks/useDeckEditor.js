@@ -1,30 +1,36 @@
-import isEqual from 'fast-deep-equal';
-import { useState } from 'react';
-import { buildDeckItem, validateNewDeckItem } from '../../domain/decks/decks.js';
+import { useRef } from 'react';
+import { pickChanges } from '../../domain/common/changes.js';
 import { MAX_DECK_ITEM_COUNT } from '../../domain/common/limits.js';
-import { useSaveDeckMutation } from '../../store/deckApi.js';
+import { appendDeckItems, assignPositions, validateNewDeckItem } from '../../domain/decks/decks.js';
 import { ProductPickerSheet } from '../catalogue/ProductPickerSheet.js';
 import { useOpenSheet, useShowToast } from '../ui/index.js';
 import { DeckDetailsSheet } from './DeckDetailsSheet.js';
+import { DeckNoteSheet } from './DeckNoteSheet.js';
+import { useDeckDraft } from './useDeckDraft.js';
 
 const omitItem = (items, { productId }) => items.filter((other) => other.productId !== productId);
 
-/** The edited copy of storedDeck, and the functions that change it. */
+/** Returns the result of useDeckDraft with the editor's actions. */
 export function useDeckEditor(storedDeck) {
   const openSheet = useOpenSheet();
   const showToast = useShowToast();
-  const [writeDeck] = useSaveDeckMutation();
-  // status is 'unconfirmed' until a response arrives, because a failed save may have committed.
-  const [lastSave, setLastSave] = useState({ status: 'confirmed', deck: storedDeck });
-  const [deck, setDeck] = useState(storedDeck);
-  const hasUnsavedChanges = lastSave.status === 'unconfirmed' || !isEqual(deck, lastSave.deck);
+  const { editDeck, ...draft } = useDeckDraft(storedDeck);
+  const { deck } = draft;
+  const sheetEditsRef = useRef(Promise.resolve());
+
   const updateItems = (transformItems) =>
-    setDeck((current) => ({ ...current, items: transformItems(current.items) }));
+    editDeck(({ items }) => ({ items: assignPositions(transformItems(items)) }));
+
+  function editInSheet(SheetComponent, props, applyResult) {
+    const editPromise = openSheet(SheetComponent, props).then((result) => result && applyResult(result));
+    sheetEditsRef.current = Promise.all([sheetEditsRef.current, editPromise]);
+  }
 
   function moveItem(item, index) {
     updateItems((items) => {
       const otherItems = omitItem(items, item);
-      return [...otherItems.slice(0, index), item, ...otherItems.slice(index)];
+      const latestItem = items.find(({ productId }) => productId === item.productId) ?? item;
+      return [...otherItems.slice(0, index), latestItem, ...otherItems.slice(index)];
     });
   }
 
@@ -37,29 +43,31 @@ export function useDeckEditor(storedDeck) {
     });
   }
 
-  function setNote(item, note) {
-    updateItems((items) => items.map((other) => (other === item ? { ...item, note } : other)));
+  function editNote(item, productName) {
+    editInSheet(DeckNoteSheet, { productName, note: item.note }, ({ note }) => {
+      if (note === item.note) return;
+      updateItems((items) =>
+        items.map((other) => (other.productId === item.productId ? { ...other, note } : other)),
+      );
+    });
   }
 
-  async function addProducts() {
-    const products = await openSheet(ProductPickerSheet, {
+  function addProducts() {
+    const pickerProps = {
       validateProduct: (product) => validateNewDeckItem(deck, product),
       maxCount: MAX_DECK_ITEM_COUNT - deck.items.length,
-    });
-    if (products) updateItems((items) => [...items, ...products.map(buildDeckItem)]);
+    };
+    editInSheet(ProductPickerSheet, pickerProps, (products) =>
+      updateItems((items) => appendDeckItems(items, products)),
+    );
   }
 
-  async function editDetails() {
-    const details = await openSheet(DeckDetailsSheet, { deck });
-    if (details) setDeck((current) => ({ ...current, ...details }));
+  function editDetails() {
+    editInSheet(DeckDetailsSheet, { deck }, (details) => editDeck(() => pickChanges(deck, details)));
   }
 
-  async function saveDeck() {
-    if (!hasUnsavedChanges) return;
-    setLastSave({ status: 'unconfirmed', deck });
-    await writeDeck(deck).unwrap();
-    setLastSave({ status: 'confirmed', deck });
-  }
+  /** Resolves once the open sheet, if any, has closed and its result is in the deck. */
+  const waitForSheetEdits = () => sheetEditsRef.current;
 
-  return { deck, hasUnsavedChanges, moveItem, removeItem, setNote, addProducts, editDetails, saveDeck };
+  return { ...draft, moveItem, removeItem, editNote, addProducts, editDetails, waitForSheetEdits };
 }

@@ -1,6 +1,7 @@
 import { buildDeckCopy } from '../../domain/decks/decks.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useDeleteDeckMutation } from '../../store/deckApi.js';
+import { useDeletionConflict } from '../forms/useDeletionConflict.js';
 import { MenuSheet, useConfirmDeletion, useOpenSheet, useToastAction } from '../ui/index.js';
 import { useCreateDeck } from './useCreateDeck.js';
 import { useQuoteDeck } from './useQuoteDeck.js';
@@ -12,12 +13,12 @@ export function useOpenDeckMenu(deck, onDeleted) {
   const isOwner = deck.ownerId === useSession().user.id;
   const quoteDeck = useQuoteDeck(deck);
   const createDeck = useCreateDeck();
-  const [deleteDeck] = useDeleteDeckMutation();
+  const [requestDeletion] = useDeleteDeckMutation();
+  const deleteDeck = useDeletionConflict(requestDeletion, 'deck');
 
   async function removeDeck() {
     if (!(await confirmDeletion('deck'))) return;
-    await deleteDeck(deck.id).unwrap();
-    onDeleted?.();
+    if (await deleteDeck(deck)) onDeleted?.();
   }
 
   const actions = [

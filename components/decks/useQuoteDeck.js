@@ -6,18 +6,31 @@ import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { NO_PRICE_LIST_MESSAGE } from '../catalogue/PriceListSheet.js';
 import { useConfirmOmissions } from '../quotes/useConfirmOmissions.js';
 import { useMeasureProducts } from '../quotes/useMeasureProducts.js';
+import { ConfirmSheet, useOpenSheet } from '../ui/index.js';
 
 /** Returns quoteDeck(), which asks for the area of each product in deck and opens a new quote. */
 export function useQuoteDeck(deck) {
   const navigation = useNavigation();
+  const openSheet = useOpenSheet();
   const confirmOmissions = useConfirmOmissions();
   const measureProducts = useMeasureProducts();
   const productsById = useProductsById();
   const { selectedPriceList, findValidPriceList } = usePriceLists();
 
+  async function confirmPriceList({ id, name }) {
+    if (deck.priceListId === null || deck.priceListId === id) return true;
+    return openSheet(ConfirmSheet, {
+      title: `Quote at ${name} prices?`,
+      message: 'This deck’s price list is no longer available, so the quote may differ from the slides.',
+      confirmLabel: 'Continue',
+    });
+  }
+
   return async function quoteDeck() {
     const priceList = findValidPriceList(deck.priceListId) ?? selectedPriceList;
     if (!priceList) throw new UserError('The user has no valid price list', NO_PRICE_LIST_MESSAGE);
+    if (!(await confirmPriceList(priceList))) return;
+
     const products = deck.items.map(({ productId }) => productsById.get(productId)).filter(Boolean);
     const omittedProducts = products.filter((product) => !isQuotable(product, priceList));
     if (!(await confirmOmissions(omittedProducts, priceList))) return;

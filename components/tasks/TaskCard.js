@@ -1,34 +1,44 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useServices } from '../../hooks/useServices.js';
 import { useSession } from '../../hooks/useSession.js';
-import { useSetTaskDoneMutation } from '../../store/taskApi.js';
+import { useSaveTaskMutation } from '../../store/taskApi.js';
 import { spacing } from '../../theme/index.js';
-import { Badge, Card, CheckMark, ListRow, Touchable, useOpenSheet, useShowToast } from '../ui/index.js';
+import {
+  Badge,
+  Card,
+  CheckMark,
+  ListRow,
+  Touchable,
+  useOpenSheet,
+  useShowToast,
+  useToastAction,
+} from '../ui/index.js';
 import { DueBadge } from './DueBadge.js';
 import { TaskSheet } from './TaskSheet.js';
 
-/** isChecked is optimistic until the refetched task replaces the one that was toggled. */
+/** isChecked is optimistic while the write is pending. */
 function useTaskCheckbox(task) {
   const showToast = useShowToast();
   const { haptics } = useServices().device;
-  const [writeDone] = useSetTaskDoneMutation();
-  const [optimisticUpdate, setOptimisticUpdate] = useState(null);
+  const [saveTask, { data: savedTask, originalArgs: lastChange, isLoading }] = useSaveTaskMutation();
+  // The list recycles rows, so the last write may belong to another task.
+  const isSameTask = lastChange?.id === task.id;
+  const latestTask = isSameTask && savedTask?.version > task.version ? savedTask : task;
 
-  async function setDone(done) {
-    setOptimisticUpdate({ task, done });
-    const { error } = await writeDone({ taskId: task.id, done });
-    if (error) {
-      setOptimisticUpdate(null);
-      showToast({ message: error.userMessage, isError: true });
-    } else if (done) {
-      haptics.playSuccess();
-      showToast({ message: 'Task completed', action: { label: 'Undo', onPress: () => setDone(false) } });
-    }
-  }
+  const invertDone = (record) => saveTask({ id: record.id, record, values: { done: !record.done } }).unwrap();
+  const undoAction = useToastAction(invertDone);
+  const toggleAction = useToastAction(async () => {
+    const updatedTask = await invertDone(latestTask);
+    if (!updatedTask.done) return;
+    haptics.playSuccess();
+    showToast({
+      message: 'Task completed',
+      action: { label: 'Undo', onPress: () => undoAction.run(updatedTask) },
+    });
+  });
 
-  const isChecked = optimisticUpdate?.task === task ? optimisticUpdate.done : task.done;
-  return { isChecked, toggleDone: () => setDone(!isChecked) };
+  const isChecked = isSameTask && isLoading ? lastChange.values.done : latestTask.done;
+  return { isChecked, toggleDone: toggleAction.run };
 }
 
 /** Pressing the due date edits the task. So does pressing the title, unless onOpenLead is given. */

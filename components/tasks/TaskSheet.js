@@ -1,23 +1,25 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { taskSchema } from '../../domain/crm/leadSchemas.js';
-import { useSaveTask } from '../../hooks/useSaveTask.js';
 import { useDeleteTaskMutation } from '../../store/taskApi.js';
+import { useDeletionConflict } from '../forms/useDeletionConflict.js';
 import { DeleteButton, FormSheet, useShowToast } from '../ui/index.js';
 import { TaskFields } from './TaskFields.js';
+import { useSaveTask } from './useSaveTask.js';
 
 /** Edits a stored task or, with newTaskHeading, saves one made by buildTask. */
 export function TaskSheet({ task, newTaskHeading, onClose }) {
   const showToast = useShowToast();
   const saveTask = useSaveTask();
-  const [deleteTask] = useDeleteTaskMutation();
+  const [requestDeletion] = useDeleteTaskMutation();
+  const deleteTask = useDeletionConflict(requestDeletion, 'task');
   const form = useForm({
     defaultValues: { title: task.title, dueAt: task.dueAt },
     resolver: yupResolver(taskSchema),
   });
 
   async function submitTask(values) {
-    await saveTask({ ...task, ...values });
+    await saveTask(task, values);
     showToast({ message: 'Task saved' });
     onClose();
   }
@@ -28,7 +30,7 @@ export function TaskSheet({ task, newTaskHeading, onClose }) {
       subtitle={task.leadName}
       headerAction={
         !newTaskHeading && (
-          <DeleteButton noun="task" onDelete={() => deleteTask(task.id).unwrap().then(onClose)} />
+          <DeleteButton noun="task" onDelete={() => deleteTask(task).then(() => onClose())} />
         )
       }
       form={form}

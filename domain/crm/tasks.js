@@ -1,8 +1,10 @@
 // Tasks use the phone's time zone. Instants are epoch milliseconds.
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
 import { setHours } from 'date-fns/setHours';
 import { startOfDay } from 'date-fns/startOfDay';
+import { formatTime } from '../common/formatting.js';
 import { generateId } from '../common/ids.js';
 
 const DEFAULT_DUE_HOUR = 10;
@@ -17,6 +19,10 @@ export function getTaskGroup(dueAt, currentTime) {
 /** Returns the morning that is dayCount days after currentTime. */
 export function getDefaultDueTime(currentTime, dayCount) {
   return setHours(startOfDay(addDays(currentTime, dayCount)), DEFAULT_DUE_HOUR).getTime();
+}
+
+export function formatDateTime(instant) {
+  return `${format(instant, 'd MMM yyyy')}, ${formatTime(instant)}`;
 }
 
 export function buildTask(lead, { title = '', dayCount = 1 } = {}) {

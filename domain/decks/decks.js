@@ -1,10 +1,24 @@
+import { pickFields } from '../common/changes.js';
 import { generateId } from '../common/ids.js';
 import { MAX_DECK_ITEM_COUNT, MAX_DECK_ITEMS_BYTES, MAX_NAME_LENGTH } from '../common/limits.js';
 
 const DECK_LIMIT_MESSAGE = `A deck can have up to ${MAX_DECK_ITEM_COUNT} products.`;
 
-export function buildDeckItem(product) {
-  return { productId: product.id, note: '' };
+const EDITABLE_FIELD_NAMES = ['title', 'leadId', 'clientName', 'priceListId', 'items'];
+
+export function pickDeckValues(deck) {
+  return pickFields(deck, EDITABLE_FIELD_NAMES);
+}
+
+/** Sets each item's position to its index. */
+export function assignPositions(items) {
+  return items.map((item, position) => (item.position === position ? item : { ...item, position }));
+}
+
+/** Skips the products that items already has. */
+export function appendDeckItems(items, products) {
+  const newProducts = products.filter(({ id }) => !items.some(({ productId }) => productId === id));
+  return assignPositions([...items, ...newProducts.map(({ id }) => ({ productId: id, note: '' }))]);
 }
 
 export function buildDeck(products = []) {
@@ -14,7 +28,7 @@ export function buildDeck(products = []) {
     leadId: null,
     clientName: null,
     priceListId: null,
-    items: products.map(buildDeckItem),
+    items: appendDeckItems([], products),
   };
 }
 

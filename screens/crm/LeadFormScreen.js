@@ -15,10 +15,10 @@ import { useSession } from '../../hooks/useSession.js';
 
 /** Edits route.params.lead, or creates a lead when there is none. */
 export function LeadFormScreen({ navigation, route }) {
-  const storedLead = route.params?.lead;
+  const storedLead = route.params?.lead ?? null;
   const showToast = useShowToast();
   const { company } = useSession();
-  const { form, leadId, saveValues } = useLeadForm(storedLead ?? {});
+  const { form, leadId, saveValues } = useLeadForm(storedLead);
 
   function finishEditing() {
     showToast({ message: 'Lead saved' });

@@ -20,12 +20,14 @@ const GROUP_HEADERS = {
 export function TasksScreen({ navigation }) {
   const currentTime = useCurrentTime();
   const tasksQuery = useListOpenTasksInfiniteQuery();
-  const groups = getPagedItems(tasksQuery.currentData).map(({ dueAt }) => getTaskGroup(dueAt, currentTime));
+  const groups = getPagedItems(tasksQuery.currentData).map((task) =>
+    task.isUnreadable ? null : getTaskGroup(task.dueAt, currentTime),
+  );
 
   // Tasks are ordered by dueAt, so each group is contiguous.
   const renderTask = (task, index) => (
     <Column gap="sm">
-      {groups[index] !== groups[index - 1] && <SectionHeader {...GROUP_HEADERS[groups[index]]} />}
+      {groups.indexOf(groups[index]) === index && <SectionHeader {...GROUP_HEADERS[groups[index]]} />}
       <TaskCard
         task={task}
         subtitle={task.leadName}

@@ -1,4 +1,4 @@
-import { listDocuments, openPhone, seedCompany } from '../helpers/services/index.js';
+import { COMMIT_URL_PATTERN, listDocuments, openPhone, seedCompany } from '../helpers/services/index.js';
 
 const PDF_BYTES = Buffer.from('%PDF-1.7\n');
 
@@ -41,5 +41,16 @@ test('a refused upload writes no record', async () => {
   exchange.refuseRequest();
 
   expect(await uploadPromise).toMatchObject({ error: { code: 'unconfirmed' } });
+  expect(await listDocuments('Attachment')).toEqual([]);
+});
+
+test('a record that arrives after its upload was cancelled is denied', async () => {
+  const uploadPromise = uploadPdf();
+  const exchange = await phone.proxy.hangRequest(COMMIT_URL_PATTERN);
+  await uploadPromise;
+  await phone.runMutation('removeAttachment', { id: 'attachment-1' }).unwrap();
+
+  await exchange.deliverResponse();
+
   expect(await listDocuments('Attachment')).toEqual([]);
 });

@@ -1,12 +1,24 @@
 import { pressButton, pressControl, waitForText } from '../../preview/pageActions.js';
 import { buildScenario } from '../buildScenario.js';
-import { emptyCollection } from '../firestoreRoutes.js';
+import { emptyCollection, replaceInResponses } from '../firestoreRoutes.js';
 
 const openDecks = (page) => pressButton(page, 'Decks');
 
 async function openDeck(page) {
   await openDecks(page);
   await pressButton(page, /^Lakeview/);
+}
+
+/** The editor receives a version and a first note that differ from the stored ones. */
+async function openStaleDeck(page) {
+  await openDecks(page);
+  await replaceInResponses(page, [
+    [/("version":\s*\{\s*"integerValue":\s*")\d+/, '$199'],
+    [/("note":\s*\{\s*"stringValue":\s*")[^"]*/, '$1'],
+  ]);
+  await pressButton(page, /^Lakeview/);
+  await waitForText(page, 'Hold and drag');
+  await page.unrouteAll({ behavior: 'wait' });
 }
 
 export const scenarios = [
@@ -29,6 +41,19 @@ export const scenarios = [
     await openDeck(page);
     await pressButton(page, 'PowerPoint');
     await waitForText(page, 'Building the slides');
+  }),
+  buildScenario('deck-editor--conflict', async (page) => {
+    await openStaleDeck(page);
+    await pressButton(page, /^Calacatta/);
+    await page.getByLabel('Note').fill('Entrance lobby and stairs');
+    await pressButton(page, 'Done');
+    await pressButton(page, 'Save');
+    await waitForText(page, 'Changed on another device');
+  }),
+  buildScenario('deck-editor--changed-before-deletion', async (page) => {
+    await openStaleDeck(page);
+    for (const buttonName of ['More actions', 'Delete deck', 'Delete']) await pressButton(page, buttonName);
+    await waitForText(page, 'This deck has changed');
   }),
   buildScenario('add-to-deck--loaded', (page) => pressButton(page, /Alpine Oak \d/), 'Add to deck'),
 ];

@@ -61,6 +61,14 @@ export async function openPhone(user) {
       await Promise.all(store.dispatch(api.util.getRunningQueriesThunk()));
       return api.endpoints[name].select(argument)(store.getState()).data;
     },
+    /** Lets a pending call's request commit, and makes the backend unreachable until the call has failed. */
+    async dropResponseInOutage(urlPattern, callPromise) {
+      const exchange = await proxy.interceptRequest(urlPattern);
+      proxy.setReachable(false);
+      const [result] = await Promise.all([callPromise, exchange.dropResponse()]);
+      proxy.setReachable(true);
+      return result;
+    },
     setAirplaneMode(isEnabled) {
       proxy.setReachable(!isEnabled);
       device.network.emitChange(!isEnabled);

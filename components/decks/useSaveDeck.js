@@ -1,0 +1,48 @@
+import { formatProductName } from '../../domain/common/formatting.js';
+import { findDeckNote, hasSameOrder } from '../../domain/decks/mergeDeckItems.js';
+import { useProductsById } from '../../hooks/useCatalogue.js';
+import { usePriceLists } from '../../hooks/usePriceLists.js';
+import { useSaveDeckMutation } from '../../store/deckApi.js';
+import { useConflictResolution } from '../ui/index.js';
+
+/** seenNote and note are results of findDeckNote. Returns null for an unchanged product. */
+function formatItemChange(productName, seenNote, note) {
+  if (note === seenNote) return null;
+  if (note === null) return `Removed ${productName}`;
+  if (note !== '') return `${productName}: “${note}”`;
+  return seenNote === null ? `Added ${productName}` : `${productName}: no note`;
+}
+
+function formatItemChanges(seenItems, items, productsById) {
+  const productIds = new Set([...items, ...seenItems].map(({ productId }) => productId));
+  const lines = [...productIds].map((productId) =>
+    formatItemChange(
+      formatProductName(productsById.get(productId)),
+      findDeckNote(seenItems, productId),
+      findDeckNote(items, productId),
+    ),
+  );
+  if (!hasSameOrder(seenItems, items)) {
+    lines.push(`New order, starting with ${formatProductName(productsById.get(items[0].productId))}`);
+  }
+  return lines.filter(Boolean).join('\n') || 'No changes';
+}
+
+/** Returns saveDeck({ id, record, values }). A conflict shows how each side's items differ from seenItems. */
+export function useSaveDeck(seenItems = []) {
+  const productsById = useProductsById();
+  const { priceLists } = usePriceLists();
+  const [writeDeck] = useSaveDeckMutation();
+
+  function formatPriceList(priceListId) {
+    return priceLists.find(({ id }) => id === priceListId)?.name ?? 'Another price list';
+  }
+
+  return useConflictResolution((change) => writeDeck(change).unwrap(), {
+    title: { label: 'Title' },
+    leadId: { label: 'Client', formatValue: (leadId, deck) => deck.clientName },
+    clientName: { label: 'Client' },
+    priceListId: { label: 'Prices', formatValue: formatPriceList },
+    items: { label: 'Products', formatValue: (items) => formatItemChanges(seenItems, items, productsById) },
+  });
+}

@@ -1,0 +1,30 @@
+import { formatDateTime } from '../../domain/crm/tasks.js';
+import { useServices } from '../../hooks/useServices.js';
+import { useSaveTaskMutation } from '../../store/taskApi.js';
+import { useConflictResolution } from '../ui/index.js';
+
+const CONFLICT_FIELDS = {
+  title: { label: 'Task' },
+  dueAt: { label: 'Due', formatValue: formatDateTime },
+  leadName: { label: 'Client' },
+};
+
+/**
+ * Returns saveTask(task, { title, dueAt }) for a stored task or a result of buildTask.
+ * The first task saved on this phone asks for permission to show reminders.
+ */
+export function useSaveTask() {
+  const { device, preferences } = useServices();
+  const [writeTask] = useSaveTaskMutation();
+  const saveChange = useConflictResolution((change) => writeTask(change).unwrap(), CONFLICT_FIELDS);
+
+  return async function saveTask(task, { title, dueAt }) {
+    if (!(await preferences.hasAskedForReminders())) {
+      await preferences.recordAskedForReminders();
+      await device.reminders.requestPermission();
+    }
+    const { id, leadId, leadName } = task;
+    const isStored = 'version' in task;
+    await saveChange({ id, record: isStored ? task : null, values: { leadId, leadName, title, dueAt } });
+  };
+}

@@ -1,0 +1,237 @@
+import { act } from '@testing-library/react-native';
+import { ActivitySheet } from '../../../components/crm/ActivitySheet.js';
+import { TaskCard } from '../../../components/tasks/TaskCard.js';
+import { TaskSheet } from '../../../components/tasks/TaskSheet.js';
+import { LeadFormScreen } from '../../../screens/crm/LeadFormScreen.js';
+import { DeckEditorScreen } from '../../../screens/decks/DeckEditorScreen.js';
+import { ConflictError, ServiceError } from '../../../services/ServiceError.js';
+import {
+  buildActivity,
+  buildDeck,
+  buildLead,
+  buildPriceList,
+  buildProduct,
+  buildTask,
+  fillFields,
+  fireEvent,
+  pressButton,
+  pressElement,
+  pressMenuAction,
+  renderComponent,
+  renderScreen,
+  renderSheet,
+  screen,
+  waitFor,
+} from '../../helpers/components/index.js';
+
+const buildSavedRecord = ({ id, record, values }) => ({
+  ...record,
+  ...values,
+  id,
+  version: (record?.version ?? 0) + 1,
+});
+const createSaveStub = () => jest.fn(async (change) => buildSavedRecord(change));
+
+/** Makes the next call of stub wait. Returns finishCall(), which lets it resolve with buildResult(argument). */
+function holdNextCall(stub, buildResult) {
+  let releaseCall;
+  const releasePromise = new Promise((resolve) => (releaseCall = resolve));
+  stub.mockImplementationOnce((argument) => releasePromise.then(() => buildResult(argument)));
+  return () => act(async () => releaseCall());
+}
+
+describe('the deck editor', () => {
+  const buildFile = ({ deck }) => ({ url: 'deck.pdf', fileName: `Version ${deck.version}.pdf` });
+
+  async function renderDeck(overrides) {
+    const deck = buildDeck({ updatedAt: 0, ...overrides });
+    const decks = {
+      getDeck: jest.fn(async () => deck),
+      saveDeck: createSaveStub(),
+      exportDeck: jest.fn(async (request) => buildFile(request)),
+    };
+    const endedPriceList = buildPriceList({ id: 'ended', name: 'Monsoon', validTo: '2020-12-31' });
+    const catalogue = {
+      listProducts: async () => [buildProduct()],
+      listPriceLists: async () => [buildPriceList(), endedPriceList],
+    };
+    const { navigationRef } = renderScreen(DeckEditorScreen, {
+      params: { deckId: deck.id },
+      services: { decks, catalogue },
+    });
+    await screen.findByText('Statuario Gold');
+    return { deck, decks, navigationRef };
+  }
+
+  async function editNote(note) {
+    await pressButton('Statuario Gold');
+    await fillFields({ Note: note });
+    await pressButton('Done');
+    await screen.findByText(note);
+  }
+
+  async function startExport(decks) {
+    const finishExport = holdNextCall(decks.exportDeck, buildFile);
+    await pressButton('PDF');
+    await screen.findByText('Building the slides…');
+    return finishExport;
+  }
+
+  test('exports again with a note that was edited during the export', async () => {
+    const { decks } = await renderDeck();
+    const finishExport = await startExport(decks);
+    await editNote('Lobby floor');
+
+    await finishExport();
+
+    await screen.findByText('Version 2.pdf');
+    expect(decks.exportDeck.mock.lastCall[0].deck.items).toMatchObject([{ note: 'Lobby floor' }]);
+  });
+
+  test('waits for a note that is still being typed when the export ends', async () => {
+    const { decks } = await renderDeck();
+    const finishExport = await startExport(decks);
+    await pressButton('Statuario Gold');
+    await fillFields({ Note: 'Lobby floor' });
+
+    await finishExport();
+    await pressButton('Done');
+
+    expect(await screen.findByText('Version 2.pdf')).toBeOnTheScreen();
+  });
+
+  test('does not save an edit that was discarded during the export', async () => {
+    const { decks, navigationRef } = await renderDeck();
+    const finishExport = await startExport(decks);
+    await editNote('Lobby floor');
+    await pressButton('Back');
+    await pressButton('Discard');
+    await waitFor(() => expect(screen.queryByText('PowerPoint', { includeHiddenElements: true })).toBeNull());
+
+    await finishExport();
+
+    expect(decks.saveDeck).not.toHaveBeenCalled();
+    expect(navigationRef.getCurrentRoute().name).toBe('Previous');
+  });
+
+  test('keeps an edit that was made during a save', async () => {
+    const { decks } = await renderDeck();
+    await editNote('Lobby floor');
+    const finishSave = holdNextCall(decks.saveDeck, buildSavedRecord);
+    await pressButton('Save');
+    await editNote('Lobby wall');
+
+    await finishSave();
+
+    await screen.findByText('Deck saved');
+    expect(screen.getByText('Lobby wall')).toBeOnTheScreen();
+    expect(screen.getByText('1 product · unsaved changes')).toBeOnTheScreen();
+  });
+
+  test('shows the newer deck when the export of a stale one is refused', async () => {
+    const { deck, decks } = await renderDeck();
+    decks.exportDeck.mockRejectedValueOnce(new ServiceError('stale-version', 'Deck deck-1 has version 2'));
+    decks.getDeck.mockResolvedValue({ ...deck, title: 'Hotel lobby', version: 2 });
+
+    await pressButton('PDF');
+
+    await screen.findByText('This deck was changed on another device. Check it, then export again.');
+    expect(screen.getByText('Hotel lobby')).toBeOnTheScreen();
+  });
+
+  test('names the list that replaces an ended one before it creates a quote', async () => {
+    await renderDeck({ priceListId: 'ended' });
+
+    await pressMenuAction('Create quote');
+
+    expect(await screen.findByText('Quote at Retail prices?')).toBeOnTheScreen();
+  });
+});
+
+test('the lead form saves the chosen value over the newer version', async () => {
+  const lead = buildLead({ createdAt: 0, updatedAt: 0 });
+  const storedRecord = { ...lead, company: 'Lotus Hotels', version: 2 };
+  const changes = { company: 'Banyan LLP' };
+  const saveLead = createSaveStub().mockRejectedValueOnce(
+    new ConflictError({ storedRecord, fieldNames: ['company'], changes }),
+  );
+  renderScreen(LeadFormScreen, { params: { lead }, services: { leads: { saveLead } } });
+  await fillFields({ Company: 'Banyan LLP' });
+  await pressButton('Save lead');
+
+  await pressElement('radio', 'Company, Yours: Banyan LLP');
+  await pressButton('Save choices');
+
+  await screen.findByText('Lead saved');
+  expect(saveLead).toHaveBeenLastCalledWith({ id: 'lead-1', record: storedRecord, values: changes });
+});
+
+test('an activity is not created again when only its follow-up failed', async () => {
+  const saveActivity = createSaveStub();
+  const saveTask = createSaveStub().mockRejectedValueOnce(
+    new ServiceError('unconfirmed', 'The commit timed out'),
+  );
+  const { onClose } = renderSheet(
+    ActivitySheet,
+    { lead: buildLead(), activity: buildActivity({ at: 0 }), isNew: true },
+    {
+      services: {
+        activities: { saveActivity },
+        tasks: { saveTask },
+        preferences: { hasAskedForReminders: async () => true },
+      },
+    },
+  );
+  await pressElement('checkbox', 'Schedule a follow-up');
+  await pressButton('Save activity');
+  await screen.findByText(/couldn’t confirm/);
+
+  await pressButton('Save activity');
+
+  await waitFor(() => expect(onClose).toHaveBeenCalled());
+  expect(saveActivity.mock.calls).toMatchObject([[{ record: null }], [{ record: { version: 1 } }]]);
+});
+
+describe('a task', () => {
+  const task = buildTask({ dueAt: 0 });
+
+  test('is completed once by a double tap', async () => {
+    const saveTask = createSaveStub();
+    renderComponent(<TaskCard task={task} />, { services: { tasks: { saveTask } } });
+    const checkbox = await screen.findByRole('checkbox');
+
+    fireEvent.press(checkbox);
+    fireEvent.press(checkbox);
+
+    await screen.findByText('Task completed');
+    expect(saveTask).toHaveBeenCalledTimes(1);
+  });
+
+  test('is reopened by Undo at the version that completed it', async () => {
+    const saveTask = createSaveStub();
+    renderComponent(<TaskCard task={task} />, { services: { tasks: { saveTask } } });
+    await pressElement('checkbox', task.title);
+
+    await pressButton('Undo');
+
+    await screen.findByRole('checkbox', { checked: false });
+    await waitFor(() =>
+      expect(saveTask.mock.lastCall).toMatchObject([{ record: { version: 2 }, values: { done: false } }]),
+    );
+  });
+
+  test('that changed meanwhile is deleted after a second confirmation', async () => {
+    const storedRecord = { ...task, version: 2 };
+    const deleteTask = jest
+      .fn()
+      .mockRejectedValueOnce(new ConflictError({ storedRecord, fieldNames: [], changes: {} }));
+    const { onClose } = renderSheet(TaskSheet, { task }, { services: { tasks: { deleteTask } } });
+    await pressButton('Delete task');
+    await pressButton('Delete');
+
+    await pressButton('Delete anyway');
+
+    await waitFor(() => expect(onClose).toHaveBeenCalled());
+    expect(deleteTask).toHaveBeenLastCalledWith(storedRecord);
+  });
+});
