@@ -21,6 +21,11 @@ async function openStaleDeck(page) {
   await page.unrouteAll({ behavior: 'wait' });
 }
 
+function buildStaleScenario(name, writeDeck) {
+  const scenario = buildScenario(name, (page) => openStaleDeck(page).then(() => writeDeck(page)));
+  return { ...scenario, expectedConsoleErrors: /status of 403|permission-denied/ };
+}
+
 export const scenarios = [
   buildScenario('decks--loaded', openDecks),
   buildScenario('decks--empty', (page) => emptyCollection(page, 'Deck'), 'Decks'),
@@ -42,16 +47,14 @@ export const scenarios = [
     await pressButton(page, 'PowerPoint');
     await waitForText(page, 'Building the slides');
   }),
-  buildScenario('deck-editor--conflict', async (page) => {
-    await openStaleDeck(page);
+  buildStaleScenario('deck-editor--conflict', async (page) => {
     await pressButton(page, /^Calacatta/);
     await page.getByLabel('Note').fill('Entrance lobby and stairs');
     await pressButton(page, 'Done');
     await pressButton(page, 'Save');
     await waitForText(page, 'Changed on another device');
   }),
-  buildScenario('deck-editor--changed-before-deletion', async (page) => {
-    await openStaleDeck(page);
+  buildStaleScenario('deck-editor--changed-before-deletion', async (page) => {
     for (const buttonName of ['More actions', 'Delete deck', 'Delete']) await pressButton(page, buttonName);
     await waitForText(page, 'This deck has changed');
   }),
