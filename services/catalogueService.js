@@ -1,28 +1,26 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { isSuperAdmin } from '../domain/company/roles.js';
-import { findRecord, getRecord, listRecords } from './records.js';
+import { createRevisionCache } from './createRevisionCache.js';
+import { getRecord } from './records.js';
 
-export function createCatalogueService({ firestore, callBackend, callFunction }) {
-  async function listProducts() {
-    const shards = await listRecords(firestore, 'CatalogueShard');
-    return shards.flatMap((shard) => JSON.parse(shard.productsJson));
-  }
+const parseShard = ({ id, version, productsJson }) => ({ id, version, products: JSON.parse(productsJson) });
 
-  async function listPriceLists(user) {
-    if (isSuperAdmin(user)) return listRecords(firestore, 'PriceList');
-    const priceLists = await Promise.all(
-      user.priceListIds.map((id) => findRecord(firestore, 'PriceList', id)),
-    );
-    return priceLists.filter(Boolean);
-  }
+// An unchanged catalogue keeps its identity, so no screen rebuilds its search index.
+const joinShards = weakMapMemoize((shards) => shards.flatMap(({ products }) => products));
+
+export function createCatalogueService(backend) {
+  const { firestore, callBackend, callFunction, timeouts } = backend;
+  const listShards = createRevisionCache(backend, 'CatalogueShard', parseShard);
+  const listPriceLists = createRevisionCache(backend, 'PriceList');
 
   return {
     /** Includes inactive products, which older quotes still show. */
-    listProducts: () => callBackend(listProducts, { isLongRunning: true }),
+    listProducts: async () => joinShards(await listShards(null)),
     getProduct: (productId) => callBackend(() => getRecord(firestore, 'Product', productId)),
     matchTile: async (imageBase64) =>
-      (await callFunction('matchTile', { imageBase64 }, { isLongRunning: true })).matches,
+      (await callFunction('matchTile', { imageBase64 }, { timeoutMs: timeouts.searchMs })).matches,
     findSimilarProducts: async (productId) =>
       (await callFunction('findSimilarProducts', { productId })).productIds,
-    listPriceLists: (user) => callBackend(() => listPriceLists(user), { isLongRunning: true }),
+    listPriceLists: (user) => listPriceLists(isSuperAdmin(user) ? null : user.priceListIds),
   };
 }

@@ -1,23 +1,32 @@
+import { original } from '@reduxjs/toolkit';
+import { omitFields } from '../domain/common/changes.js';
 import { api, createQueryFn, provideTags } from './api.js';
+import { handleSuccess, updateCachedQueries } from './cacheUpdates.js';
 
-function replacePriceList(priceLists, savedList) {
-  const index = priceLists.findIndex(({ id }) => id === savedList.id);
-  if (index < 0) priceLists.push(savedList);
-  else if (priceLists[index].version < savedList.version) priceLists[index] = savedList;
+/** Returns a cache update that adds savedRecord to a list, or replaces an older version of it. */
+function upsertRecord(savedRecord) {
+  return (records) => {
+    // A search of the draft would create a proxy for each of up to 20,000 products.
+    const index = original(records).findIndex(({ id }) => id === savedRecord.id);
+    if (index < 0) records.push(savedRecord);
+    else if (records[index].version < savedRecord.version) records[index] = savedRecord;
+  };
 }
 
-/** A success updates the cached lists from its result, and a failure reloads them. */
+// A success updates the cache from its result, and a failure reloads what changed.
 const PRICE_LIST_CACHING = {
   invalidatesTags: (_, error) => (error ? ['PriceList'] : []),
-  async onQueryStarted(_, { dispatch, getState, queryFulfilled }) {
-    const [{ status, value }] = await Promise.allSettled([queryFulfilled]);
-    if (status === 'rejected') return;
-    for (const argument of api.util.selectCachedArgsForQuery(getState(), 'listPriceLists')) {
-      dispatch(
-        api.util.updateQueryData('listPriceLists', argument, (lists) => replacePriceList(lists, value.data)),
-      );
-    }
-  },
+  onQueryStarted: handleSuccess((priceList, _, dispatch) => {
+    dispatch(updateCachedQueries('listPriceLists', upsertRecord(priceList)));
+  }),
+};
+const PRODUCT_CACHING = {
+  invalidatesTags: (_, error) => (error ? ['Product'] : []),
+  onQueryStarted: handleSuccess((product, _, dispatch) => {
+    const isOlderVersion = ({ id, version }) => id === product.id && version < product.version;
+    dispatch(updateCachedQueries('listProducts', upsertRecord(omitFields(product, ['imageUrls']))));
+    dispatch(updateCachedQueries('getProduct', (cached) => (isOlderVersion(cached) ? product : cached)));
+  }),
 };
 
 export const {
@@ -41,15 +50,15 @@ export const {
     }),
     saveProduct: build.mutation({
       queryFn: createQueryFn((services, save) => services.admin.saveProduct(save)),
-      invalidatesTags: ['Product'],
+      ...PRODUCT_CACHING,
     }),
     setFirstProductImage: build.mutation({
       queryFn: createQueryFn((services, image) => services.admin.setFirstProductImage(image)),
-      invalidatesTags: ['Product'],
+      ...PRODUCT_CACHING,
     }),
     removeProductImage: build.mutation({
       queryFn: createQueryFn((services, image) => services.admin.removeProductImage(image)),
-      invalidatesTags: ['Product'],
+      ...PRODUCT_CACHING,
     }),
     previewImport: build.query({
       queryFn: createQueryFn((services, options) => services.admin.previewImport(options)),

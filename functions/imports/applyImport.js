@@ -6,6 +6,7 @@ import { assertPriceCount } from '../priceLists/savePriceList.js';
 import { calculateLargestShardSize, groupProductsByShard } from '../products/catalogueShards.js';
 import { writeProducts } from '../products/writeProducts.js';
 import { requireVersion } from '../requests/versions.js';
+import { writeRevisedRecords } from '../revisions.js';
 import { createImportError } from './importErrors.js';
 import {
   getImportTarget,
@@ -80,16 +81,13 @@ function selectDeferredEntries(entries, storedProducts) {
   return new Set([...entriesByShardId.values()].slice(maxShardCount).flat());
 }
 
-function writePrices({ firestore, transaction }, priceList, entries) {
+function writePrices(context, priceList, entries) {
   const prices = {
     ...priceList.prices,
     ...Object.fromEntries(entries.map(({ id, row }) => [id, row.unitPrice])),
   };
   assertPriceCount(prices);
-  transaction.update(firestore.collection('PriceList').doc(priceList.id), {
-    prices,
-    version: priceList.version + 1,
-  });
+  writeRevisedRecords(context, 'PriceList', [{ ...priceList, prices, version: priceList.version + 1 }]);
 }
 
 /** Reads the whole catalogue in context.transaction, so no other write can take a code after it is checked. */

@@ -5,12 +5,14 @@ import { listDecimalSeparators } from './numberCells.js';
 import { extractUnit } from './units.js';
 
 const NUMBER_FIELDS = ['piecesPerBox', 'boxCoverage', 'price'];
+const SAMPLED_ROW_COUNT = 1000;
 // This number format adds leading zeros, which the cell's value lacks.
 const PADDED_FORMAT_PATTERN = /^0{2,}$/;
 
 function buildColumns({ headers, records }) {
+  const firstRecords = records.slice(0, SAMPLED_ROW_COUNT);
   return headers.map((header, index) => {
-    const sampleRecord = records.find(({ cells }) => formatCell(cells[index]));
+    const sampleRecord = firstRecords.find(({ cells }) => formatCell(cells[index]));
     return { header, sample: formatCell(sampleRecord?.cells[index]) };
   });
 }

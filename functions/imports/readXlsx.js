@@ -3,13 +3,12 @@ import readExcelFile from 'read-excel-file/node';
 import { BYTES_PER_MEGABYTE } from '../../domain/common/limits.js';
 import { selectProductTable } from './columns.js';
 import { createImportError } from './importErrors.js';
-import { readColumnFormats } from './readColumnFormats.js';
+import { readSheetMetadata } from './readSheetMetadata.js';
 
 const MAX_EXPANDED_SIZE_BYTES = 64 * BYTES_PER_MEGABYTE;
 // Deflate expands about 1,000 times at most, so one chunk passes the limit by 16 MB or less.
 const CHUNK_SIZE_BYTES = 16 * 1024;
-// The reader allocates every cell up to the last non-empty one. Matches one past column ZZ or row 99,999.
-const OUT_OF_RANGE_CELL_PATTERN = /\br="([A-Z]{3,}\d+|[A-Z]+\d{6,})"[^<>/]*>/;
+const MAX_CELL_COUNT = 5_000_000;
 
 /** Returns the entries' text by path, or null past MAX_EXPANDED_SIZE_BYTES. Declared sizes can be wrong. */
 function expandArchive(bytes) {
@@ -37,13 +36,16 @@ function expandArchive(bytes) {
 /** Returns null for a workbook that is too large to hold in memory. */
 async function readProductSheet(bytes) {
   const xmlByPath = expandArchive(bytes);
-  if (!xmlByPath || [...xmlByPath.values()].some((xml) => OUT_OF_RANGE_CELL_PATTERN.test(xml))) return null;
+  if (!xmlByPath) return null;
+  const sheets = readSheetMetadata(xmlByPath);
+  const isWithinLimit = sheets.reduce((sum, { cellCount }) => sum + cellCount, 0) <= MAX_CELL_COUNT;
+  if (!isWithinLimit) return null;
   const tables = (await readExcelFile(bytes)).map(({ sheet, data }) => ({ name: sheet, rows: data }));
   const { name, rows } = selectProductTable(tables);
   const warnings = tables
     .filter((table) => table.name !== name && table.rows.length > 0)
     .map((table) => `Only the sheet “${name}” was read. To import “${table.name}”, save it as its own file.`);
-  return { rows, warnings, columnFormats: readColumnFormats(xmlByPath, name) };
+  return { rows, warnings, columnFormats: sheets.find((sheet) => sheet.name === name).columnFormats };
 }
 
 export async function readXlsx(bytes) {
@@ -55,7 +57,7 @@ export async function readXlsx(bytes) {
   });
   if (sheet === null) {
     throw createImportError(
-      `The workbook of ${bytes.length} bytes expands past ${MAX_EXPANDED_SIZE_BYTES} bytes or has a cell past ZZ99999`,
+      `The workbook of ${bytes.length} bytes expands past ${MAX_EXPANDED_SIZE_BYTES} bytes or spans over ${MAX_CELL_COUNT} cells`,
       'This workbook is too large once opened. Copy only the product rows and columns into a new one.',
     );
   }

@@ -6,6 +6,7 @@ import { MAX_PRODUCT_COUNT, MAX_UNIT_PRICE } from '../../domain/common/limits.js
 import { getCompanySettings } from '../company/companySettings.js';
 import { findRecord, getRecord } from '../records.js';
 import { requireVersion } from '../requests/versions.js';
+import { writeRevisedRecords } from '../revisions.js';
 import { buildPriceListDocument } from './buildPriceListDocument.js';
 import { MAX_ADJUSTMENT_COUNT } from './priceListFields.js';
 
@@ -70,7 +71,7 @@ export function savePriceList({ firestore }, request) {
     await priceListDetailsSchema.validate(details, { strict: true });
 
     const priceList = { ...details, ...applyPriceEdits(baseList, request), id, version: expectedVersion + 1 };
-    transaction.set(firestore.collection('PriceList').doc(id), buildPriceListDocument(priceList, timeZone));
+    writeRevisedRecords(context, 'PriceList', [{ ...buildPriceListDocument(priceList, timeZone), id }]);
     return priceList;
   });
 }

@@ -42,6 +42,7 @@ export function mergeShardProducts(shard, products) {
   return {
     productsJson: serializeShardEntries(mergedEntries),
     hasInactiveProducts: mergedEntries.some(({ active }) => !active),
+    version: (shard?.version ?? 0) + 1,
   };
 }
 

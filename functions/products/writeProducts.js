@@ -1,4 +1,5 @@
 import { findRecords } from '../records.js';
+import { writeRevisedRecords } from '../revisions.js';
 import { groupProductsByShard, mergeShardProducts } from './catalogueShards.js';
 
 const NEW_PRODUCT_FIELDS = { imageUrls: [], thumbnailUrl: null, version: 1 };
@@ -28,10 +29,11 @@ export async function writeProducts(context, products) {
   const shardIds = [...productsByShardId.keys()];
   const shards = await findRecords(context, 'CatalogueShard', shardIds);
 
-  shardIds.forEach((shardId, index) => {
-    const shard = mergeShardProducts(shards[index], productsByShardId.get(shardId));
-    transaction.set(firestore.collection('CatalogueShard').doc(shardId), shard);
-  });
+  const mergedShards = shardIds.map((id, index) => ({
+    ...mergeShardProducts(shards[index], productsByShardId.get(id)),
+    id,
+  }));
+  writeRevisedRecords(context, 'CatalogueShard', mergedShards);
   for (const { id, ...fields } of completeProducts) {
     transaction.set(firestore.collection('Product').doc(id), fields);
   }

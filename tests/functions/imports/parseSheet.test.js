@@ -157,6 +157,27 @@ test.each([
     () => buildXlsx([HEADERS], { trailingXml: '<row r="90000"><c r="XFD90000"><v>1</v></c></row>' }),
     'too large',
   ],
+  [
+    'cell ZZ99999 on five sheets',
+    () => buildXlsx([HEADERS], { sheetCount: 5, trailingXml: '<row><c r="ZZ99999"><v>1</v></c></row>' }),
+    'too large',
+  ],
+  [
+    'five sheets that pass the cell limit only together',
+    () => buildXlsx([HEADERS], { sheetCount: 5, trailingXml: "<row><c r='ZZ2000'><v>1</v></c></row>" }),
+    'too large',
+  ],
+  [
+    'an empty row 2,000,000,000',
+    () => buildXlsx([HEADERS], { trailingXml: '<row r="2000000000"/>' }),
+    'too large',
+  ],
+  ['ten million empty lines', () => Buffer.from(`Code,Price${'\n'.repeat(1e7)}A,1`), 'too many rows'],
+  [
+    'ten million empty columns',
+    () => Buffer.from(`Code,Price${','.repeat(1e7)}`),
+    'too many rows or columns',
+  ],
 ])('refuses %s', async (_, buildFile, expectedText) => {
   await expect(parseBytes(buildFile())).rejects.toMatchObject({
     details: { userMessage: expect.stringContaining(expectedText) },

@@ -43,19 +43,28 @@ function buildRowXml(cells, rowIndex) {
 
 /**
  * A cell is XML-safe text, a number, { formula, value }, or { value, isFormatted: true } for a number in
- * numberFormat. trailingXml follows the last row.
+ * numberFormat. trailingXml follows the last row. The sheet is repeated sheetCount times.
  */
-export function buildXlsx(rows, { trailingXml = '', numberFormat = '0.00' } = {}) {
+export function buildXlsx(rows, { trailingXml = '', numberFormat = '0.00', sheetCount = 1 } = {}) {
+  const sheetNumbers = Array.from({ length: sheetCount }, (_, index) => index + 1);
+  const sheetsXml = sheetNumbers.map(
+    (number) => `<sheet name="Range ${number}" sheetId="${number}" r:id="sheet${number}"/>`,
+  );
+  const relationshipsXml = sheetNumbers.map(
+    (number) =>
+      `<Relationship Id="sheet${number}" Type="${RELATIONSHIPS_URL}/worksheet" Target="worksheets/sheet${number}.xml"/>`,
+  );
+  const worksheetXml = `<worksheet ${NAMESPACES}>
+    <sheetData>${rows.map(buildRowXml).join('')}${trailingXml}</sheetData></worksheet>`;
   const parts = {
-    'xl/workbook.xml': `<workbook ${NAMESPACES}><sheets><sheet name="Range" sheetId="1" r:id="rId1"/></sheets></workbook>`,
+    'xl/workbook.xml': `<workbook ${NAMESPACES}><sheets>${sheetsXml.join('')}</sheets></workbook>`,
     'xl/_rels/workbook.xml.rels': `<Relationships xmlns="${SCHEMA_URL}/package/2006/relationships">
-      <Relationship Id="rId1" Type="${RELATIONSHIPS_URL}/worksheet" Target="worksheets/sheet1.xml"/>
+      ${relationshipsXml.join('')}
       <Relationship Id="rId2" Type="${RELATIONSHIPS_URL}/styles" Target="styles.xml"/></Relationships>`,
     'xl/styles.xml': `<styleSheet ${NAMESPACES}><numFmts><numFmt numFmtId="164" formatCode="${numberFormat}"/></numFmts>
       <cellStyleXfs><xf numFmtId="0"/></cellStyleXfs>
       <cellXfs><xf numFmtId="0"/><xf numFmtId="164"/></cellXfs></styleSheet>`,
-    'xl/worksheets/sheet1.xml': `<worksheet ${NAMESPACES}>
-      <sheetData>${rows.map(buildRowXml).join('')}${trailingXml}</sheetData></worksheet>`,
+    ...Object.fromEntries(sheetNumbers.map((number) => [`xl/worksheets/sheet${number}.xml`, worksheetXml])),
   };
   const entries = Object.entries(parts).map(([partName, xml]) => [partName, strToU8(xml)]);
   return Buffer.from(zipSync(Object.fromEntries(entries), { level: 1 }));
