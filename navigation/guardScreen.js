@@ -49,7 +49,6 @@ function guardDevice(device, isScreenOpen) {
     },
     pickers: {
       ...device.pickers,
-      takePhoto: guardDialog('pickers', 'takePhoto', []),
       pickPhotos: guardDialog('pickers', 'pickPhotos', []),
       pickFiles: guardDialog('pickers', 'pickFiles', []),
     },

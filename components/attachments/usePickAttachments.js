@@ -1,23 +1,18 @@
 import { ATTACHMENT_MIME_TYPES, validateAttachment } from '../../domain/media/attachments.js';
 import { useServices } from '../../hooks/useServices.js';
-import { ConfirmSheet, MenuSheet, useOpenSheet, useShowToast } from '../ui/index.js';
+import { MenuSheet, useOpenSheet, useShowToast } from '../ui/index.js';
+import { CameraSheet } from './CameraSheet.js';
 
 /** Returns pickAttachments(), which asks for a source and resolves with the picked files that may be attached. */
 export function usePickAttachments() {
   const openSheet = useOpenSheet();
   const showToast = useShowToast();
   const { device, reportError } = useServices();
-  const { pickers, openSettings } = device;
+  const { pickers } = device;
 
   async function takePhoto() {
-    if (await pickers.requestCameraPermission()) return pickers.takePhoto();
-    const isConfirmed = await openSheet(ConfirmSheet, {
-      title: 'Camera access is off',
-      message: 'Tilecase needs the camera to photograph the site. You can turn it on in Settings.',
-      confirmLabel: 'Open Settings',
-    });
-    if (isConfirmed) openSettings();
-    return [];
+    const photo = await openSheet(CameraSheet);
+    return photo ? [photo] : [];
   }
 
   const sources = [

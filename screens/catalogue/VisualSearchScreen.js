@@ -1,20 +1,20 @@
-import { useCameraPermissions } from 'expo-camera';
-import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CameraUnavailable } from '../../components/search/CameraUnavailable.js';
+import { CameraUnavailable } from '../../components/media/CameraUnavailable.js';
+import { useCamera } from '../../components/media/useCamera.js';
 import { CaptureControls } from '../../components/search/CaptureControls.js';
 import { MatchResults } from '../../components/search/MatchResults.js';
 import { usePhotoSearch } from '../../components/search/usePhotoSearch.js';
 import { useViewfinderSize, Viewfinder } from '../../components/search/Viewfinder.js';
 import {
+  Button,
   Column,
   IconButton,
   LoadingState,
   OverlayHeader,
+  ScrollContent,
   useToastAction,
 } from '../../components/ui/index.js';
-import { useForegroundEffect } from '../../hooks/useForegroundEffect.js';
 import { useServices } from '../../hooks/useServices.js';
 import { createThemedStyles, radii } from '../../theme/index.js';
 
@@ -23,16 +23,11 @@ export function VisualSearchScreen({ navigation }) {
   const insets = useSafeAreaInsets();
   const { pickers } = useServices().device;
   const viewfinderSize = useViewfinderSize();
-  const cameraRef = useRef(null);
-  const [cameraStatus, setCameraStatus] = useState('starting');
-  const [isTorchOn, setIsTorchOn] = useState(false);
-  const [permission, requestPermission, refreshPermission] = useCameraPermissions();
+  const { cameraProps, ...camera } = useCamera();
   const { searchPhoto, matchRequest, searchByPhoto, retrySearch, clearSearch } = usePhotoSearch();
-  const isCameraAvailable = permission?.granted && cameraStatus !== 'failed';
-  useForegroundEffect(refreshPermission);
 
   const capture = useToastAction(async () => {
-    const { uri } = await cameraRef.current.takePictureAsync();
+    const { uri } = await camera.takePicture();
     await searchByPhoto(uri, viewfinderSize);
   });
 
@@ -42,7 +37,7 @@ export function VisualSearchScreen({ navigation }) {
   });
 
   function retakePhoto() {
-    setCameraStatus('starting');
+    camera.resetStatus();
     clearSearch();
   }
 
@@ -50,40 +45,35 @@ export function VisualSearchScreen({ navigation }) {
     if (searchPhoto) {
       return <MatchResults matchRequest={matchRequest} onRetry={retrySearch} onRetake={retakePhoto} />;
     }
-    if (!permission) return <LoadingState />;
-    if (!isCameraAvailable) {
+    if (!camera.permission) return <LoadingState />;
+    if (!camera.isAvailable) {
       return (
-        <CameraUnavailable
-          permissionStatus={permission.status}
-          onRequestPermission={requestPermission}
-          onPickPhoto={photoPick.run}
-        />
+        <ScrollContent isCentered>
+          <CameraUnavailable
+            camera={camera}
+            requestTitle="Find a tile by photo"
+            reason="Tilecase needs the camera to photograph a tile and find it in the catalogue."
+          />
+          <Button label="Choose a photo" icon="image" variant="tinted" onPress={photoPick.run} />
+        </ScrollContent>
       );
     }
     return (
       <CaptureControls
-        isReady={cameraStatus === 'ready' && !capture.isPending}
-        isTorchOn={isTorchOn}
-        onToggleTorch={() => setIsTorchOn(!isTorchOn)}
+        camera={camera}
+        isCapturing={capture.isPending}
         onCapture={capture.run}
         onPickPhoto={photoPick.run}
       />
     );
   }
 
-  const cameraProps = {
-    ref: cameraRef,
-    enableTorch: isTorchOn,
-    onCameraReady: () => setCameraStatus('ready'),
-    onMountError: () => setCameraStatus('failed'),
-  };
-
   return (
     <Column fill>
       <Viewfinder
         size={viewfinderSize}
         searchPhoto={searchPhoto}
-        cameraProps={isCameraAvailable ? cameraProps : null}
+        cameraProps={camera.isAvailable ? cameraProps : null}
       />
       <OverlayHeader>
         <IconButton icon="x" label="Close" variant="overlay" onPress={() => navigation.goBack()} />

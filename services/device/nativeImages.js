@@ -19,6 +19,21 @@ async function decodeImage(uri) {
   }
 }
 
+/** Android samples 2 × 2 pixels whatever the scale, so a step that more than halves the size aliases fine patterns. */
+function listResizeSteps({ width, height }, maxEdgePx) {
+  const finalScale = maxEdgePx / Math.max(width, height);
+  const sizes = [];
+  let scale = 1;
+  while (scale > finalScale) {
+    scale = Math.max(scale / 2, finalScale);
+    sizes.push({
+      width: Math.max(1, Math.round(width * scale)),
+      height: Math.max(1, Math.round(height * scale)),
+    });
+  }
+  return sizes;
+}
+
 /**
  * Returns { uri, base64 } of an upright copy whose long edge is at most maxEdgePx. It is never enlarged.
  * calculateCrop({ width, height }), if given, returns the rectangle to keep.
@@ -28,10 +43,7 @@ async function compressImage(uri, { maxEdgePx, mimeType, calculateCrop, includes
   const context = ImageManipulator.manipulate(sourceImage);
   const crop = calculateCrop?.(sourceImage);
   if (crop) context.crop(crop);
-  const { width, height } = crop ?? sourceImage;
-  if (Math.max(width, height) > maxEdgePx) {
-    context.resize(width >= height ? { width: maxEdgePx } : { height: maxEdgePx });
-  }
+  listResizeSteps(crop ?? sourceImage, maxEdgePx).forEach((size) => context.resize(size));
 
   const image = await context.renderAsync();
   const format = mimeType === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG;

@@ -1,20 +1,12 @@
 // Each function resolves with picked files, { uri, fileName, mimeType, sizeBytes }, and with [] when cancelled.
 import * as DocumentPicker from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
-import { format } from 'date-fns/format';
+import { Platform } from 'react-native';
+import { generateId } from '../../domain/common/ids.js';
 
 function convertImageAsset({ uri, fileName, mimeType, fileSize }) {
   return { uri, fileName: fileName ?? 'Photo', mimeType: mimeType ?? 'image/jpeg', sizeBytes: fileSize ?? 0 };
-}
-
-async function requestCameraPermission() {
-  return (await ImagePicker.requestCameraPermissionsAsync()).granted;
-}
-
-async function takePhoto() {
-  const { assets } = await ImagePicker.launchCameraAsync();
-  const fileName = `Photo ${format(Date.now(), 'yyyy-MM-dd HH-mm-ss')}.jpg`;
-  return (assets ?? []).map((asset) => convertImageAsset({ ...asset, fileName }));
 }
 
 /** The system photo picker needs no permission. */
@@ -27,14 +19,30 @@ async function pickPhotos({ isMultiple = false, allowsSquareCrop = false }) {
   return (assets ?? []).map(convertImageAsset);
 }
 
+async function copyAssetToCache(asset) {
+  const directory = new Directory(Paths.cache, 'DocumentPicker');
+  directory.create({ idempotent: true });
+  const cachedFile = new File(directory, generateId());
+  await new File(asset.uri).copy(cachedFile);
+  return { ...asset, uri: cachedFile.uri, size: cachedFile.size };
+}
+
 async function pickFiles({ mimeTypes, isMultiple }) {
-  const { assets } = await DocumentPicker.getDocumentAsync({ type: mimeTypes, multiple: isMultiple });
-  return (assets ?? []).map(({ uri, name, mimeType, size }) => ({
+  // On Android, Expo Go cannot read the picker's own copy, and a document provider may report no size.
+  const isAndroid = Platform.OS === 'android';
+  const { assets } = await DocumentPicker.getDocumentAsync({
+    type: mimeTypes,
+    multiple: isMultiple,
+    copyToCacheDirectory: !isAndroid,
+  });
+  if (!assets) return [];
+  const cachedAssets = isAndroid ? await Promise.all(assets.map(copyAssetToCache)) : assets;
+  return cachedAssets.map(({ uri, name, mimeType, size }) => ({
     uri,
     fileName: name,
     mimeType: mimeType ?? '',
-    sizeBytes: size ?? 0,
+    sizeBytes: size,
   }));
 }
 
-export const nativePickers = { requestCameraPermission, takePhoto, pickPhotos, pickFiles };
+export const nativePickers = { pickPhotos, pickFiles };

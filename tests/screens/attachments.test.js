@@ -3,6 +3,7 @@ import { shareAsync } from 'expo-sharing';
 import { Linking, Platform } from 'react-native';
 import {
   buildPdfFile,
+  configureCamera,
   createImage,
   findSharedFile,
   listCachedFileNames,
@@ -17,7 +18,6 @@ import {
   getImageProperties,
   screen,
   seedAttachment,
-  setCameraPermission,
   startFaultProxy,
   unreleasedImageObjects,
   waitFor,
@@ -61,7 +61,7 @@ describe('attaching', () => {
   });
 
   test('explains a denied camera and links to Settings', async () => {
-    setCameraPermission('denied');
+    configureCamera({ status: 'denied' });
 
     await pressButton('Take a photo');
     await screen.findByText('Camera access is off');
@@ -135,7 +135,7 @@ describe('an upload that is sent but unanswered', () => {
     await screen.findByLabelText('Actions for Floor plan.pdf');
     expect(screen.queryByText('Cancelled.pdf')).not.toBeOnTheScreen();
     expect(await listDocuments('Attachment')).toMatchObject([{ fileName: 'Floor plan.pdf' }]);
-    expect(await mediaStore.get(listUploadPaths()[0])).toBeNull();
+    await waitFor(async () => expect(await mediaStore.get(listUploadPaths()[0])).toBeNull());
   });
 });
 
@@ -162,5 +162,5 @@ test('removal deletes the record and the file', async () => {
   await pressButton('Delete');
 
   await screen.findByText('No attachments yet');
-  expect(await mediaStore.get(url)).toBeNull();
+  await waitFor(async () => expect(await mediaStore.get(url)).toBeNull());
 });

@@ -1,4 +1,4 @@
-import { openCamera, pressButton, waitForText } from '../../preview/pageActions.js';
+import { openCamera, pressButton, selectTab, waitForText } from '../../preview/pageActions.js';
 import { buildScenario } from '../buildScenario.js';
 
 /** handleRequest, if given, answers the matchTile request in place of the server. */
@@ -12,7 +12,23 @@ function buildSearchScenario(name, expectedText, handleRequest) {
   return { name, login: 'executive', arrange };
 }
 
+async function openCameraSheet(page) {
+  await page.context().grantPermissions(['camera']);
+  await selectTab(page, 'CRM');
+  await pressButton(page, /Farah Merchant/);
+  await selectTab(page, 'Attachments');
+  await pressButton(page, 'Attach');
+  await pressButton(page, 'Take a photo');
+  await page.getByRole('button', { name: 'Take photo', disabled: false }).waitFor();
+}
+
 export const scenarios = [
+  buildScenario('camera-sheet--preview', openCameraSheet),
+  buildScenario('camera-sheet--review', async (page) => {
+    await openCameraSheet(page);
+    await pressButton(page, 'Take photo');
+    await waitForText(page, 'Use photo');
+  }),
   buildScenario('visual-search--permission', (page) => pressButton(page, 'Search by photo')),
   buildScenario('visual-search--denied', async (page) => {
     await page.context().grantPermissions([]);

@@ -20,7 +20,7 @@ import {
 const openDialog = jest.fn();
 const device = {
   files: { openFile: openDialog, shareFile: openDialog, saveFile: openDialog },
-  pickers: { takePhoto: openDialog, pickPhotos: openDialog, pickFiles: openDialog },
+  pickers: { pickPhotos: openDialog, pickFiles: openDialog },
 };
 
 /** Starts a request on a screen. finishRequest() resolves it and waits for continueAction, which follows it. */
@@ -88,7 +88,6 @@ describe.each([
   ['files', 'openFile'],
   ['files', 'shareFile'],
   ['files', 'saveFile'],
-  ['pickers', 'takePhoto'],
   ['pickers', 'pickPhotos'],
   ['pickers', 'pickFiles'],
 ])('%s.%s', (adapterName, functionName) => {

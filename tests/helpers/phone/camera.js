@@ -4,21 +4,22 @@ import { useEffect, useImperativeHandle } from 'react';
 import { View } from 'react-native';
 import { writeCacheFile } from './fileSystem.js';
 
-let permissionStatus;
+let permission;
 let photoBytes;
 
 /** Sets the camera's permission status, and the JPEG bytes that it captures. */
-export function configureCamera({ status = 'granted', bytes } = {}) {
-  permissionStatus = status;
+export function configureCamera({ status = 'granted', canAskAgain = status !== 'denied', bytes } = {}) {
+  permission = { status, canAskAgain };
   photoBytes = bytes;
 }
 
 async function getPermission() {
-  return { status: permissionStatus, granted: permissionStatus === 'granted' };
+  return { ...permission, granted: permission.status === 'granted' };
 }
 
+/** Without canAskAgain, the system shows no dialog and the status stays. */
 function grantPermission() {
-  permissionStatus = 'granted';
+  if (permission.canAskAgain) permission.status = 'granted';
   return getPermission();
 }
 

@@ -9,12 +9,18 @@ import { Platform } from 'react-native';
 const ROOT_PATH = path.join(tmpdir(), `tilecase-phone-${process.pid}`);
 const CACHE_PATH = path.join(ROOT_PATH, 'cache');
 const PICKED_PATH = path.join(ROOT_PATH, 'picked');
+const EXTERNAL_PATH = path.join(ROOT_PATH, 'external');
+const CONTENT_URI_PREFIX = 'content://tilecase';
 const CANCELLATION_CODES = { android: 'ERR_PICKER_CANCELLED', ios: 'ERR_FILE_PICKING_CANCELLED' };
 
 class Entry {
-  /** parent is an Entry or a file: URI. */
+  /** parent is an Entry or a file: or content: URI. */
   constructor(parent, ...names) {
-    this.path = path.join(parent.path ?? fileURLToPath(parent), ...names);
+    this.path = path.join(
+      parent.path ?? fileURLToPath(parent.replace(CONTENT_URI_PREFIX, 'file://')),
+      ...names,
+    );
+    this.isReadable = !this.path.startsWith(EXTERNAL_PATH) || String(parent).startsWith(CONTENT_URI_PREFIX);
     this.uri = pathToFileURL(this.path).href;
     this.name = path.basename(this.path);
   }
@@ -29,23 +35,29 @@ class Entry {
 }
 
 class File extends Entry {
-  static async downloadFileAsync(url, destination, { headers, signal } = {}) {
-    const response = await fetch(url, { headers, signal });
-    const bytes = Buffer.from(await response.arrayBuffer());
-    if (!response.ok) {
-      const message = `Unable to download a file: response has status ${response.status}`;
-      throw Object.assign(new Error(message), { code: 'ERR_UNABLE_TO_DOWNLOAD' });
+  static createDownloadTask(url, destination, { headers, signal, onProgress }) {
+    async function downloadAsync() {
+      const response = await fetch(url, { headers, signal });
+      const bytes = Buffer.from(await response.arrayBuffer());
+      if (!response.ok) {
+        const reason = Platform.select({ android: 'HTTP', ios: 'server returned HTTP' });
+        const message = `Unable to download a file: ${reason} ${response.status}`;
+        throw Object.assign(new Error(message), { code: 'ERR_UNABLE_TO_DOWNLOAD' });
+      }
+      fs.writeFileSync(destination.path, bytes);
+      onProgress?.({ bytesWritten: bytes.length, totalBytes: bytes.length });
+      return destination;
     }
-    fs.writeFileSync(destination.path, bytes, { flag: 'wx' });
-    return destination;
+    return { downloadAsync };
   }
 
   get size() {
+    if (!this.isReadable) return null;
     return this.exists ? fs.statSync(this.path).size : 0;
   }
 
   get contentUri() {
-    return Platform.select({ android: this.uri.replace('file://', 'content://tilecase') });
+    return Platform.select({ android: this.uri.replace('file://', CONTENT_URI_PREFIX) });
   }
 
   /** Resolves for every HTTP status, and rejects with an AbortError when signal aborts. */
@@ -57,12 +69,21 @@ class File extends Entry {
     return { status: response.status, body: await response.text() };
   }
 
+  async copy(destination) {
+    fs.writeFileSync(destination.path, await this.bytes(), { flag: 'wx' });
+  }
+
   async bytes() {
+    if (!this.isReadable) {
+      throw Object.assign(new Error(`Missing 'READ' permission for ${this.uri}`), {
+        code: 'ERR_INVALID_PERMISSION',
+      });
+    }
     return fs.readFileSync(this.path);
   }
 
   async base64() {
-    return fs.readFileSync(this.path, 'base64');
+    return (await this.bytes()).toString('base64');
   }
 
   write(bytes) {
@@ -73,7 +94,8 @@ class File extends Entry {
 class Directory extends Entry {
   static pickDirectoryAsync = jest.fn();
 
-  create({ intermediates = false } = {}) {
+  create({ intermediates = false, idempotent = false } = {}) {
+    if (this.exists && idempotent) return;
     if (this.exists) throw new Error(`Directory ${this.uri} already exists`);
     fs.mkdirSync(this.path, { recursive: intermediates });
   }
@@ -121,6 +143,14 @@ export function cancelDirectoryPicker() {
 export function writeCacheFile(directoryName, bytes) {
   const file = new File({ path: CACHE_PATH }, directoryName, randomUUID());
   fs.mkdirSync(path.dirname(file.path), { recursive: true });
+  file.write(bytes);
+  return file.uri;
+}
+
+/** Writes bytes outside the directories that the app may read. Returns the file's URI. */
+export function writeExternalFile(bytes) {
+  const file = new File({ path: EXTERNAL_PATH }, randomUUID());
+  fs.mkdirSync(EXTERNAL_PATH, { recursive: true });
   file.write(bytes);
   return file.uri;
 }

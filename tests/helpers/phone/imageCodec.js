@@ -15,6 +15,36 @@ export function resizeBitmap({ pixels, ...raw }, size) {
   return renderBitmap(sharp(pixels, { raw }).resize(size));
 }
 
+/** Like Android's Bitmap.createScaledBitmap: bilinear interpolation, with no low-pass filter. */
+export function resampleBitmap({ pixels, ...source }, { width, height }) {
+  const { channels } = source;
+  const columns = listSamplePositions(source.width, width);
+  const output = Buffer.alloc(width * height * channels);
+  let outputIndex = 0;
+  for (const row of listSamplePositions(source.height, height)) {
+    for (const column of columns) {
+      for (let channel = 0; channel < channels; channel += 1) {
+        const sampleRow = (y) =>
+          interpolateSamples(column, (x) => pixels[(y * source.width + x) * channels + channel]);
+        output[outputIndex] = Math.round(interpolateSamples(row, sampleRow));
+        outputIndex += 1;
+      }
+    }
+  }
+  return { pixels: output, width, height, channels };
+}
+
+function listSamplePositions(sourceLength, length) {
+  return Array.from({ length }, (_, index) => {
+    const position = ((index + 0.5) * sourceLength) / length - 0.5;
+    return { lowerIndex: Math.floor(position), upperIndex: Math.ceil(position), weight: position % 1 };
+  });
+}
+
+function interpolateSamples({ lowerIndex, upperIndex, weight }, getSample) {
+  return getSample(lowerIndex) * (1 - weight) + getSample(upperIndex) * weight;
+}
+
 export function cropBitmap({ pixels, ...raw }, { originX, originY, width, height }) {
   return renderBitmap(sharp(pixels, { raw }).extract({ left: originX, top: originY, width, height }));
 }

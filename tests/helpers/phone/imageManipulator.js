@@ -1,7 +1,10 @@
 // A stand-in for expo-image-manipulator that transforms real pixels.
 import { fileURLToPath } from 'node:url';
-import { cropBitmap, decodeBitmap, encodeBitmap, resizeBitmap } from './backend.js';
+import { Platform } from 'react-native';
+import { cropBitmap, decodeBitmap, encodeBitmap, resampleBitmap, resizeBitmap } from './backend.js';
 import { writeCacheFile } from './fileSystem.js';
+
+const scaleBitmap = Platform.select({ android: resampleBitmap, ios: resizeBitmap });
 
 /** The contexts and images that would still hold native memory. */
 export const unreleasedImageObjects = new Set();
@@ -52,7 +55,7 @@ class Context extends SharedObject {
   }
 
   resize(size) {
-    this.bitmapPromise = this.bitmapPromise.then((bitmap) => resizeBitmap(bitmap, size));
+    this.bitmapPromise = this.bitmapPromise.then((bitmap) => scaleBitmap(bitmap, size));
     return this;
   }
 

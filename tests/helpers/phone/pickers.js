@@ -1,12 +1,12 @@
 // Stand-ins for expo-image-picker and expo-document-picker. A file is { fileName, mimeType, bytes }.
-import { writeCacheFile } from './fileSystem.js';
+import { Platform } from 'react-native';
+import { configureCamera } from './camera.js';
+import { fileSystemMock, writeCacheFile, writeExternalFile } from './fileSystem.js';
 import { pressButton } from './interactions.js';
 
 export const documentPickerMock = { getDocumentAsync: jest.fn() };
 
 export const imagePickerMock = {
-  requestCameraPermissionsAsync: jest.fn(),
-  launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
 };
 
@@ -19,15 +19,12 @@ function buildImageResult({ fileName = null, mimeType = 'image/jpeg', bytes }) {
   return { canceled: false, assets: [{ type: 'image', uri, fileName, mimeType, fileSize: bytes.length }] };
 }
 
-export function setCameraPermission(status) {
-  imagePickerMock.requestCameraPermissionsAsync.mockResolvedValue({ status, granted: status === 'granted' });
-}
-
 /** Like pickPhoto and pickDocument, starts from the open Attach menu. */
-export function takePhoto(bytes) {
-  setCameraPermission('granted');
-  imagePickerMock.launchCameraAsync.mockResolvedValue(buildImageResult({ bytes }));
-  return pressButton('Take a photo');
+export async function takePhoto(bytes) {
+  configureCamera({ bytes });
+  await pressButton('Take a photo');
+  await pressButton('Take photo');
+  await pressButton('Use photo');
 }
 
 export function pickPhoto(file, buttonName = 'Photo library') {
@@ -35,14 +32,26 @@ export function pickPhoto(file, buttonName = 'Photo library') {
   return pressButton(buttonName);
 }
 
-export function pickDocuments(files, buttonName) {
-  const assets = files.map(({ fileName, mimeType, bytes }) => ({
-    uri: writeCacheFile('DocumentPicker', bytes),
-    name: fileName,
-    mimeType,
-    size: bytes.length,
+/** Android behaves as Expo Go does with a cloud provider: its cached copy is unreadable and it reports no size. */
+function buildDocumentAsset({ fileName, mimeType, bytes }, { copyToCacheDirectory = true }) {
+  const asset = { name: fileName, mimeType };
+  if (Platform.OS === 'ios') {
+    const uri = copyToCacheDirectory ? writeCacheFile('DocumentPicker', bytes) : writeExternalFile(bytes);
+    return { ...asset, uri, size: bytes.length };
+  }
+  const file = new fileSystemMock.File(writeExternalFile(bytes));
+  return { ...asset, uri: copyToCacheDirectory ? file.uri : file.contentUri, size: null };
+}
+
+export function setPickedDocuments(files) {
+  documentPickerMock.getDocumentAsync.mockImplementation(async (options) => ({
+    canceled: false,
+    assets: files.map((file) => buildDocumentAsset(file, options)),
   }));
-  documentPickerMock.getDocumentAsync.mockResolvedValue({ canceled: false, assets });
+}
+
+export function pickDocuments(files, buttonName) {
+  setPickedDocuments(files);
   return pressButton(buttonName);
 }
 
