@@ -1,7 +1,8 @@
+import { parseApplicationId } from './config/applicationId.js';
 import { BLOCKED_ANDROID_PERMISSIONS, withoutPushEntitlement } from './config/permissions.js';
 
 const BRAND_COLOR = '#A3121F';
-const APPLICATION_ID = 'com.tilecase.app';
+const APPLICATION_ID = parseApplicationId(process.env.APPLICATION_ID);
 const CAMERA_REASON =
   'Tilecase uses the camera to find a tile in the catalogue and to attach site photos to your leads.';
 
@@ -33,6 +34,8 @@ export default {
   plugins: [
     // Plugins edit native files in reverse order, so the first entry runs last.
     withoutPushEntitlement,
+    // An app built with the iOS 27 SDK crashes at launch without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-camera',
       {

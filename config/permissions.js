@@ -24,7 +24,6 @@ const LAUNCHER_BADGE_PERMISSIONS = [
  * Android permissions that the template or a library declares and the app never uses. These remain:
  * - INTERNET, ACCESS_NETWORK_STATE: the backend and the offline banner.
  * - CAMERA: visual search and site photos.
- * - WRITE_EXTERNAL_STORAGE: expo-image-picker requires it for the camera on Android 9 and older.
  * - POST_NOTIFICATIONS, RECEIVE_BOOT_COMPLETED: follow-up reminders, also after a restart.
  * - VIBRATE: haptic feedback.
  */
@@ -33,6 +32,7 @@ export const BLOCKED_ANDROID_PERMISSIONS = [
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.SYSTEM_ALERT_WINDOW',
   'android.permission.WAKE_LOCK',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
   'com.google.android.c2dm.permission.RECEIVE',
   'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
   ...LAUNCHER_BADGE_PERMISSIONS,

@@ -13,3 +13,16 @@ test.each([
 ])('refuses %j and names %s', (settings, variableName) => {
   expect(() => parseConfig(settings)).toThrow(variableName);
 });
+
+test('derives the functions origin from the configured region', () => {
+  expect(parseConfig({ apiKey: 'key', projectId: 'stone-and-tile', region: 'asia-south1' })).toMatchObject({
+    functionsRegion: 'asia-south1',
+    functionsOrigin: 'https://asia-south1-stone-and-tile.cloudfunctions.net',
+  });
+});
+
+test('rejects a region that would change the host', () => {
+  expect(() => parseConfig({ apiKey: 'key', projectId: 'stone-and-tile', region: 'example.com/' })).toThrow(
+    'EXPO_PUBLIC_FUNCTIONS_REGION',
+  );
+});
