@@ -11,18 +11,21 @@ const CONFLICT_FIELDS = {
 
 /**
  * Returns saveTask(task, { title, dueAt }) for a stored task or a result of buildTask.
- * The first task saved on this phone asks for permission to show reminders.
+ * The first task saved on this phone asks for permission to show reminders. If that fails, it is still saved.
  */
 export function useSaveTask() {
-  const { device, preferences } = useServices();
+  const { device, preferences, reportError } = useServices();
   const [writeTask] = useSaveTaskMutation();
   const saveChange = useConflictResolution((change) => writeTask(change).unwrap(), CONFLICT_FIELDS);
 
+  async function requestPermissionOnce() {
+    if (await preferences.hasAskedForReminders()) return;
+    await device.reminders.requestPermission();
+    await preferences.recordAskedForReminders();
+  }
+
   return async function saveTask(task, { title, dueAt }) {
-    if (!(await preferences.hasAskedForReminders())) {
-      await preferences.recordAskedForReminders();
-      await device.reminders.requestPermission();
-    }
+    await requestPermissionOnce().catch(reportError);
     const { id, leadId, leadName } = task;
     const isStored = 'version' in task;
     await saveChange({ id, record: isStored ? task : null, values: { leadId, leadName, title, dueAt } });

@@ -73,7 +73,7 @@ describe('notification permission', () => {
   test('takes effect on return from Settings', async () => {
     setNotificationPermission('denied');
     await openCrm({ tasks: [buildTask()] });
-    await waitFor(() => expect(Notifications.cancelAllScheduledNotificationsAsync).toHaveBeenCalled());
+    await waitFor(() => expect(Notifications.getAllScheduledNotificationsAsync).toHaveBeenCalled());
 
     setNotificationPermission('granted');
     emitAppState('active');

@@ -1,4 +1,6 @@
 // A stand-in for the local notifications of expo-notifications.
+import { Platform } from 'react-native';
+
 const requestsById = new Map();
 const responseListeners = new Set();
 let permissionStatus;
@@ -11,18 +13,33 @@ export const notificationsMock = {
   AndroidImportance: { HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
   setNotificationHandler: jest.fn(),
-  setNotificationChannelAsync: jest.fn(async () => null),
+  // Android behaves as it does in Expo Go.
+  setNotificationChannelAsync: jest.fn(async () => {
+    if (Platform.OS === 'ios') return null;
+    throw new Error(
+      "Call to function 'ExpoNotificationChannelManager.setNotificationChannelAsync' has been rejected.",
+    );
+  }),
   dismissAllNotificationsAsync: jest.fn(async () => {}),
   getPermissionsAsync: async () => getPermission(),
   requestPermissionsAsync: jest.fn(async () => {
     if (permissionStatus === 'undetermined') permissionStatus = promptResult;
     return getPermission();
   }),
-  async scheduleNotificationAsync(request) {
-    requestsById.set(request.identifier, request);
+  /** For a past date, iOS rejects and Android removes the request with that identifier. */
+  scheduleNotificationAsync: jest.fn(async (request) => {
+    const isPast = request.trigger.date <= Date.now();
+    if (isPast && Platform.OS === 'ios') {
+      throw new Error('Failed to schedule: time interval must be greater than 0');
+    }
+    if (isPast) requestsById.delete(request.identifier);
+    else requestsById.set(request.identifier, request);
     return request.identifier;
+  }),
+  getAllScheduledNotificationsAsync: jest.fn(async () => listScheduledNotifications()),
+  async cancelScheduledNotificationAsync(identifier) {
+    requestsById.delete(identifier);
   },
-  cancelAllScheduledNotificationsAsync: jest.fn(async () => requestsById.clear()),
   getLastNotificationResponse: () => lastResponse,
   clearLastNotificationResponse() {
     lastResponse = null;
