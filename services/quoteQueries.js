@@ -5,17 +5,23 @@ import { searchPage } from './paging.js';
 import { countRecords, filterByOwner, findRecord, listRecords } from './records.js';
 import { ServiceError } from './ServiceError.js';
 
+export function getStatusOrder(status) {
+  if (status === 'expired') return { orderField: 'validUntil', direction: 'desc' };
+  if (EXPIRABLE_STATUSES.includes(status)) return { orderField: 'validUntil', direction: 'asc' };
+  return { orderField: 'updatedAt', direction: 'desc' };
+}
+
 /** Mirrors getQuoteStatus, so each quote is in exactly one tab. */
-function buildStatusQuery(status, currentDate) {
+function listStatusFilters(status, currentDate) {
   if (status === 'expired') {
-    const filters = [where('status', 'in', EXPIRABLE_STATUSES), where('validUntil', '<', currentDate)];
-    return { filters, orderField: 'validUntil', direction: 'desc' };
+    return [where('status', 'in', EXPIRABLE_STATUSES), where('validUntil', '<', currentDate)];
   }
-  if (EXPIRABLE_STATUSES.includes(status)) {
-    const filters = [where('status', '==', status), where('validUntil', '>=', currentDate)];
-    return { filters, orderField: 'validUntil', direction: 'asc' };
-  }
-  return { filters: [where('status', '==', status)], orderField: 'updatedAt', direction: 'desc' };
+  if (!EXPIRABLE_STATUSES.includes(status)) return [where('status', '==', status)];
+  return [where('status', '==', status), where('validUntil', '>=', currentDate)];
+}
+
+function buildStatusQuery(status, currentDate) {
+  return { filters: listStatusFilters(status, currentDate), ...getStatusOrder(status) };
 }
 
 const ANY_STATUS_QUERY = { filters: [], orderField: 'updatedAt' };

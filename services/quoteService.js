@@ -40,18 +40,6 @@ export function createQuoteService({
     return quote;
   }
 
-  /** The draft is saved even if numbering fails; the next save, export or send numbers it. */
-  async function assignNumber(quote) {
-    if (quote.number !== null) return quote;
-    try {
-      const { number } = await callFunction('assignQuoteNumber', { quoteId: quote.id });
-      return { ...quote, number };
-    } catch (error) {
-      if (error instanceof ServiceError) return quote;
-      throw error;
-    }
-  }
-
   /** Writes draft and its changed lines in one batch, over savedQuote (null if new). Returns the saved quote. */
   async function saveDraft({ draft, savedQuote }) {
     const values = buildDraftValues(draft);
@@ -68,14 +56,14 @@ export function createQuoteService({
     }).catch((error) => {
       throw error.code === 'permission-denied' ? buildDenialError(draft.id, error) : error;
     });
-    return assignNumber({ ...quote, lines });
+    return { ...quote, lines };
   }
 
   /** Replaces saveDraft for a draft with no edits: checks that savedQuote is the stored version. */
   async function verifyDraft(savedQuote) {
     const storedQuote = await getQuoteSummary(savedQuote.id);
     if (storedQuote.version !== savedQuote.version) throw buildConflictError(storedQuote);
-    return assignNumber(savedQuote);
+    return { ...savedQuote, number: storedQuote.number };
   }
 
   function sendQuote(quote) {
@@ -120,6 +108,7 @@ export function createQuoteService({
     sendQuote,
     changeStatus,
     deleteDraft,
+    assignNumber: async (quoteId) => (await callFunction('assignQuoteNumber', { quoteId })).number,
     getClientName: async (leadId) => (await callBackend(() => getRecord(firestore, 'Lead', leadId))).name,
     countQuotes: (options) => callBackend(() => countQuotesByStatus(firestore, options)),
     listQuotes: (options) => callBackend(() => listQuotePage(firestore, options)),

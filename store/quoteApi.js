@@ -1,16 +1,28 @@
 import { api, createPageQueryFn, createQueryFn, CURSOR_PAGING, provideTags } from './api.js';
+import { handleSuccess, replacePageItem, updateCachedQueries } from './cacheUpdates.js';
+import { QUOTE_SEARCH_TAG, removeCachedQuote, replaceCachedQuote } from './quoteCache.js';
 
 /** The server rejects a draft by its own products, tax and roles, so the cached ones may be outdated. */
 function listRejectionTags(error) {
   return error?.code === 'invalid-request' ? ['Session', 'Product', 'PriceList'] : [];
 }
 
+/** A failed write may have committed, or may have met another device's change. */
+function listFailureTags(result, error) {
+  return error ? ['Quote', ...listRejectionTags(error)] : [];
+}
+
+/** A save does not wait for the number. If numbering fails, the next save, export or send numbers the quote. */
+function requestMissingNumber({ id, number }, dispatch) {
+  if (number === null) dispatch(api.endpoints.assignQuoteNumber.initiate(id, { fixedCacheKey: id }));
+}
+
 export const {
+  useAssignQuoteNumberMutation,
   useListQuotesInfiniteQuery,
   useCountQuotesQuery,
   useGetQuoteQuery,
   useGetQuoteSummaryQuery,
-  useLazyGetQuoteQuery,
   useLazyGetClientNameQuery,
   useRereadQuoteMutation,
   useSaveDraftMutation,
@@ -24,7 +36,8 @@ export const {
     listQuotes: build.infiniteQuery({
       infiniteQueryOptions: CURSOR_PAGING,
       queryFn: createPageQueryFn((services, options) => services.quotes.listQuotes(options)),
-      providesTags: provideTags('Quote'),
+      providesTags: (result, error, { searchText }) =>
+        provideTags(searchText ? QUOTE_SEARCH_TAG : 'Quote')(result, error),
     }),
     countQuotes: build.query({
       queryFn: createQueryFn((services, options) => services.quotes.countQuotes(options)),
@@ -49,25 +62,42 @@ export const {
     }),
     saveDraft: build.mutation({
       queryFn: createQueryFn((services, change) => services.quotes.saveDraft(change)),
-      // Rules deny a price that an admin has changed since the lists were read.
-      invalidatesTags: (quote, error) =>
-        error?.code === 'permission-denied' ? ['Session', 'PriceList'] : ['Quote'],
+      onQueryStarted: handleSuccess((quote, { savedQuote }, dispatch) => {
+        replaceCachedQuote(quote, savedQuote, dispatch);
+        requestMissingNumber(quote, dispatch);
+      }),
+      invalidatesTags: listFailureTags,
+    }),
+    assignQuoteNumber: build.mutation({
+      queryFn: createQueryFn((services, quoteId) => services.quotes.assignNumber(quoteId)),
+      onQueryStarted: handleSuccess((number, id, dispatch) => {
+        dispatch(updateCachedQueries('listQuotes', (data) => replacePageItem(data, { id, number })));
+        dispatch(updateCachedQueries('listLeadRecords', (data) => replacePageItem(data, { id, number })));
+      }),
     }),
     verifyDraft: build.mutation({
       queryFn: createQueryFn((services, savedQuote) => services.quotes.verifyDraft(savedQuote)),
-      invalidatesTags: (quote, error, savedQuote) => (quote && savedQuote.number === null ? ['Quote'] : []),
+      onQueryStarted: handleSuccess((quote, savedQuote, dispatch) => requestMissingNumber(quote, dispatch)),
     }),
     sendQuote: build.mutation({
       queryFn: createQueryFn((services, quote) => services.quotes.sendQuote(quote)),
-      invalidatesTags: (quote, error) => ['Quote', ...listRejectionTags(error)],
+      onQueryStarted: handleSuccess(replaceCachedQuote),
+      // Sending a revision also changes its earlier versions.
+      invalidatesTags: (quote, error) => (quote?.supersedes ? ['Quote'] : listFailureTags(quote, error)),
     }),
     changeQuoteStatus: build.mutation({
       queryFn: createQueryFn((services, change) => services.quotes.changeStatus(change)),
-      invalidatesTags: ['Quote'],
+      onQueryStarted: handleSuccess((changedQuote, { quote }, dispatch) =>
+        replaceCachedQuote(changedQuote, quote, dispatch),
+      ),
+      invalidatesTags: listFailureTags,
     }),
     deleteDraft: build.mutation({
       queryFn: createQueryFn((services, savedQuote) => services.quotes.deleteDraft(savedQuote)),
-      invalidatesTags: ['Quote'],
+      onQueryStarted: handleSuccess((result, savedQuote, dispatch) =>
+        removeCachedQuote(savedQuote, dispatch),
+      ),
+      invalidatesTags: listFailureTags,
     }),
     exportQuotePdf: build.mutation({
       queryFn: createQueryFn((services, quote) => services.quotes.exportPdf(quote)),

@@ -2,12 +2,12 @@ import { findUnitPrice } from '../../domain/catalogue/priceLists.js';
 import { validateNewLine, upsertLine } from '../../domain/quotes/quoteDrafts.js';
 import { UserError } from '../../domain/common/UserError.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
-import { useLazyGetQuoteQuery, useSaveDraftMutation } from '../../store/quoteApi.js';
+import { useGetQuoteQuery, useSaveDraftMutation } from '../../store/quoteApi.js';
 import { QuoteLineSheet } from './QuoteLineSheet.js';
 
-/** Saves line into the stored draft. Each attempt uses the latest draft and price, so a retry keeps the input. */
+/** Saves line into the stored draft. The draft loads while the user types, and each attempt uses the latest price. */
 export function AddToDraftSheet({ draft, product, line, onClose }) {
-  const [getQuote] = useLazyGetQuoteQuery();
+  const quoteQuery = useGetQuoteQuery({ quoteId: draft.id, ownerId: draft.ownerId });
   const [saveDraft] = useSaveDraftMutation();
   const priceList = usePriceLists().findValidPriceList(draft.priceListId);
   const unitPrice = findUnitPrice(priceList, product.id) ?? line.unitPrice;
@@ -24,14 +24,23 @@ export function AddToDraftSheet({ draft, product, line, onClose }) {
     });
   }
 
-  async function saveLine(editedLine) {
-    const savedQuote = await getQuote({ quoteId: draft.id, ownerId: draft.ownerId }).unwrap();
+  async function addLine(savedQuote, editedLine) {
     const validationError = validateDraft(savedQuote);
     if (validationError) {
       throw new UserError(`Product ${product.id} cannot be added to Quote ${draft.id}`, validationError);
     }
     const lines = upsertLine(savedQuote.lines, editedLine);
     await saveDraft({ draft: { ...savedQuote, lines }, savedQuote }).unwrap();
+  }
+
+  async function saveLine(editedLine) {
+    const rereadQuote = () => quoteQuery.refetch().unwrap();
+    try {
+      await addLine(quoteQuery.currentData ?? (await rereadQuote()), editedLine);
+    } catch (error) {
+      if (error.code !== 'conflict') throw error;
+      await addLine(await rereadQuote(), editedLine);
+    }
   }
 
   return (

@@ -7,12 +7,15 @@ import { useFreshResult } from '../../hooks/useFreshResult.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useGetQuoteQuery } from '../../store/quoteApi.js';
 
-/** Opens the user's own draft in the editor, and any other quote read-only. */
+/**
+ * Opens the user's own draft in the editor, and any other quote read-only.
+ * route.params.sentQuote, which the editor passes after a send, shows until the stored quote has loaded.
+ */
 export function QuoteScreen({ route }) {
   const { user } = useSession();
   const quoteKey = { quoteId: route.params.quoteId, ownerId: getReadableOwnerId(user) };
   const quoteQuery = useFreshResult(useGetQuoteQuery(quoteKey, { refetchOnMountOrArgChange: true }));
-  const quote = quoteQuery.currentData;
+  const quote = quoteQuery.currentData ?? route.params.sentQuote;
 
   if (!quote) return <PendingScreen title="Quote" query={quoteQuery} />;
   return <LoadedQuote key={quote.id} quote={quote} refetch={quoteQuery.refetch} />;

@@ -73,7 +73,7 @@ describe('a line that is open in the catalogue’s line sheet', () => {
   });
 
   test('is added at a changed price once the user has seen it', async () => {
-    await seedPriceLists([buildPriceList({ prices: { 'product-1': '1100.00' } })]);
+    await seedPriceLists([buildPriceList({ prices: { 'product-1': '1100.00' }, version: 2 })]);
 
     await submitLine({ Area: '20' });
     await screen.findByText('Your prices or limits have changed. Check them and try again.');

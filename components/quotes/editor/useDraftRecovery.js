@@ -47,7 +47,7 @@ export function useDraftRecovery({ editor, disableDiscardGuard }) {
   /** Edits that sentQuote lacks can continue as a revision. */
   async function openSentQuote(sentQuote) {
     if (!editor.getLatestState().isEdited) {
-      replaceScreen('Quote', { quoteId });
+      replaceScreen('Quote', { quoteId, sentQuote });
       return;
     }
     const shouldRevise = await openSheet(ConfirmSheet, {
@@ -58,7 +58,7 @@ export function useDraftRecovery({ editor, disableDiscardGuard }) {
     });
     if (shouldRevise) continueAsNewDraft(getRootQuoteId(sentQuote));
     // A dismissed sheet resolves with undefined, and the input stays.
-    if (shouldRevise === false) replaceScreen('Quote', { quoteId });
+    if (shouldRevise === false) replaceScreen('Quote', { quoteId, sentQuote });
   }
 
   async function resolveConflict(storedQuote, error) {

@@ -66,7 +66,7 @@ export function useEditorCommands({ editor, confirmPrices }) {
       { title: `Follow up on ${sentQuote.number}`, dayCount: FOLLOW_UP_DAY_COUNT },
     );
     await openSheet(TaskSheet, { task, newTaskHeading: 'Sent. Add a follow-up?' });
-    await openSentQuote(sentQuote);
+    await openSentQuote({ ...sentQuote, lines: savedQuote.lines });
   }
 
   async function saveQuote() {

@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { useSession } from '../../../hooks/useSession.js';
 import { useStableCallback } from '../../../hooks/useStableCallback.js';
 import {
+  useAssignQuoteNumberMutation,
   useDeleteDraftMutation,
   useSaveDraftMutation,
   useSendQuoteMutation,
@@ -24,6 +25,11 @@ export function useQuoteDraft({ initialDraft, isNew }) {
   const [requestVerification] = useVerifyDraftMutation();
   const [requestSend] = useSendQuoteMutation();
   const [requestDeletion] = useDeleteDraftMutation();
+  // The store requests the number after the first save.
+  const [, { data: assignedNumber = null }] = useAssignQuoteNumberMutation({
+    fixedCacheKey: initialDraft.id,
+  });
+  const addNumber = (quote) => quote && { ...quote, number: quote.number ?? assignedNumber };
   const [lastSave, setLastSave] = useState(() =>
     isNew
       ? { status: 'new', quote: null, content: buildContent({ ...initialDraft, lines: [] }, locale) }
@@ -32,6 +38,7 @@ export function useQuoteDraft({ initialDraft, isNew }) {
   // A command spans several renders, during which the user can edit. It reads the latest state through these.
   const lastSaveRef = useRef(lastSave);
   const getDraftForm = useStableCallback(() => draftForm);
+  const getSavedQuote = useStableCallback(() => addNumber(lastSaveRef.current.quote));
 
   function updateLastSave(changes) {
     lastSaveRef.current = { ...lastSaveRef.current, ...changes };
@@ -40,9 +47,9 @@ export function useQuoteDraft({ initialDraft, isNew }) {
 
   function getLatestState() {
     const { draft, content } = getDraftForm();
-    const { status, quote, content: savedContent } = lastSaveRef.current;
+    const { status, content: savedContent } = lastSaveRef.current;
     const isEdited = !isEqual(content, savedContent);
-    return { draft, savedQuote: quote, isEdited, isSaved: status === 'saved' && !isEdited };
+    return { draft, savedQuote: getSavedQuote(), isEdited, isSaved: status === 'saved' && !isEdited };
   }
 
   async function saveDraft() {
@@ -79,7 +86,7 @@ export function useQuoteDraft({ initialDraft, isNew }) {
 
   return {
     ...draftForm,
-    savedQuote: lastSave.quote,
+    savedQuote: addNumber(lastSave.quote),
     saveStatus: lastSave.status,
     hasUnsavedChanges: isEdited || lastSave.status === 'save-unconfirmed',
     getLatestState,

@@ -31,6 +31,7 @@ export function buildQuoteServices(quoteStubs, catalogueStubs) {
 function buildQuoteStubs(quote) {
   return {
     getQuote: async () => quote,
+    assignNumber: async () => 'Q-2627-0001',
     getQuoteSummary: async () => quote,
     saveDraft: jest.fn(async ({ draft, savedQuote }) => ({
       ...savedQuote,

@@ -119,6 +119,7 @@ describe('a new quote whose response was lost in an outage', () => {
 
   test('is stored and numbered once after a retry', async () => {
     await saveQuote();
+    await screen.findByRole('heading', { name: /^Q-/ });
 
     expect(await listDocuments('Quote')).toMatchObject([
       { number: expect.stringMatching(/-0001$/), total: '16000.00' },
