@@ -1,7 +1,7 @@
 import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator } from 'firebase/functions';
-import { FUNCTIONS_REGION } from '../domain/common/functionsRegion.js';
+import { DEFAULT_FUNCTIONS_REGION } from '../domain/common/functionsRegion.js';
 import { createServices } from '../services/createServices.js';
 import { initializeFirebase } from '../services/initializeFirebase.js';
 import { EMULATOR_PROJECT_ID } from './emulatorAddresses.js';
@@ -16,7 +16,7 @@ export function createEmulatorServices({ host, ports, device, reportError, appNa
   connectAuthEmulator(firebase.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(firebase.firestore, host, ports.firestore);
   connectFunctionsEmulator(firebase.functions, host, ports.functions);
-  const functionsOrigin = `http://${host}:${ports.functions}/${EMULATOR_PROJECT_ID}/${FUNCTIONS_REGION}`;
+  const functionsOrigin = `http://${host}:${ports.functions}/${EMULATOR_PROJECT_ID}/${DEFAULT_FUNCTIONS_REGION}`;
 
   return createServices({ firebase, functionsOrigin, device, reportError, timeouts });
 }

@@ -1,10 +1,19 @@
 import { setGlobalOptions } from 'firebase-functions/options';
-import { defineSecret, defineString } from 'firebase-functions/params';
+import { defineInt, defineSecret, defineString } from 'firebase-functions/params';
 import { onInit } from 'firebase-functions/core';
-import { FUNCTIONS_REGION } from '../domain/common/functionsRegion.js';
+import { DEFAULT_FUNCTIONS_REGION } from '../domain/common/functionsRegion.js';
 import { createFunctions } from './createFunctions.js';
 import { HttpMediaStore, validateMediaStoreConfig } from './media/HttpMediaStore.js';
 
+const region = defineString('FUNCTIONS_REGION', {
+  description: "The functions' region, which must equal the app's EXPO_PUBLIC_FUNCTIONS_REGION",
+  default: DEFAULT_FUNCTIONS_REGION,
+});
+// Cloud Run's default is 100. A new project's quota can be 10 CPUs per function, and the largest function has 2.
+const maxInstances = defineInt('MAX_INSTANCES', {
+  description: 'The most instances that each function may run',
+  default: 5,
+});
 const mediaStoreUrl = defineString('MEDIA_STORE_URL', {
   description: 'The base URL of a server that accepts PUT, GET and DELETE',
   input: { text: { validationRegex: '^https://.+', validationErrorMessage: 'Enter an https:// URL.' } },
@@ -19,7 +28,7 @@ function getMediaStoreConfig() {
   });
 }
 
-setGlobalOptions({ region: FUNCTIONS_REGION, secrets: [mediaStoreAuthorization] });
+setGlobalOptions({ region, maxInstances, secrets: [mediaStoreAuthorization] });
 onInit(getMediaStoreConfig);
 
 export const {
@@ -38,6 +47,7 @@ export const {
   previewImport,
   recordSentQuote,
   refitSearchIndex,
+  removeAttachmentFiles,
   removeDeckExports,
   removeQuotePdf,
   removeProductImage,

@@ -18,7 +18,7 @@ async function bundleFunctions() {
     bundle: true,
     external: Object.keys(dependencies),
     platform: 'node',
-    target: 'node22',
+    target: 'node24',
     format: 'esm',
     // Each import() becomes a chunk, so a function's cold start loads only the packages it uses.
     splitting: true,

@@ -3,7 +3,8 @@ const { subscribe } = require('node:diagnostics_channel');
 const { getFirestore } = require('firebase-admin/firestore');
 const { setGlobalOptions } = require('firebase-functions/options');
 const { region } = require('firebase-functions/v1');
-const { FUNCTIONS_REGION } = require('../../domain/common/functionsRegion.js');
+const { DEFAULT_FUNCTIONS_REGION } = require('../../domain/common/functionsRegion.js');
+const { DELETION_PATH } = require('../../functions/attachments/index.js');
 const { createFunctions } = require('../../functions/createFunctions.js');
 const { DECK_PATH } = require('../../functions/decks/index.js');
 const { QUOTE_PATH } = require('../../functions/quotes/index.js');
@@ -19,7 +20,7 @@ process.env.METADATA_SERVER_DETECTION = 'none';
 // overtake that message and run the previous function. A new connection is read only after the message.
 subscribe('http.server.request.start', ({ response }) => response.setHeader('Connection', 'close'));
 
-setGlobalOptions({ region: FUNCTIONS_REGION });
+setGlobalOptions({ region: DEFAULT_FUNCTIONS_REGION });
 const cloudFunctions = createFunctions({
   mediaStore: new FakeMediaStore(process.env.FAKE_MEDIA_DIRECTORY),
 });
@@ -27,10 +28,13 @@ enableClosedTransactionRetries(getFirestore());
 
 // The Firestore emulator ignores a second-generation trigger's path and would queue an event for every
 // created or deleted document, delaying other triggers by minutes. It does filter a first-generation trigger.
-const { document } = region(FUNCTIONS_REGION).firestore;
+const { document } = region(DEFAULT_FUNCTIONS_REGION).firestore;
 const firstGenerationTriggers = {
   refitSearchIndex: document(REFIT_REQUEST_PATH).onCreate((snapshot, { params }) =>
     cloudFunctions.refitSearchIndex.run({ params }),
+  ),
+  removeAttachmentFiles: document(DELETION_PATH).onCreate((snapshot, { params }) =>
+    cloudFunctions.removeAttachmentFiles.run({ params }),
   ),
   removeDeckExports: document(DECK_PATH).onDelete((snapshot, { params }) =>
     cloudFunctions.removeDeckExports.run({ params }),

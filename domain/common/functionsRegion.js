@@ -1,2 +1,2 @@
-/** Where the functions are deployed, and so where the app calls them. */
-export const FUNCTIONS_REGION = 'us-central1';
+/** Where the functions are deployed, and so where the app calls them, unless a project configures another. */
+export const DEFAULT_FUNCTIONS_REGION = 'us-central1';

@@ -12,6 +12,7 @@ const endpointsByName = Object.fromEntries(
 const TRIGGER_ROWS = [
   ['recordSentQuote', 'Quote/{quoteId}', 'updated'],
   ['refitSearchIndex', 'SearchRefitRequest/{refitId}', 'created'],
+  ['removeAttachmentFiles', 'Deletion/{deletionId}', 'created'],
   ['removeDeckExports', 'Deck/{deckId}', 'deleted'],
   ['removeQuotePdf', 'Quote/{quoteId}', 'deleted'],
 ];
@@ -38,10 +39,11 @@ describe('the production entry', () => {
     });
   });
 
-  test.each(Object.keys(endpointsByName))('deploys %s to us-central1 with the media store secret', (name) => {
+  test.each(Object.keys(endpointsByName))('deploys %s with the project parameters and the secret', (name) => {
     expect(endpointsByName[name]).toMatchObject({
       platform: 'gcfv2',
-      region: ['us-central1'],
+      region: { name: 'FUNCTIONS_REGION', options: { default: 'us-central1' } },
+      maxInstances: { name: 'MAX_INSTANCES', options: { default: 5 } },
       secretEnvironmentVariables: [{ key: 'MEDIA_STORE_AUTHORIZATION' }],
     });
   });

@@ -4,7 +4,8 @@ import { connectEmulatorBackend, resetEmulatorData } from '../../dev/seed/emulat
 import { TEST_PASSWORD } from '../../dev/seed/testLogins.js';
 import { writeDocuments } from '../../dev/seed/writeDocuments.js';
 import { COMPANY_SETTINGS_PATH } from '../../domain/company/companySettings.js';
-import { FUNCTIONS_REGION } from '../../domain/common/functionsRegion.js';
+import { DEFAULT_FUNCTIONS_REGION } from '../../domain/common/functionsRegion.js';
+import { METADATA_HEADER } from '../../domain/media/attachments.js';
 import { countSentQuote } from '../../functions/figures/recordSentQuote.js';
 import { buildQuoteSnapshot } from '../../functions/quotes/quoteSnapshots.js';
 import { findRecords } from '../../functions/records.js';
@@ -20,7 +21,7 @@ import {
 import { TEST_BASE_PORT, TEST_MEDIA_DIRECTORY, TEST_PORTS } from './testEnvironment.js';
 
 const ACCOUNTS_URL = `http://127.0.0.1:${TEST_PORTS.auth}/identitytoolkit.googleapis.com/v1/accounts`;
-export const FUNCTIONS_URL = `http://127.0.0.1:${TEST_PORTS.functions}/${EMULATOR_PROJECT_ID}/${FUNCTIONS_REGION}`;
+export const FUNCTIONS_URL = `http://127.0.0.1:${TEST_PORTS.functions}/${EMULATOR_PROJECT_ID}/${DEFAULT_FUNCTIONS_REGION}`;
 
 const BACKEND_OPTIONS = { basePort: TEST_BASE_PORT, mediaDirectory: TEST_MEDIA_DIRECTORY };
 export const { auth, firestore, mediaStore } = connectEmulatorBackend(BACKEND_OPTIONS);
@@ -145,7 +146,19 @@ export function fetchMedia(url, user, method = 'GET') {
   return fetch(`${FUNCTIONS_URL}/serveMedia/${url}`, { method, headers: buildAuthorizationHeaders(user) });
 }
 
-export function putMedia(url, user, { bytes, contentType = 'application/octet-stream' }) {
-  const headers = { ...buildAuthorizationHeaders(user), 'Content-Type': contentType };
+/** Uploads an attachment of lead-1, unless metadata overrides that. */
+export function putMedia(url, user, { bytes, contentType = 'application/octet-stream', metadata }) {
+  const fields = {
+    leadId: 'lead-1',
+    parentType: 'lead',
+    parentId: 'lead-1',
+    fileName: 'Floor plan.pdf',
+    ...metadata,
+  };
+  const headers = {
+    ...buildAuthorizationHeaders(user),
+    'Content-Type': contentType,
+    [METADATA_HEADER]: encodeURIComponent(JSON.stringify(fields)),
+  };
   return fetch(`${FUNCTIONS_URL}/serveMedia/${url}`, { method: 'PUT', headers, body: bytes });
 }
