@@ -9,6 +9,7 @@ export const MAX_PIECES_PER_BOX = 10_000;
 export const MAX_BOX_COVERAGE_M2 = 1000;
 export const MAX_QUOTE_LINE_COUNT = 100;
 export const MAX_DECK_ITEM_COUNT = 100;
+export const MAX_SLIDE_COUNT = 300;
 export const PREVIEW_PRODUCT_COUNT = 4;
 export const MAX_SURFACE_COUNT = 30;
 export const MAX_AREA_M2 = 100_000;

@@ -1,4 +1,5 @@
 import PptxGenJS from 'pptxgenjs';
+import { repairPptxPackage } from './repairPptxPackage.js';
 import { buildSlides } from './slides/buildSlides.js';
 import { SLIDE_SIZE } from './slides/styles.js';
 import { groupParagraphs, sanitizeText } from './slides/textElements.js';
@@ -58,7 +59,7 @@ function addText(slide, { lines, lineHeight, style, ...box }) {
 const RENDERERS_BY_TYPE = { rectangle: addRectangle, image: addImage, text: addText };
 
 /** Resolves to the bytes of the PPTX. content comes from getDeckContent. */
-export function renderDeckPptx(content) {
+export async function renderDeckPptx(content) {
   const presentation = new PptxGenJS();
   const { w: width, h: height } = convertToInches(SLIDE_SIZE);
   presentation.defineLayout({ name: 'deck', width, height });
@@ -77,5 +78,5 @@ export function renderDeckPptx(content) {
     const slide = presentation.addSlide();
     for (const element of elements) RENDERERS_BY_TYPE[element.type](slide, element);
   }
-  return presentation.write({ outputType: 'nodebuffer' });
+  return repairPptxPackage(await presentation.write({ outputType: 'uint8array' }));
 }

@@ -3,6 +3,7 @@ import { object } from 'yup';
 import { isSuperAdmin } from '../../domain/company/roles.js';
 import { authenticateCaller } from './authenticateCaller.js';
 import { convertToHttpsError } from './convertToHttpsError.js';
+import { requireBoundedData } from './requireBoundedData.js';
 
 function requireSuperAdmin(caller) {
   if (isSuperAdmin(caller)) return;
@@ -26,6 +27,7 @@ export function createCallable(services, handler, inputFields, { isAdminOnly = f
     try {
       const caller = await authenticateCaller(services, request.auth?.token);
       if (isAdminOnly) requireSuperAdmin(caller);
+      requireBoundedData(request.data);
       const data = await inputSchema.validate(request.data);
       return await handler({ ...services, caller }, data);
     } catch (error) {

@@ -49,25 +49,26 @@ function buildDetails(product, content, column) {
   return elements;
 }
 
-/** Returns the elements for the part of note that fits in column, and the remainingNote. */
-function fitNote(note, column) {
-  const lines = wrapSlideText(note, body, column.width);
-  if (lines.length === 0) return { elements: [], remainingNote: '' };
+/** Returns the elements for the lines of a note that fit in column, and its remainingLines. */
+function fitNote(noteLines, column) {
+  const firstTextIndex = noteLines.findIndex((line) => line.trim());
+  if (firstTextIndex === -1) return { elements: [], remainingLines: [] };
+  const lines = noteLines.slice(firstTextIndex);
   const y = column.y + SECTION_GAP;
   const lineCount = countFittingLines(body, CONTENT_BOTTOM - y);
   return {
     elements: [buildRule(column, column.y), buildLines(lines.slice(0, lineCount), body, { ...column, y })],
-    remainingNote: lines.slice(lineCount).join(''),
+    remainingLines: lines.slice(lineCount),
   };
 }
 
 // These slides have no image, because a PPTX stores each use of an image again.
-function buildContinuationSlides({ product, note }, content, slideNumber) {
-  if (!note) return [];
+function buildContinuationSlides({ product, noteLines }, content, slideNumber) {
+  if (noteLines.length === 0) return [];
   const column = getColumnBeside(CONTINUATION_PANEL);
   const headingColumn = insetBox(CONTINUATION_PANEL, MARGIN);
   const heading = buildHeading(product, headingColumn);
-  const { elements, remainingNote } = fitNote(note, column);
+  const { elements, remainingLines } = fitNote(noteLines, column);
   const slide = [
     buildRectangle(COLORS.panel, CONTINUATION_PANEL),
     ...heading,
@@ -75,7 +76,10 @@ function buildContinuationSlides({ product, note }, content, slideNumber) {
     ...elements,
     ...buildFooter(content.company, slideNumber, column),
   ];
-  return [slide, ...buildContinuationSlides({ product, note: remainingNote }, content, slideNumber + 1)];
+  return [
+    slide,
+    ...buildContinuationSlides({ product, noteLines: remainingLines }, content, slideNumber + 1),
+  ];
 }
 
 /** Returns the slide of item, followed by as many slides as the rest of its note needs. */
@@ -83,7 +87,7 @@ export function buildProductSlides(item, content, slideNumber) {
   const { product, note } = item;
   const column = getColumnBeside(IMAGE_PANEL);
   const details = buildDetails(product, content, column);
-  const { elements, remainingNote } = fitNote(note, {
+  const { elements, remainingLines } = fitNote(wrapSlideText(note, body, column.width), {
     ...column,
     y: getBottom(details.at(-1)) + SECTION_GAP,
   });
@@ -94,5 +98,6 @@ export function buildProductSlides(item, content, slideNumber) {
     ...buildProductImage(item),
     ...buildFooter(content.company, slideNumber, column),
   ];
-  return [slide, ...buildContinuationSlides({ product, note: remainingNote }, content, slideNumber + 1)];
+  const noteLines = wrapSlideText(remainingLines.join(''), body, getColumnBeside(CONTINUATION_PANEL).width);
+  return [slide, ...buildContinuationSlides({ product, noteLines }, content, slideNumber + 1)];
 }
