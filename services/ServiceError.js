@@ -6,6 +6,7 @@ export const USER_MESSAGES = {
   'wrong-password': 'Wrong password',
   'too-many-attempts': 'Too many attempts. Wait a few minutes and try again.',
   'permission-denied': 'You don’t have permission to do this.',
+  unauthenticated: 'The server didn’t accept this request. If it keeps happening, tell your administrator.',
   'not-found': 'This record no longer exists.',
   conflict: 'This was changed on another device.',
   'stale-version': 'This was changed on another device. Check it and try again.',
@@ -41,9 +42,10 @@ export class ConflictError extends ServiceError {
 
 /** A failed HTTP request outside the Firebase SDKs. details has the shape of a callable function's. */
 export class TransportError extends Error {
-  constructor(message, details) {
+  constructor(message, { status, details } = {}) {
     super(message);
     this.name = 'TransportError';
+    this.status = status;
     this.details = details;
   }
 }

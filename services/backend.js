@@ -3,103 +3,89 @@ import pTimeout from 'p-timeout';
 import { FORMAT_VERSION } from '../domain/common/dataFormat.js';
 import { createDocumentWrites } from './documentWrites.js';
 import { getFormatVersion } from './records.js';
-import { assertNotAborted, ServiceError, USER_MESSAGES } from './ServiceError.js';
+import { convertToServiceError, isDenial, isRequestError } from './requestErrors.js';
+import { assertNotAborted, ServiceError } from './ServiceError.js';
+import { createTokenRefresher } from './tokenRefresher.js';
 import { createVersionedWrites } from './versionedWrites.js';
 
-export const DEFAULT_TIMEOUTS = { requestMs: 15_000, longRequestMs: 180_000, probeMs: 5000 };
-
-const ERROR_CODES_BY_FIREBASE_CODE = {
-  'auth/network-request-failed': 'offline',
-  'auth/user-not-found': 'account-disabled',
-  'auth/invalid-email': 'account-disabled',
-  'auth/user-disabled': 'account-disabled',
-  'auth/user-token-expired': 'account-disabled',
-  'auth/invalid-refresh-token': 'account-disabled',
-  'auth/wrong-password': 'wrong-password',
-  'auth/invalid-credential': 'wrong-password',
-  'auth/too-many-requests': 'too-many-attempts',
-  'functions/aborted': 'stale-version',
-  'functions/unauthenticated': 'account-disabled',
+export const DEFAULT_TIMEOUTS = {
+  requestMs: 15_000,
+  longRequestMs: 180_000,
+  searchMs: 14_000,
+  inactivityMs: 60_000,
+  probeMs: 5000,
 };
 
-const PERMISSION_DENIED_CODES = ['permission-denied', 'functions/permission-denied'];
-
-const REQUEST_ERROR_NAMES = ['FirebaseError', 'TimeoutError', 'TransportError'];
-
-/** Firestore's invalid-argument means that the app built a malformed request, which no retry corrects. */
-function isRequestError(error) {
-  return REQUEST_ERROR_NAMES.includes(error.name) && error.code !== 'invalid-argument';
-}
-
 export function createBackend({ auth, firestore, functions, timeouts = DEFAULT_TIMEOUTS }) {
-  const tokenRefreshesByUser = new Map();
+  const tokenRefreshersByUser = new WeakMap();
   const activeControllers = new Set();
 
   auth.onAuthStateChanged((authUser) => {
     if (!authUser) activeControllers.forEach((controller) => controller.abort());
   });
 
-  /** A user's concurrent calls share one refresh. */
-  function refreshIdToken() {
+  function getTokenRefresher() {
     const authUser = auth.currentUser;
     if (!authUser) throw new ServiceError('account-disabled', 'auth.currentUser is null');
-    if (!tokenRefreshesByUser.has(authUser)) {
-      const tokenRefresh = pTimeout(authUser.getIdToken(true), { milliseconds: timeouts.requestMs });
-      tokenRefreshesByUser.set(
-        authUser,
-        tokenRefresh.finally(() => tokenRefreshesByUser.delete(authUser)),
-      );
+    if (!tokenRefreshersByUser.has(authUser)) {
+      tokenRefreshersByUser.set(authUser, createTokenRefresher({ auth, authUser, timeouts }));
     }
-    return tokenRefreshesByUser.get(authUser);
+    return tokenRefreshersByUser.get(authUser);
   }
 
-  /** Reads a document that every active user may read. Returns 'allowed', 'outdated', 'denied' or 'unreachable'. */
+  /** Reads a document that every active user may read. With no user, a denial shows only that the backend answers. */
   async function probeAccess() {
     try {
       const formatVersion = await pTimeout(getFormatVersion(firestore), { milliseconds: timeouts.probeMs });
       return formatVersion > FORMAT_VERSION ? 'outdated' : 'allowed';
     } catch (error) {
-      return error.code === 'permission-denied' ? 'denied' : 'unreachable';
+      if (error.code !== 'permission-denied') return 'unreachable';
+      return auth.currentUser ? 'denied' : 'allowed';
     }
   }
 
-  async function convertToServiceError(error) {
-    const knownCode = ERROR_CODES_BY_FIREBASE_CODE[error.code];
-    if (knownCode) return new ServiceError(knownCode, error.message);
-    if (error.details?.userMessage) {
-      return new ServiceError('invalid-request', error.message, error.details.userMessage);
-    }
-
-    // The SDKs report a lost connection like a server fault, and a disabled account like any denial.
+  /** Rules also deny a token with a former role, so only the denial of a new token shows a disabled account. */
+  async function checkAccess() {
     const access = await probeAccess();
-    if (access === 'unreachable') {
-      return new ServiceError('offline', error.message, USER_MESSAGES.unconfirmed);
+    if (access !== 'denied') return access;
+    if (await getTokenRefresher().refreshIdToken()) return probeAccess();
+    return auth.currentUser ? 'unreachable' : 'denied';
+  }
+
+  /** Rules and functions read the User themselves, so only a denied operation waits for the token refresh. */
+  async function runAuthenticated(operation, signal) {
+    const tokenRefresher = getTokenRefresher();
+    const idToken = await tokenRefresher.getIdToken();
+    assertNotAborted(signal);
+    const tokenRefresh = tokenRefresher.refreshIdToken();
+    try {
+      return await operation({ idToken, signal });
+    } catch (error) {
+      if (!isDenial(error) || !(await tokenRefresh)) throw error;
+      const newIdToken = await tokenRefresher.getIdToken();
+      assertNotAborted(signal);
+      return operation({ idToken: newIdToken, signal });
     }
-    if (access === 'outdated') return new ServiceError('app-outdated', error.message);
-    if (access === 'denied' && auth.currentUser) return new ServiceError('account-disabled', error.message);
-    const code = PERMISSION_DENIED_CODES.includes(error.code) ? 'permission-denied' : 'unconfirmed';
-    return new ServiceError(code, error.message);
   }
 
   /**
-   * Refreshes the ID token and runs operation({ idToken, signal }). An SDK, transport or timeout error
-   * becomes a ServiceError; any other is rethrown unchanged.
+   * Runs operation({ idToken, signal }) beside an ID token refresh, and once more if it is denied. An SDK,
+   * transport or timeout error becomes a ServiceError; any other is rethrown unchanged.
    * signal aborts on a timeout and on sign-out. Firestore Lite and callables accept no signal, so an
    * operation that reads and then writes must call assertNotAborted(signal) before its write.
    */
-  async function callBackend(operation, { isLongRunning = false, isSignedOut = false } = {}) {
+  async function callBackend(operation, { isLongRunning = false, isSignedOut = false, timeoutMs } = {}) {
+    const milliseconds = timeoutMs ?? (isLongRunning ? timeouts.longRequestMs : timeouts.requestMs);
     const controller = new AbortController();
     const { signal } = controller;
     if (!isSignedOut) activeControllers.add(controller);
     try {
-      const idToken = isSignedOut ? null : await refreshIdToken();
-      assertNotAborted(signal);
-      const milliseconds = isLongRunning ? timeouts.longRequestMs : timeouts.requestMs;
-      return await pTimeout(operation({ idToken, signal }), { milliseconds, signal });
+      const resultPromise = isSignedOut ? operation({ signal }) : runAuthenticated(operation, signal);
+      return await pTimeout(resultPromise, { milliseconds, signal });
     } catch (error) {
       assertNotAborted(signal);
       controller.abort();
-      throw isRequestError(error) ? await convertToServiceError(error) : error;
+      throw isRequestError(error) ? await convertToServiceError(error, checkAccess) : error;
     } finally {
       activeControllers.delete(controller);
     }
@@ -110,9 +96,9 @@ export function createBackend({ auth, firestore, functions, timeouts = DEFAULT_T
     return callBackend(async () => (await callable(data)).data, options);
   }
 
-  const isBackendReachable = async () => (await probeAccess()) !== 'unreachable';
+  const isBackendReachable = async () => (await checkAccess()) !== 'unreachable';
 
-  const client = { auth, firestore, callBackend, callFunction, isBackendReachable };
+  const client = { auth, firestore, timeouts, callBackend, callFunction, isBackendReachable };
   const { saveRecord, deleteRecord } = createVersionedWrites(client);
   return { ...client, saveRecord, ...createDocumentWrites({ ...client, saveRecord, deleteRecord }) };
 }

@@ -1,4 +1,4 @@
-import { doc, getDoc } from 'firebase/firestore/lite';
+import { collection, doc, getDoc, getDocs, query, where } from 'firebase/firestore/lite';
 import { omitFields } from '../domain/common/changes.js';
 import { COMPANY_SETTINGS_PATH, DEFAULT_COMPANY_SETTINGS } from '../domain/company/companySettings.js';
 import { MAX_IMAGE_EDGE_PX } from '../domain/media/attachments.js';
@@ -6,6 +6,14 @@ import { MAX_IMAGE_EDGE_PX } from '../domain/media/attachments.js';
 export async function getCompanySettings(firestore) {
   const snapshot = await getDoc(doc(firestore, COMPANY_SETTINGS_PATH));
   return { ...DEFAULT_COMPANY_SETTINGS, ...snapshot.data() };
+}
+
+/** Returns cachedSettings unless a newer version is stored. Long terms are then not downloaded again. */
+export async function refreshCompanySettings(firestore, cachedSettings) {
+  const { docs } = await getDocs(
+    query(collection(firestore, 'CompanySettings'), where('version', '>', cachedSettings.version)),
+  );
+  return docs.length === 0 ? cachedSettings : { ...DEFAULT_COMPANY_SETTINGS, ...docs[0].data() };
 }
 
 export function createCompanyService({ firestore, callBackend, callFunction, saveRecord }, { images }) {

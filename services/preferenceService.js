@@ -1,5 +1,6 @@
 const APPEARANCE_KEY = 'tilecase.appearance';
 const ASKED_FOR_REMINDERS_KEY = 'tilecase.askedForReminders';
+const PRICE_LIST_ACCESS_KEY = 'tilecase.priceListAccess';
 
 /** storage has AsyncStorage's getItem and setItem. */
 export function createPreferenceService(storage) {
@@ -8,5 +9,8 @@ export function createPreferenceService(storage) {
     saveAppearance: (appearance) => storage.setItem(APPEARANCE_KEY, appearance),
     hasAskedForReminders: async () => (await storage.getItem(ASKED_FOR_REMINDERS_KEY)) !== null,
     recordAskedForReminders: () => storage.setItem(ASKED_FOR_REMINDERS_KEY, 'true'),
+    /** The signed-in user's last known { role, priceListIds }, or null. */
+    findPriceListAccess: async () => JSON.parse(await storage.getItem(PRICE_LIST_ACCESS_KEY)),
+    savePriceListAccess: (access) => storage.setItem(PRICE_LIST_ACCESS_KEY, JSON.stringify(access)),
   };
 }

@@ -1,5 +1,13 @@
 import { api, createQueryFn, provideTags } from './api.js';
 
+async function getSession(services, argument, { getState }) {
+  const cachedSession = api.endpoints.getSession.select()(getState()).data;
+  const session = await services.account.getSession(cachedSession);
+  const { role, priceListIds } = session.user;
+  services.preferences.savePriceListAccess({ role, priceListIds }).catch(services.reportError);
+  return session;
+}
+
 export const {
   useGetSessionQuery,
   useSignInMutation,
@@ -8,7 +16,7 @@ export const {
 } = api.injectEndpoints({
   endpoints: (build) => ({
     getSession: build.query({
-      queryFn: createQueryFn((services) => services.account.getSession()),
+      queryFn: createQueryFn(getSession),
       providesTags: provideTags('Session'),
     }),
     saveCompanySettings: build.mutation({

@@ -9,21 +9,35 @@ const QUERY_FAILURE_MESSAGES = {
   unconfirmed: 'The server didn’t answer. Try again.',
 };
 
-/** Returns an endpoint's queryFn, which runs callService(services, argument) and reacts to its failure. */
+// Reloading these downloads only what has a newer version.
+const SHARED_DATA_TAGS = ['Session', 'Product', 'PriceList'];
+// Each of these failures can mean that the user's role, their prices or the data format has changed.
+const OUTDATED_SESSION_CODES = ['permission-denied', 'app-outdated'];
+
+export const refreshSharedData = () => api.util.invalidateTags(SHARED_DATA_TAGS);
+
+/** Like refreshSharedData, and also reloads the tasks and the dashboard. */
+export const refreshSessionData = () =>
+  api.util.invalidateTags([...SHARED_DATA_TAGS, 'Task', 'SalesFigures']);
+
+async function handleFailure({ code }, { dispatch, type, endpoint }) {
+  if (code === 'offline') dispatch(backendLost());
+  if (code === 'account-disabled') await dispatch(revokeSession());
+  if (!OUTDATED_SESSION_CODES.includes(code) || endpoint === 'getSession') return;
+  // A denied query that invalidated its own tag would repeat forever.
+  dispatch(type === 'mutation' ? refreshSessionData() : api.util.invalidateTags(['Session']));
+}
+
+/** Returns an endpoint's queryFn, which runs callService(services, argument, queryApi) and reacts to its failure. */
 export function createQueryFn(callService) {
-  return async (argument, { extra: services, dispatch, getState, type }) => {
+  return async (argument, queryApi) => {
+    const { extra: services, getState, type } = queryApi;
     const { userId } = getState().auth;
     try {
-      return { data: (await callService(services, argument)) ?? null };
+      return { data: (await callService(services, argument, queryApi)) ?? null };
     } catch (error) {
       if (isUnexpectedError(error)) services.reportError(error);
-      const isSameUser = getState().auth.userId === userId;
-      if (isSameUser && error.code === 'offline') dispatch(backendLost());
-      if (isSameUser && error.code === 'account-disabled') await dispatch(revokeSession());
-      // The session then names the newer format, and SessionProvider replaces the app.
-      if (error.code === 'app-outdated' && type === 'mutation') {
-        dispatch(api.util.invalidateTags(['Session']));
-      }
+      if (getState().auth.userId === userId) await handleFailure(error, queryApi);
       const userMessage = (type === 'query' && QUERY_FAILURE_MESSAGES[error.code]) || getUserMessage(error);
       return { error: { code: error.code, message: error.message, userMessage, conflict: error.conflict } };
     }
@@ -50,6 +64,7 @@ export const api = createApi({
     'PriceList',
     'Product',
     'Quote',
+    'SalesFigures',
     'Session',
     'Task',
     'User',

@@ -13,6 +13,8 @@ export const connectionSlice = createSlice({
       state.isOffline = true;
     },
     backendReached(state) {
+      // NetInfo can miss the network's return while the app is in the background.
+      state.hasNetwork = true;
       state.isOffline = false;
     },
   },

@@ -1,6 +1,7 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
-import { api } from './api.js';
+import { api, refreshSessionData } from './api.js';
 import { authSlice, userChanged } from './authSlice.js';
+import './catalogueApi.js';
 import { connectionSlice, networkChanged } from './connectionSlice.js';
 import { appearanceChanged, preferencesSlice } from './preferencesSlice.js';
 
@@ -17,16 +18,31 @@ export function createStore(services) {
   });
 }
 
+/** At launch, loads the price lists that the user last had beside the session, and not a round trip after it. */
+function prefetchPriceLists() {
+  return async (dispatch, getState, { preferences }) => {
+    const access = await preferences.findPriceListAccess();
+    if (access) dispatch(api.util.prefetch('listPriceLists', access));
+  };
+}
+
+function clearUserData() {
+  return async (dispatch, getState, { device, preferences }) => {
+    dispatch(api.util.resetApiState());
+    await Promise.all([
+      device.files.clearCache(),
+      device.reminders.clearAll(),
+      preferences.savePriceListAccess(null),
+    ]);
+  };
+}
+
 /** Dispatches the stored appearance, and Auth and NetInfo events. The thunk returns the unsubscribe function. */
 export function startSubscriptions() {
   return (dispatch, getState, services) => {
-    const { files, network, reminders } = services.device;
-
     function handleUserChange(userId) {
       dispatch(userChanged(userId));
-      if (userId !== null) return;
-      dispatch(api.util.resetApiState());
-      Promise.all([files.clearCache(), reminders.clearAll()]).catch(services.reportError);
+      dispatch(userId === null ? clearUserData() : prefetchPriceLists()).catch(services.reportError);
     }
 
     services.preferences
@@ -35,7 +51,8 @@ export function startSubscriptions() {
       .catch(services.reportError);
     const unsubscribeFunctions = [
       services.account.subscribeToUserId(handleUserChange),
-      network.subscribeToChanges((hasNetwork) => dispatch(networkChanged(hasNetwork))),
+      services.account.subscribeToRoleChanges(() => dispatch(refreshSessionData())),
+      services.device.network.subscribeToChanges((hasNetwork) => dispatch(networkChanged(hasNetwork))),
     ];
     return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
   };

@@ -4,7 +4,7 @@ export const { useGetSalesFiguresQuery } = api.injectEndpoints({
   endpoints: (build) => ({
     getSalesFigures: build.query({
       queryFn: createQueryFn((services, fy) => services.dashboard.getSalesFigures(fy)),
-      providesTags: provideTags('Order'),
+      providesTags: provideTags('Order', 'SalesFigures'),
     }),
   }),
 });

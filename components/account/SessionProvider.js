@@ -7,13 +7,13 @@ import { useCurrentTime } from '../../hooks/useCurrentTime.js';
 import { useForegroundEffect } from '../../hooks/useForegroundEffect.js';
 import { SessionContext } from '../../hooks/useSession.js';
 import { useGetSessionQuery } from '../../store/accountApi.js';
-import { api } from '../../store/api.js';
+import { refreshSessionData, refreshSharedData } from '../../store/api.js';
 import { signOut } from '../../store/authSlice.js';
 import { useListProductsQuery } from '../../store/catalogueApi.js';
 import { Button, CenteredScreen, ErrorState, LaunchScreen } from '../ui/index.js';
 import { FormatMismatchScreen } from './FormatMismatchScreen.js';
 
-const CATALOGUE_REFRESH_INTERVAL_MS = 15 * millisecondsInMinute;
+const REFRESH_INTERVAL_MS = 15 * millisecondsInMinute;
 
 /** Renders children once the signed-in user and their company have loaded. */
 export function SessionProvider({ children }) {
@@ -23,14 +23,13 @@ export function SessionProvider({ children }) {
   const isReady = data?.formatVersion === FORMAT_VERSION;
   const currentDate = isReady && getCalendarDate(currentTime, data.company.timeZone);
   const session = useMemo(() => ({ ...data, currentDate }), [data, currentDate]);
-  useForegroundEffect(() => dispatch(api.util.invalidateTags(['Session', 'Task'])));
+  useForegroundEffect(() => dispatch(refreshSessionData()));
   // The catalogue loads beside the session and stays cached until sign-out. A migration makes it load again.
   useListProductsQuery(undefined, { skip: Boolean(data) && !isReady, refetchOnMountOrArgChange: true });
 
-  // Firestore Lite has no listeners, and the catalogue is too large to reload on every return to the app.
+  // Firestore Lite has no listeners.
   useEffect(() => {
-    const refreshCatalogue = () => dispatch(api.util.invalidateTags(['Session', 'Product', 'PriceList']));
-    const timer = setInterval(refreshCatalogue, CATALOGUE_REFRESH_INTERVAL_MS);
+    const timer = setInterval(() => dispatch(refreshSharedData()), REFRESH_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [dispatch]);
 

@@ -2,7 +2,9 @@ import { fireEvent } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import {
   auth,
+  buildTask,
   buildUser,
+  emitAppState,
   findSharedFile,
   listCachedFileNames,
   openDraft,
@@ -36,6 +38,19 @@ test.each([
     expect(await screen.findByText(REVOKED_MESSAGE)).toBeOnTheScreen();
   },
 );
+
+test('returning to the app shows the tabs of a new role and the current task badge', async () => {
+  await renderApp();
+  await screen.findByText('₹1,000');
+  await auth.setCustomUserClaims('user-1', { role: 'partner', active: true });
+  await seedDocuments('User', [buildUser({ role: 'partner' })]);
+  await seedDocuments('Task', [buildTask({ dueAt: new Date('2020-01-01') })]);
+
+  emitAppState('active');
+
+  expect(await screen.findByRole('tab', { name: 'Dashboard' })).toBeOnTheScreen();
+  expect(await screen.findByText('1')).toBeOnTheScreen();
+});
 
 test('Sign out shows no disabled-account warning', async () => {
   await renderApp();

@@ -60,3 +60,19 @@ test('Retry loads the list that failed', async () => {
 
   expect(await screen.findByText('No quotations yet')).toBeOnTheScreen();
 });
+
+describe('while NetInfo wrongly reports no network', () => {
+  beforeEach(async () => {
+    await renderApp();
+    await screen.findByText('₹1,000');
+    setAirplaneMode(true);
+    await screen.findByText(OFFLINE_TITLE);
+    setBackendReachable(true);
+  });
+
+  test('the banner clears by itself', async () => {
+    await waitForTextRemoval(OFFLINE_TITLE);
+
+    expect(screen.getByRole('tab', { name: 'Quotes' })).toBeOnTheScreen();
+  });
+});
