@@ -190,7 +190,7 @@ service cloud.firestore {
       allow read: if isActiveUser() && (hasRole('super_admin') || userId == request.auth.uid);
     }
 
-    match /Metadata/format {
+    match /Metadata/{metadataId} {
       allow get: if isActiveUser();
     }
 
@@ -316,37 +316,10 @@ service cloud.firestore {
       allow delete: if canDeleteVersion('Task', taskId) || canAccessMissingDocument();
     }
 
-    // An attachment is never edited, so its version is 1 and is not stored. A repeated upload rewrites it.
+    // serveMedia creates an attachment with its file. It is never edited, so its version is 1 and is not stored.
     match /Attachment/{attachmentId} {
-      // An activity has its lead's owner, so a matching leadId also proves ownership.
-      function hasParentInLead(attachment) {
-        return (attachment.parentType == 'lead' && attachment.parentId == attachment.leadId)
-          || (attachment.parentType == 'activity'
-            && getDataAfterBatch('Activity', attachment.parentId).leadId == attachment.leadId);
-      }
-
-      function isValidAttachment(attachment) {
-        return hasExactKeys(attachment, [
-            'ownerId', 'leadId', 'parentType', 'parentId', 'kind', 'url', 'fileName', 'sizeBytes',
-            'uploadedAt'
-          ])
-          && isNotDeleted('Attachment', attachmentId)
-          && isId(attachment.leadId)
-          && isId(attachment.parentId)
-          && hasParentInLead(attachment)
-          && attachment.kind in ['image', 'document']
-          && attachmentId.matches('[A-Za-z0-9_-]{1,128}')
-          && attachment.url == 'attachments/' + request.auth.uid + '/' + attachmentId
-          && isText(attachment.fileName, 1, 255)
-          && attachment.sizeBytes is int
-          && attachment.sizeBytes > 0
-          && attachment.sizeBytes <= 20 * 1024 * 1024
-          && attachment.uploadedAt == request.time;
-      }
-
       allow read: if canReadOwnedDocument();
       allow get: if canAccessMissingDocument();
-      allow create, update: if canWriteChildOfLead() && isValidAttachment(request.resource.data);
       allow delete: if canDeleteVersion('Attachment', attachmentId) || canAccessMissingDocument();
     }
 

@@ -1,6 +1,7 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
+import { createAttachmentFunctions } from './attachments/index.js';
 import { createCompanyFunctions } from './company/index.js';
 import { createDeckFunctions } from './decks/index.js';
 import { createFigureFunctions } from './figures/index.js';
@@ -19,6 +20,7 @@ export function createFunctions({ mediaStore }) {
   const services = { firestore: getFirestore(app), auth: getAuth(app), mediaStore };
 
   return {
+    ...createAttachmentFunctions(services),
     ...createCompanyFunctions(services),
     ...createDeckFunctions(services),
     ...createFigureFunctions(services),

@@ -1,42 +1,34 @@
-import { doc, serverTimestamp, setDoc } from 'firebase/firestore/lite';
 import { buildAttachmentMetadata, MAX_IMAGE_EDGE_PX } from '../domain/media/attachments.js';
 import { buildAttachmentPath } from '../domain/media/mediaPaths.js';
+import { findRecord } from './records.js';
 
 export function createAttachmentService(
   { auth, firestore, callBackend, deleteDocument },
   { mediaStore, images },
 ) {
-  const getUrl = (attachmentId) => buildAttachmentPath(auth.currentUser?.uid, attachmentId);
-
-  /** The record is written after the file, so a failed upload leaves none. A retry with the same id replaces both. */
+  /** Returns the Attachment, which the server creates with the file. A retry with the same id adds no second one. */
   async function uploadAttachment({ id, parent, pickedFile, signal, onProgress }) {
     const { kind, mimeType, fileName } = buildAttachmentMetadata(pickedFile);
     const { uri } =
       kind === 'image'
         ? await images.compressImage(pickedFile.uri, { maxEdgePx: MAX_IMAGE_EDGE_PX, mimeType })
         : pickedFile;
-    const { url, sizeBytes } = await mediaStore.put({ uri, mimeType, fileName }, getUrl(id), {
-      signal,
-      onProgress,
-    });
-
-    await callBackend(() =>
-      setDoc(doc(firestore, 'Attachment', id), {
-        ...parent,
-        ownerId: auth.currentUser.uid,
-        kind,
-        url,
-        fileName,
-        sizeBytes,
-        uploadedAt: serverTimestamp(),
-      }),
-    );
+    const path = buildAttachmentPath(auth.currentUser?.uid, id);
+    const metadata = { ...parent, fileName };
+    try {
+      return await mediaStore.put({ uri, mimeType, fileName }, path, { metadata, signal, onProgress });
+    } catch (error) {
+      if (error.code !== 'unconfirmed') throw error;
+      // If only the response was lost, the user need not send the file again.
+      const attachment = await callBackend(() => findRecord(firestore, 'Attachment', id));
+      if (!attachment) throw error;
+      return attachment;
+    }
   }
 
-  /** The file is removed first, so a failure leaves the record for a retry. */
-  async function removeAttachment({ id }) {
-    await mediaStore.remove(getUrl(id));
-    await deleteDocument({ collectionName: 'Attachment', record: { id } });
+  /** The server then removes the files, and refuses an upload of id that is still on its way. */
+  function removeAttachment({ id }) {
+    return deleteDocument({ collectionName: 'Attachment', record: { id } });
   }
 
   return { uploadAttachment, removeAttachment };

@@ -1,22 +1,20 @@
+import pTimeout from 'p-timeout';
 import { MAX_FILE_SIZE_BYTES } from '../domain/common/limits.js';
-import { validateFileSize } from '../domain/media/attachments.js';
+import { METADATA_HEADER, validateFileSize } from '../domain/media/attachments.js';
 import { sanitizeFileName } from '../domain/media/fileNames.js';
 import { assertNotAborted, ServiceError, TransportError } from './ServiceError.js';
 
-/** fetch rejects with a plain TypeError, and the file adapters with each platform's own errors. */
-function throwTransportError(error) {
-  throw new TransportError(`The request to serveMedia failed: ${error.message}`);
-}
-
 /** serveMedia sends an error as a callable function does. A gateway in front of it sends text or HTML. */
-function assertSuccess({ status, body }) {
-  if (status < 300) return;
-  const details = body.startsWith('{"error"') ? JSON.parse(body).error.details : undefined;
-  throw new TransportError(`serveMedia returned status ${status}: ${body}`, details);
+function parseResponse({ status, body }) {
+  const message = `serveMedia returned status ${status}: ${body}`;
+  if (!body.startsWith('{')) throw new TransportError(message, { status });
+  const result = JSON.parse(body);
+  if (status < 300) return result;
+  throw new TransportError(message, { status, details: result.error?.details });
 }
 
 /** The app's MediaStore. Every file passes through the serveMedia function with the user's ID token. */
-export function createMediaStore({ auth, callBackend }, { functionsOrigin, files }) {
+export function createMediaStore({ auth, callBackend, timeouts }, { functionsOrigin, files }) {
   let latestIdToken = null;
   auth.onIdTokenChanged(async (authUser) => {
     // An expired token cannot be renewed offline. A failed image then calls renewImageSource.
@@ -29,32 +27,42 @@ export function createMediaStore({ auth, callBackend }, { functionsOrigin, files
   });
 
   /**
-   * signal is the user's cancellation, and callSignal is callBackend's. The server stores a fully sent
-   * file even after an abort, so a cancellation awaits that response before any removal.
+   * Runs sendRequest({ signal, onProgress }) for as long as it reports progress. It is aborted after
+   * timeouts.inactivityMs without any, or when one of signals aborts.
    */
-  async function uploadFile(request, file, { signal, callSignal, onProgress }) {
-    const transferController = new AbortController();
-    const abortTransfer = () => transferController.abort();
+  async function runTransfer(sendRequest, { signals, onProgress }) {
+    signals.forEach(assertNotAborted);
+    const controller = new AbortController();
+    const { signal } = controller;
+    const abortTransfer = () => controller.abort();
+    signals.forEach((outerSignal) => outerSignal.addEventListener('abort', abortTransfer));
+    let timer = setTimeout(abortTransfer, timeouts.inactivityMs);
 
     function reportProgress(fraction) {
-      if (fraction >= 1) signal.removeEventListener('abort', abortTransfer);
-      onProgress(fraction);
+      clearTimeout(timer);
+      // An upload reports 1 while megabytes may still be in the socket's buffer.
+      timer = setTimeout(abortTransfer, fraction < 1 ? timeouts.inactivityMs : timeouts.longRequestMs);
+      onProgress?.(fraction);
     }
 
-    assertNotAborted(signal);
-    callSignal.addEventListener('abort', abortTransfer);
-    signal.addEventListener('abort', abortTransfer);
-    const transferOptions = { signal: transferController.signal, onProgress: reportProgress };
-    const response = await files
-      .uploadFile(request, file, transferOptions)
-      .catch(throwTransportError)
-      .finally(() => assertNotAborted(signal));
-    assertSuccess(response);
+    try {
+      // Android never settles a download that is aborted between two reads.
+      return await pTimeout(sendRequest({ signal, onProgress: reportProgress }), {
+        milliseconds: Infinity,
+        signal,
+      });
+    } catch (error) {
+      signals.forEach(assertNotAborted);
+      // The file adapters reject with each platform's own errors.
+      throw new TransportError(`The request to serveMedia failed: ${error.message}`);
+    } finally {
+      clearTimeout(timer);
+    }
   }
 
   return {
-    /** Uploads the local file { uri, mimeType, fileName } to path. Returns { url, sizeBytes }. */
-    async put(file, path, uploadOptions) {
+    /** Uploads the local file { uri, mimeType, fileName } to path. Returns its record, with url. */
+    async put(file, path, { metadata, signal, onProgress }) {
       const sizeBytes = await files.getFileSize(file.uri);
       const sizeError = validateFileSize({ ...file, sizeBytes });
       if (sizeError) {
@@ -65,27 +73,26 @@ export function createMediaStore({ auth, callBackend }, { functionsOrigin, files
         );
       }
 
-      const sendFile = ({ idToken, signal: callSignal }) =>
-        uploadFile(buildRequest(path, idToken), file, { ...uploadOptions, callSignal });
-      await callBackend(sendFile, { isLongRunning: true });
-      return { url: path, sizeBytes };
-    },
-
-    remove(url) {
-      return callBackend(async ({ idToken, signal }) => {
-        const { uri, headers } = buildRequest(url, idToken);
-        const response = await fetch(uri, { method: 'DELETE', headers, signal }).catch(throwTransportError);
-        assertSuccess({ status: response.status, body: await response.text().catch(throwTransportError) });
-      });
+      async function uploadFile({ idToken, signal: callSignal }) {
+        const request = buildRequest(path, idToken);
+        request.headers[METADATA_HEADER] = encodeURIComponent(JSON.stringify(metadata));
+        const response = await runTransfer((options) => files.uploadFile(request, file, options), {
+          signals: [signal, callSignal],
+          onProgress,
+        });
+        return parseResponse(response);
+      }
+      return callBackend(uploadFile, { timeoutMs: Infinity });
     },
 
     /** Downloads url to the private cache. Returns the local file { uri, fileName }. */
     get(url, fileName) {
+      const localName = sanitizeFileName(fileName);
       const downloadFile = ({ idToken, signal }) =>
-        files
-          .downloadFile(buildRequest(url, idToken), sanitizeFileName(fileName), signal)
-          .catch(throwTransportError);
-      return callBackend(downloadFile, { isLongRunning: true });
+        runTransfer((options) => files.downloadFile(buildRequest(url, idToken), localName, options), {
+          signals: [signal],
+        });
+      return callBackend(downloadFile, { timeoutMs: Infinity });
     },
 
     /** Returns an expo-image source. Its cacheKey keeps the cached image valid when the token changes. */

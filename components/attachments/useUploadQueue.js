@@ -50,7 +50,9 @@ export function useUploadQueue() {
     abortControllers.get(upload.id)?.abort();
     dequeueUpload(upload.id);
     // The server may already hold the file or its record.
-    lastUploadRef.current = lastUploadRef.current.then(() => removeAttachment(upload));
+    lastUploadRef.current = lastUploadRef.current.then(() =>
+      removeAttachment({ id: upload.id, ...upload.parent }),
+    );
   }
 
   return { uploads, addUploads, retryUpload: startUpload, cancelUpload };

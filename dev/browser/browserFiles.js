@@ -1,25 +1,36 @@
 const objectUrls = [];
 
-async function downloadFile({ uri, headers }, fileName) {
-  const response = await fetch(uri, { headers });
-  if (!response.ok) throw new Error(`GET ${uri} returned status ${response.status}`);
-  const objectUrl = URL.createObjectURL(await response.blob());
+/** Resolves with { status, blob }, whatever the status. fetch would report no progress. */
+function sendRequest({ method, uri, headers, body }, { signal, onProgress }) {
+  return new Promise((resolve, reject) => {
+    const request = new XMLHttpRequest();
+    request.open(method, uri);
+    request.responseType = 'blob';
+    Object.entries(headers).forEach(([name, value]) => request.setRequestHeader(name, value));
+    (body ? request.upload : request).onprogress = ({ loaded, total }) => onProgress(loaded / total);
+    request.onloadend = () =>
+      request.status === 0
+        ? reject(new Error(`${method} ${uri} received no response`))
+        : resolve({ status: request.status, blob: request.response });
+    signal.addEventListener('abort', () => request.abort());
+    request.send(body);
+  });
+}
+
+async function downloadFile(request, fileName, transferOptions) {
+  const { status, blob } = await sendRequest({ ...request, method: 'GET' }, transferOptions);
+  if (status >= 300) throw new Error(`GET ${request.uri} returned HTTP ${status}`);
+  const objectUrl = URL.createObjectURL(blob);
   objectUrls.push(objectUrl);
   return { uri: objectUrl, fileName };
 }
 
 const readBlob = async (uri) => (await fetch(uri)).blob();
 
-/** fetch reports no upload progress. */
-async function uploadFile({ uri, headers }, file, { signal }) {
-  const body = await readBlob(file.uri);
-  const response = await fetch(uri, {
-    method: 'PUT',
-    headers: { ...headers, 'Content-Type': file.mimeType },
-    body,
-    signal,
-  });
-  return { status: response.status, body: await response.text() };
+async function uploadFile({ uri, headers }, file, transferOptions) {
+  const request = { method: 'PUT', uri, headers: { ...headers, 'Content-Type': file.mimeType } };
+  const { status, blob } = await sendRequest({ ...request, body: await readBlob(file.uri) }, transferOptions);
+  return { status, body: await blob.text() };
 }
 
 const getFileSize = async (uri) => (await readBlob(uri)).size;

@@ -7,6 +7,9 @@ import { FILE_TYPES, getFileType } from './fileTypes.js';
 const DOCUMENT_EXTENSIONS = ['pdf', 'docx', 'xlsx'];
 
 export const MAX_IMAGE_EDGE_PX = 2000;
+export const MAX_FILE_NAME_LENGTH = 255;
+/** Carries an upload's record fields as URL-encoded JSON. In the URL, a file name would be logged. */
+export const METADATA_HEADER = 'X-File-Metadata';
 export const ATTACHMENT_MIME_TYPES = [
   ...DOCUMENT_EXTENSIONS.map((extension) => FILE_TYPES[extension].mimeType),
   'image/*',

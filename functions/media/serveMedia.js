@@ -1,7 +1,8 @@
 import { HttpsError } from 'firebase-functions/https';
+import { METADATA_HEADER } from '../../domain/media/attachments.js';
 import { parseMediaPath } from '../../domain/media/mediaPaths.js';
 import { isSuperAdmin } from '../../domain/company/roles.js';
-import { removeAttachmentFile, storeAttachmentFile } from '../attachments/attachmentFiles.js';
+import { createAttachment, parseAttachmentMetadata } from '../attachments/createAttachment.js';
 import { detectAttachmentType, parseAttachmentFile } from '../attachments/parseAttachmentFile.js';
 import { authenticateCaller } from '../requests/authenticateCaller.js';
 import { convertToHttpsError } from '../requests/convertToHttpsError.js';
@@ -29,17 +30,14 @@ async function sendFile({ mediaStore, media, response }) {
   response.type(contentType ?? 'application/octet-stream').send(file.bytes);
 }
 
-async function putAttachment({ mediaStore, media, request, response }) {
+async function putAttachment({ media, request, response, ...context }) {
+  const id = media.path.split('/').at(-1);
+  const metadata = parseAttachmentMetadata(request.get(METADATA_HEADER));
   const file = await parseAttachmentFile(request.rawBody);
-  response.json(await storeAttachmentFile(mediaStore, file, media.path));
+  response.json(await createAttachment(context, { id, metadata, file }));
 }
 
-async function deleteAttachment({ mediaStore, media, response }) {
-  await removeAttachmentFile(mediaStore, media.path);
-  response.sendStatus(204);
-}
-
-const HANDLERS_BY_METHOD = { GET: sendFile, PUT: putAttachment, DELETE: deleteAttachment };
+const HANDLERS_BY_METHOD = { GET: sendFile, PUT: putAttachment };
 
 async function routeRequest(services, request, response) {
   const caller = await authenticateCaller(services, await verifyBearerToken(services.auth, request));
@@ -57,10 +55,10 @@ async function routeRequest(services, request, response) {
       userMessage: 'This file belongs to someone else.',
     });
   }
-  await HANDLERS_BY_METHOD[method]({ ...services, media: { ...media, path }, request, response });
+  await HANDLERS_BY_METHOD[method]({ ...services, caller, media: { ...media, path }, request, response });
 }
 
-/** Handles GET /<media path>, and PUT and DELETE of an attachment. The bearer token is a Firebase ID token. */
+/** Handles GET /<media path>, and PUT of an attachment. The bearer token is a Firebase ID token. */
 export async function serveMedia(services, request, response) {
   response.set({ 'Cache-Control': 'private, no-store', 'X-Content-Type-Options': 'nosniff' });
   try {

@@ -9,6 +9,8 @@ import { generateId } from '../../domain/common/ids.js';
 
 const PICKER_CANCELLED_CODES = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
 
+// A background session on iOS would wait for the network and transfer the file later.
+const SESSION_TYPE = 'foreground';
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
 const DOWNLOAD_DIRECTORY_NAME = 'downloads';
 // The Expo modules keep their copies of picked and compressed files in these cache directories.
@@ -21,10 +23,16 @@ const PRIVATE_DIRECTORY_NAMES = [
 ];
 
 /** Each download has its own directory, so the shared file keeps its exact name. */
-async function downloadFile({ uri, headers }, fileName, signal) {
+async function downloadFile({ uri, headers }, fileName, { signal, onProgress }) {
   const directory = new Directory(Paths.cache, DOWNLOAD_DIRECTORY_NAME, generateId());
   directory.create({ intermediates: true });
-  const file = await File.downloadFileAsync(uri, new File(directory, fileName), { headers, signal });
+  // On Android a task allows 60 s of silence. downloadFileAsync allows 10 s, which a cold start exceeds.
+  const file = await File.createDownloadTask(uri, new File(directory, fileName), {
+    headers,
+    sessionType: SESSION_TYPE,
+    signal,
+    onProgress: ({ bytesWritten, totalBytes }) => onProgress(bytesWritten / totalBytes),
+  }).downloadAsync();
   return { uri: file.uri, fileName };
 }
 
@@ -33,8 +41,7 @@ function uploadFile({ uri, headers }, file, { signal, onProgress }) {
   return new File(file.uri).upload(uri, {
     httpMethod: 'PUT',
     headers: { ...headers, 'Content-Type': file.mimeType },
-    // A background session on iOS would wait for the network and send the file later.
-    sessionType: 'foreground',
+    sessionType: SESSION_TYPE,
     signal,
     onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
   });

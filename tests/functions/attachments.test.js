@@ -1,6 +1,19 @@
 import { zipSync } from 'fflate';
+import sharp from 'sharp';
 import { MAX_FILE_SIZE_BYTES } from '../../domain/common/limits.js';
-import { fetchMedia, mediaStore, putMedia, resetBackend, seedUser } from '../helpers/backend.js';
+import { removeAttachmentFiles } from '../../functions/attachments/attachmentFiles.js';
+import { createAttachment } from '../../functions/attachments/createAttachment.js';
+import {
+  fetchMedia,
+  findDocument,
+  firestore,
+  mediaStore,
+  putMedia,
+  resetBackend,
+  seedDocuments,
+  seedUser,
+} from '../helpers/backend.js';
+import { buildActivity, buildAttachment, buildLead } from '../helpers/builders.js';
 import { createImage, getImageProperties } from '../helpers/images.js';
 
 const FILE_URL = 'attachments/owner/attachment-1';
@@ -19,6 +32,12 @@ function createOfficeFile(contentType) {
   return zipSync({ '[Content_Types].xml': Uint8Array.from(Buffer.from(manifest)) });
 }
 
+function createLargeImage(format, options, width = 4001) {
+  return sharp({ create: { width, height: Math.ceil(16_000_001 / width), channels: 3, background: 'white' } })
+    .toFormat(format, options)
+    .toBuffer();
+}
+
 async function uploadImage() {
   return putMedia(FILE_URL, owner, { bytes: await createImage({ width: 1500, height: 2000 }) });
 }
@@ -27,13 +46,10 @@ function listStoredFiles() {
   return Promise.all([mediaStore.get(FILE_URL), mediaStore.get(THUMBNAIL_URL)]);
 }
 
-beforeAll(async () => {
+beforeEach(async () => {
   await resetBackend();
   owner = await seedUser({ id: 'owner' });
-});
-afterEach(async () => {
-  await mediaStore.setFault({});
-  await Promise.all([mediaStore.remove(FILE_URL), mediaStore.remove(THUMBNAIL_URL)]);
+  await seedDocuments('Lead', [buildLead({ ownerId: 'owner' }), buildLead({ id: 'other-lead' })]);
 });
 
 test.each([
@@ -62,7 +78,7 @@ test('stores a file of exactly 20 MB unchanged', async () => {
 
   const response = await putMedia(FILE_URL, owner, { bytes });
 
-  expect(await response.json()).toEqual({ url: FILE_URL });
+  expect(await response.json()).toMatchObject({ url: FILE_URL, sizeBytes: 20_971_520 });
   expect((await mediaStore.get(FILE_URL)).bytes.equals(bytes)).toBe(true);
 });
 
@@ -82,6 +98,9 @@ test.each([
   ['a ZIP archive', () => zipSync({ 'notes.txt': new Uint8Array(9) }), 'This file can’t be attached.'],
   ['a truncated JPEG', async () => (await createImage()).subarray(0, 100), 'This image can’t be used.'],
   ['an image over 50 MP', () => createImage({ width: 7100, height: 7100 }), '50 megapixels'],
+  ['an interlaced PNG over 16 MP', () => createLargeImage('png', { progressive: true }), '16 megapixels'],
+  ['a progressive JPEG over 16 MP', () => createLargeImage('jpeg', { progressive: true }), '16 megapixels'],
+  ['a very wide PNG over 16 MP', () => createLargeImage('png', {}, 100_000), '16 megapixels'],
 ])('refuses %s and stores nothing', async (_, createBytes, expectedMessage) => {
   const response = await putMedia(FILE_URL, owner, { bytes: await createBytes() });
 
@@ -94,16 +113,106 @@ test('refuses a PUT to a thumbnail path', async () => {
   expect((await putMedia(THUMBNAIL_URL, owner, { bytes: createPdf() })).status).toBe(405);
 });
 
-test('deletes an image and its thumbnail', async () => {
-  await uploadImage();
+test.each([
+  { parentType: 'lead', parentId: 'lead-1', fileName: '../"नक्शा" 100%\r\n.pdf' },
+  { parentType: 'activity', parentId: 'activity-1', fileName: 'क'.repeat(255) },
+])('creates the record of an upload to its $parentType', async (metadata) => {
+  await seedDocuments('Activity', [buildActivity({ ownerId: 'owner' })]);
 
-  await fetchMedia(FILE_URL, owner, 'DELETE');
+  await putMedia(FILE_URL, owner, { bytes: createPdf(), metadata });
 
+  expect(await findDocument('Attachment/attachment-1')).toEqual({
+    ...metadata,
+    leadId: 'lead-1',
+    ownerId: 'owner',
+    kind: 'document',
+    url: FILE_URL,
+    sizeBytes: 100,
+    uploadedAt: expect.anything(),
+  });
+});
+
+test.each([
+  ["another user's lead", { leadId: 'other-lead', parentId: 'other-lead' }, 403],
+  ['a missing lead', { leadId: 'missing-lead', parentId: 'missing-lead' }, 404],
+  ['a parentId that is not the lead', { parentId: 'other-lead' }, 400],
+  ["another lead's activity", { parentType: 'activity', parentId: 'activity-1' }, 400],
+  ['a missing activity', { parentType: 'activity', parentId: 'missing-activity' }, 404],
+  ['an unknown parentType', { parentType: 'quote' }, 400],
+  ['an empty fileName', { fileName: '' }, 400],
+  ['a fileName of 256 characters', { fileName: 'क'.repeat(256) }, 400],
+  ['a url', { url: 'attachments/user-2/attachment-1' }, 400],
+])('refuses an upload with %s and stores nothing', async (_, metadata, expectedStatus) => {
+  await seedDocuments('Activity', [buildActivity({ leadId: 'other-lead' })]);
+
+  const response = await putMedia(FILE_URL, owner, { bytes: createPdf(), metadata });
+
+  expect(response.status).toBe(expectedStatus);
+  expect(await listStoredFiles()).toEqual([null, null]);
+  expect(await findDocument('Attachment/attachment-1')).toBeUndefined();
+});
+
+test("refuses the ID of another user's attachment", async () => {
+  await seedDocuments('Attachment', [buildAttachment({ leadId: 'other-lead' })]);
+
+  expect((await uploadImage()).status).toBe(403);
+});
+
+test('a repeated upload returns the first record and keeps its file', async () => {
+  const firstResponse = await putMedia(FILE_URL, owner, { bytes: createPdf(100) });
+
+  const secondResponse = await putMedia(FILE_URL, owner, { bytes: createPdf(200) });
+
+  expect(await secondResponse.json()).toEqual(await firstResponse.json());
+  expect((await mediaStore.get(FILE_URL)).bytes).toHaveLength(100);
+});
+
+test('an upload whose activity is deleted meanwhile leaves no file', async () => {
+  await seedDocuments('Activity', [buildActivity({ ownerId: 'owner' })]);
+  const putSpy = jest.spyOn(mediaStore, 'put').mockImplementation(async (...args) => {
+    putSpy.mockRestore();
+    await firestore.doc('Activity/activity-1').delete();
+    return mediaStore.put(...args);
+  });
+  const metadata = { leadId: 'lead-1', parentType: 'activity', parentId: 'activity-1', fileName: 'Hall.jpg' };
+  const file = { bytes: await createImage(), contentType: 'image/jpeg' };
+
+  const uploadPromise = createAttachment(
+    { firestore, mediaStore, caller: owner },
+    { id: 'attachment-1', metadata, file },
+  );
+
+  await expect(uploadPromise).rejects.toMatchObject({ code: 'not-found' });
   expect(await listStoredFiles()).toEqual([null, null]);
 });
 
-test('answers 204 to a DELETE of a missing file', async () => {
-  expect((await fetchMedia(FILE_URL, owner, 'DELETE')).status).toBe(204);
+test('refuses a DELETE, which would leave a record without its file', async () => {
+  expect((await fetchMedia(FILE_URL, owner, 'DELETE')).status).toBe(405);
+});
+
+describe('removeAttachmentFiles', () => {
+  beforeEach(uploadImage);
+
+  test('removes an image and its thumbnail, also when repeated', async () => {
+    await seedDocuments('Deletion', [{ id: 'Attachment_attachment-1', ownerId: 'owner' }]);
+
+    await removeAttachmentFiles({ firestore, mediaStore }, 'Attachment_attachment-1');
+    await removeAttachmentFiles({ firestore, mediaStore }, 'Attachment_attachment-1');
+
+    expect(await listStoredFiles()).toEqual([null, null]);
+  });
+
+  test.each([
+    ['Attachment_attachment-1', 'user-2'],
+    ['Attachment_attachment-1-thumbnail.jpg', 'owner'],
+    ['Task_attachment-1', 'owner'],
+  ])('keeps both files after Deletion %s by %s', async (id, ownerId) => {
+    await seedDocuments('Deletion', [{ id, ownerId }]);
+
+    await removeAttachmentFiles({ firestore, mediaStore }, id);
+
+    expect(await listStoredFiles()).not.toContain(null);
+  });
 });
 
 test('answers 503 to an upload when the store fails', async () => {

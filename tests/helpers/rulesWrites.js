@@ -1,14 +1,6 @@
 // The app's writes without its validation. With no overrides, each is valid for the records of seedDraft.
 import { doc, serverTimestamp, setDoc, updateDoc, writeBatch } from 'firebase/firestore/lite';
-import {
-  buildActivity,
-  buildAttachment,
-  buildDeck,
-  buildLead,
-  buildQuote,
-  buildQuoteLine,
-  buildTask,
-} from './builders.js';
+import { buildActivity, buildDeck, buildLead, buildQuote, buildQuoteLine, buildTask } from './builders.js';
 
 const CREATION_TIMESTAMPS = { createdAt: serverTimestamp(), updatedAt: serverTimestamp() };
 const TIMESTAMP_FIELD_BY_STATUS = { sent: 'sentAt', approved: 'approvedAt', rejected: 'rejectedAt' };
@@ -63,10 +55,6 @@ export function saveTask({ firestore }, overrides) {
 
 export function updateTask({ firestore }, changes) {
   return updateDoc(doc(firestore, 'Task/task-1'), { version: 2, ...changes });
-}
-
-export function saveAttachment({ firestore }, overrides) {
-  return setRecord(firestore, 'Attachment', buildAttachment({ uploadedAt: serverTimestamp(), ...overrides }));
 }
 
 export function saveDeck({ firestore }, overrides) {

@@ -12,6 +12,7 @@ import {
   where,
 } from 'firebase/firestore/lite';
 import {
+  buildAttachment,
   buildCompanySettings,
   buildOrder,
   buildPriceList,
@@ -56,11 +57,13 @@ function listAllowedForQuery(collectionName, ...constraints) {
 const SERVER_COLLECTION_ROWS = [
   ['User', buildUser(), ['owner', 'superAdmin'], ['superAdmin']],
   ['Metadata', { id: 'format', version: 2 }, ACTIVE_CALLERS, []],
+  ['Metadata', { id: 'PriceList', 'price-list-1': 2 }, ACTIVE_CALLERS, []],
   ['CompanySettings', buildCompanySettings({ id: 'company' }), ACTIVE_CALLERS, ACTIVE_CALLERS],
   ['Product', buildProduct(), ACTIVE_CALLERS, ACTIVE_CALLERS],
   ['CatalogueShard', { id: '0', productsJson: '[]' }, ACTIVE_CALLERS, ACTIVE_CALLERS],
   ['PriceList', buildPriceList(), ACTIVE_CALLERS, ['superAdmin']],
   ['QuoteSnapshot', { id: 'quote-1', ownerId: callers.owner.uid }, ['owner', 'superAdmin'], []],
+  ['Attachment', buildAttachment(), ['owner', 'superAdmin'], ['superAdmin']],
   ['Order', buildOrder(), ['owner', 'superAdmin'], ['superAdmin']],
   ['Counter', { id: 'Q-2026-27', lastSequenceNumber: 1 }, [], []],
   ['SalesFigures', { id: '2026-27-Q1-INR-0', fy: '2026-27', quarter: 1 }, [], []],
@@ -73,16 +76,7 @@ const SERVER_COLLECTION_ROWS = [
   ['UnknownCollection', { id: 'document-1', ownerId: callers.owner.uid }, [], []],
 ];
 // Tested below, and in crmAccess.test.js, decks.test.js and deletions.test.js.
-const OWNED_COLLECTION_NAMES = [
-  'Lead',
-  'Quote',
-  'QuoteLine',
-  'Activity',
-  'Task',
-  'Attachment',
-  'Deck',
-  'Deletion',
-];
+const OWNED_COLLECTION_NAMES = ['Lead', 'Quote', 'QuoteLine', 'Activity', 'Task', 'Deck', 'Deletion'];
 
 test('has a row for every collection in firestore.rules', () => {
   const matches = readFileSync('firestore.rules', 'utf8').matchAll(/match \/(?!databases)([^/\s]+)/g);
@@ -155,9 +149,12 @@ test('allows a User that is not migrated yet to read Metadata/format', async () 
   await assertSucceeds(getDoc(doc(callers.owner.firestore, 'Metadata/format')));
 });
 
-test('allows get of a missing QuoteSnapshot to active users', async () => {
-  expect(await listAllowedForDocument(getDoc, 'QuoteSnapshot/missing')).toEqual(ACTIVE_CALLERS);
-});
+test.each(['Attachment', 'QuoteSnapshot'])(
+  'allows get of a missing %s to active users',
+  async (collectionName) => {
+    expect(await listAllowedForDocument(getDoc, `${collectionName}/missing`)).toEqual(ACTIVE_CALLERS);
+  },
+);
 
 test('allows only a super admin to read an unassigned price list', async () => {
   await seedPriceList({ id: 'dealer' });
@@ -165,11 +162,14 @@ test('allows only a super admin to read an unassigned price list', async () => {
   expect(await listAllowedForDocument(getDoc, 'PriceList/dealer')).toEqual(['superAdmin']);
 });
 
-test('allows an Order query by ownerId to that owner and a super admin', async () => {
-  const ownerConstraint = where('ownerId', '==', callers.owner.uid);
+test.each(['Attachment', 'Order'])(
+  'allows an %s query by ownerId to that owner and a super admin',
+  async (collectionName) => {
+    const ownerConstraint = where('ownerId', '==', callers.owner.uid);
 
-  expect(await listAllowedForQuery('Order', ownerConstraint)).toEqual(['owner', 'superAdmin']);
-});
+    expect(await listAllowedForQuery(collectionName, ownerConstraint)).toEqual(['owner', 'superAdmin']);
+  },
+);
 
 describe.each([
   ['Lead', 'Lead/lead-1', []],

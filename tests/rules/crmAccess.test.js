@@ -2,7 +2,7 @@ import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { collection, doc, getDoc, getDocs, query, where } from 'firebase/firestore/lite';
 import { buildLead } from '../helpers/builders.js';
 import { callers, listAllowedCallers, seedRecords, setUpRulesTests } from '../helpers/rulesEnvironment.js';
-import { deleteDocument, saveActivity, saveAttachment, saveTask } from '../helpers/rulesWrites.js';
+import { deleteDocument, saveActivity, saveTask } from '../helpers/rulesWrites.js';
 
 const { owner, otherExecutive } = callers;
 
@@ -18,11 +18,10 @@ beforeEach(() =>
 );
 
 describe.each([
-  ['Activity', 'activity-1', saveActivity, { version: 2 }],
-  ['Task', 'task-1', saveTask, { version: 2 }],
-  ['Attachment', 'attachment-1', saveAttachment, {}],
-])('%s', (collectionName, id, saveRecord, updateFields) => {
-  const updateRecord = (caller, changes) => saveRecord(caller, { ...updateFields, ...changes });
+  ['Activity', 'activity-1', saveActivity],
+  ['Task', 'task-1', saveTask],
+])('%s', (collectionName, id, saveRecord) => {
+  const updateRecord = (caller, changes) => saveRecord(caller, { version: 2, ...changes });
   const getRecord = ({ firestore }) => getDoc(doc(firestore, collectionName, id));
   const deleteRecord = (caller) => deleteDocument(caller, `${collectionName}/${id}`);
   const listRecords = ({ firestore }, ...constraints) =>

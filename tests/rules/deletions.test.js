@@ -1,12 +1,18 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { collection, deleteDoc, doc, getDoc, getDocs } from 'firebase/firestore/lite';
-import { callers, listAllowedCallers, seedDraft, setUpRulesTests } from '../helpers/rulesEnvironment.js';
+import { buildAttachment } from '../helpers/builders.js';
+import {
+  callers,
+  listAllowedCallers,
+  seedDraft,
+  seedRecords,
+  setUpRulesTests,
+} from '../helpers/rulesEnvironment.js';
 import {
   createDeletionBatch,
   createDraft,
   deleteDocument,
   saveActivity,
-  saveAttachment,
   saveDeck,
   saveTask,
   updateDraft,
@@ -21,7 +27,6 @@ beforeEach(() => seedDraft());
 
 describe.each([
   ['Activity', saveActivity],
-  ['Attachment', saveAttachment],
   ['Deck', saveDeck],
   ['Quote', createDraft],
   ['Task', saveTask],
@@ -63,6 +68,26 @@ describe.each([
       await assertSucceeds(createRecord(owner, { id: 'record_2' }));
     },
   );
+});
+
+describe('Attachment', () => {
+  const deleteAttachment = (caller) => deleteDocument(caller, 'Attachment/attachment-1');
+
+  beforeEach(() => seedRecords({ Attachment: [buildAttachment()] }));
+
+  test('allows delete only to the owner', async () => {
+    expect(await listAllowedCallers(deleteAttachment)).toEqual(['owner']);
+  });
+
+  test('allows a repeated delete', async () => {
+    await deleteAttachment(owner);
+
+    await assertSucceeds(deleteAttachment(owner));
+  });
+
+  test('denies a Deletion without a delete, which would remove only the file', async () => {
+    await assertFails(createDeletionBatch(owner, 'Attachment/attachment-1').commit());
+  });
 });
 
 test('denies a late delete of a draft that was saved since', async () => {

@@ -11,6 +11,7 @@ import {
   screen,
   seedAttachment,
   takePhoto,
+  waitFor,
 } from '../helpers/phone/index.js';
 
 describe('a new site visit', () => {
@@ -75,5 +76,5 @@ test('deletes an activity with its attachments and their files', async () => {
 
   await screen.findByText('No activity yet');
   expect(await listDocuments('Attachment')).toHaveLength(0);
-  expect(await mediaStore.get(url)).toBeNull();
+  await waitFor(async () => expect(await mediaStore.get(url)).toBeNull());
 });

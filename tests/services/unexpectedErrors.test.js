@@ -1,5 +1,5 @@
 import { takeReportedErrors } from '../helpers/reportedErrors.js';
-import { buildDeck, openPhone, seedCompany } from '../helpers/services/index.js';
+import { buildAttachment, buildDeck, openPhone, seedCompany } from '../helpers/services/index.js';
 
 const DEFECT_MESSAGE = 'Something went wrong. If it keeps happening, tell your administrator.';
 
@@ -24,13 +24,13 @@ test.each([
 });
 
 test('the TypeError of a failed fetch counts as offline, and is not reported', async () => {
-  const removalPromise = phone.runMutation('removeAttachment', { id: 'attachment-1' });
+  const downloadPromise = phone.runMutation('downloadFile', buildAttachment());
   const exchange = await phone.proxy.interceptRequest(/serveMedia/);
   phone.proxy.setReachable(false);
 
   exchange.refuseRequest();
 
-  expect(await removalPromise).toMatchObject({ error: { code: 'offline' } });
+  expect(await downloadPromise).toMatchObject({ error: { code: 'offline' } });
   expect(takeReportedErrors()).toEqual([]);
 });
 

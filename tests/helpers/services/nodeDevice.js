@@ -39,10 +39,10 @@ function createFiles() {
       const response = await responsePromise;
       return { status: response.status, body: await response.text() };
     },
-    async downloadFile({ uri, headers }, fileName, signal) {
+    async downloadFile({ uri, headers }, fileName, { signal }) {
       const response = await fetch(uri, { headers, signal });
       if (!response.ok) {
-        const message = `Unable to download a file: response has status ${response.status}`;
+        const message = `Unable to download a file: HTTP ${response.status}`;
         throw Object.assign(new Error(message), { code: 'ERR_UNABLE_TO_DOWNLOAD' });
       }
       return { uri: writeFile(Buffer.from(await response.arrayBuffer())), fileName };

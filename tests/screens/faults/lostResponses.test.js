@@ -95,23 +95,16 @@ test('a lost response to a conversion opens its one order', async () => {
   expect(await listDocuments('Order')).toHaveLength(1);
 });
 
-test.each([
-  ['file', /serveMedia/],
-  ['record', COMMIT_URL_PATTERN],
-])(
-  'a lost response to an attachment’s %s leaves one attachment after a retry',
-  async (partName, urlPattern) => {
-    await openAttachMenu(proxy.appOptions);
-    await proxy.dropResponse(urlPattern, () => pickDocument(buildPdfFile()));
-    await screen.findByText(UNCONFIRMED_MESSAGE);
+test('a lost response to an upload leaves one attachment', async () => {
+  await openAttachMenu(proxy.appOptions);
 
-    await pressButton('Retry upload');
+  await proxy.dropResponse(/serveMedia/, () => pickDocument(buildPdfFile()));
 
-    await waitFor(() => expect(screen.queryAllByLabelText('Cancel upload').length).toBe(0));
-    expect(await listDocuments('Attachment')).toMatchObject([{ fileName: 'Floor plan.pdf' }]);
-    expect(new Set(listUploadPaths()).size).toBe(1);
-  },
-);
+  await screen.findByLabelText('Actions for Floor plan.pdf');
+  await waitFor(() => expect(screen.queryAllByLabelText('Cancel upload').length).toBe(0));
+  expect(await listDocuments('Attachment')).toMatchObject([{ fileName: 'Floor plan.pdf' }]);
+  expect(new Set(listUploadPaths()).size).toBe(1);
+});
 
 describe('a lost response to an import', () => {
   beforeEach(async () => {
