@@ -26,7 +26,8 @@ export function createOrderService({ firestore, callBackend, callFunction, saveR
       collectionName: 'Order',
       id: order.id,
       record: order,
-      values: { status: 'cancelled' },
+      values: { status: 'cancelled', cancellationReason: reason.trim() },
+      isRepeatable: false,
       writeChanges: (changes, { version }) =>
         callFunction('cancelOrder', { orderId: order.id, reason, expectedVersion: version }),
     });
