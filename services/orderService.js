@@ -1,6 +1,7 @@
 import { where } from 'firebase/firestore/lite';
 import { listPage } from './paging.js';
 import { filterByOwner, getRecord } from './records.js';
+import { ServiceError } from './ServiceError.js';
 
 export function createOrderService({ firestore, callBackend, callFunction, saveRecord }) {
   function listOrders({ ownerId, status, cursor }) {
@@ -21,16 +22,24 @@ export function createOrderService({ firestore, callBackend, callFunction, saveR
     return { orderId };
   }
 
+  /** The server accepts a repeated cancellation and keeps the first reason, which may be another device's. */
   async function cancelOrder({ order, reason }) {
-    await saveRecord({
+    const request = { orderId: order.id, reason: reason.trim(), expectedVersion: order.version };
+    const { cancellationReason } = await saveRecord({
       collectionName: 'Order',
       id: order.id,
       record: order,
-      values: { status: 'cancelled', cancellationReason: reason.trim() },
+      values: { status: 'cancelled', cancellationReason: request.reason },
       isRepeatable: false,
-      writeChanges: (changes, { version }) =>
-        callFunction('cancelOrder', { orderId: order.id, reason, expectedVersion: version }),
+      writeChanges: () => callFunction('cancelOrder', request),
     });
+    if (cancellationReason !== request.reason) {
+      throw new ServiceError(
+        'stale-version',
+        `Order ${order.id} has another cancellationReason`,
+        'This order was already cancelled, with another reason.',
+      );
+    }
   }
 
   return {
