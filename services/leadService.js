@@ -1,7 +1,8 @@
 import { limit, serverTimestamp, where } from 'firebase/firestore/lite';
 import { buildLeadSearchTokens, normalizeLeadSearchText } from '../domain/common/searchTokens.js';
-import { listLeadRecordPage } from './leadRecords.js';
+import { listActivityAttachmentPage, listLeadRecordPage } from './leadRecords.js';
 import { addRenameWrites } from './leadRenames.js';
+import { getNextTaskFieldsByLeadId } from './leadTasks.js';
 import { searchPage } from './paging.js';
 import { filterByOwner, getRecord, listRecords } from './records.js';
 
@@ -19,19 +20,6 @@ export function createLeadService({ auth, firestore, callBackend, saveDocument }
     if (baseLead && 'name' in changes) await addRenameWrites(firestore, batch, baseLead, changes.name);
   }
 
-  /** Returns the open tasks of up to 30 leads, the earliest first. */
-  async function listOpenTasks(ownerId, leadIds) {
-    if (leadIds.length === 0) return [];
-    const filters = [...filterByOwner(ownerId), where('leadId', 'in', leadIds), where('done', '==', false)];
-    const tasks = await listRecords(firestore, 'Task', ...filters);
-    return tasks.sort((first, second) => first.dueAt - second.dueAt);
-  }
-
-  const addNextTask = (lead, openTasks) => ({
-    ...lead,
-    nextTask: openTasks.find((task) => task.leadId === lead.id) ?? null,
-  });
-
   async function listLeads({ ownerId, status, searchText, includesNextTask, cursor }) {
     const page = await searchPage(firestore, {
       collectionName: 'Lead',
@@ -41,19 +29,17 @@ export function createLeadService({ auth, firestore, callBackend, saveDocument }
       cursor,
     });
     if (!includesNextTask) return page;
-    const openTasks = await listOpenTasks(
-      ownerId,
-      page.items.map(({ id }) => id),
-    );
-    return { ...page, items: page.items.map((lead) => addNextTask(lead, openTasks)) };
+    const leadIds = page.items.map(({ id }) => id);
+    const taskFields = await getNextTaskFieldsByLeadId(firestore, { ownerId, leadIds });
+    return { ...page, items: page.items.map((lead) => ({ ...lead, ...taskFields[lead.id] })) };
   }
 
   async function getLead({ leadId, ownerId }) {
-    const [lead, openTasks] = await Promise.all([
+    const [lead, taskFields] = await Promise.all([
       getRecord(firestore, 'Lead', leadId),
-      listOpenTasks(ownerId, [leadId]),
+      getNextTaskFieldsByLeadId(firestore, { ownerId, leadIds: [leadId] }),
     ]);
-    return addNextTask(lead, openTasks);
+    return { ...lead, ...taskFields[leadId] };
   }
 
   function listLeadsWithPhone(phone) {
@@ -70,6 +56,7 @@ export function createLeadService({ auth, firestore, callBackend, saveDocument }
   return {
     listLeads: (options) => callBackend(() => listLeads(options)),
     listLeadRecords: (options) => callBackend(() => listLeadRecordPage(firestore, options)),
+    listActivityAttachments: (options) => callBackend(() => listActivityAttachmentPage(firestore, options)),
     listLeadsWithPhone: (phone) => callBackend(() => listLeadsWithPhone(phone)),
     getLead: (leadKey) => callBackend(() => getLead(leadKey)),
     saveLead: ({ id, record, values }) =>

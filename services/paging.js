@@ -29,7 +29,7 @@ function startAfterCursor({ id, timestamp, value }) {
 /** Returns { items, nextCursor }. nextCursor is null on the last page. */
 export async function listPage(
   firestore,
-  { collectionName, filters, orderField, direction = 'desc', cursor },
+  { collectionName, filters, orderField, direction = 'desc', cursor, pageSize = PAGE_SIZE },
 ) {
   const { docs } = await getDocs(
     query(
@@ -38,10 +38,10 @@ export async function listPage(
       orderBy(orderField, direction),
       orderBy(documentId(), direction),
       ...(cursor ? [startAfterCursor(cursor)] : []),
-      limit(PAGE_SIZE),
+      limit(pageSize),
     ),
   );
-  const nextCursor = docs.length === PAGE_SIZE ? buildCursor(docs[PAGE_SIZE - 1], orderField) : null;
+  const nextCursor = docs.length === pageSize ? buildCursor(docs[pageSize - 1], orderField) : null;
   return { items: docs.map(convertToListItem), nextCursor };
 }
 

@@ -1,4 +1,5 @@
 import { limit, orderBy, serverTimestamp, where } from 'firebase/firestore/lite';
+import { getReminderStartTime } from '../domain/crm/tasks.js';
 import { listPage } from './paging.js';
 import { countRecords, filterByOwner, listRecords } from './records.js';
 
@@ -32,7 +33,11 @@ export function createTaskService({ auth, firestore, callBackend, saveDocument, 
   }
 
   function listFutureTasks() {
-    const constraints = [where('dueAt', '>', new Date()), orderBy('dueAt'), limit(MAX_REMINDER_COUNT)];
+    const constraints = [
+      where('dueAt', '>', new Date(getReminderStartTime())),
+      orderBy('dueAt'),
+      limit(MAX_REMINDER_COUNT),
+    ];
     return listRecords(firestore, 'Task', ...filterOwnOpenTasks(), ...constraints);
   }
 

@@ -1,14 +1,34 @@
+import { omitFields } from '../domain/common/changes.js';
 import { api, createQueryFn } from './api.js';
+import { handleSuccess, insertPageItem, removePageItem } from './cacheUpdates.js';
+import { updateCachedLeadRecords } from './leadCache.js';
+
+function updateTimeline({ leadId }, updatePages) {
+  return updateCachedLeadRecords({ leadId, collectionName: 'Activity' }, updatePages);
+}
+
+/** Keeps the listed attachments, because an upload may have finished while the activity was being edited. */
+function upsertActivity(data, activity) {
+  const listedActivity = data.pages.flatMap(({ items }) => items).find(({ id }) => id === activity.id);
+  const item = { ...(listedActivity ?? { attachments: [] }), ...omitFields(activity, ['attachments']) };
+  insertPageItem(data, item, (first, second) => second.at - first.at);
+}
 
 export const { useSaveActivityMutation, useDeleteActivityMutation } = api.injectEndpoints({
   endpoints: (build) => ({
     saveActivity: build.mutation({
       queryFn: createQueryFn((services, change) => services.activities.saveActivity(change)),
-      invalidatesTags: ['Activity'],
+      onQueryStarted: handleSuccess((activity, change, dispatch) =>
+        dispatch(updateTimeline(activity, (data) => upsertActivity(data, activity))),
+      ),
+      invalidatesTags: (activity, error) => (error ? ['Activity'] : []),
     }),
     deleteActivity: build.mutation({
       queryFn: createQueryFn((services, activity) => services.activities.deleteActivity(activity)),
-      invalidatesTags: ['Activity', 'Attachment'],
+      onQueryStarted: handleSuccess((result, activity, dispatch) =>
+        dispatch(updateTimeline(activity, (data) => removePageItem(data, activity.id))),
+      ),
+      invalidatesTags: (result, error) => (error ? ['Activity', 'Attachment'] : ['Attachment']),
     }),
   }),
 });

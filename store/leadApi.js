@@ -1,8 +1,19 @@
 import { api, createPageQueryFn, createQueryFn, CURSOR_PAGING, provideTags } from './api.js';
+import { handleSuccess } from './cacheUpdates.js';
+import { cacheSavedLead } from './leadCache.js';
+
+const LEAD_LIST_TAG = { type: 'Lead', id: 'list' };
+
+/** A save can move a lead between filtered lists. Tasks, decks and drafts hold a copy of its name. */
+function listTagsAfterSave(lead, error, { record, values }) {
+  const isRenamed = record !== null && 'name' in values && values.name !== record.name;
+  return [error ? 'Lead' : LEAD_LIST_TAG, ...(isRenamed ? ['Task', 'Deck', 'Quote'] : [])];
+}
 
 export const {
   useListLeadsInfiniteQuery,
   useListLeadRecordsInfiniteQuery,
+  useListActivityAttachmentsInfiniteQuery,
   useListLeadsWithPhoneQuery,
   useGetLeadQuery,
   useLazyGetLeadQuery,
@@ -12,16 +23,21 @@ export const {
     listLeads: build.infiniteQuery({
       infiniteQueryOptions: CURSOR_PAGING,
       queryFn: createPageQueryFn((services, options) => services.leads.listLeads(options)),
-      providesTags: provideTags('Lead', 'Task'),
+      providesTags: provideTags('Lead', LEAD_LIST_TAG, 'Task'),
     }),
     listLeadRecords: build.infiniteQuery({
       infiniteQueryOptions: CURSOR_PAGING,
       queryFn: createPageQueryFn((services, options) => services.leads.listLeadRecords(options)),
       providesTags: (result, error, { collectionName }) => provideTags(collectionName)(result, error),
     }),
+    listActivityAttachments: build.infiniteQuery({
+      infiniteQueryOptions: CURSOR_PAGING,
+      queryFn: createPageQueryFn((services, options) => services.leads.listActivityAttachments(options)),
+      providesTags: provideTags('Attachment'),
+    }),
     listLeadsWithPhone: build.query({
       queryFn: createQueryFn((services, phone) => services.leads.listLeadsWithPhone(phone)),
-      providesTags: provideTags('Lead'),
+      providesTags: provideTags('Lead', LEAD_LIST_TAG),
     }),
     getLead: build.query({
       queryFn: createQueryFn((services, leadKey) => services.leads.getLead(leadKey)),
@@ -29,9 +45,8 @@ export const {
     }),
     saveLead: build.mutation({
       queryFn: createQueryFn((services, change) => services.leads.saveLead(change)),
-      // Tasks, decks and drafts hold a copy of the name.
-      invalidatesTags: (lead, error, { values }) =>
-        'name' in values ? ['Lead', 'Task', 'Deck', 'Quote'] : ['Lead'],
+      onQueryStarted: handleSuccess((lead, change, dispatch) => dispatch(cacheSavedLead(lead))),
+      invalidatesTags: listTagsAfterSave,
     }),
   }),
 });

@@ -1,4 +1,9 @@
 import { api, createPageQueryFn, createQueryFn, CURSOR_PAGING, provideTags } from './api.js';
+import { handleSuccess } from './cacheUpdates.js';
+import { cacheTaskChange } from './taskCache.js';
+
+// A failed write may have committed, or may have met a newer version.
+const invalidatesTags = (result, error) => (error ? ['Task'] : []);
 
 export const {
   useListOpenTasksInfiniteQuery,
@@ -23,11 +28,13 @@ export const {
     }),
     saveTask: build.mutation({
       queryFn: createQueryFn((services, change) => services.tasks.saveTask(change)),
-      invalidatesTags: ['Task'],
+      onQueryStarted: handleSuccess((task, { record }, dispatch) => dispatch(cacheTaskChange(record, task))),
+      invalidatesTags,
     }),
     deleteTask: build.mutation({
       queryFn: createQueryFn((services, task) => services.tasks.deleteTask(task)),
-      invalidatesTags: ['Task'],
+      onQueryStarted: handleSuccess((result, task, dispatch) => dispatch(cacheTaskChange(task, null))),
+      invalidatesTags,
     }),
   }),
 });

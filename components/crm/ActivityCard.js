@@ -1,14 +1,14 @@
 import { formatRelativeDay, formatTime } from '../../domain/common/formatting.js';
 import { ACTIVITY_TYPE_LABELS } from '../../domain/crm/leads.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
-import { AttachmentStrip } from '../attachments/AttachmentStrip.js';
+import { ActivityAttachments } from '../attachments/ActivityAttachments.js';
 import { Card, Icon, IconButton, IconTile, ListRow, Row, Text } from '../ui/index.js';
 
 const TYPE_ICONS = { call: 'phone', meeting: 'users', site_visit: 'map-pin' };
 
 /** Without onEdit the card is read-only. */
 export function ActivityCard({ activity, onEdit }) {
-  const { type, at, notes, outcome, attachments } = activity;
+  const { type, at, notes, outcome } = activity;
   const typeLabel = ACTIVITY_TYPE_LABELS[type];
   const currentTime = useCurrentTime();
 
@@ -43,7 +43,7 @@ export function ActivityCard({ activity, onEdit }) {
           </Text>
         </Row>
       )}
-      {attachments.length > 0 && <AttachmentStrip attachments={attachments} />}
+      <ActivityAttachments activity={activity} />
     </Card>
   );
 }

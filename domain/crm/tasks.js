@@ -1,5 +1,6 @@
 // Tasks use the phone's time zone. Instants are epoch milliseconds.
 import { addDays } from 'date-fns/addDays';
+import { millisecondsInHour } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { setHours } from 'date-fns/setHours';
@@ -19,6 +20,11 @@ export function getTaskGroup(dueAt, currentTime) {
 /** Returns the morning that is dayCount days after currentTime. */
 export function getDefaultDueTime(currentTime, dayCount) {
   return setHours(startOfDay(addDays(currentTime, dayCount)), DEFAULT_DUE_HOUR).getTime();
+}
+
+/** Tasks due after this time keep their reminder. Android's inexact alarm can fire an hour late. */
+export function getReminderStartTime() {
+  return Date.now() - millisecondsInHour;
 }
 
 export function formatDateTime(instant) {

@@ -41,7 +41,9 @@ export async function recordCancellation(
   if (obsoleteUrl) await removeObsoleteFile(mediaStore, obsoleteUrl);
 }
 
+/** Returns the stored cancellationReason, which differs from input.reason if an earlier request cancelled the order. */
 export async function cancelOrder(context, input) {
   await recordCancellation(context, { ...input, instant: new Date() });
-  return { orderId: input.orderId };
+  const { cancellationReason } = await getOrder(context, input.orderId);
+  return { orderId: input.orderId, cancellationReason };
 }

@@ -38,6 +38,7 @@ async function readExchange(request, response, port) {
     holdResponse,
     isClosed: () => socket.destroyed,
     refuseRequest: () => socket.destroy(),
+    sendResponse: (status, body) => response.writeHead(status).end(body),
     /** Forwards a duplicate, whose response the app never receives. Returns its HTTP status. */
     repeatRequest: async () => (await forwardRequest()).upstreamResponse.statusCode,
     async dropResponse() {
@@ -51,21 +52,33 @@ async function readExchange(request, response, port) {
   };
 }
 
+/** Returns a log entry. endedAt and responseBytes, which includes the headers, are set when the response ends. */
+function trackRequest({ url, socket }, response) {
+  const entry = { url, startedAt: Date.now(), endedAt: null, responseBytes: 0 };
+  const initialBytes = socket.bytesWritten;
+  response.once('close', () =>
+    Object.assign(entry, { endedAt: Date.now(), responseBytes: socket.bytesWritten - initialBytes }),
+  );
+  return entry;
+}
+
 /** Pass the result's appOptions to renderApp. */
 export async function startFaultProxy() {
   const timeouts = { ...DEFAULT_TIMEOUTS };
   const ports = {};
-  const requestUrls = [];
+  const requestLog = [];
   const handlerPromises = [];
   let interceptor = null;
+  let override = null;
   let isReachable = true;
   let latencyMs = 0;
 
   async function handleRequest(request, response, port) {
     const exchange = await readExchange(request, response, port);
-    requestUrls.push(request.url);
+    requestLog.push(trackRequest(request, response));
     if (latencyMs > 0) await sleep(latencyMs);
     if (!isReachable) return exchange.refuseRequest();
+    if (override?.urlPattern.test(request.url)) return override.handleExchange(exchange);
     if (!interceptor?.urlPattern.test(request.url)) return exchange.deliverResponse();
     interceptor.onExchange(exchange);
     interceptor = null;
@@ -115,6 +128,10 @@ export async function startFaultProxy() {
       const exchange = await interceptRequest(urlPattern, sendRequest);
       await exchange.dropResponse();
     },
+    /** Passes every later exchange that matches urlPattern to handleExchange. */
+    overrideRequests(urlPattern, handleExchange) {
+      override = { urlPattern, handleExchange };
+    },
     setReachable(value) {
       isReachable = value;
     },
@@ -122,7 +139,8 @@ export async function startFaultProxy() {
     setLatency(delayMs) {
       latencyMs = delayMs;
     },
-    countRequests: (urlPattern) => requestUrls.filter((url) => urlPattern.test(url)).length,
+    countRequests: (urlPattern) => requestLog.filter(({ url }) => urlPattern.test(url)).length,
+    listRequests: () => [...requestLog],
     /** Resolves once the emulators have answered every forwarded request. */
     async closeServers() {
       servers.forEach((server) => server.close().closeAllConnections());

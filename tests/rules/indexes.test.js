@@ -37,6 +37,7 @@ const ARGUMENTS_BY_METHOD = {
   'decks.getDeck': ['deck-1'],
   'decks.listDecks': addOwnerFilters({}),
   'leads.getLead': addOwnerFilters({ leadId: 'lead-1' }),
+  'leads.listActivityAttachments': addOwnerFilters({ activityId: 'activity-1' }),
   'leads.listLeadRecords': addOwnerFilters(
     ...['Activity', 'Attachment', 'Quote', 'Task'].map((collectionName) => ({
       collectionName,

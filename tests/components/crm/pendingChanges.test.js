@@ -1,4 +1,5 @@
 import { act } from '@testing-library/react-native';
+import { ActivityCard } from '../../../components/crm/ActivityCard.js';
 import { ActivitySheet } from '../../../components/crm/ActivitySheet.js';
 import { TaskCard } from '../../../components/tasks/TaskCard.js';
 import { TaskSheet } from '../../../components/tasks/TaskSheet.js';
@@ -7,6 +8,7 @@ import { DeckEditorScreen } from '../../../screens/decks/DeckEditorScreen.js';
 import { ConflictError, ServiceError } from '../../../services/ServiceError.js';
 import {
   buildActivity,
+  buildAttachment,
   buildDeck,
   buildLead,
   buildPriceList,
@@ -192,8 +194,35 @@ test('an activity is not created again when only its follow-up failed', async ()
   expect(saveActivity.mock.calls).toMatchObject([[{ record: null }], [{ record: { version: 1 } }]]);
 });
 
+test('an activity that came without attachments reads them in pages', async () => {
+  const listActivityAttachments = jest
+    .fn()
+    .mockResolvedValueOnce({ items: [buildAttachment()], nextCursor: { id: 'attachment-1' } })
+    .mockResolvedValueOnce({
+      items: [buildAttachment({ id: 'attachment-2', fileName: 'Stairs.pdf' })],
+      nextCursor: null,
+    });
+  renderComponent(<ActivityCard activity={buildActivity({ at: 0 })} />, {
+    services: { leads: { listActivityAttachments } },
+  });
+
+  await pressButton('Show more files');
+
+  expect(await screen.findByRole('button', { name: 'Open Stairs.pdf' })).toBeOnTheScreen();
+});
+
 describe('a task', () => {
   const task = buildTask({ dueAt: 0 });
+
+  test('is ticked before the response arrives', async () => {
+    const saveTask = createSaveStub();
+    holdNextCall(saveTask, buildSavedRecord);
+    renderComponent(<TaskCard task={task} />, { services: { tasks: { saveTask } } });
+
+    await pressElement('checkbox', task.title);
+
+    expect(await screen.findByRole('checkbox', { checked: true })).toBeOnTheScreen();
+  });
 
   test('is completed once by a double tap', async () => {
     const saveTask = createSaveStub();

@@ -1,5 +1,5 @@
 // How the model reads, edits and deletes one record of each editable collection. A save submits every
-// field, as a form does. Order and Attachment have no editable fields.
+// field, as a form does. lifecycleAdapters.js covers status changes, Order and Attachment.
 import { pickFields } from '../../../domain/common/changes.js';
 import { addPriceChange, buildPriceSave, NO_PRICE_EDITS } from '../../../domain/catalogue/priceEdits.js';
 import {
