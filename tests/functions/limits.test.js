@@ -6,7 +6,7 @@ import { PRODUCT_FIELDS } from '../../functions/products/productFields.js';
 import { NEW_USER_FIELDS } from '../../functions/users/userFields.js';
 import { createImage } from '../helpers/images.js';
 
-const companyFields = COMPANY_SETTINGS_FIELDS.changes.fields;
+const companyFields = COMPANY_SETTINGS_FIELDS.changes.resolve({ value: { name: '', quoteTerms: '' } }).fields;
 
 test.each([
   ['a product name', 200, PRODUCT_FIELDS.name],
