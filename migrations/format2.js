@@ -10,6 +10,7 @@ const CONCURRENT_CHAIN_COUNT = 10;
 /** The new fields whose initial value is a constant. */
 const DEFAULT_FIELDS_BY_COLLECTION = {
   Activity: { version: 1 },
+  CatalogueShard: { version: 1 },
   CompanySettings: { version: 1 },
   Deck: { version: 1 },
   Lead: { version: 1 },

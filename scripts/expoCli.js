@@ -4,12 +4,12 @@ import { createRequire } from 'node:module';
 
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 
-/** Starts the Expo CLI without telemetry or calls to Expo's servers. Returns the child process. */
-export function spawnExpoCli(cliArguments, { cwd, env, stdio = 'inherit' } = {}) {
+/** Returns the CLI's process. It calls Expo's servers only with allowsNetwork, and sends no telemetry. */
+export function spawnExpoCli(cliArguments, { cwd, env, stdio = 'inherit', allowsNetwork = false } = {}) {
   return spawn(process.execPath, [EXPO_CLI_PATH, ...cliArguments], {
     cwd,
     stdio,
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+    env: { ...process.env, ...(!allowsNetwork && { EXPO_OFFLINE: '1' }), EXPO_NO_TELEMETRY: '1', ...env },
   });
 }
 

@@ -13,6 +13,8 @@ export function startExpoServer({ host, isLanEnabled }) {
   const expoProcess = spawnExpoCli(
     ['start', 'dev', '--port', String(EXPO_PORT), isLanEnabled ? '--lan' : '--localhost'],
     {
+      // Expo Go on an iPhone needs a signed-in CLI, and an offline CLI ignores its account.
+      allowsNetwork: isLanEnabled,
       env: {
         EXPO_PUBLIC_EMULATOR_BASE_PORT: String(DEV_BASE_PORT),
         EXPO_PUBLIC_EMULATOR_HOST: host,

@@ -3,7 +3,7 @@ import { EXPO_PORT, PREVIEW_URL } from './expoServer.js';
 
 export function formatInstructions({ host, isLanEnabled, logins }) {
   const phoneInstruction = isLanEnabled
-    ? `open exp://${host}:${EXPO_PORT} in Expo Go`
+    ? `open exp://${host}:${EXPO_PORT} in Expo Go (an iPhone needs a sign-in: see dev/README.md)`
     : 'restart with `npm run dev -- --lan`';
 
   return [

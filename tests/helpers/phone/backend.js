@@ -3,6 +3,7 @@ import { EMULATOR_PROJECT_ID } from '../../../dev/emulatorAddresses.js';
 import { DEMO_PRODUCTS } from '../../../dev/seed/demoProducts.js';
 import { listTileImages } from '../../../dev/tiles/tileImageCache.js';
 import { buildPriceListDocument } from '../../../functions/priceLists/buildPriceListDocument.js';
+import { writeRevisedRecords } from '../../../functions/revisions.js';
 import { storeProducts } from '../../../dev/seed/storeProducts.js';
 import { firestore, mediaStore, seedDocuments } from '../backend.js';
 import { buildAttachment, buildCompanySettings } from '../builders.js';
@@ -43,7 +44,9 @@ export async function seedDemoTiles(productIds) {
 export function seedPriceLists(priceLists) {
   const { timeZone } = buildCompanySettings();
   const records = priceLists.map((list) => ({ id: list.id, ...buildPriceListDocument(list, timeZone) }));
-  return seedDocuments('PriceList', records);
+  return firestore.runTransaction(async (transaction) =>
+    writeRevisedRecords({ firestore, transaction }, 'PriceList', records),
+  );
 }
 
 export async function listDocuments(collectionName) {
