@@ -1,6 +1,11 @@
 import { getCountry } from 'countries-and-timezones';
 import { AREA_UNIT_LABELS } from '../../domain/quotes/area.js';
+import { formatPresetSummary } from '../../domain/quotes/extras.js';
 import { formatSampleNumber } from './RegionalFields.js';
+
+function formatPresets(presets, { locale }) {
+  return presets.map((preset) => `${preset.name}: ${formatPresetSummary(preset, locale)}`).join('\n');
+}
 
 /** How the conflict sheet shows each company setting. */
 export const COMPANY_CONFLICT_FIELDS = {
@@ -17,6 +22,8 @@ export const COMPANY_CONFLICT_FIELDS = {
   defaultValidityDays: { label: 'Valid for', formatValue: (dayCount) => `${dayCount} days` },
   taxLabel: { label: 'Tax name' },
   taxRatePct: { label: 'Tax rate', formatValue: (ratePct) => `${ratePct}%` },
+  isRoundOffEnabled: { label: 'Round to whole amounts' },
+  extraPresets: { label: 'Preset items', formatValue: formatPresets },
   taxNote: { label: 'Tax note' },
   quoteTerms: { label: 'Terms' },
   bankDetails: { label: 'Bank details' },

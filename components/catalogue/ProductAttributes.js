@@ -11,7 +11,12 @@ export function ProductAttributes({ product }) {
     { icon: 'droplet', label: 'Colour', value: product.colour },
     { icon: 'package', label: 'Box covers', value: `${formatNumber(product.boxCoverageM2, locale, 4)} m²` },
     { icon: 'copy', label: 'Pieces per box', value: product.piecesPerBox },
-  ];
+    product.weightKgPerBox && {
+      icon: 'truck',
+      label: 'Box weight',
+      value: `${formatNumber(product.weightKgPerBox, locale)} kg`,
+    },
+  ].filter(Boolean);
 
   return (
     <Card>

@@ -1,5 +1,6 @@
 import {
   MAX_BOX_COVERAGE_M2,
+  MAX_BOX_WEIGHT_KG,
   MAX_PIECES_PER_BOX,
   MAX_TILE_SIDE_MM,
   MAX_UNIT_PRICE,
@@ -25,6 +26,7 @@ export const IMPORT_FIELDS = {
     isRequired: true,
     maxValue: MAX_BOX_COVERAGE_M2,
   },
+  weight: { label: 'Box weight', property: 'weightKgPerBox', maxValue: MAX_BOX_WEIGHT_KG },
   price: { label: 'Price', property: 'unitPrice', maxValue: MAX_UNIT_PRICE },
 };
 

@@ -8,8 +8,10 @@ import {
 import {
   AREA_DECIMAL_PLACES,
   MAX_BOX_COVERAGE_M2,
+  MAX_BOX_WEIGHT_KG,
   MAX_PIECES_PER_BOX,
   MAX_TILE_SIDE_MM,
+  WEIGHT_DECIMAL_PLACES,
 } from '../common/limits.js';
 
 /** Product codes are unique ignoring case. */
@@ -33,6 +35,12 @@ export function buildProductSchema({ locale }) {
       locale,
       maxValue: MAX_BOX_COVERAGE_M2,
       maxDecimalPlaces: AREA_DECIMAL_PLACES,
+    }),
+    weightKgPerBox: buildPositiveDecimalSchema({
+      locale,
+      maxValue: MAX_BOX_WEIGHT_KG,
+      maxDecimalPlaces: WEIGHT_DECIMAL_PLACES,
+      emptyValue: null,
     }),
     active: boolean().required(),
   });

@@ -7,7 +7,12 @@ export function sumDecimals(values) {
   return values.reduce((sum, value) => sum.plus(value), new Decimal(0));
 }
 
-/** A canonical decimal has no exponent, no group separator and no redundant zero. */
-export function isCanonicalDecimal(text) {
-  return /^-?\d+(\.\d+)?$/.test(text) && new Decimal(text).toFixed() === text;
+/** A canonical decimal has no exponent, no group separator, and no redundant zero after minDecimalPlaces. */
+export function formatCanonicalDecimal(value, minDecimalPlaces = 0) {
+  const decimal = new Decimal(value);
+  return decimal.toFixed(Math.max(decimal.decimalPlaces(), minDecimalPlaces));
+}
+
+export function isCanonicalDecimal(text, minDecimalPlaces = 0) {
+  return /^-?\d+(\.\d+)?$/.test(text) && formatCanonicalDecimal(text, minDecimalPlaces) === text;
 }

@@ -1,7 +1,7 @@
 // Field schemas for forms and functions. A form casts typed text to the stored value, using the company's
 // locale and phoneCountry. A function validates strictly, so it casts nothing. Messages are shown to users.
 import { number, string } from 'yup';
-import { Decimal, isCanonicalDecimal } from './decimal.js';
+import { Decimal, formatCanonicalDecimal, isCanonicalDecimal } from './decimal.js';
 import { parseDecimalInput } from './decimalInput.js';
 import { formatNumber } from './formatting.js';
 import { MAX_NAME_LENGTH } from './limits.js';
@@ -62,15 +62,21 @@ export function buildPositiveIntegerSchema({ locale, maxValue, rangeMessage }) {
  */
 export function buildDecimalSchema({
   locale,
+  minDecimalPlaces = 0,
   maxDecimalPlaces = 2,
   emptyValue,
   requiredMessage = 'Required',
   validateRange,
 }) {
+  function castText(text) {
+    const value = parseDecimalInput(text, locale);
+    return value === null ? text : formatCanonicalDecimal(value, minDecimalPlaces);
+  }
+
   function validateDecimal(value) {
     if (value === undefined || value === emptyValue) return null;
     if (value === null) return requiredMessage;
-    if (!isCanonicalDecimal(value)) return 'Enter a number';
+    if (!isCanonicalDecimal(value, minDecimalPlaces)) return 'Enter a number';
     const decimal = new Decimal(value);
     if (decimal.decimalPlaces() <= maxDecimalPlaces) return validateRange(decimal);
     return `Use up to ${maxDecimalPlaces} decimal places`;
@@ -80,7 +86,7 @@ export function buildDecimalSchema({
     .defined(requiredMessage)
     .nullable()
     .trim()
-    .transform((text) => (text ? (parseDecimalInput(text, locale) ?? text) : (emptyValue ?? null)))
+    .transform((text) => (text ? castText(text) : (emptyValue ?? null)))
     .test('decimal', (value, { createError }) => {
       const message = validateDecimal(value);
       return message ? createError({ message }) : true;
@@ -99,13 +105,14 @@ export function buildPercentSchema({
   locale,
   maxPct,
   limitMessage = `The limit is ${maxPct}%`,
+  maxDecimalPlaces,
   emptyValue = '0',
 }) {
   function validateRange(percentage) {
     if (percentage.isNegative()) return 'Enter 0 or more';
     return percentage.greaterThan(maxPct) ? limitMessage : null;
   }
-  return buildDecimalSchema({ locale, emptyValue, validateRange });
+  return buildDecimalSchema({ locale, maxDecimalPlaces, emptyValue, validateRange });
 }
 
 /** Returns the cast value, or null while input is invalid. For live previews. */

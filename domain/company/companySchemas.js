@@ -1,5 +1,5 @@
 import { isSupportedCountry } from 'libphonenumber-js/min';
-import { array, object, string } from 'yup';
+import { array, boolean, object, string } from 'yup';
 import {
   buildFieldTest,
   buildPercentSchema,
@@ -10,6 +10,7 @@ import {
   makeOptional,
 } from '../common/fields.js';
 import {
+  MAX_EXTRA_COUNT,
   MAX_LIST_ITEM_COUNT,
   MAX_NAME_LENGTH,
   MAX_NOTE_LENGTH,
@@ -17,6 +18,7 @@ import {
   MAX_VALIDITY_DAY_COUNT,
 } from '../common/limits.js';
 import { AREA_UNIT_LABELS } from '../quotes/area.js';
+import { buildExtraPresetSchema } from '../quotes/extraSchemas.js';
 
 function splitDistinctLines(text) {
   const lines = text.split('\n').map((line) => line.trim());
@@ -52,6 +54,9 @@ export function buildCompanySchema({ locale }) {
     taxNote: noteSchema,
     taxLabel: makeOptional(buildTextSchema()),
     taxRatePct: buildPercentSchema({ locale, maxPct: MAX_TAX_RATE_PCT, emptyValue: null }),
+    isRoundOffEnabled: boolean().required(),
+    // Strict, because a preset's own form has cast it, and a second cast could read 1.125 as 1125.
+    extraPresets: array(buildExtraPresetSchema({ locale })).required().max(MAX_EXTRA_COUNT).strict(),
     defaultValidityDays: buildPositiveIntegerSchema({
       locale,
       maxValue: MAX_VALIDITY_DAY_COUNT,

@@ -14,6 +14,8 @@ export const DEFAULT_COMPANY_SETTINGS = {
   taxNote: '',
   taxLabel: null,
   taxRatePct: null,
+  isRoundOffEnabled: false,
+  extraPresets: [],
   defaultValidityDays: 15,
   areaUnit: 'm2',
   locale: 'en-GB',

@@ -15,7 +15,13 @@ import {
   validateProductCount,
 } from './importTarget.js';
 
-const NEW_PRODUCT_DEFAULTS = { finish: '', colour: '', thumbnailUrl: null, active: true };
+const NEW_PRODUCT_DEFAULTS = {
+  finish: '',
+  colour: '',
+  weightKgPerBox: null,
+  thumbnailUrl: null,
+  active: true,
+};
 // Firestore limits a transaction to 10 MiB, and it also writes the shards' Products and the price list.
 const MAX_SHARD_BYTES_PER_TRANSACTION = 3 * BYTES_PER_MEGABYTE;
 

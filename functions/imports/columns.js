@@ -7,12 +7,12 @@ const MIN_HEADER_FIELD_COUNT = 2;
 
 // The first match gives a header's field, and among a field's columns the earliest pattern wins.
 const HEADER_PATTERNS = [
-  [
-    null,
-    /\b(hsn|bar ?code|total|weight|thickness|tax code|(gst|vat|tax|discount) rate|pallet)\b|^price currency$/,
-  ],
+  [null, /\b(hsn|bar ?code|total|thickness|tax code|(gst|vat|tax|discount) rate|pallet)\b|^price currency$/],
   [null, /\b(price|rate|mrp) (per )?(pcs?|piece|tile)\b|\b(colou?r|shade|brand|finish|size) code\b/],
   ['price', /\b(prices?|rates?|mrp)\b/],
+  [null, /\b(weight|wt|kgs?|lbs?)\b.*\b(pcs?|piece|tile|sq\w*|m2?|sft)\b|\b(piece|tile) (weight|wt)\b/],
+  ['weight', /\bgross (weight|wt)\b/],
+  ['weight', /\b(weight|wt|kgs?|lbs?)\b/],
   ['code', /\b(code|sku)\b|^(item|product)code$/],
   ['piecesPerBox', /\b(pcs|pieces)\b|\b(tiles|qty|quantity|nos) (per )?(box|carton|ctn)\b/],
   ['boxCoverage', /\bcoverage\b|^(box )?area\b/],

@@ -4,7 +4,7 @@ import { listFieldColumns } from './columns.js';
 import { listDecimalSeparators } from './numberCells.js';
 import { extractUnit } from './units.js';
 
-const NUMBER_FIELDS = ['piecesPerBox', 'boxCoverage', 'price'];
+const NUMBER_FIELDS = ['piecesPerBox', 'boxCoverage', 'weight', 'price'];
 const SAMPLED_ROW_COUNT = 1000;
 // This number format adds leading zeros, which the cell's value lacks.
 const PADDED_FORMAT_PATTERN = /^0{2,}$/;
@@ -80,6 +80,7 @@ export function detectLayout(table, overrides) {
     priceBasis: overrides.priceBasis ?? findHeaderUnit('price') ?? samplePriceUnit ?? 'box',
     sizeUnit: findHeaderUnit('size'),
     coverageUnit: findHeaderUnit('boxCoverage'),
+    weightUnit: findHeaderUnit('weight'),
     decimalSeparators: detectDecimalSeparators(records, columnMapping),
   };
 }

@@ -1,6 +1,6 @@
 import { getFieldLabel } from '../../domain/catalogue/importFields.js';
 import { Decimal } from '../../domain/common/decimal.js';
-import { AREA_DECIMAL_PLACES, MAX_NAME_LENGTH } from '../../domain/common/limits.js';
+import { AREA_DECIMAL_PLACES, MAX_NAME_LENGTH, WEIGHT_DECIMAL_PLACES } from '../../domain/common/limits.js';
 import { convertAreaToM2 } from '../../domain/quotes/area.js';
 import { formatCell, listNonEmptyTexts } from './cellText.js';
 import { RowError } from './importErrors.js';
@@ -8,6 +8,7 @@ import { assertInRange, createCellError, parseNumberCell } from './numberCells.j
 import { calculateTileAreaM2, parseSizeCell } from './sizeCells.js';
 
 const TEXT_FIELDS = ['name', 'brand', 'finish', 'colour'];
+const KG_PER_UNIT = { kg: '1', lb: '0.45359237' };
 // Nominal sizes differ from real ones by a few percent, and units by a factor of 6 or more in area.
 const UNIT_MATCH_TOLERANCE = 0.1;
 const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?E\+\d+$/i;
@@ -95,6 +96,15 @@ function parsePacking({ size, piecesPerBox, boxCoverage }, layout) {
   return { packing, exactCoverageM2 };
 }
 
+function parseWeight(cell, { decimalSeparators, weightUnit }) {
+  const { value, unit } = parseNumberCell('weight', cell, decimalSeparators.weight);
+  const weightKg = value
+    .times(KG_PER_UNIT[unit ?? weightUnit ?? 'kg'])
+    .toDecimalPlaces(WEIGHT_DECIMAL_PLACES);
+  assertInRange('weight', cell, weightKg);
+  return weightKg.toFixed();
+}
+
 function parseRate(cell, { decimalSeparators, priceBasis }) {
   const { value, unit } = parseNumberCell('price', cell, decimalSeparators.price);
   if (unit && unit !== priceBasis) {
@@ -114,6 +124,7 @@ export function parseRow(rowCells, layout) {
   for (const field of TEXT_FIELDS) {
     if (field in cells) product[field] = formatCell(cells[field]);
   }
+  if ('weight' in cells) product.weightKgPerBox = parseWeight(cells.weight, layout);
   const { packing, exactCoverageM2 } = parsePacking(cells, layout);
   const rate = 'price' in cells ? parseRate(cells.price, layout) : null;
   return { product: { ...product, ...packing }, rate, exactCoverageM2 };

@@ -17,6 +17,7 @@ const LENGTH_UNIT_PATTERNS = {
 const UNIT_PATTERNS_BY_FIELD = {
   piecesPerBox: { piece: /(pcs?|pieces?|tiles?|nos?)\.?/i },
   boxCoverage: AREA_UNIT_PATTERNS,
+  weight: { kg: /(?<![a-z])(kgs?|kilo(gram)?s?)(?![a-z])\.?/i, lb: /(?<![a-z])(lbs?|pounds?)(?![a-z])\.?/i },
   price: PRICE_BASIS_PATTERNS,
   size: LENGTH_UNIT_PATTERNS,
 };

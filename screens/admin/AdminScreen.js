@@ -9,7 +9,7 @@ const SECTIONS = [
     routeName: 'CompanySettings',
     icon: 'briefcase',
     title: 'Company',
-    subtitle: 'Letterhead, tax, terms and lists',
+    subtitle: 'Letterhead, tax, terms and preset items',
   },
 ];
 

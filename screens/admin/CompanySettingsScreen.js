@@ -1,11 +1,13 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { COMPANY_CONFLICT_FIELDS } from '../../components/admin/companyConflictFields.js';
+import { ExtraPresetsField } from '../../components/admin/ExtraPresetsField.js';
 import { LogoField } from '../../components/admin/LogoField.js';
 import { RegionalFields } from '../../components/admin/RegionalFields.js';
 import {
   Card,
+  CheckboxRow,
   FormScreen,
   Row,
   SectionHeader,
@@ -44,6 +46,7 @@ export function CompanySettingsScreen({ navigation }) {
     defaultValues: buildInput(company),
     resolver: yupResolver(buildCompanySchema(company)),
   });
+  const isRoundOffEnabled = useWatch({ control: form.control, name: 'isRoundOffEnabled' });
 
   function submitSettings({ pickedLogo, ...settings }) {
     const values = { ...settings, logoUrl: pickedLogo?.uri ?? settings.logoUrl };
@@ -89,10 +92,18 @@ export function CompanySettingsScreen({ navigation }) {
             fill
           />
         </Row>
+        <CheckboxRow
+          title="Round to whole amounts"
+          subtitle="Adds a round-off row to the amount payable."
+          isChecked={isRoundOffEnabled}
+          onChange={(value) => form.setValue('isRoundOffEnabled', value, { shouldDirty: true })}
+        />
         <TextField form={form} name="taxNote" label="Tax note" type="multiline" />
         <TextField form={form} name="quoteTerms" label="Terms" type="multiline" />
         <TextField form={form} name="bankDetails" label="Bank details" type="multiline" />
       </Card>
+      <SectionHeader title="Preset items for quotes" />
+      <ExtraPresetsField form={form} />
       <SectionHeader title="Choices for leads, one per line" />
       <Card gap="sm">
         <TextField form={form} name="regions" label="Regions" type="multiline" />

@@ -28,6 +28,7 @@ const EMPTY_PRODUCT = {
   sizeMm: { w: '', h: '' },
   piecesPerBox: '',
   boxCoverageM2: '',
+  weightKgPerBox: null,
   active: true,
 };
 
@@ -40,17 +41,19 @@ const CONFLICT_FIELDS = {
   sizeMm: { label: 'Size', formatValue: formatTileSize },
   piecesPerBox: { label: 'Pieces per box' },
   boxCoverageM2: { label: 'Box covers', formatValue: (areaM2) => `${areaM2} m²` },
+  weightKgPerBox: { label: 'Box weight', formatValue: (weightKg) => `${weightKg} kg` },
   active: { label: 'In the catalogue' },
 };
 
 function buildInput(
-  { code, name, brand, finish, colour, sizeMm, piecesPerBox, boxCoverageM2, active },
+  { code, name, brand, finish, colour, sizeMm, piecesPerBox, boxCoverageM2, weightKgPerBox, active },
   locale,
 ) {
   const numberTexts = {
     sizeMm: { w: String(sizeMm.w), h: String(sizeMm.h) },
     piecesPerBox: String(piecesPerBox),
     boxCoverageM2: formatDecimalInput(boxCoverageM2, locale),
+    weightKgPerBox: formatDecimalInput(weightKgPerBox ?? '', locale),
   };
   return { code, name, brand, finish, colour, active, ...numberTexts };
 }
@@ -121,6 +124,14 @@ export function ProductFormScreen({ navigation, route }) {
           <TextField form={form} name="piecesPerBox" label="Pieces per box" type="integer" fill />
           <TextField form={form} name="boxCoverageM2" label="Box covers" type="decimal" unit="m²" fill />
         </Row>
+        <TextField
+          form={form}
+          name="weightKgPerBox"
+          label="Box weight"
+          type="decimal"
+          unit="kg"
+          placeholder="Optional"
+        />
       </Card>
     </FormScreen>
   );

@@ -67,5 +67,7 @@ export const scenarios = [
     previewSheet(page).then(() => pressButton(page, /^Columns/)),
   ),
   buildAdminScenario('admin-company--loaded', [/^Company/]),
+  buildAdminScenario('admin-company--preset', [/^Company/, /^Tile adhesive/]),
+  buildAdminScenario('admin-company--presets', [/^Company/, /^Tile adhesive/, 'Done']),
   buildAdminScenario('admin-company--country', [/^Company/, /^Country/]),
 ];

@@ -38,6 +38,26 @@ test('warns of a coverage that disagrees with the size', async () => {
   expect(warnings).toEqual([{ row: 7, message: expect.stringContaining('would cover 0.9375 m²') }]);
 });
 
+test.each([
+  ['Weight', '28.5', '28.5'],
+  ['Wt/box (kg)', '28,5 kg', '28.5'],
+  ['Kg per box', '31', '31'],
+  ['Box weight (lbs)', '60', '27.216'],
+  ['Weight', '', undefined],
+  ['Weight per piece', '14', undefined],
+  ['Kg/m²', '20', undefined],
+  ['Pallet weight', '1200', undefined],
+])('reads the column %j with %j as a box weight of %j', async (header, cell, expected) => {
+  const { products } = await parseBytes(
+    buildCsv([
+      [...HEADERS, header],
+      [...buildRow(), cell],
+    ]),
+  );
+
+  expect(products.map(({ weightKgPerBox }) => weightKgPerBox)).toEqual([expected]);
+});
+
 test('reads a row of units below the headers', async () => {
   const unitRow = ['', '', '', '', '', '(cm)', 'pcs/box', 'sq ft', 'Rs. per sq ft'];
   const rows = [HEADERS, unitRow, buildRow({ size: '60x120', coverage: 15.5, price: 62 })];
