@@ -35,7 +35,7 @@ function selectFontFamily(runText, isKerned) {
 
 /** Returns text as { text, font } runs. A font file is read when a run first uses it. */
 export function splitScriptRuns(text, { weight, isKerned = true }) {
-  const runTexts = text.split(SCRIPT_RUN_PATTERN).filter(Boolean);
+  const runTexts = COMMON_TEXT_PATTERN.test(text) ? [text] : text.split(SCRIPT_RUN_PATTERN).filter(Boolean);
   return runTexts.map((runText) => ({
     text: runText,
     font: getFont(selectFontFamily(runText, isKerned), weight),

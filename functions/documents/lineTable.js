@@ -1,128 +1,52 @@
-import { AREA_UNIT_LABELS } from '../../domain/quotes/area.js';
 import { sumDecimals } from '../../domain/common/decimal.js';
-import {
-  formatArea,
-  formatCount,
-  formatCurrency,
-  formatNumber,
-  formatPercent,
-  formatTileSize,
-  joinDetails,
-} from '../../domain/common/formatting.js';
-import { calculateAreaRate, calculateSuppliedQuantity } from '../../domain/quotes/pricing.js';
-import { arrangeColumns, createSpacer, stackBlocks } from './blocks.js';
-import { groupLinesByRoom } from './groupLinesByRoom.js';
-import { CONTENT_WIDTH } from './page.js';
-import { COLORS, TEXT_STYLES } from './styles.js';
-import { COLUMN_GAP, drawTable } from './table.js';
-import { createSingleLine, createText } from './text.js';
-import { createThumbnailBlock } from './thumbnail.js';
+import { formatCurrency, joinDetails } from '../../domain/common/formatting.js';
+import { groupLinesByRoom } from '../../domain/quotes/lineGroups.js';
+import { formatRoomSize, formatSurface } from '../../domain/quotes/roomFormats.js';
+import { listLineColumns } from './lineColumns.js';
 
-const THUMBNAIL_SIZE = 40;
-const MAX_TYPED_FRACTION_DIGITS = 12;
-const MEASURED_FRACTION_DIGITS = 2;
-const ROOM_SUBTOTAL_WIDTH = 160;
-// pdfkit caches shaping by word, and nearly every figure and code is a new word that gains nothing from kerning.
-const UNKERNED = { isKerned: false };
-const CAPTION_STYLE = { ...TEXT_STYLES.caption, ...UNKERNED };
-
-function createProductCell(pdf, { line: { product }, thumbnail }, layout) {
-  const width = layout.width - THUMBNAIL_SIZE - COLUMN_GAP;
-  const captionStyle = { ...CAPTION_STYLE, width };
-  const description = stackBlocks([
-    createText(pdf, product.name, { ...TEXT_STYLES.strong, width }),
-    createText(pdf, joinDetails(product.brand, product.code), captionStyle),
-    createText(pdf, joinDetails(formatTileSize(product.sizeMm), product.finish), captionStyle),
-  ]);
-  const image = createThumbnailBlock(pdf, thumbnail, THUMBNAIL_SIZE);
-  return arrangeColumns([image, description], [THUMBNAIL_SIZE, width], COLUMN_GAP);
+function formatRoomTitle({ room, name }, locale) {
+  if (!room) return name || 'Other areas';
+  return joinDetails(room.count > 1 ? `${name} × ${room.count}` : name, formatRoomSize(room, locale));
 }
 
-function formatMeasured({ line: { measurement, wastePct }, locale }) {
-  const fractionDigits =
-    measurement.surfaces.length > 0 ? MEASURED_FRACTION_DIGITS : MAX_TYPED_FRACTION_DIGITS;
-  const area = formatNumber(measurement.area, locale, fractionDigits);
-  return [`${area} ${AREA_UNIT_LABELS[measurement.unit]}`, `+ ${formatPercent(wastePct, locale)} waste`];
+function formatRoomSubtotal({ entries }, currency, locale) {
+  if (entries.length === 1) return '';
+  const subtotal = sumDecimals(entries.map(({ line }) => line.lineTotal)).toFixed(2);
+  return `Room subtotal ${formatCurrency(subtotal, currency, locale)}`;
 }
 
-function formatSupplied({ line, locale }) {
-  const { pieceCount, suppliedAreaM2 } = calculateSuppliedQuantity(line);
-  return [
-    formatCount(line.boxes, 'box', 'boxes'),
-    formatArea(suppliedAreaM2, line.measurement.unit, locale),
-    formatCount(pieceCount, 'piece'),
-  ];
-}
+/** Returns drawTable's { columns, sections }: a section per room, with the lines of no room last. */
+export function buildLineTable({ sale: { rooms, currency }, lines, thumbnails, company: { locale } }) {
+  const groups = groupLinesByRoom({ rooms, lines });
+  const namedGroups = groups.filter(({ name }) => name);
+  const orderedGroups = [...namedGroups, ...groups.filter(({ name }) => !name)];
+  const mainLines = orderedGroups.flatMap(({ entries }) => entries.map(({ line }) => line));
+  const buildRecord = (line, fields) => ({
+    line,
+    thumbnail: thumbnails.get(line.productId),
+    currency,
+    locale,
+    ...fields,
+  });
 
-function formatRate({ line, currency, locale }) {
-  const { unit } = line.measurement;
-  const areaRate = formatCurrency(calculateAreaRate(line, unit), currency, locale);
-  return [formatCurrency(line.unitPrice, currency, locale), `${areaRate}/${AREA_UNIT_LABELS[unit]}`];
-}
-
-function formatDiscount({ line, locale }) {
-  return [line.discountPct === '0' ? '–' : formatPercent(line.discountPct, locale)];
-}
-
-function formatAmount({ line, currency, locale }) {
-  return [formatCurrency(line.lineTotal, currency, locale)];
-}
-
-/** formatTexts(record) returns the cell's figure, followed by the captions below it. */
-function createFigureColumn(title, width, formatTexts, figureStyle = TEXT_STYLES.body) {
-  function createCell(pdf, record, layout) {
-    const [figure, ...captions] = formatTexts(record);
-    return stackBlocks([
-      createSingleLine(pdf, figure, { ...figureStyle, ...UNKERNED, ...layout }),
-      ...captions.map((caption) => createSingleLine(pdf, caption, { ...CAPTION_STYLE, ...layout })),
-    ]);
+  function listEntryRecords({ line, alternatives }) {
+    const serialNumber = String(mainLines.indexOf(line) + 1);
+    const alternativeFields = {
+      mainLine: line,
+      serialNumber: 'or',
+      surfaceText: `Alternative to item ${serialNumber}`,
+      isShaded: true,
+    };
+    return [
+      buildRecord(line, { serialNumber, surfaceText: formatSurface(line, rooms, locale) }),
+      ...alternatives.map((alternative) => buildRecord(alternative, alternativeFields)),
+    ];
   }
-  return { title, width, align: 'right', formatTexts, createCell };
-}
 
-export const FIGURE_COLUMNS = [
-  createFigureColumn('Measured', 54, formatMeasured),
-  createFigureColumn('Supplied', 56, formatSupplied),
-  createFigureColumn('Rate per box', 62, formatRate),
-  createFigureColumn('Discount', 42, formatDiscount),
-  createFigureColumn('Amount', 66, formatAmount, TEXT_STYLES.strong),
-];
-const PRODUCT_COLUMN = {
-  title: 'Product',
-  width: FIGURE_COLUMNS.reduce((width, column) => width - column.width - COLUMN_GAP, CONTENT_WIDTH),
-  createCell: createProductCell,
-};
-
-function createRoomHeading(pdf, { roomName, lines }, { currency, locale }) {
-  const subtotal = sumDecimals(lines.map((line) => line.lineTotal)).toFixed(2);
-  const subtotalText = `Room subtotal ${formatCurrency(subtotal, currency, locale)}`;
-  const nameWidth = CONTENT_WIDTH - ROOM_SUBTOTAL_WIDTH;
-  const cells = [
-    createText(pdf, roomName || 'Other areas', {
-      ...TEXT_STYLES.strong,
-      color: COLORS.accent,
-      width: nameWidth,
-    }),
-    createSingleLine(pdf, subtotalText, {
-      ...TEXT_STYLES.secondary,
-      width: ROOM_SUBTOTAL_WIDTH,
-      align: 'right',
-    }),
-  ];
-  return stackBlocks([createSpacer(8), arrangeColumns(cells, [nameWidth, ROOM_SUBTOTAL_WIDTH])]);
-}
-
-export function drawLineTable(pdf, { lines, thumbnails, totalsBlock, currency, locale }) {
-  const rooms = groupLinesByRoom(lines);
-  const hasNamedRoom = rooms.some((room) => room.roomName);
-  const sections = rooms.map((room) => ({
-    headingBlock: hasNamedRoom ? createRoomHeading(pdf, room, { currency, locale }) : null,
-    records: room.lines.map((line) => ({
-      line,
-      thumbnail: thumbnails.get(line.productId),
-      currency,
-      locale,
-    })),
+  const sections = orderedGroups.map((group) => ({
+    title: namedGroups.length > 0 ? formatRoomTitle(group, locale) : '',
+    caption: formatRoomSubtotal(group, currency, locale),
+    records: group.entries.flatMap(listEntryRecords),
   }));
-  drawTable(pdf, { columns: [PRODUCT_COLUMN, ...FIGURE_COLUMNS], sections, footerBlock: totalsBlock });
+  return { columns: listLineColumns(lines), sections };
 }

@@ -17,5 +17,5 @@ export function drawParties(pdf, parties) {
   );
   const content = padBlock(arrangeColumns(columns, Array(columns.length).fill(width), GAP), 12, GAP);
   appendBlock(pdf, addBackground(pdf, content, { width: CONTENT_WIDTH, color: COLORS.panel }));
-  appendGap(pdf, GAP);
+  appendGap(pdf, GAP / 2);
 }

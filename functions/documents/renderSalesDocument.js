@@ -1,13 +1,16 @@
 import { getCalendarDate } from '../../domain/common/calendarDates.js';
 import { formatCalendarDate, joinDetails } from '../../domain/common/formatting.js';
 import { formatPhoneNumber } from '../../domain/common/phoneNumbers.js';
+import { buildExtraTable } from './extraTable.js';
 import { drawBanner, drawLetterhead } from './letterhead.js';
-import { drawLineTable } from './lineTable.js';
+import { buildLineTable } from './lineTable.js';
 import { drawNotes } from './notes.js';
-import { renderPdf } from './page.js';
+import { appendBlock, appendGap, renderPdf } from './page.js';
 import { drawPageFooters } from './pageFooters.js';
 import { drawParties } from './parties.js';
-import { createTotalsBlock } from './totals.js';
+import { GAP } from './styles.js';
+import { drawTable } from './table.js';
+import { createTotalsBlocks, drawAmountPayable } from './totals.js';
 
 function listContactDetails({ phone, email }) {
   return [phone && formatPhoneNumber(phone), email];
@@ -26,29 +29,54 @@ export function formatTimestampDate(timestamp, timeZone) {
   return formatCalendarDate(getCalendarDate(timestamp.toDate(), timeZone));
 }
 
-export function listCompanyNotes(company) {
+export function listNotes({ sale, company }) {
   return [
-    { label: 'Tax', text: company.taxNote },
+    { label: 'Note', text: sale.note },
     { label: 'Terms', text: company.quoteTerms },
     { label: 'Bank details', text: company.bankDetails },
   ];
 }
 
+function drawItems(pdf, records, totalsOptions) {
+  const [totalsBlock, ...noteLines] = createTotalsBlocks(pdf, records, totalsOptions);
+  if (records.sale.extras.length === 0) {
+    drawTable(pdf, buildLineTable(records), totalsBlock);
+  } else {
+    drawTable(pdf, buildLineTable(records));
+    appendGap(pdf, GAP);
+    drawTable(pdf, buildExtraTable(records), totalsBlock);
+  }
+  for (const noteLine of noteLines) appendBlock(pdf, noteLine);
+}
+
+function drawPayableSale(pdf, records) {
+  drawParties(pdf, listParties(records));
+  drawAmountPayable(pdf, records);
+  drawItems(pdf, records, { payableLabel: 'Amount payable', taxNote: records.company.taxNote });
+  drawNotes(pdf, listNotes(records));
+}
+
+/** Omits the amount payable, terms and bank details, so that it cannot be read as a request for payment. */
+function drawCancelledOrder(pdf, records) {
+  const { sale: order, company } = records;
+  drawBanner(pdf, `This order was cancelled on ${formatTimestampDate(order.cancelledAt, company.timeZone)}`);
+  drawParties(pdf, listParties(records));
+  drawItems(pdf, records, { payableLabel: 'Order value', taxNote: '' });
+  drawNotes(pdf, [{ label: 'Cancellation', text: order.cancellationReason }]);
+}
+
 /**
  * Returns the bytes of a PDF. records has the fields of a QuoteSnapshot, sale (a Quote or an Order), its totals,
- * and the result of getDocumentImages. fields is a list of { label, value }, and notes a list of { label, text }.
+ * and the result of getDocumentImages. fields is a list of { label, value }.
  */
-export function renderSalesDocument(records, { title, fields, notes, bannerText }) {
-  const { sale, lines, totals, company, logo, thumbnails } = records;
+export function renderSalesDocument(records, { title, fields }) {
+  const { sale, company, logo } = records;
   const numberedTitle = `${title} ${sale.number}`;
 
   return renderPdf({ title: numberedTitle, author: company.name }, (pdf) => {
     drawLetterhead(pdf, { company, logo, title, number: sale.number, fields });
-    if (bannerText) drawBanner(pdf, bannerText);
-    drawParties(pdf, listParties(records));
-    const totalsBlock = createTotalsBlock(pdf, { sale, totals, company });
-    drawLineTable(pdf, { lines, thumbnails, totalsBlock, currency: sale.currency, locale: company.locale });
-    drawNotes(pdf, notes);
+    if (sale.status === 'cancelled') drawCancelledOrder(pdf, records);
+    else drawPayableSale(pdf, records);
     drawPageFooters(pdf, joinDetails(numberedTitle, company.name));
   });
 }

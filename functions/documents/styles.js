@@ -1,5 +1,6 @@
 export const COLORS = {
   accent: '#A3121F',
+  accentTint: '#FBECED',
   onAccent: '#FFFFFF',
   text: '#16161A',
   secondaryText: '#5F5F69',
@@ -19,4 +20,11 @@ export const TEXT_STYLES = {
   secondary: { size: 8.5, weight: 'regular', color: COLORS.secondaryText },
   caption: { size: 7.5, weight: 'regular', color: COLORS.secondaryText },
   label: { size: 7.5, weight: 'bold', color: COLORS.accent },
+};
+
+// pdfkit caches shaping by word, and most of a table's words are new, so kerning them would dominate the time.
+export const TABLE_STYLES = {
+  strong: { ...TEXT_STYLES.strong, isKerned: false },
+  body: { ...TEXT_STYLES.body, isKerned: false },
+  caption: { ...TEXT_STYLES.caption, isKerned: false },
 };

@@ -9,27 +9,23 @@ const BASELINE_RATIO = 1.08;
 const OFFSET_RATIO_BY_ALIGNMENT = { left: 0, center: 0.5, right: 1 };
 const MAX_BLOCK_LINE_COUNT = 16;
 
-function measureRuns(pdf, text, style) {
-  return listVisualRuns(text, style).map((run) => ({
-    ...run,
-    width: pdf.font(run.font, style.size).widthOfString(run.text),
+/** Returns the runs of a printable line, each with its width, and their total width. */
+function measureLine(pdf, line, style) {
+  const runs = listVisualRuns(line, style).map(({ text, font }) => ({
+    text,
+    font,
+    width: pdf.font(font, style.size).widthOfString(text),
   }));
+  return { runs, width: runs.reduce((sum, run) => sum + run.width, 0) };
 }
 
-function measureText(pdf, text, style) {
-  return measureRuns(pdf, text, style).reduce((sum, run) => sum + run.width, 0);
-}
-
-/** Returns a block of one line, scaled down if it exceeds style.width, because a figure must not wrap. */
-export function createSingleLine(pdf, text, style) {
+function createLineBlock(pdf, { runs, width }, style) {
   return {
     height: style.size * LINE_HEIGHT_RATIO,
     draw(x, y) {
-      const runs = measureRuns(pdf, convertToPrintableLine(text), style);
-      const textWidth = runs.reduce((sum, run) => sum + run.width, 0);
-      const scale = Math.min(1, style.width / textWidth);
+      const scale = Math.min(1, style.width / width);
       const baselineY = y + style.size * BASELINE_RATIO;
-      let runX = x + (style.width - textWidth * scale) * OFFSET_RATIO_BY_ALIGNMENT[style.align ?? 'left'];
+      let runX = x + (style.width - width * scale) * OFFSET_RATIO_BY_ALIGNMENT[style.align ?? 'left'];
       pdf.fillColor(style.color);
       for (const run of runs) {
         pdf.font(run.font, style.size * scale);
@@ -40,9 +36,16 @@ export function createSingleLine(pdf, text, style) {
   };
 }
 
+/** Returns a block of one line, scaled down if it exceeds style.width, because a figure must not wrap. */
+export function createSingleLine(pdf, text, style) {
+  return createLineBlock(pdf, measureLine(pdf, convertToPrintableLine(text), style), style);
+}
+
 function createParagraphLines(pdf, paragraph, style) {
   const lineStyle = { ...style, direction: getTextDirection(paragraph) };
-  const fitsLine = (line) => measureText(pdf, line, lineStyle) <= style.width;
+  const unwrappedLine = measureLine(pdf, paragraph, lineStyle);
+  if (unwrappedLine.width <= style.width) return [createLineBlock(pdf, unwrappedLine, style)];
+  const fitsLine = (line) => measureLine(pdf, line, lineStyle).width <= style.width;
   return wrapText(paragraph, fitsLine).map((line) => createSingleLine(pdf, line, lineStyle));
 }
 

@@ -15,7 +15,7 @@ export async function buildSentQuotes(context, quotes, { timeZone }) {
   const lineIds = quotes.flatMap((quote) => quote.lineIds);
   const [leadsById, linesById] = await Promise.all([
     findRecordsById(context, 'Lead', leadIds, ['region', 'channel']),
-    findRecordsById(context, 'QuoteLine', lineIds, ['productId']),
+    findRecordsById(context, 'QuoteLine', lineIds, ['productId', 'alternativeToLineId']),
   ]);
   const productIds = [...linesById.values()].map((line) => line.productId);
   const productsById = await findRecordsById(context, 'Product', productIds, ['brand']);
@@ -23,7 +23,9 @@ export async function buildSentQuotes(context, quotes, { timeZone }) {
   return quotes.map((quote) => {
     const lead = leadsById.get(quote.leadId);
     const products = quote.lineIds
-      .map((id) => productsById.get(linesById.get(id)?.productId))
+      .map((id) => linesById.get(id))
+      .filter((line) => line?.alternativeToLineId === null)
+      .map((line) => productsById.get(line.productId))
       .filter(Boolean);
     return {
       id: quote.id,

@@ -1,19 +1,5 @@
 import { calculateQuoteTotals } from '../../domain/quotes/pricing.js';
-import {
-  formatTimestampDate,
-  listCompanyNotes,
-  renderSalesDocument,
-} from '../documents/renderSalesDocument.js';
-
-/** A cancelled order omits the terms and bank details, so that it cannot be read as a request for payment. */
-function buildStatusContent(order, company) {
-  if (order.status === 'confirmed') return { title: 'Order confirmation', notes: listCompanyNotes(company) };
-  return {
-    title: 'Cancelled order',
-    bannerText: `This order was cancelled on ${formatTimestampDate(order.cancelledAt, company.timeZone)}`,
-    notes: [{ label: 'Cancellation', text: order.cancellationReason }],
-  };
-}
+import { formatTimestampDate, renderSalesDocument } from '../documents/renderSalesDocument.js';
 
 export function renderOrderPdf({ order, ...records }) {
   const { company } = records;
@@ -23,6 +9,6 @@ export function renderOrderPdf({ order, ...records }) {
   ];
   return renderSalesDocument(
     { ...records, sale: order, lines: order.lines, totals: calculateQuoteTotals(order) },
-    { fields, ...buildStatusContent(order, company) },
+    { title: order.status === 'cancelled' ? 'Cancelled order' : 'Order confirmation', fields },
   );
 }

@@ -1,9 +1,5 @@
 import { formatCalendarDate } from '../../domain/common/formatting.js';
-import {
-  formatTimestampDate,
-  listCompanyNotes,
-  renderSalesDocument,
-} from '../documents/renderSalesDocument.js';
+import { formatTimestampDate, renderSalesDocument } from '../documents/renderSalesDocument.js';
 
 /** Returns the bytes of the PDF. renderSalesDocument describes records. */
 export function renderQuotePdf({ quote, ...records }) {
@@ -13,8 +9,5 @@ export function renderQuotePdf({ quote, ...records }) {
     { label: 'Valid until', value: formatCalendarDate(quote.validUntil) },
   ];
   if (replacedNumber) fields.push({ label: 'Replaces', value: replacedNumber });
-  return renderSalesDocument(
-    { ...records, sale: quote },
-    { title: 'Quotation', fields, notes: listCompanyNotes(company) },
-  );
+  return renderSalesDocument({ ...records, sale: quote }, { title: 'Quotation', fields });
 }

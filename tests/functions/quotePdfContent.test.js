@@ -35,9 +35,10 @@ describe('a one-line quote', () => {
     'Banyan Design Studio',
     'Lake House',
     'Asha Mehta',
-    'Statuario Gold 20 m² 16 boxes ₹1,000.00 – ₹16,000.00',
+    '1 Statuario Gold 20 m² 16 boxes ₹1,000.00 ₹16,000.00',
     'Aurelia · AU-1001 + 10% waste 23.04 m²',
     '32 pieces',
+    'Rate per box Amount',
     'Prices exclude GST.',
     'Half is payable with the order',
     'Account 000123456789',
@@ -65,7 +66,7 @@ describe('a short quote', () => {
       { lines: [buildQuoteLine(THREE_BOXES), buildQuoteLine({ ...THREE_BOXES, id: 'line-2' })] },
     ],
     [
-      'Subtotal ₹1,000.05 Overall discount 10% −₹100.00 Total ₹900.05',
+      /Subtotal ₹1,000\.05.* Overall discount 10% −₹100\.00.* Total ₹900\.05/,
       { lines: [buildOneBoxLine('1000.05')], discountPct: '10' },
     ],
     ['Total ₹1,23,456.50', { lines: [buildOneBoxLine('123456.50')] }],
@@ -74,7 +75,7 @@ describe('a short quote', () => {
     ['48 m² 35 boxes', { lines: [buildQuoteLine({ areaM2: '48', wastePct: '5' })] }],
     ['155 sq ft 10 boxes', { lines: [buildQuoteLine(SQUARE_FEET)] }],
     [
-      'Total ₹16,000.00 GST 18% ₹2,880.00 Total with tax ₹18,880.00',
+      'Total ₹16,000.00 GST 18% ₹2,880.00 Amount payable ₹18,880.00',
       { status: 'sent', taxLabel: 'GST', taxRatePct: '18' },
     ],
     ['Date 1 Jun 2026', { updatedAt: new Date('2026-05-31T19:00Z') }],
@@ -124,6 +125,14 @@ describe('60 lines with long names and long terms', () => {
     await seedQuote({ lines });
     pdfBytes = await downloadQuotePdf(owner);
     pages = extractPdfPages(pdfBytes);
+  });
+
+  test('states the amount payable on page 1', () => {
+    expect(pages[0]).toContain('Amount payable ₹9,60,000.00');
+  });
+
+  test('prints the tax note on the page of the totals', () => {
+    expect(countPerPage('Prices exclude GST.')).toEqual(countPerPage('Subtotal'));
   });
 
   test('prints every row', () => {

@@ -3,7 +3,8 @@ import { rebuildSalesFigures } from '../../functions/figures/rebuildSalesFigures
 import { recordSentQuote } from '../../functions/figures/recordSentQuote.js';
 import { cancelOrder } from '../../functions/orders/cancelOrder.js';
 import { confirmOrder } from '../../functions/orders/convertQuote.js';
-import { firestore, mediaStore, seedCompanySettings, seedQuote } from '../helpers/backend.js';
+import { firestore, mediaStore, seedCompanySettings, seedDocuments, seedQuote } from '../helpers/backend.js';
+import { buildProduct, buildQuoteLine } from '../helpers/builders.js';
 import { seedQuotePrerequisites } from '../helpers/quoteExport.js';
 
 const CONTEXT = { firestore, mediaStore, caller: { id: 'user-1' } };
@@ -55,6 +56,16 @@ test('does not write the quote that it counts', async () => {
 
 test('counts a quote whose lineIds contains invalid IDs', async () => {
   await sendQuote({ lineIds: ['line-1', 'missing-line', 'a/b', 7] });
+  await waitForSentQuote();
+
+  expect(await listCurrencies()).toMatchObject([{ brands: [{ label: 'Aurelia' }] }]);
+});
+
+test("does not count a quote under its alternative's brand", async () => {
+  await seedDocuments('Product', [buildProduct({ id: 'product-2', brand: 'Basalt' })]);
+  const alternative = buildQuoteLine({ id: 'line-2', productId: 'product-2', alternativeToLineId: 'line-1' });
+
+  await sendQuote({ lines: [buildQuoteLine(), alternative] });
   await waitForSentQuote();
 
   expect(await listCurrencies()).toMatchObject([{ brands: [{ label: 'Aurelia' }] }]);
