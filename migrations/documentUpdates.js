@@ -1,4 +1,4 @@
-const PAGE_SIZE = 200;
+const PAGE_SIZE = 100;
 
 /** Yields the document snapshots of query, at most PAGE_SIZE at a time. */
 export async function* listPages(query) {
@@ -6,25 +6,23 @@ export async function* listPages(query) {
   let { docs } = await pageQuery.get();
   while (docs.length > 0) {
     yield docs;
+    if (docs.length < PAGE_SIZE) return;
     ({ docs } = await pageQuery.startAfter(docs.at(-1)).get());
   }
 }
 
 /**
  * Writes the fields that buildChanges(data) returns to each document of query; an empty object skips it.
- * A page fails, and overwrites nothing, if one of its documents changed after it was read.
+ * It fails on a document that changed after it was read. A batch of large documents would exceed the request size.
  */
 export async function updateDocuments(query, buildChanges) {
-  for await (const snapshots of listPages(query)) {
-    const batch = query.firestore.batch();
-    for (const snapshot of snapshots) {
-      const changes = buildChanges(snapshot.data());
-      if (Object.keys(changes).length > 0) {
-        batch.update(snapshot.ref, changes, { lastUpdateTime: snapshot.updateTime });
-      }
-    }
-    await batch.commit();
+  async function updateDocument(snapshot) {
+    const changes = buildChanges(snapshot.data());
+    if (Object.keys(changes).length === 0) return;
+    await snapshot.ref.update(changes, { lastUpdateTime: snapshot.updateTime });
   }
+
+  for await (const snapshots of listPages(query)) await Promise.all(snapshots.map(updateDocument));
 }
 
 /** Gives each document of collectionName those of defaultFields that it lacks. */

@@ -1,4 +1,7 @@
+import { isDeepStrictEqual } from 'node:util';
 import { splitIntoChunks } from '../domain/common/arrays.js';
+import { Decimal } from '../domain/common/decimal.js';
+import { DEFAULT_LINE_FIELDS, DEFAULT_QUOTE_FIELDS } from '../domain/quotes/quoteFields.js';
 import { getCompanySettings } from '../functions/company/companySettings.js';
 import { getFigureDimensions } from '../functions/figures/figureEntries.js';
 import { rebuildSalesFigures } from '../functions/figures/rebuildSalesFigures.js';
@@ -11,20 +14,23 @@ const CONCURRENT_CHAIN_COUNT = 10;
 const DEFAULT_FIELDS_BY_COLLECTION = {
   Activity: { version: 1 },
   CatalogueShard: { version: 1 },
-  CompanySettings: { version: 1 },
+  CompanySettings: { version: 1, extraPresets: [], isRoundOffEnabled: false },
   Deck: { version: 1 },
   Lead: { version: 1 },
-  Order: { version: 1 },
+  Order: { version: 1, ...DEFAULT_QUOTE_FIELDS },
   PriceList: { version: 1, adjustmentIds: [] },
-  Product: { version: 1 },
+  Product: { version: 1, weightKgPerBox: null },
+  Quote: DEFAULT_QUOTE_FIELDS,
+  QuoteLine: DEFAULT_LINE_FIELDS,
   Task: { version: 1 },
   User: { version: 1, minAuthTime: 0 },
 };
 
 async function addDefaultFields(context) {
-  for (const [collectionName, defaultFields] of Object.entries(DEFAULT_FIELDS_BY_COLLECTION)) {
-    await addMissingFields(context, collectionName, defaultFields);
-  }
+  const entries = Object.entries(DEFAULT_FIELDS_BY_COLLECTION);
+  await Promise.all(
+    entries.map(([collectionName, fields]) => addMissingFields(context, collectionName, fields)),
+  );
 }
 
 function addCatalogueEntryFields({ firestore }) {
@@ -35,6 +41,35 @@ function addCatalogueEntryFields({ firestore }) {
       entries.map((entry) => ({ ...entry, ...DEFAULT_FIELDS_BY_COLLECTION.Product, ...entry })),
     );
     return productsJson === shard.productsJson ? {} : { productsJson };
+  });
+}
+
+/** Returns the last figure that format 1 printed: the total, plus any tax rounded half up. */
+function calculateTotalWithTax({ total, taxRatePct }) {
+  const taxAmount = new Decimal(total)
+    .times(taxRatePct ?? 0)
+    .dividedBy(100)
+    .toDecimalPlaces(2, Decimal.ROUND_HALF_UP);
+  return taxAmount.plus(total).toFixed(2);
+}
+
+async function addAmountsPayable({ firestore }) {
+  for (const collectionName of ['Quote', 'Order']) {
+    const query = firestore.collection(collectionName).select('total', 'taxRatePct', 'amountPayable');
+    await updateDocuments(query, (sale) =>
+      sale.amountPayable ? {} : { amountPayable: calculateTotalWithTax(sale) },
+    );
+  }
+}
+
+function addOrderLineFields({ firestore }) {
+  return updateDocuments(firestore.collection('Order').select('lines'), (order) => {
+    const lines = order.lines.map((line) => ({
+      ...DEFAULT_LINE_FIELDS,
+      ...line,
+      product: { weightKgPerBox: null, ...line.product },
+    }));
+    return isDeepStrictEqual(lines, order.lines) ? {} : { lines };
   });
 }
 
@@ -73,6 +108,8 @@ async function addFigureDimensions(context) {
 export const FORMAT_2_STEPS = [
   { description: 'Adding new fields', run: addDefaultFields },
   { description: 'Updating the catalogue', run: addCatalogueEntryFields },
+  { description: 'Adding amounts payable', run: addAmountsPayable },
+  { description: 'Updating order lines', run: addOrderLineFields },
   { description: 'Revoking the sessions of disabled users', run: revokeDisabledSessions },
   { description: 'Freezing sent quotes', run: migrateQuoteChains },
   { description: 'Classifying orders', run: addFigureDimensions },

@@ -1,3 +1,4 @@
+import { DEMO_FLAT } from './demoFlat.js';
 import { buildLine } from './demoQuotes.js';
 
 /** Oldest first, so order numbers follow confirmation dates. ageDays counts from the confirmation. */
@@ -97,4 +98,5 @@ export const DEMO_ORDERS = [
       buildLine('carrara-mist', 'Master bathroom', '5.4'),
     ],
   },
+  { ...DEMO_FLAT, leadId: 'patel', siteName: 'Show flat', ageDays: 1 },
 ];

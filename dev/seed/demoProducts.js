@@ -13,15 +13,39 @@ const COLLECTIONS = [
 const BRAND_CODES = { Kilnhouse: 'KH', Marvella: 'MV', Stonara: 'ST', Timberline: 'TL', Urbane: 'UR' };
 
 const FORMATS = {
-  '300x300': { sizeCode: '3030', piecesPerBox: 10, boxCoverageM2: '0.9', widthPx: 720 },
-  '300x450': { sizeCode: '3045', piecesPerBox: 6, boxCoverageM2: '0.81', widthPx: 600 },
-  '300x600': { sizeCode: '3060', piecesPerBox: 5, boxCoverageM2: '0.9', widthPx: 540 },
-  '600x600': { sizeCode: '6060', piecesPerBox: 4, boxCoverageM2: '1.44', widthPx: 720 },
-  '200x1200': { sizeCode: '2012', piecesPerBox: 5, boxCoverageM2: '1.2', widthPx: 480 },
-  '600x1200': { sizeCode: '6012', piecesPerBox: 2, boxCoverageM2: '1.44', widthPx: 640 },
-  '800x800': { sizeCode: '8080', piecesPerBox: 3, boxCoverageM2: '1.92', widthPx: 720 },
-  '800x1600': { sizeCode: '8016', piecesPerBox: 2, boxCoverageM2: '2.56', widthPx: 640 },
-  '1200x1200': { sizeCode: '1212', piecesPerBox: 2, boxCoverageM2: '2.88', widthPx: 720 },
+  '300x300': {
+    sizeCode: '3030',
+    piecesPerBox: 10,
+    boxCoverageM2: '0.9',
+    weightKgPerBox: '14.5',
+    widthPx: 720,
+  },
+  '300x450': { sizeCode: '3045', piecesPerBox: 6, boxCoverageM2: '0.81', weightKgPerBox: '11', widthPx: 600 },
+  '300x600': { sizeCode: '3060', piecesPerBox: 5, boxCoverageM2: '0.9', weightKgPerBox: '15', widthPx: 540 },
+  '600x600': { sizeCode: '6060', piecesPerBox: 4, boxCoverageM2: '1.44', weightKgPerBox: '27', widthPx: 720 },
+  '200x1200': { sizeCode: '2012', piecesPerBox: 5, boxCoverageM2: '1.2', weightKgPerBox: '24', widthPx: 480 },
+  '600x1200': {
+    sizeCode: '6012',
+    piecesPerBox: 2,
+    boxCoverageM2: '1.44',
+    weightKgPerBox: '29.5',
+    widthPx: 640,
+  },
+  '800x800': { sizeCode: '8080', piecesPerBox: 3, boxCoverageM2: '1.92', weightKgPerBox: '38', widthPx: 720 },
+  '800x1600': {
+    sizeCode: '8016',
+    piecesPerBox: 2,
+    boxCoverageM2: '2.56',
+    weightKgPerBox: '52',
+    widthPx: 640,
+  },
+  '1200x1200': {
+    sizeCode: '1212',
+    piecesPerBox: 2,
+    boxCoverageM2: '2.88',
+    weightKgPerBox: '60',
+    widthPx: 720,
+  },
 };
 
 const FEATURED_FACE_COUNTS = {
@@ -46,7 +70,7 @@ function buildProduct(
   [name, colour, palette],
   colourwayIndex,
 ) {
-  const { sizeCode, piecesPerBox, boxCoverageM2, widthPx } = FORMATS[size];
+  const { sizeCode, piecesPerBox, boxCoverageM2, weightKgPerBox, widthPx } = FORMATS[size];
   const [w, h] = size.split('x').map(Number);
   const words = name.split(' ');
   const id = words.join('-').toLowerCase();
@@ -63,6 +87,7 @@ function buildProduct(
     colour,
     boxCoverageM2,
     piecesPerBox,
+    weightKgPerBox,
     active: true,
     retailPrice: (Math.round(price / 10) * 10).toFixed(2),
     imageSpecs: Array.from({ length: FEATURED_FACE_COUNTS[id] ?? 1 }, (_, faceIndex) => ({

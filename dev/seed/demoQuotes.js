@@ -1,9 +1,19 @@
+import { DEMO_FLAT } from './demoFlat.js';
+
 export function buildLine(productId, roomName, areaM2, discountPct = '0') {
   return { productId, roomName, areaM2, discountPct };
 }
 
 /** A quote belongs to its lead's owner. A sent quote with negative remainingDays is expired. */
 export const DEMO_QUOTES = [
+  {
+    ...DEMO_FLAT,
+    leadId: 'banyan',
+    siteName: 'Pali Hill flat',
+    status: 'draft',
+    ageDays: 5,
+    remainingDays: 10,
+  },
   {
     leadId: 'northgate',
     siteName: 'Tower A corridors',

@@ -3,6 +3,21 @@ import { saveCompanyLogo } from '../../functions/company/saveCompanyLogo.js';
 import { renderDemoCompanyLogo } from '../branding/demoCompanyLogo.js';
 import { DEMO_TIME_ZONE } from './relativeDates.js';
 
+const EXTRA_PRESETS = [
+  {
+    id: 'adhesive',
+    name: 'Tile adhesive',
+    unit: 'bags',
+    rate: '420.00',
+    coverage: { area: '4.5', unit: 'm2' },
+  },
+  { id: 'grout', name: 'Grout', unit: 'kg', rate: '90.00', coverage: { area: '6', unit: 'm2' } },
+  { id: 'freight', name: 'Freight', unit: '', rate: '3500.00', coverage: null },
+].map((preset) => ({ ...preset, currency: 'INR' }));
+
+/** Each quote copies these settings. */
+export const DEMO_TAX_FIELDS = { taxLabel: 'GST', taxRatePct: '18', isRoundOffEnabled: true };
+
 const DEMO_COMPANY = {
   ...DEFAULT_COMPANY_SETTINGS,
   name: 'Aravali Surfaces',
@@ -14,11 +29,13 @@ const DEMO_COMPANY = {
     'Aravali Surfaces Pvt Ltd\nMewar Mercantile Bank, Udaipur\nAccount 000123456789 · IFSC MEWR0000042',
   quoteTerms: [
     '50% is payable with the order and the balance before dispatch.',
-    'Delivery takes 7 to 10 working days. Freight and unloading are extra.',
+    'Delivery takes 7 to 10 working days. Freight and unloading are extra unless listed.',
     'Tiles are supplied in full boxes. Shade may vary between batches.',
     'Report breakage within 48 hours of delivery. Laid tiles cannot be returned.',
   ].join('\n'),
-  taxNote: 'Prices exclude GST, which is charged at the rate in force on the invoice date.',
+  taxNote: 'Rates exclude GST. The rate in force on the invoice date applies.',
+  ...DEMO_TAX_FIELDS,
+  extraPresets: EXTRA_PRESETS,
   locale: 'en-IN',
   timeZone: DEMO_TIME_ZONE,
   phoneCountry: 'IN',

@@ -1,13 +1,22 @@
 import { addHours } from 'date-fns/addHours';
 import { PREVIEW_PRODUCT_COUNT } from '../../domain/common/limits.js';
 import { findUnitPrice } from '../../domain/catalogue/priceLists.js';
-import { calculateLineTotals, calculateQuoteTotals, DEFAULT_WASTE_PCT } from '../../domain/quotes/pricing.js';
+import {
+  calculateLineTotals,
+  calculateQuoteTotals,
+  DEFAULT_WASTE_PCT,
+  selectMainLines,
+} from '../../domain/quotes/pricing.js';
+import { updateDerivedFields } from '../../domain/quotes/negotiation.js';
 import { INITIAL_LINK_FIELDS } from '../../domain/quotes/quoteChains.js';
+import { DEFAULT_LINE_FIELDS, DEFAULT_QUOTE_FIELDS } from '../../domain/quotes/quoteFields.js';
+import { applyRooms } from '../../domain/quotes/rooms.js';
 import { buildQuoteSearchTokens } from '../../domain/common/searchTokens.js';
 import { allocateDocumentNumber } from '../../functions/numbers/allocateDocumentNumber.js';
 import { DEMO_QUOTES } from './demoQuotes.js';
 import { freezeStoredQuote } from './freezeStoredQuote.js';
 import { DEMO_TIME_ZONE, getRelativeDate, getRelativeInstant } from './relativeDates.js';
+import { DEMO_TAX_FIELDS } from './seedCompany.js';
 import { writeDocuments } from './writeDocuments.js';
 
 export function getDemoRecord(records, id) {
@@ -24,8 +33,9 @@ function buildStatusFields({ status, rejectionReason = null }, createdAt) {
   return { status, rejectionReason, createdAt, updatedAt, sentAt, approvedAt, rejectedAt };
 }
 
-function buildQuoteLine(fields, product, priceList) {
-  const line = {
+function buildQuoteLine(fields, product, priceList, rooms) {
+  const enteredLine = {
+    ...DEFAULT_LINE_FIELDS,
     unitPrice: findUnitPrice(priceList, product.id),
     previousUnitPrice: null,
     ...fields,
@@ -35,6 +45,7 @@ function buildQuoteLine(fields, product, priceList) {
     boxCoverageM2: product.boxCoverageM2,
     piecesPerBox: product.piecesPerBox,
   };
+  const line = updateDerivedFields(applyRooms(enteredLine, rooms));
   return { ...line, ...calculateLineTotals(line) };
 }
 
@@ -43,14 +54,28 @@ export function buildQuoteRecords(demoQuote, { leads, products, priceLists }) {
   const { id, number, leadId, siteName, priceListId, discountPct = '0', rootQuoteId = null } = demoQuote;
   const { ownerId, name: clientName } = getDemoRecord(leads, leadId);
   const priceList = getDemoRecord(priceLists, priceListId);
-  const lines = demoQuote.lines.map((line, index) =>
+  const { rooms, extras, note } = { ...DEFAULT_QUOTE_FIELDS, ...demoQuote };
+  const buildLineId = (index) => `${id}-line-${index + 1}`;
+  const lines = demoQuote.lines.map(({ isAlternative, ...line }, index) =>
     buildQuoteLine(
-      { ...line, id: `${id}-line-${index + 1}`, quoteId: id, ownerId },
+      {
+        ...line,
+        id: buildLineId(index),
+        quoteId: id,
+        ownerId,
+        alternativeToLineId: isAlternative ? buildLineId(index - 1) : null,
+      },
       getDemoRecord(products, line.productId),
       priceList,
+      rooms,
     ),
   );
-  const { subtotal, total } = calculateQuoteTotals({ lines, discountPct });
+  const { subtotal, total, amountPayable } = calculateQuoteTotals({
+    lines,
+    discountPct,
+    extras,
+    ...DEMO_TAX_FIELDS,
+  });
   const createdAt = getRelativeInstant(-demoQuote.ageDays);
 
   const quote = {
@@ -67,10 +92,16 @@ export function buildQuoteRecords(demoQuote, { leads, products, priceLists }) {
     discountPct,
     subtotal,
     total,
-    taxLabel: null,
-    taxRatePct: null,
+    amountPayable,
+    ...DEMO_TAX_FIELDS,
+    rooms,
+    extras,
+    note,
     lineIds: lines.map((line) => line.id),
-    previewProductIds: [...new Set(lines.map((line) => line.productId))].slice(0, PREVIEW_PRODUCT_COUNT),
+    previewProductIds: [...new Set(selectMainLines(lines).map((line) => line.productId))].slice(
+      0,
+      PREVIEW_PRODUCT_COUNT,
+    ),
     version: 1,
     saveId: `${id}-save`,
     searchTokens: buildQuoteSearchTokens({ number, clientName, siteName }),

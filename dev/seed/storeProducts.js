@@ -18,7 +18,19 @@ export async function storeProductImages(mediaStore, productId, images) {
 }
 
 async function prepareProduct(mediaStore, { product, images }) {
-  const { id, code, name, brand, finish, sizeMm, colour, boxCoverageM2, piecesPerBox, active } = product;
+  const {
+    id,
+    code,
+    name,
+    brand,
+    finish,
+    sizeMm,
+    colour,
+    boxCoverageM2,
+    piecesPerBox,
+    weightKgPerBox,
+    active,
+  } = product;
   const imageFields = images && (await storeProductImages(mediaStore, id, images));
   return {
     id,
@@ -30,6 +42,7 @@ async function prepareProduct(mediaStore, { product, images }) {
     colour,
     boxCoverageM2,
     piecesPerBox,
+    weightKgPerBox,
     active,
     ...imageFields,
   };

@@ -3,8 +3,9 @@ import { calculateBrandTotals } from '../../domain/orders/brandTotals.js';
 import { addCalendarDays, getCalendarDate } from '../../domain/common/calendarDates.js';
 import { DEFAULT_COMPANY_SETTINGS } from '../../domain/company/companySettings.js';
 import { buildAttachmentPath } from '../../domain/media/mediaPaths.js';
-import { calculateLineTotals, calculateQuoteTotals } from '../../domain/quotes/pricing.js';
+import { calculateLineTotals, calculateQuoteTotals, selectMainLines } from '../../domain/quotes/pricing.js';
 import { INITIAL_LINK_FIELDS } from '../../domain/quotes/quoteChains.js';
+import { DEFAULT_LINE_FIELDS, DEFAULT_QUOTE_FIELDS } from '../../domain/quotes/quoteFields.js';
 import { buildLeadSearchTokens, buildQuoteSearchTokens } from '../../domain/common/searchTokens.js';
 
 export function buildCompanySettings(overrides = {}) {
@@ -63,6 +64,7 @@ export function buildProduct(overrides = {}) {
     thumbnailUrl: null,
     boxCoverageM2: '1.44',
     piecesPerBox: 2,
+    weightKgPerBox: null,
     active: true,
     version: 1,
     ...overrides,
@@ -184,19 +186,19 @@ export function buildQuoteLine({ areaM2 = '20', ...overrides } = {}) {
     discountPct: '0',
     boxCoverageM2: '1.44',
     piecesPerBox: 2,
+    ...DEFAULT_LINE_FIELDS,
     ...overrides,
   };
   return { ...calculateLineTotals(line), ...line };
 }
 
-/** lines is not a stored field: it sets lineIds, previewProductIds, subtotal and total unless overridden. */
+/** lines is not a stored field: it sets lineIds, previewProductIds, and the totals unless overridden. */
 export function buildQuote({
   lines = [buildQuoteLine()],
   discountPct = '0',
   status = 'draft',
   ...overrides
 } = {}) {
-  const { subtotal, total } = calculateQuoteTotals({ lines, discountPct });
   const quote = {
     id: 'quote-1',
     ownerId: 'user-1',
@@ -209,12 +211,11 @@ export function buildQuote({
     // A draft that is valid for over a year cannot be printed or sent.
     validUntil: status === 'draft' ? getCompanyDate(30) : '2099-06-15',
     discountPct,
-    subtotal,
-    total,
     taxLabel: null,
     taxRatePct: null,
+    ...DEFAULT_QUOTE_FIELDS,
     lineIds: lines.map(({ id }) => id),
-    previewProductIds: [...new Set(lines.map(({ productId }) => productId))].slice(0, 4),
+    previewProductIds: [...new Set(selectMainLines(lines).map(({ productId }) => productId))].slice(0, 4),
     version: 1,
     saveId: 'save-1',
     createdAt: new Date(),
@@ -231,7 +232,8 @@ export function buildQuote({
     ...INITIAL_LINK_FIELDS,
     ...overrides,
   };
-  return { searchTokens: buildQuoteSearchTokens(quote), ...quote };
+  const { subtotal, total, amountPayable } = calculateQuoteTotals({ ...quote, lines });
+  return { subtotal, total, amountPayable, searchTokens: buildQuoteSearchTokens(quote), ...quote };
 }
 
 /** A line without a product gets the default one. The totals follow from lines unless overridden. */
@@ -244,6 +246,7 @@ export function buildOrder({
   ...overrides
 } = {}) {
   const { subtotal, total, previewProductIds } = buildQuote({ lines, discountPct });
+  const { amountPayable } = buildQuote({ ...overrides, lines, discountPct });
   const orderLines = lines.map((line) => ({ product: buildProduct({ id: line.productId }), ...line }));
   return {
     id: 'order-1',
@@ -266,6 +269,8 @@ export function buildOrder({
     total,
     taxLabel: null,
     taxRatePct: null,
+    ...DEFAULT_QUOTE_FIELDS,
+    amountPayable,
     brandTotals: calculateBrandTotals({ lines: orderLines, total }),
     confirmedAt,
     confirmedOn: getCalendarDate(confirmedAt, buildCompanySettings().timeZone),
