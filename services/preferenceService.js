@@ -1,5 +1,6 @@
 const APPEARANCE_KEY = 'tilecase.appearance';
 const ASKED_FOR_REMINDERS_KEY = 'tilecase.askedForReminders';
+const AREA_UNIT_KEY_PREFIX = 'tilecase.areaUnit.';
 const PRICE_LIST_ACCESS_KEY = 'tilecase.priceListAccess';
 
 /** storage has AsyncStorage's getItem and setItem. */
@@ -7,6 +8,8 @@ export function createPreferenceService(storage) {
   return {
     getAppearance: async () => (await storage.getItem(APPEARANCE_KEY)) ?? 'system',
     saveAppearance: (appearance) => storage.setItem(APPEARANCE_KEY, appearance),
+    findAreaUnit: (userId) => storage.getItem(AREA_UNIT_KEY_PREFIX + userId),
+    saveAreaUnit: (userId, areaUnit) => storage.setItem(AREA_UNIT_KEY_PREFIX + userId, areaUnit),
     hasAskedForReminders: async () => (await storage.getItem(ASKED_FOR_REMINDERS_KEY)) !== null,
     recordAskedForReminders: () => storage.setItem(ASKED_FOR_REMINDERS_KEY, 'true'),
     /** The signed-in user's last known { role, priceListIds }, or null. */

@@ -3,7 +3,10 @@
 import { isCalendarDate } from '../domain/common/calendarDates.js';
 import { ACTIVITY_TYPE_LABELS, LEAD_STATUS_LABELS } from '../domain/crm/leads.js';
 import { AREA_UNIT_LABELS } from '../domain/quotes/area.js';
+import { isValidExtra } from '../domain/quotes/extras.js';
+import { RATE_UNIT_LABELS } from '../domain/quotes/negotiation.js';
 import { QUOTE_STATUS_LABELS } from '../domain/quotes/quoteStatus.js';
+import { isValidRoom } from '../domain/quotes/rooms.js';
 
 const isText = (value) => typeof value === 'string';
 const isBoolean = (value) => typeof value === 'boolean';
@@ -70,6 +73,10 @@ const SHAPES_BY_COLLECTION = {
     subtotal: isDecimal,
     total: isDecimal,
     taxRatePct: allowNull(isDecimal),
+    amountPayable: isDecimal,
+    rooms: matchListOf(isValidRoom),
+    extras: matchListOf(isValidExtra),
+    note: isText,
     lineIds: isTextList,
     previewProductIds: isTextList,
     searchTokens: isTextList,
@@ -83,6 +90,8 @@ const SHAPES_BY_COLLECTION = {
       area: isDecimal,
       surfaces: matchListOf(matchShape(SURFACE_SHAPE)),
     }),
+    enteredBoxes: allowNull(isInteger),
+    netRate: allowNull(matchShape({ amount: isDecimal, unit: matchKeyOf(RATE_UNIT_LABELS) })),
     unitPrice: isDecimal,
     areaM2: isDecimal,
     wastePct: isDecimal,

@@ -3,10 +3,13 @@ import { userChanged } from './authSlice.js';
 
 export const preferencesSlice = createSlice({
   name: 'preferences',
-  initialState: { appearance: 'system', priceListId: null },
+  initialState: { appearance: 'system', areaUnit: null, priceListId: null },
   reducers: {
     appearanceChanged(state, { payload: appearance }) {
       state.appearance = appearance;
+    },
+    areaUnitChanged(state, { payload: areaUnit }) {
+      state.areaUnit = areaUnit;
     },
     priceListSelected(state, { payload: priceListId }) {
       state.priceListId = priceListId;
@@ -14,6 +17,7 @@ export const preferencesSlice = createSlice({
   },
   extraReducers: (builder) => {
     builder.addCase(userChanged, (state) => {
+      state.areaUnit = null;
       state.priceListId = null;
     });
   },
@@ -25,5 +29,18 @@ export function saveAppearance(appearance) {
   return (dispatch, getState, services) => {
     dispatch(appearanceChanged(appearance));
     return services.preferences.saveAppearance(appearance).catch(services.reportError);
+  };
+}
+
+export function restoreAreaUnit(userId) {
+  return async (dispatch, getState, services) => {
+    dispatch(preferencesSlice.actions.areaUnitChanged(await services.preferences.findAreaUnit(userId)));
+  };
+}
+
+export function saveAreaUnit(areaUnit) {
+  return (dispatch, getState, services) => {
+    dispatch(preferencesSlice.actions.areaUnitChanged(areaUnit));
+    return services.preferences.saveAreaUnit(getState().auth.userId, areaUnit).catch(services.reportError);
   };
 }

@@ -1,82 +1,95 @@
-import { useState } from 'react';
-import { AREA_UNIT_LABELS, convertAreaFromM2 } from '../../domain/quotes/area.js';
-import { formatDecimalInput } from '../../domain/common/decimalInput.js';
 import { formatArea } from '../../domain/common/formatting.js';
+import { AREA_UNIT_LABELS } from '../../domain/quotes/area.js';
+import {
+  switchToArea,
+  switchToBoxes,
+  switchToRoom,
+  switchToRoomUnit,
+} from '../../domain/quotes/quantityInput.js';
 import { useSession } from '../../hooks/useSession.js';
 import { Chip, Row, SegmentedControl, Text, TextField } from '../ui/index.js';
 import { RoomMeasurementFields } from './RoomMeasurementFields.js';
 
-const METHOD_LABELS = { ...AREA_UNIT_LABELS, room: 'Measure room' };
+const SEGMENT_LABELS = { ...AREA_UNIT_LABELS, boxes: 'Boxes', room: 'Measure room' };
 const LENGTH_UNIT_LABELS = { m2: 'Metres', sqft: 'Feet and inches' };
 
-function getLineArea({ measurement, areaM2 }, areaUnit) {
-  return areaUnit === measurement.unit ? measurement.area : convertAreaFromM2(areaM2, areaUnit);
-}
-
-/** The line form's room name and area, typed or measured. measuredLine is null while they are invalid. */
-export function AreaFields({ form, input, measuredLine, autoFocus }) {
+function MeasuredAreaFields({ lineForm: { form, input, measuredLine, updateInput } }) {
   const { locale } = useSession().company;
-  const { unit, isMeasured } = input;
-  const [lastRoomUnit, setLastRoomUnit] = useState(null);
-  const setField = (name, value) => form.setValue(name, value, { shouldDirty: true });
-  const roomFieldProps = { form, name: 'roomName', label: 'Room', placeholder: 'Optional' };
+  const { roomUnit } = input;
 
-  /** A measured area is converted to areaUnit. A typed one keeps its number, to correct a wrong unit. */
-  function showTypedArea(areaUnit) {
-    if (isMeasured) setLastRoomUnit(unit);
-    if (isMeasured && measuredLine) {
-      setField('area', formatDecimalInput(getLineArea(measuredLine, areaUnit), locale));
-    }
-    setField('unit', areaUnit);
-    if (form.getValues('area') !== '') form.trigger('area');
+  function changeUnit(unit) {
+    if (unit !== roomUnit) updateInput(switchToRoomUnit(input, { measuredLine, unit, locale }));
   }
 
-  function changeMethod(method) {
-    setField('isMeasured', method === 'room');
-    if (method !== 'room') showTypedArea(method);
-    else if (!isMeasured) setField('unit', lastRoomUnit ?? unit);
+  return (
+    <>
+      <Row wrap>
+        {Object.entries(LENGTH_UNIT_LABELS).map(([unit, label]) => (
+          <Chip
+            key={unit}
+            role="radio"
+            aria-checked={unit === roomUnit}
+            label={label}
+            isSelected={unit === roomUnit}
+            onPress={() => changeUnit(unit)}
+          />
+        ))}
+        <Text variant="bodyStrong" align="right" style={{ flexGrow: 1 }}>
+          {measuredLine && formatArea(measuredLine.areaM2, roomUnit, locale)}
+        </Text>
+      </Row>
+      <RoomMeasurementFields form={form} input={input} />
+    </>
+  );
+}
+
+/** The line form's quantity: an area, boxes or measurements. With hasRoomField, also its room name. */
+export function AreaFields({ lineForm, hasRoomField, autoFocus }) {
+  const { locale } = useSession().company;
+  const { form, input, measuredLine, updateInput } = lineForm;
+  const { method, unit } = input;
+  const selectedSegment = method === 'area' ? unit : method;
+  const roomField = hasRoomField && (
+    <TextField form={form} name="roomName" label="Room" placeholder="Optional" fill={method !== 'room'} />
+  );
+
+  function changeSegment(segment) {
+    if (segment === selectedSegment) return;
+    const switchInput = { boxes: switchToBoxes, room: switchToRoom }[segment] ?? switchToArea;
+    updateInput(switchInput(input, { measuredLine, unit: segment, locale }));
+    if (form.getValues('area') !== '') form.trigger('area');
   }
 
   return (
     <>
       <SegmentedControl
         label="How to enter the area"
-        labelsByValue={METHOD_LABELS}
-        value={isMeasured ? 'room' : unit}
-        onChange={changeMethod}
+        labelsByValue={SEGMENT_LABELS}
+        value={selectedSegment}
+        onChange={changeSegment}
       />
-      {isMeasured ? (
+      {method === 'room' ? (
         <>
-          <TextField {...roomFieldProps} />
-          <Row wrap>
-            {Object.entries(LENGTH_UNIT_LABELS).map(([value, label]) => (
-              <Chip
-                key={value}
-                role="radio"
-                aria-checked={value === unit}
-                label={label}
-                isSelected={value === unit}
-                onPress={() => setField('unit', value)}
-              />
-            ))}
-            <Text variant="bodyStrong" align="right" style={{ flexGrow: 1 }}>
-              {measuredLine && formatArea(measuredLine.areaM2, unit, locale)}
-            </Text>
-          </Row>
-          <RoomMeasurementFields form={form} input={input} />
+          {roomField}
+          <MeasuredAreaFields lineForm={lineForm} />
         </>
       ) : (
         <Row align="flex-start">
-          <TextField
-            form={form}
-            name="area"
-            label="Area"
-            type="decimal"
-            unit={AREA_UNIT_LABELS[unit]}
-            autoFocus={autoFocus}
-            fill
-          />
-          <TextField {...roomFieldProps} fill />
+          {method === 'area' && (
+            <TextField
+              form={form}
+              name="area"
+              label="Area"
+              type="decimal"
+              unit={AREA_UNIT_LABELS[unit]}
+              autoFocus={autoFocus}
+              fill
+            />
+          )}
+          {method === 'boxes' && (
+            <TextField form={form} name="boxes" label="Boxes" type="integer" autoFocus={autoFocus} fill />
+          )}
+          {roomField}
         </Row>
       )}
     </>

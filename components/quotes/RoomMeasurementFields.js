@@ -1,5 +1,6 @@
 import { useFieldArray, useFormState } from 'react-hook-form';
 import { MAX_SURFACE_COUNT } from '../../domain/common/limits.js';
+import { buildSurfaceInput } from '../../domain/quotes/quantityInput.js';
 import {
   Button,
   Column,
@@ -11,7 +12,6 @@ import {
   Text,
   TextField,
 } from '../ui/index.js';
-import { buildSurfaceInput } from './useQuoteLineForm.js';
 
 const SURFACE_KINDS = {
   floor: { label: 'Floor', sideLabels: { length: 'Length', width: 'Width' } },
@@ -89,7 +89,7 @@ export function RoomMeasurementFields({ form, input }) {
           form={form}
           index={index}
           surface={{ ...field, ...input.surfaces[index] }}
-          hasInches={input.unit === 'sqft'}
+          hasInches={input.roomUnit === 'sqft'}
           onRemove={() => remove(index)}
         />
       ))}

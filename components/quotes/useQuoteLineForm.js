@@ -1,68 +1,67 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useMemo } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { convertAreaToM2 } from '../../domain/quotes/area.js';
+import { pickChanges } from '../../domain/common/changes.js';
+import { Decimal } from '../../domain/common/decimal.js';
 import { formatDecimalInput } from '../../domain/common/decimalInput.js';
-import { calculateRoomArea } from '../../domain/quotes/roomMeasurement.js';
 import { castIfValid } from '../../domain/common/fields.js';
-import { buildQuoteLineSchema } from '../../domain/quotes/quoteSchemas.js';
+import { buildQuoteLineSchema, findMeasuredLine } from '../../domain/quotes/lineSchemas.js';
+import { resolveNetRate } from '../../domain/quotes/negotiation.js';
+import { applyQuantity, buildQuantityInput } from '../../domain/quotes/quantityInput.js';
+import { useAreaUnit } from '../../hooks/useAreaUnit.js';
 import { useSession } from '../../hooks/useSession.js';
 
-const SIDE_FIELD_NAMES = ['length', 'lengthInches', 'width', 'widthInches'];
-
-export function buildSurfaceInput(kind) {
-  return { kind, length: '', lengthInches: '', width: '', widthInches: '', count: '1' };
-}
-
-function formatSurfaceInput(surface, locale) {
-  const sideEntries = SIDE_FIELD_NAMES.map((name) => [name, formatDecimalInput(surface[name], locale)]);
-  return { ...surface, ...Object.fromEntries(sideEntries) };
-}
+/** Discounts are stored to ten decimals and shown to two. */
+export const roundShownValue = (value) => new Decimal(value).toDecimalPlaces(2).toFixed();
 
 function buildInput(line, { areaUnit, locale }) {
-  const { unit, area, surfaces } = line.measurement ?? { unit: areaUnit, area: '', surfaces: [] };
-  const isMeasured = surfaces.length > 0;
+  const { roomName, discountPct, netRate } = line;
 
   return {
-    roomName: line.roomName,
-    unit,
-    isMeasured,
-    area: isMeasured ? '' : formatDecimalInput(area, locale),
-    surfaces: isMeasured
-      ? surfaces.map((surface) => formatSurfaceInput(surface, locale))
-      : [buildSurfaceInput('floor')],
-    wastePct: formatDecimalInput(line.wastePct, locale),
-    discountPct: formatDecimalInput(line.discountPct, locale),
+    ...buildQuantityInput(line, { areaUnit, locale }),
+    roomName,
+    priceField: netRate ? 'netRate' : 'discountPct',
+    discountPct: formatDecimalInput(roundShownValue(discountPct), locale),
+    netRate: netRate ? formatDecimalInput(roundShownValue(netRate.amount), locale) : '',
+    // Until it is chosen, the rate's unit follows the quantity's.
+    rateUnit: netRate?.unit ?? null,
   };
 }
 
-function applyValues(line, values) {
-  const { roomName, unit, surfaces, wastePct, discountPct } = values;
-  const area = values.isMeasured ? calculateRoomArea(surfaces, unit) : values.area;
-  const areaM2 = convertAreaToM2(area, unit);
-  return { ...line, roomName, measurement: { unit, area, surfaces }, areaM2, wastePct, discountPct };
+function applyValues(values, options) {
+  const line = { ...applyQuantity(options.line, values), roomName: values.roomName };
+  if (values.priceField === 'netRate') {
+    return { ...line, ...resolveNetRate(line, { amount: values.netRate, unit: values.rateUnit }, options) };
+  }
+  const isDiscountEdited = values.discountPct !== roundShownValue(line.discountPct) || line.netRate !== null;
+  return { ...line, netRate: null, discountPct: isDiscountEdited ? values.discountPct : line.discountPct };
 }
 
-/** measuredLine is null until the area and waste are valid, and pricedLine until the discount is too. */
-export function useQuoteLineForm(line, overallDiscountPct) {
+/** measuredLine is null until the quantity is valid, and pricedLine until the price is too. */
+export function useQuoteLineForm(line, { currency, overallDiscountPct }) {
   const { user, company } = useSession();
-  const schema = useMemo(
-    () => buildQuoteLineSchema({ role: user.role, locale: company.locale, overallDiscountPct }),
-    [user, company, overallDiscountPct],
-  );
+  const { areaUnit } = useAreaUnit();
+  const options = { line, currency, overallDiscountPct, role: user.role, locale: company.locale };
+  const schema = buildQuoteLineSchema(options);
   const form = useForm({
-    defaultValues: buildInput(line, company),
+    defaultValues: buildInput(line, { areaUnit, locale: company.locale }),
     resolver: yupResolver(schema),
     mode: 'onChange',
   });
   const input = useWatch({ control: form.control });
+  const values = castIfValid(schema, input);
 
-  function previewLine(lineInput) {
-    const values = castIfValid(schema, lineInput);
-    return values && applyValues(line, values);
+  function updateInput(fields) {
+    for (const [name, value] of Object.entries(pickChanges(form.getValues(), fields))) {
+      form.setValue(name, value, { shouldDirty: true });
+    }
   }
 
-  const pricedLine = previewLine(input);
-  const measuredLine = pricedLine ?? previewLine({ ...input, discountPct: '0' });
-  return { form, input, measuredLine, pricedLine, buildEditedLine: (values) => applyValues(line, values) };
+  return {
+    form,
+    input,
+    updateInput,
+    measuredLine: findMeasuredLine(input, options),
+    pricedLine: values && applyValues(values, options),
+    buildEditedLine: (submittedValues) => applyValues(submittedValues, options),
+  };
 }

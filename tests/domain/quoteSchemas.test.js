@@ -1,9 +1,24 @@
-import { buildQuoteLineSchema, buildQuoteSchema } from '../../domain/quotes/quoteSchemas.js';
+import { buildQuoteLineSchema } from '../../domain/quotes/lineSchemas.js';
+import { buildQuoteSchema } from '../../domain/quotes/quoteSchemas.js';
+import { buildQuoteLine } from '../helpers/builders.js';
 
-const VALID_INPUT = { roomName: '', unit: 'm2', area: '20', wastePct: '10', discountPct: '0' };
+const VALID_INPUT = {
+  method: 'area',
+  priceField: 'discountPct',
+  roomName: '',
+  unit: 'm2',
+  area: '20',
+  wastePct: '10',
+  discountPct: '0',
+};
 
 function validateLine(overrides, role = 'executive') {
-  return buildQuoteLineSchema({ role, locale: 'en-IN' }).validateSync({ ...VALID_INPUT, ...overrides });
+  return buildQuoteLineSchema({
+    line: buildQuoteLine(),
+    role,
+    locale: 'en-IN',
+    overallDiscountPct: '0',
+  }).validateSync({ ...VALID_INPUT, ...overrides });
 }
 
 test.each([
@@ -45,7 +60,7 @@ describe('a quote whose highest line discount is 20%', () => {
     currentDate: '2026-06-01',
     lineDiscountPct: '20',
   });
-  const input = { leadId: 'lead-1', siteName: '', validUntil: '2027-06-01', discountPct: '12.5' };
+  const input = { leadId: 'lead-1', siteName: '', note: '', validUntil: '2027-06-01', discountPct: '12.5' };
 
   test('accepts a combined discount of exactly 30% and a validity of 365 days', () => {
     expect(schema.validateSync(input)).toEqual(input);

@@ -5,6 +5,7 @@ import {
   pressElement,
   pressTab,
   findDocument,
+  restartApp,
   saveQuote,
   screen,
   submitLine,
@@ -40,6 +41,16 @@ describe('155 sq ft, after saving and reopening the quote,', () => {
   test('is still 155 sq ft and 10 boxes in its row', async () => {
     expect(await screen.findByText('155 sq ft + 0%')).toBeOnTheScreen();
     expect(screen.getByText('10 boxes')).toBeOnTheScreen();
+  });
+
+  test('makes sq ft the unit of a new line, also after a restart', async () => {
+    await restartApp();
+    await pressButton('Statuario Gold');
+    await pressButton('Add to quote');
+
+    await pressButton(/New quote/);
+
+    expect(await screen.findByRole('tab', { name: 'sq ft' })).toBeSelected();
   });
 
   test('is still 155 sq ft and 10 boxes in its sheet', async () => {

@@ -36,6 +36,7 @@ function buildServices({ device, mediaStore, ...services } = {}) {
       haptics: { playImpact: jest.fn(), playSuccess: jest.fn() },
       ...device,
     },
+    preferences: { saveAreaUnit: jest.fn().mockResolvedValue() },
     mediaStore: { getImageSource: (url) => ({ uri: url }), ...mediaStore },
     ...services,
   };

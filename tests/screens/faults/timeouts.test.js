@@ -3,7 +3,7 @@ import {
   COMMIT_URL_PATTERN,
   fillFields,
   openAttachMenu,
-  openClientForm,
+  openLead,
   pickDocument,
   pressButton,
   screen,
@@ -20,15 +20,16 @@ beforeEach(async () => {
 
 afterEach(() => proxy.closeServers());
 
-test('a timeout stops a save from writing when its read is answered late', async () => {
-  await openClientForm(proxy.appOptions);
+test('a timeout stops a rename from writing when its read is answered late', async () => {
+  await openLead(proxy.appOptions);
+  await pressButton('Edit lead');
   await fillFields({ Name: 'Lotus Hotel' });
-  const exchange = await proxy.hangRequest(/:batchGet/, () => pressButton('Add client'));
+  const exchange = await proxy.hangRequest(/:runQuery/, () => pressButton('Save lead'));
   await screen.findByText(UNCONFIRMED_MESSAGE);
 
   await exchange.deliverResponse();
 
-  await pressButton('Add client');
+  await pressButton('Save lead');
   await waitFor(() => expect(screen.queryAllByDisplayValue('Lotus Hotel').length).toBe(0));
   expect(proxy.countRequests(COMMIT_URL_PATTERN)).toBe(1);
 });
