@@ -163,7 +163,8 @@ service cloud.firestore {
     }
 
     function isAllowedDiscount(discountPct) {
-      return isPercentage(discountPct, getDiscountLimitPct());
+      return discountPct.matches('(0|[1-9][0-9]?)([.][0-9]{0,9}[1-9])?')
+        && float(discountPct) <= getDiscountLimitPct();
     }
 
     // The tolerance absorbs floating-point error. sendQuote repeats the check in decimal arithmetic.
@@ -352,10 +353,11 @@ service cloud.firestore {
         return [
           'leadId', 'clientName', 'siteName', 'priceListId', 'currency', 'validUntil', 'discountPct',
           'subtotal', 'total', 'taxLabel', 'taxRatePct', 'lineIds', 'previewProductIds', 'searchTokens',
-          'version', 'saveId', 'updatedAt'
+          'rooms', 'extras', 'note', 'isRoundOffEnabled', 'amountPayable', 'version', 'saveId', 'updatedAt'
         ];
       }
 
+      // sendQuote and exportQuotePdf validate the items of rooms and extras.
       function hasValidEditableFields(quote) {
         return isId(quote.leadId)
           && isText(quote.clientName, 1, 200)
@@ -364,6 +366,11 @@ service cloud.firestore {
           && isAllowedDiscount(quote.discountPct)
           && isMoney(quote.subtotal)
           && isMoney(quote.total)
+          && isMoney(quote.amountPayable)
+          && quote.isRoundOffEnabled is bool
+          && quote.rooms is list && quote.rooms.size() <= 100
+          && quote.extras is list && quote.extras.size() <= 30
+          && isText(quote.note, 0, 5000)
           && isNullableText(quote.taxLabel, 200)
           && (quote.taxRatePct == null || isPercentage(quote.taxRatePct, 100))
           && isStringList(quote.lineIds, 100)
@@ -470,11 +477,17 @@ service cloud.firestore {
 
     // A batch may read 20 distinct documents, so these rules read only documents that all lines share.
     match /QuoteLine/{lineId} {
+      function isNetRate(netRate) {
+        return hasExactKeys(netRate, ['amount', 'unit'])
+          && isMoney(netRate.amount)
+          && netRate.unit in ['m2', 'sqft', 'box'];
+      }
+
       function hasValidLineFields(line) {
         return hasExactKeys(line, [
             'ownerId', 'quoteId', 'productId', 'priceListId', 'unitPrice', 'previousUnitPrice', 'roomName',
             'measurement', 'areaM2', 'wastePct', 'discountPct', 'boxCoverageM2', 'piecesPerBox', 'boxes',
-            'lineTotal'
+            'lineTotal', 'roomId', 'surface', 'enteredBoxes', 'netRate', 'alternativeToLineId'
           ])
           && (line.previousUnitPrice == null || isMoney(line.previousUnitPrice))
           && isText(line.roomName, 0, 200)
@@ -488,7 +501,12 @@ service cloud.firestore {
           && isPositiveDecimal(line.boxCoverageM2)
           && line.piecesPerBox is int && line.piecesPerBox > 0
           && line.boxes is int && line.boxes > 0
-          && isMoney(line.lineTotal);
+          && isMoney(line.lineTotal)
+          && (line.roomId == null || isId(line.roomId))
+          && (line.surface == null || line.surface.kind in ['floor', 'wall', 'skirting', 'other', 'pooled'])
+          && (line.enteredBoxes == null || line.enteredBoxes == line.boxes)
+          && (line.netRate == null || isNetRate(line.netRate))
+          && (line.alternativeToLineId == null || isId(line.alternativeToLineId));
       }
 
       // updatedAt shows that the same batch saves the quote, so no line changes without a new version.
@@ -525,8 +543,8 @@ service cloud.firestore {
       allow get, delete: if canAccessMissingDocument();
       allow create: if canCreateOwnedDocument() && isValidLine(request.resource.data, false);
       allow update: if canUpdateOwnedDocument()
-        && areUnchanged(['quoteId', 'productId'])
-        && isValidLine(request.resource.data, areUnchanged(['priceListId', 'unitPrice']));
+        && areUnchanged(['quoteId'])
+        && isValidLine(request.resource.data, areUnchanged(['productId', 'priceListId', 'unitPrice']));
       allow delete: if canDeleteOwnedDocument()
         && (isQuoteDeleted(resource.data) || isRemovedFromDraft(resource.data));
     }

@@ -58,6 +58,8 @@ export function listDraftIssues(draft, { productsById, company, role, currentDat
   const issues = draft.lines.flatMap((line) => listLineIssues(line, draft, { productsById, company, role }));
   if (draft.taxRatePct !== company.taxRatePct || draft.taxLabel !== company.taxLabel) {
     issues.push({ type: 'tax', userMessage: 'The company’s tax has changed.' });
+  } else if (draft.isRoundOffEnabled !== company.isRoundOffEnabled) {
+    issues.push({ type: 'tax', userMessage: 'The company’s round-off has changed.' });
   }
   const validityError = validateValidity(draft.validUntil, currentDate);
   if (validityError) issues.push({ type: 'validity', userMessage: validityError });

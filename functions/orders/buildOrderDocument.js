@@ -1,11 +1,13 @@
 import { calculateBrandTotals } from '../../domain/orders/brandTotals.js';
 import { getCalendarDate } from '../../domain/common/calendarDates.js';
+import { selectMainLines } from '../../domain/quotes/pricing.js';
 import { getFigureDimensions } from '../figures/figureEntries.js';
 import { escapeBrandKey } from './brandKeys.js';
 
 /** Returns every Order field but number. lines are those of the QuoteSnapshot; lead and company are current. */
 export function buildOrderDocument({ quote, lines, lead, company, confirmedAt }) {
-  const brandEntries = Object.entries(calculateBrandTotals({ lines, total: quote.total }));
+  const orderLines = selectMainLines(lines);
+  const brandEntries = Object.entries(calculateBrandTotals({ lines: orderLines, total: quote.total }));
   return {
     status: 'confirmed',
     version: 1,
@@ -19,13 +21,18 @@ export function buildOrderDocument({ quote, lines, lead, company, confirmedAt })
     region: lead.region,
     channel: lead.channel,
     figureDimensions: getFigureDimensions(lead, company),
-    lines,
+    lines: orderLines,
+    rooms: quote.rooms,
+    extras: quote.extras,
+    note: quote.note,
     previewProductIds: quote.previewProductIds,
     discountPct: quote.discountPct,
     subtotal: quote.subtotal,
     total: quote.total,
     taxLabel: quote.taxLabel,
     taxRatePct: quote.taxRatePct,
+    isRoundOffEnabled: quote.isRoundOffEnabled,
+    amountPayable: quote.amountPayable,
     brandTotals: Object.fromEntries(brandEntries.map(([brand, amount]) => [escapeBrandKey(brand), amount])),
     confirmedAt,
     confirmedOn: getCalendarDate(confirmedAt, company.timeZone),

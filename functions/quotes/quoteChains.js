@@ -32,8 +32,8 @@ export function buildSupersedesLink(earlierVersions) {
 }
 
 /** Returns the supersededBy field of each version that was sent before the given one. */
-export function buildSupersededByLink({ id, number, total, currency }) {
-  return { id, number, total, currency };
+export function buildSupersededByLink({ id, number, total, amountPayable, currency }) {
+  return { id, number, total, amountPayable, currency };
 }
 
 /** Writes chainFields to each of sentVersions, and quoteFields also to the one with quoteId. */

@@ -18,7 +18,7 @@ const COMPANY_FIELDS = [
 ];
 const CLIENT_FIELDS = ['company', 'phone', 'email', 'siteAddress'];
 const SALESPERSON_FIELDS = ['name', 'phone', 'email'];
-const PRODUCT_FIELDS = ['id', 'code', 'name', 'brand', 'finish', 'sizeMm', 'thumbnailUrl'];
+const PRODUCT_FIELDS = ['id', 'code', 'name', 'brand', 'finish', 'sizeMm', 'thumbnailUrl', 'weightKgPerBox'];
 
 /** Returns the current { company, lead, owner } of quote. */
 export async function getQuoteParties(context, quote) {

@@ -59,3 +59,7 @@ test.each([
     { type: 'tax' },
   ]);
 });
+
+test('reports a changed round-off setting', () => {
+  expect(listIssues({ company: { isRoundOffEnabled: true } })).toMatchObject([{ type: 'tax' }]);
+});

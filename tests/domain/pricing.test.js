@@ -75,11 +75,11 @@ describe('calculateQuoteTotals', () => {
   test.each([
     ['18', '162.01', '1062.06'],
     ['0', '0.00', '900.05'],
-    [null, null, null],
-  ])('leaves the total unchanged at a tax rate of %s', (taxRatePct, taxAmount, totalWithTax) => {
+    [null, null, '900.05'],
+  ])('leaves the total unchanged at a tax rate of %s', (taxRatePct, taxAmount, amountPayable) => {
     const quote = { lines: [buildOneBoxLine({ unitPrice: '1000.05' })], discountPct: '10', taxRatePct };
 
-    expect(calculateQuoteTotals(quote)).toMatchObject({ total: '900.05', taxAmount, totalWithTax });
+    expect(calculateQuoteTotals(quote)).toMatchObject({ total: '900.05', taxAmount, amountPayable });
   });
 
   test('returns zero for a quote with no lines', () => {

@@ -45,7 +45,7 @@ describe('after a revision is sent', () => {
   test('the earlier version keeps its status and links to the revision', async () => {
     expect(await findDocument('Quote/quote-1')).toMatchObject({
       status: 'approved',
-      supersededBy: { id: 'quote-2', number: 'Q-2627-0002', total: '23000.00', currency: 'INR' },
+      supersededBy: { id: 'quote-2', number: 'Q-2627-0002', amountPayable: '23000.00', currency: 'INR' },
     });
   });
 

@@ -159,7 +159,7 @@ describe('after every record that a sent quote prints has changed', () => {
 
     const text = extractPdfText(await downloadOrderPdf(orderId, owner));
 
-    expect(text).toContain('Statuario Gold 20 m² 16 boxes ₹1,000.00 – ₹16,000.00');
+    expect(text).toContain('Statuario Gold 20 m² 16 boxes ₹1,000.00 ₹16,000.00');
     expect(text).not.toContain('Changed');
   });
 });

@@ -39,6 +39,14 @@ test.each([
   ['lineTotal', '16000', '16000.00'],
   ['previousUnitPrice', 950, '950.00'],
   ['previousUnitPrice', undefined, null],
+  ['discountPct', '30.0000000001', '29.9999999999'],
+  ['roomId', 1, 'room-1'],
+  ['surface', 'floor', { kind: 'floor' }],
+  ['surface', { kind: 'roof' }, { kind: 'wall' }],
+  ['enteredBoxes', 15, 16],
+  ['netRate', { amount: '82', unit: 'sqft' }, { amount: '82.00', unit: 'sqft' }],
+  ['netRate', { amount: '82.00', unit: 'piece' }, { amount: '82.00', unit: 'box' }],
+  ['alternativeToLineId', true, 'line-1'],
   ['ownerId', otherExecutive.uid, owner.uid],
   ['quoteId', 'missing-quote', 'quote-1'],
   ['unknownField', true, undefined],
@@ -76,6 +84,13 @@ test('limits the length of roomName', async () => {
 test('denies changing a line without a new version of its quote', async () => {
   await assertFails(updateDoc(doc(owner.firestore, 'QuoteLine/line-1'), { wastePct: '5' }));
   await assertSucceeds(updateLine(owner, { wastePct: '5' }));
+});
+
+test("requires the new product's price when a line's product changes", async () => {
+  await seedPriceList({ prices: { 'product-1': '1000.00', 'product-2': '2000.00' } });
+
+  await assertFails(updateLine(owner, { productId: 'product-2', unitPrice: '1000.00' }));
+  await assertSucceeds(updateLine(owner, { productId: 'product-2', unitPrice: '2000.00' }));
 });
 
 test('denies a line that is not in lineIds', async () => {
@@ -127,7 +142,15 @@ describe('a quote with the maximum number of lines', () => {
 
   function buildLines(idPrefix) {
     return buildIds(idPrefix, MAX_QUOTE_LINE_COUNT).map((id, index) =>
-      buildQuoteLine({ id, quoteId: 'new-quote', productId: productIds[index], previousUnitPrice: '950.00' }),
+      buildQuoteLine({
+        id,
+        quoteId: 'new-quote',
+        productId: productIds[index],
+        previousUnitPrice: '950.00',
+        roomId: 'room-1',
+        surface: { kind: 'floor' },
+        netRate: { amount: '1000.00', unit: 'box' },
+      }),
     );
   }
 

@@ -1,6 +1,13 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { deleteField, serverTimestamp } from 'firebase/firestore/lite';
-import { MAX_NAME_LENGTH, MAX_QUOTE_LINE_COUNT, MAX_SEARCH_TOKEN_COUNT } from '../../domain/common/limits.js';
+import {
+  MAX_EXTRA_COUNT,
+  MAX_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
+  MAX_QUOTE_LINE_COUNT,
+  MAX_ROOM_COUNT,
+  MAX_SEARCH_TOKEN_COUNT,
+} from '../../domain/common/limits.js';
 import { buildLead, buildQuote } from '../helpers/builders.js';
 import { callers, seedDraft, seedRecords, setUpRulesTests } from '../helpers/rulesEnvironment.js';
 import { buildIds, createDraft, updateDraft } from '../helpers/rulesWrites.js';
@@ -55,18 +62,31 @@ describe.each(Object.entries({ createDraft, updateDraft }))('%s', (_, saveDraft)
     ['validUntil', '2026-04-31', '2026-04-30'],
     ['taxLabel', 18, 'GST'],
     ['taxRatePct', '100.01', '100'],
+    ['discountPct', '7.12345678901', '7.1234567891'],
+    ['discountPct', '30.0000000001', '29.9999999999'],
+    ['amountPayable', '-1.00', '1.00'],
+    ['isRoundOffEnabled', 'true', true],
+    ['rooms', {}, []],
+    ['extras', {}, []],
+    ['note', null, ''],
   ])('denies %s %j, and allows %j', async (fieldName, invalidValue, validValue) => {
     await assertFails(saveDraft(owner, { [fieldName]: invalidValue }));
     await assertSucceeds(saveDraft(owner, { [fieldName]: validValue }));
   });
 
-  test.each(['clientName', 'siteName'])('limits the length of %s', async (fieldName) => {
-    await assertFails(saveDraft(owner, { [fieldName]: 'a'.repeat(MAX_NAME_LENGTH + 1) }));
-    await assertSucceeds(saveDraft(owner, { [fieldName]: 'a'.repeat(MAX_NAME_LENGTH) }));
+  test.each([
+    ['clientName', MAX_NAME_LENGTH],
+    ['siteName', MAX_NAME_LENGTH],
+    ['note', MAX_NOTE_LENGTH],
+  ])('limits the length of %s to %i', async (fieldName, maxLength) => {
+    await assertFails(saveDraft(owner, { [fieldName]: 'a'.repeat(maxLength + 1) }));
+    await assertSucceeds(saveDraft(owner, { [fieldName]: 'a'.repeat(maxLength) }));
   });
 
   test.each([
     ['lineIds', MAX_QUOTE_LINE_COUNT],
+    ['rooms', MAX_ROOM_COUNT],
+    ['extras', MAX_EXTRA_COUNT],
     ['previewProductIds', 4],
     ['searchTokens', MAX_SEARCH_TOKEN_COUNT],
   ])('limits %s to %i items', async (fieldName, maxCount) => {
