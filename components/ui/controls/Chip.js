@@ -4,13 +4,14 @@ import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
-export function Chip({ label, isSelected, hasMenu, ...touchableProps }) {
+export function Chip({ label, icon, isSelected, hasMenu, ...touchableProps }) {
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : 'text';
 
   return (
     <Touchable aria-label={label} style={styles.touchTarget} {...touchableProps}>
       <View style={[styles.chip, isSelected && styles.selected]}>
+        {icon && <Icon name={icon} size={14} color={color} />}
         <Text variant="detailStrong" color={color} numberOfLines={1} style={styles.label}>
           {label}
         </Text>
@@ -52,6 +53,15 @@ export function ChipBar({ children }) {
   );
 }
 
+/** A ChipBar inside padded content, such as a sheet's. It scrolls from edge to edge. */
+export function ChipRow({ children }) {
+  return (
+    <View style={useStyles().row}>
+      <ChipBar>{children}</ChipBar>
+    </View>
+  );
+}
+
 const useStyles = createThemedStyles((colors) => ({
   touchTarget: { minHeight: MIN_TOUCH_SIZE, maxWidth: 220, justifyContent: 'center' },
   chip: {
@@ -69,5 +79,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   selected: { borderColor: colors.primaryFill, backgroundColor: colors.primaryFill },
   label: { flexShrink: 1, fontWeight: '500' },
+  row: { marginHorizontal: -spacing.lg, marginVertical: -spacing.md },
   bar: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, gap: spacing.sm },
 }));

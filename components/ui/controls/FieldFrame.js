@@ -1,14 +1,25 @@
+import { useContext, useEffect, useRef } from 'react';
 import { Pressable } from 'react-native';
 import { createThemedStyles, radii, spacing } from '../../../theme/index.js';
 import { Column, Row } from '../layout/Flex.js';
+import { ErrorViewsContext } from './formErrors.js';
 import { Icon } from './Icon.js';
 import { SecondaryText, Text } from './Text.js';
 
 export function FieldError({ message }) {
+  const errorViews = useContext(ErrorViewsContext);
+  const viewRef = useRef(null);
+
+  useEffect(() => {
+    const view = viewRef.current;
+    if (message) errorViews?.add(view);
+    return () => errorViews?.delete(view);
+  }, [errorViews, message]);
+
   if (!message) return null;
 
   return (
-    <Row role="alert" accessible aria-live="polite" gap="xs">
+    <Row ref={viewRef} role="alert" accessible aria-live="polite" gap="xs">
       <Icon name="alert-circle" size={14} color="error" />
       <Text variant="captionStrong" color="error" fill>
         {message}

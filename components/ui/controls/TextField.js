@@ -17,16 +17,21 @@ const INPUT_PROPS_BY_TYPE = {
   multiline: { multiline: true, enterKeyHint: 'enter' },
 };
 
-/** A text input bound to the react-hook-form field `name`. The return key moves to nextFieldName. */
+/**
+ * A text input bound to the react-hook-form field `name`. The return key moves to nextFieldName.
+ * onEdit(text) runs before the field changes, to update a linked field.
+ */
 export function TextField({
   form,
   name,
   label,
   type = 'text',
   nextFieldName,
+  prefix,
   unit,
   trailing,
   fill,
+  onEdit,
   ...inputProps
 }) {
   const { field, fieldState } = useController({ control: form.control, name });
@@ -40,6 +45,11 @@ export function TextField({
   const returnKeyProps = nextFieldName
     ? { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: () => form.setFocus(nextFieldName) }
     : { enterKeyHint: 'done' };
+
+  function handleChangeText(text) {
+    onEdit?.(text);
+    onChange(text);
+  }
 
   function handleBlur() {
     setIsFocused(false);
@@ -58,12 +68,13 @@ export function TextField({
       onPress={focusInput}
     >
       <Row gap="xs">
+        {prefix && <SecondaryText>{prefix}</SecondaryText>}
         <TextInput
           ref={inputRef}
           aria-label={label}
           value={value}
           editable={!isSaving}
-          onChangeText={onChange}
+          onChangeText={handleChangeText}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           style={type === 'multiline' && styles.multiline}

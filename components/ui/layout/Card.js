@@ -1,7 +1,9 @@
 import { Children, Fragment } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, radii, shadows, spacing } from '../../../theme/index.js';
+import { createThemedStyles, MIN_TOUCH_SIZE, radii, shadows, spacing } from '../../../theme/index.js';
+import { SecondaryText, Text } from '../controls/Text.js';
 import { Touchable } from '../controls/Touchable.js';
+import { Row } from './Flex.js';
 
 /** A card with onPress is a button. */
 export function Card({ gap = 'md', style, ...containerProps }) {
@@ -17,6 +19,21 @@ export function InsetCard({ children }) {
 
 export function Divider() {
   return <View style={useStyles().divider} />;
+}
+
+/** A card's title, with an optional detail beside it, above a divider. trailing is an element. */
+export function CardHeader({ title, detail, trailing }) {
+  return (
+    <Row style={useStyles().header}>
+      <Row gap="xs" align="baseline" wrap fill>
+        <Text role="heading" variant="bodyStrong">
+          {title}
+        </Text>
+        {Boolean(detail) && <SecondaryText>{detail}</SecondaryText>}
+      </Row>
+      {trailing}
+    </Row>
+  );
 }
 
 /** A card whose children are rows with a divider between them. */
@@ -48,6 +65,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.lg,
     backgroundColor: colors.background,
   },
+  header: { minHeight: MIN_TOUCH_SIZE, borderBottomWidth: 1, borderBottomColor: colors.border },
   listCard: { paddingVertical: spacing.xs },
   divider: { height: 1, backgroundColor: colors.border },
 }));

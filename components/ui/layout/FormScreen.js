@@ -34,7 +34,7 @@ export function FormScreen({
   return (
     <DetailLayout {...layoutProps}>
       <FormSavingContext value={submission.isSaving}>
-        <ScrollContent>{children}</ScrollContent>
+        <ScrollContent form={form}>{children}</ScrollContent>
       </FormSavingContext>
       <ActionBar errorMessage={submission.errorMessage ?? validationMessage}>
         <Button label={submitLabel} fill isLoading={submission.isPending} onPress={submission.run} />

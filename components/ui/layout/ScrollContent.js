@@ -2,6 +2,7 @@ import { useContext, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardEvents, useKeyboardState } from 'react-native-keyboard-controller';
 import { readableWidth, spacing } from '../../../theme/index.js';
+import { FormErrorProvider } from '../controls/formErrors.js';
 import { FormSavingContext } from '../controls/formSubmission.js';
 import { useFooterHeight } from './KeyboardAvoidingScreen.js';
 
@@ -23,8 +24,12 @@ function useIsKeyboardFullyOpen() {
   return isFullyOpen;
 }
 
-/** A padded, scrolling column. Inside a KeyboardAvoidingScreen, it keeps the focused input above the footer. */
+/**
+ * A padded, scrolling column. Inside a KeyboardAvoidingScreen, it keeps the focused input above the footer.
+ * With form, the react-hook-form form of its fields, it scrolls to the first error of a failed submission.
+ */
 export function ScrollContent({
+  form,
   isFullBleed,
   isCentered,
   focusedInputMargin = DEFAULT_FOCUSED_INPUT_MARGIN,
@@ -33,6 +38,7 @@ export function ScrollContent({
   ...scrollViewProps
 }) {
   const scrollViewRef = useRef(null);
+  const contentRef = useRef(null);
   const isSaving = useContext(FormSavingContext);
   const { footerHeight } = useFooterHeight();
   const keyboardHeight = useKeyboardState((state) => state.height);
@@ -54,8 +60,18 @@ export function ScrollContent({
       keyboardShouldPersistTaps="handled"
       {...scrollViewProps}
     >
-      <View style={[!isFullBleed && styles.content, isSaving && styles.readOnly, contentStyle]}>
-        {children}
+      <View
+        ref={contentRef}
+        collapsable={false}
+        style={[!isFullBleed && styles.content, isSaving && styles.readOnly, contentStyle]}
+      >
+        {form ? (
+          <FormErrorProvider form={form} scrollViewRef={scrollViewRef} contentRef={contentRef}>
+            {children}
+          </FormErrorProvider>
+        ) : (
+          children
+        )}
       </View>
     </KeyboardAwareScrollView>
   );

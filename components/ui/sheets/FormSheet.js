@@ -11,6 +11,7 @@ export function FormSheet({ form, submitLabel, onSubmit, hasUnsavedInput, ...she
   return (
     <FormSavingContext value={submission.isSaving}>
       <Sheet
+        form={form}
         hasUnsavedInput={isDirty || hasUnsavedInput}
         errorMessage={submission.errorMessage}
         footer={<Button label={submitLabel} fill isLoading={submission.isPending} onPress={submission.run} />}

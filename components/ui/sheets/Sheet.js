@@ -69,6 +69,7 @@ export function Sheet({
   footer,
   errorMessage,
   toolbar,
+  form,
   listHeight,
   hasUnsavedInput = false,
   children,
@@ -112,7 +113,7 @@ export function Sheet({
         {listHeight ? (
           <View style={[styles.list, { height: listHeight }]}>{children}</View>
         ) : (
-          <ScrollContent alwaysBounceVertical={false} contentStyle={styles.content}>
+          <ScrollContent form={form} alwaysBounceVertical={false} contentStyle={styles.content}>
             {children}
           </ScrollContent>
         )}

@@ -52,7 +52,11 @@ function KeyboardAvoidingView({ behavior, keyboardVerticalOffset = 0, style, ...
 }
 
 function KeyboardAwareScrollView({ ref, ...scrollViewProps }) {
-  useImperativeHandle(ref, () => ({ assureFocusedInputVisible }), []);
+  useImperativeHandle(
+    ref,
+    () => ({ assureFocusedInputVisible, scrollTo: ScrollView.prototype.scrollTo }),
+    [],
+  );
   return <ScrollView {...scrollViewProps} />;
 }
 
