@@ -34,7 +34,7 @@ export function SalesDocumentCard({ record, badge, note, onPress }) {
           ))}
           {record.previewProductIds.length === 0 && <SecondaryText>No products yet</SecondaryText>}
         </Row>
-        <Text variant="amount">{formatCurrency(record.total, record.currency, locale)}</Text>
+        <Text variant="amount">{formatCurrency(record.amountPayable, record.currency, locale)}</Text>
       </Row>
     </Card>
   );

@@ -1,8 +1,7 @@
 import { OrderStatusBadge } from '../../components/orders/OrderStatusBadge.js';
 import { useOrderCommands } from '../../components/orders/useOrderCommands.js';
 import { ClientSummary } from '../../components/quotes/ClientSummary.js';
-import { QuoteLineList } from '../../components/quotes/QuoteLineList.js';
-import { TotalsCard } from '../../components/quotes/TotalsCard.js';
+import { SalesDocumentContents } from '../../components/quotes/detail/SalesDocumentContents.js';
 import { TotalSummary } from '../../components/quotes/TotalSummary.js';
 import {
   ActionBar,
@@ -14,11 +13,10 @@ import {
   Notice,
   PendingScreen,
   ScrollContent,
-  SectionHeader,
   useRefreshControl,
 } from '../../components/ui/index.js';
 import { getCalendarDate } from '../../domain/common/calendarDates.js';
-import { formatCalendarDate, formatCount } from '../../domain/common/formatting.js';
+import { formatCalendarDate } from '../../domain/common/formatting.js';
 import { calculateQuoteTotals } from '../../domain/quotes/pricing.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useGetOrderQuery } from '../../store/orderApi.js';
@@ -58,17 +56,12 @@ export function OrderDetailScreen({ navigation, route }) {
             onPress={() => navigation.navigate('Quote', { quoteId: order.quoteId })}
           />
         </Card>
-        <SectionHeader title={formatCount(order.lines.length, 'product')} />
-        <QuoteLineList lines={order.lines} currency={order.currency} />
-        <TotalsCard quote={order} totals={totals} />
+        <SalesDocumentContents record={order} totals={totals} />
         {order.status === 'confirmed' && order.ownerId === user.id && (
           <Button label="Cancel order" icon="x-circle" variant="text" onPress={commands.cancelOrder} />
         )}
       </ScrollContent>
-      <ActionBar
-        errorMessage={errorMessage}
-        header={<TotalSummary totals={totals} currency={order.currency} isInline />}
-      >
+      <ActionBar errorMessage={errorMessage} header={<TotalSummary quote={order} totals={totals} isInline />}>
         <Button
           label="Download confirmation"
           icon="download"

@@ -1,4 +1,4 @@
-import { formatCalendarDate, formatCount } from '../../domain/common/formatting.js';
+import { formatCalendarDate } from '../../domain/common/formatting.js';
 import { calculateQuoteTotals } from '../../domain/quotes/pricing.js';
 import { hasOrderOnOtherVersion } from '../../domain/quotes/quoteChains.js';
 import { getQuoteStatus } from '../../domain/quotes/quoteStatus.js';
@@ -9,14 +9,12 @@ import {
   DetailLayout,
   MenuSheet,
   ScrollContent,
-  SectionHeader,
   useOpenSheet,
   useRefreshControl,
 } from '../../components/ui/index.js';
-import { QuoteLineList } from '../../components/quotes/QuoteLineList.js';
+import { SalesDocumentContents } from '../../components/quotes/detail/SalesDocumentContents.js';
 import { QuotePdfButton } from '../../components/quotes/QuotePdfButton.js';
 import { RevisionNotice } from '../../components/quotes/RevisionNotice.js';
-import { TotalsCard } from '../../components/quotes/TotalsCard.js';
 import { TotalSummary } from '../../components/quotes/TotalSummary.js';
 import { NewerVersionNotice } from '../../components/quotes/detail/NewerVersionNotice.js';
 import { QuoteStatusCard } from '../../components/quotes/detail/QuoteStatusCard.js';
@@ -39,6 +37,7 @@ export function QuoteDetailScreen({ quote, refetch }) {
   const status = getQuoteStatus(quote, currentDate);
   const isOwner = quote.ownerId === user.id;
   const nextAction = isOwner && NEXT_ACTIONS[hasOrderOnOtherVersion(quote) ? 'ordered' : status];
+  const canChooseAlternative = isOwner && quote.confirmedOrderId === null;
   const title = quote.number ?? 'Quote';
 
   function openMenu() {
@@ -65,14 +64,13 @@ export function QuoteDetailScreen({ quote, refetch }) {
         {quote.supersededBy && <NewerVersionNotice supersededBy={quote.supersededBy} />}
         {quote.rootQuoteId && <RevisionNotice quote={quote} />}
         <QuoteStatusCard quote={quote} status={status} isOwner={isOwner} onReject={commands.markRejected} />
-        <SectionHeader title={formatCount(quote.lines.length, 'product')} />
-        <QuoteLineList lines={quote.lines} currency={quote.currency} />
-        <TotalsCard quote={quote} totals={totals} />
+        <SalesDocumentContents
+          record={quote}
+          totals={totals}
+          onChooseAlternative={canChooseAlternative ? commands.chooseAlternative : undefined}
+        />
       </ScrollContent>
-      <ActionBar
-        errorMessage={errorMessage}
-        header={<TotalSummary totals={totals} currency={quote.currency} isInline />}
-      >
+      <ActionBar errorMessage={errorMessage} header={<TotalSummary quote={quote} totals={totals} isInline />}>
         <QuotePdfButton pendingName={pendingName} onPress={commands.sharePdf} />
         {nextAction && (
           <Button

@@ -53,5 +53,5 @@ test('10% off a subtotal of 1,000.05 shows a discount of 100.00 and a total of 9
 test('adds a tax row that leaves the total unchanged when the company sets a rate', async () => {
   await openDraft({ quote: { taxLabel: 'GST', taxRatePct: '18' } });
 
-  expect(screen.root).toHaveTextContent(/Total₹16,000\.00GST 18%₹2,880\.00Total with tax₹18,880\.00/);
+  expect(screen.root).toHaveTextContent(/Total₹16,000\.00GST 18%₹2,880\.00Amount payable₹18,880\.00/);
 });

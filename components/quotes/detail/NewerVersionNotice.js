@@ -3,8 +3,8 @@ import { formatCurrency } from '../../../domain/common/formatting.js';
 import { useSession } from '../../../hooks/useSession.js';
 import { Notice } from '../../ui/index.js';
 
-export function formatNewerVersion({ number, total, currency }, locale) {
-  return `${number ?? 'a revision'} (${formatCurrency(total, currency, locale)})`;
+export function formatNewerVersion({ number, amountPayable, currency }, locale) {
+  return `${number ?? 'a revision'} (${formatCurrency(amountPayable, currency, locale)})`;
 }
 
 /** Links a superseded quote to the newest sent version of its chain. */

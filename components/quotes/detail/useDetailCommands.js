@@ -18,16 +18,16 @@ export function useDetailCommands(quote) {
   const { haptics } = useServices().device;
   const { locale } = useSession().company;
   const { sharePdf, savePdf } = useQuotePdf();
-  const { reviseQuote, duplicateQuote } = useCopyQuote();
+  const { reviseQuote, duplicateQuote, chooseAlternative } = useCopyQuote();
   const [changeStatus] = useChangeQuoteStatusMutation();
   const [convertQuote] = useConvertQuoteMutation();
-  const totalText = formatCurrency(quote.total, quote.currency, locale);
+  const amountText = formatCurrency(quote.amountPayable, quote.currency, locale);
 
   /** A client may return to a superseded version, so the user first sees the newer one's number and total. */
   function confirmEarlierVersion(confirmLabel) {
     return openSheet(ConfirmSheet, {
       title: 'There is a newer version',
-      message: `This quote (${totalText}) was superseded by ${formatNewerVersion(quote.supersededBy, locale)}. Continue only if ${quote.clientName} chose this earlier one.`,
+      message: `This quote (${amountText}) was superseded by ${formatNewerVersion(quote.supersededBy, locale)}. Continue only if ${quote.clientName} chose this earlier one.`,
       confirmLabel,
     });
   }
@@ -36,7 +36,7 @@ export function useDetailCommands(quote) {
     if (quote.supersededBy) return confirmEarlierVersion('Order this one');
     return openSheet(ConfirmSheet, {
       title: 'Confirm this order?',
-      message: `This creates an order of ${totalText} for ${quote.clientName}.`,
+      message: `This creates an order of ${amountText} for ${quote.clientName}.`,
       confirmLabel: 'Confirm order',
     });
   }
@@ -72,6 +72,7 @@ export function useDetailCommands(quote) {
     openOrder: () => navigation.navigate('OrderDetail', { orderId: quote.confirmedOrderId ?? quote.orderId }),
     reviseQuote: () => reviseQuote(quote),
     duplicateQuote: () => duplicateQuote(quote),
+    chooseAlternative: (line) => chooseAlternative(quote, line),
     sharePdf: () => sharePdf(quote),
     savePdf: () => savePdf(quote),
   };

@@ -3,7 +3,13 @@ import { fillField, pressButton, selectTab, waitForText } from '../../preview/pa
 import { buildScenario } from '../buildScenario.js';
 import { replaceInResponses } from '../firestoreRoutes.js';
 
-const NEWER_VERSION = { id: 'demo-revision', number: 'Q-2627-0188', total: '184500.00', currency: 'INR' };
+const NEWER_VERSION = {
+  id: 'demo-revision',
+  number: 'Q-2627-0188',
+  total: '156355.93',
+  amountPayable: '184500.00',
+  currency: 'INR',
+};
 
 async function openSupersededQuotes(page) {
   const fields = Object.fromEntries(

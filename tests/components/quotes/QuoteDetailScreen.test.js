@@ -16,7 +16,7 @@ import {
   waitForTextRemoval,
 } from '../../helpers/components/index.js';
 
-const supersededBy = { id: 'quote-2', number: 'Q-2627-0002', total: '12000.00', currency: 'INR' };
+const supersededBy = { id: 'quote-2', number: 'Q-2627-0002', amountPayable: '12000.00', currency: 'INR' };
 const OTHER_VERSION_ORDER = { confirmedOrderId: 'order-2', confirmedOrderNumber: 'SO-2627-0002' };
 const CANCELED_ORDER = { status: 'ordered', orderId: 'order-1', orderCancelledAt: Date.now() };
 
