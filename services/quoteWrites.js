@@ -5,7 +5,7 @@ import { omitFields, pickFields } from '../domain/common/changes.js';
 import { generateId } from '../domain/common/ids.js';
 import { PREVIEW_PRODUCT_COUNT } from '../domain/common/limits.js';
 import { buildQuoteSearchTokens } from '../domain/common/searchTokens.js';
-import { calculateLineTotals, calculateQuoteTotals } from '../domain/quotes/pricing.js';
+import { calculateLineTotals, calculateQuoteTotals, selectMainLines } from '../domain/quotes/pricing.js';
 import { INITIAL_LINK_FIELDS } from '../domain/quotes/quoteChains.js';
 import { DRAFT_FIELD_NAMES } from '../domain/quotes/quoteDrafts.js';
 
@@ -33,6 +33,8 @@ export function buildDraftValues(draft) {
   return {
     ...pickFields(draft, DRAFT_FIELD_NAMES),
     rootQuoteId: draft.rootQuoteId,
+    rooms: draft.rooms,
+    extras: draft.extras,
     lines: draft.lines.map((line) => ({ ...line, ...calculateLineTotals(line), ...lineKey })),
     saveId: generateId(),
   };
@@ -41,8 +43,8 @@ export function buildDraftValues(draft) {
 /** Returns the Quote data that applies changes to baseQuote, which is null for a new quote. */
 export function buildDraftData(changes, baseQuote) {
   const quote = { ...baseQuote, ...changes };
-  const { subtotal, total } = calculateQuoteTotals(quote);
-  const productIds = new Set(quote.lines.map((line) => line.productId));
+  const { subtotal, total, amountPayable } = calculateQuoteTotals(quote);
+  const productIds = new Set(selectMainLines(quote.lines).map((line) => line.productId));
   const hasNameChange = 'clientName' in changes || 'siteName' in changes;
 
   return {
@@ -51,6 +53,7 @@ export function buildDraftData(changes, baseQuote) {
     ...(hasNameChange && { searchTokens: buildQuoteSearchTokens(quote) }),
     subtotal,
     total,
+    amountPayable,
     lineIds: quote.lines.map((line) => line.id),
     previewProductIds: [...productIds].slice(0, PREVIEW_PRODUCT_COUNT),
     updatedAt: serverTimestamp(),

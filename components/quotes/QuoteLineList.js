@@ -1,22 +1,93 @@
+import isEqual from 'fast-deep-equal';
+import { Fragment, memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { shallowEqual } from 'react-redux';
+import { groupLinesByRoom } from '../../domain/quotes/lineGroups.js';
+import { formatRoomSize, formatSurface } from '../../domain/quotes/roomFormats.js';
 import { useProductsById } from '../../hooks/useCatalogue.js';
-import { ListCard } from '../ui/index.js';
+import { useSession } from '../../hooks/useSession.js';
+import { spacing } from '../../theme/index.js';
+import { Badge, Card, CardHeader, IconButton, Row } from '../ui/index.js';
+import { AlternativeRow } from './AlternativeRow.js';
 import { QuoteLineRow } from './QuoteLineRow.js';
 
-/** An order's line carries its product as it was when ordered. */
-export function QuoteLineList({ lines, currency, onPressLine }) {
-  const productsById = useProductsById(lines.map(({ productId }) => productId));
+/** Grouping builds new objects, so group is compared by value. */
+function areCardPropsEqual({ group, ...props }, { group: nextGroup, ...nextProps }) {
+  return shallowEqual(props, nextProps) && isEqual(group, nextGroup);
+}
+
+const RoomCard = memo(function RoomCard({
+  group,
+  rooms,
+  productsById,
+  currency,
+  onPressLine,
+  onOpenMenu,
+  onChooseAlternative,
+}) {
+  const { room, name, entries } = group;
+  const { locale } = useSession().company;
+  const getRowProps = (line) => ({
+    line,
+    product: line.product ?? productsById.get(line.productId),
+    currency,
+    onPress: onPressLine,
+  });
+  const trailing = (
+    <Row gap="none" style={onOpenMenu && styles.menu}>
+      {room?.count > 1 && <Badge label={`× ${room.count}`} />}
+      {onOpenMenu && name !== '' && (
+        <IconButton
+          icon="more-vertical"
+          label={`${name} actions`}
+          variant="plain"
+          onPress={() => onOpenMenu(group)}
+        />
+      )}
+    </Row>
+  );
 
   return (
-    <ListCard>
-      {lines.map((line) => (
-        <QuoteLineRow
-          key={line.id}
-          line={line}
-          product={line.product ?? productsById.get(line.productId)}
-          currency={currency}
-          onPress={onPressLine}
-        />
+    <Card gap="none" style={styles.card}>
+      <CardHeader title={name || 'Tiles'} detail={room && formatRoomSize(room, locale)} trailing={trailing} />
+      {entries.map(({ line, alternatives }) => (
+        <Fragment key={line.id}>
+          <QuoteLineRow {...getRowProps(line)} surfaceLabel={formatSurface(line, rooms, locale)} />
+          {alternatives.map((alternative) => (
+            <AlternativeRow
+              key={alternative.id}
+              {...getRowProps(alternative)}
+              mainLine={line}
+              onChoose={onChooseAlternative}
+            />
+          ))}
+        </Fragment>
       ))}
-    </ListCard>
+    </Card>
   );
+}, areCardPropsEqual);
+
+/**
+ * The lines of a quote or an order, with a card for each room. A sent line carries its frozen product.
+ * handlers are the optional onPressLine(line), onOpenMenu(group) and onChooseAlternative(line).
+ */
+export function QuoteLineList({ quote, ...handlers }) {
+  const { rooms, lines, currency } = quote;
+  const productsById = useProductsById(lines.map(({ productId }) => productId));
+
+  return groupLinesByRoom(quote).map((group) => (
+    <RoomCard
+      key={group.key}
+      group={group}
+      rooms={rooms}
+      productsById={productsById}
+      currency={currency}
+      {...handlers}
+    />
+  ));
 }
+
+const styles = StyleSheet.create({
+  card: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  menu: { marginRight: -spacing.md },
+});

@@ -1,15 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
-import { buildDuplicateFields, buildRevisionFields, copyLines } from '../../domain/quotes/quoteCopies.js';
+import { promoteAlternative } from '../../domain/quotes/lineEdits.js';
+import {
+  buildDuplicateFields,
+  buildRevisionFields,
+  copyLines,
+  hasDiscounts,
+} from '../../domain/quotes/quoteCopies.js';
 import { UserError } from '../../domain/common/UserError.js';
 import { useProductsById } from '../../hooks/useCatalogue.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { useLazyGetClientNameQuery } from '../../store/quoteApi.js';
 import { PriceListSheet } from '../catalogue/PriceListSheet.js';
 import { ClientPickerSheet } from '../crm/ClientPickerSheet.js';
-import { useOpenSheet } from '../ui/index.js';
+import { ConfirmSheet, useOpenSheet } from '../ui/index.js';
 import { useConfirmOmissions } from './useConfirmOmissions.js';
 
-/** Both functions open an unsaved draft at current prices, and leave quote unchanged. */
+/** Each function opens an unsaved draft at current prices, and leaves quote unchanged. */
 export function useCopyQuote() {
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
@@ -27,19 +33,36 @@ export function useCopyQuote() {
     }
     const priceList = findValidPriceList(quote.priceListId) ?? (await openSheet(PriceListSheet));
     if (!priceList) return;
-    const { lines, omittedProducts } = copyLines(quote, { priceList, productsById });
-    if (!(await confirmOmissions(omittedProducts, priceList))) return;
-    navigation.push('NewQuote', { priceListId: priceList.id, initialFields: buildFields(lines) });
+    const copy = copyLines(quote, { priceList, productsById });
+    if (!(await confirmOmissions([...copy.omittedProducts, ...copy.omittedExtras], priceList))) return;
+    navigation.push('NewQuote', { priceListId: priceList.id, initialFields: buildFields(copy) });
   }
 
-  return {
-    async reviseQuote(quote) {
-      const clientName = await getClientName(quote.leadId).unwrap();
-      await openCopy(quote, (lines) => buildRevisionFields(quote, lines, clientName));
-    },
-    async duplicateQuote(quote) {
-      const lead = await openSheet(ClientPickerSheet);
-      if (lead) await openCopy(quote, (lines) => buildDuplicateFields(quote, lines, lead));
-    },
-  };
+  async function reviseQuote(quote) {
+    const clientName = await getClientName(quote.leadId).unwrap();
+    await openCopy(quote, (copy) => buildRevisionFields(quote, copy, clientName));
+  }
+
+  function confirmDiscounts(quote, lead) {
+    return openSheet(ConfirmSheet, {
+      title: 'Keep the discounts?',
+      message: `They were agreed with ${quote.clientName}. ${lead.name} can get the same, or start from list prices.`,
+      confirmLabel: 'Keep discounts',
+      cancelLabel: 'Use list prices',
+    });
+  }
+
+  async function duplicateQuote(quote) {
+    const lead = await openSheet(ClientPickerSheet);
+    if (!lead) return;
+    const shouldKeepDiscounts = hasDiscounts(quote) && (await confirmDiscounts(quote, lead));
+    const isDismissed = shouldKeepDiscounts === undefined;
+    if (isDismissed) return;
+    await openCopy(quote, (copy) => buildDuplicateFields(quote, copy, { lead, shouldKeepDiscounts }));
+  }
+
+  const chooseAlternative = (quote, alternative) =>
+    reviseQuote({ ...quote, ...promoteAlternative(quote, alternative) });
+
+  return { reviseQuote, duplicateQuote, chooseAlternative };
 }

@@ -7,29 +7,49 @@ import {
   formatPercent,
   formatProductName,
 } from '../common/formatting.js';
-import { DRAFT_FIELD_NAMES, upsertLine } from './quoteDrafts.js';
+import { normalizeLines } from './lineEdits.js';
+import { DRAFT_FIELD_NAMES } from './quoteDrafts.js';
+import { isValidSurface } from './rooms.js';
 
-const includesLine = (lines, line) => lines.some(({ id }) => id === line.id);
+const findItem = (items, item) => items.find(({ id }) => id === item.id);
 
-function diffLines(baseLines, lines) {
+function diffItems(baseItems, items) {
   return {
-    upsertedLines: lines.filter((line) => !baseLines.some((baseLine) => isEqual(baseLine, line))),
-    removedLines: baseLines.filter((baseLine) => !includesLine(lines, baseLine)),
+    upsertedItems: items.filter((item) => !isEqual(findItem(baseItems, item), item)),
+    removedItems: baseItems.filter((baseItem) => !findItem(items, baseItem)),
   };
 }
 
-/** Returns storedQuote with the edits that turned savedQuote into draft. Where both changed a field or line, draft wins. */
+function rebaseItems(savedItems, draftItems, storedItems) {
+  const { upsertedItems, removedItems } = diffItems(savedItems, draftItems);
+  return [
+    ...storedItems
+      .filter((item) => !findItem(removedItems, item))
+      .map((item) => findItem(upsertedItems, item) ?? item),
+    ...upsertedItems.filter((item) => !findItem(storedItems, item)),
+  ];
+}
+
+/** Returns storedQuote with the edits that turned savedQuote into draft. Where both changed a field or an item, draft wins. */
 export function rebaseDraft(draft, { savedQuote, storedQuote }) {
-  const { upsertedLines, removedLines } = diffLines(savedQuote.lines, draft.lines);
-  const remainingLines = storedQuote.lines.filter((line) => !includesLine(removedLines, line));
-  const rebasedDraft = {
-    ...storedQuote,
-    ...pickChanges(savedQuote, pickFields(draft, DRAFT_FIELD_NAMES)),
-    lines: upsertedLines.reduce((lines, line) => upsertLine(lines, line), remainingLines),
+  const rebaseList = (listName) => rebaseItems(savedQuote[listName], draft[listName], storedQuote[listName]);
+  const fields = { ...storedQuote, ...pickChanges(savedQuote, pickFields(draft, DRAFT_FIELD_NAMES)) };
+  // A room that one side removed stays if a line of the other side needs it.
+  const rooms = [...rebaseList('rooms'), ...storedQuote.rooms, ...draft.rooms].filter(
+    (room, index, allRooms) => allRooms.findIndex(({ id }) => id === room.id) === index,
+  );
+  const lines = rebaseList('lines');
+  // One side's surface may not fit the other side's dimensions.
+  const isConsistent = lines.every((line) => line.surface === null || isValidSurface(line, rooms));
+  const content = isConsistent ? normalizeLines({ rooms, lines }) : draft;
+
+  return {
+    ...fields,
+    rooms: content.rooms,
+    // A line from the other list keeps its price here, which the editor then reports as outdated.
+    lines: content.lines.map((line) => ({ ...line, priceListId: fields.priceListId })),
+    extras: rebaseList('extras'),
   };
-  // A line from the other list keeps its price here, which the editor then reports as outdated.
-  const { priceListId } = rebasedDraft;
-  return { ...rebasedDraft, lines: rebasedDraft.lines.map((line) => ({ ...line, priceListId })) };
 }
 
 /** Returns what the other device changed, in the user's words. */
@@ -41,18 +61,20 @@ export function listStoredChangeMessages({ savedQuote, storedQuote }, { products
     validUntil: `Valid until ${formatCalendarDate(storedQuote.validUntil)}`,
     discountPct: `Overall discount: ${formatPercent(storedQuote.discountPct, locale)}`,
     taxRatePct: 'Updated tax',
+    note: 'Changed the note',
+    extras: 'Changed the other items',
     total: `Total: ${formatCurrency(storedQuote.total, storedQuote.currency, locale)}`,
   };
-  const { upsertedLines, removedLines } = diffLines(savedQuote.lines, storedQuote.lines);
+  const { upsertedItems, removedItems } = diffItems(savedQuote.lines, storedQuote.lines);
   const formatLineChange = (verb, line) => `${verb} ${formatProductName(productsById.get(line.productId))}`;
 
   return [
     ...Object.keys(messagesByField)
-      .filter((fieldName) => savedQuote[fieldName] !== storedQuote[fieldName])
+      .filter((fieldName) => !isEqual(savedQuote[fieldName], storedQuote[fieldName]))
       .map((fieldName) => messagesByField[fieldName]),
-    ...upsertedLines.map((line) =>
-      formatLineChange(includesLine(savedQuote.lines, line) ? 'Changed' : 'Added', line),
+    ...upsertedItems.map((line) =>
+      formatLineChange(findItem(savedQuote.lines, line) ? 'Changed' : 'Added', line),
     ),
-    ...removedLines.map((line) => formatLineChange('Removed', line)),
+    ...removedItems.map((line) => formatLineChange('Removed', line)),
   ];
 }

@@ -8,10 +8,12 @@ import {
   formatPrice,
   formatProductName,
 } from '../common/formatting.js';
+import { normalizeLines } from './lineEdits.js';
+import { updateDerivedFields } from './negotiation.js';
 import { calculateBoxCount } from './pricing.js';
 
 function applyPacking(line, { boxCoverageM2, piecesPerBox }) {
-  return { ...line, boxCoverageM2, piecesPerBox };
+  return updateDerivedFields({ ...line, boxCoverageM2, piecesPerBox });
 }
 
 function formatPackingChange(line, product, locale) {
@@ -28,13 +30,21 @@ function formatTax({ taxLabel, taxRatePct }, locale) {
   return taxRatePct === null ? 'no tax' : `${formatPercent(taxRatePct, locale)} ${taxLabel ?? 'tax'}`;
 }
 
+function formatTaxChange(draft, company) {
+  const [draftTax, companyTax] = [draft, company].map((settings) => formatTax(settings, company.locale));
+  const roundOffMessage = company.isRoundOffEnabled
+    ? 'The amount payable is now rounded off.'
+    : 'The amount payable is no longer rounded off.';
+  const taxMessage = `Quotes now carry ${companyTax}. This one has ${draftTax}.`;
+  if (draft.isRoundOffEnabled === company.isRoundOffEnabled) return taxMessage;
+  return draftTax === companyTax ? roundOffMessage : `${taxMessage} ${roundOffMessage}`;
+}
+
 /** Returns a sentence for each of issues, from listDraftIssues, that buildDraftUpdates resolves. */
 export function listUpdateMessages(draft, issues, { productsById, company }) {
   const { locale } = company;
   const messages = issues.flatMap(({ type, lineId }) => {
-    if (type === 'tax') {
-      return `Quotes now carry ${formatTax(company, locale)}. This one has ${formatTax(draft, locale)}.`;
-    }
+    if (type === 'tax') return formatTaxChange(draft, company);
     if (type !== 'packing' && type !== 'inactive-product') return [];
     const line = draft.lines.find(({ id }) => id === lineId);
     const product = productsById.get(line.productId);
@@ -52,7 +62,8 @@ export function buildDraftUpdates(draft, issues, { productsById, company }) {
   const lines = draft.lines
     .filter((line) => !hasIssue(line, 'inactive-product'))
     .map((line) => (hasIssue(line, 'packing') ? applyPacking(line, productsById.get(line.productId)) : line));
-  return { lines, taxLabel: company.taxLabel, taxRatePct: company.taxRatePct };
+  const { taxLabel, taxRatePct, isRoundOffEnabled } = company;
+  return { ...normalizeLines({ rooms: draft.rooms, lines }), taxLabel, taxRatePct, isRoundOffEnabled };
 }
 
 /** Returns a sentence for each price of draft that is not current. priceList is undefined if it is unassigned. */

@@ -4,7 +4,9 @@ import { Decimal } from '../common/decimal.js';
 import { generateId } from '../common/ids.js';
 import { MAX_QUOTE_LINE_COUNT } from '../common/limits.js';
 import { findUnitPrice } from '../catalogue/priceLists.js';
+import { updateDerivedFields } from './negotiation.js';
 import { DEFAULT_WASTE_PCT } from './pricing.js';
+import { DEFAULT_LINE_FIELDS, DEFAULT_QUOTE_FIELDS } from './quoteFields.js';
 
 export const DRAFT_FIELD_NAMES = [
   'leadId',
@@ -16,10 +18,15 @@ export const DRAFT_FIELD_NAMES = [
   'discountPct',
   'taxLabel',
   'taxRatePct',
+  'isRoundOffEnabled',
+  'note',
 ];
+
+export const DRAFT_LIST_NAMES = ['rooms', 'lines', 'extras'];
 
 export function buildDraft({ user, company, currentDate, priceList }) {
   return {
+    ...DEFAULT_QUOTE_FIELDS,
     id: generateId(),
     ownerId: user.id,
     rootQuoteId: null,
@@ -32,6 +39,7 @@ export function buildDraft({ user, company, currentDate, priceList }) {
     discountPct: '0',
     taxLabel: company.taxLabel,
     taxRatePct: company.taxRatePct,
+    isRoundOffEnabled: company.isRoundOffEnabled,
     lines: [],
   };
 }
@@ -47,6 +55,7 @@ export function validateNewLine({ lineCount, priceList, product }) {
 /** Returns a line for product that still lacks its measurement. */
 export function buildLine(product, priceList) {
   return {
+    ...DEFAULT_LINE_FIELDS,
     id: generateId(),
     productId: product.id,
     priceListId: priceList.id,
@@ -81,10 +90,18 @@ export function listUnpricedLines(lines, priceList) {
   return lines.filter((line) => findUnitPrice(priceList, line.productId) === null);
 }
 
-export function repriceLine(line, priceList) {
+/** An agreed rate stays as it is, unless priceList is not in currency, the quote's so far. */
+export function repriceLine(line, priceList, currency) {
   const unitPrice = findUnitPrice(priceList, line.productId);
   if (line.priceListId === priceList.id && line.unitPrice === unitPrice) return line;
-  return { ...line, priceListId: priceList.id, unitPrice, previousUnitPrice: null };
+  const netRate = priceList.currency === currency ? line.netRate : null;
+  return updateDerivedFields({
+    ...line,
+    priceListId: priceList.id,
+    unitPrice,
+    previousUnitPrice: null,
+    netRate,
+  });
 }
 
 export function hasSavedPrice(line, savedLines) {

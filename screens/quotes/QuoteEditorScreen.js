@@ -7,18 +7,21 @@ import {
   MenuSheet,
   Row,
   ScrollContent,
-  TextField,
   useOpenSheet,
 } from '../../components/ui/index.js';
+import { useStableCallback } from '../../hooks/useStableCallback.js';
+import { AgreePriceSheet } from '../../components/quotes/AgreePriceSheet.js';
 import { PDF_COMMAND_NAMES, QuotePdfButton } from '../../components/quotes/QuotePdfButton.js';
 import { RevisionNotice } from '../../components/quotes/RevisionNotice.js';
 import { TotalsCard } from '../../components/quotes/TotalsCard.js';
 import { TotalSummary } from '../../components/quotes/TotalSummary.js';
 import { DraftChangeCards } from '../../components/quotes/editor/DraftChangeCards.js';
-import { QuoteDetailsCard } from '../../components/quotes/editor/QuoteDetailsCard.js';
+import { OverallDiscountField } from '../../components/quotes/editor/OverallDiscountField.js';
+import { QuoteDetailsCard, QuoteNoteCard } from '../../components/quotes/editor/QuoteDetailsCard.js';
 import { QuoteLinesSection } from '../../components/quotes/editor/QuoteLinesSection.js';
 import { useEditorCommands } from '../../components/quotes/editor/useEditorCommands.js';
 import { useQuoteDraft } from '../../components/quotes/editor/useQuoteDraft.js';
+import { useRepeatDraft } from '../../components/quotes/editor/useRepeatDraft.js';
 import { useRepricing } from '../../components/quotes/editor/useRepricing.js';
 
 function formatTitle({ draft, savedQuote }) {
@@ -29,8 +32,10 @@ function formatTitle({ draft, savedQuote }) {
 export function QuoteEditorScreen({ initialDraft, isNew }) {
   const openSheet = useOpenSheet();
   const editor = useQuoteDraft({ initialDraft, isNew });
-  const { form, draft, savedQuote, hasUnsavedChanges, hasInvalidDiscount } = editor;
+  const { form, draft, savedQuote, hasUnsavedChanges, hasInvalidDiscount, updateDraft } = editor;
   const repricing = useRepricing(editor);
+  const changePriceList = useStableCallback(repricing.changePriceList);
+  const repeatDraft = useRepeatDraft(editor);
   const { commands, pendingName, errorMessage } = useEditorCommands({
     editor,
     confirmPrices: repricing.confirmPrices,
@@ -38,6 +43,12 @@ export function QuoteEditorScreen({ initialDraft, isNew }) {
   const isSaving = pendingName !== null && !PDF_COMMAND_NAMES.includes(pendingName);
   const totals = calculateQuoteTotals(draft);
   const title = formatTitle(editor);
+  const hasLines = draft.lines.length > 0;
+
+  async function agreePrice() {
+    const result = await openSheet(AgreePriceSheet, { quote: draft });
+    if (result) updateDraft({ discountPct: result.discountPct });
+  }
 
   function openMenu() {
     const actions = [
@@ -49,6 +60,7 @@ export function QuoteEditorScreen({ initialDraft, isNew }) {
         isDisabled: true,
       },
       { label: 'Save PDF to files', icon: 'download', onPress: commands.savePdf },
+      hasLines && { label: 'Repeat for more homes', icon: 'layers', onPress: repeatDraft },
       { label: 'Duplicate for another client', icon: 'copy', onPress: commands.duplicateQuote },
       savedQuote && {
         label: 'Delete draft',
@@ -66,22 +78,31 @@ export function QuoteEditorScreen({ initialDraft, isNew }) {
       subtitle={joinDetails('Draft', hasUnsavedChanges && 'unsaved changes')}
       action={{ icon: 'more-horizontal', label: 'More actions', onPress: openMenu }}
     >
-      <ScrollContent>
+      <ScrollContent form={form}>
         {draft.rootQuoteId && <RevisionNotice quote={draft} />}
         <DraftChangeCards editor={editor} repricing={repricing} />
-        <QuoteDetailsCard editor={editor} onChangePriceList={repricing.changePriceList} />
+        <QuoteDetailsCard
+          form={form}
+          isRevision={draft.rootQuoteId !== null}
+          updateDraft={updateDraft}
+          onChangePriceList={changePriceList}
+        />
         <QuoteLinesSection editor={editor} />
         <TotalsCard
           quote={draft}
           totals={totals}
           hasInvalidDiscount={hasInvalidDiscount}
-          discountField={
-            <TextField form={form} name="discountPct" label="Overall discount" type="decimal" unit="%" />
-          }
+          discountField={<OverallDiscountField editor={editor} />}
         />
+        <QuoteNoteCard form={form} />
       </ScrollContent>
       <ActionBar errorMessage={errorMessage}>
-        <TotalSummary totals={totals} currency={draft.currency} hasInvalidDiscount={hasInvalidDiscount} />
+        <TotalSummary
+          quote={draft}
+          totals={totals}
+          hasInvalidDiscount={hasInvalidDiscount}
+          onPress={hasLines ? agreePrice : undefined}
+        />
         <Row style={{ flexGrow: 1 }}>
           <QuotePdfButton pendingName={pendingName} onPress={commands.sharePdf} />
           <Button label="Save" fill isLoading={isSaving} onPress={commands.saveQuote} />

@@ -1,5 +1,6 @@
 import { listStoredChangeMessages, rebaseDraft } from '../../domain/quotes/draftConflicts.js';
 import { buildProduct, buildQuote, buildQuoteLine } from '../helpers/builders.js';
+import { buildBand, buildMeasuredRoom, buildRoomDraft } from '../helpers/rooms.js';
 
 function buildVersion(areasByLineId, fields) {
   const lines = Object.entries(areasByLineId).map(([id, areaM2]) => buildQuoteLine({ id, areaM2 }));
@@ -52,4 +53,18 @@ test('lists the other device’s changes', () => {
     'Total: ₹16,000.00',
     'Removed Statuario Gold',
   ]);
+});
+
+test('a rebased wall band takes the other device’s dimensions', () => {
+  const buildRoomVersion = (size, lines) => ({
+    ...savedQuote,
+    ...buildRoomDraft([buildMeasuredRoom({ size })], lines),
+  });
+  const draft = buildRoomVersion([8, 5, 8], [{}, { surface: buildBand(0, 3) }]);
+  const versions = {
+    savedQuote: buildRoomVersion([8, 5, 8], [{}]),
+    storedQuote: buildRoomVersion([10, 5, 8], [{}]),
+  };
+
+  expect(rebaseDraft(draft, versions).lines.map(({ measurement }) => measurement.area)).toEqual(['50', '90']);
 });

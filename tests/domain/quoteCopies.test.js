@@ -1,8 +1,8 @@
 import { buildRevisionFields, copyLines } from '../../domain/quotes/quoteCopies.js';
 import { buildPriceList, buildProduct, buildQuote, buildQuoteLine } from '../helpers/builders.js';
 
-function copyOneLine({ priceList = buildPriceList(), product = buildProduct() }) {
-  const quote = { ...buildQuote(), lines: [buildQuoteLine()] };
+function copyOneLine({ priceList = buildPriceList(), product = buildProduct(), line = buildQuoteLine() }) {
+  const quote = { ...buildQuote(), lines: [line], extras: [{ name: 'Freight' }] };
   return copyLines(quote, { priceList, productsById: new Map([[product.id, product]]) });
 }
 
@@ -36,5 +36,28 @@ test.each([
 test('a revision of a revision names the first quote', () => {
   const revision = buildQuote({ id: 'quote-2', rootQuoteId: 'quote-1' });
 
-  expect(buildRevisionFields(revision, []).rootQuoteId).toBe('quote-1');
+  expect(buildRevisionFields(revision, {}).rootQuoteId).toBe('quote-1');
+});
+
+describe('a line with an agreed rate of 900 a box', () => {
+  const line = buildQuoteLine({ netRate: { amount: '900.00', unit: 'box' }, discountPct: '10' });
+
+  test('keeps the rate at a new list price', () => {
+    const { lines } = copyOneLine({
+      line,
+      priceList: buildPriceList({ prices: { 'product-1': '1200.00' } }),
+    });
+
+    expect(lines).toMatchObject([{ netRate: { amount: '900.00' }, discountPct: '25' }]);
+  });
+
+  test('loses the rate, and the quote its extras, in another currency', () => {
+    const priceList = buildPriceList({ currency: 'USD', prices: { 'product-1': '14.00' } });
+
+    expect(copyOneLine({ line, priceList })).toMatchObject({
+      lines: [{ netRate: null, discountPct: '10' }],
+      extras: [],
+      omittedExtras: [{ name: 'Freight' }],
+    });
+  });
 });

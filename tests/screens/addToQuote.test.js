@@ -87,9 +87,9 @@ describe('a line that is open in the catalogue’s line sheet', () => {
 test('the editor’s product picker disables an unpriced product and shows the reason', async () => {
   await openDraft(CATALOGUE);
 
-  await pressButton('Add product');
+  await pressButton('Add a tile');
 
   await screen.findByText('No price in Retail');
-  expect(screen.queryByRole('checkbox', { name: 'Nordic Ash' })).not.toBeOnTheScreen();
-  expect(screen.getByRole('checkbox', { name: 'Crème Marfil' })).toBeEnabled();
+  expect(screen.queryByRole('button', { name: 'Nordic Ash' })).not.toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Crème Marfil' })).toBeEnabled();
 });

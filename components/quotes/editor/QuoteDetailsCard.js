@@ -1,3 +1,5 @@
+import { memo } from 'react';
+import { useWatch } from 'react-hook-form';
 import { usePriceLists } from '../../../hooks/usePriceLists.js';
 import { useSession } from '../../../hooks/useSession.js';
 import { ClientPickerSheet } from '../../crm/ClientPickerSheet.js';
@@ -14,12 +16,17 @@ import {
   useOpenSheet,
 } from '../../ui/index.js';
 
-/** The client, site, price list and validity date. editor is the result of useQuoteDraft. */
-export function QuoteDetailsCard({ editor, onChangePriceList }) {
-  const { form, draft, updateDraft } = editor;
+/** The client, site, price list and validity date. */
+export const QuoteDetailsCard = memo(function QuoteDetailsCard({
+  form,
+  isRevision,
+  updateDraft,
+  onChangePriceList,
+}) {
+  const input = useWatch({ control: form.control });
   const openSheet = useOpenSheet();
   const { currentDate } = useSession();
-  const priceList = usePriceLists().priceLists.find(({ id }) => id === draft.priceListId);
+  const priceList = usePriceLists().priceLists.find(({ id }) => id === input.priceListId);
 
   async function changeClient() {
     const lead = await openSheet(ClientPickerSheet);
@@ -28,19 +35,19 @@ export function QuoteDetailsCard({ editor, onChangePriceList }) {
 
   return (
     <Card gap="sm">
-      {draft.rootQuoteId ? (
+      {isRevision ? (
         <ListRow
-          title={draft.clientName}
+          title={input.clientName}
           subtitle="A revision keeps its client"
-          leading={<Avatar name={draft.clientName} />}
+          leading={<Avatar name={input.clientName} />}
           padding="none"
         />
       ) : (
         <ListRow
-          aria-label={draft.leadId ? `Client: ${draft.clientName}` : 'Choose a client'}
-          title={draft.clientName || 'Choose a client'}
-          subtitle={draft.leadId ? 'Client' : 'Pick a lead or add a new one'}
-          leading={draft.leadId ? <Avatar name={draft.clientName} /> : <IconTile icon="user-plus" />}
+          aria-label={input.leadId ? `Client: ${input.clientName}` : 'Choose a client'}
+          title={input.clientName || 'Choose a client'}
+          subtitle={input.leadId ? 'Client' : 'Pick a lead or add a new one'}
+          leading={input.leadId ? <Avatar name={input.clientName} /> : <IconTile icon="user-plus" />}
           trailing={<Chevron />}
           onPress={changeClient}
           padding="none"
@@ -59,4 +66,18 @@ export function QuoteDetailsCard({ editor, onChangePriceList }) {
       </Row>
     </Card>
   );
-}
+});
+
+export const QuoteNoteCard = memo(function QuoteNoteCard({ form }) {
+  return (
+    <Card>
+      <TextField
+        form={form}
+        name="note"
+        label="Note"
+        type="multiline"
+        placeholder="Optional. Printed on the quote"
+      />
+    </Card>
+  );
+});

@@ -1,31 +1,92 @@
-import { formatCount } from '../../../domain/common/formatting.js';
-import { Card, EmptyState, SectionHeader } from '../../ui/index.js';
+import { useMemo } from 'react';
+import {
+  formatCount,
+  formatCurrency,
+  formatNumber,
+  formatProductName,
+} from '../../../domain/common/formatting.js';
+import { listPoolingOffers, poolLines } from '../../../domain/quotes/pooling.js';
+import { calculateLoadKg } from '../../../domain/quotes/pricing.js';
+import { useProductsById } from '../../../hooks/useCatalogue.js';
+import { useSession } from '../../../hooks/useSession.js';
+import { Button, Card, EmptyState, Notice, Row, SecondaryText } from '../../ui/index.js';
+import { ExtrasCard } from '../extras/ExtrasCard.js';
+import { useExtraActions } from '../extras/useExtraActions.js';
 import { QuoteLineList } from '../QuoteLineList.js';
+import { useApplyEdit } from './useApplyEdit.js';
 import { useLineActions } from './useLineActions.js';
+import { useRoomActions } from './useRoomActions.js';
 
-export function QuoteLinesSection({ editor }) {
-  const { lines, currency } = editor.draft;
-  const { addProducts, editLine } = useLineActions(editor);
-  const addAction = { label: 'Add product', icon: 'plus', onPress: addProducts };
+function PoolingOffers({ editor }) {
+  const { rooms, lines, currency } = editor.draft;
+  const { locale } = useSession().company;
+  const productsById = useProductsById();
+  const applyEdit = useApplyEdit(editor);
+  const offers = useMemo(() => listPoolingOffers({ rooms, lines }), [rooms, lines]);
 
-  if (lines.length === 0) {
+  return offers.map(({ productId, lineIds, roomCount, savedBoxCount, savedAmount }) => {
+    const productName = formatProductName(productsById.get(productId));
     return (
-      <Card>
-        <EmptyState
-          icon="grid"
-          title="No products yet"
-          message="Add a tile and enter its area. Boxes are worked out for you."
-          action={addAction}
-          isCompact
-        />
-      </Card>
+      <Notice
+        key={lineIds[0]}
+        tone="info"
+        message={`Pooling ${productName} across ${roomCount} rooms saves ${formatCount(savedBoxCount, 'box', 'boxes')} (${formatCurrency(savedAmount, currency, locale)}).`}
+        action={{
+          label: 'Pool',
+          'aria-label': `Pool ${productName}`,
+          onPress: () => applyEdit(poolLines(editor.draft, lineIds), `${productName} pooled`),
+        }}
+      />
     );
-  }
+  });
+}
+
+/** The rooms, tiles and other items, with the buttons that add them. */
+export function QuoteLinesSection({ editor }) {
+  const { draft, setExtras } = editor;
+  const { lines, extras, currency } = draft;
+  const { locale } = useSession().company;
+  const productsById = useProductsById();
+  const areProductsLoaded = lines.every(({ productId }) => productsById.has(productId));
+  const loadKg = areProductsLoaded
+    ? calculateLoadKg(lines, (line) => productsById.get(line.productId))
+    : null;
+  const { addProducts, editLine } = useLineActions(editor);
+  const { addRoom, openRoomMenu } = useRoomActions(editor);
+  const { addExtra, editExtra } = useExtraActions({ draft, loadKg, setExtras });
 
   return (
     <>
-      <SectionHeader title={formatCount(lines.length, 'product')} action={addAction} />
-      <QuoteLineList lines={lines} currency={currency} onPressLine={editLine} />
+      {lines.length === 0 && (
+        <Card>
+          <EmptyState
+            icon="grid"
+            title="No products yet"
+            message="Measure a room, or add a tile and its area. Boxes are worked out for you."
+            isCompact
+          />
+        </Card>
+      )}
+      <QuoteLineList quote={draft} onPressLine={editLine} onOpenMenu={openRoomMenu} />
+      <PoolingOffers editor={editor} />
+      <ExtrasCard extras={extras} currency={currency} onPressExtra={editExtra} />
+      <Row wrap>
+        <Button label="Room" aria-label="Add a room" icon="plus" variant="tinted" fill onPress={addRoom} />
+        <Button
+          label="Tile"
+          aria-label="Add a tile"
+          icon="plus"
+          variant="tinted"
+          fill
+          onPress={addProducts}
+        />
+        <Button label="Item" aria-label="Add an item" icon="plus" variant="tinted" fill onPress={addExtra} />
+      </Row>
+      {loadKg && (
+        <SecondaryText align="center">
+          The tiles weigh about {formatNumber(loadKg, locale, 0)} kg
+        </SecondaryText>
+      )}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useEffect, useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { pickFields } from '../../../domain/common/changes.js';
+import { omitFields, pickFields } from '../../../domain/common/changes.js';
 import { formatDecimalInput } from '../../../domain/common/decimalInput.js';
 import { castIfValid } from '../../../domain/common/fields.js';
 import { UserError } from '../../../domain/common/UserError.js';
@@ -9,43 +9,47 @@ import { getDiscountLimitPct } from '../../../domain/company/roles.js';
 import {
   calculateMaxLineDiscountPct,
   DRAFT_FIELD_NAMES,
+  DRAFT_LIST_NAMES,
   findLineOverDiscountLimit,
 } from '../../../domain/quotes/quoteDrafts.js';
 import { buildQuoteSchema } from '../../../domain/quotes/quoteSchemas.js';
 import { useProductsById } from '../../../hooks/useCatalogue.js';
 import { useSession } from '../../../hooks/useSession.js';
+import { useStableCallback } from '../../../hooks/useStableCallback.js';
 
-/** Returns what the editor holds for draft: the form's input, and the lines. */
+/** Returns what the editor holds for draft: the form's input, and the lists of rooms, lines and extras. */
 export function buildContent(draft, locale) {
   const input = {
     ...pickFields(draft, DRAFT_FIELD_NAMES),
     discountPct: formatDecimalInput(draft.discountPct, locale),
   };
-  return { input, lines: draft.lines };
+  return { input, lists: pickFields(draft, DRAFT_LIST_NAMES) };
 }
 
-/** The editor's input. Lines are held outside the form, which would copy every line on each change. */
+/** The editor's input. The lists are held outside the form, which would copy every line on each change. */
 export function useDraftForm(initialDraft) {
   const { user, company, currentDate } = useSession();
   const { role } = user;
   const { locale } = company;
   const productsById = useProductsById();
-  const [lines, setLines] = useState(initialDraft.lines);
+  const initialContent = buildContent(initialDraft, locale);
+  const [lists, setLists] = useState(initialContent.lists);
+  const { lines } = lists;
   const lineDiscountPct = useMemo(() => calculateMaxLineDiscountPct(lines), [lines]);
   const schema = useMemo(
     () => buildQuoteSchema({ role, locale, currentDate, lineDiscountPct }),
     [role, locale, currentDate, lineDiscountPct],
   );
   const form = useForm({
-    defaultValues: buildContent(initialDraft, locale).input,
+    defaultValues: initialContent.input,
     resolver: yupResolver(schema),
     mode: 'onChange',
   });
   const input = useWatch({ control: form.control });
   const discountPct = castIfValid(schema.fields.discountPct, input.discountPct);
   const draft = useMemo(
-    () => ({ ...initialDraft, ...input, discountPct: discountPct ?? '0', lines }),
-    [initialDraft, input, discountPct, lines],
+    () => ({ ...initialDraft, ...input, discountPct: discountPct ?? '0', ...lists }),
+    [initialDraft, input, discountPct, lists],
   );
 
   // The form validates a field on change only, and the limit of discountPct depends on the lines and the role.
@@ -53,15 +57,21 @@ export function useDraftForm(initialDraft) {
     form.trigger('discountPct');
   }, [form, schema, discountPct]);
 
-  /** changes may hold lines, and any field but discountPct. */
-  function updateDraft({ lines: changedLines, ...fields }) {
-    for (const [fieldName, value] of Object.entries(fields)) form.setValue(fieldName, value);
-    if (changedLines) setLines(changedLines);
+  const updateDraft = useStableCallback((changes) => {
+    for (const [fieldName, value] of Object.entries(omitFields(changes, DRAFT_LIST_NAMES))) {
+      form.setValue(fieldName, fieldName === 'discountPct' ? formatDecimalInput(value, locale) : value);
+    }
+    setLists((currentLists) => ({ ...currentLists, ...pickFields(changes, DRAFT_LIST_NAMES) }));
+  });
+
+  function setExtras(updateExtras) {
+    setLists((currentLists) => ({ ...currentLists, extras: updateExtras(currentLists.extras) }));
   }
 
   function replaceDraft(newDraft) {
-    form.reset(buildContent(newDraft, locale).input);
-    setLines(newDraft.lines);
+    const content = buildContent(newDraft, locale);
+    form.reset(content.input);
+    setLists(content.lists);
   }
 
   function assertLineDiscountsAllowed() {
@@ -89,9 +99,9 @@ export function useDraftForm(initialDraft) {
   return {
     form,
     draft,
-    content: { input, lines },
+    content: { input, lists },
     hasInvalidDiscount: discountPct === null,
-    setLines,
+    setExtras,
     updateDraft,
     replaceDraft,
     validateDraft,

@@ -64,7 +64,7 @@ export function useDraftRecovery({ editor, disableDiscardGuard }) {
   async function resolveConflict(storedQuote, error) {
     const { draft, savedQuote, isEdited } = editor.getLatestState();
     // savedQuote is null when another device has edited a draft whose creation was never confirmed here.
-    const versions = { savedQuote: savedQuote ?? { lines: [] }, storedQuote };
+    const versions = { savedQuote: savedQuote ?? { rooms: [], lines: [], extras: [] }, storedQuote };
     const choice = await openSheet(DraftConflictSheet, { ...versions, isEdited });
     if (choice === 'reload') editor.loadStoredQuote(storedQuote, storedQuote);
     else if (choice === 'rebase') editor.loadStoredQuote(storedQuote, rebaseDraft(draft, versions));

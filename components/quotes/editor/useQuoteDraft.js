@@ -32,7 +32,11 @@ export function useQuoteDraft({ initialDraft, isNew }) {
   const addNumber = (quote) => quote && { ...quote, number: quote.number ?? assignedNumber };
   const [lastSave, setLastSave] = useState(() =>
     isNew
-      ? { status: 'new', quote: null, content: buildContent({ ...initialDraft, lines: [] }, locale) }
+      ? {
+          status: 'new',
+          quote: null,
+          content: buildContent({ ...initialDraft, rooms: [], lines: [], extras: [] }, locale),
+        }
       : { status: 'saved', quote: initialDraft, content: buildContent(initialDraft, locale) },
   );
   // A command spans several renders, during which the user can edit. It reads the latest state through these.

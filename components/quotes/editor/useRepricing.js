@@ -51,14 +51,19 @@ export function useRepricing({ draft, savedQuote, updateDraft }) {
   }
 
   function applyPriceList(priceList) {
-    const lines = draft.lines.map((line) => repriceLine(line, priceList));
-    updateDraft({ priceListId: priceList.id, currency: priceList.currency, lines });
+    const lines = draft.lines.map((line) => repriceLine(line, priceList, draft.currency));
+    const extras = priceList.currency === draft.currency ? draft.extras : [];
+    updateDraft({ priceListId: priceList.id, currency: priceList.currency, lines, extras });
   }
 
   function confirmRepricing(priceList) {
+    const removesExtras = draft.extras.length > 0 && priceList.currency !== draft.currency;
+    const extrasMessage = removesExtras
+      ? ` Other items are in ${draft.currency}, so they will be removed.`
+      : '';
     return openSheet(ConfirmSheet, {
       title: 'Change the prices?',
-      message: `${formatCount(draft.lines.length, 'line')} will take prices from ${priceList.name}, in ${priceList.currency}.`,
+      message: `${formatCount(draft.lines.length, 'line')} will take prices from ${priceList.name}, in ${priceList.currency}.${extrasMessage}`,
       confirmLabel: 'Reprice',
     });
   }
@@ -66,7 +71,8 @@ export function useRepricing({ draft, savedQuote, updateDraft }) {
   async function changePriceList() {
     const priceList = await openSheet(PriceListSheet, { selectedId: draft.priceListId });
     if (!priceList || priceList.id === draft.priceListId || !checkPricesExist(priceList)) return;
-    if (draft.lines.length === 0 || (await confirmRepricing(priceList))) applyPriceList(priceList);
+    const isEmpty = draft.lines.length === 0 && draft.extras.length === 0;
+    if (isEmpty || (await confirmRepricing(priceList))) applyPriceList(priceList);
   }
 
   async function updatePrices() {

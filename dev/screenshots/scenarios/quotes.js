@@ -22,6 +22,17 @@ async function openDraft(page) {
   await waitForText(page, 'Overall discount');
 }
 
+async function openFlat(page) {
+  await selectTab(page, 'Quotes');
+  await pressButton(page, /Pali Hill flat/);
+  await waitForText(page, 'Overall discount');
+}
+
+async function openFlatAtRoom(page, roomName) {
+  await openFlat(page);
+  await page.getByRole('heading', { name: roomName }).evaluate((element) => element.scrollIntoView());
+}
+
 async function openNewQuote(page) {
   await selectTab(page, 'Quotes');
   await pressButton(page, 'New');
@@ -68,12 +79,17 @@ export const scenarios = [
     await pressButton(page, 'Save');
     await waitForText(page, 'Changed on another device');
   }),
+  buildScenario('quote-editor--rooms', (page) => openFlatAtRoom(page, 'Living')),
+  buildScenario('quote-editor--other-items', (page) => openFlatAtRoom(page, 'Balcony')),
+  buildScenario('quote-editor--room-menu', openFlat, 'Bathroom actions'),
+  buildScenario('quote-editor--undo', openFlat, 'Bathroom actions', 'Duplicate'),
+  buildScenario('quote-editor--repeat', openFlat, 'More actions', 'Repeat for more homes'),
   buildScenario('quote-editor--menu', openDraft, 'More actions'),
   buildScenario('client-picker--loaded', openNewQuote, 'Choose a client'),
   buildScenario('new-client--invalid', openNewQuote, 'Choose a client', 'New client', 'Add client'),
   buildScenario('price-list-sheet--loaded', openDraft, /^Price list/),
   buildScenario('date-sheet--loaded', openDraft, /^Valid until/),
-  buildScenario('product-picker--loaded', openDraft, 'Add product'),
+  buildScenario('product-picker--loaded', openDraft, 'Add a tile'),
   buildScenario('line-sheet--discount-limit', async (page) => {
     await openDraft(page);
     await pressButton(page, /^Smoked Oak/);

@@ -28,7 +28,7 @@ test('one tap applies the current packing and tax', async () => {
 
   await pressButton('Update quote');
 
-  expect(await screen.findByText('₹6,52,800.00')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Amount payable ₹6,52,800.00')).toBeOnTheScreen();
   expect(screen.queryByText('Update before sharing')).not.toBeOnTheScreen();
 });
 

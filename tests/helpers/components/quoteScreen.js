@@ -46,11 +46,12 @@ function buildQuoteStubs(quote) {
   };
 }
 
-/** Renders QuoteScreen on buildQuoteRecord(overrides). quotes and catalogue override stubs; options go to renderScreen. */
-export async function renderQuote(overrides, { quotes, catalogue, ...options } = {}) {
+/** Renders QuoteScreen on buildQuoteRecord(overrides). quotes, catalogue and leads are stubs; options go to renderScreen. */
+export async function renderQuote(overrides, { quotes, catalogue, leads, ...options } = {}) {
   const quote = buildQuoteRecord(overrides);
   const services = {
     ...buildQuoteServices({ ...buildQuoteStubs(quote), ...quotes }, catalogue),
+    leads,
     device: { files: { shareFile: jest.fn() } },
     mediaStore: { get: async (url, fileName) => ({ fileName }) },
   };

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildLead } from '../builders.js';
 import { renderApp } from './app.js';
 import { seedDocuments, seedQuote } from './backend.js';
-import { fillFields, pressButton, pressElement, pressTab } from './interactions.js';
+import { fillFields, pressButton, pressTab } from './interactions.js';
 
 /** Seeds the builders' lead and its draft Q-2627-0042, by default with 16 boxes at ₹1,000. */
 export function seedDraft(overrides) {
@@ -46,9 +46,9 @@ export async function submitLine(textByLabel) {
 }
 
 export async function addLine(productName, textByLabel) {
-  await pressButton('Add product');
-  await pressElement('checkbox', productName);
-  await pressButton('Add 1 product');
+  await pressButton('Add a tile');
+  await screen.findByText('Choose a tile');
+  await pressButton(productName);
   await submitLine(textByLabel);
 }
 

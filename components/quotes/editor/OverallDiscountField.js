@@ -1,0 +1,26 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Decimal } from '../../../domain/common/decimal.js';
+import { formatDecimalInput } from '../../../domain/common/decimalInput.js';
+import { useSession } from '../../../hooks/useSession.js';
+import { TextField } from '../../ui/index.js';
+
+/** An agreed price sets a discount with ten decimals. The form keeps them, and the field shows two. */
+export function OverallDiscountField({ editor: { form, draft, hasInvalidDiscount } }) {
+  const { locale } = useSession().company;
+  const text = useWatch({ control: form.control, name: 'discountPct' });
+  const [typedText, setTypedText] = useState(null);
+  const roundedText = formatDecimalInput(new Decimal(draft.discountPct).toDecimalPlaces(2).toFixed(), locale);
+
+  return (
+    <TextField
+      form={form}
+      name="discountPct"
+      label="Overall discount"
+      type="decimal"
+      unit="%"
+      value={text === typedText || hasInvalidDiscount ? text : roundedText}
+      onEdit={setTypedText}
+    />
+  );
+}
