@@ -17,7 +17,7 @@ const DEFAULT_FIELDS_BY_COLLECTION = {
   CompanySettings: { version: 1, extraPresets: [], isRoundOffEnabled: false },
   Deck: { version: 1 },
   Lead: { version: 1 },
-  Order: { version: 1, ...DEFAULT_QUOTE_FIELDS },
+  Order: { version: 1, alternatives: [], ...DEFAULT_QUOTE_FIELDS },
   PriceList: { version: 1, adjustmentIds: [] },
   Product: { version: 1, weightKgPerBox: null },
   Quote: DEFAULT_QUOTE_FIELDS,

@@ -16,7 +16,13 @@ function formatRoomSubtotal({ entries }, currency, locale) {
 }
 
 /** Returns drawTable's { columns, sections }: a section per room, with the lines of no room last. */
-export function buildLineTable({ sale: { rooms, currency }, lines, thumbnails, company: { locale } }) {
+export function buildLineTable({
+  sale: { rooms, currency },
+  lines,
+  thumbnails,
+  company: { locale },
+  isOrder,
+}) {
   const groups = groupLinesByRoom({ rooms, lines });
   const namedGroups = groups.filter(({ name }) => name);
   const orderedGroups = [...namedGroups, ...groups.filter(({ name }) => !name)];
@@ -34,7 +40,7 @@ export function buildLineTable({ sale: { rooms, currency }, lines, thumbnails, c
     const alternativeFields = {
       mainLine: line,
       serialNumber: 'or',
-      surfaceText: `Alternative to item ${serialNumber}`,
+      surfaceText: isOrder ? 'Alternative, not ordered' : `Alternative to item ${serialNumber}`,
       isShaded: true,
     };
     return [

@@ -22,6 +22,7 @@ export function buildOrderDocument({ quote, lines, lead, company, confirmedAt })
     channel: lead.channel,
     figureDimensions: getFigureDimensions(lead, company),
     lines: orderLines,
+    alternatives: lines.filter((line) => !orderLines.includes(line)),
     rooms: quote.rooms,
     extras: quote.extras,
     note: quote.note,

@@ -9,10 +9,11 @@ import { requireOwnerOrSuperAdmin } from '../requests/requireOwner.js';
 async function storeOrderPdf(context, order) {
   const { mediaStore } = context;
   const { company, client, salesperson } = await getQuoteSnapshot(context, order.quoteId);
-  const images = await getDocumentImages(mediaStore, company, order.lines);
+  const lines = [...order.lines, ...order.alternatives];
+  const images = await getDocumentImages(mediaStore, company, lines);
   // Imported on first use, so that other functions start without loading pdfkit.
   const { renderOrderPdf } = await import('./renderOrderPdf.js');
-  const bytes = await renderOrderPdf({ order, client, salesperson, company, ...images });
+  const bytes = await renderOrderPdf({ order, lines, client, salesperson, company, ...images });
   const { url } = await mediaStore.put({ bytes, contentType: 'application/pdf' }, buildOrderPdfPath(order));
   return url;
 }

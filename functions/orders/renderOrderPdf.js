@@ -8,7 +8,7 @@ export function renderOrderPdf({ order, ...records }) {
     { label: 'Quotation', value: order.quoteNumber },
   ];
   return renderSalesDocument(
-    { ...records, sale: order, lines: order.lines, totals: calculateQuoteTotals(order) },
+    { ...records, sale: order, totals: calculateQuoteTotals(order), isOrder: true },
     { title: order.status === 'cancelled' ? 'Cancelled order' : 'Order confirmation', fields },
   );
 }

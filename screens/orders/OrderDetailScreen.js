@@ -56,7 +56,11 @@ export function OrderDetailScreen({ navigation, route }) {
             onPress={() => navigation.navigate('Quote', { quoteId: order.quoteId })}
           />
         </Card>
-        <SalesDocumentContents record={order} totals={totals} />
+        <SalesDocumentContents
+          record={{ ...order, lines: [...order.lines, ...order.alternatives] }}
+          totals={totals}
+          linesNote={order.alternatives.length > 0 && 'Tiles marked “or” were offered, and not ordered.'}
+        />
         {order.status === 'confirmed' && order.ownerId === user.id && (
           <Button label="Cancel order" icon="x-circle" variant="text" onPress={commands.cancelOrder} />
         )}

@@ -118,6 +118,12 @@ test('a quote prints each alternative with its price difference', async () => {
   );
 });
 
+test('an order prints each alternative as not ordered', async () => {
+  expect(extractPdfText(await exportOrder())).toMatch(
+    /or Venato .*? Alternative, not ordered .*? or Crema .*? Alternative, not ordered/,
+  );
+});
+
 test('omits the load when a tile has no weight', async () => {
   const lines = [...LINES, buildLine('product-1')];
 

@@ -92,6 +92,7 @@ test('the order has the rooms, extras and note, and counts only the main lines a
   const order = await findDocument(`Order/${orderId}`);
   expect(order).toMatchObject({
     lines: [{ id: 'line-1' }],
+    alternatives: [{ id: 'line-2' }],
     rooms: [ROOM],
     extras: [EXTRA],
     note: 'Deliver to the lift.',

@@ -263,6 +263,7 @@ export function buildOrder({
     channel,
     figureDimensions: { region, channel },
     lines: orderLines,
+    alternatives: [],
     previewProductIds,
     discountPct,
     subtotal,

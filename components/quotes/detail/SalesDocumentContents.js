@@ -8,7 +8,7 @@ import { QuoteLineList } from '../QuoteLineList.js';
 import { TotalsCard } from '../TotalsCard.js';
 
 /** The read-only rooms, extras, totals and note of record, a quote or an order. */
-export function SalesDocumentContents({ record, totals, onChooseAlternative }) {
+export function SalesDocumentContents({ record, totals, linesNote, onChooseAlternative }) {
   const { locale } = useSession().company;
   const productsById = useProductsById();
   const findProduct = (line) => line.product ?? productsById.get(line.productId);
@@ -17,6 +17,7 @@ export function SalesDocumentContents({ record, totals, onChooseAlternative }) {
   return (
     <>
       <QuoteLineList quote={record} onChooseAlternative={onChooseAlternative} />
+      {linesNote && <SecondaryText>{linesNote}</SecondaryText>}
       {loadKg !== null && (
         <Row>
           <Icon name="truck" size={16} color="secondaryText" />

@@ -13,12 +13,12 @@ import {
 
 const saveLead = jest.fn(async ({ record, values }) => ({ ...record, ...values }));
 
-function renderOrder(lead) {
+function renderOrder(lead, order = buildOrder()) {
   const services = {
     catalogue: { listProducts: async () => [buildProduct()] },
     leads: { getLead: jest.fn(async () => lead), saveLead },
     orders: {
-      getOrder: async () => buildOrder(),
+      getOrder: async () => order,
       cancelOrder: jest.fn(async () => ({ orderId: 'order-1' })),
     },
   };
@@ -64,4 +64,15 @@ test('dismissing the cancellation neither cancels the order nor reads the lead',
   await waitFor(() => expect(navigationRef.getCurrentRoute().name).toBe('Current'));
   expect(services.orders.cancelOrder).not.toHaveBeenCalled();
   expect(services.leads.getLead).not.toHaveBeenCalled();
+});
+
+test('shows an alternative as not ordered', async () => {
+  const [line] = buildOrder().lines;
+  const product = buildProduct({ name: 'Crema Marfil' });
+  const alternatives = [{ ...line, id: 'line-2', alternativeToLineId: line.id, product }];
+
+  renderOrder(buildLead(), buildOrder({ alternatives }));
+
+  expect(await screen.findByText('Crema Marfil')).toBeOnTheScreen();
+  expect(screen.getByText('Tiles marked “or” were offered, and not ordered.')).toBeOnTheScreen();
 });
