@@ -4,7 +4,7 @@ import { calculateNetRate } from '../../domain/quotes/pricing.js';
 import { getShownAreaUnit } from '../../domain/quotes/quantityInput.js';
 import { useSession } from '../../hooks/useSession.js';
 import { listOptions, OptionSheet, PickerField, Row, TextField, useOpenSheet } from '../ui/index.js';
-import { roundShownValue } from './useQuoteLineForm.js';
+import { roundDiscount, trimZeroFraction } from './useQuoteLineForm.js';
 
 /** The line form's waste, discount and net rate. Typing one of the last two sets the other. */
 export function LinePriceFields({ lineForm: { form, input, pricedLine, updateInput } }) {
@@ -19,7 +19,7 @@ export function LinePriceFields({ lineForm: { form, input, pricedLine, updateInp
       form.trigger(['discountPct', 'netRate']);
     }
 
-    const derivedText = derivedValue ? formatDecimalInput(roundShownValue(derivedValue), locale) : '';
+    const derivedText = derivedValue ? formatDecimalInput(derivedValue, locale) : '';
     const value = input.priceField === name ? input[name] : derivedText;
     return { form, name, value, onChangeText: changeText, type: 'decimal', fill: true };
   }
@@ -40,14 +40,17 @@ export function LinePriceFields({ lineForm: { form, input, pricedLine, updateInp
       <Row align="flex-start">
         {!isInBoxes && <TextField form={form} name="wastePct" label="Waste" type="decimal" unit="%" fill />}
         <TextField
-          {...buildLinkedFieldProps('discountPct', pricedLine?.discountPct)}
+          {...buildLinkedFieldProps('discountPct', pricedLine && roundDiscount(pricedLine.discountPct))}
           label="Discount"
           unit="%"
         />
       </Row>
       <Row align="flex-start">
         <TextField
-          {...buildLinkedFieldProps('netRate', pricedLine && calculateNetRate(pricedLine, rateUnit))}
+          {...buildLinkedFieldProps(
+            'netRate',
+            pricedLine && trimZeroFraction(calculateNetRate(pricedLine, rateUnit)),
+          )}
           label="Net rate"
         />
         <PickerField

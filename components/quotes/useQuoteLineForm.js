@@ -11,7 +11,9 @@ import { useAreaUnit } from '../../hooks/useAreaUnit.js';
 import { useSession } from '../../hooks/useSession.js';
 
 /** Discounts are stored to ten decimals and shown to two. */
-export const roundShownValue = (value) => new Decimal(value).toDecimalPlaces(2).toFixed();
+export const roundDiscount = (discountPct) => new Decimal(discountPct).toDecimalPlaces(2).toFixed();
+
+export const trimZeroFraction = (amount) => amount.replace(/\.00$/, '');
 
 function buildInput(line, { areaUnit, locale }) {
   const { roomName, discountPct, netRate } = line;
@@ -20,8 +22,8 @@ function buildInput(line, { areaUnit, locale }) {
     ...buildQuantityInput(line, { areaUnit, locale }),
     roomName,
     priceField: netRate ? 'netRate' : 'discountPct',
-    discountPct: formatDecimalInput(roundShownValue(discountPct), locale),
-    netRate: netRate ? formatDecimalInput(roundShownValue(netRate.amount), locale) : '',
+    discountPct: formatDecimalInput(roundDiscount(discountPct), locale),
+    netRate: netRate ? formatDecimalInput(trimZeroFraction(netRate.amount), locale) : '',
     // Until it is chosen, the rate's unit follows the quantity's.
     rateUnit: netRate?.unit ?? null,
   };
@@ -32,7 +34,7 @@ function applyValues(values, options) {
   if (values.priceField === 'netRate') {
     return { ...line, ...resolveNetRate(line, { amount: values.netRate, unit: values.rateUnit }, options) };
   }
-  const isDiscountEdited = values.discountPct !== roundShownValue(line.discountPct) || line.netRate !== null;
+  const isDiscountEdited = values.discountPct !== roundDiscount(line.discountPct) || line.netRate !== null;
   return { ...line, netRate: null, discountPct: isDiscountEdited ? values.discountPct : line.discountPct };
 }
 
