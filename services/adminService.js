@@ -45,6 +45,7 @@ export function createAdminService(backend, { files, images }) {
     setFirstProductImage: ({ product, imageUrl }) =>
       changeImages('setFirstProductImage', product, { imageUrl }),
     removeProductImage: ({ product, imageUrl }) => changeImages('removeProductImage', product, { imageUrl }),
+    setProductImageFace: ({ product, ...image }) => changeImages('setProductImageFace', product, image),
     previewImport,
     applyImport: (batch) => callLongFunction('applyImport', batch),
   };

@@ -35,6 +35,7 @@ export const {
   useSaveProductMutation,
   useSetFirstProductImageMutation,
   useRemoveProductImageMutation,
+  useSetProductImageFaceMutation,
   useAddProductImageMutation,
   usePreviewImportQuery,
   useApplyImportMutation,
@@ -58,6 +59,10 @@ export const {
     }),
     removeProductImage: build.mutation({
       queryFn: createQueryFn((services, image) => services.admin.removeProductImage(image)),
+      ...PRODUCT_CACHING,
+    }),
+    setProductImageFace: build.mutation({
+      queryFn: createQueryFn((services, image) => services.admin.setProductImageFace(image)),
       ...PRODUCT_CACHING,
     }),
     previewImport: build.query({

@@ -1,7 +1,12 @@
+import { listFaceUrls } from '../../domain/catalogue/productFaces.js';
 import { MAX_PRODUCT_IMAGE_COUNT } from '../../domain/common/limits.js';
 import { UserError } from '../../domain/common/UserError.js';
 import { useServices } from '../../hooks/useServices.js';
-import { useRemoveProductImageMutation, useSetFirstProductImageMutation } from '../../store/adminApi.js';
+import {
+  useRemoveProductImageMutation,
+  useSetFirstProductImageMutation,
+  useSetProductImageFaceMutation,
+} from '../../store/adminApi.js';
 import { useGetProductQuery } from '../../store/catalogueApi.js';
 import { Thumbnail } from '../media/MediaImage.js';
 import {
@@ -20,6 +25,19 @@ import {
 import { useAddProductImage } from './useAddProductImage.js';
 import { useBatchWrite } from './useBatchWrite.js';
 
+function ImageButton({ url, label, isFace, onPress }) {
+  return (
+    <Touchable aria-label={isFace ? label : `${label}, not a face`} onPress={onPress}>
+      <Thumbnail url={url} size={68} />
+      {!isFace && (
+        <SecondaryText variant="caption" align="center">
+          Not a face
+        </SecondaryText>
+      )}
+    </Touchable>
+  );
+}
+
 /** A stored product's images. Each change is saved at once. */
 export function ProductImagesCard({ productId }) {
   const openSheet = useOpenSheet();
@@ -31,6 +49,7 @@ export function ProductImagesCard({ productId }) {
   const addImage = useAddProductImage();
   const [setFirstImage] = useSetFirstProductImageMutation();
   const [removeImage] = useRemoveProductImageMutation();
+  const [setImageFace] = useSetProductImageFaceMutation();
   const { writeAll } = useBatchWrite((pickedFile) => addImage(product, pickedFile));
 
   async function addImages() {
@@ -47,12 +66,21 @@ export function ProductImagesCard({ productId }) {
 
   function changeImage(url) {
     const image = { product, imageUrl: url };
+    const isFace = listFaceUrls(product).includes(url);
     const actions = [
       {
         label: 'Make it the first image',
         icon: 'star',
         isDisabled: url === imageUrls[0],
         onPress: () => setFirstImage(image).unwrap(),
+      },
+      {
+        label: isFace ? 'Mark as not a face' : 'Mark as a face',
+        description: isFace
+          ? 'It stays in the gallery, but isn’t laid in rooms'
+          : 'It is laid in rooms again',
+        icon: isFace ? 'eye-off' : 'eye',
+        onPress: () => setImageFace({ ...image, isFace: !isFace }).unwrap(),
       },
       {
         label: 'Delete image',
@@ -71,22 +99,23 @@ export function ProductImagesCard({ productId }) {
       <QueryBoundary query={productQuery} isCompact>
         {() =>
           imageUrls.length > 0 && (
-            <Row wrap>
+            <Row wrap align="flex-start">
               {imageUrls.map((url, index) => (
-                <Touchable
+                <ImageButton
                   key={url}
-                  aria-label={`Image ${index + 1}`}
+                  url={url}
+                  label={`Image ${index + 1}`}
+                  isFace={listFaceUrls(product).includes(url)}
                   onPress={() => commands.changeImage(url)}
-                >
-                  <Thumbnail url={url} size={68} />
-                </Touchable>
+                />
               ))}
             </Row>
           )
         }
       </QueryBoundary>
       <SecondaryText>
-        The first image shows in the catalogue. Flat photos of each face work best for visual search.
+        The first image shows in the catalogue. Rooms lay every image as a face of the tile. Tap one that
+        isn’t, such as a photo of a room, to leave it out.
       </SecondaryText>
       <Notice message={errorMessage} />
       <Button

@@ -28,11 +28,16 @@ async function getExpectedProduct(context, { productId, expectedVersion }) {
 }
 
 /** Checks the version again, because files were transferred after the caller read the product. */
-async function saveImageUrls(context, request, imageUrls) {
+async function saveImages(context, request, imageChanges) {
   const { firestore } = context;
   const [product] = await firestore.runTransaction(async (transaction) => {
     const storedProduct = await getExpectedProduct({ firestore, transaction }, request);
-    const changes = { ...buildImageFields(imageUrls), version: storedProduct.version + 1 };
+    const { imageUrls, nonFaceImageUrls } = { ...storedProduct, ...imageChanges };
+    const changes = {
+      ...buildImageFields(imageUrls),
+      nonFaceImageUrls: imageUrls.filter((url) => nonFaceImageUrls.includes(url)),
+      version: storedProduct.version + 1,
+    };
     return writeProducts({ firestore, transaction }, [{ ...storedProduct, ...changes }]);
   });
   await updateSearchIndex(context, [product]);
@@ -57,19 +62,28 @@ export async function addProductImage(context, request) {
   assertImageCount(imageUrls.length);
   await putJpeg(context.mediaStore, image);
   if (imageUrls[0] === image.url) await storeDerivedImages(context.mediaStore, image);
-  return saveImageUrls(context, request, imageUrls);
+  return saveImages(context, request, { imageUrls });
+}
+
+async function getProductWithImage(context, request) {
+  const product = await getExpectedProduct(context, request);
+  if (product.imageUrls.includes(request.imageUrl)) return product;
+  throw new HttpsError('failed-precondition', `Product ${product.id} has no imageUrl ${request.imageUrl}`, {
+    userMessage: 'This image was deleted on another device.',
+  });
 }
 
 export async function setFirstProductImage(context, request) {
-  const { productId, imageUrl } = request;
-  const { imageUrls } = await getExpectedProduct(context, request);
-  if (!imageUrls.includes(imageUrl)) {
-    throw new HttpsError('failed-precondition', `Product ${productId} has no imageUrl ${imageUrl}`, {
-      userMessage: 'This image was deleted on another device.',
-    });
-  }
-  await prepareFirstImage(context.mediaStore, imageUrl);
-  return saveImageUrls(context, request, [...new Set([imageUrl, ...imageUrls])]);
+  const { imageUrls } = await getProductWithImage(context, request);
+  await prepareFirstImage(context.mediaStore, request.imageUrl);
+  return saveImages(context, request, { imageUrls: [...new Set([request.imageUrl, ...imageUrls])] });
+}
+
+export async function setProductImageFace(context, request) {
+  const { imageUrl, isFace } = request;
+  const product = await getProductWithImage(context, request);
+  const otherUrls = product.nonFaceImageUrls.filter((url) => url !== imageUrl);
+  return saveImages(context, request, { nonFaceImageUrls: isFace ? otherUrls : [...otherUrls, imageUrl] });
 }
 
 /** Keeps the image's thumbnails, because sent quotes and orders refer to them. */
@@ -80,7 +94,7 @@ export async function removeProductImage(context, request) {
   if (imageUrls[0] === imageUrl && remainingUrls.length > 0) {
     await prepareFirstImage(context.mediaStore, remainingUrls[0]);
   }
-  const product = await saveImageUrls(context, request, remainingUrls);
+  const product = await saveImages(context, request, { imageUrls: remainingUrls });
   if (imageUrls.includes(imageUrl)) {
     const fileUrls = [imageUrl, buildDerivedImageUrls(imageUrl).slideUrl];
     await Promise.all(fileUrls.map((url) => removeObsoleteFile(context.mediaStore, url)));

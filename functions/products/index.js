@@ -1,7 +1,17 @@
 import { createAdminCallable } from '../requests/createCallable.js';
 import { ADMIN_RUNTIME } from '../requests/runtimeOptions.js';
-import { addProductImage, removeProductImage, setFirstProductImage } from './editProductImages.js';
-import { NEW_IMAGE_FIELDS, SAVE_PRODUCT_FIELDS, STORED_IMAGE_FIELDS } from './productFields.js';
+import {
+  addProductImage,
+  removeProductImage,
+  setFirstProductImage,
+  setProductImageFace,
+} from './editProductImages.js';
+import {
+  IMAGE_FACE_FIELDS,
+  NEW_IMAGE_FIELDS,
+  SAVE_PRODUCT_FIELDS,
+  STORED_IMAGE_FIELDS,
+} from './productFields.js';
 import { saveProduct } from './saveProduct.js';
 
 export function createProductFunctions(services) {
@@ -15,5 +25,6 @@ export function createProductFunctions(services) {
       STORED_IMAGE_FIELDS,
       ADMIN_RUNTIME,
     ),
+    setProductImageFace: createAdminCallable(services, setProductImageFace, IMAGE_FACE_FIELDS, ADMIN_RUNTIME),
   };
 }

@@ -1,4 +1,4 @@
-import { string } from 'yup';
+import { boolean, string } from 'yup';
 import { buildProductSchema } from '../../domain/catalogue/productSchemas.js';
 import { DEFAULT_COMPANY_SETTINGS } from '../../domain/company/companySettings.js';
 import { idSchema } from '../requests/schemas.js';
@@ -17,3 +17,5 @@ const PRODUCT_VERSION_FIELDS = { productId: idSchema, expectedVersion: versionSc
 export const NEW_IMAGE_FIELDS = { ...PRODUCT_VERSION_FIELDS, imageBase64: string().required() };
 
 export const STORED_IMAGE_FIELDS = { ...PRODUCT_VERSION_FIELDS, imageUrl: string().required() };
+
+export const IMAGE_FACE_FIELDS = { ...STORED_IMAGE_FIELDS, isFace: boolean().required() };

@@ -2,7 +2,13 @@ import { findRecords } from '../records.js';
 import { writeRevisedRecords } from '../revisions.js';
 import { groupProductsByShard, mergeShardProducts } from './catalogueShards.js';
 
-const NEW_PRODUCT_FIELDS = { imageUrls: [], thumbnailUrl: null, weightKgPerBox: null, version: 1 };
+const NEW_PRODUCT_FIELDS = {
+  imageUrls: [],
+  nonFaceImageUrls: [],
+  thumbnailUrl: null,
+  weightKgPerBox: null,
+  version: 1,
+};
 
 /** Completes each product that has no imageUrls with the image fields of its stored Product. */
 async function addStoredImageFields(context, products) {

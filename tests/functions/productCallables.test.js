@@ -1,3 +1,4 @@
+import { listFaceUrls } from '../../domain/catalogue/productFaces.js';
 import { listCatalogueProducts } from '../../functions/products/catalogueShards.js';
 import { storeProducts } from '../../dev/seed/storeProducts.js';
 import {
@@ -202,5 +203,32 @@ describe('reordering and removing images', () => {
     await expect(setFirstImage('attachments/user-2/file-1')).rejects.toMatchObject({
       code: 'failed-precondition',
     });
+  });
+});
+
+describe('an image marked as not a face', () => {
+  const setFace = (imageUrl, isFace) =>
+    productRequests.setProductImageFace({ productId, imageUrl, isFace }, admin);
+  let redUrl;
+  let blueUrl;
+
+  beforeEach(async () => {
+    [redUrl, blueUrl] = (await seedProduct(['red', 'blue'])).imageUrls;
+    await setFace(redUrl, false);
+  });
+
+  test('stays in the gallery and out of the faces after an edit of its product', async () => {
+    const product = await saveProduct({ name: 'Oro' });
+
+    expect(product.imageUrls).toEqual([redUrl, blueUrl]);
+    expect(listFaceUrls(product)).toEqual([blueUrl]);
+  });
+
+  test('can be marked as a face again', async () => {
+    expect(listFaceUrls(await setFace(redUrl, true))).toEqual([redUrl, blueUrl]);
+  });
+
+  test('loses its mark when it is removed', async () => {
+    expect(await removeFirstImage()).toMatchObject({ nonFaceImageUrls: [] });
   });
 });

@@ -9,7 +9,7 @@ async function getStoredVersion(productId) {
 
 export async function buildProductRequest(overrides) {
   const product = buildProduct(overrides);
-  const changes = omitFields(product, ['id', 'version', 'imageUrls', 'thumbnailUrl']);
+  const changes = omitFields(product, ['id', 'version', 'imageUrls', 'nonFaceImageUrls', 'thumbnailUrl']);
   return { id: product.id, expectedVersion: await getStoredVersion(product.id), changes };
 }
 
@@ -35,6 +35,10 @@ export function setFirstProductImage(productId, imageUrl, admin) {
 
 export function removeProductImage(productId, imageUrl, admin) {
   return callImageFunction('removeProductImage', { productId, imageUrl }, admin);
+}
+
+export function setProductImageFace(image, admin) {
+  return callImageFunction('setProductImageFace', image, admin);
 }
 
 export async function removeFirstProductImage(productId, admin) {

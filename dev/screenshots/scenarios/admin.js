@@ -59,6 +59,7 @@ export const scenarios = [
   buildAdminScenario('admin-prices--edit', [/^Price lists/, /^Project/, /^Alfama/]),
   buildAdminScenario('admin-products--loaded', [/^Products/]),
   buildAdminScenario('admin-products--edit', [/^Products/, /^Alpine Oak/]),
+  buildAdminScenario('admin-products--image-menu', [/^Products/, /^Alpine Oak/, 'Image 2']),
   buildAdminScenario('admin-products--invalid', [/^Products/, 'New product', 'Save product']),
   buildAdminScenario('admin-products--match-images', [/^Products/], matchImages),
   buildAdminScenario('admin-import--empty', [/^Import/]),

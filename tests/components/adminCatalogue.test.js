@@ -1,3 +1,4 @@
+import { ProductImagesCard } from '../../components/admin/ProductImagesCard.js';
 import { IMPORT_FIELDS } from '../../domain/catalogue/importFields.js';
 import { ImportScreen } from '../../screens/admin/ImportScreen.js';
 import { PriceListEditorScreen } from '../../screens/admin/PriceListEditorScreen.js';
@@ -10,6 +11,7 @@ import {
   fillFields,
   pressButton,
   pressElement,
+  renderComponent,
   renderScreen,
   screen,
 } from '../helpers/components/index.js';
@@ -110,4 +112,18 @@ describe('the import', () => {
     await screen.findByText('2001 rows imported');
     expect(applyImport.mock.calls.map(([batch]) => batch.expectedPriceListVersion)).toEqual([1, 2]);
   });
+});
+
+test('labels an image that the admin marks as not a face', async () => {
+  const imageUrl = 'products/product-1/a.jpg';
+  const product = buildProduct({ imageUrls: [imageUrl] });
+  const setProductImageFace = jest.fn(async () => ({ ...product, version: 2, nonFaceImageUrls: [imageUrl] }));
+  const services = { catalogue: { getProduct: async () => product }, admin: { setProductImageFace } };
+  renderComponent(<ProductImagesCard productId={product.id} />, { services });
+
+  await pressButton('Image 1');
+  await pressButton('Mark as not a face');
+
+  expect(await screen.findByRole('button', { name: 'Image 1, not a face' })).toBeOnTheScreen();
+  expect(setProductImageFace).toHaveBeenCalledWith({ product, imageUrl, isFace: false });
 });
