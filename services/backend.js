@@ -12,6 +12,7 @@ export const DEFAULT_TIMEOUTS = {
   requestMs: 15_000,
   longRequestMs: 180_000,
   searchMs: 14_000,
+  renderMs: 30_000,
   inactivityMs: 60_000,
   probeMs: 5000,
 };

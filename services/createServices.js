@@ -12,6 +12,7 @@ import { createMediaStore } from './mediaStore.js';
 import { createOrderService } from './orderService.js';
 import { createPreferenceService } from './preferenceService.js';
 import { createQuoteService } from './quoteService.js';
+import { createRoomService } from './roomService.js';
 import { createTaskService } from './taskService.js';
 import { createUserService } from './userService.js';
 
@@ -41,6 +42,7 @@ export function createServices({ firebase, functionsOrigin, device, reportError,
     orders: createOrderService(backend),
     preferences: createPreferenceService(device.storage),
     quotes: createQuoteService(backend),
+    rooms: createRoomService(backend),
     tasks: createTaskService(backend),
     users: createUserService(backend),
   };

@@ -1,6 +1,7 @@
 const APPEARANCE_KEY = 'tilecase.appearance';
 const ASKED_FOR_REMINDERS_KEY = 'tilecase.askedForReminders';
 const AREA_UNIT_KEY_PREFIX = 'tilecase.areaUnit.';
+const RECENT_PRODUCTS_KEY_PREFIX = 'tilecase.recentProducts.';
 const PRICE_LIST_ACCESS_KEY = 'tilecase.priceListAccess';
 
 /** storage has AsyncStorage's getItem and setItem. */
@@ -10,6 +11,10 @@ export function createPreferenceService(storage) {
     saveAppearance: (appearance) => storage.setItem(APPEARANCE_KEY, appearance),
     findAreaUnit: (userId) => storage.getItem(AREA_UNIT_KEY_PREFIX + userId),
     saveAreaUnit: (userId, areaUnit) => storage.setItem(AREA_UNIT_KEY_PREFIX + userId, areaUnit),
+    listRecentProductIds: async (userId) =>
+      JSON.parse(await storage.getItem(RECENT_PRODUCTS_KEY_PREFIX + userId)) ?? [],
+    saveRecentProductIds: (userId, productIds) =>
+      storage.setItem(RECENT_PRODUCTS_KEY_PREFIX + userId, JSON.stringify(productIds)),
     hasAskedForReminders: async () => (await storage.getItem(ASKED_FOR_REMINDERS_KEY)) !== null,
     recordAskedForReminders: () => storage.setItem(ASKED_FOR_REMINDERS_KEY, 'true'),
     /** The signed-in user's last known { role, priceListIds }, or null. */

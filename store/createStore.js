@@ -3,7 +3,7 @@ import { api, refreshSessionData } from './api.js';
 import { authSlice, userChanged } from './authSlice.js';
 import './catalogueApi.js';
 import { connectionSlice, networkChanged } from './connectionSlice.js';
-import { appearanceChanged, preferencesSlice, restoreAreaUnit } from './preferencesSlice.js';
+import { appearanceChanged, preferencesSlice, restoreUserPreferences } from './preferencesSlice.js';
 
 export function createStore(services) {
   return configureStore({
@@ -42,7 +42,8 @@ export function startSubscriptions() {
   return (dispatch, getState, services) => {
     function handleUserChange(userId) {
       dispatch(userChanged(userId));
-      const thunks = userId === null ? [clearUserData()] : [prefetchPriceLists(), restoreAreaUnit(userId)];
+      const thunks =
+        userId === null ? [clearUserData()] : [prefetchPriceLists(), restoreUserPreferences(userId)];
       for (const thunk of thunks) dispatch(thunk).catch(services.reportError);
     }
 

@@ -1,9 +1,12 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { userChanged } from './authSlice.js';
 
+const MAX_RECENT_PRODUCT_COUNT = 12;
+const INITIAL_USER_PREFERENCES = { areaUnit: null, priceListId: null, recentProductIds: [] };
+
 export const preferencesSlice = createSlice({
   name: 'preferences',
-  initialState: { appearance: 'system', areaUnit: null, priceListId: null },
+  initialState: { appearance: 'system', ...INITIAL_USER_PREFERENCES },
   reducers: {
     appearanceChanged(state, { payload: appearance }) {
       state.appearance = appearance;
@@ -11,19 +14,20 @@ export const preferencesSlice = createSlice({
     areaUnitChanged(state, { payload: areaUnit }) {
       state.areaUnit = areaUnit;
     },
+    recentProductsChanged(state, { payload: productIds }) {
+      state.recentProductIds = productIds;
+    },
     priceListSelected(state, { payload: priceListId }) {
       state.priceListId = priceListId;
     },
   },
   extraReducers: (builder) => {
-    builder.addCase(userChanged, (state) => {
-      state.areaUnit = null;
-      state.priceListId = null;
-    });
+    builder.addCase(userChanged, (state) => ({ ...state, ...INITIAL_USER_PREFERENCES }));
   },
 });
 
 export const { appearanceChanged, priceListSelected } = preferencesSlice.actions;
+const { areaUnitChanged, recentProductsChanged } = preferencesSlice.actions;
 
 export function saveAppearance(appearance) {
   return (dispatch, getState, services) => {
@@ -32,15 +36,28 @@ export function saveAppearance(appearance) {
   };
 }
 
-export function restoreAreaUnit(userId) {
-  return async (dispatch, getState, services) => {
-    dispatch(preferencesSlice.actions.areaUnitChanged(await services.preferences.findAreaUnit(userId)));
+export function restoreUserPreferences(userId) {
+  return async (dispatch, getState, { preferences }) => {
+    dispatch(areaUnitChanged(await preferences.findAreaUnit(userId)));
+    dispatch(recentProductsChanged(await preferences.listRecentProductIds(userId)));
   };
 }
 
 export function saveAreaUnit(areaUnit) {
   return (dispatch, getState, services) => {
-    dispatch(preferencesSlice.actions.areaUnitChanged(areaUnit));
+    dispatch(areaUnitChanged(areaUnit));
     return services.preferences.saveAreaUnit(getState().auth.userId, areaUnit).catch(services.reportError);
+  };
+}
+
+export function saveRecentProduct(productId) {
+  return (dispatch, getState, services) => {
+    const { auth, preferences } = getState();
+    const productIds = [...new Set([productId, ...preferences.recentProductIds])].slice(
+      0,
+      MAX_RECENT_PRODUCT_COUNT,
+    );
+    dispatch(recentProductsChanged(productIds));
+    return services.preferences.saveRecentProductIds(auth.userId, productIds).catch(services.reportError);
   };
 }

@@ -1,4 +1,4 @@
-import { formatTileSize, joinDetails } from '../../domain/common/formatting.js';
+import { formatTileVariant, joinDetails } from '../../domain/common/formatting.js';
 import { Thumbnail } from '../media/MediaImage.js';
 import { ListRow } from '../ui/index.js';
 
@@ -6,7 +6,7 @@ export function ProductRow({ product, ...rowProps }) {
   return (
     <ListRow
       title={product.name}
-      subtitle={joinDetails(product.brand, formatTileSize(product.sizeMm))}
+      subtitle={joinDetails(formatTileVariant(product), product.brand)}
       leading={<Thumbnail url={product.thumbnailUrl} />}
       padding="sm"
       {...rowProps}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatTileSize } from '../../domain/common/formatting.js';
+import { formatTileVariant } from '../../domain/common/formatting.js';
 import { MIN_CONFIDENT_SCORE } from '../../domain/catalogue/visualSearch.js';
 import { useProductsById } from '../../hooks/useCatalogue.js';
 import { ProductRow } from '../catalogue/ProductRow.js';
@@ -22,20 +22,19 @@ function ScoreBadge({ score }) {
 
 function MatchRow({ product, score }) {
   const navigation = useNavigation();
-  // The wider badge leaves room for one detail, and products of one design differ by size.
-  const lowConfidenceProps = score < MIN_CONFIDENT_SCORE && { subtitle: formatTileSize(product.sizeMm) };
 
   return (
     <ProductRow
       product={product}
       trailing={<ScoreBadge score={score} />}
       onPress={() => navigation.navigate('ProductDetail', { productId: product.id })}
-      {...lowConfidenceProps}
+      subtitle={formatTileVariant(product)}
     />
   );
 }
 
 function MatchList({ matches }) {
+  const navigation = useNavigation();
   const productsById = useProductsById(matches.map(({ productId }) => productId));
   const knownMatches = matches.filter(({ productId }) => productsById.has(productId));
 
@@ -49,11 +48,20 @@ function MatchList({ matches }) {
       />
     );
   }
+  const [bestRow, ...otherRows] = knownMatches.map(({ productId, score }) => (
+    <MatchRow key={productId} product={productsById.get(productId)} score={score} />
+  ));
+
   return (
     <Column>
-      {knownMatches.map(({ productId, score }) => (
-        <MatchRow key={productId} product={productsById.get(productId)} score={score} />
-      ))}
+      {bestRow}
+      <Button
+        label="See it in a room"
+        icon="home"
+        variant="outline"
+        onPress={() => navigation.navigate('RoomPreview', { productId: knownMatches[0].productId })}
+      />
+      {otherRows}
     </Column>
   );
 }

@@ -53,6 +53,11 @@ export function formatTileSize({ w, h }) {
   return `${w} × ${h} mm`;
 }
 
+/** Names what tells the products of one design apart. */
+export function formatTileVariant({ sizeMm: { w, h }, finish }) {
+  return joinDetails(`${w} × ${h}`, finish);
+}
+
 export function formatCalendarDate(calendarDate, pattern = 'd MMM yyyy') {
   return format(parseISO(calendarDate), pattern);
 }

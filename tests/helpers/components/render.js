@@ -36,7 +36,10 @@ function buildServices({ device, mediaStore, ...services } = {}) {
       haptics: { playImpact: jest.fn(), playSuccess: jest.fn() },
       ...device,
     },
-    preferences: { saveAreaUnit: jest.fn().mockResolvedValue() },
+    preferences: {
+      saveAreaUnit: jest.fn().mockResolvedValue(),
+      saveRecentProductIds: jest.fn().mockResolvedValue(),
+    },
     mediaStore: { getImageSource: (url) => ({ uri: url }), ...mediaStore },
     ...services,
   };

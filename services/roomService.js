@@ -1,0 +1,16 @@
+export function createRoomService({ callFunction, timeouts }) {
+  /** The image travels in the response, so a change of tile takes one round trip. */
+  async function renderRoom({ design, sizePx }) {
+    const { imageBase64, missingImageProductIds } = await callFunction(
+      'renderRoom',
+      { design, sizePx },
+      { timeoutMs: timeouts.renderMs },
+    );
+    return { uri: `data:image/jpeg;base64,${imageBase64}`, missingImageProductIds };
+  }
+
+  return {
+    renderRoom,
+    exportImage: (request) => callFunction('exportRoomImage', request, { isLongRunning: true }),
+  };
+}
