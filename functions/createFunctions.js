@@ -11,6 +11,7 @@ import { createOrderFunctions } from './orders/index.js';
 import { createPriceListFunctions } from './priceLists/index.js';
 import { createProductFunctions } from './products/index.js';
 import { createQuoteFunctions } from './quotes/index.js';
+import { createRoomFunctions } from './rooms/index.js';
 import { createSearchFunctions } from './search/index.js';
 import { createUserFunctions } from './users/index.js';
 
@@ -30,6 +31,7 @@ export function createFunctions({ mediaStore }) {
     ...createPriceListFunctions(services),
     ...createProductFunctions(services),
     ...createQuoteFunctions(services),
+    ...createRoomFunctions(services),
     ...createSearchFunctions(services),
     ...createUserFunctions(services),
   };

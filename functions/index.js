@@ -42,6 +42,7 @@ export const {
   exportDeckPptx,
   exportOrderPdf,
   exportQuotePdf,
+  exportRoomImage,
   findSimilarProducts,
   matchTile,
   previewImport,
@@ -51,6 +52,7 @@ export const {
   removeDeckExports,
   removeQuotePdf,
   removeProductImage,
+  renderRoom,
   salesFigures,
   saveCompanySettings,
   savePriceList,
@@ -58,6 +60,7 @@ export const {
   sendQuote,
   serveMedia,
   setFirstProductImage,
+  setProductImageFace,
   setUserActive,
   updateUser,
 } = createFunctions({

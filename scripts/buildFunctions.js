@@ -1,13 +1,16 @@
-// A deploy uploads one directory, so domain/ is bundled in, beside the fonts, a manifest and a lockfile.
+// A deploy uploads one directory, so domain/ is bundled in, beside the assets, a manifest and a lockfile.
 import { execSync } from 'node:child_process';
 import { copyFile, cp, readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { build } from 'esbuild';
 import { FONT_DIRECTORY } from '../functions/documents/fontFamilies.js';
+import { LAYER_DIRECTORY } from '../functions/rooms/sceneLayers.js';
 import { assertNoDevContent } from './releaseCheck.js';
 
 const MANIFEST_PATH = 'functions/package.json';
 const OUTPUT_DIRECTORY = 'dist/functions';
+// Each is found relative to the module that reads it, and every chunk is written to OUTPUT_DIRECTORY.
+const ASSET_DIRECTORIES = [FONT_DIRECTORY, LAYER_DIRECTORY];
 
 /** Returns esbuild's metafile. */
 async function bundleFunctions() {
@@ -52,6 +55,7 @@ const metafile = await bundleFunctions();
 assertDependenciesDeclared(metafile);
 const bundlePaths = Object.keys(metafile.outputs).filter((outputPath) => outputPath.endsWith('.js'));
 await Promise.all(bundlePaths.map(assertNoDevContent));
-// FONT_DIRECTORY is relative to its module, and every chunk is written to OUTPUT_DIRECTORY.
-await cp(FONT_DIRECTORY, path.join(OUTPUT_DIRECTORY, path.basename(FONT_DIRECTORY)), { recursive: true });
+for (const directory of ASSET_DIRECTORIES) {
+  await cp(directory, path.join(OUTPUT_DIRECTORY, path.basename(directory)), { recursive: true });
+}
 await writePackageFiles();

@@ -14,6 +14,7 @@ export const MAX_ROOM_COUNT = 100;
 export const MAX_EXTRA_COUNT = 30;
 export const DISCOUNT_DECIMAL_PLACES = 10;
 export const MAX_DECK_ITEM_COUNT = 100;
+export const MAX_COMPARED_TILE_COUNT = 3;
 export const MAX_SLIDE_COUNT = 300;
 export const PREVIEW_PRODUCT_COUNT = 4;
 export const MAX_SURFACE_COUNT = 30;

@@ -29,6 +29,11 @@ const MEDIA_PATH_RULES = [
     contentType: 'application/vnd.openxmlformats-officedocument.presentationml.presentation',
     isImmutable: false,
   },
+  {
+    pattern: `documents/(${ID})/rooms/(?:priced|unpriced)\\.jpg`,
+    contentType: 'image/jpeg',
+    isImmutable: false,
+  },
   { pattern: `attachments/(${ID})/${ID}`, contentType: null, isImmutable: false, isWritable: true },
   { pattern: `attachments/(${ID})/${ID}-thumbnail\\.jpg`, contentType: 'image/jpeg', isImmutable: false },
 ];
@@ -78,6 +83,11 @@ export function buildOrderPdfPath({ id, ownerId, status }) {
 /** The path has no version, so a user's export replaces their previous one. */
 export function buildDeckExportPath(userId, deckId, extension) {
   return `documents/${userId}/decks/${deckId}.${extension}`;
+}
+
+/** An image replaces the user's previous one of its kind, so a delayed request cannot add prices to a later one. */
+export function buildRoomImagePath(userId, { hasPrices }) {
+  return `documents/${userId}/rooms/${hasPrices ? 'priced' : 'unpriced'}.jpg`;
 }
 
 export function buildAttachmentPath(ownerId, attachmentId) {
