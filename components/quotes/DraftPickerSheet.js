@@ -16,8 +16,8 @@ import {
   SHORT_LIST_HEIGHT,
 } from '../ui/index.js';
 
-/** Closes with { draft, priceList }, where draft is a stored draft, or null for a new quote. */
-export function DraftPickerSheet({ product, onClose }) {
+/** Closes with { draft, priceList }, where draft is a stored draft, or null for a new quote. product is optional. */
+export function DraftPickerSheet({ product, subtitle = product.name, onClose }) {
   const { user, currentDate } = useSession();
   const { priceListsQuery, selectedPriceList, findValidPriceList } = usePriceLists();
   const draftsQuery = useListQuotesInfiniteQuery({ ownerId: user.id, status: 'draft', currentDate });
@@ -50,12 +50,7 @@ export function DraftPickerSheet({ product, onClose }) {
       renderItem={renderDraft}
       isInSheet
       emptyState={
-        <EmptyState
-          icon="file-text"
-          title="No drafts"
-          message="Start a new quote with this tile."
-          isCompact
-        />
+        <EmptyState icon="file-text" title="No drafts" message="Start a new quote instead." isCompact />
       }
     />
   );
@@ -63,7 +58,7 @@ export function DraftPickerSheet({ product, onClose }) {
   return (
     <Sheet
       title="Add to quote"
-      subtitle={product.name}
+      subtitle={subtitle}
       listHeight={SHORT_LIST_HEIGHT}
       errorMessage={priceListsQuery.data && newQuoteError}
       footer={

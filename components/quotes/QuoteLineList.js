@@ -2,7 +2,7 @@ import isEqual from 'fast-deep-equal';
 import { Fragment, memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import { groupLinesByRoom } from '../../domain/quotes/lineGroups.js';
+import { flattenGroups, groupLinesByRoom } from '../../domain/quotes/lineGroups.js';
 import { formatRoomSize, formatSurface } from '../../domain/quotes/roomFormats.js';
 import { useProductsById } from '../../hooks/useCatalogue.js';
 import { useSession } from '../../hooks/useSession.js';
@@ -10,6 +10,7 @@ import { spacing } from '../../theme/index.js';
 import { Badge, Card, CardHeader, IconButton, Row } from '../ui/index.js';
 import { AlternativeRow } from './AlternativeRow.js';
 import { QuoteLineRow } from './QuoteLineRow.js';
+import { usePreviewRoom } from './usePreviewRoom.js';
 
 /** Grouping builds new objects, so group is compared by value. */
 function areCardPropsEqual({ group, ...props }, { group: nextGroup, ...nextProps }) {
@@ -23,6 +24,7 @@ const RoomCard = memo(function RoomCard({
   currency,
   onPressLine,
   onOpenMenu,
+  onPreview,
   onChooseAlternative,
 }) {
   const { room, name, entries } = group;
@@ -34,7 +36,7 @@ const RoomCard = memo(function RoomCard({
     onPress: onPressLine,
   });
   const trailing = (
-    <Row gap="none" style={onOpenMenu && styles.menu}>
+    <Row gap="none" style={styles.actions}>
       {room?.count > 1 && <Badge label={`× ${room.count}`} />}
       {onOpenMenu && name !== '' && (
         <IconButton
@@ -42,6 +44,14 @@ const RoomCard = memo(function RoomCard({
           label={`${name} actions`}
           variant="plain"
           onPress={() => onOpenMenu(group)}
+        />
+      )}
+      {!onOpenMenu && name !== '' && (
+        <IconButton
+          icon="eye"
+          label={`See it in a room: ${name}`}
+          variant="plain"
+          onPress={() => onPreview(name, flattenGroups([group]))}
         />
       )}
     </Row>
@@ -74,6 +84,7 @@ const RoomCard = memo(function RoomCard({
 export function QuoteLineList({ quote, ...handlers }) {
   const { rooms, lines, currency } = quote;
   const productsById = useProductsById(lines.map(({ productId }) => productId));
+  const previewRoom = usePreviewRoom();
 
   return groupLinesByRoom(quote).map((group) => (
     <RoomCard
@@ -82,6 +93,7 @@ export function QuoteLineList({ quote, ...handlers }) {
       rooms={rooms}
       productsById={productsById}
       currency={currency}
+      onPreview={previewRoom}
       {...handlers}
     />
   ));
@@ -89,5 +101,5 @@ export function QuoteLineList({ quote, ...handlers }) {
 
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
-  menu: { marginRight: -spacing.md },
+  actions: { marginRight: -spacing.md },
 });

@@ -1,14 +1,13 @@
 import { HttpsError } from 'firebase-functions/https';
 import { array, number, object } from 'yup';
-import { getCalendarDate } from '../../domain/common/calendarDates.js';
 import { deckNoteSchema } from '../../domain/decks/deckSchemas.js';
-import { isPriceListValid } from '../../domain/catalogue/priceLists.js';
-import { isSuperAdmin } from '../../domain/company/roles.js';
+import { roomDesignSchema } from '../../domain/rooms/designs.js';
 import { getCompanySettings } from '../company/companySettings.js';
+import { getUsablePriceList } from '../priceLists/getUsablePriceList.js';
 import { findRecord, findRecords, getRecord } from '../records.js';
 import { requireOwnerOrSuperAdmin } from '../requests/requireOwner.js';
 import { idSchema } from '../requests/schemas.js';
-import { findLogo, findSlideImage } from './deckImages.js';
+import { findLogo, findOverviewThumbnail, findSlideImage } from './deckImages.js';
 
 const MISSING_DECK_MESSAGE = 'This deck wasn’t found. Save it and try again.';
 const INVALID_ITEM_MESSAGE = 'A product in this deck can’t be read. Remove it and try again.';
@@ -19,6 +18,7 @@ const itemsSchema = array(
     productId: idSchema,
     note: deckNoteSchema.fields.note,
     position: number().required().integer().min(0),
+    room: roomDesignSchema.optional(),
   }),
 ).strict();
 
@@ -32,22 +32,9 @@ function assertPrecondition(isSatisfied, message, userMessage) {
   if (!isSatisfied) throw new HttpsError('failed-precondition', message, { userMessage });
 }
 
-async function findPriceList(context, priceListId, timeZone) {
+function findPriceList(context, priceListId, timeZone) {
   if (priceListId === null) return null;
-  const { caller } = context;
-  assertPrecondition(
-    isSuperAdmin(caller) || caller.priceListIds.includes(priceListId),
-    `PriceList ${priceListId} is not assigned to User ${caller.id}`,
-    'This deck’s price list isn’t assigned to you. Choose another or turn prices off.',
-  );
-  const priceList = await findRecord(context, 'PriceList', priceListId);
-  const currentDate = getCalendarDate(Date.now(), timeZone);
-  assertPrecondition(
-    priceList && isPriceListValid(priceList, currentDate),
-    `PriceList ${priceListId} is missing or not valid on ${currentDate}`,
-    'This deck’s price list isn’t valid today. Choose another or turn prices off.',
-  );
-  return priceList;
+  return getUsablePriceList(context, priceListId, { timeZone, listLabel: 'This deck’s price list' });
 }
 
 async function listDeckItems(context, { id, items }) {
@@ -63,12 +50,14 @@ async function listDeckItems(context, { id, items }) {
     products.map(async (product, index) => ({
       product,
       note: sortedItems[index].note,
+      design: sortedItems[index].room,
+      thumbnail: await findOverviewThumbnail(context.mediaStore, product, products.length),
       image: await findSlideImage(context.mediaStore, product),
     })),
   );
 }
 
-/** Returns all that the slides show. items are { product, note, image } in slide order. */
+/** Returns all that the slides show but the rooms. items are { product, note, design, thumbnail, image } in slide order. */
 export async function getDeckContent(context, deckId) {
   const [deck, company] = await Promise.all([getDeck(context, deckId), getCompanySettings(context)]);
   const [items, priceList, salesperson, logo] = await Promise.all([

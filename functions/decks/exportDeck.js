@@ -18,7 +18,8 @@ async function discardExportIfDeleted(context, deckId, url) {
 async function exportDeck(context, { deckId, expectedVersion }, extension, renderDeck) {
   const content = await getDeckContent(context, deckId);
   if (expectedVersion !== undefined) requireVersion('Deck', content.deck, expectedVersion);
-  const bytes = await renderDeck(content);
+  const { renderDeckRooms } = await import('./deckRooms.js');
+  const bytes = await renderDeck(await renderDeckRooms(context, content));
   if (bytes.length > MAX_FILE_SIZE_BYTES) {
     throw new HttpsError(
       'failed-precondition',

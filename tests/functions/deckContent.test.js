@@ -18,7 +18,7 @@ describe.each([
 ])('%s', (functionName, extractTexts) => {
   const exportSlideTexts = async () => extractTexts(await downloadDeck(functionName, owner));
 
-  test('has a cover, the products in position order and a contact slide', async () => {
+  test('has a cover, the products in position order, an overview and a contact slide', async () => {
     await seedDocuments('Product', [buildProduct({ id: 'product-2', name: 'Natural Oak' })]);
     await seedDeck({
       items: [buildDeckItem({ position: 1 }), buildDeckItem({ productId: 'product-2', note: 'Bedrooms' })],
@@ -28,6 +28,7 @@ describe.each([
       expect.stringMatching(/Lakeview villa selection.*Banyan Design Studio/),
       expect.stringMatching(/Natural Oak.*Bedrooms/),
       expect.stringMatching(/Aurelia Statuario Gold.*600 × 1200 mm.*Polished.*AU-1001.*Stone & Tile Company/),
+      expect.stringMatching(/Overview.*Natural Oak.*Statuario Gold.*600 × 1200 mm · Polished/),
       expect.stringMatching(/Asha Mehta.*user-1@example.com/),
     ]);
   });

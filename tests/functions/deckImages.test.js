@@ -38,7 +38,7 @@ test('recreates a missing slide-sized copy', async () => {
   const slideImagePath = await seedDeckWithImage(await createImage());
   await mediaStore.remove(slideImagePath);
 
-  expect(countPdfImages(await downloadDeck('exportDeckPdf', owner))).toBe(2);
+  expect(countPdfImages(await downloadDeck('exportDeckPdf', owner))).toBe(3);
   expect(await mediaStore.get(slideImagePath)).not.toBeNull();
 });
 

@@ -51,7 +51,7 @@ test('refuses a missing deck', async () => {
 test("names the owner as the contact in a super admin's export", async () => {
   const admin = await seedUser({ id: 'admin', name: 'Vikram Rao', role: 'super_admin' });
 
-  expect(extractSlideTexts(await downloadDeck('exportDeckPptx', admin))[2]).toContain('Asha Mehta');
+  expect(extractSlideTexts(await downloadDeck('exportDeckPptx', admin)).at(-1)).toContain('Asha Mehta');
 });
 
 test("hides a super admin's export of an unassigned price list from the owner", async () => {

@@ -7,7 +7,7 @@ import { findSurfaceArea } from '../../../domain/quotes/roomErrors.js';
 import { useAreaUnit } from '../../../hooks/useAreaUnit.js';
 import { useServices } from '../../../hooks/useServices.js';
 import { useSession } from '../../../hooks/useSession.js';
-import { Divider, FormSheet } from '../../ui/index.js';
+import { Divider, FormSheet, Notice } from '../../ui/index.js';
 import { RoomNameField } from './RoomNameField.js';
 import { RoomSizeFields } from './RoomSizeFields.js';
 import { RoomSurfaces } from './RoomSurfaces.js';
@@ -29,12 +29,15 @@ function calculateRoomTotal(surfaceInputs, previews) {
   return sumDecimals(tiledPreviews.map(({ lineTotal }) => lineTotal)).toFixed(2);
 }
 
-/** Edits the room of draft with roomId, or adds one. Closes with { room, lines }, the argument of upsertRoom. */
-export function RoomSheet({ draft, roomId, priceList, onClose }) {
+/**
+ * Edits the room of draft with roomId, or adds one. Closes with { room, lines }, the argument of upsertRoom.
+ * An optional proposal, { name, lines, raisedWastePct }, holds the tiles of a room preview.
+ */
+export function RoomSheet({ draft, roomId, priceList, proposal, onClose }) {
   const { locale } = useSession().company;
   const { haptics } = useServices().device;
   const { rememberAreaUnit } = useAreaUnit();
-  const roomForm = useRoomForm(draft, roomId);
+  const roomForm = useRoomForm(draft, roomId, proposal);
   const actions = useSurfaceActions(roomForm, { draft, priceList });
   const { form, input, parsedInput } = roomForm;
   const previews = input.surfaces.map(({ line }, index) =>
@@ -58,6 +61,7 @@ export function RoomSheet({ draft, roomId, priceList, onClose }) {
         roomId ? 'Update room' : 'Add room',
         roomTotal && formatCurrency(roomTotal, draft.currency, locale),
       )}
+      hasUnsavedInput={Boolean(proposal && roomId)}
       onSubmit={submitRoom}
     >
       <RoomNameField
@@ -68,6 +72,12 @@ export function RoomSheet({ draft, roomId, priceList, onClose }) {
       <RoomSizeFields form={form} scale={input.scale} onScaleChange={roomForm.changeScale} />
       <Divider />
       <RoomSurfaces roomForm={roomForm} previews={previews} actions={actions} />
+      {proposal?.raisedWastePct && (
+        <Notice
+          tone="info"
+          message={`Diagonal and herringbone need more cuts, so their waste is set to ${proposal.raisedWastePct}%. You can change it on the line.`}
+        />
+      )}
     </FormSheet>
   );
 }

@@ -12,10 +12,10 @@ import { useSession } from '../../../hooks/useSession.js';
 
 const isEditableLine = (line) => line.surface !== null && line.alternativeToLineId === null;
 
-function buildEmptyRoom(unit) {
+function buildEmptyRoom(unit, name = '') {
   return {
     id: generateId(),
-    name: '',
+    name,
     unit,
     length: null,
     width: null,
@@ -56,12 +56,14 @@ function useChangeScale(form, locale) {
   };
 }
 
-/** The form for the room of draft with roomId, or for a new room without one. */
-export function useRoomForm(draft, roomId) {
+/** The form for the room of draft with roomId, or for a new room without one. proposal is that of RoomSheet. */
+export function useRoomForm(draft, roomId, proposal) {
   const { locale } = useSession().company;
   const { areaUnit } = useAreaUnit();
-  const [initialRoom] = useState(() => findRoom(draft.rooms, roomId) ?? buildEmptyRoom(areaUnit));
-  const [initialLines] = useState(() => listRoomLines(draft, initialRoom.id));
+  const [initialRoom] = useState(
+    () => findRoom(draft.rooms, roomId) ?? buildEmptyRoom(areaUnit, proposal?.name),
+  );
+  const [initialLines] = useState(() => proposal?.lines ?? listRoomLines(draft, initialRoom.id));
   const schema = useMemo(() => buildRoomInputSchema(locale), [locale]);
   /** Returns the argument of upsertRoom. */
   function buildResult(validInput) {

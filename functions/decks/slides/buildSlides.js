@@ -2,6 +2,7 @@ import { HttpsError } from 'firebase-functions/https';
 import { MAX_SLIDE_COUNT } from '../../../domain/common/limits.js';
 import { buildClosingSlide } from './closingSlide.js';
 import { buildCoverSlide } from './coverSlide.js';
+import { buildOverviewSlide } from './overviewSlide.js';
 import { buildProductSlides } from './productSlides.js';
 
 function assertSlideCount(slideCount) {
@@ -17,8 +18,8 @@ export function buildSlides(content) {
   const slides = [buildCoverSlide(content)];
   for (const item of content.items) {
     slides.push(...buildProductSlides(item, content, slides.length + 1));
-    // Counts the closing slide too, and stops the layout as soon as the limit is passed.
-    assertSlideCount(slides.length + 1);
+    // Counts the last two slides too, and stops the layout as soon as the limit is passed.
+    assertSlideCount(slides.length + 2);
   }
-  return [...slides, buildClosingSlide(content)];
+  return [...slides, buildOverviewSlide(content, slides.length + 1), buildClosingSlide(content)];
 }

@@ -1,7 +1,7 @@
 // An element is a box { x, y, width, height } with a type: 'rectangle', 'image' or 'text'.
 import { COLORS } from '../../documents/styles.js';
 
-export const HAIRLINE_WIDTH = 0.75;
+const HAIRLINE_WIDTH = 0.75;
 
 export function getBottom({ y, height }) {
   return y + height;
@@ -35,4 +35,13 @@ export function buildRule({ x, width }, y) {
 /** The image covers box. It is cropped around its centre, and never stretched. */
 export function buildImage(image, altText, box) {
   return { type: 'image', image, altText, ...box };
+}
+
+/** The outline keeps a near-white tile visible. */
+export function buildOutline(box) {
+  return buildRectangle(COLORS.border, insetBox(box, -HAIRLINE_WIDTH));
+}
+
+export function buildOutlinedImage(image, altText, box) {
+  return [buildOutline(box), buildImage(image, altText, box)];
 }

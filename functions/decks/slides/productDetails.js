@@ -26,15 +26,23 @@ export function buildHeading({ brand, name, active }, column) {
   ]);
 }
 
-export function buildAttributes(product, { areaUnit, locale }, column) {
-  const attributes = [
-    ['Size', formatTileSize(product.sizeMm)],
-    ['Finish', product.finish],
-    ['Colour', product.colour],
-    ['Code', product.code],
+/** A room slide needs the space for the tile's faces, so it has fewer attributes. */
+function listAttributes({ product, room }, { areaUnit, locale }) {
+  const packing = [
     ['Box covers', formatArea(product.boxCoverageM2, areaUnit, locale)],
     ['Pieces per box', String(product.piecesPerBox)],
+  ];
+  return [
+    ['Size', formatTileSize(product.sizeMm)],
+    ['Finish', product.finish],
+    room ? ['Laid', room.layoutLabel] : ['Colour', product.colour],
+    ['Code', product.code],
+    ...(room ? [] : packing),
   ].filter(([, text]) => text);
+}
+
+export function buildAttributes(item, company, column) {
+  const attributes = listAttributes(item, company);
   const width = column.width / ATTRIBUTE_COLUMN_COUNT;
   const cells = attributes.flatMap(([name, text], index) => {
     const x = column.x + (index % ATTRIBUTE_COLUMN_COUNT) * width;

@@ -1,14 +1,15 @@
 import { COLORS } from '../../documents/styles.js';
 import {
-  buildImage,
+  buildOutline,
+  buildOutlinedImage,
   buildRectangle,
   buildRule,
   fitImageBox,
   getBottom,
-  HAIRLINE_WIDTH,
   insetBox,
 } from './elements.js';
 import { buildAttributes, buildHeading, buildPrice } from './productDetails.js';
+import { buildFaces, buildRoomPicture, MIN_FACES_HEIGHT } from './roomElements.js';
 import { CONTENT_BOTTOM, FOOTER_TOP, MARGIN, SLIDE_SIZE, SLIDE_TEXT_STYLES } from './styles.js';
 import { countFittingLines, buildLines, buildText, wrapSlideText } from './textElements.js';
 
@@ -23,7 +24,7 @@ function getColumnBeside(panel) {
   return { x: panel.width + MARGIN, y: MARGIN, width: SLIDE_SIZE.width - panel.width - 2 * MARGIN };
 }
 
-function buildFooter(company, slideNumber, { x, width }) {
+export function buildFooter(company, slideNumber, { x, width }) {
   const nameWidth = width - SLIDE_NUMBER_WIDTH;
   const numberBox = { x: x + nameWidth, y: FOOTER_TOP, width: SLIDE_NUMBER_WIDTH };
   return [
@@ -34,28 +35,26 @@ function buildFooter(company, slideNumber, { x, width }) {
 
 function buildProductImage({ product, image }) {
   const box = fitImageBox(image ?? { width: product.sizeMm.w, height: product.sizeMm.h }, IMAGE_BOUNDS);
-  // The outline keeps a near-white tile visible. Without an image, it shows the tile's proportions.
-  const outline = buildRectangle(COLORS.border, insetBox(box, -HAIRLINE_WIDTH));
-  if (image) return [outline, buildImage(image, product.name, box)];
+  if (image) return buildOutlinedImage(image, product.name, box);
   const captionBox = { ...IMAGE_BOUNDS, y: (IMAGE_PANEL.height - secondary.size) / 2 };
-  return [outline, buildLines(['No image'], { ...secondary, align: 'center' }, captionBox)];
+  return [buildOutline(box), buildLines(['No image'], { ...secondary, align: 'center' }, captionBox)];
 }
 
-function buildDetails(product, content, column) {
+function buildDetails({ product, room }, content, column) {
   const elements = buildHeading(product, column);
   const getRemainingColumn = () => ({ ...column, y: getBottom(elements.at(-1)) + SECTION_GAP });
-  elements.push(...buildAttributes(product, content.company, getRemainingColumn()));
+  elements.push(...buildAttributes({ product, room }, content.company, getRemainingColumn()));
   if (content.priceList) elements.push(...buildPrice(product, content, getRemainingColumn()));
   return elements;
 }
 
-/** Returns the elements for the lines of a note that fit in column, and its remainingLines. */
-function fitNote(noteLines, column) {
+/** Returns the elements for the lines of a note that fit in column above bottom, and its remainingLines. */
+function fitNote(noteLines, column, bottom = CONTENT_BOTTOM) {
   const firstTextIndex = noteLines.findIndex((line) => line.trim());
   if (firstTextIndex === -1) return { elements: [], remainingLines: [] };
   const lines = noteLines.slice(firstTextIndex);
   const y = column.y + SECTION_GAP;
-  const lineCount = countFittingLines(body, CONTENT_BOTTOM - y);
+  const lineCount = countFittingLines(body, bottom - y);
   return {
     elements: [buildRule(column, column.y), buildLines(lines.slice(0, lineCount), body, { ...column, y })],
     remainingLines: lines.slice(lineCount),
@@ -84,18 +83,22 @@ function buildContinuationSlides({ product, noteLines }, content, slideNumber) {
 
 /** Returns the slide of item, followed by as many slides as the rest of its note needs. */
 export function buildProductSlides(item, content, slideNumber) {
-  const { product, note } = item;
+  const { product, note, room } = item;
   const column = getColumnBeside(IMAGE_PANEL);
-  const details = buildDetails(product, content, column);
-  const { elements, remainingLines } = fitNote(wrapSlideText(note, body, column.width), {
-    ...column,
-    y: getBottom(details.at(-1)) + SECTION_GAP,
-  });
+  const details = buildDetails(item, content, column);
+  const { elements, remainingLines } = fitNote(
+    wrapSlideText(note, body, column.width),
+    { ...column, y: getBottom(details.at(-1)) + SECTION_GAP },
+    room ? CONTENT_BOTTOM - MIN_FACES_HEIGHT - SECTION_GAP : CONTENT_BOTTOM,
+  );
+  const facesColumn = { ...column, y: getBottom([...details, ...elements].at(-1)) + SECTION_GAP };
   const slide = [
     buildRectangle(COLORS.panel, IMAGE_PANEL),
     ...details,
     ...elements,
-    ...buildProductImage(item),
+    ...(room
+      ? [...buildRoomPicture(item, IMAGE_PANEL), ...buildFaces(item, facesColumn)]
+      : buildProductImage(item)),
     ...buildFooter(content.company, slideNumber, column),
   ];
   const noteLines = wrapSlideText(remainingLines.join(''), body, getColumnBeside(CONTINUATION_PANEL).width);

@@ -53,11 +53,13 @@ export function buildLines(lines, style, { x, y, width }) {
   return { type: 'text', lines, lineHeight, style, x, y, width, height: lines.length * lineHeight };
 }
 
-/** Reduces the font size until text fits box.maxHeight. Empty or null text has no lines and no height. */
+/** Reduces the font size until text fits box.maxHeight, and then truncates it. Empty or null text has no lines and no height. */
 export function buildText(text, style, box) {
   const element = buildLines(wrapSlideText(text, style, box.width), style, box);
-  if (element.height <= box.maxHeight || style.size <= MIN_FONT_SIZE) return element;
-  return buildText(text, { ...style, size: style.size - 1 }, box);
+  if (element.height <= box.maxHeight) return element;
+  if (style.size > MIN_FONT_SIZE) return buildText(text, { ...style, size: style.size - 1 }, box);
+  const lines = element.lines.slice(0, countFittingLines(style, box.maxHeight));
+  return buildLines([...lines.slice(0, -1), `${lines.at(-1).trimEnd()}…`], style, box);
 }
 
 /** Returns an element for each { text, style, maxHeight, marginTop }, from y downwards. */

@@ -47,7 +47,7 @@ function buildQuoteStubs(quote) {
 }
 
 /** Renders QuoteScreen on buildQuoteRecord(overrides). quotes, catalogue and leads are stubs; options go to renderScreen. */
-export async function renderQuote(overrides, { quotes, catalogue, leads, ...options } = {}) {
+export async function renderQuote(overrides, { quotes, catalogue, leads, params, ...options } = {}) {
   const quote = buildQuoteRecord(overrides);
   const services = {
     ...buildQuoteServices({ ...buildQuoteStubs(quote), ...quotes }, catalogue),
@@ -55,7 +55,11 @@ export async function renderQuote(overrides, { quotes, catalogue, leads, ...opti
     device: { files: { shareFile: jest.fn() } },
     mediaStore: { get: async (url, fileName) => ({ fileName }) },
   };
-  const result = renderScreen(QuoteScreen, { params: { quoteId: quote.id }, services, ...options });
-  await screen.findByText('Subtotal');
+  const result = renderScreen(QuoteScreen, {
+    params: { quoteId: quote.id, ...params },
+    services,
+    ...options,
+  });
+  await screen.findByText('Subtotal', { includeHiddenElements: true });
   return result;
 }
