@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { formatTileVariant } from '../../domain/common/formatting.js';
+import { calculateCropPosition } from '../../domain/rooms/surfaceCrop.js';
 import { useRoomImage } from '../../hooks/useRoomImage.js';
 import { createThemedStyles, radii, spacing } from '../../theme/index.js';
 import { Thumbnail } from '../media/MediaImage.js';
@@ -20,11 +21,8 @@ import { AreaRate } from './AreaRate.js';
 
 const IMAGE_SIZE_PX = 1080;
 const FADE_DURATION_MS = 200;
-// Each card shows the part of the square picture that has the compared surface.
-const CROPS_BY_SURFACE_KIND = {
-  floor: { aspectRatio: 2.1, contentPosition: 'bottom' },
-  wall: { aspectRatio: 1.7, contentPosition: 'center' },
-};
+// Three cards fit on a phone's screen.
+const IMAGE_ASPECT_RATIO = 2.1;
 
 function ComparisonImage({ design, product, contentPosition, onPress }) {
   const { currentData: image, error, isFetching, refetch } = useRoomImage(design, IMAGE_SIZE_PX);
@@ -65,11 +63,12 @@ function ComparisonImage({ design, product, contentPosition, onPress }) {
 export function ComparisonCard({ design, surface, product, onOpen, onRemove }) {
   const styles = useStyles();
   const addToQuote = useAddToQuote();
-  const { aspectRatio, contentPosition } = CROPS_BY_SURFACE_KIND[surface.kind];
+  const cropPosition = calculateCropPosition(design.sceneId, surface, IMAGE_ASPECT_RATIO);
+  const contentPosition = { top: `${Math.round(cropPosition * 100)}%`, left: '50%' };
 
   return (
     <Card gap="none" style={styles.card}>
-      <View style={[styles.picture, { aspectRatio }]}>
+      <View style={styles.picture}>
         <ComparisonImage
           design={design}
           product={product}
@@ -114,6 +113,7 @@ export function ComparisonCard({ design, surface, product, onOpen, onRemove }) {
 const useStyles = createThemedStyles((colors) => ({
   card: { padding: 0 },
   picture: {
+    aspectRatio: IMAGE_ASPECT_RATIO,
     padding: spacing.lg,
     overflow: 'hidden',
     alignItems: 'center',

@@ -1,3 +1,4 @@
+import { formatTileVariant } from '../../domain/common/formatting.js';
 import { useSuggestedTiles } from '../../hooks/useSuggestedTiles.js';
 import { ProductRow } from '../catalogue/ProductRow.js';
 import { ProductSearchSheet } from '../catalogue/ProductSearchSheet.js';
@@ -22,6 +23,7 @@ export function RoomTilePickerSheet({ title = 'Choose a tile', productId, addedP
     return (
       <ProductRow
         product={product}
+        subtitle={formatTileVariant(product)}
         trailing={<AreaRate product={product} />}
         onPress={() => onClose(product)}
       />

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { AddTileCard } from '../../components/rooms/AddTileCard.js';
 import { ComparisonCard } from '../../components/rooms/ComparisonCard.js';
 import { useShareRoom } from '../../components/rooms/useShareRoom.js';
-import { DetailLayout, ScrollContent } from '../../components/ui/index.js';
+import { DetailLayout, ScrollContent, useTabBarClearance } from '../../components/ui/index.js';
 import { MAX_COMPARED_TILE_COUNT } from '../../domain/common/limits.js';
 import { placeTile } from '../../domain/rooms/designs.js';
 import { SCENES } from '../../domain/rooms/scenes/index.js';
@@ -19,6 +19,7 @@ export function CompareScreen({ navigation, route }) {
   const productsById = useProductsById(productIds);
   const { rememberTile } = useRecentTiles();
   const shareRoom = useShareRoom();
+  const paddingBottom = useTabBarClearance();
   const products = productIds.map((id) => productsById.get(id)).filter(Boolean);
   const designs = products.map((product) =>
     product.id === initialProductId ? design : placeTile(design, surfaceId, product),
@@ -42,7 +43,7 @@ export function CompareScreen({ navigation, route }) {
         onPress: () => shareRoom(designs),
       }}
     >
-      <ScrollContent>
+      <ScrollContent contentStyle={{ paddingBottom }}>
         {products.map((product, index) => (
           <ComparisonCard
             key={product.id}

@@ -72,7 +72,8 @@ test('the picker names each finish, and says which tile has no image', async () 
 
   await pressButton('Add a tile');
 
-  expect(await screen.findByRole('button', { name: '600 × 1200 · Matt · Aurelia' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: '600 × 1200 · Matt' })).toBeOnTheScreen();
+  expect(screen.getAllByText('600 × 1200 · Polished · Aurelia')).toHaveLength(2);
   expect(screen.getByText('No image')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Kota Blue' })).not.toBeOnTheScreen();
 });
