@@ -25,9 +25,9 @@ import {
 import { useAddProductImage } from './useAddProductImage.js';
 import { useBatchWrite } from './useBatchWrite.js';
 
-function ImageButton({ url, label, isFace, onPress }) {
+function ImageButton({ url, label, isFace, ...touchableProps }) {
   return (
-    <Touchable aria-label={isFace ? label : `${label}, not a face`} onPress={onPress}>
+    <Touchable aria-label={isFace ? label : `${label}, not a face`} {...touchableProps}>
       <Thumbnail url={url} size={68} />
       {!isFace && (
         <SecondaryText variant="caption" align="center">
@@ -64,7 +64,10 @@ export function ProductImagesCard({ productId }) {
     if (pickedFiles.length > 0) await writeAll(pickedFiles);
   }
 
-  function changeImage(url) {
+  const changeImage = (sendChange, image) => sendChange(image).unwrap();
+  const { commands, pendingName, errorMessage } = useCommands({ addImages, changeImage });
+
+  function openImageMenu(url) {
     const image = { product, imageUrl: url };
     const isFace = listFaceUrls(product).includes(url);
     const actions = [
@@ -72,7 +75,7 @@ export function ProductImagesCard({ productId }) {
         label: 'Make it the first image',
         icon: 'star',
         isDisabled: url === imageUrls[0],
-        onPress: () => setFirstImage(image).unwrap(),
+        onPress: () => commands.changeImage(setFirstImage, image),
       },
       {
         label: isFace ? 'Mark as not a face' : 'Mark as a face',
@@ -80,19 +83,17 @@ export function ProductImagesCard({ productId }) {
           ? 'It stays in the gallery, but isn’t laid in rooms'
           : 'It is laid in rooms again',
         icon: isFace ? 'eye-off' : 'eye',
-        onPress: () => setImageFace({ ...image, isFace: !isFace }).unwrap(),
+        onPress: () => commands.changeImage(setImageFace, { ...image, isFace: !isFace }),
       },
       {
         label: 'Delete image',
         icon: 'trash-2',
         isDestructive: true,
-        onPress: async () => (await confirmDeletion('image')) && removeImage(image).unwrap(),
+        onPress: async () => (await confirmDeletion('image')) && commands.changeImage(removeImage, image),
       },
     ];
-    return openSheet(MenuSheet, { title: 'Image', actions });
+    openSheet(MenuSheet, { title: 'Image', actions });
   }
-
-  const { commands, pendingName, errorMessage } = useCommands({ addImages, changeImage });
 
   return (
     <Card>
@@ -106,7 +107,8 @@ export function ProductImagesCard({ productId }) {
                   url={url}
                   label={`Image ${index + 1}`}
                   isFace={listFaceUrls(product).includes(url)}
-                  onPress={() => commands.changeImage(url)}
+                  disabled={pendingName !== null}
+                  onPress={() => openImageMenu(url)}
                 />
               ))}
             </Row>
