@@ -19,7 +19,7 @@ const DEFAULT_FIELDS_BY_COLLECTION = {
   Lead: { version: 1 },
   Order: { version: 1, alternatives: [], ...DEFAULT_QUOTE_FIELDS },
   PriceList: { version: 1, adjustmentIds: [] },
-  Product: { version: 1, weightKgPerBox: null },
+  Product: { version: 1, weightKgPerBox: null, nonFaceImageUrls: [] },
   Quote: DEFAULT_QUOTE_FIELDS,
   QuoteLine: DEFAULT_LINE_FIELDS,
   Task: { version: 1 },

@@ -61,6 +61,7 @@ export function buildProduct(overrides = {}) {
     sizeMm: { w: 600, h: 1200 },
     colour: 'White',
     imageUrls: [],
+    nonFaceImageUrls: [],
     thumbnailUrl: null,
     boxCoverageM2: '1.44',
     piecesPerBox: 2,
