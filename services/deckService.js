@@ -1,6 +1,6 @@
 import { serverTimestamp } from 'firebase/firestore/lite';
 import { MAX_DECK_ITEMS_BYTES } from '../domain/common/limits.js';
-import { appendDeckItems, isDeckTooLarge } from '../domain/decks/decks.js';
+import { isDeckTooLarge, upsertDeckItem } from '../domain/decks/decks.js';
 import { mergeDeckItems } from '../domain/decks/mergeDeckItems.js';
 import { listPage } from './paging.js';
 import { filterByOwner, getRecord } from './records.js';
@@ -40,8 +40,12 @@ export function createDeckService({ firestore, callBackend, callFunction, saveDo
     });
   }
 
-  function addProduct({ deck, product }) {
-    return saveDeck({ id: deck.id, record: deck, values: { items: appendDeckItems(deck.items, [product]) } });
+  function addProduct({ deck, product, room }) {
+    return saveDeck({
+      id: deck.id,
+      record: deck,
+      values: { items: upsertDeckItem(deck.items, product, room) },
+    });
   }
 
   function exportDeck({ deck, format }) {

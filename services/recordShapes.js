@@ -7,6 +7,9 @@ import { isValidExtra } from '../domain/quotes/extras.js';
 import { RATE_UNIT_LABELS } from '../domain/quotes/negotiation.js';
 import { QUOTE_STATUS_LABELS } from '../domain/quotes/quoteStatus.js';
 import { isValidRoom } from '../domain/quotes/rooms.js';
+import { JOINT_COLOURS } from '../domain/rooms/joints.js';
+import { LAYOUT_LABELS } from '../domain/rooms/layouts.js';
+import { SCENES } from '../domain/rooms/scenes/index.js';
 
 const isText = (value) => typeof value === 'string';
 const isBoolean = (value) => typeof value === 'boolean';
@@ -36,6 +39,18 @@ const SURFACE_SHAPE = {
   count: isDecimal,
 };
 
+const isTiledSurface = matchShape({
+  productId: isText,
+  layout: matchKeyOf(LAYOUT_LABELS),
+  jointWidthMm: isInteger,
+  jointColour: matchKeyOf(JOINT_COLOURS),
+});
+
+const isRoomDesign = matchShape({
+  sceneId: matchKeyOf(SCENES),
+  surfaces: (surfaces) => Boolean(surfaces) && Object.values(surfaces).every(isTiledSurface),
+});
+
 const SHAPES_BY_COLLECTION = {
   Activity: {
     type: matchKeyOf(ACTIVITY_TYPE_LABELS),
@@ -47,7 +62,14 @@ const SHAPES_BY_COLLECTION = {
   Deck: {
     title: isText,
     clientName: allowNull(isText),
-    items: matchListOf(matchShape({ productId: isText, note: isText, position: isInteger })),
+    items: matchListOf(
+      matchShape({
+        productId: isText,
+        note: isText,
+        position: isInteger,
+        room: (room) => room === undefined || isRoomDesign(room),
+      }),
+    ),
     updatedAt: isTimestamp,
   },
   Lead: {

@@ -1,6 +1,17 @@
 import { api, createPageQueryFn, createQueryFn, CURSOR_PAGING, provideTags } from './api.js';
+import { handleSuccess, insertPageItem, removePageItem, updateCachedQueries } from './cacheUpdates.js';
 
-const invalidatesTags = ['Deck'];
+// A failed write may have committed, or may have met a newer version.
+const invalidatesTags = (result, error) => (error ? ['Deck'] : []);
+
+const cacheSavedDeck = handleSuccess((deck, argument, dispatch) => {
+  dispatch(updateCachedQueries('getDeck', (cachedDeck, deckId) => (deckId === deck.id ? deck : cachedDeck)));
+  dispatch(
+    updateCachedQueries('listDecks', (data, { ownerId }) => {
+      if (ownerId === null || ownerId === deck.ownerId) insertPageItem(data, deck);
+    }),
+  );
+});
 
 export const {
   useListDecksInfiniteQuery,
@@ -17,7 +28,6 @@ export const {
       queryFn: createPageQueryFn((services, options) => services.decks.listDecks(options)),
       providesTags: provideTags('Deck'),
     }),
-    // The editor reads a deck once, then holds its own copy.
     getDeck: build.query({
       queryFn: createQueryFn((services, deckId) => services.decks.getDeck(deckId)),
       providesTags: provideTags(),
@@ -25,14 +35,19 @@ export const {
     }),
     saveDeck: build.mutation({
       queryFn: createQueryFn((services, change) => services.decks.saveDeck(change)),
+      onQueryStarted: cacheSavedDeck,
       invalidatesTags,
     }),
     addToDeck: build.mutation({
       queryFn: createQueryFn((services, addition) => services.decks.addProduct(addition)),
+      onQueryStarted: cacheSavedDeck,
       invalidatesTags,
     }),
     deleteDeck: build.mutation({
       queryFn: createQueryFn((services, deck) => services.decks.deleteDeck(deck)),
+      onQueryStarted: handleSuccess((result, { id }, dispatch) =>
+        dispatch(updateCachedQueries('listDecks', (data) => removePageItem(data, id))),
+      ),
       invalidatesTags,
     }),
     exportDeck: build.mutation({

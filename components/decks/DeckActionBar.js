@@ -2,13 +2,13 @@ import { ActionBar, Button, SecondaryText } from '../ui/index.js';
 import { useDeckCommands } from './useDeckCommands.js';
 
 export function DeckActionBar({ editor }) {
-  const { deck, hasUnsavedChanges } = editor;
+  const { deck, saveErrorMessage } = editor;
   const { commands, pendingName, errorMessage, isExporting } = useDeckCommands(editor);
   const isEmpty = deck.items.length === 0;
 
   return (
     <ActionBar
-      errorMessage={errorMessage}
+      errorMessage={saveErrorMessage ?? errorMessage}
       header={
         isExporting && (
           <SecondaryText aria-live="polite" align="center">
@@ -17,15 +17,7 @@ export function DeckActionBar({ editor }) {
         )
       }
     >
-      {hasUnsavedChanges && (
-        <Button
-          label="Save"
-          variant="neutral"
-          fill
-          isLoading={pendingName === 'saveDeck'}
-          onPress={commands.saveDeck}
-        />
-      )}
+      {saveErrorMessage && <Button label="Save" variant="neutral" fill onPress={editor.trySaveDeck} />}
       <Button
         label="PDF"
         icon="file-text"

@@ -1,18 +1,29 @@
-import { formatProductName } from '../../domain/common/formatting.js';
+import { formatProductName, formatTileVariant } from '../../domain/common/formatting.js';
+import { formatDeckRoom } from '../../domain/decks/decks.js';
 import { useProductsById } from '../../hooks/useCatalogue.js';
 import { createThemedStyles, shadows, spacing } from '../../theme/index.js';
 import { Thumbnail } from '../media/MediaImage.js';
-import { Badge, Card, Icon, ListRow, MenuSheet, Touchable, useOpenSheet } from '../ui/index.js';
+import {
+  Badge,
+  Card,
+  Column,
+  Icon,
+  MenuSheet,
+  Row,
+  SecondaryText,
+  Text,
+  Touchable,
+  useOpenSheet,
+} from '../ui/index.js';
+import { DragHandle } from './DragHandle.js';
 
-const DRAG_DELAY_MS = 200;
-
-/** editor is the result of useDeckEditor, or null when the deck is read-only. */
-export function DeckItemRow({ item, editor, isDragging, onDragStart }) {
+/** editor is the result of useDeckEditor. handleProps go to DragHandle. */
+export function DeckItemRow({ item, editor, isEditable, ...handleProps }) {
   const styles = useStyles();
   const openSheet = useOpenSheet();
   const product = useProductsById([item.productId]).get(item.productId);
   const productName = formatProductName(product);
-  const dragProps = { onLongPress: onDragStart, delayLongPress: DRAG_DELAY_MS };
+  const openItem = isEditable ? editor.editItem : editor.viewItem;
 
   function openMenu() {
     const { items } = editor.deck;
@@ -36,25 +47,33 @@ export function DeckItemRow({ item, editor, isDragging, onDragStart }) {
   }
 
   return (
-    <Card gap="none" style={[styles.card, isDragging && styles.dragging]}>
-      <ListRow
-        title={productName}
-        subtitle={item.note || (editor && 'Add a note')}
-        subtitleColor={item.note ? 'secondaryText' : 'primary'}
-        leading={<Thumbnail url={product?.thumbnailUrl} size={56} />}
-        trailing={product?.active === false && <Badge tone="warning" label="Not sold" />}
-        style={styles.row}
-        {...(editor && { onPress: () => editor.editNote(item, productName), ...dragProps })}
-      />
-      {editor && (
-        <Touchable
-          aria-label={`Move or remove ${productName}`}
-          onPress={openMenu}
-          style={styles.handle}
-          {...dragProps}
-        >
-          <Icon name="menu" color="secondaryText" />
-        </Touchable>
+    <Card gap="none" style={[styles.card, handleProps.isDragging && styles.dragging]}>
+      <Touchable onPress={() => openItem(item, product)} style={styles.row}>
+        <Thumbnail url={product?.thumbnailUrl} size={64} />
+        <Column gap="xxs" fill>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {productName}
+          </Text>
+          {product && <SecondaryText>{formatTileVariant(product)}</SecondaryText>}
+          {item.room && (
+            <Row gap="xs">
+              <Icon name="home" size={12} color="secondaryText" />
+              <SecondaryText numberOfLines={1} fill>
+                {formatDeckRoom(item.room)}
+              </SecondaryText>
+            </Row>
+          )}
+          {item.note !== '' && (
+            <Text variant="caption" numberOfLines={2}>
+              {item.note}
+            </Text>
+          )}
+          {item.note === '' && isEditable && <SecondaryText color="primary">Add a note</SecondaryText>}
+        </Column>
+        {product?.active === false && <Badge tone="warning" label="Not sold" />}
+      </Touchable>
+      {isEditable && (
+        <DragHandle label={`Move or remove ${productName}`} onPress={openMenu} {...handleProps} />
       )}
     </Card>
   );
@@ -67,6 +86,5 @@ const useStyles = createThemedStyles((colors) => ({
     boxShadow: shadows.floating,
     transform: [{ rotate: '-1deg' }, { scale: 1.02 }],
   },
-  row: { flex: 1, paddingHorizontal: spacing.md },
-  handle: { paddingLeft: spacing.sm, paddingRight: spacing.lg, justifyContent: 'center' },
+  row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
 }));

@@ -1,4 +1,4 @@
-import { validateNewDeckItem } from '../../domain/decks/decks.js';
+import { findDeckItem, validateNewDeckItem } from '../../domain/decks/decks.js';
 import { formatCount, joinDetails } from '../../domain/common/formatting.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useAddToDeckMutation, useListDecksInfiniteQuery } from '../../store/deckApi.js';
@@ -14,18 +14,23 @@ import {
   useAsyncAction,
 } from '../ui/index.js';
 
-/** Adds product to the chosen deck and closes with { action: 'add', deck }, or closes with { action: 'create' }. */
-export function DeckPickerSheet({ product, onClose }) {
+/**
+ * Adds product, in the optional room, to the chosen deck. Closes with { action: 'add', deck } or { action: 'create' }.
+ */
+export function DeckPickerSheet({ product, room, onClose }) {
   const decksQuery = useListDecksInfiniteQuery({ ownerId: useSession().user.id });
   const [addToDeck] = useAddToDeckMutation();
   const addition = useAsyncAction(async (deck) => {
-    await addToDeck({ deck, product }).unwrap();
+    await addToDeck({ deck, product, room }).unwrap();
     onClose({ action: 'add', deck });
   });
 
   function renderDeck(deck) {
-    const validationError = validateNewDeckItem(deck, product);
-    const summary = joinDetails(formatCount(deck.items.length, 'product'), deck.clientName);
+    const replacesRoom = Boolean(room && findDeckItem(deck.items, product.id));
+    const validationError = replacesRoom ? null : validateNewDeckItem(deck, product);
+    const summary = replacesRoom
+      ? 'Has this tile; its slide gets this room'
+      : joinDetails(formatCount(deck.items.length, 'product'), deck.clientName);
     return (
       <MenuRow
         icon="layers"

@@ -1,17 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { pickChanges } from '../../domain/common/changes.js';
 import { MAX_DECK_ITEM_COUNT } from '../../domain/common/limits.js';
-import { appendDeckItems, assignPositions, validateNewDeckItem } from '../../domain/decks/decks.js';
+import {
+  appendDeckItems,
+  assignPositions,
+  findDefaultRoom,
+  setItemRoom,
+  updateDeckItem,
+  validateNewDeckItem,
+} from '../../domain/decks/decks.js';
 import { ProductPickerSheet } from '../catalogue/ProductPickerSheet.js';
 import { useOpenSheet, useShowToast } from '../ui/index.js';
 import { DeckDetailsSheet } from './DeckDetailsSheet.js';
-import { DeckNoteSheet } from './DeckNoteSheet.js';
+import { DeckItemSheet, ReadOnlyDeckItemSheet } from './DeckItemSheet.js';
 import { useDeckDraft } from './useDeckDraft.js';
 
 const omitItem = (items, { productId }) => items.filter((other) => other.productId !== productId);
 
 /** Returns the result of useDeckDraft with the editor's actions. */
 export function useDeckEditor(storedDeck) {
+  const navigation = useNavigation();
   const openSheet = useOpenSheet();
   const showToast = useShowToast();
   const { editDeck, ...draft } = useDeckDraft(storedDeck);
@@ -43,13 +52,27 @@ export function useDeckEditor(storedDeck) {
     });
   }
 
-  function editNote(item, productName) {
-    editInSheet(DeckNoteSheet, { productName, note: item.note }, ({ note }) => {
-      if (note === item.note) return;
-      updateItems((items) =>
-        items.map((other) => (other.productId === item.productId ? { ...other, note } : other)),
-      );
+  /** With deckId, the room preview can save its room to this deck. */
+  function openLink(link, { productId, room }, deckId) {
+    if (link === 'product') navigation.push('ProductDetail', { productId });
+    if (link === 'room') navigation.push('RoomPreview', { productId, design: room, deckId });
+  }
+
+  function editItem(item, product) {
+    editInSheet(DeckItemSheet, { item, product }, ({ note, hasRoom, link }) => {
+      function applyEdits(latestItem) {
+        const notedItem = { ...latestItem, ...pickChanges(item, { note }) };
+        if (hasRoom === 'room' in item) return notedItem;
+        return setItemRoom(notedItem, hasRoom ? findDefaultRoom(product) : null);
+      }
+      updateItems((items) => updateDeckItem(items, item.productId, applyEdits));
+      openLink(link, item, deck.id);
     });
+  }
+
+  async function viewItem(item, product) {
+    const result = await openSheet(ReadOnlyDeckItemSheet, { item, product });
+    if (result) openLink(result.link, item);
   }
 
   function addProducts() {
@@ -69,5 +92,5 @@ export function useDeckEditor(storedDeck) {
   /** Resolves once the open sheet, if any, has closed and its result is in the deck. */
   const waitForSheetEdits = () => sheetEditsRef.current;
 
-  return { ...draft, moveItem, removeItem, editNote, addProducts, editDetails, waitForSheetEdits };
+  return { ...draft, moveItem, removeItem, editItem, viewItem, addProducts, editDetails, waitForSheetEdits };
 }

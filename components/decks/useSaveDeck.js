@@ -1,16 +1,23 @@
-import { formatProductName } from '../../domain/common/formatting.js';
-import { findDeckNote, hasSameOrder } from '../../domain/decks/mergeDeckItems.js';
+import isEqual from 'fast-deep-equal';
+import { formatProductName, joinDetails } from '../../domain/common/formatting.js';
+import { formatDeckRoom } from '../../domain/decks/decks.js';
+import { findItemContent, hasSameOrder } from '../../domain/decks/mergeDeckItems.js';
 import { useProductsById } from '../../hooks/useCatalogue.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { useSaveDeckMutation } from '../../store/deckApi.js';
 import { useConflictResolution } from '../ui/index.js';
 
-/** seenNote and note are results of findDeckNote. Returns null for an unchanged product. */
-function formatItemChange(productName, seenNote, note) {
-  if (note === seenNote) return null;
-  if (note === null) return `Removed ${productName}`;
-  if (note !== '') return `${productName}: “${note}”`;
-  return seenNote === null ? `Added ${productName}` : `${productName}: no note`;
+/** seenContent and content are results of findItemContent. Returns null for an unchanged product. */
+function formatItemChange(productName, seenContent, content) {
+  if (isEqual(content, seenContent)) return null;
+  if (content === null) return `Removed ${productName}`;
+  const { note, room } = content;
+  const changeLabel = joinDetails(
+    seenContent === null && 'added',
+    note !== (seenContent?.note ?? '') && (note ? `“${note}”` : 'no note'),
+    !isEqual(room, seenContent?.room ?? null) && (room ? formatDeckRoom(room) : 'no room'),
+  );
+  return `${productName}: ${changeLabel}`;
 }
 
 function formatItemChanges(seenItems, items, productsById) {
@@ -18,8 +25,8 @@ function formatItemChanges(seenItems, items, productsById) {
   const lines = [...productIds].map((productId) =>
     formatItemChange(
       formatProductName(productsById.get(productId)),
-      findDeckNote(seenItems, productId),
-      findDeckNote(items, productId),
+      findItemContent(seenItems, productId),
+      findItemContent(items, productId),
     ),
   );
   if (!hasSameOrder(seenItems, items)) {

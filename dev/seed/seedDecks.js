@@ -1,3 +1,4 @@
+import { appendDeckItems } from '../../domain/decks/decks.js';
 import { DEMO_DECKS } from './demoDecks.js';
 import { getRelativeInstant } from './relativeDates.js';
 import { getDemoRecord } from './seedQuotes.js';
@@ -5,10 +6,10 @@ import { writeDocuments } from './writeDocuments.js';
 
 function buildDeck({ leadId, title, ageDays, priceListId = null, notesByProductId }, { leads, products }) {
   const lead = getDemoRecord(leads, leadId);
-  const items = Object.entries(notesByProductId).map(([productId, note], position) => ({
-    productId: getDemoRecord(products, productId).id,
-    note,
-    position,
+  const deckProducts = Object.keys(notesByProductId).map((productId) => getDemoRecord(products, productId));
+  const items = appendDeckItems([], deckProducts).map((item) => ({
+    ...item,
+    note: notesByProductId[item.productId],
   }));
   return {
     id: `${leadId}-deck`,

@@ -1,6 +1,9 @@
-import { pickFields } from '../common/changes.js';
+import { omitFields, pickFields } from '../common/changes.js';
 import { generateId } from '../common/ids.js';
 import { MAX_DECK_ITEM_COUNT, MAX_DECK_ITEMS_BYTES, MAX_NAME_LENGTH } from '../common/limits.js';
+import { buildDefaultDesign } from '../rooms/designs.js';
+import { LAYOUT_LABELS } from '../rooms/layouts.js';
+import { SCENES } from '../rooms/scenes/index.js';
 
 const DECK_LIMIT_MESSAGE = `A deck can have up to ${MAX_DECK_ITEM_COUNT} products.`;
 
@@ -15,20 +18,55 @@ export function assignPositions(items) {
   return items.map((item, position) => (item.position === position ? item : { ...item, position }));
 }
 
-/** Skips the products that items already has. */
-export function appendDeckItems(items, products) {
-  const newProducts = products.filter(({ id }) => !items.some(({ productId }) => productId === id));
-  return assignPositions([...items, ...newProducts.map(({ id }) => ({ productId: id, note: '' }))]);
+/** Returns item with room, a room design, or without one if room is null. */
+export function setItemRoom(item, room) {
+  return room ? { ...item, room } : omitFields(item, ['room']);
 }
 
-export function buildDeck(products = []) {
+/** Returns null for a product without an image, which a room cannot show. */
+export function findDefaultRoom(product) {
+  return product.thumbnailUrl ? buildDefaultDesign(product) : null;
+}
+
+/** Returns the scene's name, followed by its layouts other than straight. */
+export function formatDeckRoom({ sceneId, surfaces }) {
+  const layouts = new Set(Object.values(surfaces).map(({ layout }) => layout));
+  layouts.delete('straight');
+  return [SCENES[sceneId].name, ...[...layouts].map((layout) => LAYOUT_LABELS[layout].toLowerCase())].join(
+    ', ',
+  );
+}
+
+export function findDeckItem(items, productId) {
+  return items.find((item) => item.productId === productId) ?? null;
+}
+
+export function updateDeckItem(items, productId, updateItem) {
+  return items.map((item) => (item.productId === productId ? updateItem(item) : item));
+}
+
+/** Skips the products that items already has. */
+export function appendDeckItems(items, products) {
+  const newItems = products
+    .filter(({ id }) => !findDeckItem(items, id))
+    .map((product) => setItemRoom({ productId: product.id, note: '' }, findDefaultRoom(product)));
+  return assignPositions([...items, ...newItems]);
+}
+
+/** Adds product if items lacks it. The optional room replaces that item's. */
+export function upsertDeckItem(items, product, room) {
+  const allItems = appendDeckItems(items, [product]);
+  return room ? updateDeckItem(allItems, product.id, (item) => setItemRoom(item, room)) : allItems;
+}
+
+export function buildDeck(items = []) {
   return {
     id: generateId(),
     title: '',
     leadId: null,
     clientName: null,
     priceListId: null,
-    items: appendDeckItems([], products),
+    items,
   };
 }
 
@@ -39,7 +77,7 @@ export function buildDeckCopy({ title, items }) {
 
 /** Returns why product cannot be added to deck, in the user's words, or null. */
 export function validateNewDeckItem({ items }, product) {
-  if (items.some(({ productId }) => productId === product.id)) return 'Already in this deck';
+  if (findDeckItem(items, product.id)) return 'Already in this deck';
   return items.length >= MAX_DECK_ITEM_COUNT ? DECK_LIMIT_MESSAGE : null;
 }
 

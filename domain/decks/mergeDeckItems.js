@@ -1,13 +1,15 @@
 // A three-way merge of a deck's items: seen is the common ancestor of the own and the stored list.
 import isEqual from 'fast-deep-equal';
+import { pickChanges, rebaseChanges } from '../common/changes.js';
 import { MAX_DECK_ITEM_COUNT } from '../common/limits.js';
-import { assignPositions } from './decks.js';
+import { assignPositions, findDeckItem, setItemRoom } from './decks.js';
 
 const listProductIds = (items) => items.map(({ productId }) => productId);
 
-/** Returns the product's note, or null when items lacks the product. */
-export function findDeckNote(items, productId) {
-  return items.find((item) => item.productId === productId)?.note ?? null;
+/** Returns the product's { note, room }, or null when items lacks the product. */
+export function findItemContent(items, productId) {
+  const item = findDeckItem(items, productId);
+  return item && { note: item.note, room: item.room ?? null };
 }
 
 /** Compares the order of the products that both lists have. */
@@ -19,12 +21,23 @@ export function hasSameOrder(firstItems, secondItems) {
   );
 }
 
-/** Each argument is a result of findDeckNote. Returns { note }, or { hasConflict: true }. */
-function mergeNotes(seenNote, ownNote, storedNote) {
-  if (ownNote === seenNote || ownNote === storedNote) return { note: storedNote };
-  if (storedNote === seenNote) return { note: ownNote };
-  const isAddedWithOneNote = seenNote === null && (ownNote === '' || storedNote === '');
-  return isAddedWithOneNote ? { note: ownNote || storedNote } : { hasConflict: true };
+/** Each argument is a result of findItemContent. Returns { content }, or { hasConflict: true }. */
+function mergeContents(seenContent, ownContent, storedContent) {
+  if (isEqual(ownContent, seenContent) || isEqual(ownContent, storedContent)) {
+    return { content: storedContent };
+  }
+  if (isEqual(storedContent, seenContent)) return { content: ownContent };
+  if (!ownContent || !storedContent) return { hasConflict: true };
+
+  const seenRecord = seenContent ?? { note: '', room: null };
+  const ownChanges = pickChanges(seenRecord, ownContent);
+  const { rebasedChanges, conflictingNames } = rebaseChanges(ownChanges, {
+    seenRecord,
+    storedRecord: storedContent,
+  });
+  return conflictingNames.length > 0
+    ? { hasConflict: true }
+    : { content: { ...storedContent, ...rebasedChanges } };
 }
 
 /** Returns primaryIds, with each ID that only secondaryIds has inserted before its successor there. */
@@ -39,7 +52,7 @@ function mergeOrder(primaryIds, secondaryIds) {
 }
 
 /**
- * A merge function for rebaseChanges. Returns undefined when both sides changed one product, both
+ * A merge function for rebaseChanges. Returns undefined when both sides changed one note or room, both
  * reordered differently, or the result would exceed MAX_DECK_ITEM_COUNT.
  */
 export function mergeDeckItems({ seenValue: seenItems, ownValue: ownItems, storedValue: storedItems }) {
@@ -50,11 +63,13 @@ export function mergeDeckItems({ seenValue: seenItems, ownValue: ownItems, store
   const [ownIds, storedIds] = [ownItems, storedItems].map(listProductIds);
   const productIds = isOwnReordered ? mergeOrder(ownIds, storedIds) : mergeOrder(storedIds, ownIds);
   const mergeResults = productIds.map((productId) => {
-    const notes = [seenItems, ownItems, storedItems].map((items) => findDeckNote(items, productId));
-    return { productId, ...mergeNotes(...notes) };
+    const contents = [seenItems, ownItems, storedItems].map((items) => findItemContent(items, productId));
+    return { productId, ...mergeContents(...contents) };
   });
   if (mergeResults.some(({ hasConflict }) => hasConflict)) return undefined;
 
-  const items = mergeResults.filter(({ note }) => note !== null);
+  const items = mergeResults.flatMap(({ productId, content }) =>
+    content ? [setItemRoom({ productId, note: content.note }, content.room)] : [],
+  );
   return items.length <= MAX_DECK_ITEM_COUNT ? assignPositions(items) : undefined;
 }

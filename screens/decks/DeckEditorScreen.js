@@ -5,7 +5,9 @@ import { DeckActionBar } from '../../components/decks/DeckActionBar.js';
 import { DeckCover } from '../../components/decks/DeckCover.js';
 import { DeckItemRow } from '../../components/decks/DeckItemRow.js';
 import { useDeckEditor } from '../../components/decks/useDeckEditor.js';
+import { useHandleDragging } from '../../components/decks/useHandleDragging.js';
 import { useOpenDeckMenu } from '../../components/decks/useOpenDeckMenu.js';
+import { useSaveBeforeLeaving } from '../../components/decks/useSaveBeforeLeaving.js';
 import {
   Column,
   DetailLayout,
@@ -13,30 +15,32 @@ import {
   ListItem,
   PendingScreen,
   SectionHeader,
-  useDiscardGuard,
 } from '../../components/ui/index.js';
 import { formatCount, joinDetails } from '../../domain/common/formatting.js';
 import { useFreshResult } from '../../hooks/useFreshResult.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useGetDeckQuery } from '../../store/deckApi.js';
-import { spacing } from '../../theme/index.js';
+import { readableWidth, spacing } from '../../theme/index.js';
 
-// Above the scroll view's touch slop, so the list still scrolls when no row is held.
-const DRAG_ACTIVATION_DISTANCE = 20;
+function formatDeckState({ deck, hasUnsavedChanges, saveErrorMessage }) {
+  if (saveErrorMessage) return 'not saved';
+  if (hasUnsavedChanges) return 'saving…';
+  return deck.priceListId && 'with prices';
+}
 
 function DeckEditor({ storedDeck, navigation }) {
   const { haptics } = useServices().device;
   const isOwner = storedDeck.ownerId === useSession().user.id;
   const editor = useDeckEditor(storedDeck);
-  const { deck, hasUnsavedChanges } = editor;
-  const disableDiscardGuard = useDiscardGuard(hasUnsavedChanges);
+  const { deck } = editor;
+  const { listProps, onHoldChange } = useHandleDragging();
+  const disableLeaveGuard = useSaveBeforeLeaving(editor);
   const openDeckMenu = useOpenDeckMenu(deck, () => {
-    disableDiscardGuard();
+    disableLeaveGuard();
     navigation.goBack();
   });
   const addAction = isOwner && { label: 'Add products', icon: 'plus', onPress: editor.addProducts };
-  const stateLabel = hasUnsavedChanges ? 'unsaved changes' : deck.priceListId && 'with prices';
 
   function dropItem({ from, to }) {
     if (from === to) return;
@@ -49,9 +53,7 @@ function DeckEditor({ storedDeck, navigation }) {
       <Column gap="md">
         <DeckCover deck={deck} onEdit={isOwner && editor.editDetails} />
         <OwnerName ownerId={deck.ownerId} suffix="read-only" />
-        {isOwner && deck.items.length > 0 && (
-          <SectionHeader title="Hold and drag to reorder" action={addAction} />
-        )}
+        {isOwner && deck.items.length > 0 && <SectionHeader title="Drag to reorder" action={addAction} />}
       </Column>
     </ListItem>
   );
@@ -59,7 +61,7 @@ function DeckEditor({ storedDeck, navigation }) {
   return (
     <DetailLayout
       title="Deck"
-      subtitle={joinDetails(formatCount(deck.items.length, 'product'), stateLabel)}
+      subtitle={joinDetails(formatCount(deck.items.length, 'product'), formatDeckState(editor))}
       action={{ icon: 'more-horizontal', label: 'More actions', onPress: openDeckMenu }}
     >
       <DraggableFlatList
@@ -69,13 +71,15 @@ function DeckEditor({ storedDeck, navigation }) {
           <ListItem gap="sm">
             <DeckItemRow
               item={item}
-              editor={isOwner ? editor : null}
+              editor={editor}
+              isEditable={isOwner}
               isDragging={isActive}
               onDragStart={drag}
+              onHoldChange={onHoldChange}
             />
           </ListItem>
         )}
-        activationDistance={DRAG_ACTIVATION_DISTANCE}
+        {...listProps}
         onDragBegin={haptics.playImpact}
         onDragEnd={dropItem}
         ListHeaderComponent={header}
@@ -102,4 +106,7 @@ export function DeckEditorScreen({ navigation, route }) {
   return <DeckEditor key={route.params.deckId} storedDeck={deckQuery.currentData} navigation={navigation} />;
 }
 
-const styles = StyleSheet.create({ list: { flex: 1 }, content: { paddingVertical: spacing.md } });
+const styles = StyleSheet.create({
+  list: { ...readableWidth, flex: 1 },
+  content: { paddingVertical: spacing.md },
+});

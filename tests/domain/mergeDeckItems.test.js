@@ -45,3 +45,22 @@ test('reports a conflict when two additions make 101 products', () => {
 
   expect(mergeItems(seen, `${seen} x`, `${seen} y`)).toBeUndefined();
 });
+
+describe('an item’s room', () => {
+  const buildItems = (fields) => [{ productId: 'a', note: '', position: 0, ...fields }];
+  const seenValue = buildItems({ room: { sceneId: 'bathroom' } });
+
+  test('is removed beside the other side’s note', () => {
+    const storedValue = [{ ...seenValue[0], note: 'floor' }];
+
+    expect(mergeDeckItems({ seenValue, ownValue: buildItems(), storedValue })).toStrictEqual(
+      buildItems({ note: 'floor' }),
+    );
+  });
+
+  test('conflicts when both sides change it', () => {
+    const storedValue = buildItems({ room: { sceneId: 'kitchen' } });
+
+    expect(mergeDeckItems({ seenValue, ownValue: buildItems(), storedValue })).toBeUndefined();
+  });
+});

@@ -11,13 +11,16 @@ import {
   screen,
   seedUser,
   submitLine,
+  waitFor,
 } from '../helpers/phone/index.js';
 
-/** Returns the stored items. */
-async function saveDeck() {
-  await pressButton('Save');
-  await screen.findByText('Deck saved');
-  return (await findDocument('Deck/deck-1')).items;
+/** Resolves once the editor has saved one change. Returns the stored items. */
+function waitForSavedItems() {
+  return waitFor(async () => {
+    const { version, items } = await findDocument('Deck/deck-1');
+    expect(version).toBe(2);
+    return items;
+  });
 }
 
 test('adds several products in the order of selection', async () => {
@@ -28,7 +31,7 @@ test('adds several products in the order of selection', async () => {
   await pressElement('checkbox', 'Basalt Grey');
   await pressButton('Add 2 products');
 
-  expect(await saveDeck()).toMatchObject([
+  expect(await waitForSavedItems()).toMatchObject([
     { productId: 'statuario' },
     { productId: 'nordic' },
     { productId: 'basalt' },
@@ -42,7 +45,7 @@ test('saves a note on one product', async () => {
   await fillFields({ Note: 'Bedroom floor' });
   await pressButton('Done');
 
-  expect(await saveDeck()).toMatchObject([{ note: '' }, { note: 'Bedroom floor' }, { note: '' }]);
+  expect(await waitForSavedItems()).toMatchObject([{ note: '' }, { note: 'Bedroom floor' }, { note: '' }]);
 });
 
 test('Move down swaps a product with the next one', async () => {
@@ -51,7 +54,7 @@ test('Move down swaps a product with the next one', async () => {
   await pressButton('Move or remove Statuario Gold');
   await pressButton('Move down');
 
-  expect(await saveDeck()).toMatchObject([
+  expect(await waitForSavedItems()).toMatchObject([
     { productId: 'nordic', position: 0 },
     { productId: 'statuario', position: 1 },
     { productId: 'basalt', position: 2 },
@@ -62,7 +65,7 @@ test('Undo restores a removed product at its index', async () => {
   await openDeck();
   await pressButton('Move or remove Nordic Ash');
   await pressButton('Remove');
-  await screen.findByText('2 products · unsaved changes');
+  await screen.findByText('2 products');
 
   await pressButton('Undo');
 
@@ -123,7 +126,7 @@ test('opens another user’s deck read-only for a super admin', async () => {
   await openDeck({ id: 'admin', name: 'Meera Rathore', role: 'super_admin' });
 
   await screen.findByText('Asha Mehta · read-only');
-  expect(screen.queryAllByRole('button', { name: /^(Edit|Add|Move|Nordic Ash)/ })).toHaveLength(0);
+  expect(screen.queryAllByRole('button', { name: /^(Edit|Add|Move)/ })).toHaveLength(0);
   await pressButton('More actions');
   await screen.findByRole('button', { name: 'Duplicate' });
   expect(screen.queryAllByRole('button', { name: /^(Create quote|Delete)/ })).toHaveLength(0);

@@ -28,7 +28,7 @@ test('exports a PDF with the prices of the chosen list', async () => {
   await pressElement('radio', 'Retail');
   await screen.findByRole('checkbox', { name: 'Show prices', checked: true });
   await pressButton('Done');
-  await screen.findByText('3 products · unsaved changes');
+  await screen.findByText('3 products · with prices');
 
   const { bytes } = await shareDeck('PDF');
 

@@ -1,5 +1,7 @@
+import { buildDefaultDesign } from '../../domain/rooms/designs.js';
 import {
   buildDeck,
+  buildProduct,
   COMMIT_URL_PATTERN,
   findDocument,
   listDocuments,
@@ -91,8 +93,21 @@ test('an export of a version that is no longer stored is refused', async () => {
   expect(error.code).toBe('stale-version');
 });
 
-test('a deck with a null item is listed as unreadable', async () => {
-  await seedDocuments('Deck', [buildDeck({ id: 'deck-2', items: [null], updatedAt: new Date(0) })]);
+test('adding a listed product in a room stores the room and keeps a newer note', async () => {
+  const product = buildProduct();
+  const room = buildDefaultDesign(product);
+  await saveValues({ items: NOTED_ITEMS }).unwrap();
+
+  await otherPhone.runMutation('addToDeck', { deck, product, room }).unwrap();
+
+  expect((await phone.services.decks.getDeck('deck-1')).items).toEqual([{ ...NOTED_ITEMS[0], room }]);
+});
+
+test.each([
+  ['a null item', null],
+  ['an invalid room', { ...NOTED_ITEMS[0], room: { sceneId: 'garage' } }],
+])('a deck with %s is listed as unreadable', async (description, item) => {
+  await seedDocuments('Deck', [buildDeck({ id: 'deck-2', items: [item], updatedAt: new Date(0) })]);
 
   const { items } = await phone.services.decks.listDecks({ ownerId: 'user-1' });
 

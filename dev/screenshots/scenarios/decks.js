@@ -17,7 +17,7 @@ async function openStaleDeck(page) {
     [/("note":\s*\{\s*"stringValue":\s*")[^"]*/, '$1'],
   ]);
   await pressButton(page, /^Lakeview/);
-  await waitForText(page, 'Hold and drag');
+  await waitForText(page, 'Drag to reorder');
   await page.unrouteAll({ behavior: 'wait' });
 }
 
@@ -51,7 +51,6 @@ export const scenarios = [
     await pressButton(page, /^Calacatta/);
     await page.getByLabel('Note').fill('Entrance lobby and stairs');
     await pressButton(page, 'Done');
-    await pressButton(page, 'Save');
     await waitForText(page, 'Changed on another device');
   }),
   buildStaleScenario('deck-editor--changed-before-deletion', async (page) => {
