@@ -8,7 +8,8 @@ import { buildSlides } from './slides/buildSlides.js';
 // With the faces and the other slides, these keep 30 rooms under 8 MB and 100 under the 20 MB file limit.
 const MAX_ROOM_SIZE_BYTES = 170_000;
 const MAX_TOTAL_ROOM_SIZE_BYTES = 12_000_000;
-const MAX_FULL_SIZE_ROOM_COUNT = 60;
+// A longer deck is rendered at 720 px, so that 30 rooms export within 15 s on a cold instance.
+const MAX_FULL_SIZE_ROOM_COUNT = 20;
 // One room is composited while sharp decodes and encodes others.
 const CONCURRENT_ROOM_COUNT = 3;
 
