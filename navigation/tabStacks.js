@@ -16,6 +16,8 @@ import { OrdersScreen } from '../screens/orders/OrdersScreen.js';
 import { NewQuoteScreen } from '../screens/quotes/NewQuoteScreen.js';
 import { QuoteScreen } from '../screens/quotes/QuoteScreen.js';
 import { QuotesScreen } from '../screens/quotes/QuotesScreen.js';
+import { CompareScreen } from '../screens/rooms/CompareScreen.js';
+import { RoomPreviewScreen } from '../screens/rooms/RoomPreviewScreen.js';
 import { ADMIN_SCREENS } from './adminScreens.js';
 import { guardScreen } from './guardScreen.js';
 import { STACK_SCREEN_OPTIONS } from './screenOptions.js';
@@ -24,6 +26,7 @@ const Stack = createStackNavigator();
 
 /** Every tab's stack has these screens, so Back always returns to where the user came from. */
 const DETAIL_SCREENS = {
+  Compare: CompareScreen,
   DeckEditor: DeckEditorScreen,
   Decks: DecksScreen,
   LeadDetail: LeadDetailScreen,
@@ -32,6 +35,7 @@ const DETAIL_SCREENS = {
   OrderDetail: OrderDetailScreen,
   ProductDetail: ProductDetailScreen,
   Quote: QuoteScreen,
+  RoomPreview: RoomPreviewScreen,
   Tasks: TasksScreen,
 };
 

@@ -52,6 +52,12 @@ export function ProductDetailScreen({ navigation, route }) {
             </Column>
             {!product.active && <Notice tone="warning" message="This product is no longer sold." />}
             <ProductPriceCard product={product} />
+            <Button
+              label="See it in a room"
+              icon="home"
+              variant="tinted"
+              onPress={() => navigation.navigate('RoomPreview', { productId: product.id })}
+            />
             <ProductAttributes product={product} />
             <SimilarProducts productId={product.id} />
           </Column>

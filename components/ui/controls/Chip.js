@@ -4,13 +4,14 @@ import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
-export function Chip({ label, icon, isSelected, hasMenu, ...touchableProps }) {
+export function Chip({ label, icon, leading, isSelected, hasMenu, ...touchableProps }) {
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : 'text';
 
   return (
     <Touchable aria-label={label} style={styles.touchTarget} {...touchableProps}>
       <View style={[styles.chip, isSelected && styles.selected]}>
+        {leading}
         {icon && <Icon name={icon} size={14} color={color} />}
         <Text variant="detailStrong" color={color} numberOfLines={1} style={styles.label}>
           {label}

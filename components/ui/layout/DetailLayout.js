@@ -3,13 +3,18 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, MIN_TOUCH_SIZE, spacing } from '../../../theme/index.js';
 import { Column, Row } from './Flex.js';
+import { Icon } from '../controls/Icon.js';
+import { Touchable } from '../controls/Touchable.js';
 import { IconButton } from '../controls/IconButton.js';
 import { KeyboardAvoidingScreen } from './KeyboardAvoidingScreen.js';
 import { ScreenStatusBar } from './ScreenStatusBar.js';
 import { SecondaryText, Text } from '../controls/Text.js';
 
-/** A pushed screen that shrinks above the keyboard. action holds the props of an optional icon button. */
-export function DetailLayout({ title, subtitle, action, children }) {
+/**
+ * A pushed screen that shrinks above the keyboard. action holds the props of an optional icon button.
+ * With subtitleAction, the props of a Touchable, the subtitle opens a menu.
+ */
+export function DetailLayout({ title, subtitle, subtitleAction, action, children }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -23,7 +28,15 @@ export function DetailLayout({ title, subtitle, action, children }) {
           <Text role="heading" variant="subheading" align="center" numberOfLines={1}>
             {title}
           </Text>
-          {Boolean(subtitle) && (
+          {subtitleAction && (
+            <Touchable hitSlop={{ top: spacing.xl, bottom: spacing.sm }} {...subtitleAction}>
+              <Row gap="xs" justify="center">
+                <SecondaryText>{subtitle}</SecondaryText>
+                <Icon name="chevron-down" size={14} color="secondaryText" />
+              </Row>
+            </Touchable>
+          )}
+          {Boolean(subtitle) && !subtitleAction && (
             <SecondaryText align="center" numberOfLines={2}>
               {subtitle}
             </SecondaryText>

@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
-import { createThemedStyles, radii, readableWidth, spacing } from '../../../theme/index.js';
+import { createThemedStyles, radii, readableWidth, shadows, spacing } from '../../../theme/index.js';
 import { Column, Row } from '../layout/Flex.js';
 import { IconButton } from '../controls/IconButton.js';
 import {
@@ -131,6 +131,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopLeftRadius: radii.xl,
     borderTopRightRadius: radii.xl,
     backgroundColor: colors.card,
+    boxShadow: shadows.actionBar,
   },
   list: { flexShrink: 1 },
   header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, gap: spacing.sm },
