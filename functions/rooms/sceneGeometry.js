@@ -8,18 +8,7 @@ import {
 } from './rays.js';
 
 // A pixel's footprint on its plane is a parallelogram around (x, y), with a major and a minor side, in millimetres.
-const SAMPLE_FIELD_NAMES = [
-  'x',
-  'y',
-  'majorX',
-  'majorY',
-  'minorX',
-  'minorY',
-  'readCount',
-  'log2Footprint',
-  'fresnel',
-  'coverage',
-];
+const SAMPLE_FIELD_NAMES = ['x', 'y', 'majorX', 'majorY', 'minorX', 'minorY', 'log2Footprint', 'fresnel'];
 
 // A longer footprint takes two texture reads along its major side, since one would blur it across.
 const MAX_READ_ASPECT_RATIO = 1.6;
@@ -37,10 +26,12 @@ function calculateSide(plane, ray, center) {
   return { x: x - center.x, y: y - center.y, length: Math.sqrt((x - center.x) ** 2 + (y - center.y) ** 2) };
 }
 
-/** Returns pixelIndexes and an array per SAMPLE_FIELD_NAMES, with an element for each pixel that shows surface. */
+/** Returns parallel arrays with an element for each pixel that shows surface. */
 function calculateSurfaceSamples(camera, surface, { mask, sizePx }, channel) {
   const planes = surface.planes.map((plane) => buildCameraPlane(plane, camera));
   const pixelIndexes = listCoveredPixels(mask, channel);
+  const coverage = new Uint8Array(pixelIndexes.map((pixelIndex) => mask[3 * pixelIndex + channel]));
+  const isElongated = new Uint8Array(pixelIndexes.length);
   const samples = Object.fromEntries(
     SAMPLE_FIELD_NAMES.map((name) => [name, new Float32Array(pixelIndexes.length)]),
   );
@@ -65,12 +56,13 @@ function calculateSurfaceSamples(camera, surface, { mask, sizePx }, channel) {
     samples.majorY[index] = major.y;
     samples.minorX[index] = minor.x;
     samples.minorY[index] = minor.y;
-    samples.readCount[index] = major.length > MAX_READ_ASPECT_RATIO * minor.length ? 2 : 1;
-    samples.log2Footprint[index] = Math.log2(Math.max(minor.length, major.length / samples.readCount[index]));
+    isElongated[index] = major.length > MAX_READ_ASPECT_RATIO * minor.length;
+    samples.log2Footprint[index] = Math.log2(
+      Math.max(minor.length, major.length / (isElongated[index] ? 2 : 1)),
+    );
     samples.fresnel[index] = calculateFresnel(plane, ray);
-    samples.coverage[index] = mask[3 * pixelIndex + channel] / 255;
   });
-  return { pixelIndexes, ...samples };
+  return { pixelIndexes, coverage, isElongated, ...samples };
 }
 
 /** Returns scene with its layers, and with samples in each surface. */

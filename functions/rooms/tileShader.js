@@ -1,6 +1,7 @@
 import { createTileLocator } from '../../domain/rooms/layouts.js';
-import { parseLinearColour } from './colourSpaces.js';
-import { addTextureSample, clampValue, MAX_LEVEL } from './tileTexture.js';
+import { LINEAR_VALUES, parseLinearColour } from './colourSpaces.js';
+import { interpolateTexels } from './texels.js';
+import { MAX_LEVEL, sampleLevel } from './tileTexture.js';
 
 // Fired tiles differ slightly in tone, which also hides the repeats of a product with one face.
 const TONE_RANGE = 0.06;
@@ -21,20 +22,29 @@ function calculateJointShare(position, footprint, cellSize, jointWidth) {
   return overlap <= 0 ? 0 : Math.min(overlap, footprint, jointWidth) / footprint;
 }
 
+function sampleTwice(level, x, y, offsetX, offsetY) {
+  return interpolateTexels(
+    sampleLevel(level, x - offsetX, y - offsetY),
+    sampleLevel(level, x + offsetX, y + offsetY),
+    128,
+  );
+}
+
 /**
- * Returns shadeSample(index, albedo) for the samples of a tiled surface. It writes the sample's linear colour to
- * albedo and returns its gloss. It runs for most pixels of an image, so it allocates nothing.
+ * Writes the linear red, green and blue albedo and the gloss of samples startIndex to endIndex into materialValues.
+ * The loop runs for most pixels of an image, so it allocates nothing.
  */
-export function createTileShader(samples, { texture, layout, isTurned, jointWidthMm, jointColour }) {
-  const { x, y, majorX, majorY, minorX, minorY, log2Footprint, readCount } = samples;
+export function shadeTiles(tiling, samples, { startIndex, endIndex, materialValues }) {
+  const { x, y, majorX, majorY, minorX, minorY, log2Footprint, isElongated } = samples;
+  const { texture, layout, isTurned, jointWidthMm, jointColour } = tiling;
   const { sizeMm, faces, gloss, log2TexelSize } = texture;
-  const [cellWidth, cellHeight] = [sizeMm.w + jointWidthMm, sizeMm.h + jointWidthMm];
-  const [inverseWidth, inverseHeight] = [1 / sizeMm.w, 1 / sizeMm.h];
+  const cellWidth = sizeMm.w + jointWidthMm;
+  const cellHeight = sizeMm.h + jointWidthMm;
   const locateTile = createTileLocator({ layout, isTurned, sizeMm, jointWidthMm });
   const [jointRed, jointGreen, jointBlue] = parseLinearColour(jointColour);
   const location = { column: 0, row: 0, u: 0, v: 0, cosine: 0, sine: 0 };
 
-  return function shadeSample(index, albedo) {
+  for (let index = startIndex; index < endIndex; index += 1) {
     locateTile(x[index], y[index], location);
     const { u, v, cosine, sine } = location;
     const majorU = majorX[index] * cosine + majorY[index] * sine;
@@ -49,18 +59,27 @@ export function createTileShader(samples, { texture, layout, isTurned, jointWidt
     const hash = calculateTileHash(location);
     const direction = hash & 1 ? -1 : 1;
     const tone = 1 + (TONE_RANGE / 256) * (((hash >> 1) & 255) - 128);
-    const levelIndex = clampValue((log2Footprint[index] - log2TexelSize + LEVEL_BIAS) | 0, MAX_LEVEL);
+    const levelIndex = Math.max(
+      0,
+      Math.min(MAX_LEVEL, (log2Footprint[index] - log2TexelSize + LEVEL_BIAS) | 0),
+    );
     const level = faces[(hash >> 9) % faces.length][levelIndex];
 
-    albedo[0] = (1 - tileShare) * jointRed;
-    albedo[1] = (1 - tileShare) * jointGreen;
-    albedo[2] = (1 - tileShare) * jointBlue;
-    const step = 1 / readCount[index];
-    for (let offset = (step - 1) / 2; offset < 0.5; offset += step) {
-      const faceU = 0.5 + direction * (u + offset * majorU - cellWidth / 2) * inverseWidth;
-      const faceV = 0.5 + direction * (v + offset * majorV - cellHeight / 2) * inverseHeight;
-      addTextureSample(albedo, level, faceU, faceV, tone * tileShare * step);
-    }
-    return gloss * tileShare;
-  };
+    // Positions on the face are in 256ths of a texel.
+    const scaleX = (direction * 256 * level.width) / sizeMm.w;
+    const scaleY = (direction * 256 * level.height) / sizeMm.h;
+    const faceX = (128 * level.width + (u - cellWidth / 2) * scaleX) | 0;
+    const faceY = (128 * level.height + (v - cellHeight / 2) * scaleY) | 0;
+    const texel = isElongated[index]
+      ? sampleTwice(level, faceX, faceY, (majorU * scaleX) >> 2, (majorV * scaleY) >> 2)
+      : sampleLevel(level, faceX, faceY);
+
+    const offset = 4 * (index - startIndex);
+    const tileWeight = tone * tileShare;
+    materialValues[offset] = tileWeight * LINEAR_VALUES[texel >> 16] + (1 - tileShare) * jointRed;
+    materialValues[offset + 1] =
+      tileWeight * LINEAR_VALUES[(texel >> 8) & 255] + (1 - tileShare) * jointGreen;
+    materialValues[offset + 2] = tileWeight * LINEAR_VALUES[texel & 255] + (1 - tileShare) * jointBlue;
+    materialValues[offset + 3] = gloss * tileShare;
+  }
 }

@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { LINEAR_VALUES } from './colourSpaces.js';
+import { averageTexels, decodeTexel, interpolateTexels, packTexel } from './texels.js';
 
 // The nearest floor in a scene has about this many millimetres per pixel.
 const TEXEL_SIZE_MM = 2;
@@ -7,7 +7,6 @@ const MAX_EDGE_PX = 1024;
 export const MAX_LEVEL = 5;
 // Each level halves the edges, so the first has a multiple of this.
 const EDGE_STEP_PX = 2 ** MAX_LEVEL;
-const MAX_TEXEL_VALUE = 65_535;
 
 const MATT_GLOSS = 0.1;
 // A finish is free text. The first pattern that matches applies.
@@ -44,26 +43,21 @@ async function decodeFace(bytes, sizeMm, { width, height }) {
     .toColourspace('srgb')
     .raw()
     .toBuffer();
-  const texels = new Uint16Array(levels.length);
-  for (let index = 0; index < levels.length; index += 1) {
-    texels[index] = LINEAR_VALUES[levels[index]] * MAX_TEXEL_VALUE;
+  const texels = new Int32Array(width * height);
+  for (let index = 0; index < texels.length; index += 1) {
+    texels[index] = packTexel(levels[3 * index], levels[3 * index + 1], levels[3 * index + 2]);
   }
   return { width, height, texels };
 }
 
-function downsampleLevel(source) {
-  const width = source.width / 2;
-  const height = source.height / 2;
-  const texels = new Uint16Array(3 * width * height);
-  for (let index = 0; index < width * height; index += 1) {
-    const topLeft = 6 * (Math.floor(index / width) * source.width + (index % width));
-    for (let channel = 0; channel < 3; channel += 1) {
-      const top = topLeft + channel;
-      const bottom = top + 3 * source.width;
-      const sum =
-        source.texels[top] + source.texels[top + 3] + source.texels[bottom] + source.texels[bottom + 3];
-      texels[3 * index + channel] = sum / 4;
-    }
+function downsampleLevel({ width: sourceWidth, height: sourceHeight, texels: source }) {
+  const width = sourceWidth >> 1;
+  const height = sourceHeight >> 1;
+  const texels = new Int32Array(width * height);
+  for (let index = 0; index < texels.length; index += 1) {
+    const top = 2 * (Math.floor(index / width) * sourceWidth + (index % width));
+    const bottom = top + sourceWidth;
+    texels[index] = averageTexels(source[top], source[top + 1], source[bottom], source[bottom + 1]);
   }
   return { width, height, texels };
 }
@@ -75,13 +69,13 @@ function buildMipmap(firstLevel) {
 }
 
 function calculateMeanColour(faces) {
-  const values = faces.flatMap((levels) => [...levels.at(-1).texels]);
-  const colour = [0, 0, 0];
-  values.forEach((value, index) => (colour[index % 3] += (3 * value) / MAX_TEXEL_VALUE / values.length));
-  return colour;
+  const colours = faces.flatMap((levels) => Array.from(levels.at(-1).texels, decodeTexel));
+  return [0, 1, 2].map(
+    (channel) => colours.reduce((sum, colour) => sum + colour[channel], 0) / colours.length,
+  );
 }
 
-/** images holds the bytes of each face, stored upright. A face becomes a mipmap of linear RGB texels. */
+/** images holds the bytes of each face, stored upright. A face becomes a mipmap. */
 export async function createTileTexture({ images, sizeMm, finish }) {
   const texelSizeMm = Math.max(TEXEL_SIZE_MM, sizeMm.w / MAX_EDGE_PX, sizeMm.h / MAX_EDGE_PX);
   const [width, height] = [sizeMm.w, sizeMm.h].map((edgeMm) => calculateEdgePx(edgeMm, texelSizeMm));
@@ -98,35 +92,16 @@ export async function createTileTexture({ images, sizeMm, finish }) {
   };
 }
 
-/** Math.min and Math.max are slower in a pixel loop, because they handle NaN and -0. */
-export function clampValue(value, max) {
-  if (value < 0) return 0;
-  return value > max ? max : value;
-}
-
-function addTexel(colour, texels, offset, weight) {
-  colour[0] += weight * texels[offset];
-  colour[1] += weight * texels[offset + 1];
-  colour[2] += weight * texels[offset + 2];
-}
-
-/** Adds weight times the bilinear sample of level to colour. u and v are fractions of the tile, and are clamped. */
-export function addTextureSample(colour, { width, height, texels }, u, v, weight) {
-  const x = clampValue(u * width - 0.5, width - 1);
-  const y = clampValue(v * height - 0.5, height - 1);
-  const column = x | 0;
-  const row = y | 0;
-  const topLeft = 3 * (row * width + column);
-  const bottomLeft = row < height - 1 ? topLeft + 3 * width : topLeft;
-  const topRight = column < width - 1 ? topLeft + 3 : topLeft;
-  const bottomRight = bottomLeft + topRight - topLeft;
-
-  const scale = weight * (1 / MAX_TEXEL_VALUE);
-  const bottomWeight = (y - row) * scale;
-  const bottomRightWeight = (x - column) * bottomWeight;
-  const topRightWeight = (x - column) * (scale - bottomWeight);
-  addTexel(colour, texels, topLeft, scale - bottomWeight - topRightWeight);
-  addTexel(colour, texels, topRight, topRightWeight);
-  addTexel(colour, texels, bottomLeft, bottomWeight - bottomRightWeight);
-  addTexel(colour, texels, bottomRight, bottomRightWeight);
+/** Returns the bilinear sample of level as a texel. x and y are integers in 256ths of a texel, and are clamped. */
+export function sampleLevel({ width, height, texels }, x, y) {
+  const left = Math.max(0, Math.min((width - 1) << 8, x - 128));
+  const top = Math.max(0, Math.min((height - 1) << 8, y - 128));
+  const topIndex = (top >> 8) * width + (left >> 8);
+  const bottomIndex = top & 255 ? topIndex + width : topIndex;
+  const rightOffset = left & 255 ? 1 : 0;
+  return interpolateTexels(
+    interpolateTexels(texels[topIndex], texels[topIndex + rightOffset], left & 255),
+    interpolateTexels(texels[bottomIndex], texels[bottomIndex + rightOffset], left & 255),
+    top & 255,
+  );
 }
