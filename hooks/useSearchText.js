@@ -1,5 +1,6 @@
 import debounce from 'lodash.debounce';
 import { useEffect, useMemo, useState } from 'react';
+import { cleanText } from '../domain/common/textInput.js';
 
 const SEARCH_DEBOUNCE_MS = 200;
 
@@ -13,7 +14,7 @@ export function useSearchText() {
 
   function changeText(text) {
     setInputText(text);
-    scheduleSearch(text.trim());
+    scheduleSearch(cleanText(text));
     if (text === '') scheduleSearch.flush();
   }
 

@@ -7,6 +7,7 @@ import { getFigureDimensions } from '../functions/figures/figureEntries.js';
 import { rebuildSalesFigures } from '../functions/figures/rebuildSalesFigures.js';
 import { addMissingFields, listPages, updateDocuments } from './documentUpdates.js';
 import { migrateQuoteChain } from './quoteChains.js';
+import { rebuildSearchTokens } from './searchTokens.js';
 
 const CONCURRENT_CHAIN_COUNT = 10;
 
@@ -19,7 +20,7 @@ const DEFAULT_FIELDS_BY_COLLECTION = {
   Lead: { version: 1 },
   Order: { version: 1, alternatives: [], ...DEFAULT_QUOTE_FIELDS },
   PriceList: { version: 1, adjustmentIds: [] },
-  Product: { version: 1, weightKgPerBox: null, nonFaceImageUrls: [] },
+  Product: { version: 1, weightKgPerBox: null, nonFaceImageUrls: [], tags: [] },
   Quote: DEFAULT_QUOTE_FIELDS,
   QuoteLine: DEFAULT_LINE_FIELDS,
   Task: { version: 1 },
@@ -96,6 +97,20 @@ async function migrateQuoteChains(context) {
   }
 }
 
+async function addClientCompanies({ firestore }) {
+  const query = firestore.collection('Quote').select('leadId', 'clientCompany');
+  async function addClientCompany(snapshot) {
+    const lead = await firestore.collection('Lead').doc(snapshot.get('leadId')).get();
+    await snapshot.ref.update({ clientCompany: lead.get('company') ?? null });
+  }
+
+  for await (const snapshots of listPages(query)) {
+    await Promise.all(
+      snapshots.filter((snapshot) => snapshot.get('clientCompany') === undefined).map(addClientCompany),
+    );
+  }
+}
+
 async function addFigureDimensions(context) {
   const companySettings = await getCompanySettings(context);
   const query = context.firestore.collection('Order').select('region', 'channel', 'figureDimensions');
@@ -112,6 +127,8 @@ export const FORMAT_2_STEPS = [
   { description: 'Updating order lines', run: addOrderLineFields },
   { description: 'Revoking the sessions of disabled users', run: revokeDisabledSessions },
   { description: 'Freezing sent quotes', run: migrateQuoteChains },
+  { description: 'Copying client companies', run: addClientCompanies },
   { description: 'Classifying orders', run: addFigureDimensions },
+  { description: 'Rebuilding search tokens', run: rebuildSearchTokens },
   { description: 'Rebuilding the sales figures', run: rebuildSalesFigures },
 ];

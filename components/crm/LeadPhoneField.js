@@ -2,7 +2,8 @@ import { useWatch } from 'react-hook-form';
 import { normalizePhoneNumber } from '../../domain/common/phoneNumbers.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useListLeadsWithPhoneQuery } from '../../store/leadApi.js';
-import { Notice, TextField } from '../ui/index.js';
+import { PhoneField } from '../forms/PhoneField.js';
+import { Notice } from '../ui/index.js';
 
 /** Warns when another of the user's leads has the same number, however it was typed. */
 export function LeadPhoneField({ form, leadId, nextFieldName }) {
@@ -13,14 +14,7 @@ export function LeadPhoneField({ form, leadId, nextFieldName }) {
 
   return (
     <>
-      <TextField
-        form={form}
-        name="phone"
-        label="Phone"
-        type="phone"
-        placeholder="Optional"
-        nextFieldName={nextFieldName}
-      />
+      <PhoneField form={form} nextFieldName={nextFieldName} />
       <Notice
         tone="warning"
         message={duplicateLead && `You already have a lead with this number: ${duplicateLead.name}.`}

@@ -7,6 +7,7 @@ import {
   buildFieldTest,
   buildPositiveDecimalSchema,
   buildRequiredTextSchema,
+  buildTextSchema,
 } from '../common/fields.js';
 import { MAX_UNIT_PRICE } from '../common/limits.js';
 
@@ -32,7 +33,7 @@ const dateSchema = string()
 
 export const priceListDetailsSchema = object({
   name: buildRequiredTextSchema('Enter a name'),
-  currency: string().defined().trim().uppercase().test(currencyTest),
+  currency: buildTextSchema().uppercase().test(currencyTest),
   validFrom: dateSchema,
   validTo: dateSchema.nullable().test(dateOrderTest),
 });

@@ -1,5 +1,8 @@
 import { Decimal } from './decimal.js';
 import { formatNumber } from './formatting.js';
+import { foldText } from './textInput.js';
+
+const ARABIC_DECIMAL_SEPARATOR = '\u066b';
 
 // Group separators delimit three digits, or two in the Indian system.
 const PATTERN_BY_DECIMAL_SEPARATOR = {
@@ -13,7 +16,7 @@ function getDecimalSeparator(locale) {
 
 /** Returns the canonical decimal string, or null if text is not a number with that decimalSeparator. */
 export function parseDecimalWithSeparator(text, decimalSeparator) {
-  const trimmedText = text.trim();
+  const trimmedText = foldText(text).trim();
   if (!/\d/.test(trimmedText) || !PATTERN_BY_DECIMAL_SEPARATOR[decimalSeparator].test(trimmedText)) {
     return null;
   }
@@ -26,6 +29,7 @@ export function parseDecimalWithSeparator(text, decimalSeparator) {
  * the company's. locale decides only where both readings are valid, as in '1,200'. Returns null otherwise.
  */
 export function parseDecimalInput(text, locale) {
+  if (text.includes(ARABIC_DECIMAL_SEPARATOR)) return parseDecimalWithSeparator(text, '.');
   const localeSeparator = getDecimalSeparator(locale);
   const otherSeparator = localeSeparator === '.' ? ',' : '.';
   return parseDecimalWithSeparator(text, localeSeparator) ?? parseDecimalWithSeparator(text, otherSeparator);

@@ -5,7 +5,8 @@ import { Decimal, formatCanonicalDecimal, isCanonicalDecimal } from './decimal.j
 import { parseDecimalInput } from './decimalInput.js';
 import { formatNumber } from './formatting.js';
 import { MAX_NAME_LENGTH } from './limits.js';
-import { normalizePhoneNumber } from './phoneNumbers.js';
+import { normalizePhoneNumber, validatePhoneNumber } from './phoneNumbers.js';
+import { cleanText, foldText } from './textInput.js';
 
 /** Returns a yup test that skips null. A form shows fieldMessage, and a function returns userMessage. */
 export function buildFieldTest(name, isValid, userMessage, fieldMessage = userMessage) {
@@ -14,7 +15,7 @@ export function buildFieldTest(name, isValid, userMessage, fieldMessage = userMe
 
 export function buildTextSchema(maxLength = MAX_NAME_LENGTH) {
   return string()
-    .transform((text) => text && text.trim())
+    .transform((text) => text && cleanText(text))
     .max(maxLength, `Use ${maxLength} characters or fewer`)
     .defined();
 }
@@ -32,13 +33,16 @@ export function makeOptional(textSchema) {
 }
 
 export const emailSchema = buildTextSchema()
-  .transform((text) => text && text.toLowerCase())
+  .transform((text) => text && foldText(text).toLowerCase())
   .email('Enter an email like name@company.com');
 
 export function buildPhoneSchema(phoneCountry) {
   return makeOptional(buildTextSchema())
     .transform((text) => text && (normalizePhoneNumber(text, phoneCountry) ?? text))
-    .test('phone', 'Enter a full phone number', (phone) => !phone || normalizePhoneNumber(phone) !== null);
+    .test('phone', (phone, { createError }) => {
+      const message = phone && validatePhoneNumber(phone, phoneCountry);
+      return message ? createError({ message }) : true;
+    });
 }
 
 function formatLimitMessage(maxValue, locale) {
@@ -48,7 +52,7 @@ function formatLimitMessage(maxValue, locale) {
 /** Casts typed text to a number from 1 to maxValue. rangeMessage replaces the messages of both bounds. */
 export function buildPositiveIntegerSchema({ locale, maxValue, rangeMessage }) {
   return number()
-    .transform((_, text) => (text.trim() ? Number(parseDecimalInput(text, locale) ?? NaN) : null))
+    .transform((_, text) => (cleanText(text) ? Number(parseDecimalInput(text, locale) ?? NaN) : null))
     .typeError('Enter a number')
     .required('Required')
     .integer('Enter a whole number')
@@ -85,8 +89,7 @@ export function buildDecimalSchema({
   return string()
     .defined(requiredMessage)
     .nullable()
-    .trim()
-    .transform((text) => (text ? castText(text) : (emptyValue ?? null)))
+    .transform((text) => (text && cleanText(text) ? castText(text) : (emptyValue ?? null)))
     .test('decimal', (value, { createError }) => {
       const message = validateDecimal(value);
       return message ? createError({ message }) : true;

@@ -17,11 +17,12 @@ import {
   MAX_TAX_RATE_PCT,
   MAX_VALIDITY_DAY_COUNT,
 } from '../common/limits.js';
+import { cleanText } from '../common/textInput.js';
 import { AREA_UNIT_LABELS } from '../quotes/area.js';
 import { buildExtraPresetSchema } from '../quotes/extraSchemas.js';
 
 function splitDistinctLines(text) {
-  const lines = text.split('\n').map((line) => line.trim());
+  const lines = cleanText(text).split('\n').map(cleanText);
   return [...new Set(lines.filter(Boolean))];
 }
 

@@ -1,3 +1,5 @@
+import { splitPhoneNumber } from '../common/phoneNumbers.js';
+
 export const LEAD_STATUS_LABELS = {
   new: 'New',
   contacted: 'Contacted',
@@ -13,10 +15,12 @@ const DIRECTIONS_URL_PREFIXES = { ios: 'maps://?daddr=', android: 'geo:0,0?q=' }
 /** Returns the URLs that open the phone's own apps for lead. A URL is null when its field is. */
 export function buildContactUrls({ phone, email, siteAddress }, platform) {
   const directionsPrefix = DIRECTIONS_URL_PREFIXES[platform];
+  const { number, extension } = splitPhoneNumber(phone ?? '');
 
   return {
-    call: phone && `tel:${phone}`,
-    whatsApp: phone && `https://wa.me/${phone.replace(/\D/g, '')}`,
+    // A comma makes the dialer pause before the extension.
+    call: phone && (extension ? `tel:${number},${extension}` : `tel:${number}`),
+    whatsApp: phone && `https://wa.me/${number.replace(/\D/g, '')}`,
     email: email && `mailto:${encodeURIComponent(email).replace('%40', '@')}`,
     directions: siteAddress && `${directionsPrefix}${encodeURIComponent(siteAddress)}`,
   };

@@ -1,6 +1,7 @@
 // Typing and suggesting the amount that a client pays.
 import { Decimal } from '../common/decimal.js';
 import { parseDecimalInput } from '../common/decimalInput.js';
+import { foldText } from '../common/textInput.js';
 
 const SCALES = [
   { name: 'thousand', pattern: /^(k|thousands?)$/i, factor: 1e3 },
@@ -13,7 +14,10 @@ const ROUNDING_STEPS = ['0.1', '0.5', '1', '2.5', '5'];
 
 /** Parses '250000', '2,50,000', '2.5 lakh' or '250k' into a decimal string. Returns null for other text. */
 export function parseAmountInput(text, locale) {
-  const [, numberText, scaleText] = text.trim().match(/^([^a-z]*)([a-z]*)$/i) ?? [];
+  const [, numberText, scaleText] =
+    foldText(text)
+      .trim()
+      .match(/^([^a-z]*)([a-z]*)$/i) ?? [];
   const number = parseDecimalInput(numberText ?? '', locale);
   if (number === null || scaleText === '') return number;
   const scale = SCALES.find(({ pattern }) => pattern.test(scaleText));

@@ -1,3 +1,5 @@
+import { cleanText } from '../../domain/common/textInput.js';
+
 // Spreadsheets show 15 significant digits; the rest is floating-point noise.
 const SIGNIFICANT_DIGIT_COUNT = 15;
 
@@ -5,11 +7,7 @@ const SIGNIFICANT_DIGIT_COUNT = 15;
 export function formatCell(cell) {
   if (typeof cell === 'number') return String(Number(cell.toPrecision(SIGNIFICANT_DIGIT_COUNT)));
   if (cell instanceof Date) return cell.toDateString();
-  return String(cell ?? '')
-    .normalize('NFC')
-    .replaceAll('\u200B', '')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim();
+  return cleanText(String(cell ?? '').replace(/\p{Cc}/gu, ' ')).replace(/\s+/g, ' ');
 }
 
 export function listNonEmptyTexts(cells) {

@@ -2,6 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { AccountActions } from '../../components/admin/AccountActions.js';
+import { PhoneField } from '../../components/forms/PhoneField.js';
 import {
   Card,
   CheckboxRow,
@@ -140,13 +141,7 @@ export function UserFormScreen({ navigation, route }) {
         {!storedUser && (
           <TextField form={form} name="email" label="Email" type="email" nextFieldName="phone" />
         )}
-        <TextField
-          form={form}
-          name="phone"
-          label="Phone"
-          type="phone"
-          placeholder="Printed on their quotes"
-        />
+        <PhoneField form={form} placeholder="Printed on their quotes" />
         <OptionField form={form} name="role" label="Role" options={listOptions(ROLE_LABELS)} />
         <OptionField form={form} name="region" label="Region" options={listNameOptions(company.regions)} />
       </Card>

@@ -70,3 +70,36 @@ test.each(['098765 43210', '+91 98765-43210', '9876543210', '43210'])(
     expect(queryTokens.filter((token) => !tokens.includes(token))).toEqual([]);
   },
 );
+
+describe('lead search', () => {
+  function isLeadFound(fields, searchText) {
+    const tokens = buildLeadSearchTokens({ name: 'Asha', ...fields });
+    return buildQueryTokens(normalizeLeadSearchText(searchText)).every((token) => tokens.includes(token));
+  }
+
+  test.each([
+    ['souza', { name: "D'Souza" }],
+    ['D’Souza', { name: 'D Souza' }],
+    ['AK Sharma', { name: 'A.K. Sharma' }],
+    ['AK Sharma', { name: 'A. K. Sharma' }],
+    ['A.K. Sharma', { name: 'AK Sharma' }],
+    ['hitech', { company: 'Hi-Tech Builders' }],
+    ['\u202a+91 98765\u201143210\u202c', { phone: '+919876543210' }],
+    ['0091 98765 43210', { phone: '+919876543210' }],
+    ['४३२१०', { phone: '+919876543210' }],
+    ['6789', { phone: '+912223456789 ext. 12' }],
+    ['bandra', { siteAddress: '4 Hill Road, Bandra West' }],
+  ])('%j finds %j', (searchText, fields) => {
+    expect(isLeadFound(fields, searchText)).toBe(true);
+  });
+
+  test.each([3, 4, 5, 6, 7, 8, 9, 10])('finds a number by its last %i digits', (digitCount) => {
+    const phone = '+919000000001';
+
+    expect(isLeadFound({ phone }, phone.slice(-digitCount))).toBe(true);
+  });
+
+  test('does not ignore the leading zeros of an ending', () => {
+    expect(isLeadFound({ phone: '+919876543210' }, '0000210')).toBe(false);
+  });
+});

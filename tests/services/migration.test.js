@@ -149,6 +149,14 @@ describe('after the migration', () => {
     expect(await getDocumentsByPath()).toEqual(documentsByPath);
   });
 
+  test('a lead is found by a word of its address', async () => {
+    const { services } = await openPhone(usersById['user-1']);
+
+    const { items } = await services.leads.listLeads({ ownerId: 'user-1', searchText: 'pune' });
+
+    expect(items).toMatchObject([{ siteAddress: '7 Lake Road, Pune' }]);
+  });
+
   test('the app opens every kind of record', async () => {
     const { services } = await openPhone(usersById['user-1']);
     const ownerId = 'user-1';

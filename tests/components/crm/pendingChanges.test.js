@@ -242,6 +242,14 @@ test('the lead form saves the chosen value over the newer version', async () => 
   expect(saveLead).toHaveBeenLastCalledWith({ id: 'lead-1', record: storedRecord, values: changes });
 });
 
+test('the lead form warns about a phone number that lacks a digit', async () => {
+  renderScreen(LeadFormScreen, { services: { leads: { listLeadsWithPhone: async () => [] } } });
+
+  await fillFields({ Phone: '98765 4321' });
+
+  expect(await screen.findByText(/^Check this number/)).toBeOnTheScreen();
+});
+
 test('an activity is not created again when only its follow-up failed', async () => {
   const saveActivity = createSaveStub();
   const saveTask = createSaveStub().mockRejectedValueOnce(
