@@ -66,7 +66,7 @@ const FEATURED_FACE_COUNTS = {
 const COLOURWAY_PRICE_INCREMENT = 0.02;
 
 function buildProduct(
-  { brand, finish, size, basePrice, imageOptions },
+  { brand, finish, size, tags, basePrice, imageOptions },
   [name, colour, palette],
   colourwayIndex,
 ) {
@@ -88,6 +88,7 @@ function buildProduct(
     boxCoverageM2,
     piecesPerBox,
     weightKgPerBox,
+    tags,
     active: true,
     retailPrice: (Math.round(price / 10) * 10).toFixed(2),
     imageSpecs: Array.from({ length: FEATURED_FACE_COUNTS[id] ?? 1 }, (_, faceIndex) => ({

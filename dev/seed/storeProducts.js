@@ -1,4 +1,6 @@
+import { pickFields } from '../../domain/common/changes.js';
 import { groupProductsByShard } from '../../functions/products/catalogueShards.js';
+import { PRODUCT_FIELDS } from '../../functions/products/productFields.js';
 import {
   assertImageCount,
   buildImageFields,
@@ -18,34 +20,8 @@ export async function storeProductImages(mediaStore, productId, images) {
 }
 
 async function prepareProduct(mediaStore, { product, images }) {
-  const {
-    id,
-    code,
-    name,
-    brand,
-    finish,
-    sizeMm,
-    colour,
-    boxCoverageM2,
-    piecesPerBox,
-    weightKgPerBox,
-    active,
-  } = product;
-  const imageFields = images && (await storeProductImages(mediaStore, id, images));
-  return {
-    id,
-    code,
-    name,
-    brand,
-    finish,
-    sizeMm,
-    colour,
-    boxCoverageM2,
-    piecesPerBox,
-    weightKgPerBox,
-    active,
-    ...imageFields,
-  };
+  const imageFields = images && (await storeProductImages(mediaStore, product.id, images));
+  return { ...pickFields(product, ['id', ...Object.keys(PRODUCT_FIELDS)]), ...imageFields };
 }
 
 /**

@@ -13,6 +13,7 @@ export const IMPORT_FIELDS = {
   brand: { label: 'Brand', property: 'brand', isRequired: true },
   finish: { label: 'Finish', property: 'finish' },
   colour: { label: 'Colour', property: 'colour' },
+  tags: { label: 'Tags', property: 'tags' },
   size: { label: 'Size', property: 'sizeMm', isRequired: true, maxValue: MAX_TILE_SIDE_MM },
   piecesPerBox: {
     label: 'Pieces per box',

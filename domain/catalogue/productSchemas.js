@@ -1,4 +1,5 @@
-import { boolean, object } from 'yup';
+import isEqual from 'fast-deep-equal';
+import { array, boolean, object } from 'yup';
 import {
   buildPositiveDecimalSchema,
   buildPositiveIntegerSchema,
@@ -13,6 +14,16 @@ import {
   MAX_TILE_SIDE_MM,
   WEIGHT_DECIMAL_PLACES,
 } from '../common/limits.js';
+import { formatTags, parseTags, validateTags } from './tags.js';
+
+const tagsSchema = array()
+  .transform((_, text) => parseTags(text))
+  .required()
+  .test('tags', (tags, { createError }) => {
+    if (!isEqual(parseTags(formatTags(tags)), [...tags])) return false;
+    const message = validateTags(tags);
+    return message ? createError({ message }) : true;
+  });
 
 /** Product codes are unique ignoring case. */
 export function normalizeProductCode(code) {
@@ -29,6 +40,7 @@ export function buildProductSchema({ locale }) {
     brand: buildRequiredTextSchema('Enter a brand'),
     finish: buildTextSchema(),
     colour: buildTextSchema(),
+    tags: tagsSchema,
     sizeMm: object({ w: sideSchema, h: sideSchema }).required().noUnknown(),
     piecesPerBox: buildPositiveIntegerSchema({ locale, maxValue: MAX_PIECES_PER_BOX }),
     boxCoverageM2: buildPositiveDecimalSchema({

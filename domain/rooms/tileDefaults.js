@@ -1,4 +1,4 @@
-// A product has no field for its use, so its words, finish and size suggest where and how it is first shown.
+// A product's tags suggest where and how it is first shown. Without them, its name, finish and size do.
 import { SCENES } from './scenes/index.js';
 
 const OUTDOOR_PATTERN = /\b(anti.?(skid|slip)|rustic|outdoor|parking|paver|terrace)\b/i;
@@ -13,7 +13,9 @@ const JOINT_COLOUR_PATTERNS = {
   beige: /beige|terracotta/i,
 };
 
-function isWallTile({ name, finish, sizeMm }) {
+function isWallTile({ name, finish, sizeMm, tags }) {
+  if (tags.includes('Floor')) return false;
+  if (tags.includes('Wall')) return true;
   // A small glossy tile is too slippery for a floor.
   const isSmall = Math.min(sizeMm.w, sizeMm.h) <= MAX_WALL_TILE_WIDTH_MM;
   return WALL_PATTERN.test(name) || (isSmall && GLOSS_PATTERN.test(finish));
@@ -25,7 +27,7 @@ function isPlank({ sizeMm: { w, h } }) {
 
 function chooseSceneId(product) {
   if (isWallTile(product)) return 'bathroom';
-  if (OUTDOOR_PATTERN.test(`${product.name} ${product.finish}`)) return 'terrace';
+  if (OUTDOOR_PATTERN.test(`${product.name} ${product.finish} ${product.tags.join(' ')}`)) return 'terrace';
   return Math.max(product.sizeMm.w, product.sizeMm.h) <= MAX_WALL_TILE_WIDTH_MM ? 'kitchen' : 'livingRoom';
 }
 

@@ -44,9 +44,27 @@ function limitRows(rows, dimensions) {
   return mergeRows(limitedRows, dimensions);
 }
 
+/** Brands that differ only in case are one brand. */
+export function groupByBrand(rows) {
+  return groupItems(rows, ({ brand }) => brand.toLowerCase());
+}
+
+/** A sale counts once per brand. The spelling is chosen by sorting, so that its cancellation finds the same row. */
+function mergeBrandShares(shares) {
+  return groupByBrand(shares).map((group) => ({
+    brand: group
+      .map(({ brand }) => brand)
+      .sort()
+      .at(-1),
+    revenue: sumDecimals(group.map(({ revenue }) => revenue)).toFixed(2),
+  }));
+}
+
 /** Returns groupings (rows by grouping name; {} for none) with entries added. */
 export function addEntries(groupings, entries) {
-  const brandEntries = entries.flatMap((entry) => entry.brands.map((share) => ({ ...entry, ...share })));
+  const brandEntries = entries.flatMap((entry) =>
+    mergeBrandShares(entry.brands).map((share) => ({ ...entry, ...share })),
+  );
   return Object.fromEntries(
     Object.entries(DIMENSIONS_BY_GROUPING).map(([name, dimensions]) => {
       const addedRows = dimensions.includes('brand') ? brandEntries : entries;

@@ -1,6 +1,6 @@
 import { sumDecimals } from '../../domain/common/decimal.js';
 import { groupItems } from '../../domain/common/arrays.js';
-import { OTHER_KEY, sumTotals } from './figureRows.js';
+import { groupByBrand, OTHER_KEY, sumTotals } from './figureRows.js';
 
 const QUARTERS = [1, 2, 3, 4];
 
@@ -32,11 +32,25 @@ function buildPanel(rows, dimension, getLabel = (key) => key) {
     );
 }
 
+/** Returns a function that gives a row the spelling of its brand that has the most revenue in brandRows. */
+function createBrandUnifier(brandRows) {
+  const spellingsByBrand = new Map(
+    groupByBrand(brandRows).flatMap((group) => {
+      const [{ key: spelling }] = buildPanel(group, 'brand');
+      return group.map(({ brand }) => [brand, spelling]);
+    }),
+  );
+  // A full grouping counts further brands as OTHER_KEY, so another grouping can name one that brandRows lacks.
+  return (row) => ({ ...row, brand: spellingsByBrand.get(row.brand) ?? row.brand });
+}
+
 function summarizeCurrency(records, { fy, currentDate, userNamesById }) {
   const yearRecords = records.filter((record) => record.fy === fy);
   const previousRecords = records.filter((record) => record.fy !== fy);
   const previousDays = listRows(previousRecords, 'days');
-  const channelBrands = listRows(yearRecords, 'channelBrands');
+  const brands = listRows(yearRecords, 'brands');
+  const unifyBrand = createBrandUnifier(brands);
+  const channelBrands = listRows(yearRecords, 'channelBrands').map(unifyBrand);
   // For a completed fy, cutoffDate is later than every date in previousDays.
   const cutoffDate = currentDate.replace(/^\d{4}/, (year) => Number(year) - 1);
 
@@ -46,7 +60,7 @@ function summarizeCurrency(records, { fy, currentDate, userNamesById }) {
     previousQuarters: sumByQuarter(previousDays),
     comparableQuarters: sumByQuarter(previousDays.filter((row) => row.date <= cutoffDate)),
     regions: buildPanel(listRows(yearRecords, 'regions'), 'region'),
-    brands: buildPanel(listRows(yearRecords, 'brands'), 'brand'),
+    brands: buildPanel(brands.map(unifyBrand), 'brand'),
     channels: buildPanel(listRows(yearRecords, 'channels'), 'channel').map((channelRow) => {
       const brandRows = channelBrands.filter((row) => row.channel === channelRow.key);
       return { ...channelRow, brands: buildPanel(brandRows, 'brand') };

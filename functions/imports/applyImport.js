@@ -18,6 +18,7 @@ import {
 const NEW_PRODUCT_DEFAULTS = {
   finish: '',
   colour: '',
+  tags: [],
   weightKgPerBox: null,
   thumbnailUrl: null,
   active: true,

@@ -15,6 +15,10 @@ const HEADER_PATTERNS = [
   ['weight', /\b(weight|wt|kgs?|lbs?)\b/],
   ['code', /\b(code|sku)\b|^(item|product)code$/],
   ['piecesPerBox', /\b(pcs|pieces)\b|\b(tiles|qty|quantity|nos) (per )?(box|carton|ctn)\b/],
+  [
+    'tags',
+    /^(tags?|keywords?|uses?|usage|applications?( areas?)?|area of (use|application)|suitable for|look|style|body( type)?|category)$/,
+  ],
   ['boxCoverage', /\bcoverage\b|^(box )?area\b/],
   ['size', /\b(size|dimensions?|format)\b/],
   ['brand', /\b(brand|manufacturer|make)\b/],

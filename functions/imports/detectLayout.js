@@ -23,7 +23,7 @@ function detectMapping(headers) {
   for (const field of Object.keys(IMPORT_FIELDS)) {
     const [index = null, otherIndex] = listFieldColumns(headers, field);
     columnMapping[field] = index;
-    if (otherIndex !== undefined) {
+    if (otherIndex !== undefined && field !== 'tags') {
       warnings.push(
         `${getFieldLabel(field)} is read from “${headers[index]}”, not the later “${headers[otherIndex]}”. Change the column if that is wrong.`,
       );
@@ -44,6 +44,16 @@ function validateMapping(columnMapping, headers) {
   const repeatedIndex = indexes.find((index) => indexes.indexOf(index) !== indexes.lastIndexOf(index));
   if (repeatedIndex === undefined) return null;
   return `The column “${headers[repeatedIndex]}” is chosen twice. Choose it for one detail only.`;
+}
+
+/** A sheet often has one column each for use, look and body, so the other unmapped tag columns are read too. */
+function listTagColumns(headers, columnMapping) {
+  if (columnMapping.tags === null) return [];
+  const mappedIndexes = Object.values(columnMapping);
+  return [
+    columnMapping.tags,
+    ...listFieldColumns(headers, 'tags').filter((index) => !mappedIndexes.includes(index)),
+  ];
 }
 
 /** Returns the separator by field. An ambiguous column uses the sheet's, and conflicting cells give null. */
@@ -80,6 +90,7 @@ export function detectLayout(table, overrides) {
     priceBasis: overrides.priceBasis ?? findHeaderUnit('price') ?? samplePriceUnit ?? 'box',
     sizeUnit: findHeaderUnit('size'),
     coverageUnit: findHeaderUnit('boxCoverage'),
+    tagColumns: listTagColumns(headers, columnMapping),
     weightUnit: findHeaderUnit('weight'),
     decimalSeparators: detectDecimalSeparators(records, columnMapping),
   };

@@ -1,3 +1,4 @@
+import { formatTags, parseTags, validateTags } from '../../domain/catalogue/tags.js';
 import { getFieldLabel } from '../../domain/catalogue/importFields.js';
 import { Decimal } from '../../domain/common/decimal.js';
 import { AREA_DECIMAL_PLACES, MAX_NAME_LENGTH, WEIGHT_DECIMAL_PLACES } from '../../domain/common/limits.js';
@@ -105,6 +106,13 @@ function parseWeight(cell, { decimalSeparators, weightUnit }) {
   return weightKg.toFixed();
 }
 
+function parseTagCells(rowCells, { tagColumns }) {
+  const tags = parseTags(formatTags(tagColumns.map((index) => formatCell(rowCells[index]))));
+  const tagError = validateTags(tags);
+  if (tagError) throw new RowError(`${tagError}.`);
+  return tags;
+}
+
 function parseRate(cell, { decimalSeparators, priceBasis }) {
   const { value, unit } = parseNumberCell('price', cell, decimalSeparators.price);
   if (unit && unit !== priceBasis) {
@@ -124,6 +132,8 @@ export function parseRow(rowCells, layout) {
   for (const field of TEXT_FIELDS) {
     if (field in cells) product[field] = formatCell(cells[field]);
   }
+  const tags = parseTagCells(rowCells, layout);
+  if (tags.length > 0) product.tags = tags;
   if ('weight' in cells) product.weightKgPerBox = parseWeight(cells.weight, layout);
   const { packing, exactCoverageM2 } = parsePacking(cells, layout);
   const rate = 'price' in cells ? parseRate(cells.price, layout) : null;

@@ -23,7 +23,8 @@ function serializeShardEntries(entries) {
     'failed-precondition',
     `sizeBytes ${sizeBytes} exceeds MAX_SHARD_SIZE_BYTES ${MAX_SHARD_SIZE_BYTES}`,
     {
-      userMessage: 'The catalogue has too much text. Shorten product names, brands, finishes or colours.',
+      userMessage:
+        'The catalogue has too much text. Shorten product names, brands, finishes, colours or tags.',
     },
   );
 }

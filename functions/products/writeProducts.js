@@ -5,6 +5,7 @@ import { groupProductsByShard, mergeShardProducts } from './catalogueShards.js';
 const NEW_PRODUCT_FIELDS = {
   imageUrls: [],
   nonFaceImageUrls: [],
+  tags: [],
   thumbnailUrl: null,
   weightKgPerBox: null,
   version: 1,

@@ -2,6 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { ProductImagesCard } from '../../components/admin/ProductImagesCard.js';
+import { ProductTagsCard } from '../../components/admin/ProductTagsCard.js';
 import {
   Card,
   CheckboxRow,
@@ -13,6 +14,7 @@ import {
   useShowToast,
 } from '../../components/ui/index.js';
 import { buildProductSchema } from '../../domain/catalogue/productSchemas.js';
+import { formatTags } from '../../domain/catalogue/tags.js';
 import { formatDecimalInput } from '../../domain/common/decimalInput.js';
 import { formatTileSize } from '../../domain/common/formatting.js';
 import { generateId } from '../../domain/common/ids.js';
@@ -25,6 +27,7 @@ const EMPTY_PRODUCT = {
   brand: '',
   finish: '',
   colour: '',
+  tags: [],
   sizeMm: { w: '', h: '' },
   piecesPerBox: '',
   boxCoverageM2: '',
@@ -38,6 +41,7 @@ const CONFLICT_FIELDS = {
   brand: { label: 'Brand' },
   finish: { label: 'Finish' },
   colour: { label: 'Colour' },
+  tags: { label: 'Tags' },
   sizeMm: { label: 'Size', formatValue: formatTileSize },
   piecesPerBox: { label: 'Pieces per box' },
   boxCoverageM2: { label: 'Box covers', formatValue: (areaM2) => `${areaM2} m²` },
@@ -46,7 +50,7 @@ const CONFLICT_FIELDS = {
 };
 
 function buildInput(
-  { code, name, brand, finish, colour, sizeMm, piecesPerBox, boxCoverageM2, weightKgPerBox, active },
+  { code, name, brand, finish, colour, tags, sizeMm, piecesPerBox, boxCoverageM2, weightKgPerBox, active },
   locale,
 ) {
   const numberTexts = {
@@ -55,7 +59,7 @@ function buildInput(
     boxCoverageM2: formatDecimalInput(boxCoverageM2, locale),
     weightKgPerBox: formatDecimalInput(weightKgPerBox ?? '', locale),
   };
-  return { code, name, brand, finish, colour, active, ...numberTexts };
+  return { code, name, brand, finish, colour, active, tags: formatTags(tags), ...numberTexts };
 }
 
 /** Edits route.params.product, or creates a product when there is none. */
@@ -133,6 +137,8 @@ export function ProductFormScreen({ navigation, route }) {
           placeholder="Optional"
         />
       </Card>
+      <SectionHeader title="Tags for search" />
+      <ProductTagsCard form={form} />
     </FormScreen>
   );
 }

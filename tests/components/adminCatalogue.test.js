@@ -2,6 +2,7 @@ import { ProductImagesCard } from '../../components/admin/ProductImagesCard.js';
 import { IMPORT_FIELDS } from '../../domain/catalogue/importFields.js';
 import { ImportScreen } from '../../screens/admin/ImportScreen.js';
 import { PriceListEditorScreen } from '../../screens/admin/PriceListEditorScreen.js';
+import { ProductFormScreen } from '../../screens/admin/ProductFormScreen.js';
 import { ConflictError, ServiceError } from '../../services/ServiceError.js';
 import { api } from '../../store/api.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
@@ -126,4 +127,19 @@ test('labels an image that the admin marks as not a face', async () => {
 
   expect(await screen.findByRole('button', { name: 'Image 1, not a face' })).toBeOnTheScreen();
   expect(setProductImageFace).toHaveBeenCalledWith({ product, imageUrl, isFace: false });
+});
+
+test('saves typed tags together with those toggled by their chips', async () => {
+  const product = buildProduct();
+  const saveProduct = jest.fn(async () => product);
+  const services = { catalogue: { getProduct: async () => product }, admin: { saveProduct } };
+  renderScreen(ProductFormScreen, { params: { product }, services });
+
+  await fillFields({ Tags: 'wall, Bookmatch' });
+  await pressElement('checkbox', 'Wall');
+  await pressElement('checkbox', 'Marble');
+  await pressButton('Save product');
+
+  await screen.findByText('Product saved');
+  expect(saveProduct.mock.lastCall[0].values.tags).toEqual(['Bookmatch', 'Marble']);
 });

@@ -60,6 +60,9 @@ export const scenarios = [
   buildAdminScenario('admin-products--loaded', [/^Products/]),
   buildAdminScenario('admin-products--edit', [/^Products/, /^Alpine Oak/]),
   buildAdminScenario('admin-products--image-menu', [/^Products/, /^Alpine Oak/, 'Image 2']),
+  buildAdminScenario('admin-products--tags', [/^Products/, /^Alpine Oak/], (page) =>
+    page.getByRole('textbox', { name: 'Tags' }).scrollIntoViewIfNeeded(),
+  ),
   buildAdminScenario('admin-products--invalid', [/^Products/, 'New product', 'Save product']),
   buildAdminScenario('admin-products--match-images', [/^Products/], matchImages),
   buildAdminScenario('admin-import--empty', [/^Import/]),

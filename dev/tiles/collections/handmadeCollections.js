@@ -4,6 +4,7 @@ export const HANDMADE_COLLECTIONS = [
     brand: 'Kilnhouse',
     finish: 'Glossy',
     size: '300x300',
+    tags: ['Wall', 'Bathroom', 'Kitchen', 'Handmade', 'Ceramic'],
     basePrice: 1150,
     imageOptions: { material: 'zellige' },
     colourways: [
@@ -22,6 +23,7 @@ export const HANDMADE_COLLECTIONS = [
     brand: 'Kilnhouse',
     finish: 'Glossy',
     size: '300x450',
+    tags: ['Wall', 'Bathroom', 'Kitchen', 'Subway', 'Ceramic'],
     basePrice: 320,
     imageOptions: { material: 'zellige', columnCount: 2, rowCount: 9, isStaggered: true },
     colourways: [
@@ -37,6 +39,7 @@ export const HANDMADE_COLLECTIONS = [
     brand: 'Urbane',
     finish: 'Glossy',
     size: '300x600',
+    tags: ['Wall', 'Bathroom', 'Kitchen', 'Handmade', 'Ceramic'],
     basePrice: 690,
     imageOptions: { material: 'zellige', columnCount: 10, rowCount: 6 },
     colourways: [
@@ -52,6 +55,7 @@ export const HANDMADE_COLLECTIONS = [
     brand: 'Kilnhouse',
     finish: 'Rustic',
     size: '300x300',
+    tags: ['Floor', 'Kitchen', 'Outdoor', 'Handmade', 'Ceramic'],
     basePrice: 640,
     imageOptions: { material: 'zellige', columnCount: 4, rowCount: 4, gloss: 0.15 },
     colourways: [
@@ -66,6 +70,7 @@ export const HANDMADE_COLLECTIONS = [
     brand: 'Kilnhouse',
     finish: 'Matt',
     size: '300x300',
+    tags: ['Floor', 'Wall', 'Kitchen', 'Bathroom', 'Patterned', 'Ceramic'],
     basePrice: 980,
     imageOptions: { material: 'encaustic', motif: 'flower' },
     colourways: [
@@ -79,6 +84,7 @@ export const HANDMADE_COLLECTIONS = [
     brand: 'Kilnhouse',
     finish: 'Matt',
     size: '300x300',
+    tags: ['Floor', 'Wall', 'Kitchen', 'Bathroom', 'Patterned', 'Ceramic'],
     basePrice: 1040,
     imageOptions: { material: 'encaustic', motif: 'star' },
     colourways: [
@@ -92,6 +98,7 @@ export const HANDMADE_COLLECTIONS = [
     brand: 'Kilnhouse',
     finish: 'Matt',
     size: '300x300',
+    tags: ['Floor', 'Wall', 'Kitchen', 'Bathroom', 'Patterned', 'Ceramic'],
     basePrice: 1080,
     imageOptions: { material: 'encaustic', motif: 'quatrefoil' },
     colourways: [
@@ -105,6 +112,7 @@ export const HANDMADE_COLLECTIONS = [
     brand: 'Urbane',
     finish: 'Matt',
     size: '600x600',
+    tags: ['Floor', 'Wall', 'Patterned', 'Porcelain'],
     basePrice: 1240,
     imageOptions: { material: 'encaustic', motif: 'petal' },
     colourways: [
@@ -117,6 +125,7 @@ export const HANDMADE_COLLECTIONS = [
     brand: 'Urbane',
     finish: 'Satin',
     size: '600x600',
+    tags: ['Floor', 'Wall', 'Patterned', 'Porcelain'],
     basePrice: 1280,
     imageOptions: { material: 'encaustic', motif: 'diamond' },
     colourways: [
@@ -129,6 +138,7 @@ export const HANDMADE_COLLECTIONS = [
     brand: 'Kilnhouse',
     finish: 'Rustic',
     size: '300x300',
+    tags: ['Floor', 'Kitchen', 'Outdoor', 'Handmade', 'Ceramic'],
     basePrice: 720,
     imageOptions: { material: 'zellige', columnCount: 2, rowCount: 6, isStaggered: true, gloss: 0.15 },
     colourways: [['Andalusia Cotto', 'Terracotta', '#E2925C #A8472A #EDE0CB']],

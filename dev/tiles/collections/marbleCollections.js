@@ -4,6 +4,7 @@ export const MARBLE_COLLECTIONS = [
     brand: 'Marvella',
     finish: 'Polished',
     size: '600x1200',
+    tags: ['Floor', 'Wall', 'Marble', 'Vitrified'],
     basePrice: 1480,
     imageOptions: { material: 'marble', veinWidth: 0.009 },
     colourways: [
@@ -21,6 +22,7 @@ export const MARBLE_COLLECTIONS = [
     brand: 'Marvella',
     finish: 'Polished',
     size: '800x1600',
+    tags: ['Floor', 'Wall', 'Marble', 'Vitrified'],
     basePrice: 3260,
     imageOptions: { material: 'marble', veinWidth: 0.005 },
     colourways: [
@@ -37,6 +39,7 @@ export const MARBLE_COLLECTIONS = [
     brand: 'Stonara',
     finish: 'Satin',
     size: '600x600',
+    tags: ['Floor', 'Wall', 'Bathroom', 'Marble', 'Vitrified'],
     basePrice: 860,
     imageOptions: { material: 'marble', veinWidth: 0.004, veinCount: 1.8 },
     colourways: [
@@ -53,6 +56,7 @@ export const MARBLE_COLLECTIONS = [
     brand: 'Marvella',
     finish: 'High gloss',
     size: '1200x1200',
+    tags: ['Floor', 'Wall', 'Marble', 'Porcelain'],
     basePrice: 4980,
     imageOptions: { material: 'marble', veinWidth: 0.011, veinCount: 9 },
     colourways: [

@@ -4,6 +4,7 @@ export const STONE_COLLECTIONS = [
     brand: 'Stonara',
     finish: 'Matt',
     size: '600x1200',
+    tags: ['Floor', 'Wall', 'Bathroom', 'Stone', 'Vitrified'],
     basePrice: 1320,
     imageOptions: { material: 'travertine' },
     colourways: [
@@ -20,6 +21,7 @@ export const STONE_COLLECTIONS = [
     brand: 'Stonara',
     finish: 'Anti-skid',
     size: '300x600',
+    tags: ['Floor', 'Outdoor', 'Parking', 'Anti-skid', 'Stone', 'Vitrified'],
     basePrice: 520,
     imageOptions: { material: 'travertine', slope: 0.35 },
     colourways: [
@@ -35,6 +37,7 @@ export const STONE_COLLECTIONS = [
     brand: 'Urbane',
     finish: 'Matt',
     size: '800x800',
+    tags: ['Floor', 'Kitchen', 'Concrete', 'Porcelain'],
     basePrice: 1740,
     imageOptions: { material: 'concrete' },
     colourways: [
@@ -51,6 +54,7 @@ export const STONE_COLLECTIONS = [
     brand: 'Urbane',
     finish: 'Matt',
     size: '600x600',
+    tags: ['Floor', 'Wall', 'Bathroom', 'Concrete', 'Porcelain'],
     basePrice: 740,
     imageOptions: { material: 'concrete' },
     colourways: [
@@ -66,6 +70,7 @@ export const STONE_COLLECTIONS = [
     brand: 'Stonara',
     finish: 'Satin',
     size: '600x600',
+    tags: ['Floor', 'Wall', 'Kitchen', 'Terrazzo', 'Vitrified'],
     basePrice: 1090,
     imageOptions: { material: 'terrazzo' },
     colourways: [
@@ -81,6 +86,7 @@ export const STONE_COLLECTIONS = [
     brand: 'Stonara',
     finish: 'Polished',
     size: '800x800',
+    tags: ['Floor', 'Terrazzo', 'Vitrified'],
     basePrice: 2180,
     imageOptions: { material: 'terrazzo', chipScale: 2.1 },
     colourways: [
@@ -95,6 +101,7 @@ export const STONE_COLLECTIONS = [
     brand: 'Urbane',
     finish: 'Anti-skid',
     size: '600x600',
+    tags: ['Floor', 'Bathroom', 'Outdoor', 'Anti-skid', 'Terrazzo', 'Vitrified'],
     basePrice: 820,
     imageOptions: { material: 'terrazzo', chipScale: 0.55 },
     colourways: [

@@ -4,6 +4,7 @@ export const WOOD_COLLECTIONS = [
     brand: 'Timberline',
     finish: 'Matt',
     size: '200x1200',
+    tags: ['Floor', 'Wood', 'Vitrified'],
     basePrice: 1180,
     imageOptions: { material: 'wood' },
     colourways: [
@@ -20,6 +21,7 @@ export const WOOD_COLLECTIONS = [
     brand: 'Timberline',
     finish: 'Satin',
     size: '200x1200',
+    tags: ['Floor', 'Wall', 'Wood', 'Vitrified'],
     basePrice: 1360,
     imageOptions: { material: 'wood', ringCount: 14 },
     colourways: [

@@ -58,6 +58,33 @@ test.each([
   expect(products.map(({ weightKgPerBox }) => weightKgPerBox)).toEqual([expected]);
 });
 
+describe('tags', () => {
+  const parseTagCells = (cells) =>
+    parseBytes(
+      buildCsv([
+        [...HEADERS, 'Application', 'Look', 'Body'],
+        [...buildRow(), ...cells],
+      ]),
+    );
+
+  test('are gathered from several columns', async () => {
+    expect(await parseTagCells(['FLOOR & wall', 'marble', 'GVT'])).toMatchObject({
+      products: [{ tags: ['Floor', 'Wall', 'Marble', 'GVT'] }],
+      warnings: [],
+    });
+  });
+
+  test('are left as stored when their cells are empty', async () => {
+    expect((await parseTagCells(['', '-', ''])).products[0]).not.toHaveProperty('tags');
+  });
+
+  test('are a row error when one is too long', async () => {
+    expect((await parseTagCells(['x'.repeat(41), '', ''])).errors).toEqual([
+      { row: 2, message: 'Use 40 characters or fewer in each tag.' },
+    ]);
+  });
+});
+
 test('reads a row of units below the headers', async () => {
   const unitRow = ['', '', '', '', '', '(cm)', 'pcs/box', 'sq ft', 'Rs. per sq ft'];
   const rows = [HEADERS, unitRow, buildRow({ size: '60x120', coverage: 15.5, price: 62 })];
