@@ -1,6 +1,7 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { EMULATOR_PROJECT_ID } from '../../dev/emulatorAddresses.js';
+import { omitFields } from '../../domain/common/changes.js';
 import { FORMAT_2_STEPS } from '../../migrations/format2.js';
 import { migrateProject } from '../../migrations/migrateProject.js';
 import { extractPdfText } from '../helpers/pdfText.js';
@@ -104,13 +105,25 @@ test('upgrades a collection of several pages', async () => {
   expect((await listDocuments('Task')).filter(({ version }) => version === 1)).toHaveLength(450);
 });
 
+test('a quote gains the company of its lead, with search tokens', async () => {
+  const { leadId } = documents['Quote/ordered'];
+  await seedDocuments('Lead', [{ ...documents[`Lead/${leadId}`], id: leadId, company: 'Northgate' }]);
+
+  await migrateProject(context);
+
+  expect((await getDocumentsByPath())['Quote/ordered']).toMatchObject({
+    clientCompany: 'Northgate',
+    searchTokens: expect.arrayContaining(['northgate']),
+  });
+});
+
 describe('after the migration', () => {
   beforeEach(() => migrateProject(context));
 
-  test('every format 1 field outside the read models has its value', async () => {
-    const sourceEntries = Object.entries(documents).filter(
-      ([path]) => !/^(CatalogueShard|SalesFigures)\//.test(path),
-    );
+  test('every format 1 field outside the read models and search tokens has its value', async () => {
+    const sourceEntries = Object.entries(documents)
+      .filter(([path]) => !/^(CatalogueShard|SalesFigures)\//.test(path))
+      .map(([path, data]) => [path, omitFields(data, ['searchTokens'])]);
 
     expect(await getDocumentsByPath()).toMatchObject(Object.fromEntries(sourceEntries));
   });
