@@ -27,12 +27,12 @@ export function useProductsById(requiredIds = []) {
   return productsById;
 }
 
-export function useCatalogueSearch({ searchText, filters }) {
+export function useCatalogueSearch({ searchText, filters, sortOrder, priceList, areaUnit }) {
   const productsQuery = useListProductsQuery();
   const catalogueIndex = getCatalogueIndex(productsQuery.data ?? NO_PRODUCTS);
-  const { products } = useMemo(
-    () => searchCatalogue(catalogueIndex, { searchText, filters }),
-    [catalogueIndex, searchText, filters],
+  const { products, correctedText } = useMemo(
+    () => searchCatalogue(catalogueIndex, { searchText, filters, sortOrder, priceList, areaUnit }),
+    [catalogueIndex, searchText, filters, sortOrder, priceList, areaUnit],
   );
-  return { productsQuery, catalogueIndex, products };
+  return { productsQuery, catalogueIndex, products, correctedText };
 }

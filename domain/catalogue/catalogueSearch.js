@@ -1,74 +1,68 @@
-import { formatTileSize } from '../common/formatting.js';
-import { listCodeWords, listSizeWords, splitCatalogueWords } from './catalogueWords.js';
+import { splitSearchWords } from '../common/searchTokens.js';
+import { joinWords, listCodeWords, listJoinedSuffixes } from './catalogueWords.js';
+import { buildFacet, buildFacetFilter, compareSortKeys, countFacetOptions, FACET_NAMES } from './facets.js';
+import { filterByRate, sortByRate } from './priceIndex.js';
+import { buildVocabulary } from './spelling.js';
+import { searchByText } from './textSearch.js';
 
-export const FACET_NAMES = ['brand', 'finish', 'size', 'colour'];
+export { FACET_NAMES };
 
-// localeCompare is too slow on Hermes to call for each comparison.
-function compareSortKeys(first, second) {
-  if (first.sortKey === second.sortKey) return 0;
-  return first.sortKey < second.sortKey ? -1 : 1;
+/** wordText has the plain words. indexedText also has what matches only from its start: joined words, codes and sizes. */
+function buildGroupTexts({ values, product: { sizeMm } }, facetName) {
+  if (facetName === 'size') return { words: [], wordText: '', indexedText: joinWords([sizeMm.w, sizeMm.h]) };
+  const wordLists = values.map(splitSearchWords);
+  const words = wordLists.flat();
+  return {
+    words,
+    wordText: joinWords(words),
+    indexedText: joinWords([...new Set([...words, ...wordLists.flatMap(listJoinedSuffixes)])]),
+  };
 }
 
-/** Every word follows a space, so includes(` ${prefix}`) matches only at the start of a word. */
-function joinWords(words) {
-  return ` ${words.join(' ')}`;
-}
-
-function getFacetValue(product, facetName) {
-  if (facetName !== 'size') return product[facetName];
-  const { w, h } = product.sizeMm;
-  return formatTileSize({ w: Math.min(w, h), h: Math.max(w, h) });
-}
-
-function buildFacetOption(product, facetName) {
-  const value = getFacetValue(product, facetName);
-  if (facetName === 'size') {
-    const { sizeMm } = product;
-    return { value, indexedText: joinWords(listSizeWords(sizeMm)), sortKey: sizeMm.w * sizeMm.h };
-  }
-  const indexedText = joinWords(splitCatalogueWords(value));
-  return { value, indexedText, sortKey: indexedText };
-}
-
-function countFacetOptions({ options, optionIndexes }, productIndexes) {
-  const counts = options.map(() => 0);
-  for (let index = 0; index < productIndexes.length; index += 1) {
-    counts[optionIndexes[productIndexes[index]]] += 1;
-  }
-  return options.map(({ value }, optionIndex) => ({ value, count: counts[optionIndex] }));
-}
-
-/** Returns the facet's distinct options in display order, their totalCounts, and each product's option index. */
-function buildFacet(products, productIndexes, facetName) {
-  const optionByValue = new Map();
-  const productValues = products.map((product) => {
-    const value = getFacetValue(product, facetName);
-    if (!optionByValue.has(value)) optionByValue.set(value, buildFacetOption(product, facetName));
-    return value;
-  });
-  const options = [...optionByValue.values()].sort(compareSortKeys);
-  const indexByValue = new Map(options.map(({ value }, optionIndex) => [value, optionIndex]));
-  const facet = { facetName, options, optionIndexes: productValues.map((value) => indexByValue.get(value)) };
-  return { ...facet, totalCounts: countFacetOptions(facet, productIndexes) };
+function buildEntry(product) {
+  const words = splitSearchWords(product.name);
+  const joinedWords = listJoinedSuffixes(words);
+  const codeWords = listCodeWords(product.code);
+  const wordText = joinWords(words);
+  const sortKey = wordText + joinWords(codeWords);
+  return { product, words, wordText, sortKey, joinedWords, nameKey: joinedWords[0], codeKey: codeWords[0] };
 }
 
 /** The result's `products` lists allProducts by name, then by code. */
 export function buildProductIndex(allProducts) {
-  const entries = allProducts
-    .map((product) => {
-      const nameText = joinWords(splitCatalogueWords(product.name));
-      return { product, sortKey: `${nameText} ${joinWords(listCodeWords(product.code))}` };
-    })
-    .sort(compareSortKeys);
+  const entries = allProducts.map(buildEntry).sort(compareSortKeys);
   const products = entries.map(({ product }) => product);
-  const productIndexes = products.map((_, productIndex) => productIndex);
-  const facets = FACET_NAMES.map((facetName) => buildFacet(products, productIndexes, facetName));
-  const indexedTexts = entries.map(({ sortKey: nameAndCodeText }, productIndex) => {
-    const texts = facets.map((facet) => facet.options[facet.optionIndexes[productIndex]].indexedText);
-    texts.push(nameAndCodeText);
+  const facets = FACET_NAMES.map((facetName) => buildFacet(products, facetName));
+  const textsByFacet = facets.map(({ groups, facetName }) =>
+    groups.map((group) => buildGroupTexts(group, facetName)),
+  );
+  const distinctWords = new Set();
+  [...entries, ...textsByFacet.flat()].forEach(({ words }) =>
+    words.forEach((word) => distinctWords.add(word)),
+  );
+
+  function addFacetTexts(ownText, productIndex, textName) {
+    const texts = facets.map(
+      ({ groupIndexes }, facetIndex) => textsByFacet[facetIndex][groupIndexes[productIndex]][textName],
+    );
+    texts.push(ownText);
     return texts.join('');
-  });
-  return { products, productIndexes, facets, indexedTexts };
+  }
+
+  return {
+    products,
+    productIndexes: [...products.keys()],
+    facets,
+    sizeFacet: facets[FACET_NAMES.indexOf('size')],
+    nameKeys: entries.map(({ nameKey }) => nameKey),
+    codeKeys: entries.map(({ codeKey }) => codeKey),
+    wordTexts: entries.map(({ wordText }, index) => addFacetTexts(wordText, index, 'wordText')),
+    indexedTexts: entries.map(({ sortKey, joinedWords }, index) =>
+      addFacetTexts(sortKey + joinWords(joinedWords), index, 'indexedText'),
+    ),
+    vocabulary: buildVocabulary(distinctWords),
+    vocabularyText: joinWords([...distinctWords]),
+  };
 }
 
 /** Indexes only the active products. */
@@ -76,58 +70,53 @@ export function buildCatalogueIndex(allProducts) {
   return buildProductIndex(allProducts.filter((product) => product.active));
 }
 
-/** Returns the indexes of the products in which every word of searchText starts a word. */
-function listTextMatches({ indexedTexts, productIndexes }, searchText) {
-  return splitCatalogueWords(searchText).reduce((matchingIndexes, word) => {
-    const wordPrefix = joinWords([word]);
-    return matchingIndexes.filter((productIndex) => indexedTexts[productIndex].includes(wordPrefix));
-  }, productIndexes);
-}
-
-function applySelection(productIndexes, { optionIndexes, isOptionSelected }) {
-  return productIndexes.filter((productIndex) => isOptionSelected[optionIndexes[productIndex]]);
-}
-
-function listSelections(facets, filters) {
-  return facets
-    .filter(({ facetName }) => filters[facetName]?.length > 0)
-    .map(({ facetName, options, optionIndexes }) => ({
-      facetName,
-      optionIndexes,
-      isOptionSelected: options.map(({ value }) => filters[facetName].includes(value)),
-    }));
-}
-
-/** Returns the matches of all selections and, by facet name, those of all but that facet's. */
-function applySelections(productIndexes, selections) {
+/** Returns the matches of all the facets' filters and, by facet name, those of all but that facet's. */
+function applyFacetFilters(productIndexes, facets, filters) {
+  const filteredFacets = facets.filter(({ facetName }) => filters[facetName]?.length > 0);
+  const predicates = filteredFacets.map((facet) => buildFacetFilter(facet, filters[facet.facetName]));
   const matchesByIgnoredFacet = {};
   let matches = productIndexes;
-  selections.forEach((selection, index) => {
-    // matches already satisfies the earlier selections.
-    matchesByIgnoredFacet[selection.facetName] = selections.slice(index + 1).reduce(applySelection, matches);
-    matches = applySelection(matches, selection);
+  filteredFacets.forEach(({ facetName }, index) => {
+    // matches already satisfies the earlier filters. Another tag narrows the results, so tags count within their own.
+    if (facetName !== 'tags') {
+      matchesByIgnoredFacet[facetName] = predicates
+        .slice(index + 1)
+        .reduce((indexes, isMatch) => indexes.filter(isMatch), matches);
+    }
+    matches = matches.filter(predicates[index]);
   });
   return { matches, matchesByIgnoredFacet };
 }
 
 /**
- * filters maps a facet name to its selected values. Returns the matching products and, for each facet,
- * every option as { value, count }. A facet's counts ignore its own selection.
+ * filters maps a facet name to its selected values, and `price` to { min, max } per areaUnit in priceList. sortOrder is
+ * 'relevance', 'priceAscending' or 'priceDescending'. Returns the matching products, correctedText if a word was
+ * corrected and, for each facet, every option as { value, count }.
  */
-export function searchCatalogue(catalogueIndex, { searchText = '', filters = {} }) {
+export function searchCatalogue(
+  catalogueIndex,
+  { searchText = '', filters = {}, sortOrder = 'relevance', priceList, areaUnit },
+) {
   const { products, facets } = catalogueIndex;
-  const textMatches = listTextMatches(catalogueIndex, searchText);
-  const { matches, matchesByIgnoredFacet } = applySelections(textMatches, listSelections(facets, filters));
-
-  function countMatches(facet) {
-    const facetMatches = matchesByIgnoredFacet[facet.facetName] ?? matches;
-    return facetMatches.length === products.length
-      ? facet.totalCounts
-      : countFacetOptions(facet, facetMatches);
-  }
+  const pricing = { priceList, areaUnit };
+  const { productIndexes: textMatches, correctedText } = searchByText(catalogueIndex, searchText);
+  const priceMatches =
+    priceList && filters.price
+      ? filterByRate(catalogueIndex, textMatches, filters.price, pricing)
+      : textMatches;
+  const { matches, matchesByIgnoredFacet } = applyFacetFilters(priceMatches, facets, filters);
+  const sortedMatches =
+    priceList && sortOrder !== 'relevance'
+      ? sortByRate(catalogueIndex, matches, { ...pricing, isDescending: sortOrder === 'priceDescending' })
+      : matches;
+  const countOptions = (facet) => countFacetOptions(facet, matchesByIgnoredFacet[facet.facetName] ?? matches);
 
   return {
-    products: matches.map((productIndex) => products[productIndex]),
-    facets: Object.fromEntries(facets.map((facet) => [facet.facetName, countMatches(facet)])),
+    products: sortedMatches.map((productIndex) => products[productIndex]),
+    correctedText,
+    // Only a filter sheet reads the counts, so a keystroke does not calculate them.
+    get facets() {
+      return Object.fromEntries(facets.map((facet) => [facet.facetName, countOptions(facet)]));
+    },
   };
 }
