@@ -1,6 +1,7 @@
 const APPEARANCE_KEY = 'tilecase.appearance';
 const ASKED_FOR_REMINDERS_KEY = 'tilecase.askedForReminders';
 const AREA_UNIT_KEY_PREFIX = 'tilecase.areaUnit.';
+const PRICE_LIST_KEY_PREFIX = 'tilecase.priceList.';
 const RECENT_PRODUCTS_KEY_PREFIX = 'tilecase.recentProducts.';
 const PRICE_LIST_ACCESS_KEY = 'tilecase.priceListAccess';
 
@@ -11,6 +12,8 @@ export function createPreferenceService(storage) {
     saveAppearance: (appearance) => storage.setItem(APPEARANCE_KEY, appearance),
     findAreaUnit: (userId) => storage.getItem(AREA_UNIT_KEY_PREFIX + userId),
     saveAreaUnit: (userId, areaUnit) => storage.setItem(AREA_UNIT_KEY_PREFIX + userId, areaUnit),
+    findPriceListId: (userId) => storage.getItem(PRICE_LIST_KEY_PREFIX + userId),
+    savePriceListId: (userId, priceListId) => storage.setItem(PRICE_LIST_KEY_PREFIX + userId, priceListId),
     listRecentProductIds: async (userId) =>
       JSON.parse(await storage.getItem(RECENT_PRODUCTS_KEY_PREFIX + userId)) ?? [],
     saveRecentProductIds: (userId, productIds) =>

@@ -26,8 +26,8 @@ export const preferencesSlice = createSlice({
   },
 });
 
-export const { appearanceChanged, priceListSelected } = preferencesSlice.actions;
-const { areaUnitChanged, recentProductsChanged } = preferencesSlice.actions;
+export const { appearanceChanged } = preferencesSlice.actions;
+const { areaUnitChanged, priceListSelected, recentProductsChanged } = preferencesSlice.actions;
 
 export function saveAppearance(appearance) {
   return (dispatch, getState, services) => {
@@ -38,6 +38,7 @@ export function saveAppearance(appearance) {
 
 export function restoreUserPreferences(userId) {
   return async (dispatch, getState, { preferences }) => {
+    dispatch(priceListSelected(await preferences.findPriceListId(userId)));
     dispatch(areaUnitChanged(await preferences.findAreaUnit(userId)));
     dispatch(recentProductsChanged(await preferences.listRecentProductIds(userId)));
   };
@@ -47,6 +48,15 @@ export function saveAreaUnit(areaUnit) {
   return (dispatch, getState, services) => {
     dispatch(areaUnitChanged(areaUnit));
     return services.preferences.saveAreaUnit(getState().auth.userId, areaUnit).catch(services.reportError);
+  };
+}
+
+export function savePriceListId(priceListId) {
+  return (dispatch, getState, services) => {
+    dispatch(priceListSelected(priceListId));
+    return services.preferences
+      .savePriceListId(getState().auth.userId, priceListId)
+      .catch(services.reportError);
   };
 }
 

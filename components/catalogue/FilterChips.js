@@ -1,24 +1,27 @@
 import { FACET_NAMES } from '../../domain/catalogue/catalogueSearch.js';
 import { joinDetails } from '../../domain/common/formatting.js';
-import { Chip, ChipBar, useOpenSheet } from '../ui/index.js';
+import { useSession } from '../../hooks/useSession.js';
+import { Chip, ChipBar, ListItem, SecondaryText, Text, useOpenSheet } from '../ui/index.js';
 import { FilterSheet } from './FilterSheet.js';
+import { formatRateRange, PriceFilterSheet } from './PriceFilterSheet.js';
+import { TagFilterSheet } from './TagFilterSheet.js';
 
-const FACET_LABELS = { brand: 'Brand', finish: 'Finish', size: 'Size', colour: 'Colour' };
+const FACET_LABELS = { brand: 'Brand', finish: 'Finish', size: 'Size', colour: 'Colour', tags: 'Tags' };
 
-export const NO_FILTERS = { brand: [], finish: [], size: [], colour: [] };
+export const NO_FILTERS = { brand: [], finish: [], size: [], colour: [], tags: [], price: null };
 
-export function FilterChips({ catalogueIndex, searchText, filters, onChange }) {
+/** search holds the options of searchCatalogue. The price chip needs its priceList. */
+export function FilterChips({ catalogueIndex, search, onChange }) {
   const openSheet = useOpenSheet();
+  const { locale } = useSession().company;
+  const { filters } = search;
+  const sheetProps = { catalogueIndex, search, onChange };
 
-  function openFilter(facetName) {
-    const title = FACET_LABELS[facetName];
-    openSheet(FilterSheet, {
-      title,
+  function openFacet(facetName) {
+    openSheet(facetName === 'tags' ? TagFilterSheet : FilterSheet, {
+      ...sheetProps,
       facetName,
-      catalogueIndex,
-      searchText,
-      initialFilters: filters,
-      onChange,
+      title: FACET_LABELS[facetName],
     });
   }
 
@@ -30,9 +33,29 @@ export function FilterChips({ catalogueIndex, searchText, filters, onChange }) {
           label={joinDetails(FACET_LABELS[facetName], filters[facetName].length)}
           isSelected={filters[facetName].length > 0}
           hasMenu
-          onPress={() => openFilter(facetName)}
+          onPress={() => openFacet(facetName)}
         />
       ))}
+      {search.priceList && (
+        <Chip
+          label={filters.price ? formatRateRange(filters.price, search, locale) : 'Price'}
+          isSelected={filters.price !== null}
+          hasMenu
+          onPress={() => openSheet(PriceFilterSheet, sheetProps)}
+        />
+      )}
     </ChipBar>
+  );
+}
+
+export function CorrectionNotice({ correctedText }) {
+  if (!correctedText) return null;
+
+  return (
+    <ListItem gap="xs">
+      <SecondaryText aria-live="polite">
+        Showing results for <Text variant="detailStrong">{correctedText}</Text>
+      </SecondaryText>
+    </ListItem>
   );
 }

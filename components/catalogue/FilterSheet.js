@@ -1,34 +1,16 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useState } from 'react';
 import { toggleValue } from '../../domain/common/arrays.js';
-import { searchCatalogue } from '../../domain/catalogue/catalogueSearch.js';
 import { formatCount } from '../../domain/common/formatting.js';
 import { createThemedStyles, getSwatchGradient, radii, spacing } from '../../theme/index.js';
-import { Button, CheckMark, List, ListRow, Row, SecondaryText, Sheet } from '../ui/index.js';
+import { CheckMark, List, ListRow, Row, SecondaryText, Sheet } from '../ui/index.js';
+import { useLiveFilters } from './useLiveFilters.js';
 
 const ROW_HEIGHT = 48;
 
-/** A multi-select list of one facet's values. Each change applies at once through onChange(filters). */
-export function FilterSheet({
-  title,
-  facetName,
-  catalogueIndex,
-  searchText,
-  initialFilters,
-  onChange,
-  onClose,
-}) {
+/** A multi-select list of one facet's values. filterProps go to useLiveFilters. */
+export function FilterSheet({ title, ...filterProps }) {
   const styles = useStyles();
-  const [filters, setFilters] = useState(initialFilters);
-  const { products, facets } = searchCatalogue(catalogueIndex, { searchText, filters });
-  const options = facets[facetName];
-  const selectedValues = filters[facetName];
-
-  function selectValues(values) {
-    const nextFilters = { ...filters, [facetName]: values };
-    setFilters(nextFilters);
-    onChange(nextFilters);
-  }
+  const { options, selectedValues, selectValues, footer } = useLiveFilters(filterProps);
 
   function renderOption({ value, count }) {
     const isChecked = selectedValues.includes(value);
@@ -41,7 +23,9 @@ export function FilterSheet({
         title={label}
         titleColor={count > 0 ? 'text' : 'secondaryText'}
         leading={
-          facetName === 'colour' && <LinearGradient colors={getSwatchGradient(value)} style={styles.swatch} />
+          filterProps.facetName === 'colour' && (
+            <LinearGradient colors={getSwatchGradient(value)} style={styles.swatch} />
+          )
         }
         trailing={
           <Row gap="md">
@@ -54,18 +38,6 @@ export function FilterSheet({
       />
     );
   }
-
-  const footer = (
-    <>
-      <Button
-        label="Clear"
-        variant="tinted"
-        isDisabled={selectedValues.length === 0}
-        onPress={() => selectValues([])}
-      />
-      <Button label={`Show ${formatCount(products.length, 'product')}`} fill onPress={() => onClose()} />
-    </>
-  );
 
   return (
     <Sheet title={title} listHeight={options.length * ROW_HEIGHT + spacing.lg} footer={footer}>

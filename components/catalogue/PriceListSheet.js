@@ -1,7 +1,9 @@
+import { useDispatch } from 'react-redux';
 import { formatPriceListSummary, isPriceListValid } from '../../domain/catalogue/priceLists.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { useSession } from '../../hooks/useSession.js';
-import { Notice, OptionSheet, QueryBoundary, Sheet } from '../ui/index.js';
+import { savePriceListId } from '../../store/preferencesSlice.js';
+import { Notice, OptionSheet, QueryBoundary, Sheet, useOpenSheet } from '../ui/index.js';
 
 export const NO_PRICE_LIST_MESSAGE = 'You have no current price list. Ask your admin to assign one.';
 
@@ -40,4 +42,15 @@ export function PriceListSheet({ selectedId, onClose }) {
       onClose={(priceListId) => onClose(findValidPriceList(priceListId))}
     />
   );
+}
+
+/** Returns a function that lets the user replace selectedPriceList, and remembers the choice on this phone. */
+export function useChangePriceList(selectedPriceList) {
+  const dispatch = useDispatch();
+  const openSheet = useOpenSheet();
+
+  return async function changePriceList() {
+    const priceList = await openSheet(PriceListSheet, { selectedId: selectedPriceList.id });
+    if (priceList) dispatch(savePriceListId(priceList.id));
+  };
 }

@@ -1,39 +1,62 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatTileSize } from '../../domain/common/formatting.js';
+import { findUnitPrice } from '../../domain/catalogue/priceLists.js';
+import { formatPrice } from '../../domain/common/formatting.js';
+import { useSession } from '../../hooks/useSession.js';
 import { createThemedStyles, radii, spacing } from '../../theme/index.js';
 import { MediaImage } from '../media/MediaImage.js';
-import { Card, Column, IconButton, SecondaryText, Text } from '../ui/index.js';
-import { BoxPrice } from './BoxPrice.js';
+import { Card, Column, IconButton, Row, SecondaryText, Text } from '../ui/index.js';
+import { PriceListRate } from './PriceListRate.js';
+
+const OUTLINE_LENGTH = 14;
+const MIN_OUTLINE_HEIGHT = 4;
+
+function TileOutline({ sizeMm: { w, h } }) {
+  const height = Math.max(MIN_OUTLINE_HEIGHT, (OUTLINE_LENGTH * Math.min(w, h)) / Math.max(w, h));
+  return <View style={[useStyles().outline, { height }]} />;
+}
 
 export const ProductCard = memo(function ProductCard({ product, priceList, onPress, onAddToQuote }) {
   const styles = useStyles();
+  const { locale } = useSession().company;
+  const unitPrice = priceList && findUnitPrice(priceList, product.id);
 
   return (
     <View style={styles.cell}>
       <Card gap="none" onPress={() => onPress(product)} style={styles.card}>
         <MediaImage url={product.thumbnailUrl} style={styles.image} />
-        <Column style={styles.details}>
-          <Text variant="overline" color="secondaryText" numberOfLines={1}>
-            {product.brand}
-          </Text>
+        <Column gap="xxs" style={styles.details}>
           <Text variant="bodyStrong" numberOfLines={2}>
             {product.name}
           </Text>
-          <SecondaryText numberOfLines={1}>{formatTileSize(product.sizeMm)}</SecondaryText>
-          {priceList && <BoxPrice productId={product.id} priceList={priceList} />}
+          <Row gap="xs">
+            <TileOutline sizeMm={product.sizeMm} />
+            <SecondaryText variant="caption" numberOfLines={1} style={styles.brand}>
+              {product.brand}
+            </SecondaryText>
+            <SecondaryText variant="caption">{`· ${product.sizeMm.w} × ${product.sizeMm.h}`}</SecondaryText>
+          </Row>
+        </Column>
+        <Column style={styles.prices}>
+          {priceList && <PriceListRate product={product} priceList={priceList} variant="amount" />}
+          <Column justify="center" style={styles.footer}>
+            {unitPrice !== null && (
+              <SecondaryText variant="caption">{`${formatPrice(unitPrice, priceList.currency, locale)} / box`}</SecondaryText>
+            )}
+            <SecondaryText variant="caption" numberOfLines={1}>
+              {product.finish}
+            </SecondaryText>
+          </Column>
         </Column>
       </Card>
       {/* A sibling of the card, because screen readers cannot reach a button inside a button. */}
-      <View style={styles.imageOverlay}>
-        <IconButton
-          icon="plus"
-          label={`Add ${product.name} to quote`}
-          variant="solid"
-          onPress={() => onAddToQuote(product)}
-          style={styles.addButton}
-        />
-      </View>
+      <IconButton
+        icon="plus"
+        label={`Add ${product.name} to quote`}
+        variant="tinted"
+        onPress={() => onAddToQuote(product)}
+        style={styles.addButton}
+      />
     </View>
   );
 });
@@ -48,15 +71,17 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: StyleSheet.hairlineWidth,
     borderColor: colors.imageBorder,
   },
-  details: { padding: spacing.md, paddingTop: spacing.sm + spacing.xxs },
-  imageOverlay: {
+  details: { flexGrow: 1, paddingTop: spacing.sm, paddingLeft: spacing.md, paddingRight: spacing.xs },
+  outline: { width: OUTLINE_LENGTH, borderWidth: 1, borderColor: colors.secondaryText },
+  brand: { flexShrink: 1 },
+  prices: { paddingTop: spacing.xxs, paddingBottom: spacing.sm, paddingHorizontal: spacing.md },
+  footer: { minHeight: spacing.xxl, marginRight: spacing.xxl },
+  // The border makes the circle smaller than its touch target.
+  addButton: {
     position: 'absolute',
-    width: '100%',
-    aspectRatio: 1.08,
-    padding: spacing.sm,
-    alignItems: 'flex-end',
-    justifyContent: 'flex-end',
-    pointerEvents: 'box-none',
+    right: spacing.xs,
+    bottom: spacing.xxs,
+    borderWidth: spacing.xs,
+    borderColor: colors.card,
   },
-  addButton: { borderWidth: 1, borderColor: colors.onPrimaryFill },
 }));

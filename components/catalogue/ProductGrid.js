@@ -8,9 +8,10 @@ import { ProductCard } from './ProductCard.js';
 
 const MIN_COLUMN_WIDTH = 185;
 
-export function ProductGrid({ products, emptyState, refreshControl, ...cardProps }) {
+export function ProductGrid({ products, header, emptyState, refreshControl, onScroll, ...cardProps }) {
   const listRef = useRef(null);
-  const paddingBottom = useTabBarClearance();
+  // The expanded header pushes the end of the grid below the window.
+  const paddingBottom = useTabBarClearance() + spacing.xxxl;
   const columnCount = Math.max(2, Math.floor(useWindowDimensions().width / MIN_COLUMN_WIDTH));
   useScrollToTop(listRef);
 
@@ -24,6 +25,8 @@ export function ProductGrid({ products, emptyState, refreshControl, ...cardProps
       data={products}
       numColumns={columnCount}
       renderItem={({ item }) => <ProductCard product={item} {...cardProps} />}
+      ListHeaderComponent={header}
+      onScroll={onScroll}
       ListEmptyComponent={emptyState}
       refreshControl={refreshControl}
       contentContainerStyle={{ paddingHorizontal: spacing.lg - spacing.md / 2, paddingBottom }}

@@ -1,14 +1,12 @@
-import { useDispatch } from 'react-redux';
 import { AREA_UNIT_LABELS } from '../../domain/quotes/area.js';
 import { formatCurrency, joinDetails } from '../../domain/common/formatting.js';
 import { findUnitPrice } from '../../domain/catalogue/priceLists.js';
 import { calculateAreaRate } from '../../domain/quotes/pricing.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { useSession } from '../../hooks/useSession.js';
-import { priceListSelected } from '../../store/preferencesSlice.js';
-import { Card, Chip, Row, SecondaryText, useOpenSheet } from '../ui/index.js';
+import { Card, Chip, Row, SecondaryText } from '../ui/index.js';
 import { BoxPrice } from './BoxPrice.js';
-import { NoPriceListNotice, PriceListSheet } from './PriceListSheet.js';
+import { NoPriceListNotice, useChangePriceList } from './PriceListSheet.js';
 
 function formatAreaRates({ id, boxCoverageM2 }, priceList, locale) {
   const unitPrice = findUnitPrice(priceList, id);
@@ -21,15 +19,9 @@ function formatAreaRates({ id, boxCoverageM2 }, priceList, locale) {
 }
 
 export function ProductPriceCard({ product }) {
-  const dispatch = useDispatch();
-  const openSheet = useOpenSheet();
   const { locale } = useSession().company;
   const { priceListsQuery, selectedPriceList } = usePriceLists();
-
-  async function changePriceList() {
-    const priceList = await openSheet(PriceListSheet, { selectedId: selectedPriceList.id });
-    if (priceList) dispatch(priceListSelected(priceList.id));
-  }
+  const changePriceList = useChangePriceList(selectedPriceList);
 
   if (!selectedPriceList) return <NoPriceListNotice priceListsQuery={priceListsQuery} />;
 

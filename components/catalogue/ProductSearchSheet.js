@@ -10,7 +10,7 @@ import {
   SectionHeader,
   Sheet,
 } from '../ui/index.js';
-import { FilterChips, NO_FILTERS } from './FilterChips.js';
+import { CorrectionNotice, FilterChips, NO_FILTERS } from './FilterChips.js';
 
 /**
  * A sheet that searches and filters the catalogue. With pinnedSection, { title, productIds }, the
@@ -19,7 +19,8 @@ import { FilterChips, NO_FILTERS } from './FilterChips.js';
 export function ProductSearchSheet({ renderProduct, pinnedSection, ...sheetProps }) {
   const [filters, setFilters] = useState(NO_FILTERS);
   const { searchText, fieldProps } = useSearchText();
-  const { productsQuery, catalogueIndex, products } = useCatalogueSearch({ searchText, filters });
+  const search = { searchText, filters };
+  const { productsQuery, catalogueIndex, products, correctedText } = useCatalogueSearch(search);
   const pinnedIds = new Set(pinnedSection?.productIds);
   const pinnedProducts = products.filter(({ id }) => pinnedIds.has(id));
   const hasSections = pinnedProducts.length > 0;
@@ -35,15 +36,11 @@ export function ProductSearchSheet({ renderProduct, pinnedSection, ...sheetProps
   return (
     <Sheet
       listHeight={FULL_LIST_HEIGHT}
-      toolbar={<SearchField label="Search products" placeholder="Name, code or size" {...fieldProps} />}
+      toolbar={<SearchField label="Search products" placeholder="Name, code, size or use" {...fieldProps} />}
       {...sheetProps}
     >
-      <FilterChips
-        catalogueIndex={catalogueIndex}
-        searchText={searchText}
-        filters={filters}
-        onChange={setFilters}
-      />
+      <FilterChips catalogueIndex={catalogueIndex} search={search} onChange={setFilters} />
+      <CorrectionNotice correctedText={correctedText} />
       <QueryBoundary query={productsQuery} isCompact>
         {() => (
           <List

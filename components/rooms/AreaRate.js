@@ -1,28 +1,8 @@
-import { findUnitPrice } from '../../domain/catalogue/priceLists.js';
-import { formatCurrency } from '../../domain/common/formatting.js';
-import { AREA_UNIT_LABELS } from '../../domain/quotes/area.js';
-import { calculateAreaRate } from '../../domain/quotes/pricing.js';
-import { useAreaUnit } from '../../hooks/useAreaUnit.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
-import { useSession } from '../../hooks/useSession.js';
-import { SecondaryText, Text } from '../ui/index.js';
+import { PriceListRate } from '../catalogue/PriceListRate.js';
 
-/** The price of product per the user's area unit, in the selected price list. variant is that of the amount. */
-export function AreaRate({ product, variant = 'bodyStrong' }) {
-  const { locale } = useSession().company;
-  const { areaUnit } = useAreaUnit();
+/** A PriceListRate in the selected price list, if the user has one. */
+export function AreaRate(rateProps) {
   const { selectedPriceList } = usePriceLists();
-  if (!selectedPriceList) return null;
-  const unitPrice = findUnitPrice(selectedPriceList, product.id);
-  if (unitPrice === null) return <SecondaryText>No price</SecondaryText>;
-  const areaRate = calculateAreaRate({ unitPrice, boxCoverageM2: product.boxCoverageM2 }, areaUnit);
-
-  return (
-    <SecondaryText>
-      <Text variant={variant} color="primary">
-        {formatCurrency(areaRate, selectedPriceList.currency, locale)}
-      </Text>
-      {` / ${AREA_UNIT_LABELS[areaUnit]}`}
-    </SecondaryText>
-  );
+  return selectedPriceList && <PriceListRate priceList={selectedPriceList} {...rateProps} />;
 }

@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { SetupChecklist } from '../../components/admin/SetupChecklist.js';
-import { FilterChips, NO_FILTERS } from '../../components/catalogue/FilterChips.js';
+import { CorrectionNotice, FilterChips, NO_FILTERS } from '../../components/catalogue/FilterChips.js';
+import { GridToolbar } from '../../components/catalogue/GridToolbar.js';
 import { ProductGrid } from '../../components/catalogue/ProductGrid.js';
 import { useAddToQuote } from '../../components/quotes/useAddToQuote.js';
 import {
   BrandHeader,
+  CollapsingHeaderScreen,
   Column,
   EmptyState,
   IconButton,
@@ -14,11 +16,13 @@ import {
   RefreshErrorNotice,
   ScrollContent,
   SearchField,
+  useHeaderCollapse,
   useRefreshControl,
   useTabBarClearance,
 } from '../../components/ui/index.js';
 import { formatCount } from '../../domain/common/formatting.js';
 import { isSuperAdmin } from '../../domain/company/roles.js';
+import { useAreaUnit } from '../../hooks/useAreaUnit.js';
 import { useCatalogueSearch } from '../../hooks/useCatalogue.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { useSearchText } from '../../hooks/useSearchText.js';
@@ -35,8 +39,11 @@ export function CatalogueScreen({ navigation }) {
   const tabBarClearance = useTabBarClearance();
   const [filters, setFilters] = useState(NO_FILTERS);
   const { searchText, fieldProps, clearSearch } = useSearchText();
-  const { productsQuery, catalogueIndex, products } = useCatalogueSearch({ searchText, filters });
-  const { priceListsQuery, selectedPriceList } = usePriceLists();
+  const [sortOrder, setSortOrder] = useState('relevance');
+  const { priceListsQuery, selectedPriceList: priceList } = usePriceLists();
+  const search = { searchText, filters, sortOrder, priceList, areaUnit: useAreaUnit().areaUnit };
+  const { productsQuery, catalogueIndex, products, correctedText } = useCatalogueSearch(search);
+  const { isCollapsed, onScroll } = useHeaderCollapse();
   const refreshControl = useRefreshControl(() =>
     Promise.all([productsQuery.refetch(), priceListsQuery.refetch()]),
   );
@@ -77,15 +84,15 @@ export function CatalogueScreen({ navigation }) {
     );
 
   return (
-    <Column fill>
-      <BrandHeader
-        title="Catalogue"
-        action={{ label: 'Decks', icon: 'layers', onPress: () => navigation.navigate('Decks') }}
-        subtitle={productsQuery.data ? formatMatchCount(products.length, productCount) : 'Tiles and surfaces'}
-      >
+    <CollapsingHeaderScreen
+      title="Catalogue"
+      action={{ label: 'Decks', icon: 'layers', onPress: () => navigation.navigate('Decks') }}
+      subtitle={productsQuery.data ? formatMatchCount(products.length, productCount) : 'Tiles and surfaces'}
+      isCollapsed={isCollapsed}
+      headerContent={
         <SearchField
           label="Search the catalogue"
-          placeholder="Name, code or size"
+          placeholder="Name, code, size or use"
           trailing={
             <IconButton
               icon="camera"
@@ -96,13 +103,10 @@ export function CatalogueScreen({ navigation }) {
           }
           {...fieldProps}
         />
-      </BrandHeader>
-      <FilterChips
-        catalogueIndex={catalogueIndex}
-        searchText={searchText}
-        filters={filters}
-        onChange={setFilters}
-      />
+      }
+    >
+      <FilterChips catalogueIndex={catalogueIndex} search={search} onChange={setFilters} />
+      <CorrectionNotice correctedText={correctedText} />
       <QueryBoundary query={productsQuery} skeleton="grid">
         {() => (
           <>
@@ -117,7 +121,13 @@ export function CatalogueScreen({ navigation }) {
             )}
             <ProductGrid
               products={products}
-              priceList={selectedPriceList}
+              priceList={priceList}
+              header={
+                priceList && (
+                  <GridToolbar priceList={priceList} sortOrder={sortOrder} onChangeSortOrder={setSortOrder} />
+                )
+              }
+              onScroll={onScroll}
               emptyState={emptyState}
               refreshControl={refreshControl}
               onPress={openProduct}
@@ -126,6 +136,6 @@ export function CatalogueScreen({ navigation }) {
           </>
         )}
       </QueryBoundary>
-    </Column>
+    </CollapsingHeaderScreen>
   );
 }

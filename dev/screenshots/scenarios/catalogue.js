@@ -6,8 +6,8 @@ const QUERY_URL_PATTERN = /:runQuery/;
 async function openProduct(page, productName) {
   await fillSearch(page, productName);
   await waitForText(page, /^1 of/);
-  await pressButton(page, new RegExp(`${productName} \\d`));
-  await waitForText(page, '/ sq ft');
+  await pressButton(page, new RegExp(`^${productName}`));
+  await waitForText(page, 'Pieces per box');
 }
 
 export const scenarios = [

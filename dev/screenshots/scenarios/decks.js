@@ -57,5 +57,5 @@ export const scenarios = [
     for (const buttonName of ['More actions', 'Delete deck', 'Delete']) await pressButton(page, buttonName);
     await waitForText(page, 'This deck has changed');
   }),
-  buildScenario('add-to-deck--loaded', (page) => pressButton(page, /Alpine Oak \d/), 'Add to deck'),
+  buildScenario('add-to-deck--loaded', (page) => pressButton(page, /^Alpine Oak/), 'Add to deck'),
 ];

@@ -23,7 +23,7 @@ function openWithLongContent(tabName) {
 
 export const scenarios = [
   buildScenario('catalogue--long-content', openWithLongContent('Catalogue')),
-  buildScenario('product-detail--long-content', openWithLongContent('Catalogue'), /Aegean.* mm/),
+  buildScenario('product-detail--long-content', openWithLongContent('Catalogue'), /Aegean.* × /),
   buildScenario('quotes--long-content', openWithLongContent('Quotes')),
   buildScenario('quote-editor--long-content', openWithLongContent('Quotes'), /Farah/),
   buildScenario('line-sheet--long-content', openWithLongContent('Quotes'), /Farah/, /^Calacatta/),

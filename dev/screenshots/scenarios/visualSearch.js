@@ -22,6 +22,27 @@ async function openCameraSheet(page) {
   await page.getByRole('button', { name: 'Take photo', disabled: false }).waitFor();
 }
 
+/** Picks a rendered room as the library photo, and drags a smaller frame onto its floor. */
+async function frameRoomFloor(page) {
+  const roomResponse = page.waitForResponse(
+    (response) => /renderRoom/.test(response.url()) && response.request().method() === 'POST',
+  );
+  await pressButton(page, /^Alfama Indigo/);
+  await pressButton(page, 'See it in a room');
+  const buffer = Buffer.from((await (await roomResponse).json()).result.imageBase64, 'base64');
+  await page.reload();
+  await pressButton(page, 'Search by photo');
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Choose a photo');
+  await (await fileChooser).setFiles({ name: 'room.jpg', mimeType: 'image/jpeg', buffer });
+  for (let pressCount = 0; pressCount < 5; pressCount += 1) await pressButton(page, 'Smaller frame');
+  const { x, y, width, height } = await page.getByRole('img', { name: /^Your photo/ }).boundingBox();
+  await page.mouse.move(x + width / 2, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width * 0.7, y + height - 1, { steps: 12 });
+  await page.mouse.up();
+}
+
 export const scenarios = [
   buildScenario('camera-sheet--preview', openCameraSheet),
   buildScenario('camera-sheet--review', async (page) => {
@@ -39,13 +60,22 @@ export const scenarios = [
   buildSearchScenario('visual-search--results', '% match'),
   buildSearchScenario('visual-search--searching', 'Searching', () => {}),
   buildSearchScenario('visual-search--no-candidates', 'No matching tiles', (route) =>
-    route.fulfill({ json: { result: { matches: [] } } }),
+    route.fulfill({ json: { result: { matches: [], photoIssue: null } } }),
   ),
+  buildSearchScenario('visual-search--blurred', 'This photo is blurred', (route) =>
+    route.fulfill({ json: { result: { matches: [], photoIssue: 'blurred' } } }),
+  ),
+  buildScenario('visual-search--frame', frameRoomFloor),
+  buildScenario('visual-search--framed-results', async (page) => {
+    await frameRoomFloor(page);
+    await pressButton(page, 'Search this area');
+    await waitForText(page, 'Closest matches');
+  }),
   buildSearchScenario('visual-search--unavailable', 'Search unavailable', (route) =>
     route.fulfill({ json: { error: { status: 'INTERNAL' } } }),
   ),
   buildScenario('product-detail--similar-tiles', async (page) => {
-    await pressButton(page, /Alpine Oak \d/);
+    await pressButton(page, /^Alpine Oak/);
     await waitForText(page, 'Similar tiles');
     await page.getByRole('button', { name: /mm$/ }).first().scrollIntoViewIfNeeded();
   }),
