@@ -351,7 +351,8 @@ service cloud.firestore {
     match /Quote/{quoteId} {
       function listEditableKeys() {
         return [
-          'leadId', 'clientName', 'siteName', 'priceListId', 'currency', 'validUntil', 'discountPct',
+          'leadId', 'clientName', 'clientCompany',
+          'siteName', 'priceListId', 'currency', 'validUntil', 'discountPct',
           'subtotal', 'total', 'taxLabel', 'taxRatePct', 'lineIds', 'previewProductIds', 'searchTokens',
           'rooms', 'extras', 'note', 'isRoundOffEnabled', 'amountPayable', 'version', 'saveId', 'updatedAt'
         ];
@@ -361,6 +362,7 @@ service cloud.firestore {
       function hasValidEditableFields(quote) {
         return isId(quote.leadId)
           && isText(quote.clientName, 1, 200)
+          && isNullableText(quote.clientCompany, 200)
           && isText(quote.siteName, 0, 200)
           && isId(quote.priceListId)
           && isAllowedDiscount(quote.discountPct)
@@ -469,7 +471,8 @@ service cloud.firestore {
       allow update: if canUpdateOwnedDocument()
         && hasNextVersion()
         && (isValidDraftEdit(request.resource.data) || isValidStatusChange(request.resource.data));
-      allow update: if canCopyLeadName('clientName', ['searchTokens'])
+      allow update: if canCopyLeadName('clientName', ['clientCompany', 'searchTokens'])
+        && request.resource.data.clientCompany == getDataAfterBatch('Lead', resource.data.leadId).company
         && resource.data.status == 'draft'
         && isStringList(request.resource.data.searchTokens, 400);
       allow delete: if canDeleteVersion('Quote', quoteId) && resource.data.status == 'draft';

@@ -17,8 +17,7 @@ export function createCatalogueService(backend) {
     /** Includes inactive products, which older quotes still show. */
     listProducts: async () => joinShards(await listShards(null)),
     getProduct: (productId) => callBackend(() => getRecord(firestore, 'Product', productId)),
-    matchTile: async (imageBase64) =>
-      (await callFunction('matchTile', { imageBase64 }, { timeoutMs: timeouts.searchMs })).matches,
+    matchTile: (imageBase64) => callFunction('matchTile', { imageBase64 }, { timeoutMs: timeouts.searchMs }),
     findSimilarProducts: async (productId) =>
       (await callFunction('findSimilarProducts', { productId })).productIds,
     listPriceLists: (user) => listPriceLists(isSuperAdmin(user) ? null : user.priceListIds),

@@ -1,12 +1,16 @@
 import { doc, where } from 'firebase/firestore/lite';
 import { buildQuoteSearchTokens } from '../domain/common/searchTokens.js';
+import { buildClientFields } from '../domain/quotes/quoteDrafts.js';
 import { filterByOwner, listRecords } from './records.js';
 
 /**
- * Adds to batch the writes that copy name to lead's tasks, decks and drafts. Sent quotes and orders keep theirs.
+ * Adds to batch the writes that copy lead's name to its tasks, decks and drafts, and its company to the drafts.
+ * Sent quotes and orders keep theirs.
  * A copy does not increment its record's version, so it conflicts with no open editor.
  */
-export async function addRenameWrites(firestore, batch, lead, name) {
+export async function addRenameWrites(firestore, batch, lead) {
+  const { name } = lead;
+  const clientFields = buildClientFields(lead);
   const filters = [...filterByOwner(lead.ownerId), where('leadId', '==', lead.id)];
   const [tasks, decks, drafts] = await Promise.all([
     listRecords(firestore, 'Task', ...filters),
@@ -21,7 +25,7 @@ export async function addRenameWrites(firestore, batch, lead, name) {
     batch.update(doc(firestore, 'Deck', deck.id), { clientName: name });
   }
   for (const draft of drafts) {
-    const searchTokens = buildQuoteSearchTokens({ ...draft, clientName: name });
-    batch.update(doc(firestore, 'Quote', draft.id), { clientName: name, searchTokens });
+    const searchTokens = buildQuoteSearchTokens({ ...draft, ...clientFields });
+    batch.update(doc(firestore, 'Quote', draft.id), { ...clientFields, searchTokens });
   }
 }

@@ -17,7 +17,8 @@ function buildLeadData(changes, baseLead) {
 
 export function createLeadService({ auth, firestore, callBackend, saveDocument }) {
   async function addWrites(batch, changes, baseLead) {
-    if (baseLead && 'name' in changes) await addRenameWrites(firestore, batch, baseLead, changes.name);
+    const isRenamed = 'name' in changes || 'company' in changes;
+    if (baseLead && isRenamed) await addRenameWrites(firestore, batch, { ...baseLead, ...changes });
   }
 
   async function listLeads({ ownerId, status, searchText, includesNextTask, cursor }) {

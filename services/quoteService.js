@@ -109,7 +109,7 @@ export function createQuoteService({
     changeStatus,
     deleteDraft,
     assignNumber: async (quoteId) => (await callFunction('assignQuoteNumber', { quoteId })).number,
-    getClientName: async (leadId) => (await callBackend(() => getRecord(firestore, 'Lead', leadId))).name,
+    getClient: (leadId) => callBackend(() => getRecord(firestore, 'Lead', leadId)),
     countQuotes: (options) => callBackend(() => countQuotesByStatus(firestore, options)),
     listQuotes: (options) => callBackend(() => listQuotePage(firestore, options)),
     exportPdf: ({ id, version }) =>

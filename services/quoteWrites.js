@@ -45,7 +45,7 @@ export function buildDraftData(changes, baseQuote) {
   const quote = { ...baseQuote, ...changes };
   const { subtotal, total, amountPayable } = calculateQuoteTotals(quote);
   const productIds = new Set(selectMainLines(quote.lines).map((line) => line.productId));
-  const hasNameChange = 'clientName' in changes || 'siteName' in changes;
+  const hasNameChange = ['clientName', 'clientCompany', 'siteName'].some((fieldName) => fieldName in changes);
 
   return {
     ...(!baseQuote && { ...INITIAL_FIELDS, createdAt: serverTimestamp() }),

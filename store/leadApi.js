@@ -6,7 +6,8 @@ const LEAD_LIST_TAG = { type: 'Lead', id: 'list' };
 
 /** A save can move a lead between filtered lists. Tasks, decks and drafts hold a copy of its name. */
 function listTagsAfterSave(lead, error, { record, values }) {
-  const isRenamed = record !== null && 'name' in values && values.name !== record.name;
+  const isRenamed =
+    record !== null && ['name', 'company'].some((key) => key in values && values[key] !== record[key]);
   return [error ? 'Lead' : LEAD_LIST_TAG, ...(isRenamed ? ['Task', 'Deck', 'Quote'] : [])];
 }
 

@@ -23,7 +23,7 @@ export const {
   useCountQuotesQuery,
   useGetQuoteQuery,
   useGetQuoteSummaryQuery,
-  useLazyGetClientNameQuery,
+  useLazyGetClientQuery,
   useRereadQuoteMutation,
   useSaveDraftMutation,
   useSendQuoteMutation,
@@ -52,8 +52,8 @@ export const {
       providesTags: provideTags('Quote'),
       keepUnusedDataFor: 0,
     }),
-    getClientName: build.query({
-      queryFn: createQueryFn((services, leadId) => services.quotes.getClientName(leadId)),
+    getClient: build.query({
+      queryFn: createQueryFn((services, leadId) => services.quotes.getClient(leadId)),
       keepUnusedDataFor: 0,
     }),
     // A mutation, because a query could join a request that started before the conflicting write.

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { buildClientFields } from '../../domain/quotes/quoteDrafts.js';
 import { generateId } from '../../domain/common/ids.js';
 import { buildTask } from '../../domain/crm/tasks.js';
 import { usePickAttachments } from '../attachments/usePickAttachments.js';
@@ -41,7 +42,6 @@ export function useLeadActions(lead, addUploads) {
     editActivity,
     attachFiles,
     addTask: () => openSheet(TaskSheet, { task: buildTask(lead), newTaskHeading: 'New task' }),
-    createQuote: () =>
-      navigation.navigate('NewQuote', { initialFields: { leadId: lead.id, clientName: lead.name } }),
+    createQuote: () => navigation.navigate('NewQuote', { initialFields: buildClientFields(lead) }),
   };
 }

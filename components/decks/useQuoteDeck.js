@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { isQuotable } from '../../domain/catalogue/priceLists.js';
 import { UserError } from '../../domain/common/UserError.js';
+import { buildClientFields } from '../../domain/quotes/quoteDrafts.js';
 import { useProductsById } from '../../hooks/useCatalogue.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
+import { useLazyGetClientQuery } from '../../store/quoteApi.js';
 import { NO_PRICE_LIST_MESSAGE } from '../catalogue/PriceListSheet.js';
 import { useConfirmOmissions } from '../quotes/useConfirmOmissions.js';
 import { useMeasureProducts } from '../quotes/useMeasureProducts.js';
@@ -16,6 +18,7 @@ export function useQuoteDeck(deck) {
   const measureProducts = useMeasureProducts();
   const productsById = useProductsById();
   const { selectedPriceList, findValidPriceList } = usePriceLists();
+  const [getClient] = useLazyGetClientQuery();
 
   async function confirmPriceList({ id, name }) {
     if (deck.priceListId === null || deck.priceListId === id) return true;
@@ -35,10 +38,12 @@ export function useQuoteDeck(deck) {
     const omittedProducts = products.filter((product) => !isQuotable(product, priceList));
     if (!(await confirmOmissions(omittedProducts, priceList))) return;
 
+    // Read before the areas are typed, so that a failure loses none of them.
+    const clientFields = deck.leadId && buildClientFields(await getClient(deck.leadId).unwrap());
     const quotableProducts = products.filter((product) => isQuotable(product, priceList));
     const lines = await measureProducts(quotableProducts, priceList);
     if (lines.length === 0) return;
-    const initialFields = { leadId: deck.leadId ?? '', clientName: deck.clientName ?? '', lines };
+    const initialFields = { ...clientFields, lines };
     navigation.navigate('NewQuote', { priceListId: priceList.id, initialFields });
   };
 }

@@ -9,7 +9,7 @@ import {
 import { UserError } from '../../domain/common/UserError.js';
 import { useProductsById } from '../../hooks/useCatalogue.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
-import { useLazyGetClientNameQuery } from '../../store/quoteApi.js';
+import { useLazyGetClientQuery } from '../../store/quoteApi.js';
 import { PriceListSheet } from '../catalogue/PriceListSheet.js';
 import { ClientPickerSheet } from '../crm/ClientPickerSheet.js';
 import { ConfirmSheet, useOpenSheet } from '../ui/index.js';
@@ -22,7 +22,7 @@ export function useCopyQuote() {
   const confirmOmissions = useConfirmOmissions();
   const productsById = useProductsById();
   const { priceListsQuery, findValidPriceList } = usePriceLists();
-  const [getClientName] = useLazyGetClientNameQuery();
+  const [getClient] = useLazyGetClientQuery();
 
   async function openCopy(quote, buildFields) {
     if (!priceListsQuery.data || !quote.lines.every((line) => productsById.has(line.productId))) {
@@ -39,8 +39,8 @@ export function useCopyQuote() {
   }
 
   async function reviseQuote(quote) {
-    const clientName = await getClientName(quote.leadId).unwrap();
-    await openCopy(quote, (copy) => buildRevisionFields(quote, copy, clientName));
+    const lead = await getClient(quote.leadId).unwrap();
+    await openCopy(quote, (copy) => buildRevisionFields(quote, copy, lead));
   }
 
   function confirmDiscounts(quote, lead) {

@@ -3,7 +3,35 @@ import { formatTileVariant } from '../../domain/common/formatting.js';
 import { MIN_CONFIDENT_SCORE } from '../../domain/catalogue/visualSearch.js';
 import { useProductsById } from '../../hooks/useCatalogue.js';
 import { ProductRow } from '../catalogue/ProductRow.js';
-import { Badge, Button, Column, EmptyState, LoadingState, Row, ScrollContent, Text } from '../ui/index.js';
+import {
+  Badge,
+  Button,
+  Column,
+  EmptyState,
+  IconButton,
+  LoadingState,
+  Row,
+  ScrollContent,
+  Text,
+} from '../ui/index.js';
+
+const PHOTO_ISSUE_STATES = {
+  dark: {
+    icon: 'moon',
+    title: 'This photo is too dark',
+    message: 'Try again in better light, or with the torch on.',
+  },
+  blank: {
+    icon: 'square',
+    title: 'No tile to be seen',
+    message: 'Fill the square with the tile, away from glare.',
+  },
+  blurred: {
+    icon: 'aperture',
+    title: 'This photo is blurred',
+    message: 'The tile’s pattern has to be in focus.',
+  },
+};
 
 function ScoreBadge({ score }) {
   const scorePct = Math.floor(score * 100);
@@ -66,20 +94,34 @@ function MatchList({ matches }) {
   );
 }
 
-/** matchRequest is the state of the matchTile mutation. */
-export function MatchResults({ matchRequest: { data: matches, isError }, onRetry, onRetake }) {
-  const isSearching = !matches && !isError;
+function getHeading({ data, isError }) {
+  if (data?.photoIssue) return 'Try another photo';
+  return data || isError ? 'Closest matches' : 'Searching…';
+}
+
+/** matchRequest is the state of the matchTile mutation. libraryActions is null for a photo from the camera. */
+export function MatchResults({ matchRequest, libraryActions, onRetry, onRetake }) {
+  const { data, isError } = matchRequest;
+  const anotherPhotoAction = libraryActions
+    ? { label: 'Choose another photo', icon: 'image', onPress: libraryActions.onPickPhoto }
+    : { label: 'Take another photo', icon: 'camera', onPress: onRetake };
 
   return (
     <ScrollContent>
       <Row>
         <Text role="heading" aria-live="polite" variant="heading" fill>
-          {isSearching ? 'Searching…' : 'Closest matches'}
+          {getHeading(matchRequest)}
         </Text>
+        {libraryActions && (
+          <IconButton icon="crop" label="Adjust the frame" onPress={libraryActions.onAdjustFrame} />
+        )}
         <Button label="Retake" icon="camera" variant="outline" onPress={onRetake} />
       </Row>
-      {isSearching && <LoadingState />}
-      {matches && <MatchList matches={matches} />}
+      {!data && !isError && <LoadingState />}
+      {data?.photoIssue && (
+        <EmptyState {...PHOTO_ISSUE_STATES[data.photoIssue]} action={anotherPhotoAction} isCompact />
+      )}
+      {data && !data.photoIssue && <MatchList matches={data.matches} />}
       {isError && (
         <EmptyState
           icon="alert-triangle"

@@ -52,7 +52,7 @@ function buildQuoteLine(fields, product, priceList, rooms) {
 /** Returns { quote, lines } for a demoQuote that has a number. */
 export function buildQuoteRecords(demoQuote, { leads, products, priceLists }) {
   const { id, number, leadId, siteName, priceListId, discountPct = '0', rootQuoteId = null } = demoQuote;
-  const { ownerId, name: clientName } = getDemoRecord(leads, leadId);
+  const { ownerId, name: clientName, company: clientCompany } = getDemoRecord(leads, leadId);
   const priceList = getDemoRecord(priceLists, priceListId);
   const { rooms, extras, note } = { ...DEFAULT_QUOTE_FIELDS, ...demoQuote };
   const buildLineId = (index) => `${id}-line-${index + 1}`;
@@ -85,6 +85,7 @@ export function buildQuoteRecords(demoQuote, { leads, products, priceLists }) {
     number,
     leadId,
     clientName,
+    clientCompany,
     siteName,
     priceListId,
     currency: priceList.currency,
@@ -104,7 +105,7 @@ export function buildQuoteRecords(demoQuote, { leads, products, priceLists }) {
     ),
     version: 1,
     saveId: `${id}-save`,
-    searchTokens: buildQuoteSearchTokens({ number, clientName, siteName }),
+    searchTokens: buildQuoteSearchTokens({ number, clientName, clientCompany, siteName }),
     rootQuoteId,
     pdfUrl: null,
     orderId: null,

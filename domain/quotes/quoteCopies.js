@@ -2,7 +2,7 @@ import { isQuotable } from '../catalogue/priceLists.js';
 import { pickFields } from '../common/changes.js';
 import { assignNewLineIds, normalizeLines } from './lineEdits.js';
 import { getRootQuoteId } from './quoteChains.js';
-import { buildLine, DRAFT_FIELD_NAMES } from './quoteDrafts.js';
+import { buildClientFields, buildLine, DRAFT_FIELD_NAMES } from './quoteDrafts.js';
 
 const COPIED_LINE_FIELD_NAMES = [
   'id',
@@ -47,13 +47,12 @@ export function copyLines(quote, { priceList, productsById }) {
   };
 }
 
-/** Returns the draft fields of a revision, from the result of copyLines. clientName is the lead's current name. */
-export function buildRevisionFields(quote, { rooms, lines, extras }, clientName) {
-  const { leadId, siteName, discountPct, note } = quote;
+/** Returns the draft fields of a revision, from the result of copyLines. lead is quote's client as stored now. */
+export function buildRevisionFields(quote, { rooms, lines, extras }, lead) {
+  const { siteName, discountPct, note } = quote;
   return {
     rootQuoteId: getRootQuoteId(quote),
-    leadId,
-    clientName,
+    ...buildClientFields(lead),
     siteName,
     discountPct,
     note,
@@ -86,8 +85,7 @@ export function buildDuplicateFields(quote, { rooms, lines, extras }, { lead, sh
     ...(!shouldKeepDiscounts && { discountPct: '0', netRate: null }),
   };
   return {
-    leadId: lead.id,
-    clientName: lead.name,
+    ...buildClientFields(lead),
     discountPct: shouldKeepDiscounts ? quote.discountPct : '0',
     rooms,
     lines: lines.map((line) => ({ ...line, ...resetFields })),

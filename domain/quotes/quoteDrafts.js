@@ -11,6 +11,7 @@ import { DEFAULT_LINE_FIELDS, DEFAULT_QUOTE_FIELDS } from './quoteFields.js';
 export const DRAFT_FIELD_NAMES = [
   'leadId',
   'clientName',
+  'clientCompany',
   'siteName',
   'priceListId',
   'currency',
@@ -32,6 +33,7 @@ export function buildDraft({ user, company, currentDate, priceList }) {
     rootQuoteId: null,
     leadId: '',
     clientName: '',
+    clientCompany: null,
     siteName: '',
     priceListId: priceList.id,
     currency: priceList.currency,
@@ -42,6 +44,10 @@ export function buildDraft({ user, company, currentDate, priceList }) {
     isRoundOffEnabled: company.isRoundOffEnabled,
     lines: [],
   };
+}
+
+export function buildClientFields(lead) {
+  return { leadId: lead.id, clientName: lead.name, clientCompany: lead.company };
 }
 
 /** Returns why a line cannot be added, in the user's words, or null. priceList is null when it is not valid. */

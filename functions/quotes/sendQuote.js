@@ -1,6 +1,7 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import { buildQuoteSearchTokens } from '../../domain/common/searchTokens.js';
 import { INITIAL_LINK_FIELDS } from '../../domain/quotes/quoteChains.js';
+import { buildClientFields } from '../../domain/quotes/quoteDrafts.js';
 import { allocateDocumentNumber, COUNTER_TRANSACTION_OPTIONS } from '../numbers/allocateDocumentNumber.js';
 import { getQuote, serializeRecord } from '../records.js';
 import { requireOwner } from '../requests/requireOwner.js';
@@ -23,7 +24,7 @@ async function sendDraft(context, draft) {
   const { timeZone } = records.company;
   const number = draft.number ?? (await allocateDocumentNumber(context, { prefix: 'Q', instant, timeZone }));
 
-  const clientName = records.lead.name;
+  const clientFields = buildClientFields(records.lead);
   const { confirmedOrderId, confirmedOrderNumber } = earlierVersions.at(-1) ?? INITIAL_LINK_FIELDS;
   const sentFields = {
     status: 'sent',
@@ -31,8 +32,8 @@ async function sendDraft(context, draft) {
     sentAt: Timestamp.fromDate(instant),
     updatedAt: Timestamp.fromDate(instant),
     number,
-    clientName,
-    searchTokens: buildQuoteSearchTokens({ number, clientName, siteName: draft.siteName }),
+    ...clientFields,
+    searchTokens: buildQuoteSearchTokens({ ...clientFields, number, siteName: draft.siteName }),
     supersedes: buildSupersedesLink(earlierVersions),
     confirmedOrderId,
     confirmedOrderNumber,

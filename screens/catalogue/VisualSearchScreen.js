@@ -15,26 +15,23 @@ import {
   ScrollContent,
   useToastAction,
 } from '../../components/ui/index.js';
-import { useServices } from '../../hooks/useServices.js';
 import { createThemedStyles, radii } from '../../theme/index.js';
 
 export function VisualSearchScreen({ navigation }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { pickers } = useServices().device;
   const viewfinderSize = useViewfinderSize();
   const { cameraProps, ...camera } = useCamera();
-  const { searchPhoto, matchRequest, searchByPhoto, retrySearch, clearSearch } = usePhotoSearch();
+  const photoSearch = usePhotoSearch();
+  const { searchPhoto, isLibraryPhoto, matchRequest, retrySearch, clearSearch } = photoSearch;
 
   const capture = useToastAction(async () => {
     const { uri } = await camera.takePicture();
-    await searchByPhoto(uri, viewfinderSize);
+    await photoSearch.searchCameraPhoto(uri, viewfinderSize);
   });
 
-  const photoPick = useToastAction(async () => {
-    const [pickedFile] = await pickers.pickPhotos({ allowsSquareCrop: true });
-    if (pickedFile) await searchByPhoto(pickedFile.uri);
-  });
+  const photoPick = useToastAction(photoSearch.searchLibraryPhoto);
+  const frameAdjustment = useToastAction(photoSearch.adjustFrame);
 
   function retakePhoto() {
     camera.resetStatus();
@@ -43,7 +40,16 @@ export function VisualSearchScreen({ navigation }) {
 
   function renderPanel() {
     if (searchPhoto) {
-      return <MatchResults matchRequest={matchRequest} onRetry={retrySearch} onRetake={retakePhoto} />;
+      return (
+        <MatchResults
+          matchRequest={matchRequest}
+          onRetry={retrySearch}
+          onRetake={retakePhoto}
+          libraryActions={
+            isLibraryPhoto ? { onAdjustFrame: frameAdjustment.run, onPickPhoto: photoPick.run } : null
+          }
+        />
+      );
     }
     if (!camera.permission) return <LoadingState />;
     if (!camera.isAvailable) {

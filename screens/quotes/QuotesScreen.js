@@ -52,7 +52,7 @@ export function QuotesScreen({ navigation }) {
     <EmptyState
       icon="search"
       title="No quotations match"
-      message="Try another number, client or site."
+      message="Try another number, client, company or site."
       action={{ label: 'Clear', onPress: clearSearch }}
     />
   ) : (
@@ -71,7 +71,7 @@ export function QuotesScreen({ navigation }) {
         subtitle={formatSubtitle(countsQuery.currentData)}
         action={{ ...newAction, label: 'New' }}
       >
-        <SearchField label="Search quotes" placeholder="Number, client or site" {...fieldProps} />
+        <SearchField label="Search quotes" placeholder="Number, client, company or site" {...fieldProps} />
       </BrandHeader>
       <ChipBar>
         {ownerChip}

@@ -10,11 +10,9 @@ function convertImageAsset({ uri, fileName, mimeType, fileSize }) {
 }
 
 /** The system photo picker needs no permission. */
-async function pickPhotos({ isMultiple = false, allowsSquareCrop = false }) {
+async function pickPhotos({ isMultiple = false }) {
   const { assets } = await ImagePicker.launchImageLibraryAsync({
     allowsMultipleSelection: isMultiple,
-    allowsEditing: allowsSquareCrop,
-    aspect: [1, 1],
   });
   return (assets ?? []).map(convertImageAsset);
 }

@@ -1,5 +1,5 @@
 import { buildRevisionFields, copyLines } from '../../domain/quotes/quoteCopies.js';
-import { buildPriceList, buildProduct, buildQuote, buildQuoteLine } from '../helpers/builders.js';
+import { buildLead, buildPriceList, buildProduct, buildQuote, buildQuoteLine } from '../helpers/builders.js';
 
 function copyOneLine({ priceList = buildPriceList(), product = buildProduct(), line = buildQuoteLine() }) {
   const quote = { ...buildQuote(), lines: [line], extras: [{ name: 'Freight' }] };
@@ -36,7 +36,7 @@ test.each([
 test('a revision of a revision names the first quote', () => {
   const revision = buildQuote({ id: 'quote-2', rootQuoteId: 'quote-1' });
 
-  expect(buildRevisionFields(revision, {}).rootQuoteId).toBe('quote-1');
+  expect(buildRevisionFields(revision, {}, buildLead()).rootQuoteId).toBe('quote-1');
 });
 
 describe('a line with an agreed rate of 900 a box', () => {

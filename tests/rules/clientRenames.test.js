@@ -45,6 +45,7 @@ describe.each([
     [nameField, ''],
     [nameField, 'Another name'],
     ['searchTokens', 'meera'],
+    ['clientCompany', 'Another company'],
     ['total', '1.00'],
     ['title', 'Another title'],
     ['leadId', 'lead-2'],

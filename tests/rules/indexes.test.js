@@ -55,7 +55,7 @@ const ARGUMENTS_BY_METHOD = {
   'orders.listOrders': addOwnerFilters({ status: 'confirmed' }),
   'quotes.countQuotes': addOwnerFilters({ currentDate }),
   'quotes.findQuote': addOwnerFilters({ quoteId: 'quote-1' }),
-  'quotes.getClientName': ['lead-1'],
+  'quotes.getClient': ['lead-1'],
   'quotes.getQuote': addOwnerFilters({ quoteId: 'quote-1' }),
   'quotes.getQuoteSummary': ['quote-1'],
   'quotes.listQuotes': addOwnerFilters(

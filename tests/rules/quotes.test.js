@@ -76,6 +76,7 @@ describe.each(Object.entries({ createDraft, updateDraft }))('%s', (_, saveDraft)
 
   test.each([
     ['clientName', MAX_NAME_LENGTH],
+    ['clientCompany', MAX_NAME_LENGTH],
     ['siteName', MAX_NAME_LENGTH],
     ['note', MAX_NOTE_LENGTH],
   ])('limits the length of %s to %i', async (fieldName, maxLength) => {

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { useWatch } from 'react-hook-form';
+import { buildClientFields } from '../../../domain/quotes/quoteDrafts.js';
 import { usePriceLists } from '../../../hooks/usePriceLists.js';
 import { useSession } from '../../../hooks/useSession.js';
 import { ClientPickerSheet } from '../../crm/ClientPickerSheet.js';
@@ -30,7 +31,7 @@ export const QuoteDetailsCard = memo(function QuoteDetailsCard({
 
   async function changeClient() {
     const lead = await openSheet(ClientPickerSheet);
-    if (lead) updateDraft({ leadId: lead.id, clientName: lead.name });
+    if (lead) updateDraft(buildClientFields(lead));
   }
 
   return (

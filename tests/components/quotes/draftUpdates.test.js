@@ -123,7 +123,7 @@ test('removing the line discount clears the error of the overall discount', asyn
 test('a new revision takes the current name of its client', async () => {
   const { onNavigate } = await renderQuote(
     { status: 'rejected', sentAt: Date.now(), rejectedAt: Date.now() },
-    { quotes: { getClientName: async () => 'Banyan Architects' } },
+    { quotes: { getClient: async () => ({ id: 'lead-1', name: 'Banyan Architects', company: null }) } },
   );
   await screen.findByText('Statuario Gold');
 

@@ -118,7 +118,7 @@ test('a ten-decimal discount shows two decimals and is saved unrounded', async (
 test('choosing an alternative of a sent quote opens a revision with that tile', async () => {
   const { onNavigate } = await renderQuote(
     { status: 'sent', sentAt: Date.now(), lines: [buildQuoteLine(), ALTERNATIVE] },
-    { quotes: { getClientName: async () => 'Banyan Design Studio' } },
+    { quotes: { getClient: async () => ({ id: 'lead-1', name: 'Banyan Design Studio', company: null }) } },
   );
 
   await pressButton('Choose Travertino');
