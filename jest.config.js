@@ -1,3 +1,4 @@
+import { fileURLToPath } from 'node:url';
 import { areEmulatorsRunning, TEST_BASE_PORT } from './tests/helpers/testEnvironment.js';
 
 // Without this, Expo's fetch stub fails every Firebase call on the phone presets.
@@ -8,9 +9,16 @@ process.env.TZ = 'UTC';
 process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
 // A larger young generation halves the garbage collection time of Babel and React in the workers.
 process.env.NODE_OPTIONS ??= '--max-semi-space-size=64';
+// Workers inherit execArgv. Each test file loads its modules again, so their code is cold and its bytecode worth keeping.
+process.execArgv.push(
+  '--always-sparkplug',
+  '--no-flush-bytecode',
+  '--min-semi-space-size=64',
+  // The emulators need the other cores.
+  '--single-threaded-gc',
+  `--require=${fileURLToPath(new URL('tests/helpers/fastGlobals.cjs', import.meta.url))}`,
+);
 
-// Global lookups are slow in Jest's sandbox. The image code makes them per pixel, and React per element.
-const INJECTED_GLOBALS = ['Array', 'Math', 'Object'];
 const GENERATED_DIRECTORIES = ['<rootDir>/dist/', '<rootDir>/dev/.cache/'];
 
 const TRANSFORMER_PATH = '<rootDir>/tests/helpers/babelTransformer.cjs';
@@ -21,7 +29,6 @@ function createNodeProject(directoryName) {
     id: 'node',
     displayName: directoryName,
     testEnvironment: 'node',
-    sandboxInjectedGlobals: INJECTED_GLOBALS,
     modulePathIgnorePatterns: GENERATED_DIRECTORIES,
     testMatch: [`<rootDir>/tests/${directoryName}/**/*.test.js`],
     transformIgnorePatterns: ['/node_modules/(?!p-timeout)'],
@@ -81,7 +88,6 @@ function createPhoneProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testEnvironment: '<rootDir>/tests/helpers/phone/PhoneEnvironment.mjs',
-    sandboxInjectedGlobals: INJECTED_GLOBALS,
     modulePathIgnorePatterns: GENERATED_DIRECTORIES,
     resolver: 'react-native-worklets/jest/resolver.js',
     // Metro reads the package's react-native field, but Jest reads main.

@@ -4,11 +4,10 @@ import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { AppState } from 'react-native';
 import { TEST_PASSWORD } from '../../../dev/seed/testLogins.js';
-
-const POLLING_OPTIONS = { interval: 30 };
+import { findEnabledControl, findTextInput } from './findControl.js';
 
 export async function pressElement(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }, POLLING_OPTIONS));
+  fireEvent.press(await findEnabledControl(role, name));
 }
 
 export const pressButton = (name) => pressElement('button', name);
@@ -31,14 +30,6 @@ export async function fillFields(textByLabel) {
   for (const [label, text] of Object.entries(textByLabel)) {
     fireEvent.changeText(await findTextInput(label), text);
   }
-}
-
-function findTextInput(label) {
-  return waitFor(() => {
-    const inputs = screen.queryAllByLabelText(label).filter((element) => element.type === 'TextInput');
-    if (inputs.length !== 1) throw new Error(`Found ${inputs.length} text inputs with label ${label}`);
-    return inputs[0];
-  }, POLLING_OPTIONS);
 }
 
 export function waitForTextRemoval(text) {

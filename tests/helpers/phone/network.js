@@ -4,6 +4,7 @@ export const OFFLINE_TITLE = 'Offline — reconnect to continue';
 
 const nodeFetch = globalThis.fetch;
 const listeners = new Set();
+const bodyPromises = [];
 let isConnected = true;
 let failingUrlPattern = null;
 
@@ -11,12 +12,21 @@ globalThis.fetch = jest.fn(async (...args) => {
   if (!isConnected || failingUrlPattern?.test(args[0])) throw new TypeError('Network request failed');
   const response = await nodeFetch(...args);
   // Node's json() creates arrays outside the test's realm, which fail Firestore's `instanceof Array`.
-  response.json = async () => JSON.parse(await response.text());
+  response.json = async () => {
+    bodyPromises.push(response.text());
+    return JSON.parse(await bodyPromises.at(-1));
+  };
   return response;
 });
 
+/** Also waits for what the responses cause, because code that loads a module after the last test fails the run. */
 export async function waitForPendingRequests() {
-  await Promise.allSettled(fetch.mock.results.map(({ value }) => value));
+  let requestCount;
+  do {
+    requestCount = fetch.mock.calls.length;
+    await Promise.allSettled([...fetch.mock.results.map(({ value }) => value), ...bodyPromises.splice(0)]);
+    await new Promise((resolve) => setTimeout(resolve));
+  } while (fetch.mock.calls.length > requestCount || bodyPromises.length > 0);
 }
 
 /** Returns the media path of each upload that the app has started. */
