@@ -28,7 +28,7 @@ test.each([
   'a disabled %s signs the user out at the next call, with an explanation',
   async (description, disableUser) => {
     await renderApp();
-    await screen.findByText('₹1,000');
+    await screen.findByText('₹1,000 / box');
     // The tab is found first, because a launch request that is still pending may be the next call.
     const quotesTab = screen.getByRole('tab', { name: 'Quotes' });
     await disableUser();
@@ -41,7 +41,7 @@ test.each([
 
 test('returning to the app shows the tabs of a new role and the current task badge', async () => {
   await renderApp();
-  await screen.findByText('₹1,000');
+  await screen.findByText('₹1,000 / box');
   await auth.setCustomUserClaims('user-1', { role: 'partner', active: true });
   await seedDocuments('User', [buildUser({ role: 'partner' })]);
   await seedDocuments('Task', [buildTask({ dueAt: new Date('2020-01-01') })]);

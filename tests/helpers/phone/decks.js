@@ -25,7 +25,7 @@ export function seedDeck(productIds = ['statuario', 'nordic', 'basalt']) {
 /** Opens the editor on the deck of seedDeck(productIds). Other options go to renderApp. */
 export async function openDeck({ productIds, ...appOptions } = {}) {
   await Promise.all([seedDeck(productIds), renderDeckCatalogue(appOptions)]);
-  await screen.findByText('₹1,000');
+  await screen.findByText('₹1,000 / box');
   await pressButton('Decks');
   await pressButton('Lakeview villa selection');
   await screen.findByText('PowerPoint');

@@ -146,7 +146,7 @@ test('acceptance check 9: after a drag reorders 3 products, the PPTX slides foll
 
 test('acceptance check 10: the Quotes list shows the offline banner in airplane mode', async () => {
   await renderApp();
-  await screen.findByText('₹1,000');
+  await screen.findByText('₹1,000 / box');
 
   // The banner blocks the tabs, so the tab is pressed before NetInfo reports the change.
   setBackendReachable(false);

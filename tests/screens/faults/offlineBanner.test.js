@@ -50,7 +50,7 @@ describe('after a save fails offline', () => {
 
 test('Retry loads the list that failed', async () => {
   await renderApp();
-  await screen.findByText('₹1,000');
+  await screen.findByText('₹1,000 / box');
   setBackendReachable(false);
   await pressTab('Quotes');
   await screen.findByText(OFFLINE_TITLE);
@@ -64,7 +64,7 @@ test('Retry loads the list that failed', async () => {
 describe('while NetInfo wrongly reports no network', () => {
   beforeEach(async () => {
     await renderApp();
-    await screen.findByText('₹1,000');
+    await screen.findByText('₹1,000 / box');
     setAirplaneMode(true);
     await screen.findByText(OFFLINE_TITLE);
     setBackendReachable(true);
