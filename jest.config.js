@@ -92,7 +92,11 @@ function createPhoneProject(platform) {
     resolver: 'react-native-worklets/jest/resolver.js',
     // Metro reads the package's react-native field, but Jest reads main.
     moduleNameMapper: { '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src' },
-    setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/tests/helpers/phone/mockModules.js'],
+    setupFiles: [
+      '<rootDir>/tests/helpers/phone/fastReact.js',
+      'react-native-gesture-handler/jestSetup.js',
+      '<rootDir>/tests/helpers/phone/mockModules.js',
+    ],
     transform: { '\\.(mjs|[jt]sx?)$': [TRANSFORMER_PATH, createPhoneBabelOptions(platform)] },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,

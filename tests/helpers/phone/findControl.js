@@ -31,8 +31,6 @@ async function findOnlyElement(description, isMatch) {
   try {
     return await waitFor(getOnlyElement, { interval: POLLING_INTERVAL_MS });
   } catch (error) {
-    // The setup's short stack traces would end before the test's line.
-    Error.stackTraceLimit = 10;
     throw new Error(`${error.message}\nOn screen: ${listLabels().join(' | ')}`);
   }
 }

@@ -14,10 +14,6 @@ import { resetNotifications } from './notifications.js';
 setUpTests();
 // The timeout covers the first call of a function, which starts the emulator's worker.
 configure({ asyncUtilTimeout: 30_000 });
-// React captures a stack trace for each element that it creates, and Jest's limit is 100 frames.
-Error.stackTraceLimit = 3;
-// The preset's mock function would record each of React's calls.
-performance.now = Date.now;
 // The SDK logs each denied or failed request, which the app handles.
 setLogLevel('silent');
 
