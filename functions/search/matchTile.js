@@ -4,19 +4,23 @@ import { findRecords } from '../records.js';
 
 const MAX_PHOTO_SIZE_BYTES = 2 * BYTES_PER_MEGABYTE;
 
-async function listFeatures(context, productIds) {
-  const records = await findRecords(context, 'SearchDescriptor', productIds, { fieldMask: ['features'] });
-  return records.map((record) => record.features);
+async function listStoredValues(context, productIds, fieldName) {
+  const records = await findRecords(context, 'SearchDescriptor', productIds, { fieldMask: [fieldName] });
+  return records.map((record) => record[fieldName]);
 }
 
+/** Returns { matches, photoIssue }. An unusable photo has no matches. */
 export async function matchTile(context, { imageBase64 }) {
   const photo = await parsePhoto(imageBase64, MAX_PHOTO_SIZE_BYTES);
+  const { findPhotoIssue, matchPhoto } = await import('./matching/index.js');
+  const photoIssue = await findPhotoIssue(photo);
+  if (photoIssue) return { matches: [], photoIssue };
   const activeIndex = await context.searchIndexCache.findActiveIndex(context);
-  if (!activeIndex) return { matches: [] };
+  if (!activeIndex) return { matches: [], photoIssue: null };
 
-  const { matchPhoto } = await import('./matching/index.js');
   const matches = await matchPhoto(activeIndex.searchIndex, photo, {
-    listFeatures: (productIds) => listFeatures(context, productIds),
+    listFeatures: (productIds) => listStoredValues(context, productIds, 'features'),
+    listDescriptors: (productIds) => listStoredValues(context, productIds, 'descriptors'),
   });
-  return { matches };
+  return { matches, photoIssue: null };
 }

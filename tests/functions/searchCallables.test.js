@@ -1,6 +1,7 @@
 import { countDocumentReads } from '../../benchmarks/helpers/countDocumentReads.js';
 import { SearchIndexCache } from '../../functions/search/SearchIndexCache.js';
 import { callFunction, firestore, resetBackend, seedUser } from '../helpers/backend.js';
+import { createImage } from '../helpers/images.js';
 import { seedIndexedProducts } from '../helpers/searchIndex.js';
 import { buildProductInputs, getTileImage } from './searchFixtures.js';
 
@@ -18,6 +19,12 @@ test('matchTile ranks the photographed product first', async () => {
   const { matches } = await callFunction('matchTile', { imageBase64 }, user);
 
   expect(matches[0]).toEqual({ productId: 'oak', score: expect.any(Number) });
+});
+
+test('matchTile returns no match for a black frame', async () => {
+  const imageBase64 = (await createImage({ color: 'black' })).toString('base64');
+
+  expect(await callFunction('matchTile', { imageBase64 }, user)).toEqual({ matches: [], photoIssue: 'dark' });
 });
 
 test.each([

@@ -1,21 +1,22 @@
 import { COLOUR_LENGTH } from '../descriptor/colour.js';
-import { renderQueryViews } from '../descriptor/imageDescriptors.js';
-import { calculateViewDescriptor } from '../descriptor/viewDescriptor.js';
+import { DESCRIPTOR_LENGTH } from '../descriptor/viewDescriptor.js';
 import { countMatchingFeatures, extractQueryKeypoints } from '../verification/index.js';
+import { calculateDescriptorDistances } from './descriptorDistance.js';
 import { calculateCentroid } from './distances.js';
 import { calculatePhotoDistance, splitVectors } from './photoDistance.js';
-import { decodeVectors, projectDescriptor } from './projection.js';
-import { scoreCandidates } from './scoring.js';
+import { decodeVectors } from './projection.js';
+import { rankCandidates, scoreCandidates } from './scoring.js';
 import { listNearestEntries } from './searchIndex.js';
+import { selectCrop } from './selectCrop.js';
+import { decodeFloatRows } from './serialization.js';
 
 // Each stage costs more per product than the one before, so it receives fewer.
 const SHORTLIST_COUNT = 80;
 const VERIFIED_COUNT = 40;
 const MATCH_COUNT = 10;
+const LEADER_COUNT = 3;
 
-async function listCandidates({ projection, entries }, imageBuffer) {
-  const views = await renderQueryViews(imageBuffer);
-  const cropVectors = views.map((view) => projectDescriptor(projection, calculateViewDescriptor(view)));
+function listNearestProducts({ entries }, cropVectors) {
   const photo = splitVectors(cropVectors, COLOUR_LENGTH);
   return listNearestEntries(entries, calculateCentroid(cropVectors), SHORTLIST_COUNT)
     .map(({ productId, vectors }) => ({
@@ -37,12 +38,25 @@ async function verifyCandidates(candidates, imageBuffer, listFeatures) {
   }));
 }
 
+async function listLeaderDistances(rankedCandidates, crop, listDescriptors) {
+  const leaderIds = rankedCandidates.slice(0, LEADER_COUNT).map(({ productId }) => productId);
+  const photoDescriptor = calculateCentroid(crop.descriptors);
+  return (await listDescriptors(leaderIds)).map((descriptors) =>
+    calculateDescriptorDistances(photoDescriptor, decodeFloatRows(descriptors, DESCRIPTOR_LENGTH)),
+  );
+}
+
 /**
- * Returns up to MATCH_COUNT { productId, score }, best first. listFeatures(productIds) resolves to their
- * features in the same order; a product with missing or empty features is ranked by its vectors alone.
+ * Returns up to MATCH_COUNT { productId, score }, best first. listFeatures(productIds) and
+ * listDescriptors(productIds) resolve to those parts of extractProductFeatures, in the same order. A product with
+ * missing or empty features is ranked by its vectors alone.
  */
-export async function matchPhoto(searchIndex, imageBuffer, { listFeatures }) {
-  const candidates = await listCandidates(searchIndex, imageBuffer);
-  if (candidates.length === 0) return [];
-  return scoreCandidates(await verifyCandidates(candidates, imageBuffer, listFeatures)).slice(0, MATCH_COUNT);
+export async function matchPhoto(searchIndex, imageBuffer, { listFeatures, listDescriptors }) {
+  const productCount = searchIndex.entries.length;
+  if (productCount === 0) return [];
+  const crop = await selectCrop(searchIndex, imageBuffer);
+  const nearestProducts = listNearestProducts(searchIndex, crop.vectors);
+  const candidates = rankCandidates(await verifyCandidates(nearestProducts, crop.imageBuffer, listFeatures));
+  const leaderDistances = await listLeaderDistances(candidates, crop, listDescriptors);
+  return scoreCandidates(candidates.slice(0, MATCH_COUNT), { leaderDistances, productCount });
 }

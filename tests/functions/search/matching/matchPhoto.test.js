@@ -1,12 +1,8 @@
 import Alea from 'alea';
 import sharp from 'sharp';
-import {
-  createSearchIndex,
-  extractProductFeatures,
-  fitProjection,
-  matchPhoto,
-  projectProduct,
-} from '../../../../functions/search/matching/index.js';
+import { indexCatalogue } from '../../../../benchmarks/searchAccuracy/catalogueIndex.js';
+import { extractProductFeatures, matchPhoto } from '../../../../functions/search/matching/index.js';
+import { selectCrop } from '../../../../functions/search/matching/selectCrop.js';
 
 function createTexture(width, height) {
   const generateRandom = new Alea(width);
@@ -18,25 +14,43 @@ function createTexture(width, height) {
 }
 
 const featuresByProductId = {};
-const listFeatures = async (productIds) =>
-  productIds.map((productId) => featuresByProductId[productId].features);
-let searchIndex;
+let catalogue;
+
+function indexProducts(productIds) {
+  return indexCatalogue(productIds.map((productId) => ({ productId, ...featuresByProductId[productId] })));
+}
 
 beforeAll(async () => {
   featuresByProductId.striped = await extractProductFeatures([await createTexture(4, 90)]);
   featuresByProductId.speckled = await extractProductFeatures([await createTexture(50, 50)]);
-  const projection = fitProjection(Object.values(featuresByProductId).map(({ descriptors }) => descriptors));
-  const entries = Object.entries(featuresByProductId).map(([productId, { descriptors }]) => ({
-    productId,
-    vectors: projectProduct(projection, descriptors),
-  }));
-  searchIndex = createSearchIndex({ projection, entries });
+  catalogue = indexProducts(['striped', 'speckled']);
+});
+
+describe('with one product', () => {
+  let singleCatalogue;
+
+  beforeAll(() => {
+    singleCatalogue = indexProducts(['speckled']);
+  });
+
+  async function getScore(photo) {
+    const [{ score }] = await matchPhoto(singleCatalogue.searchIndex, photo, singleCatalogue);
+    return score;
+  }
+
+  test('its own image has a high score', async () => {
+    expect(await getScore(await createTexture(50, 50))).toBeGreaterThan(0.9);
+  });
+
+  test('another texture of the same colour has a low score', async () => {
+    expect(await getScore(await createTexture(4, 90))).toBeLessThan(0.1);
+  });
 });
 
 test.each([
-  ['with', listFeatures],
-  ['without', async () => []],
-])('matchPhoto finds a rotated, darker crop %s keypoint features', async (_, featureLoader) => {
+  ['with', {}],
+  ['without', { listFeatures: async () => [] }],
+])('matchPhoto finds a rotated, darker crop %s keypoint features', async (_, overrides) => {
   const photo = await sharp(await createTexture(50, 50))
     .extract({ left: 40, top: 60, width: 280, height: 280 })
     .rotate(90)
@@ -44,9 +58,35 @@ test.each([
     .jpeg()
     .toBuffer();
 
-  const matches = await matchPhoto(searchIndex, photo, { listFeatures: featureLoader });
+  const matches = await matchPhoto(catalogue.searchIndex, photo, { ...catalogue, ...overrides });
 
   expect(matches.map(({ productId }) => productId)).toEqual(['speckled', 'striped']);
+});
+
+test.each([
+  ['square', 330, 330],
+  ['narrow', 190, 380],
+])('matchPhoto finds a %s sample that lies on another product', async (_, width, height) => {
+  const sample = await sharp(await createTexture(50, 50))
+    .resize(width, height)
+    .toBuffer();
+  const photo = await sharp(await createTexture(4, 90))
+    .resize(512)
+    .composite([{ input: sample }])
+    .jpeg()
+    .toBuffer();
+
+  const matches = await matchPhoto(catalogue.searchIndex, photo, catalogue);
+
+  expect(matches[0].productId).toBe('speckled');
+});
+
+test('selectCrop keeps the whole of a close-up', async () => {
+  const photo = await sharp(await createTexture(50, 50))
+    .extract({ left: 40, top: 60, width: 280, height: 280 })
+    .toBuffer();
+
+  expect((await selectCrop(catalogue.searchIndex, photo)).edgeFraction).toBe(1);
 });
 
 test('extractProductFeatures is deterministic', async () => {

@@ -1,15 +1,15 @@
-import { scoreCandidates } from '../../../../functions/search/matching/scoring.js';
+import { rankCandidates, scoreCandidates } from '../../../../functions/search/matching/scoring.js';
 
 test.each([
   [4, 'nearer'],
   [20, 'verified'],
-])('with %i keypoint matches, scoreCandidates ranks the %s product first', (matchCount, expectedId) => {
+])('with %i keypoint matches, rankCandidates ranks the %s product first', (matchCount, expectedId) => {
   const candidates = [
     { productId: 'nearer', distance: 40, matchCount: 0 },
     { productId: 'verified', distance: 60, matchCount },
   ];
 
-  expect(scoreCandidates(candidates)[0].productId).toBe(expectedId);
+  expect(rankCandidates(candidates)[0].productId).toBe(expectedId);
 });
 
 test.each([
@@ -20,8 +20,11 @@ test.each([
     { productId: 'first', distance: 40, matchCount: 0 },
     { productId: 'second', distance, matchCount: 0 },
   ];
+  const leaderDistances = Array(2).fill({ textureDistance: 0.5, colourDistance: 3 });
 
-  expect(scoreCandidates(candidates)[0].score >= 0.5).toBe(isConfident);
+  const [{ score }] = scoreCandidates(rankCandidates(candidates), { leaderDistances, productCount: 200 });
+
+  expect(score >= 0.5).toBe(isConfident);
 });
 
 test('distance decides between two products with many keypoint matches', () => {
@@ -30,5 +33,5 @@ test('distance decides between two products with many keypoint matches', () => {
     { productId: 'nearer-shade', distance: 12, matchCount: 40 },
   ];
 
-  expect(scoreCandidates(candidates)[0].productId).toBe('nearer-shade');
+  expect(rankCandidates(candidates)[0].productId).toBe('nearer-shade');
 });
