@@ -4,6 +4,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { createAttachmentFunctions } from './attachments/index.js';
 import { createCompanyFunctions } from './company/index.js';
 import { createDeckFunctions } from './decks/index.js';
+import { createExportFunctions } from './exports/index.js';
 import { createFigureFunctions } from './figures/index.js';
 import { createImportFunctions } from './imports/index.js';
 import { createMediaFunctions } from './media/index.js';
@@ -24,6 +25,7 @@ export function createFunctions({ mediaStore }) {
     ...createAttachmentFunctions(services),
     ...createCompanyFunctions(services),
     ...createDeckFunctions(services),
+    ...createExportFunctions(services),
     ...createFigureFunctions(services),
     ...createImportFunctions(services),
     ...createMediaFunctions(services),

@@ -10,11 +10,11 @@ import {
 } from '../ui/index.js';
 
 /** The layout of an admin list: an optional search field, the items of query, and buttons. */
-export function AdminList({ title, subtitle, query, searchProps, buttons, ...listProps }) {
+export function AdminList({ title, subtitle, action, query, searchProps, buttons, ...listProps }) {
   const refreshControl = useRefreshControl(query.refetch);
 
   return (
-    <DetailLayout title={title} subtitle={subtitle}>
+    <DetailLayout title={title} subtitle={subtitle} action={action}>
       {searchProps && <SearchBar {...searchProps} />}
       <Column fill>
         <RefreshErrorNotice query={query} />

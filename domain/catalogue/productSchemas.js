@@ -25,9 +25,9 @@ const tagsSchema = array()
     return message ? createError({ message }) : true;
   });
 
-/** Product codes are unique ignoring case. */
+/** Product codes are unique ignoring case and repeated spaces. */
 export function normalizeProductCode(code) {
-  return code.toLowerCase();
+  return code.toLowerCase().replace(/\s+/g, ' ');
 }
 
 export function buildProductSchema({ locale }) {

@@ -19,7 +19,8 @@ const MEDIA_PATH_RULES = [
     isImmutable: false,
   },
   {
-    pattern: `documents/(${ID})/orders/${ID}-(?:confirmed|cancelled)\\.pdf`,
+    // A file from format 1 has no version.
+    pattern: `documents/(${ID})/orders/${ID}-(?:confirmed|cancelled)(?:-v\\d+)?\\.pdf`,
     contentType: 'application/pdf',
     isImmutable: false,
   },
@@ -32,6 +33,11 @@ const MEDIA_PATH_RULES = [
   {
     pattern: `documents/(${ID})/rooms/(?:priced|unpriced)\\.jpg`,
     contentType: 'image/jpeg',
+    isImmutable: false,
+  },
+  {
+    pattern: `documents/(${ID})/exports/[a-z]+\\.xlsx`,
+    contentType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
     isImmutable: false,
   },
   { pattern: `attachments/(${ID})/${ID}`, contentType: null, isImmutable: false, isWritable: true },
@@ -76,8 +82,8 @@ export function buildQuotePdfPath({ id, ownerId, version }) {
   return `documents/${ownerId}/quotes/${id}-v${version}.pdf`;
 }
 
-export function buildOrderPdfPath({ id, ownerId, status }) {
-  return `documents/${ownerId}/orders/${id}-${status}.pdf`;
+export function buildOrderPdfPath({ id, ownerId, status, version }) {
+  return `documents/${ownerId}/orders/${id}-${status}-v${version}.pdf`;
 }
 
 /** The path has no version, so a user's export replaces their previous one. */
@@ -88,6 +94,11 @@ export function buildDeckExportPath(userId, deckId, extension) {
 /** An image replaces the user's previous one of its kind, so a delayed request cannot add prices to a later one. */
 export function buildRoomImagePath(userId, { hasPrices }) {
   return `documents/${userId}/rooms/${hasPrices ? 'priced' : 'unpriced'}.jpg`;
+}
+
+/** A workbook replaces the user's previous one of its kind. */
+export function buildWorkbookPath(userId, kind) {
+  return `documents/${userId}/exports/${kind}.xlsx`;
 }
 
 export function buildAttachmentPath(ownerId, attachmentId) {

@@ -54,7 +54,10 @@ export function calculateExtraAmount({ quantity, rate }) {
 }
 
 /** Returns what is added to total, a Decimal, and the result. taxAmount is null when taxRatePct is. */
-function calculatePayableAmounts(total, { extras = [], taxRatePct = null, isRoundOffEnabled = false }) {
+export function calculatePayableAmounts(
+  total,
+  { extras = [], taxRatePct = null, isRoundOffEnabled = false },
+) {
   const extrasTotal = sumDecimals(extras.map(calculateExtraAmount));
   const taxableAmount = total.plus(extrasTotal);
   const taxAmount = taxableAmount

@@ -27,7 +27,7 @@ function selectCells(cells, { columnMapping, columnCount }) {
   for (const [field, index] of Object.entries(columnMapping)) {
     const cell = index === null ? null : cells[index];
     const text = formatCell(cell);
-    if (text.length > MAX_NAME_LENGTH) {
+    if (field !== 'tags' && text.length > MAX_NAME_LENGTH) {
       throw createCellError(
         field,
         `${text.slice(0, 30)}…`,

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { AdminList } from '../../components/admin/AdminList.js';
 import { ImageMatchSheet } from '../../components/admin/ImageMatchSheet.js';
+import { ExportSheet } from '../../components/exports/ExportSheet.js';
 import { Thumbnail } from '../../components/media/MediaImage.js';
 import {
   Badge,
@@ -53,6 +54,11 @@ export function ProductsScreen({ navigation }) {
         formatCount(products.length, 'product'),
         missingImageCount > 0 && `${missingImageCount} with no image`,
       )}
+      action={{
+        icon: 'download',
+        label: 'Export',
+        onPress: () => openSheet(ExportSheet, { kind: 'products' }),
+      }}
       query={productsQuery}
       searchProps={{ label: 'Search products', placeholder: 'Name, code or size', ...fieldProps }}
       items={products}

@@ -1,0 +1,65 @@
+import writeExcelFile from 'write-excel-file/node';
+
+const HEADER_STYLE = { fontWeight: 'bold', backgroundColor: '#F2F2F7' };
+// In characters.
+const COLUMN_PADDING = 3;
+const MAX_COLUMN_WIDTH = 60;
+const DATE_FORMAT = 'dd mmm yyyy';
+
+/** The text format keeps leading zeros and a leading '=' even after the cell is edited. */
+const CELL_TYPES = {
+  text: {
+    buildCell: (text) => ({ type: String, value: text, format: '@' }),
+    measureValue: (text) => text.length * 1.1,
+    align: 'left',
+  },
+  money: {
+    buildCell: (amount) => ({ type: Number, value: Number(amount), format: '#,##0.00' }),
+    // Allows for group separators.
+    measureValue: (amount) => String(amount).length * 1.4,
+    align: 'right',
+  },
+  number: { buildCell: Number, measureValue: (value) => String(value).length, align: 'right' },
+  // A calendar date parses as midnight UTC, which is the zone that the library writes.
+  date: {
+    buildCell: (calendarDate) => ({ type: Date, value: new Date(calendarDate), format: DATE_FORMAT }),
+    measureValue: () => DATE_FORMAT.length,
+    align: 'right',
+  },
+};
+
+function buildSheet({ name, columns, rows }) {
+  const widths = columns.map(({ header }) => header.length);
+
+  function buildRow(row) {
+    return columns.map(({ type, getValue }, index) => {
+      const value = getValue(row) ?? '';
+      if (value === '') return null;
+      widths[index] = Math.max(widths[index], CELL_TYPES[type].measureValue(value));
+      return CELL_TYPES[type].buildCell(value);
+    });
+  }
+
+  const headerRow = columns.map(({ header, type }) => ({
+    ...HEADER_STYLE,
+    value: header,
+    align: CELL_TYPES[type].align,
+  }));
+  const data = [headerRow, ...rows.map(buildRow)];
+  return {
+    sheet: name,
+    data,
+    stickyRowsCount: 1,
+    columns: widths.map((width) => ({
+      width: Math.min(Math.ceil(width) + COLUMN_PADDING, MAX_COLUMN_WIDTH),
+    })),
+  };
+}
+
+/**
+ * Returns the bytes of an XLSX file. A sheet is { name, rows, columns }, and a column { header, type, getValue(row) },
+ * where type is a key of CELL_TYPES. A value that is null or '' leaves its cell empty.
+ */
+export function renderWorkbook(sheets) {
+  return writeExcelFile(sheets.map(buildSheet), { fontSize: 11 }).toBuffer();
+}
