@@ -12,6 +12,7 @@ export const WEIGHT_DECIMAL_PLACES = 3;
 export const MAX_QUOTE_LINE_COUNT = 100;
 export const MAX_ROOM_COUNT = 100;
 export const MAX_EXTRA_COUNT = 30;
+export const MAX_PAYMENT_COUNT = 30;
 export const DISCOUNT_DECIMAL_PLACES = 10;
 export const MAX_DECK_ITEM_COUNT = 100;
 export const MAX_COMPARED_TILE_COUNT = 3;

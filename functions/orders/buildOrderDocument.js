@@ -1,14 +1,19 @@
 import { calculateBrandTotals } from '../../domain/orders/brandTotals.js';
 import { getCalendarDate } from '../../domain/common/calendarDates.js';
+import { DEFAULT_ORDER_FIELDS } from '../../domain/orders/orderFields.js';
 import { selectMainLines } from '../../domain/quotes/pricing.js';
 import { getFigureDimensions } from '../figures/figureEntries.js';
 import { escapeBrandKey } from './brandKeys.js';
 
-/** Returns every Order field but number. lines are those of the QuoteSnapshot; lead and company are current. */
+/**
+ * Returns every Order field but number and those of buildDerivedOrderFields. lines are those of the QuoteSnapshot;
+ * lead and company are current.
+ */
 export function buildOrderDocument({ quote, lines, lead, company, confirmedAt }) {
   const orderLines = selectMainLines(lines);
   const brandEntries = Object.entries(calculateBrandTotals({ lines: orderLines, total: quote.total }));
   return {
+    ...DEFAULT_ORDER_FIELDS,
     status: 'confirmed',
     version: 1,
     quoteId: quote.id,

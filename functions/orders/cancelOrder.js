@@ -2,9 +2,10 @@ import { calculateUpdatedFigures, writeFigures } from '../figures/figureDocument
 import { buildCancellationEntry } from '../figures/figureEntries.js';
 import { removeObsoleteFile } from '../media/files.js';
 import { listSentVersions, updateSentVersions } from '../quotes/quoteChains.js';
-import { getOrder, getQuote } from '../records.js';
+import { getOrder, getQuote, serializeRecord } from '../records.js';
 import { requireOwner } from '../requests/requireOwner.js';
 import { requireVersion } from '../requests/versions.js';
+import { writeOrderChanges } from './orderChanges.js';
 
 /** Reads and writes in context.transaction. */
 async function writeCancellation(context, order, { reason, instant }) {
@@ -15,12 +16,10 @@ async function writeCancellation(context, order, { reason, instant }) {
     quoteId: order.quoteId,
     quoteFields: { orderCancelledAt: instant },
   });
-  context.transaction.update(context.firestore.collection('Order').doc(order.id), {
+  writeOrderChanges(context, order, {
     status: 'cancelled',
-    version: order.version + 1,
     cancelledAt: instant,
     cancellationReason: reason.trim(),
-    documentUrl: null,
   });
 }
 
@@ -41,9 +40,8 @@ export async function recordCancellation(
   if (obsoleteUrl) await removeObsoleteFile(mediaStore, obsoleteUrl);
 }
 
-/** Returns the stored cancellationReason, which differs from input.reason if an earlier request cancelled the order. */
+/** Returns { orderId, order }. The order has another reason if an earlier request cancelled it. */
 export async function cancelOrder(context, input) {
   await recordCancellation(context, { ...input, instant: new Date() });
-  const { cancellationReason } = await getOrder(context, input.orderId);
-  return { orderId: input.orderId, cancellationReason };
+  return { orderId: input.orderId, order: serializeRecord(await getOrder(context, input.orderId)) };
 }

@@ -3,7 +3,7 @@ import { buildOrderPdfPath } from '../../domain/media/mediaPaths.js';
 import { getDocumentImages } from '../documents/documentImages.js';
 import { removeObsoleteFile } from '../media/files.js';
 import { getQuoteSnapshot } from '../quotes/quoteSnapshots.js';
-import { getOrder } from '../records.js';
+import { findRecord, getOrder } from '../records.js';
 import { requireOwnerOrSuperAdmin } from '../requests/requireOwner.js';
 
 async function storeOrderPdf(context, order) {
@@ -11,31 +11,41 @@ async function storeOrderPdf(context, order) {
   const { company, client, salesperson } = await getQuoteSnapshot(context, order.quoteId);
   const lines = [...order.lines, ...order.alternatives];
   const images = await getDocumentImages(mediaStore, company, lines);
+  const signature = order.signedAt && (await findRecord(context, 'OrderSignature', order.id));
+  const signatureStrokes = signature?.strokes ?? null;
   // Imported on first use, so that other functions start without loading pdfkit.
   const { renderOrderPdf } = await import('./renderOrderPdf.js');
-  const bytes = await renderOrderPdf({ order, lines, client, salesperson, company, ...images });
+  const bytes = await renderOrderPdf({
+    order,
+    lines,
+    client,
+    salesperson,
+    company,
+    signatureStrokes,
+    ...images,
+  });
   const { url } = await mediaStore.put({ bytes, contentType: 'application/pdf' }, buildOrderPdfPath(order));
   return url;
 }
 
-/** Returns false, and writes nothing, if the stored status is no longer order.status. */
+/** Returns false, and writes nothing, if the stored version is no longer order.version. */
 function setDocumentUrl({ firestore }, order, documentUrl) {
   return firestore.runTransaction(async (transaction) => {
     const storedOrder = await getOrder({ firestore, transaction }, order.id);
-    const isCurrent = storedOrder.status === order.status;
+    const isCurrent = storedOrder.version === order.version;
     if (isCurrent) transaction.update(firestore.collection('Order').doc(order.id), { documentUrl });
     return isCurrent;
   });
 }
 
-/** Returns the URL of the document for the order's current status, generating the file if it is missing. */
+/** Returns the URL of the document for the order's current version, generating the file if it is missing. */
 export async function ensureOrderPdf(context, orderId) {
   const order = await getOrder(context, orderId);
   if (order.documentUrl && (await context.mediaStore.get(order.documentUrl))) return order.documentUrl;
 
   const url = await storeOrderPdf(context, order);
   if (await setDocumentUrl(context, order, url)) return url;
-  // The order was cancelled during rendering. Cancellation is final, so this recurses at most once.
+  // The order changed during rendering.
   await removeObsoleteFile(context.mediaStore, url);
   return ensureOrderPdf(context, orderId);
 }

@@ -116,7 +116,7 @@ describe('an existing order', () => {
     const admin = await seedUser({ id: 'user-2', role: 'super_admin' });
 
     expect(await callFunction('exportOrderPdf', { orderId: 'order-1' }, admin)).toEqual({
-      url: 'documents/user-1/orders/order-1-confirmed.pdf',
+      url: 'documents/user-1/orders/order-1-confirmed-v1.pdf',
       fileName: 'SO-2627-0001 Banyan Design Studio.pdf',
     });
   });
