@@ -17,7 +17,7 @@ export async function* listPages(query) {
  */
 export async function updateDocuments(query, buildChanges) {
   async function updateDocument(snapshot) {
-    const changes = buildChanges(snapshot.data());
+    const changes = await buildChanges(snapshot.data());
     if (Object.keys(changes).length === 0) return;
     await snapshot.ref.update(changes, { lastUpdateTime: snapshot.updateTime });
   }

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { splitIntoChunks } from '../domain/common/arrays.js';
 import { Decimal } from '../domain/common/decimal.js';
+import { buildDerivedOrderFields, DEFAULT_ORDER_FIELDS } from '../domain/orders/orderFields.js';
 import { DEFAULT_LINE_FIELDS, DEFAULT_QUOTE_FIELDS } from '../domain/quotes/quoteFields.js';
 import { getCompanySettings } from '../functions/company/companySettings.js';
 import { getFigureDimensions } from '../functions/figures/figureEntries.js';
@@ -8,6 +9,7 @@ import { rebuildSalesFigures } from '../functions/figures/rebuildSalesFigures.js
 import { addMissingFields, listPages, updateDocuments } from './documentUpdates.js';
 import { migrateQuoteChain } from './quoteChains.js';
 import { rebuildSearchTokens } from './searchTokens.js';
+import { linkTasksToQuotes } from './taskQuotes.js';
 
 const CONCURRENT_CHAIN_COUNT = 10;
 
@@ -18,7 +20,7 @@ const DEFAULT_FIELDS_BY_COLLECTION = {
   CompanySettings: { version: 1, extraPresets: [], isRoundOffEnabled: false },
   Deck: { version: 1 },
   Lead: { version: 1 },
-  Order: { version: 1, alternatives: [], ...DEFAULT_QUOTE_FIELDS },
+  Order: { version: 1, alternatives: [], ...DEFAULT_QUOTE_FIELDS, ...DEFAULT_ORDER_FIELDS },
   PriceList: { version: 1, adjustmentIds: [] },
   Product: { version: 1, weightKgPerBox: null, nonFaceImageUrls: [], tags: [] },
   Quote: DEFAULT_QUOTE_FIELDS,
@@ -61,6 +63,12 @@ async function addAmountsPayable({ firestore }) {
       sale.amountPayable ? {} : { amountPayable: calculateTotalWithTax(sale) },
     );
   }
+}
+
+function addDerivedOrderFields({ firestore }) {
+  return updateDocuments(firestore.collection('Order'), (order) =>
+    order.balanceDue ? {} : buildDerivedOrderFields(order),
+  );
 }
 
 function addOrderLineFields({ firestore }) {
@@ -124,11 +132,13 @@ export const FORMAT_2_STEPS = [
   { description: 'Adding new fields', run: addDefaultFields },
   { description: 'Updating the catalogue', run: addCatalogueEntryFields },
   { description: 'Adding amounts payable', run: addAmountsPayable },
+  { description: 'Adding order balances', run: addDerivedOrderFields },
   { description: 'Updating order lines', run: addOrderLineFields },
   { description: 'Revoking the sessions of disabled users', run: revokeDisabledSessions },
   { description: 'Freezing sent quotes', run: migrateQuoteChains },
   { description: 'Copying client companies', run: addClientCompanies },
   { description: 'Classifying orders', run: addFigureDimensions },
+  { description: 'Linking tasks to quotes', run: linkTasksToQuotes },
   { description: 'Rebuilding search tokens', run: rebuildSearchTokens },
   { description: 'Rebuilding the sales figures', run: rebuildSalesFigures },
 ];

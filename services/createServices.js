@@ -7,6 +7,7 @@ import { createCatalogueService } from './catalogueService.js';
 import { createCompanyService } from './companyService.js';
 import { createDashboardService } from './dashboardService.js';
 import { createDeckService } from './deckService.js';
+import { createExportService } from './exportService.js';
 import { createLeadService } from './leadService.js';
 import { createMediaStore } from './mediaStore.js';
 import { createOrderService } from './orderService.js';
@@ -37,6 +38,7 @@ export function createServices({ firebase, functionsOrigin, device, reportError,
     connection: { isBackendReachable: backend.isBackendReachable },
     dashboard: createDashboardService(backend),
     decks: createDeckService(backend),
+    exports: createExportService(backend),
     leads: createLeadService(backend),
     mediaStore,
     orders: createOrderService(backend),

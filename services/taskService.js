@@ -8,7 +8,7 @@ const MAX_REMINDER_COUNT = 60;
 
 function buildTaskData(changes, baseTask) {
   return {
-    ...(!baseTask && { done: false, doneAt: null }),
+    ...(!baseTask && { quoteId: null, done: false, doneAt: null }),
     ...changes,
     ...('dueAt' in changes && { dueAt: new Date(changes.dueAt) }),
     ...('done' in changes && { doneAt: changes.done ? serverTimestamp() : null }),
@@ -41,7 +41,12 @@ export function createTaskService({ auth, firestore, callBackend, saveDocument, 
     return listRecords(firestore, 'Task', ...filterOwnOpenTasks(), ...constraints);
   }
 
+  function listQuoteTasks(quoteId) {
+    return listRecords(firestore, 'Task', ...filterOwnOpenTasks(), where('quoteId', '==', quoteId));
+  }
+
   return {
+    listQuoteTasks: (quoteId) => callBackend(() => listQuoteTasks(quoteId)),
     listOpenTasks: (cursor) => callBackend(() => listOpenTasks(cursor)),
     listFutureTasks: () => callBackend(listFutureTasks),
     countDueTasks: (endTime) => callBackend(() => countDueTasks(endTime)),

@@ -8,6 +8,7 @@ const invalidatesTags = (result, error) => (error ? ['Task'] : []);
 export const {
   useListOpenTasksInfiniteQuery,
   useListFutureTasksQuery,
+  useListQuoteTasksQuery,
   useCountDueTasksQuery,
   useSaveTaskMutation,
   useDeleteTaskMutation,
@@ -20,6 +21,10 @@ export const {
     }),
     listFutureTasks: build.query({
       queryFn: createQueryFn((services) => services.tasks.listFutureTasks()),
+      providesTags: provideTags('Task'),
+    }),
+    listQuoteTasks: build.query({
+      queryFn: createQueryFn((services, quoteId) => services.tasks.listQuoteTasks(quoteId)),
       providesTags: provideTags('Task'),
     }),
     countDueTasks: build.query({

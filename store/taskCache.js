@@ -13,12 +13,23 @@ function updateOwnTaskQueries(dispatch, { id, previousTask, savedTask }) {
       isOpen(savedTask) ? insertPageItem(data, savedTask, compareDueTimes) : removePageItem(data, id),
     ),
   );
+
+  function updateTaskList(tasks, isListed) {
+    const otherTasks = tasks.filter((task) => task.id !== id);
+    return isOpen(savedTask) && isListed(savedTask)
+      ? [...otherTasks, savedTask].sort(compareDueTimes)
+      : otherTasks;
+  }
+
   dispatch(
-    updateCachedQueries('listFutureTasks', (tasks) => {
-      const otherTasks = tasks.filter((task) => task.id !== id);
-      const hasReminder = isOpen(savedTask) && savedTask.dueAt > getReminderStartTime();
-      return hasReminder ? [...otherTasks, savedTask].sort(compareDueTimes) : otherTasks;
-    }),
+    updateCachedQueries('listFutureTasks', (tasks) =>
+      updateTaskList(tasks, ({ dueAt }) => dueAt > getReminderStartTime()),
+    ),
+  );
+  dispatch(
+    updateCachedQueries('listQuoteTasks', (tasks, quoteId) =>
+      updateTaskList(tasks, (task) => task.quoteId === quoteId),
+    ),
   );
   dispatch(
     updateCachedQueries('countDueTasks', (dueCount, endTime) =>

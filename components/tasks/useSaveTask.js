@@ -26,8 +26,12 @@ export function useSaveTask() {
 
   return async function saveTask(task, { title, dueAt }) {
     await requestPermissionOnce().catch(reportError);
-    const { id, leadId, leadName } = task;
+    const { id, leadId, leadName, quoteId } = task;
     const isStored = 'version' in task;
-    await saveChange({ id, record: isStored ? task : null, values: { leadId, leadName, title, dueAt } });
+    await saveChange({
+      id,
+      record: isStored ? task : null,
+      values: { leadId, leadName, quoteId, title, dueAt },
+    });
   };
 }

@@ -12,6 +12,12 @@ export const ACTIVITY_TYPE_LABELS = { call: 'Call', meeting: 'Meeting', site_vis
 
 const DIRECTIONS_URL_PREFIXES = { ios: 'maps://?daddr=', android: 'geo:0,0?q=' };
 
+/** phone may be null, and text is optional. */
+export function buildWhatsAppUrl(phone, text) {
+  const digits = splitPhoneNumber(phone ?? '').number.replace(/\D/g, '');
+  return `https://wa.me/${digits}${text ? `?text=${encodeURIComponent(text)}` : ''}`;
+}
+
 /** Returns the URLs that open the phone's own apps for lead. A URL is null when its field is. */
 export function buildContactUrls({ phone, email, siteAddress }, platform) {
   const directionsPrefix = DIRECTIONS_URL_PREFIXES[platform];
@@ -20,7 +26,7 @@ export function buildContactUrls({ phone, email, siteAddress }, platform) {
   return {
     // A comma makes the dialer pause before the extension.
     call: phone && (extension ? `tel:${number},${extension}` : `tel:${number}`),
-    whatsApp: phone && `https://wa.me/${number.replace(/\D/g, '')}`,
+    whatsApp: phone && buildWhatsAppUrl(phone),
     email: email && `mailto:${encodeURIComponent(email).replace('%40', '@')}`,
     directions: siteAddress && `${directionsPrefix}${encodeURIComponent(siteAddress)}`,
   };

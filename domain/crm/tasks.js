@@ -31,11 +31,12 @@ export function formatDateTime(instant) {
   return `${format(instant, 'd MMM yyyy')}, ${formatTime(instant)}`;
 }
 
-export function buildTask(lead, { title = '', dayCount = 1 } = {}) {
+export function buildTask(lead, { title = '', dayCount = 1, quoteId = null } = {}) {
   return {
     id: generateId(),
     leadId: lead.id,
     leadName: lead.name,
+    quoteId,
     title,
     dueAt: getDefaultDueTime(Date.now(), dayCount),
   };

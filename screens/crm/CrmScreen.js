@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useOwnerFilter } from '../../components/account/useOwnerFilter.js';
 import { LeadCard } from '../../components/crm/LeadCard.js';
+import { ExportChip } from '../../components/exports/ExportSheet.js';
 import {
   BrandHeader,
   ChipBar,
@@ -66,6 +67,7 @@ export function CrmScreen({ navigation }) {
       <ChipBar>
         {ownerChip}
         <ChipTabs labelsByValue={STATUS_FILTER_LABELS} value={status} onChange={setStatus} />
+        <ExportChip kind="leads" ownerId={ownerId} />
       </ChipBar>
       <PagedList
         key={status}

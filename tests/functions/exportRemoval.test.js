@@ -10,6 +10,8 @@ import { seedQuotePrerequisites } from '../helpers/quoteExport.js';
 
 const mockRenderDeck = jest.fn();
 jest.mock('../../functions/decks/renderDeckPptx.js', () => ({ renderDeckPptx: mockRenderDeck }));
+// It imports fontkit, an ES module that Jest cannot load. These decks have no rooms.
+jest.mock('../../functions/decks/deckRooms.js', () => ({ renderDeckRooms: (context, content) => content }));
 
 const DECK_URL = 'documents/user-1/decks/deck-1.pptx';
 const QUOTE_URL = 'documents/user-1/quotes/quote-1-v1.pdf';

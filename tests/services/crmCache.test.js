@@ -91,6 +91,17 @@ describe('with every task query subscribed', () => {
   });
 });
 
+test('a quote’s cached follow-ups gain a new one, and match the stored ones', async () => {
+  await seedTasks(1);
+  await phone.runQuery('listQuoteTasks', 'quote-1').unwrap();
+  const values = { leadId: 'lead-1', leadName: 'Banyan', quoteId: 'quote-1', title: 'Follow up', dueAt: 0 };
+
+  await phone.runMutation('saveTask', { id: 'follow-up', record: null, values }).unwrap();
+
+  expect(listIds(await phone.getCachedData('listQuoteTasks', 'quote-1'))).toEqual(['follow-up']);
+  expect(listIds(await phone.services.tasks.listQuoteTasks('quote-1'))).toEqual(['follow-up']);
+});
+
 describe('a lead with 40 open tasks', () => {
   beforeEach(() => seedTasks(40));
 

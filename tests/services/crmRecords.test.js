@@ -1,8 +1,11 @@
+import { linkTasksToQuotes } from '../../migrations/taskQuotes.js';
 import {
   buildActivity,
+  buildQuote,
   buildTask,
   COMMIT_URL_PATTERN,
   findDocument,
+  firestore,
   listDocuments,
   openPhone,
   seedAttachment,
@@ -85,6 +88,18 @@ describe('a task', () => {
     await phone.runMutation('saveTask', { id: 'task-1', record, values: { title: 'Call back' } }).unwrap();
 
     expect(await findDocument('Task/task-1')).toMatchObject({ title: 'Call back', done: true });
+  });
+
+  test.each([
+    ['Follow up on Q-2627-0002', 'root-quote'],
+    ['Call back', null],
+  ])('titled "%s" in format 1 migrates to quoteId %s', async (title, quoteId) => {
+    await seedDocuments('Quote', [buildQuote({ number: 'Q-2627-0002', rootQuoteId: 'root-quote' })]);
+    await seedDocuments('Task', [{ id: 'task-1', leadId: 'lead-1', title }]);
+
+    await linkTasksToQuotes({ firestore });
+
+    expect(await findDocument('Task/task-1')).toMatchObject({ quoteId });
   });
 
   test('stays deleted when its creation arrives again', async () => {

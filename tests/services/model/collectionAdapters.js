@@ -2,9 +2,11 @@
 // field, as a form does. lifecycleAdapters.js covers status changes, Order and Attachment.
 import { pickFields } from '../../../domain/common/changes.js';
 import { addPriceChange, buildPriceSave, NO_PRICE_EDITS } from '../../../domain/catalogue/priceEdits.js';
+import { upsertPayment } from '../../../domain/orders/payments.js';
 import {
   buildActivity,
   buildDeck,
+  buildOrder,
   buildPriceList,
   buildProduct,
   buildTask,
@@ -18,6 +20,7 @@ import {
 
 const LEAD_KEY = { leadId: 'lead-1', ownerId: 'user-1' };
 const PRODUCT_IDS = ['product-1', 'product-2'];
+const PAYMENT_IDS = ['payment-1', 'payment-2', 'payment-3'];
 
 /** An adapter for the text fields fieldNames, which the mutation saveEndpoint saves. */
 function buildAdapter({ fieldNames, saveEndpoint, ...overrides }) {
@@ -62,6 +65,21 @@ function savePrices(phone, priceList, prices) {
 const buildDeckItems = (notes) =>
   notes.map((note, position) => ({ productId: PRODUCT_IDS[position], note, position }));
 
+/** Returns each payment's amount by ID. It is '' until the payment is noted, and a duplicate changes it. */
+function getPaymentAmounts({ payments }) {
+  const getAmount = (paymentId) =>
+    payments.flatMap(({ id, amount }) => (id === paymentId ? [amount] : [])).join();
+  return Object.fromEntries(PAYMENT_IDS.map((paymentId) => [paymentId, getAmount(paymentId)]));
+}
+
+function savePayments(phone, record, amountsById) {
+  const payments = Object.entries(amountsById)
+    .filter(([, amount]) => amount !== '')
+    .map(([id, amount]) => ({ id, amount, paidOn: record.confirmedOn, method: 'cash', reference: '' }))
+    .reduce((earlierPayments, payment) => upsertPayment(earlierPayments, payment), record.payments);
+  return phone.runMutation('updateOrder', { id: record.id, record, values: { payments } });
+}
+
 export const COLLECTION_ADAPTERS = {
   Lead: buildAdapter({
     fieldNames: ['name', 'company', 'siteAddress'],
@@ -103,6 +121,14 @@ export const COLLECTION_ADAPTERS = {
       const draft = { ...savedQuote, siteName, lines: [{ ...savedQuote.lines[0], roomName }] };
       return phone.runMutation('saveDraft', { draft, savedQuote });
     },
+  }),
+  'Order payments': buildAdapter({
+    urlPattern: /updateOrder/,
+    seedRecord: () => seedDocuments('Order', [buildOrder()]),
+    findRecord: ({ orders }) => orders.getOrder('order-1'),
+    buildValue: (editNumber) => `${1000 + editNumber}.00`,
+    getValues: getPaymentAmounts,
+    saveValues: savePayments,
   }),
   User: buildAdapter({
     fieldNames: ['name', 'phone'],

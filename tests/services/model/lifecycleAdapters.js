@@ -33,7 +33,7 @@ function listQuoteActions({ quote, order }, text) {
       approval,
       buildAction('changeQuoteStatus', COMMIT_URL_PATTERN, rejection, { decision: text }),
     ],
-    approved: [buildAction('convertQuote', /convertQuote/, quote, { orderCount: 1 })],
+    approved: [buildAction('convertQuote', /convertQuote/, { quote }, { orderCount: 1 })],
     confirmed: [
       buildAction('cancelOrder', /cancelOrder/, { order, reason: text }, { cancellationReason: text }),
     ],
