@@ -2,8 +2,9 @@ import { addDays } from 'date-fns/addDays';
 import { recordCancellation } from '../../functions/orders/cancelOrder.js';
 import { confirmOrder } from '../../functions/orders/convertQuote.js';
 import { DEMO_ORDERS } from './demoOrders.js';
+import { applyOrderProgress } from './orderProgress.js';
 import { getRelativeInstant } from './relativeDates.js';
-import { seedQuote } from './seedQuotes.js';
+import { getDemoRecord, seedQuote } from './seedQuotes.js';
 
 const QUOTE_TO_ORDER_DAYS = 4;
 const QUOTE_VALIDITY_DAYS = 15;
@@ -36,6 +37,11 @@ export async function seedOrders(context, seededRecords) {
         reason: cancellationReason,
         instant,
       });
+    } else {
+      const snapshot = await context.firestore.collection('Order').doc(orderId).get();
+      await snapshot.ref.set(
+        applyOrderProgress(snapshot.data(), getDemoRecord(seededRecords.leads, demoQuote.leadId)),
+      );
     }
   }
 }

@@ -6,6 +6,7 @@ import { buildOrderDocument } from '../../functions/orders/buildOrderDocument.js
 import { buildQuoteSnapshot } from '../../functions/quotes/quoteSnapshots.js';
 import { generateHistoryLeads, generateHistoryQuotes } from './demoSalesHistory.js';
 import { DEMO_SALESPEOPLE } from './demoSalespeople.js';
+import { applyOrderProgress } from './orderProgress.js';
 import { DEMO_TIME_ZONE, getRelativeInstant } from './relativeDates.js';
 import { buildLead } from './seedLeads.js';
 import { buildQuoteRecords, getDemoRecord } from './seedQuotes.js';
@@ -54,7 +55,7 @@ function buildSale(demoQuote, seededRecords, sequenceNumbers) {
     orderedAt,
     updatedAt: orderedAt,
   };
-  return { quote: orderedQuote, lines, snapshot, order };
+  return { quote: orderedQuote, lines, snapshot, order: applyOrderProgress(order, lead) };
 }
 
 /** Quotes are created in their final status, so no trigger runs. Rebuild the figures afterwards. */

@@ -12,6 +12,7 @@ function buildTasks(lead) {
       ownerId: lead.ownerId,
       leadId: lead.id,
       leadName: lead.name,
+      quoteId: null,
       title,
       dueAt,
       done,

@@ -1,6 +1,7 @@
 // Each builder returns a record with its id. The default IDs refer to each other, and timestamps are Dates.
 import { calculateBrandTotals } from '../../domain/orders/brandTotals.js';
 import { addCalendarDays, getCalendarDate } from '../../domain/common/calendarDates.js';
+import { buildDerivedOrderFields, DEFAULT_ORDER_FIELDS } from '../../domain/orders/orderFields.js';
 import { DEFAULT_COMPANY_SETTINGS } from '../../domain/company/companySettings.js';
 import { buildAttachmentPath } from '../../domain/media/mediaPaths.js';
 import { calculateLineTotals, calculateQuoteTotals, selectMainLines } from '../../domain/quotes/pricing.js';
@@ -130,6 +131,7 @@ export function buildTask({ done = false, ...overrides } = {}) {
     ownerId: 'user-1',
     leadId: 'lead-1',
     leadName: 'Banyan Design Studio',
+    quoteId: null,
     title: 'Drop off the zellige sample',
     dueAt: new Date('2099-06-15T10:30:00Z'),
     done,
@@ -251,7 +253,7 @@ export function buildOrder({
   const { subtotal, total, previewProductIds } = buildQuote({ lines, discountPct });
   const { amountPayable } = buildQuote({ ...overrides, lines, discountPct });
   const orderLines = lines.map((line) => ({ product: buildProduct({ id: line.productId }), ...line }));
-  return {
+  const order = {
     id: 'order-1',
     number: 'SO-2627-0001',
     status: 'confirmed',
@@ -281,7 +283,9 @@ export function buildOrder({
     cancelledAt: null,
     cancellationReason: null,
     documentUrl: null,
+    ...DEFAULT_ORDER_FIELDS,
     version: 1,
     ...overrides,
   };
+  return { ...buildDerivedOrderFields(order), ...order };
 }

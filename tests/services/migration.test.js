@@ -43,7 +43,9 @@ const LAYOUT_WORD_PATTERN = /^(No\.|Discount|Room|subtotal|payable|with|tax|Orde
 
 /** Returns the distinct names, figures and other words of a document, whatever their positions. */
 function listContentWords(pdfText) {
-  const words = pdfText.replace(/You save \S+ on list prices /, '').split(/,? /);
+  const words = pdfText
+    .replace(/You save \S+ on list prices |Loading list .*? To load: \d+ boxes /g, '')
+    .split(/,? /);
   return [...new Set(words)].filter((word) => !LAYOUT_WORD_PATTERN.test(word)).sort();
 }
 
@@ -235,6 +237,15 @@ describe('after the migration', () => {
 
   test('the amount payable is the total with tax', async () => {
     expect(await findDocument('Quote/revision')).toMatchObject({ amountPayable: '35603.53' });
+  });
+
+  test.each([
+    { quoteId: 'ordered', isOpen: true },
+    { quoteId: 'cancelled', isOpen: false },
+  ])('the order of quote $quoteId awaits payment and delivery: $isOpen', async ({ quoteId, isOpen }) => {
+    const order = await findDocument(`Order/${documents[`Quote/${quoteId}`].orderId}`);
+
+    expect(order).toMatchObject({ payments: [], hasBalanceDue: isOpen, isToDeliver: isOpen });
   });
 
   test('the dashboard counts the confirmed order', async () => {
