@@ -46,17 +46,20 @@ export async function listPage(
 }
 
 /**
- * Like listPage, for records that match every word of searchText. A query may hold one array-contains,
- * so Firestore matches the longest word and the others are matched here. Only the last page can be empty.
+ * Like listPage, for records that match every word of searchText and isMatch. A query may hold one
+ * array-contains, so Firestore matches the longest word and the others are matched here.
+ * Only the last page can be empty.
  */
-export async function searchPage(firestore, { searchText, filters, ...pageOptions }) {
+export async function searchPage(firestore, { searchText, filters, isMatch = () => true, ...pageOptions }) {
   const tokens = buildQueryTokens(searchText);
   const tokenFilters = tokens.slice(0, 1).map((token) => where('searchTokens', 'array-contains', token));
   const page = await listPage(firestore, { ...pageOptions, filters: [...filters, ...tokenFilters] });
   const items = page.items.filter(
-    (record) => record.isUnreadable || tokens.every((token) => record.searchTokens.includes(token)),
+    (record) =>
+      record.isUnreadable ||
+      (isMatch(record) && tokens.every((token) => record.searchTokens.includes(token))),
   );
 
   if (items.length > 0 || page.nextCursor === null) return { items, nextCursor: page.nextCursor };
-  return searchPage(firestore, { ...pageOptions, searchText, filters, cursor: page.nextCursor });
+  return searchPage(firestore, { ...pageOptions, searchText, filters, isMatch, cursor: page.nextCursor });
 }

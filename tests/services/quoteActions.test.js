@@ -88,16 +88,40 @@ describe('a lost response', () => {
   });
 
   test('to a conversion returns the order', async () => {
-    const conversionPromise = phone.runMutation(
-      'convertQuote',
-      await seedAndGetQuote({ status: 'approved' }),
-    );
+    const conversionPromise = phone.runMutation('convertQuote', {
+      quote: await seedAndGetQuote({ status: 'approved' }),
+    });
 
     await phone.proxy.dropResponse(/convertQuote/);
 
     const { orderId } = await conversionPromise.unwrap();
     expect(await listDocuments('Order')).toMatchObject([{ id: orderId }]);
   });
+
+  test.each([
+    ['5000.00', false],
+    ['6000.00', true],
+  ])(
+    'to a conversion, retried with an advance of %s, has hasIgnoredInput %s',
+    async (amount, hasIgnoredInput) => {
+      const quote = await seedAndGetQuote({ status: 'approved' });
+      const advance = {
+        id: 'payment-1',
+        amount: '5000.00',
+        paidOn: '2026-06-01',
+        method: 'cash',
+        reference: '',
+      };
+      await phone.runMutation('convertQuote', { quote, advance }).unwrap();
+
+      const result = await phone
+        .runMutation('convertQuote', { quote, advance: { ...advance, amount } })
+        .unwrap();
+
+      expect(result).toMatchObject({ hasIgnoredInput });
+      expect(await listDocuments('Order')).toMatchObject([{ payments: [advance] }]);
+    },
+  );
 });
 
 describe('a sent quote that was superseded after it was read', () => {
