@@ -298,12 +298,13 @@ service cloud.firestore {
     match /Task/{taskId} {
       function isValidTask(task) {
         return hasExactKeys(task, [
-            'ownerId', 'leadId', 'leadName', 'title', 'dueAt', 'done', 'doneAt', 'version'
+            'ownerId', 'leadId', 'leadName', 'quoteId', 'title', 'dueAt', 'done', 'doneAt', 'version'
           ])
           && hasNextVersion()
           && isNotDeleted('Task', taskId)
           && isId(task.leadId)
           && isText(task.leadName, 1, 200)
+          && (task.quoteId == null || isId(task.quoteId))
           && isText(task.title, 1, 200)
           && task.dueAt is timestamp
           && task.done is bool

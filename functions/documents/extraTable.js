@@ -2,15 +2,7 @@ import { formatCurrency } from '../../domain/common/formatting.js';
 import { formatExtraQuantity } from '../../domain/quotes/extras.js';
 import { calculateExtraAmount, selectMainLines } from '../../domain/quotes/pricing.js';
 import { TABLE_STYLES } from './styles.js';
-import { createFigureColumn, SERIAL_COLUMN } from './table.js';
-import { createText } from './text.js';
-
-function createTextColumn(title, formatText, style) {
-  return {
-    title,
-    createCell: (pdf, extra, layout) => createText(pdf, formatText(extra), { ...style, ...layout }),
-  };
-}
+import { createFigureColumn, createTextColumn, SERIAL_COLUMN } from './table.js';
 
 /** Returns drawTable's { columns, sections }. The serial numbers continue from the lines'. */
 export function buildExtraTable({ sale: { extras, currency }, lines, company: { locale } }) {
@@ -24,7 +16,7 @@ export function buildExtraTable({ sale: { extras, currency }, lines, company: { 
     columns: [
       SERIAL_COLUMN,
       createTextColumn('Other items', ({ name }) => name, TABLE_STYLES.strong),
-      { ...createTextColumn('Quantity', formatQuantity, TABLE_STYLES.body), width: 116, align: 'right' },
+      { ...createTextColumn('Quantity', formatQuantity), width: 116, align: 'right' },
       createFigureColumn('Rate', 72, formatRate),
       createFigureColumn('Amount', 72, formatAmount, TABLE_STYLES.strong),
     ],

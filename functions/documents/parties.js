@@ -6,6 +6,7 @@ import { createText } from './text.js';
 /** Draws a panel with a column for each { label, name, details } that has any text. */
 export function drawParties(pdf, parties) {
   const visibleParties = parties.filter(({ name, details }) => name || details.some(Boolean));
+  if (visibleParties.length === 0) return;
   const width = (CONTENT_WIDTH - GAP) / visibleParties.length - GAP;
   const columns = visibleParties.map(({ label, name, details }) =>
     stackBlocks([

@@ -2,12 +2,10 @@ import { getCalendarDate } from '../../domain/common/calendarDates.js';
 import { formatCalendarDate, joinDetails } from '../../domain/common/formatting.js';
 import { formatPhoneNumber } from '../../domain/common/phoneNumbers.js';
 import { buildExtraTable } from './extraTable.js';
-import { drawBanner, drawLetterhead } from './letterhead.js';
+import { drawLetterhead } from './letterhead.js';
 import { buildLineTable } from './lineTable.js';
-import { drawNotes } from './notes.js';
 import { appendBlock, appendGap, renderPdf } from './page.js';
 import { drawPageFooters } from './pageFooters.js';
-import { drawParties } from './parties.js';
 import { GAP } from './styles.js';
 import { drawTable } from './table.js';
 import { createTotalsBlocks, drawAmountPayable } from './totals.js';
@@ -16,10 +14,14 @@ function listContactDetails({ phone, email }) {
   return [phone && formatPhoneNumber(phone), email];
 }
 
-function listParties({ sale, client, salesperson }) {
+export function listParties({ sale, client, salesperson }) {
   const companyName = client.company === sale.clientName ? null : client.company;
   return [
-    { label: 'Prepared for', name: sale.clientName, details: [companyName, ...listContactDetails(client)] },
+    {
+      label: 'Prepared for',
+      name: sale.clientName,
+      details: [companyName, ...listContactDetails(client), sale.clientTaxId && `Tax ID ${sale.clientTaxId}`],
+    },
     { label: 'Site', name: sale.siteName, details: [client.siteAddress] },
     { label: 'Prepared by', name: salesperson.name, details: listContactDetails(salesperson) },
   ];
@@ -37,7 +39,7 @@ export function listNotes({ sale, company }) {
   ];
 }
 
-function drawItems(pdf, records, totalsOptions) {
+export function drawItems(pdf, records, totalsOptions) {
   const [totalsBlock, ...noteLines] = createTotalsBlocks(pdf, records, totalsOptions);
   if (records.sale.extras.length === 0) {
     drawTable(pdf, buildLineTable(records), totalsBlock);
@@ -49,34 +51,23 @@ function drawItems(pdf, records, totalsOptions) {
   for (const noteLine of noteLines) appendBlock(pdf, noteLine);
 }
 
-function drawPayableSale(pdf, records) {
-  drawParties(pdf, listParties(records));
+export function drawPayableItems(pdf, records) {
   drawAmountPayable(pdf, records);
   drawItems(pdf, records, { payableLabel: 'Amount payable', taxNote: records.company.taxNote });
-  drawNotes(pdf, listNotes(records));
-}
-
-/** Omits the amount payable, terms and bank details, so that it cannot be read as a request for payment. */
-function drawCancelledOrder(pdf, records) {
-  const { sale: order, company } = records;
-  drawBanner(pdf, `This order was cancelled on ${formatTimestampDate(order.cancelledAt, company.timeZone)}`);
-  drawParties(pdf, listParties(records));
-  drawItems(pdf, records, { payableLabel: 'Order value', taxNote: '' });
-  drawNotes(pdf, [{ label: 'Cancellation', text: order.cancellationReason }]);
 }
 
 /**
  * Returns the bytes of a PDF. records has the fields of a QuoteSnapshot, sale (a Quote or an Order), its totals,
- * and the result of getDocumentImages. fields is a list of { label, value }.
+ * and the result of getDocumentImages. fields is a list of { label, value }. drawBody(pdf, records) draws what
+ * follows the letterhead.
  */
-export function renderSalesDocument(records, { title, fields }) {
+export function renderSalesDocument(records, { title, fields, drawBody }) {
   const { sale, company, logo } = records;
   const numberedTitle = `${title} ${sale.number}`;
 
   return renderPdf({ title: numberedTitle, author: company.name }, (pdf) => {
     drawLetterhead(pdf, { company, logo, title, number: sale.number, fields });
-    if (sale.status === 'cancelled') drawCancelledOrder(pdf, records);
-    else drawPayableSale(pdf, records);
+    drawBody(pdf, records);
     drawPageFooters(pdf, joinDetails(numberedTitle, company.name));
   });
 }

@@ -21,6 +21,21 @@ export function createFigureColumn(title, width, formatTexts, figureStyle = TABL
   return { title, ...layout, formatTexts, createCell };
 }
 
+export function createTextColumn(title, formatText, style = TABLE_STYLES.body) {
+  return {
+    title,
+    createCell: (pdf, record, layout) => createText(pdf, formatText(record), { ...style, ...layout }),
+  };
+}
+
+/** Returns a footerBlock for drawTable. */
+export function createTableSummary(pdf, text) {
+  return padBlock(
+    createSingleLine(pdf, text, { ...TEXT_STYLES.name, width: CONTENT_WIDTH, align: 'right' }),
+    CELL_PADDING,
+  );
+}
+
 export const SERIAL_COLUMN = createFigureColumn('No.', 15, ({ serialNumber }) => [serialNumber]);
 
 /** The one column without a width takes what the others leave. */

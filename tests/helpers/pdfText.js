@@ -36,6 +36,12 @@ export function countPdfImages(pdfBytes) {
   return rows.filter((row) => row.includes(' image ')).length;
 }
 
+/** Counts the pixels that are darker than mid-grey, on all pages at 150 dpi. */
+export function countDarkPixels(pdfBytes) {
+  const levels = execFileSync('pdftoppm', ['-gray', '-'], { input: pdfBytes, maxBuffer: Infinity });
+  return levels.filter((level) => level < 128).length;
+}
+
 function listWordsByPage(pdfBytes) {
   const pages = runPoppler('pdftotext', ['-bbox', '-', '-'], pdfBytes).split('<page ').slice(1);
   return pages.map((page) =>

@@ -23,6 +23,12 @@ export const COMPOSITE_INDEXES = indexes.map(({ collectionGroup, fields }) => {
   return formatIndex(collectionGroup, fieldTexts.slice(0, -1), fieldTexts.slice(-1));
 });
 
+/** The composite indexes that only the functions' queries need. */
+export const SERVER_INDEXES = [
+  'Order: ownerId ASCENDING, confirmedOn ASCENDING',
+  'Quote: ownerId ASCENDING, createdAt ASCENDING',
+];
+
 export const EXEMPT_FIELDS = fieldOverrides.map(
   ({ collectionGroup, fieldPath }) => `${collectionGroup}.${fieldPath}`,
 );

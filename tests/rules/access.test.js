@@ -65,6 +65,7 @@ const SERVER_COLLECTION_ROWS = [
   ['QuoteSnapshot', { id: 'quote-1', ownerId: callers.owner.uid }, ['owner', 'superAdmin'], []],
   ['Attachment', buildAttachment(), ['owner', 'superAdmin'], ['superAdmin']],
   ['Order', buildOrder(), ['owner', 'superAdmin'], ['superAdmin']],
+  ['OrderSignature', { id: 'order-1', ownerId: callers.owner.uid, strokes: [] }, [], []],
   ['Counter', { id: 'Q-2026-27', lastSequenceNumber: 1 }, [], []],
   ['SalesFigures', { id: '2026-27-Q1-INR-0', fy: '2026-27', quarter: 1 }, [], []],
   ['SentQuote', { id: 'quote-1', ownerId: callers.owner.uid }, [], []],

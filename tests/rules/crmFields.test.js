@@ -30,6 +30,8 @@ test.each([
   ['Activity', 'outcome', undefined, null],
   ['Activity', 'unknownField', 1, undefined],
   ['Task', 'title', '', 'Call'],
+  ['Task', 'quoteId', 'a/b', 'quote-1'],
+  ['Task', 'quoteId', undefined, null],
   ['Task', 'dueAt', null, new Date('2020-01-05')],
   ['Task', 'done', 'true', true],
   ['Task', 'unknownField', 1, undefined],
