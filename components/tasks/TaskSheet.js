@@ -8,7 +8,7 @@ import { TaskFields } from './TaskFields.js';
 import { useSaveTask } from './useSaveTask.js';
 
 /** Edits a stored task or, with newTaskHeading, saves one made by buildTask. */
-export function TaskSheet({ task, newTaskHeading, onClose }) {
+export function TaskSheet({ task, newTaskHeading, children, onClose }) {
   const showToast = useShowToast();
   const saveTask = useSaveTask();
   const [requestDeletion] = useDeleteTaskMutation();
@@ -37,6 +37,7 @@ export function TaskSheet({ task, newTaskHeading, onClose }) {
       submitLabel="Save task"
       onSubmit={submitTask}
     >
+      {children}
       <TaskFields form={form} />
     </FormSheet>
   );

@@ -28,11 +28,11 @@ const NEXT_ACTIONS = {
   expired: { label: 'Revise', icon: 'edit-2', commandName: 'reviseQuote' },
 };
 
-export function QuoteDetailScreen({ quote, refetch }) {
+export function QuoteDetailScreen({ quote, isAccepted, refetch }) {
   const openSheet = useOpenSheet();
   const refreshControl = useRefreshControl(refetch);
   const { user, currentDate } = useSession();
-  const { commands, pendingName, errorMessage } = useDetailCommands(quote);
+  const { commands, pendingName, errorMessage } = useDetailCommands(quote, { isAccepted });
   const totals = calculateQuoteTotals(quote);
   const status = getQuoteStatus(quote, currentDate);
   const isOwner = quote.ownerId === user.id;
@@ -63,7 +63,14 @@ export function QuoteDetailScreen({ quote, refetch }) {
       <ScrollContent refreshControl={refreshControl}>
         {quote.supersededBy && <NewerVersionNotice supersededBy={quote.supersededBy} />}
         {quote.rootQuoteId && <RevisionNotice quote={quote} />}
-        <QuoteStatusCard quote={quote} status={status} isOwner={isOwner} onReject={commands.markRejected} />
+        <QuoteStatusCard
+          quote={quote}
+          status={status}
+          isOwner={isOwner}
+          isAccepting={pendingName === 'acceptQuote'}
+          onAccept={commands.acceptQuote}
+          onReject={commands.markRejected}
+        />
         <SalesDocumentContents
           record={quote}
           totals={totals}

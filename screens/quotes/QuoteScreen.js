@@ -10,6 +10,7 @@ import { useGetQuoteQuery } from '../../store/quoteApi.js';
 /**
  * Opens the user's own draft in the editor, and any other quote read-only.
  * route.params.sentQuote, which the editor passes after a send, shows until the stored quote has loaded.
+ * With route.params.isAccepted, that quote is then approved and the Convert sheet opens.
  */
 export function QuoteScreen({ route }) {
   const { user } = useSession();
@@ -18,10 +19,17 @@ export function QuoteScreen({ route }) {
   const quote = quoteQuery.currentData ?? route.params.sentQuote;
 
   if (!quote) return <PendingScreen title="Quote" query={quoteQuery} />;
-  return <LoadedQuote key={quote.id} quote={quote} refetch={quoteQuery.refetch} />;
+  return (
+    <LoadedQuote
+      key={quote.id}
+      quote={quote}
+      isAccepted={route.params.isAccepted}
+      refetch={quoteQuery.refetch}
+    />
+  );
 }
 
-function LoadedQuote({ quote, refetch }) {
+function LoadedQuote({ quote, isAccepted, refetch }) {
   const { user } = useSession();
   // Decided once, so a change on another device never replaces an editor that holds input.
   const [initialQuote] = useState(quote);
@@ -30,6 +38,6 @@ function LoadedQuote({ quote, refetch }) {
   return isEditable ? (
     <QuoteEditorScreen initialDraft={initialQuote} />
   ) : (
-    <QuoteDetailScreen quote={quote} refetch={refetch} />
+    <QuoteDetailScreen quote={quote} isAccepted={isAccepted} refetch={refetch} />
   );
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useOwnerFilter } from '../../components/account/useOwnerFilter.js';
+import { ExportChip } from '../../components/exports/ExportSheet.js';
 import { QuoteCard } from '../../components/quotes/QuoteCard.js';
 import {
   BrandHeader,
@@ -82,6 +83,7 @@ export function QuotesScreen({ navigation }) {
           value={searchText ? null : status}
           onChange={selectStatus}
         />
+        <ExportChip kind="quotes" ownerId={ownerId} />
       </ChipBar>
       <PagedList
         key={status}

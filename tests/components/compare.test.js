@@ -84,7 +84,9 @@ test('photo results name each finish, also at low confidence', async () => {
     { productId: 'product-2', score: 0.3 },
   ];
 
-  renderComponent(<MatchResults matchRequest={{ data }} />, { services: { catalogue } });
+  renderComponent(<MatchResults matchRequest={{ data: { matches: data, photoIssue: null } }} />, {
+    services: { catalogue },
+  });
 
   expect(await screen.findByText(/600 × 1200 · Polished/)).toBeOnTheScreen();
   expect(screen.getByText(/600 × 1200 · Matt/)).toBeOnTheScreen();

@@ -62,3 +62,17 @@ test('deletes a draft with its lines', async () => {
   await screen.findByText('No quotations yet');
   expect(await listDocuments('QuoteLine')).toHaveLength(0);
 });
+
+test('Client accepted takes a draft to a confirmed order in three taps, recording each state', async () => {
+  await openDraft();
+
+  await pressButton('More actions');
+  await pressButton('Client accepted');
+  await pressButton('Confirm order');
+
+  await screen.findByRole('button', { name: 'Download confirmation' });
+  const timestamp = expect.anything();
+  expect(await listDocuments('Quote')).toMatchObject([
+    { status: 'ordered', sentAt: timestamp, approvedAt: timestamp, orderedAt: timestamp },
+  ]);
+});

@@ -59,7 +59,9 @@ test('turns the torch on', async () => {
 test('ranks the photographed tile above a Low confidence one', async () => {
   await photographZellige();
 
-  expect(screen.root).toHaveTextContent(/Zellige Lagoon[^%]*mm\d+% match.*Natural Oak.*Low confidence/);
+  expect(screen.root).toHaveTextContent(
+    /Zellige Lagoon300 × 300 · Glossy\d+% match.*Natural Oak.*Low confidence/,
+  );
 });
 
 describe('opening a result', () => {

@@ -1,10 +1,11 @@
 import { hasOrderOnOtherVersion } from '../../../domain/quotes/quoteChains.js';
 import { Button, Card, Divider, Notice, Row, SecondaryText } from '../../ui/index.js';
 import { ClientSummary } from '../ClientSummary.js';
+import { QuoteMessageButton } from '../QuoteMessageButton.js';
 import { QuoteStatusBadge } from '../QuoteStatusBadge.js';
 import { StatusTimeline } from './StatusTimeline.js';
 
-export function QuoteStatusCard({ quote, status, isOwner, onReject }) {
+export function QuoteStatusCard({ quote, status, isOwner, isAccepting, onAccept, onReject }) {
   const isOtherVersionOrdered = hasOrderOnOtherVersion(quote);
 
   return (
@@ -21,6 +22,14 @@ export function QuoteStatusCard({ quote, status, isOwner, onReject }) {
       )}
       {isOwner && status === 'sent' && !isOtherVersionOrdered && (
         <>
+          <Button
+            label="Client accepted"
+            icon="thumbs-up"
+            variant="tinted"
+            isLoading={isAccepting}
+            onPress={onAccept}
+          />
+          {quote.supersededBy === null && <QuoteMessageButton quote={quote} />}
           <Row wrap>
             <Button label="Mark rejected" variant="outline" fill onPress={onReject} />
             <Button label="Convert to order" variant="outline" fill isDisabled />

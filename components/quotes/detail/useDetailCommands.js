@@ -1,17 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { formatCurrency } from '../../../domain/common/formatting.js';
 import { rejectionSchema } from '../../../domain/quotes/quoteSchemas.js';
 import { useServices } from '../../../hooks/useServices.js';
 import { useSession } from '../../../hooks/useSession.js';
-import { useConvertQuoteMutation } from '../../../store/orderApi.js';
+import { useStableCallback } from '../../../hooks/useStableCallback.js';
 import { useChangeQuoteStatusMutation } from '../../../store/quoteApi.js';
+import { ConvertSheet } from '../ConvertSheet.js';
 import { ConfirmSheet, useCommands, useOpenSheet, useShowToast } from '../../ui/index.js';
 import { ReasonSheet } from '../ReasonSheet.js';
 import { useCopyQuote } from '../useCopyQuote.js';
 import { useQuotePdf } from '../useQuotePdf.js';
 import { formatNewerVersion } from './NewerVersionNotice.js';
 
-export function useDetailCommands(quote) {
+/** With isAccepted, acceptQuote starts on mount: the editor has just sent the quote for "Client accepted". */
+export function useDetailCommands(quote, { isAccepted }) {
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
   const showToast = useShowToast();
@@ -20,7 +23,6 @@ export function useDetailCommands(quote) {
   const { sharePdf, savePdf } = useQuotePdf();
   const { reviseQuote, duplicateQuote, chooseAlternative } = useCopyQuote();
   const [changeStatus] = useChangeQuoteStatusMutation();
-  const [convertQuote] = useConvertQuoteMutation();
   const amountText = formatCurrency(quote.amountPayable, quote.currency, locale);
 
   /** A client may return to a superseded version, so the user first sees the newer one's number and total. */
@@ -29,15 +31,6 @@ export function useDetailCommands(quote) {
       title: 'There is a newer version',
       message: `This quote (${amountText}) was superseded by ${formatNewerVersion(quote.supersededBy, locale)}. Continue only if ${quote.clientName} chose this earlier one.`,
       confirmLabel,
-    });
-  }
-
-  function confirmOrder() {
-    if (quote.supersededBy) return confirmEarlierVersion('Order this one');
-    return openSheet(ConfirmSheet, {
-      title: 'Confirm this order?',
-      message: `This creates an order of ${amountText} for ${quote.clientName}.`,
-      confirmLabel: 'Confirm order',
     });
   }
 
@@ -58,14 +51,25 @@ export function useDetailCommands(quote) {
     });
   }
 
-  async function convertToOrder() {
-    if (!(await confirmOrder())) return;
-    const { orderId } = await convertQuote(quote).unwrap();
+  async function openConvertSheet(approvedQuote) {
+    const result = await openSheet(ConvertSheet, { quote: approvedQuote });
+    if (!result) return;
     haptics.playSuccess();
-    navigation.navigate('OrderDetail', { orderId });
+    navigation.navigate('OrderDetail', { orderId: result.orderId });
+  }
+
+  async function convertToOrder() {
+    if (quote.supersededBy && !(await confirmEarlierVersion('Order this one'))) return;
+    await openConvertSheet(quote);
+  }
+
+  async function acceptQuote() {
+    if (quote.supersededBy && !(await confirmEarlierVersion('Order this one'))) return;
+    await openConvertSheet(await changeStatus({ quote, status: 'approved' }).unwrap());
   }
 
   const actions = {
+    acceptQuote,
     markApproved,
     markRejected,
     convertToOrder,
@@ -76,5 +80,11 @@ export function useDetailCommands(quote) {
     sharePdf: () => sharePdf(quote),
     savePdf: () => savePdf(quote),
   };
-  return useCommands(actions, { resetKey: quote.status });
+  const commandState = useCommands(actions, { resetKey: quote.status });
+  const startAcceptance = useStableCallback(commandState.commands.acceptQuote);
+  useEffect(() => {
+    if (isAccepted) startAcceptance();
+  }, [isAccepted, startAcceptance]);
+
+  return commandState;
 }

@@ -45,9 +45,9 @@ export function useDraftRecovery({ editor, disableDiscardGuard }) {
   }
 
   /** Edits that sentQuote lacks can continue as a revision. */
-  async function openSentQuote(sentQuote) {
+  async function openSentQuote(sentQuote, { isAccepted = false } = {}) {
     if (!editor.getLatestState().isEdited) {
-      replaceScreen('Quote', { quoteId, sentQuote });
+      replaceScreen('Quote', { quoteId, sentQuote, isAccepted });
       return;
     }
     const shouldRevise = await openSheet(ConfirmSheet, {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { UserError } from '../../../domain/common/UserError.js';
 import { buildTask } from '../../../domain/crm/tasks.js';
+import { getRootQuoteId } from '../../../domain/quotes/quoteChains.js';
 import { useSession } from '../../../hooks/useSession.js';
 import { useExportQuotePdfMutation } from '../../../store/quoteApi.js';
 import { useFileActions } from '../../media/useFileActions.js';
@@ -13,6 +14,7 @@ import {
   useOpenSheet,
   useShowToast,
 } from '../../ui/index.js';
+import { QuoteMessageButton } from '../QuoteMessageButton.js';
 import { useCopyQuote } from '../useCopyQuote.js';
 import { useDraftRecovery } from './useDraftRecovery.js';
 
@@ -63,10 +65,18 @@ export function useEditorCommands({ editor, confirmPrices }) {
     const sentQuote = await editor.sendQuote(savedQuote);
     const task = buildTask(
       { id: sentQuote.leadId, name: sentQuote.clientName },
-      { title: `Follow up on ${sentQuote.number}`, dayCount: FOLLOW_UP_DAY_COUNT },
+      {
+        title: `Follow up on ${sentQuote.number}`,
+        dayCount: FOLLOW_UP_DAY_COUNT,
+        quoteId: getRootQuoteId(sentQuote),
+      },
     );
-    await openSheet(TaskSheet, { task, newTaskHeading: 'Sent. Add a follow-up?' });
-    await openSentQuote({ ...sentQuote, lines: savedQuote.lines });
+    await openSheet(TaskSheet, {
+      task,
+      newTaskHeading: 'Sent. Add a follow-up?',
+      children: <QuoteMessageButton quote={sentQuote} />,
+    });
+    await openSentQuote(sentQuote);
   }
 
   async function saveQuote() {
@@ -90,6 +100,12 @@ export function useEditorCommands({ editor, confirmPrices }) {
     await offerMarkSent();
   }
 
+  async function acceptQuote() {
+    if (!(await confirmReadyToShare())) return;
+    const sentQuote = await editor.sendQuote(await saveAllEdits());
+    await openSentQuote(sentQuote, { isAccepted: true });
+  }
+
   async function deleteDraft() {
     if (!(await confirmDeletion('draft'))) return;
     await editor.deleteDraft();
@@ -104,6 +120,7 @@ export function useEditorCommands({ editor, confirmPrices }) {
       sharePdf: () => sharePdf().catch(recoverFromError),
       savePdf: () => savePdf().catch(recoverFromError),
       markSent: () => markSent().catch(recoverFromError),
+      acceptQuote: () => acceptQuote().catch(recoverFromError),
       duplicateQuote: () => saveAllEdits().then(duplicateQuote, recoverFromError),
       deleteDraft: () => deleteDraft().catch(recoverFromError),
     },

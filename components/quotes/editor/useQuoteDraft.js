@@ -80,6 +80,11 @@ export function useQuoteDraft({ initialDraft, isNew }) {
     throw error;
   }
 
+  async function sendQuote(quote) {
+    const sentQuote = await requestSend(quote).unwrap().catch(recordActionFailure);
+    return { ...sentQuote, lines: quote.lines };
+  }
+
   /** Continues from storedQuote, showing draft. */
   function loadStoredQuote(storedQuote, draft) {
     updateLastSave({ status: 'saved', quote: storedQuote, content: buildContent(storedQuote, locale) });
@@ -97,7 +102,7 @@ export function useQuoteDraft({ initialDraft, isNew }) {
     saveDraft,
     saveAllEdits,
     loadStoredQuote,
-    sendQuote: (quote) => requestSend(quote).unwrap().catch(recordActionFailure),
+    sendQuote,
     deleteDraft: () => requestDeletion(getLatestState().savedQuote).unwrap().catch(recordActionFailure),
   };
 }

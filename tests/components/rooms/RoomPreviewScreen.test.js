@@ -165,9 +165,12 @@ test('photo results open the best match in a room', async () => {
     { productId: 'kota', score: 0.9 },
     { productId: 'oak', score: 0.2 },
   ];
-  const { onNavigate } = renderComponent(<MatchResults matchRequest={{ data: matches }} />, {
-    services: { catalogue },
-  });
+  const { onNavigate } = renderComponent(
+    <MatchResults matchRequest={{ data: { matches, photoIssue: null } }} />,
+    {
+      services: { catalogue },
+    },
+  );
 
   await pressButton('See it in a room');
 
