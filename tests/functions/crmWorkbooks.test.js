@@ -1,4 +1,10 @@
-import { callFunction, seedCompanySettings, seedDocuments, seedUser } from '../helpers/backend.js';
+import {
+  callFunction,
+  resetBackend,
+  seedCompanySettings,
+  seedDocuments,
+  seedUser,
+} from '../helpers/backend.js';
 import { buildLead, buildQuote } from '../helpers/builders.js';
 import { readWorkbook } from '../helpers/workbooks.js';
 
@@ -7,6 +13,7 @@ const JUNE = { startDate: '2026-06-01', endDate: '2026-06-30' };
 let user;
 
 beforeEach(async () => {
+  await resetBackend();
   [user] = await Promise.all([seedUser(), seedCompanySettings()]);
 });
 

@@ -38,10 +38,10 @@ describe('a lead', () => {
   const saveLead = (savingPhone, values) =>
     savingPhone.runMutation('saveLead', { id: 'lead-1', record, values });
 
-  test('is saved in one request', async () => {
+  test('is saved in one request when no copied field changes', async () => {
     const earlierCount = phone.proxy.countRequests(/documents/);
 
-    await saveLead(phone, { company: 'Lotus Hotels' }).unwrap();
+    await saveLead(phone, { siteAddress: '4 Lake Road' }).unwrap();
 
     expect(phone.proxy.countRequests(/documents/) - earlierCount).toBe(1);
   });
@@ -59,9 +59,9 @@ describe('a lead', () => {
   });
 
   test('stays won when an earlier status change arrives late', async () => {
-    const savePromise = saveLead(phone, { status: 'contacted' });
-    const exchange = await phone.proxy.hangRequest(COMMIT_URL_PATTERN);
-    await savePromise;
+    const exchange = await phone.proxy.hangRequest(COMMIT_URL_PATTERN, () =>
+      saveLead(phone, { status: 'contacted' }),
+    );
     await saveLead(phone, { status: 'won' }).unwrap();
 
     await exchange.deliverResponse();
