@@ -1,10 +1,10 @@
 import { max } from 'date-fns/max';
 import { parseISO } from 'date-fns/parseISO';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { getLocalCalendarDate } from '../../domain/common/calendarDates.js';
 import { formatCalendarDate } from '../../domain/common/formatting.js';
 import { usePickDate } from './usePickDate.js';
-import { PickerField } from '../ui/index.js';
+import { IconButton, PickerField, Row } from '../ui/index.js';
 
 /** Edits the calendar date in the form field `name`. minimumDate is an optional calendar date. */
 export function CalendarDateField({ form, name, label, minimumDate, ...fieldProps }) {
@@ -13,10 +13,11 @@ export function CalendarDateField({ form, name, label, minimumDate, ...fieldProp
   const pickDate = usePickDate();
 
   async function changeDate() {
+    const knownDates = [value, minimumDate].filter(Boolean).map((calendarDate) => parseISO(calendarDate));
     const date = await pickDate({
       title: label,
       mode: 'date',
-      value: max([value, minimumDate].filter(Boolean).map((calendarDate) => parseISO(calendarDate))),
+      value: knownDates.length > 0 ? max(knownDates) : new Date(),
       minimumDate: minimumDate && parseISO(minimumDate),
     });
     if (date) onChange(getLocalCalendarDate(date));
@@ -30,5 +31,32 @@ export function CalendarDateField({ form, name, label, minimumDate, ...fieldProp
       onPress={changeDate}
       {...fieldProps}
     />
+  );
+}
+
+/** A CalendarDateField whose value may be '', with a button that clears it. */
+export function OptionalDateField({ form, name, label, ...fieldProps }) {
+  const value = useWatch({ control: form.control, name });
+
+  return (
+    <Row gap="none">
+      <CalendarDateField
+        form={form}
+        name={name}
+        label={label}
+        placeholder="Not set"
+        icon="calendar"
+        fill
+        {...fieldProps}
+      />
+      {value !== '' && (
+        <IconButton
+          icon="x"
+          label={`Clear ${label}`}
+          variant="plain"
+          onPress={() => form.setValue(name, '', { shouldDirty: true })}
+        />
+      )}
+    </Row>
   );
 }

@@ -22,6 +22,7 @@ export * from './feedback/OfflineBanner.js';
 export * from './feedback/PendingScreen.js';
 export * from './feedback/ProgressBar.js';
 export * from './feedback/QueryBoundary.js';
+export * from './feedback/Timeline.js';
 export * from './feedback/Toast.js';
 export * from './feedback/useAsyncAction.js';
 export * from './feedback/useCommands.js';
