@@ -114,15 +114,19 @@ export async function startFaultProxy() {
   return {
     appOptions: { serviceOptions: { ports, timeouts } },
     interceptRequest,
-    /** Like interceptRequest, and the app's call times out as soon as its request is intercepted. */
+    /** Runs sendRequest, whose call times out as soon as it is intercepted. Returns the exchange and its `result`. */
     async hangRequest(urlPattern, sendRequest) {
+      let requestPromise;
       Object.assign(timeouts, { requestMs: HUNG_TIMEOUT_MS, longRequestMs: HUNG_TIMEOUT_MS });
       const exchange = await expireTimersAfter(
-        () => interceptRequest(urlPattern, sendRequest),
+        () =>
+          interceptRequest(urlPattern, () => {
+            requestPromise = sendRequest();
+          }),
         HUNG_TIMEOUT_MS,
       );
       Object.assign(timeouts, DEFAULT_TIMEOUTS);
-      return exchange;
+      return { ...exchange, result: await requestPromise };
     },
     async dropResponse(urlPattern, sendRequest) {
       const exchange = await interceptRequest(urlPattern, sendRequest);

@@ -32,8 +32,10 @@ export async function startPreview() {
   const [browser, server] = await Promise.all([launchBrowser(), servePreview(TEST_BASE_PORT)]);
 
   return {
+    /** Closes the previous page, whose camera or animations would keep using the CPU. */
     async openPage(login) {
-      const page = await (await createPhoneContext(browser)).newPage();
+      await Promise.all(browser.contexts().map((context) => context.close()));
+      const page = await (await createPhoneContext(browser, { deviceScaleFactor: 1 })).newPage();
       page.setDefaultTimeout(PAGE_ACTION_TIMEOUT_MS);
       await page.goto(server.url);
       await signIn(page, TEST_LOGINS[login]);

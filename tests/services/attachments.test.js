@@ -52,9 +52,7 @@ test('a refused upload writes no record', async () => {
 });
 
 test('an upload that arrives after it was cancelled leaves no record or file', async () => {
-  const uploadPromise = uploadPdf();
-  const exchange = await phone.proxy.hangRequest(/serveMedia/);
-  await uploadPromise;
+  const exchange = await phone.proxy.hangRequest(/serveMedia/, uploadPdf);
   await phone.runMutation('removeAttachment', { id: 'attachment-1' }).unwrap();
 
   await exchange.deliverResponse();

@@ -75,9 +75,9 @@ test('a stale save does not restore a deleted deck', async () => {
 });
 
 test('a late deletion does not delete a newer save', async () => {
-  const deletionPromise = phone.runMutation('deleteDeck', deck);
-  const exchange = await phone.proxy.hangRequest(COMMIT_URL_PATTERN);
-  await deletionPromise;
+  const exchange = await phone.proxy.hangRequest(COMMIT_URL_PATTERN, () =>
+    phone.runMutation('deleteDeck', deck),
+  );
   await saveValues({ title: 'Hotel lobby' }).unwrap();
 
   await exchange.deliverResponse();

@@ -30,11 +30,8 @@ function saveDraft(savedQuote, changes) {
 }
 
 /** Returns the undelivered request of a mutation that has timed out. */
-async function timeOutMutation(name, argument, urlPattern) {
-  const mutationPromise = phone.runMutation(name, argument);
-  const exchange = await phone.proxy.hangRequest(urlPattern);
-  await mutationPromise;
-  return exchange;
+function timeOutMutation(name, argument, urlPattern) {
+  return phone.proxy.hangRequest(urlPattern, () => phone.runMutation(name, argument));
 }
 
 describe('a request that arrives after its timeout', () => {

@@ -108,11 +108,9 @@ describe('saving an edited draft', () => {
   });
 
   test('fails as unconfirmed when the request times out before it arrives', async () => {
-    const savePromise = saveSiteName('Hill House');
+    const { result } = await phone.proxy.hangRequest(COMMIT_URL_PATTERN, () => saveSiteName('Hill House'));
 
-    await phone.proxy.hangRequest(COMMIT_URL_PATTERN);
-
-    expect(await savePromise).toMatchObject({ error: { code: 'unconfirmed' } });
+    expect(result).toMatchObject({ error: { code: 'unconfirmed' } });
   });
 
   test('fails as offline when the response is lost in an outage', async () => {

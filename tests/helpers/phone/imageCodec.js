@@ -20,13 +20,16 @@ export function resampleBitmap({ pixels, ...source }, { width, height }) {
   const { channels } = source;
   const columns = listSamplePositions(source.width, width);
   const output = Buffer.alloc(width * height * channels);
+  const getSample = (x, y, channel) => pixels[(y * source.width + x) * channels + channel];
+  const sampleRow = (y, { lowerIndex, upperIndex, weight }, channel) =>
+    interpolateSamples(getSample(lowerIndex, y, channel), getSample(upperIndex, y, channel), weight);
   let outputIndex = 0;
   for (const row of listSamplePositions(source.height, height)) {
     for (const column of columns) {
       for (let channel = 0; channel < channels; channel += 1) {
-        const sampleRow = (y) =>
-          interpolateSamples(column, (x) => pixels[(y * source.width + x) * channels + channel]);
-        output[outputIndex] = Math.round(interpolateSamples(row, sampleRow));
+        const lowerSample = sampleRow(row.lowerIndex, column, channel);
+        const upperSample = sampleRow(row.upperIndex, column, channel);
+        output[outputIndex] = Math.round(interpolateSamples(lowerSample, upperSample, row.weight));
         outputIndex += 1;
       }
     }
@@ -41,8 +44,8 @@ function listSamplePositions(sourceLength, length) {
   });
 }
 
-function interpolateSamples({ lowerIndex, upperIndex, weight }, getSample) {
-  return getSample(lowerIndex) * (1 - weight) + getSample(upperIndex) * weight;
+function interpolateSamples(lowerSample, upperSample, weight) {
+  return lowerSample * (1 - weight) + upperSample * weight;
 }
 
 export function cropBitmap({ pixels, ...raw }, { originX, originY, width, height }) {
