@@ -106,28 +106,36 @@ function buildOrderRow(order, userNames) {
   };
 }
 
-function buildTileFields({ product, roomName, boxes, unitPrice, discountPct, lineTotal }) {
-  const { code, name, brand, sizeMm } = product;
+// Rows are written out in full, because spreading into 40,000 of them takes about a second.
+function buildTileRow({ number, confirmedOn, clientName, currency }, line) {
+  const { code, name, brand, sizeMm } = line.product;
   return {
-    roomName,
+    number,
+    confirmedOn,
+    clientName,
+    currency,
     code,
     name,
     brand,
+    roomName: line.roomName,
     size: formatTileSize(sizeMm),
-    quantity: boxes,
+    quantity: line.boxes,
     unit: 'boxes',
-    rate: unitPrice,
-    discountPct,
-    amount: lineTotal,
+    rate: line.unitPrice,
+    discountPct: line.discountPct,
+    amount: line.lineTotal,
   };
 }
 
 function listLineRows(order) {
   if (isCancelled(order)) return [];
-  const commonFields = buildCommonFields(order);
   return [
-    ...order.lines.map((line) => ({ ...commonFields, ...buildTileFields(line) })),
-    ...order.extras.map((extra) => ({ ...commonFields, ...extra, amount: calculateExtraAmount(extra) })),
+    ...order.lines.map((line) => buildTileRow(order, line)),
+    ...order.extras.map((extra) => ({
+      ...buildCommonFields(order),
+      ...extra,
+      amount: calculateExtraAmount(extra),
+    })),
   ];
 }
 

@@ -5,11 +5,13 @@ const HEADER_STYLE = { fontWeight: 'bold', backgroundColor: '#F2F2F7' };
 const COLUMN_PADDING = 3;
 const MAX_COLUMN_WIDTH = 60;
 const DATE_FORMAT = 'dd mmm yyyy';
+// Once edited, such text would become a formula or a number without the text format. Formatting all text is slow.
+const AMBIGUOUS_TEXT_PATTERN = /^[=+@-]|^[\d\s.,/e-]+$/i;
 
-/** The text format keeps leading zeros and a leading '=' even after the cell is edited. */
 const CELL_TYPES = {
   text: {
-    buildCell: (text) => ({ type: String, value: text, format: '@' }),
+    buildCell: (text) =>
+      AMBIGUOUS_TEXT_PATTERN.test(text) ? { type: String, value: text, format: '@' } : text,
     measureValue: (text) => text.length * 1.1,
     align: 'left',
   },
@@ -61,5 +63,5 @@ function buildSheet({ name, columns, rows }) {
  * where type is a key of CELL_TYPES. A value that is null or '' leaves its cell empty.
  */
 export function renderWorkbook(sheets) {
-  return writeExcelFile(sheets.map(buildSheet), { fontSize: 11 }).toBuffer();
+  return writeExcelFile(sheets.map(buildSheet), { fontFamily: 'Arial', fontSize: 10 }).toBuffer();
 }

@@ -1,7 +1,6 @@
 import { strFromU8, unzipSync } from 'fflate';
 import { storeProducts } from '../../dev/seed/storeProducts.js';
 import { listExportRecords } from '../../functions/exports/exportQueries.js';
-import { renderWorkbook } from '../../functions/exports/renderWorkbook.js';
 import { rebuildSalesFigures } from '../../functions/figures/rebuildSalesFigures.js';
 import {
   callFunction,
@@ -138,10 +137,11 @@ test('an export may have 50,000 rows and no more', async () => {
 });
 
 test('a sheet has a frozen heading row, and columns as wide as their text', async () => {
-  const columns = [{ header: 'Name', type: 'text', getValue: (name) => name }];
+  await seedOrders({ number: 'x'.repeat(20) });
 
-  const files = unzipSync(await renderWorkbook([{ name: 'Names', columns, rows: ['x'.repeat(20)] }]));
+  const { url } = await requestOrders(admin);
 
+  const files = unzipSync((await mediaStore.get(url)).bytes);
   expect(strFromU8(files['xl/worksheets/sheet1.xml'])).toMatch(
     /<pane ySplit="1"[^>]* state="frozen".*<col [^>]*width="25"/,
   );
