@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { matchFileNames } from '../../domain/catalogue/imageFileMatching.js';
 import { formatCount, joinDetails } from '../../domain/common/formatting.js';
-import { PickedFileThumbnail } from '../attachments/PickedFileList.js';
+import { PickedFileThumbnail } from '../attachments/PickedFileThumbnail.js';
 import {
   Badge,
   Button,

@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { useServices } from '../../hooks/useServices.js';
-import { PickedFileThumbnail } from '../attachments/PickedFileList.js';
+import { PickedFileThumbnail } from '../attachments/PickedFileThumbnail.js';
 import { Thumbnail } from '../media/MediaImage.js';
 import { IconButton, ListRow, Row, useToastAction } from '../ui/index.js';
 

@@ -30,4 +30,5 @@ export const COMPANY_CONFLICT_FIELDS = {
   regions: { label: 'Regions' },
   channels: { label: 'Channels' },
   leadSources: { label: 'Lead sources' },
+  lossReasons: { label: 'Reasons for losing' },
 };

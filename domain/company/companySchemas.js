@@ -12,6 +12,7 @@ import {
 import {
   MAX_EXTRA_COUNT,
   MAX_LIST_ITEM_COUNT,
+  MAX_LOSS_REASON_COUNT,
   MAX_NAME_LENGTH,
   MAX_NOTE_LENGTH,
   MAX_TAX_RATE_PCT,
@@ -68,5 +69,6 @@ export function buildCompanySchema({ locale }) {
     regions: nameListSchema,
     channels: nameListSchema,
     leadSources: nameListSchema,
+    lossReasons: nameListSchema.max(MAX_LOSS_REASON_COUNT, `Use ${MAX_LOSS_REASON_COUNT} lines or fewer`),
   });
 }

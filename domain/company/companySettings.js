@@ -24,4 +24,12 @@ export const DEFAULT_COMPANY_SETTINGS = {
   regions: [],
   channels: [],
   leadSources: [],
+  lossReasons: [
+    'Price too high',
+    'Chose a competitor',
+    'Design not available',
+    'Delivery too slow',
+    'Project postponed',
+    'No response',
+  ],
 };

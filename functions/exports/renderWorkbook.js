@@ -1,6 +1,6 @@
 import writeExcelFile from 'write-excel-file/node';
 
-const HEADER_STYLE = { fontWeight: 'bold', backgroundColor: '#F2F2F7' };
+const HEADER_STYLE = { fontFamily: 'Arial', fontSize: 10, fontWeight: 'bold', backgroundColor: '#F2F2F7' };
 // In characters.
 const COLUMN_PADDING = 3;
 const MAX_COLUMN_WIDTH = 60;
@@ -63,5 +63,5 @@ function buildSheet({ name, columns, rows }) {
  * where type is a key of CELL_TYPES. A value that is null or '' leaves its cell empty.
  */
 export function renderWorkbook(sheets) {
-  return writeExcelFile(sheets.map(buildSheet), { fontFamily: 'Arial', fontSize: 10 }).toBuffer();
+  return writeExcelFile(sheets.map(buildSheet)).toBuffer();
 }

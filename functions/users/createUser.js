@@ -43,12 +43,12 @@ function createUserDocument({ firestore }, { id, ...fields }) {
  * Creates a User and its account, which has no password, and returns the User. A retry with the same id
  * completes the account and leaves the User as stored, so a late request undoes no later change.
  */
-export async function createUser(context, { email: typedEmail, ...profile }) {
+export async function createUser(context, { email: typedEmail, monthlyTarget = null, ...profile }) {
   const email = typedEmail.toLowerCase();
   const storedUser = await findRecord(context, 'User', profile.id);
   if (!storedUser) {
     await createDisabledAccount(context, { id: profile.id, email });
-    await createUserDocument(context, { ...profile, email });
+    await createUserDocument(context, { ...profile, email, monthlyTarget });
   } else if (storedUser.email !== email) {
     throw new HttpsError('already-exists', `User ${profile.id} exists with another email`, {
       userMessage: `This user was already created with the email ${storedUser.email}.`,

@@ -30,6 +30,7 @@ function buildInput({ version, ...company }) {
     regions: company.regions.join('\n'),
     channels: company.channels.join('\n'),
     leadSources: company.leadSources.join('\n'),
+    lossReasons: company.lossReasons.join('\n'),
   };
 }
 
@@ -109,6 +110,7 @@ export function CompanySettingsScreen({ navigation }) {
         <TextField form={form} name="regions" label="Regions" type="multiline" />
         <TextField form={form} name="channels" label="Channels" type="multiline" />
         <TextField form={form} name="leadSources" label="Lead sources" type="multiline" />
+        <TextField form={form} name="lossReasons" label="Reasons for losing" type="multiline" />
       </Card>
     </FormScreen>
   );

@@ -2,6 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { AccountActions } from '../../components/admin/AccountActions.js';
+import { MonthlyTargetCard } from '../../components/admin/MonthlyTargetCard.js';
 import { PhoneField } from '../../components/forms/PhoneField.js';
 import {
   Card,
@@ -19,6 +20,8 @@ import {
 } from '../../components/ui/index.js';
 import { formatPriceListSummary } from '../../domain/catalogue/priceLists.js';
 import { toggleValue } from '../../domain/common/arrays.js';
+import { formatDecimalInput } from '../../domain/common/decimalInput.js';
+import { formatPrice } from '../../domain/common/formatting.js';
 import { generateId } from '../../domain/common/ids.js';
 import { formatPhoneNumber } from '../../domain/common/phoneNumbers.js';
 import { buildUserSchema } from '../../domain/company/accountSchemas.js';
@@ -28,18 +31,34 @@ import { useSession } from '../../hooks/useSession.js';
 import { useSendPasswordResetMutation } from '../../store/accountApi.js';
 import { useSaveUserMutation } from '../../store/userApi.js';
 
-function buildInput({
-  name = '',
-  email = '',
-  phone,
-  role = 'executive',
-  region = '',
-  priceListIds = [],
-} = {}) {
-  return { name, email, phone: formatPhoneNumber(phone ?? ''), role, region, priceListIds };
+const EMPTY_USER = {
+  name: '',
+  email: '',
+  phone: null,
+  role: 'executive',
+  region: '',
+  priceListIds: [],
+  monthlyTarget: null,
+};
+
+function buildInput({ name, email, phone, role, region, priceListIds, monthlyTarget }, priceLists, locale) {
+  const defaultPriceList = priceLists.find(({ id }) => id === priceListIds[0]) ?? priceLists[0];
+  const targetInput = {
+    amount: formatDecimalInput(monthlyTarget?.amount ?? '', locale),
+    currency: monthlyTarget?.currency ?? defaultPriceList?.currency ?? '',
+  };
+  return {
+    name,
+    email,
+    phone: formatPhoneNumber(phone ?? ''),
+    role,
+    region,
+    priceListIds,
+    monthlyTarget: targetInput,
+  };
 }
 
-function buildConflictFields(priceLists) {
+function buildConflictFields(priceLists, locale) {
   function formatPriceLists(priceListIds) {
     const names = priceLists.filter(({ id }) => priceListIds.includes(id)).map(({ name }) => name);
     return names.join(', ');
@@ -51,6 +70,10 @@ function buildConflictFields(priceLists) {
     role: { label: 'Role', formatValue: (role) => ROLE_LABELS[role] },
     region: { label: 'Region' },
     priceListIds: { label: 'Price lists', formatValue: formatPriceLists },
+    monthlyTarget: {
+      label: 'Monthly target',
+      formatValue: ({ amount, currency }) => formatPrice(amount, currency, locale),
+    },
   };
 }
 
@@ -93,12 +116,12 @@ export function UserFormScreen({ navigation, route }) {
   const [writeUser] = useSaveUserMutation();
   const saveUser = useConflictResolution(
     (change) => writeUser(change).unwrap(),
-    buildConflictFields(priceLists),
+    buildConflictFields(priceLists, company.locale),
   );
   const [sendPasswordReset] = useSendPasswordResetMutation();
   const [id] = useState(() => storedUser?.id ?? generateId());
   const form = useForm({
-    defaultValues: buildInput(storedUser),
+    defaultValues: buildInput(storedUser ?? EMPTY_USER, priceLists, company.locale),
     resolver: yupResolver(buildUserSchema(company)),
   });
 
@@ -147,6 +170,8 @@ export function UserFormScreen({ navigation, route }) {
       </Card>
       <SectionHeader title="Price lists" />
       <PriceListChoices form={form} />
+      <SectionHeader title="Monthly target" />
+      <MonthlyTargetCard form={form} />
       {storedUser && <AccountActions user={storedUser} />}
     </FormScreen>
   );

@@ -37,6 +37,7 @@ test.each([
   ['piecesPerBox', 'Enter a whole number', '2.5'],
   ['changePct', 'Enter more than 0 and less than 100', '100'],
   ['defaultValidityDays', 'Enter 1 to 365', '366'],
+  ['lossReasons', 'Use 20 lines or fewer', [...Array(21).keys()].join('\n')],
   ['regions', 'Use 200 lines or fewer', [...Array(201).keys()].join('\n')],
   ['regions', 'Use 200 characters or fewer on each line', 'a'.repeat(201)],
 ])('rejects an invalid %s with "%s"', (fieldName, message, text) => {

@@ -38,6 +38,7 @@ describe('createUser', () => {
       expect(await findDocument('User/ravi')).toEqual({
         ...PROFILE,
         id: undefined,
+        monthlyTarget: null,
         email: 'ravi@example.com',
         active: true,
         minAuthTime: 0,
@@ -180,4 +181,31 @@ describe('the last active super admin', () => {
 
     expect(results.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
   });
+});
+
+describe('a monthly target', () => {
+  const TARGET = { amount: '800000.00', currency: 'INR' };
+  const setTarget = (user, monthlyTarget) =>
+    callFunction('updateUser', { id: user.id, expectedVersion: 1, changes: { monthlyTarget } }, user);
+
+  test('is stored by a super admin', async () => {
+    await setTarget(admin, TARGET);
+
+    expect((await findDocument('User/admin')).monthlyTarget).toEqual(TARGET);
+  });
+
+  test('cannot be set by a partner for themselves', async () => {
+    await expect(setTarget(await seedUser({ role: 'partner' }), TARGET)).rejects.toMatchObject({
+      code: 'permission-denied',
+    });
+  });
+
+  test.each([{ amount: '0.00' }, { amount: 800000 }, { currency: 'ZZZ' }])(
+    'is refused with %j',
+    async (overrides) => {
+      await expect(setTarget(admin, { ...TARGET, ...overrides })).rejects.toMatchObject({
+        code: 'invalid-argument',
+      });
+    },
+  );
 });

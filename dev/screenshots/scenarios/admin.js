@@ -53,6 +53,9 @@ export const scenarios = [
   buildAdminScenario('admin-users--loaded', [/^Users/]),
   buildAdminScenario('admin-users--new', [/^Users/, 'New user']),
   buildAdminScenario('admin-users--disable', [/^Users/, /^Karthik/, 'Disable account']),
+  buildAdminScenario('admin-users--target', [/^Users/, /^Karthik/], (page) =>
+    page.getByRole('button', { name: 'Disable account' }).scrollIntoViewIfNeeded(),
+  ),
   buildAdminScenario('admin-price-lists--loaded', [/^Price lists/]),
   buildAdminScenario('admin-price-lists--new', [/^Price lists/, 'New price list']),
   buildAdminScenario('admin-prices--loaded', [/^Price lists/, /^Project/]),

@@ -1,0 +1,28 @@
+import { UserFormScreen } from '../../screens/admin/UserFormScreen.js';
+import {
+  buildPriceList,
+  buildUser,
+  fillFields,
+  pressButton,
+  renderScreen,
+  screen,
+} from '../helpers/components/index.js';
+
+test.each([
+  ['8,00,000', { amount: '800000.00', currency: 'INR' }],
+  ['', null],
+])('saves a typed target of %j as %j', async (text, expected) => {
+  const user = buildUser({ monthlyTarget: { amount: '500000.00', currency: 'INR' } });
+  const saveUser = jest.fn(async () => user);
+  const services = {
+    users: { saveUser, listUsers: async () => [user] },
+    catalogue: { listPriceLists: async () => [buildPriceList()] },
+  };
+  renderScreen(UserFormScreen, { params: { user }, services });
+
+  await fillFields({ 'Revenue target': text });
+  await pressButton('Save user');
+
+  await screen.findByText('User saved');
+  expect(saveUser.mock.lastCall[0].values.monthlyTarget).toEqual(expected);
+});
