@@ -12,12 +12,12 @@ export async function* listPages(query) {
 }
 
 /**
- * Writes the fields that buildChanges(data) returns to each document of query; an empty object skips it.
+ * Writes the fields that buildChanges(data, id) returns to each document of query; an empty object skips it.
  * It fails on a document that changed after it was read. A batch of large documents would exceed the request size.
  */
 export async function updateDocuments(query, buildChanges) {
   async function updateDocument(snapshot) {
-    const changes = await buildChanges(snapshot.data());
+    const changes = await buildChanges(snapshot.data(), snapshot.id);
     if (Object.keys(changes).length === 0) return;
     await snapshot.ref.update(changes, { lastUpdateTime: snapshot.updateTime });
   }

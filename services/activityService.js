@@ -1,4 +1,5 @@
 import { where } from 'firebase/firestore/lite';
+import { addLastContactWrite } from './lastContact.js';
 import { filterByOwner, listRecords } from './records.js';
 
 function buildActivityData(changes) {
@@ -6,11 +7,28 @@ function buildActivityData(changes) {
 }
 
 export function createActivityService(
-  { firestore, callBackend, saveDocument, deleteDocument },
+  { auth, firestore, callBackend, saveDocument, deleteDocument },
   attachmentService,
 ) {
   function saveActivity({ id, record, values }) {
-    return saveDocument({ collectionName: 'Activity', id, record, values, buildData: buildActivityData });
+    async function addWrites(batch, changes, baseActivity) {
+      if (!('at' in changes)) return;
+      await addLastContactWrite(firestore, batch, {
+        ...baseActivity,
+        ...changes,
+        id,
+        ownerId: auth.currentUser.uid,
+      });
+    }
+
+    return saveDocument({
+      collectionName: 'Activity',
+      id,
+      record,
+      values,
+      buildData: buildActivityData,
+      addWrites,
+    });
   }
 
   /**
@@ -18,7 +36,8 @@ export function createActivityService(
    * failure leaves behind stays in its lead's list, and a retry removes it.
    */
   async function deleteActivity(record) {
-    await deleteDocument({ collectionName: 'Activity', record });
+    const addWrites = (batch) => addLastContactWrite(firestore, batch, { ...record, at: null });
+    await deleteDocument({ collectionName: 'Activity', record, addWrites });
     const filters = [...filterByOwner(record.ownerId), where('parentId', '==', record.id)];
     const attachments = await callBackend(() => listRecords(firestore, 'Attachment', ...filters));
     await Promise.all(attachments.map(attachmentService.removeAttachment));

@@ -25,6 +25,7 @@ export function createServices({ firebase, functionsOrigin, device, reportError,
   const backend = createBackend({ ...firebase, timeouts });
   const mediaStore = createMediaStore(backend, { functionsOrigin, files: device.files });
   const attachments = createAttachmentService(backend, { mediaStore, images: device.images });
+  const tasks = createTaskService(backend);
 
   return {
     device,
@@ -39,13 +40,13 @@ export function createServices({ firebase, functionsOrigin, device, reportError,
     dashboard: createDashboardService(backend),
     decks: createDeckService(backend),
     exports: createExportService(backend),
-    leads: createLeadService(backend),
+    leads: createLeadService(backend, tasks),
     mediaStore,
     orders: createOrderService(backend),
     preferences: createPreferenceService(device.storage),
     quotes: createQuoteService(backend),
     rooms: createRoomService(backend),
-    tasks: createTaskService(backend),
+    tasks,
     users: createUserService(backend),
   };
 }

@@ -1,8 +1,9 @@
 import { limit, where } from 'firebase/firestore/lite';
+import { listLeadTaskPage } from './leadTasks.js';
 import { listPage } from './paging.js';
 import { filterByOwner, listRecords } from './records.js';
 
-const ORDER_FIELDS = { Activity: 'at', Task: 'dueAt', Attachment: 'uploadedAt', Quote: 'updatedAt' };
+const ORDER_FIELDS = { Activity: 'at', Attachment: 'uploadedAt', Quote: 'updatedAt' };
 
 const MAX_PRELOADED_ATTACHMENT_COUNT = 25;
 const ATTACHMENT_PAGE_SIZE = 10;
@@ -16,11 +17,12 @@ async function findTimelineAttachments(firestore, leadFilters) {
 }
 
 /**
- * Reads a page of a lead's records in collectionName, the latest first, in one round trip. An activity has
+ * Reads a page of a lead's records in collectionName in one round trip. An activity has
  * `attachments` unless the lead has too many; listActivityAttachmentPage then reads them.
  */
 export async function listLeadRecordPage(firestore, { collectionName, leadId, ownerId, cursor }) {
   const filters = [...filterByOwner(ownerId), where('leadId', '==', leadId)];
+  if (collectionName === 'Task') return listLeadTaskPage(firestore, filters, cursor);
   const [page, attachments] = await Promise.all([
     listPage(firestore, { collectionName, filters, orderField: ORDER_FIELDS[collectionName], cursor }),
     collectionName === 'Activity' ? findTimelineAttachments(firestore, filters) : null,

@@ -1,4 +1,5 @@
 import { limit, serverTimestamp, where } from 'firebase/firestore/lite';
+import { splitIntoChunks } from '../domain/common/arrays.js';
 import { buildLeadSearchTokens, normalizeLeadSearchText } from '../domain/common/searchTokens.js';
 import { listActivityAttachmentPage, listLeadRecordPage } from './leadRecords.js';
 import { addRenameWrites } from './leadRenames.js';
@@ -6,16 +7,27 @@ import { getNextTaskFieldsByLeadId } from './leadTasks.js';
 import { searchPage } from './paging.js';
 import { filterByOwner, getRecord, listRecords } from './records.js';
 
+const CONCURRENT_TASK_WRITE_COUNT = 10;
+
+function buildLossFields(lead, baseLead) {
+  if (lead.status !== 'lost') return { lossReason: null, lostAt: null };
+  return baseLead?.status === 'lost'
+    ? {}
+    : { lossReason: lead.lossReason ?? null, lostAt: serverTimestamp() };
+}
+
 function buildLeadData(changes, baseLead) {
+  const lead = { ...baseLead, ...changes };
   return {
     ...changes,
-    searchTokens: buildLeadSearchTokens({ ...baseLead, ...changes }),
+    ...buildLossFields(lead, baseLead),
+    searchTokens: buildLeadSearchTokens(lead),
     updatedAt: serverTimestamp(),
-    ...(!baseLead && { createdAt: serverTimestamp() }),
+    ...(!baseLead && { createdAt: serverTimestamp(), lastContactAt: null, openQuotes: {} }),
   };
 }
 
-export function createLeadService({ auth, firestore, callBackend, saveDocument }) {
+export function createLeadService({ auth, firestore, callBackend, saveDocument }, taskService) {
   async function addWrites(batch, changes, baseLead) {
     const isRenamed = 'name' in changes || 'company' in changes;
     if (baseLead && isRenamed) await addRenameWrites(firestore, batch, { ...baseLead, ...changes });
@@ -54,7 +66,18 @@ export function createLeadService({ auth, firestore, callBackend, saveDocument }
     );
   }
 
+  async function completeTasks({ id: leadId, ownerId }) {
+    const filters = [...filterByOwner(ownerId), where('leadId', '==', leadId), where('done', '==', false)];
+    const tasks = await callBackend(() => listRecords(firestore, 'Task', ...filters));
+    for (const records of splitIntoChunks(tasks, CONCURRENT_TASK_WRITE_COUNT)) {
+      await Promise.all(
+        records.map((record) => taskService.saveTask({ id: record.id, record, values: { done: true } })),
+      );
+    }
+  }
+
   return {
+    completeTasks,
     listLeads: (options) => callBackend(() => listLeads(options)),
     listLeadRecords: (options) => callBackend(() => listLeadRecordPage(firestore, options)),
     listActivityAttachments: (options) => callBackend(() => listActivityAttachmentPage(firestore, options)),

@@ -1,7 +1,7 @@
 import { omitFields } from '../domain/common/changes.js';
 import { api, createQueryFn } from './api.js';
 import { handleSuccess, insertPageItem, removePageItem } from './cacheUpdates.js';
-import { updateCachedLeadRecords } from './leadCache.js';
+import { LEAD_LIST_TAG, updateCachedLeadRecords } from './leadCache.js';
 
 function updateTimeline({ leadId }, updatePages) {
   return updateCachedLeadRecords({ leadId, collectionName: 'Activity' }, updatePages);
@@ -21,14 +21,15 @@ export const { useSaveActivityMutation, useDeleteActivityMutation } = api.inject
       onQueryStarted: handleSuccess((activity, change, dispatch) =>
         dispatch(updateTimeline(activity, (data) => upsertActivity(data, activity))),
       ),
-      invalidatesTags: (activity, error) => (error ? ['Activity'] : []),
+      // A lead's card shows its last contact.
+      invalidatesTags: (activity, error) => [LEAD_LIST_TAG, ...(error ? ['Activity'] : [])],
     }),
     deleteActivity: build.mutation({
       queryFn: createQueryFn((services, activity) => services.activities.deleteActivity(activity)),
       onQueryStarted: handleSuccess((result, activity, dispatch) =>
         dispatch(updateTimeline(activity, (data) => removePageItem(data, activity.id))),
       ),
-      invalidatesTags: (result, error) => (error ? ['Activity', 'Attachment'] : ['Attachment']),
+      invalidatesTags: (result, error) => [LEAD_LIST_TAG, 'Attachment', ...(error ? ['Activity'] : [])],
     }),
   }),
 });

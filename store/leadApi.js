@@ -1,10 +1,8 @@
 import { api, createPageQueryFn, createQueryFn, CURSOR_PAGING, provideTags } from './api.js';
 import { handleSuccess } from './cacheUpdates.js';
-import { cacheSavedLead } from './leadCache.js';
+import { cacheSavedLead, LEAD_LIST_TAG } from './leadCache.js';
 
-const LEAD_LIST_TAG = { type: 'Lead', id: 'list' };
-
-/** A save can move a lead between filtered lists. Tasks, decks and drafts hold a copy of its name. */
+export /** A save can move a lead between filtered lists. Tasks, decks and drafts hold a copy of its name. */
 function listTagsAfterSave(lead, error, { record, values }) {
   const isRenamed =
     record !== null && ['name', 'company'].some((key) => key in values && values[key] !== record[key]);
@@ -19,6 +17,7 @@ export const {
   useGetLeadQuery,
   useLazyGetLeadQuery,
   useSaveLeadMutation,
+  useCompleteLeadTasksMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
     listLeads: build.infiniteQuery({
@@ -43,6 +42,10 @@ export const {
     getLead: build.query({
       queryFn: createQueryFn((services, leadKey) => services.leads.getLead(leadKey)),
       providesTags: provideTags('Lead', 'Task'),
+    }),
+    completeLeadTasks: build.mutation({
+      queryFn: createQueryFn((services, lead) => services.leads.completeTasks(lead)),
+      invalidatesTags: ['Task'],
     }),
     saveLead: build.mutation({
       queryFn: createQueryFn((services, change) => services.leads.saveLead(change)),

@@ -1,6 +1,8 @@
 import { omitFields } from '../domain/common/changes.js';
 import { updateCachedQueries } from './cacheUpdates.js';
 
+export const LEAD_LIST_TAG = { type: 'Lead', id: 'list' };
+
 const NEXT_TASK_FIELD_NAMES = ['nextTask', 'laterTasks', 'hasUnloadedTasks'];
 
 /** Calls updateLead(draft) for each cached copy of a lead. */

@@ -1,4 +1,4 @@
-import { applyTaskChange, compareDueTimes } from '../domain/crm/nextTasks.js';
+import { applyTaskChange, compareDueTimes, compareLeadTasks } from '../domain/crm/nextTasks.js';
 import { getReminderStartTime } from '../domain/crm/tasks.js';
 import { api } from './api.js';
 import { insertPageItem, removePageItem, replacePageItem, updateCachedQueries } from './cacheUpdates.js';
@@ -8,10 +8,14 @@ const isOpen = (task) => task?.done === false;
 const countIfDue = (task, endTime) => (isOpen(task) && task.dueAt <= endTime ? 1 : 0);
 
 function updateOwnTaskQueries(dispatch, { id, previousTask, savedTask }) {
+  // A completed task stays until the list is read again, so that no other row moves under a second tap.
   dispatch(
-    updateCachedQueries('listOpenTasks', (data) =>
-      isOpen(savedTask) ? insertPageItem(data, savedTask, compareDueTimes) : removePageItem(data, id),
-    ),
+    updateCachedQueries('listOpenTasks', (data) => {
+      const listedTask = data.pages.flatMap(({ items }) => items).find((task) => task.id === id);
+      if (!savedTask) removePageItem(data, id);
+      else if (savedTask.done || listedTask?.dueAt === savedTask.dueAt) replacePageItem(data, savedTask);
+      else insertPageItem(data, savedTask, compareDueTimes);
+    }),
   );
 
   function updateTaskList(tasks, isListed) {
@@ -43,7 +47,7 @@ function updateLeadQueries(dispatch, { id, leadId, previousTask, savedTask }) {
     updateCachedLeadRecords({ leadId, collectionName: 'Task' }, (data) => {
       if (!savedTask) removePageItem(data, id);
       else if (savedTask.dueAt === previousTask?.dueAt) replacePageItem(data, savedTask);
-      else insertPageItem(data, savedTask, (first, second) => compareDueTimes(second, first));
+      else insertPageItem(data, savedTask, compareLeadTasks);
     }),
   );
 

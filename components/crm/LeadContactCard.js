@@ -20,11 +20,13 @@ import {
 } from '../ui/index.js';
 import { ContactButtons } from './ContactButtons.js';
 import { LeadStatusBadge } from './LeadCard.js';
+import { useLeadLoss } from './useLeadLoss.js';
 import { useSaveLead } from './useSaveLead.js';
 
 function StatusButton({ lead }) {
   const openSheet = useOpenSheet();
   const saveLead = useSaveLead();
+  const { pickLossReason } = useLeadLoss();
   const label = LEAD_STATUS_LABELS[lead.status];
   const statusChange = useToastAction(async () => {
     const status = await openSheet(OptionSheet, {
@@ -32,7 +34,10 @@ function StatusButton({ lead }) {
       options: listOptions(LEAD_STATUS_LABELS),
       selectedValue: lead.status,
     });
-    if (status) await saveLead({ id: lead.id, record: lead, values: { status } });
+    if (!status) return;
+    const isStillLost = status === 'lost' && lead.status === 'lost';
+    const values = isStillLost ? { lossReason: await pickLossReason(lead.lossReason) } : { status };
+    await saveLead({ id: lead.id, record: lead, values });
   });
   return (
     <Touchable aria-label={`Status: ${label}`} onPress={statusChange.run} style={styles.statusButton}>
@@ -43,6 +48,7 @@ function StatusButton({ lead }) {
 
 export function LeadContactCard({ lead, isOwner, onCall }) {
   const contactFields = [
+    { icon: 'x-circle', text: lead.lossReason && `Lost: ${lead.lossReason}` },
     { icon: 'briefcase', text: lead.company },
     { icon: 'phone', text: lead.phone && formatPhoneNumber(lead.phone) },
     { icon: 'mail', text: lead.email },

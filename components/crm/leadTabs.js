@@ -2,6 +2,7 @@ import { AttachmentCard } from '../attachments/AttachmentCard.js';
 import { QuoteCard } from '../quotes/QuoteCard.js';
 import { TaskCard } from '../tasks/TaskCard.js';
 import { ActivityCard } from './ActivityCard.js';
+import { QuoteEventCard } from './QuoteEventCard.js';
 
 export const LEAD_TAB_LABELS = {
   Activity: 'Activity',
@@ -15,11 +16,16 @@ const LOG_ACTIVITY_BUTTON = { label: 'Log activity', icon: 'plus', actionName: '
 /** Keyed by collection name. actions is the result of useLeadActions, or null on someone else's lead. */
 export const LEAD_TABS = {
   Activity: {
-    renderRecord: (activity, actions) => <ActivityCard activity={activity} onEdit={actions?.editActivity} />,
+    renderRecord: (entry, actions) =>
+      entry.eventType ? (
+        <QuoteEventCard event={entry} />
+      ) : (
+        <ActivityCard activity={entry} onEdit={actions?.editActivity} />
+      ),
     emptyState: {
       icon: 'message-square',
       title: 'No activity yet',
-      message: 'Calls, meetings and site visits appear here.',
+      message: 'Calls, visits, sent quotes and orders appear here.',
     },
     primaryButton: LOG_ACTIVITY_BUTTON,
   },

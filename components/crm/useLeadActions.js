@@ -15,10 +15,7 @@ export function useLeadActions(lead, addUploads) {
   const pickAttachments = usePickAttachments();
 
   async function editActivity(activity, isNew = false) {
-    const result = await openSheet(ActivitySheet, { lead, activity, isNew });
-    if (!result) return;
-    showToast({ message: 'Activity saved' });
-    addUploads(result.pickedFiles, { leadId: lead.id, parentType: 'activity', parentId: activity.id });
+    if (await openSheet(ActivitySheet, { lead, activity, isNew })) showToast({ message: 'Activity saved' });
   }
 
   function logActivity() {

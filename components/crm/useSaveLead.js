@@ -2,6 +2,7 @@ import { formatPhoneNumber } from '../../domain/common/phoneNumbers.js';
 import { LEAD_STATUS_LABELS } from '../../domain/crm/leads.js';
 import { useSaveLeadMutation } from '../../store/leadApi.js';
 import { useConflictResolution } from '../ui/index.js';
+import { useLeadLoss } from './useLeadLoss.js';
 
 const CONFLICT_FIELDS = {
   name: { label: 'Name' },
@@ -10,13 +11,25 @@ const CONFLICT_FIELDS = {
   email: { label: 'Email' },
   siteAddress: { label: 'Site address' },
   status: { label: 'Status', formatValue: (status) => LEAD_STATUS_LABELS[status] },
+  lossReason: { label: 'Reason lost' },
   source: { label: 'Source' },
   channel: { label: 'Channel' },
   region: { label: 'Region' },
 };
 
-/** Returns saveLead({ id, record, values }), which resolves with the saved lead. */
+/**
+ * Returns saveLead({ id, record, values }), which resolves with the saved lead. When the status becomes
+ * lost, it asks for the reason first and offers to close the lead's tasks afterwards.
+ */
 export function useSaveLead() {
   const [writeLead] = useSaveLeadMutation();
-  return useConflictResolution((change) => writeLead(change).unwrap(), CONFLICT_FIELDS);
+  const saveChange = useConflictResolution((change) => writeLead(change).unwrap(), CONFLICT_FIELDS);
+  const { pickLossReason, offerToCloseTasks } = useLeadLoss();
+
+  return async function saveLead({ id, record, values }) {
+    if (values.status !== 'lost' || record?.status === 'lost') return saveChange({ id, record, values });
+    const lead = await saveChange({ id, record, values: { ...values, lossReason: await pickLossReason() } });
+    if (lead.status === 'lost' && record?.nextTask) await offerToCloseTasks(lead);
+    return lead;
+  };
 }

@@ -14,6 +14,12 @@ export function applyTaskChange({ nextTask, laterTasks, hasUnloadedTasks }, task
   return buildNextTaskFields(openTasks.sort(compareDueTimes), hasUnloadedTasks);
 }
 
+/** Orders a lead's tasks: the open ones by due time, then the completed ones in reverse. */
+export function compareLeadTasks(firstTask, secondTask) {
+  if (firstTask.done !== secondTask.done) return firstTask.done ? 1 : -1;
+  return firstTask.done ? compareDueTimes(secondTask, firstTask) : compareDueTimes(firstTask, secondTask);
+}
+
 export function compareDueTimes(firstTask, secondTask) {
   return firstTask.dueAt - secondTask.dueAt;
 }

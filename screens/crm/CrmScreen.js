@@ -4,18 +4,20 @@ import { LeadCard } from '../../components/crm/LeadCard.js';
 import { ExportChip } from '../../components/exports/ExportSheet.js';
 import {
   BrandHeader,
+  Button,
   ChipBar,
   ChipTabs,
   Column,
   EmptyState,
-  IconButton,
   PagedList,
+  Row,
   SearchField,
 } from '../../components/ui/index.js';
 import { formatCount } from '../../domain/common/formatting.js';
 import { LEAD_STATUS_LABELS } from '../../domain/crm/leads.js';
 import { useDueTaskCount } from '../../hooks/useDueTaskCount.js';
 import { useSearchText } from '../../hooks/useSearchText.js';
+import { useSession } from '../../hooks/useSession.js';
 import { useListLeadsInfiniteQuery } from '../../store/leadApi.js';
 
 const STATUS_FILTER_LABELS = { '': 'All', ...LEAD_STATUS_LABELS };
@@ -25,6 +27,7 @@ export function CrmScreen({ navigation }) {
   const { searchText, fieldProps, clearSearch } = useSearchText();
   const { ownerId, ownerChip } = useOwnerFilter();
   const leadsQuery = useListLeadsInfiniteQuery({ ownerId, status, searchText, includesNextTask: true });
+  const { user } = useSession();
   const dueTaskCount = useDueTaskCount();
   const addLead = () => navigation.navigate('LeadForm');
 
@@ -33,15 +36,27 @@ export function CrmScreen({ navigation }) {
     clearSearch();
   }
 
-  const emptyState =
-    searchText || status ? (
-      <EmptyState
-        icon="search"
-        title="No leads match"
-        message="Try another name, number or status."
-        action={{ label: 'Clear', onPress: clearFilters }}
-      />
-    ) : (
+  function renderEmptyState() {
+    if (searchText || status) {
+      return (
+        <EmptyState
+          icon="search"
+          title="No leads match"
+          message="Try another name, number or status."
+          action={{ label: 'Clear', onPress: clearFilters }}
+        />
+      );
+    }
+    if (ownerId !== null && ownerId !== user.id) {
+      return (
+        <EmptyState
+          icon="users"
+          title="This person has no leads"
+          message="Choose someone else, or everyone, above."
+        />
+      );
+    }
+    return (
       <EmptyState
         icon="user-plus"
         title="Add your first lead"
@@ -49,6 +64,7 @@ export function CrmScreen({ navigation }) {
         action={{ label: 'Add lead', icon: 'plus', onPress: addLead }}
       />
     );
+  }
 
   return (
     <Column fill>
@@ -57,12 +73,12 @@ export function CrmScreen({ navigation }) {
         subtitle={dueTaskCount > 0 ? `${formatCount(dueTaskCount, 'follow-up')} due` : 'No follow-ups due'}
         action={{ label: 'My tasks', icon: 'check-square', onPress: () => navigation.navigate('Tasks') }}
       >
-        <SearchField
-          label="Search leads"
-          placeholder="Name, company or phone"
-          trailing={<IconButton icon="user-plus" label="New lead" variant="tinted" onPress={addLead} />}
-          {...fieldProps}
-        />
+        <Row>
+          <Column fill>
+            <SearchField label="Search leads" placeholder="Search leads" {...fieldProps} />
+          </Column>
+          <Button label="New lead" icon="plus" variant="header" onPress={addLead} />
+        </Row>
       </BrandHeader>
       <ChipBar>
         {ownerChip}
@@ -73,7 +89,7 @@ export function CrmScreen({ navigation }) {
         key={status}
         query={leadsQuery}
         renderItem={(lead) => <LeadCard lead={lead} />}
-        emptyState={emptyState}
+        emptyState={renderEmptyState()}
       />
     </Column>
   );

@@ -4,6 +4,7 @@ import { useUploadQueue } from '../../components/attachments/useUploadQueue.js';
 import { LeadContactCard } from '../../components/crm/LeadContactCard.js';
 import { LEAD_TAB_LABELS, LEAD_TABS } from '../../components/crm/leadTabs.js';
 import { useLeadActions } from '../../components/crm/useLeadActions.js';
+import { useLeadRecords } from '../../components/crm/useLeadRecords.js';
 import { TaskCard } from '../../components/tasks/TaskCard.js';
 import {
   ActionBar,
@@ -18,7 +19,7 @@ import {
 } from '../../components/ui/index.js';
 import { getReadableOwnerId } from '../../domain/company/roles.js';
 import { useSession } from '../../hooks/useSession.js';
-import { useGetLeadQuery, useListLeadRecordsInfiniteQuery } from '../../store/leadApi.js';
+import { useGetLeadQuery } from '../../store/leadApi.js';
 
 export function LeadDetailScreen({ navigation, route }) {
   const { user } = useSession();
@@ -26,7 +27,7 @@ export function LeadDetailScreen({ navigation, route }) {
   const [collectionName, setCollectionName] = useState('Activity');
   const [hasUnloggedCall, setHasUnloggedCall] = useState(false);
   const leadQuery = useGetLeadQuery(leadKey);
-  const recordsQuery = useListLeadRecordsInfiniteQuery({ ...leadKey, collectionName });
+  const recordsQuery = useLeadRecords(leadKey, collectionName);
   const lead = leadQuery.currentData;
   const uploadQueue = useUploadQueue();
   const actions = useLeadActions(lead, uploadQueue.addUploads);
@@ -54,7 +55,6 @@ export function LeadDetailScreen({ navigation, route }) {
         value={collectionName}
         onChange={setCollectionName}
       />
-      <UploadList {...uploadQueue} />
     </Column>
   );
 
@@ -78,7 +78,7 @@ export function LeadDetailScreen({ navigation, route }) {
         emptyState={<EmptyState {...emptyState} isCompact />}
       />
       {isOwner && (
-        <ActionBar>
+        <ActionBar header={<UploadList {...uploadQueue} />}>
           <Button label="New quote" icon="file-text" variant="tinted" fill onPress={actions.createQuote} />
           <Button
             label={primaryButton.label}

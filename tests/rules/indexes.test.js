@@ -1,12 +1,13 @@
 import { FORMAT_VERSION } from '../../domain/common/dataFormat.js';
 import { QUOTE_STATUS_LABELS } from '../../domain/quotes/quoteStatus.js';
 import { createServices } from '../../services/createServices.js';
-import { buildActivity, buildDeck, buildOrder, buildProduct } from '../helpers/builders.js';
+import { buildActivity, buildDeck, buildLead, buildOrder, buildProduct } from '../helpers/builders.js';
 import {
   COMPOSITE_INDEXES,
   EXEMPT_FIELDS,
   findExemptFields,
   getCompositeIndex,
+  PIPELINE_INDEXES,
   SERVER_INDEXES,
 } from '../helpers/queryIndexes.js';
 import { callers, seedDraft, seedRecords, setUpRulesTests } from '../helpers/rulesEnvironment.js';
@@ -34,6 +35,7 @@ const ARGUMENTS_BY_METHOD = {
   'catalogue.listPriceLists': [user],
   'catalogue.listProducts': [undefined],
   'catalogue.findSimilarProducts': [],
+  'dashboard.getPipelineFigures': [],
   'dashboard.getSalesFigures': [],
   'decks.getDeck': ['deck-1'],
   'decks.listDecks': addOwnerFilters({}),
@@ -70,11 +72,13 @@ const ARGUMENTS_BY_METHOD = {
     ...Object.keys(QUOTE_STATUS_LABELS).map((status) => ({ status, currentDate })),
   ),
   'tasks.countDueTasks': [0],
+  'tasks.getNextSteps': [currentDate],
+  'tasks.getOwnSalesFigures': [],
   'tasks.listFutureTasks': [null],
   'tasks.listOpenTasks': [null],
   'tasks.listQuoteTasks': ['quote-1'],
   'users.listUsers': [null],
-  'activities.deleteActivity': addOwnerFilters({ id: 'missing' }),
+  'activities.deleteActivity': [{ id: 'missing', leadId: 'own-lead', ownerId: uid }],
 };
 
 /** Returns the StructuredQuery of every query and count that the services send. */
@@ -107,6 +111,7 @@ describe("the app's queries", () => {
     await seedDraft();
     await seedRecords({
       Activity: [buildActivity()],
+      Lead: [buildLead({ id: 'own-lead', ownerId: uid })],
       Deck: [buildDeck()],
       Metadata: [{ id: 'format', version: FORMAT_VERSION }],
       Order: [buildOrder()],
@@ -118,7 +123,9 @@ describe("the app's queries", () => {
   test('need exactly the indexes of firestore.indexes.json that the server does not', () => {
     const requiredIndexes = new Set(queries.map(getCompositeIndex).filter(Boolean));
 
-    expect(COMPOSITE_INDEXES.toSorted()).toEqual([...requiredIndexes, ...SERVER_INDEXES].sort());
+    expect(COMPOSITE_INDEXES.toSorted()).toEqual(
+      [...requiredIndexes, ...SERVER_INDEXES, ...PIPELINE_INDEXES].sort(),
+    );
   });
 
   test('use no field that is exempt from indexing', () => {

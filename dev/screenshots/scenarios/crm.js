@@ -34,6 +34,16 @@ async function attachPdf(page, sizeBytes) {
 
 export const scenarios = [
   buildScenario('crm--loaded', openCrm),
+  buildScenario('lead-detail--quote-events', async (page) => {
+    await openLead(page, 'Activity', 'Hitesh');
+    await page.getByText('Quote sent').first().scrollIntoViewIfNeeded();
+  }),
+  buildScenario('lead-detail--loss-reason', async (page) => {
+    await openLead(page);
+    await pressButton(page, /^Status/);
+    await pressControl(page, 'radio', 'Lost');
+    await waitForText(page, 'Why was it lost?');
+  }),
   buildScenario('crm--empty', async (page) => {
     await emptyCollection(page, 'Lead');
     await openCrm(page);
@@ -68,7 +78,7 @@ export const scenarios = [
   {
     ...buildScenario('lead-detail--upload-failed', async (page) => {
       await attachPdf(page, 1024);
-      await page.getByRole('button', { name: 'Retry upload' }).waitFor();
+      await waitForText(page, 'This file can’t be attached');
     }),
     expectedConsoleErrors: /status of 4/,
   },
@@ -79,8 +89,15 @@ export const scenarios = [
   }),
   buildScenario('task-sheet--new', (page) => openLead(page, 'Tasks'), 'Add task'),
   buildScenario('tasks--loaded', openCrm, 'My tasks'),
+  buildScenario('tasks--next-steps', async (page) => {
+    await openCrm(page);
+    await pressButton(page, 'My tasks');
+    await page
+      .getByRole('heading', { name: 'Needs a next step' })
+      .evaluate((element) => element.scrollIntoView());
+  }),
   buildScenario('tasks--empty', async (page) => {
-    await emptyCollection(page, 'Task');
+    for (const collectionName of ['Lead', 'Quote', 'Task']) await emptyCollection(page, collectionName);
     await openCrm(page);
     await pressButton(page, 'My tasks');
   }),

@@ -1,0 +1,92 @@
+import { CrmScreen } from '../../../screens/crm/CrmScreen.js';
+import { LeadDetailScreen } from '../../../screens/crm/LeadDetailScreen.js';
+import {
+  buildLead,
+  buildQuote,
+  buildTask,
+  buildUser,
+  pressButton,
+  pressElement,
+  renderScreen,
+  screen,
+  waitFor,
+} from '../../helpers/components/index.js';
+
+const buildPage = (items) => ({ items, nextCursor: null });
+
+function renderLead({ quotes = [], nextTask = null }) {
+  const leads = {
+    getLead: async () => ({ ...buildLead({ createdAt: 0, updatedAt: 0 }), nextTask }),
+    listLeadRecords: async ({ collectionName }) => buildPage(collectionName === 'Quote' ? quotes : []),
+    saveLead: jest.fn(async ({ record, values }) => ({ ...record, ...values })),
+    completeTasks: jest.fn(),
+  };
+  return { ...renderScreen(LeadDetailScreen, { params: { leadId: 'lead-1' }, services: { leads } }), leads };
+}
+
+function renderLeads(leads) {
+  const services = {
+    leads: { listLeads: async () => buildPage(leads) },
+    tasks: { countDueTasks: async () => 0 },
+    users: { listUsers: async () => [buildUser({ id: 'user-2', name: 'Ravi Nair' })] },
+  };
+  renderScreen(CrmScreen, { services, user: { role: 'super_admin' } });
+}
+
+test('the timeline shows a quote’s steps, and opens its order', async () => {
+  const quote = buildQuote({
+    status: 'ordered',
+    sentAt: 1000,
+    approvedAt: 2000,
+    orderedAt: 3000,
+    orderId: 'order-1',
+  });
+  const { onNavigate } = renderLead({ quotes: [quote] });
+
+  await pressButton('Order confirmed');
+
+  expect(screen.root).toHaveTextContent(/Order confirmed.*Quote approved.*Quote sent/);
+  expect(onNavigate).toHaveBeenCalledWith('OrderDetail', { orderId: 'order-1' });
+});
+
+describe('marking a lead with a task lost', () => {
+  let leads;
+
+  beforeEach(async () => {
+    ({ leads } = renderLead({ nextTask: buildTask({ dueAt: 0 }) }));
+    await pressButton('Status: New');
+    await pressElement('radio', 'Lost');
+    await pressElement('radio', 'Price too high');
+  });
+
+  test('shows the chosen reason', async () => {
+    await pressButton('Keep them');
+
+    expect(await screen.findByText('Lost: Price too high')).toBeOnTheScreen();
+    expect(leads.completeTasks).not.toHaveBeenCalled();
+  });
+
+  test('closes its tasks after a confirmation', async () => {
+    await pressButton('Close tasks');
+
+    await waitFor(() => expect(leads.completeTasks).toHaveBeenCalledTimes(1));
+  });
+});
+
+test('a lead’s card shows its last contact and open quote value', async () => {
+  const openQuotes = { 'quote-1': { currency: 'INR', amountPayable: '16000.00', validUntil: '2099-01-01' } };
+  renderLeads([buildLead({ lastContactAt: Date.parse('2024-06-10T10:00Z'), openQuotes })]);
+
+  expect(await screen.findByRole('button', { name: 'Banyan Design Studio' })).toHaveTextContent(
+    /Last contact: 10 Jun 2024.*₹16,000 open/,
+  );
+});
+
+test('an admin is not asked to add a colleague’s first lead', async () => {
+  renderLeads([]);
+  await pressButton('Owner: Everyone');
+
+  await pressButton('Ravi Nair');
+
+  expect(await screen.findByText('This person has no leads')).toBeOnTheScreen();
+});
