@@ -31,6 +31,8 @@ export const MAX_IMPORT_SIZE_BYTES = 10 * BYTES_PER_MEGABYTE;
 export const IMPORT_BATCH_SIZE = 2000;
 export const MAX_VALIDITY_DAY_COUNT = 365;
 export const MAX_LIST_ITEM_COUNT = 200;
+// The dashboard runs a query for each reason.
+export const MAX_LOSS_REASON_COUNT = 20;
 // Before the decimal separator.
 export const MAX_PRICE_DIGIT_COUNT = 12;
 export const MAX_UNIT_PRICE = `${'9'.repeat(MAX_PRICE_DIGIT_COUNT)}.99`;
