@@ -5,6 +5,9 @@ import { searchPage } from './paging.js';
 import { countRecords, filterByOwner, findRecord, listRecords } from './records.js';
 import { ServiceError } from './ServiceError.js';
 
+/** Mirrors isQuoteOpen. */
+export const OPEN_QUOTE_FILTERS = [where('supersededBy', '==', null), where('confirmedOrderId', '==', null)];
+
 export function getStatusOrder(status) {
   if (status === 'expired') return { orderField: 'validUntil', direction: 'desc' };
   if (EXPIRABLE_STATUSES.includes(status)) return { orderField: 'validUntil', direction: 'asc' };
@@ -48,7 +51,7 @@ export async function countQuotesByStatus(firestore, { ownerId, currentDate }) {
   }
 
   const [awaitingReply, ...countEntries] = await Promise.all([
-    countQuotes('sent', where('supersededBy', '==', null), where('confirmedOrderId', '==', null)),
+    countQuotes('sent', ...OPEN_QUOTE_FILTERS),
     ...Object.keys(QUOTE_STATUS_LABELS).map(async (status) => [status, await countQuotes(status)]),
   ]);
   return { ...Object.fromEntries(countEntries), awaitingReply };

@@ -1,5 +1,6 @@
 import { limit, orderBy, serverTimestamp, where } from 'firebase/firestore/lite';
 import { getReminderStartTime } from '../domain/crm/tasks.js';
+import { getNextSteps } from './nextSteps.js';
 import { listPage } from './paging.js';
 import { countRecords, filterByOwner, listRecords } from './records.js';
 
@@ -15,7 +16,14 @@ function buildTaskData(changes, baseTask) {
   };
 }
 
-export function createTaskService({ auth, firestore, callBackend, saveDocument, deleteDocument }) {
+export function createTaskService({
+  auth,
+  firestore,
+  callBackend,
+  callFunction,
+  saveDocument,
+  deleteDocument,
+}) {
   const filterOwnOpenTasks = () => [...filterByOwner(auth.currentUser.uid), where('done', '==', false)];
 
   function listOpenTasks(cursor) {
@@ -46,6 +54,9 @@ export function createTaskService({ auth, firestore, callBackend, saveDocument, 
   }
 
   return {
+    getNextSteps: (currentDate) =>
+      callBackend(() => getNextSteps(firestore, { ownerId: auth.currentUser.uid, currentDate })),
+    getOwnSalesFigures: () => callFunction('ownSalesFigures', {}),
     listQuoteTasks: (quoteId) => callBackend(() => listQuoteTasks(quoteId)),
     listOpenTasks: (cursor) => callBackend(() => listOpenTasks(cursor)),
     listFutureTasks: () => callBackend(listFutureTasks),

@@ -39,7 +39,7 @@ export const {
     }),
     cancelOrder: build.mutation({
       queryFn: createQueryFn((services, cancellation) => services.orders.cancelOrder(cancellation)),
-      invalidatesTags: ['Order', 'Quote'],
+      invalidatesTags: ['Order', 'Quote', 'Lead'],
     }),
     exportOrderPdf: build.mutation({
       queryFn: createQueryFn((services, orderId) => services.orders.exportPdf(orderId)),

@@ -1,5 +1,6 @@
 import { api, createPageQueryFn, createQueryFn, CURSOR_PAGING, provideTags } from './api.js';
 import { handleSuccess, replacePageItem, updateCachedQueries } from './cacheUpdates.js';
+import { LEAD_LIST_TAG } from './leadCache.js';
 import { QUOTE_SEARCH_TAG, removeCachedQuote, replaceCachedQuote } from './quoteCache.js';
 
 /** The server rejects a draft by its own products, tax and roles, so the cached ones may be outdated. */
@@ -82,15 +83,19 @@ export const {
     sendQuote: build.mutation({
       queryFn: createQueryFn((services, quote) => services.quotes.sendQuote(quote)),
       onQueryStarted: handleSuccess(replaceCachedQuote),
-      // Sending a revision also changes its earlier versions.
-      invalidatesTags: (quote, error) => (quote?.supersedes ? ['Quote'] : listFailureTags(quote, error)),
+      // Sending changes the lead's open quotes, and a revision's earlier versions.
+      invalidatesTags: (quote, error) => [
+        LEAD_LIST_TAG,
+        ...(quote?.supersedes ? ['Quote'] : listFailureTags(quote, error)),
+      ],
     }),
     changeQuoteStatus: build.mutation({
       queryFn: createQueryFn((services, change) => services.quotes.changeStatus(change)),
       onQueryStarted: handleSuccess((changedQuote, { quote }, dispatch) =>
         replaceCachedQuote(changedQuote, quote, dispatch),
       ),
-      invalidatesTags: listFailureTags,
+      invalidatesTags: (quote, error) =>
+        quote?.status === 'rejected' ? [LEAD_LIST_TAG] : listFailureTags(quote, error),
     }),
     deleteDraft: build.mutation({
       queryFn: createQueryFn((services, savedQuote) => services.quotes.deleteDraft(savedQuote)),

@@ -6,6 +6,8 @@ import { cacheTaskChange } from './taskCache.js';
 const invalidatesTags = (result, error) => (error ? ['Task'] : []);
 
 export const {
+  useGetNextStepsQuery,
+  useGetOwnSalesFiguresQuery,
   useListOpenTasksInfiniteQuery,
   useListFutureTasksQuery,
   useListQuoteTasksQuery,
@@ -18,6 +20,14 @@ export const {
       infiniteQueryOptions: CURSOR_PAGING,
       queryFn: createPageQueryFn((services, { cursor }) => services.tasks.listOpenTasks(cursor)),
       providesTags: provideTags('Task'),
+    }),
+    getNextSteps: build.query({
+      queryFn: createQueryFn((services, currentDate) => services.tasks.getNextSteps(currentDate)),
+      providesTags: provideTags('Task'),
+    }),
+    getOwnSalesFigures: build.query({
+      queryFn: createQueryFn((services) => services.tasks.getOwnSalesFigures()),
+      providesTags: provideTags('Order', 'SalesFigures'),
     }),
     listFutureTasks: build.query({
       queryFn: createQueryFn((services) => services.tasks.listFutureTasks()),

@@ -2,16 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { countDaysBetween } from '../../domain/common/calendarDates.js';
 import { formatCalendarDate, formatCount, formatRelativeDay } from '../../domain/common/formatting.js';
 import { hasOrderOnOtherVersion, isQuoteOpen } from '../../domain/quotes/quoteChains.js';
-import { EXPIRABLE_STATUSES } from '../../domain/quotes/quoteStatus.js';
+import { EXPIRABLE_STATUSES, EXPIRY_WARNING_DAY_COUNT } from '../../domain/quotes/quoteStatus.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
 import { useSession } from '../../hooks/useSession.js';
 import { Badge } from '../ui/index.js';
 import { QuoteStatusBadge } from './QuoteStatusBadge.js';
 import { SalesDocumentCard } from './SalesDocumentCard.js';
 
-const EXPIRY_WARNING_DAY_COUNT = 3;
-
-function ValidityBadge({ validUntil }) {
+export function ValidityBadge({ validUntil }) {
   const remainingDayCount = countDaysBetween(useSession().currentDate, validUntil);
   const dateLabel = formatCalendarDate(validUntil, 'd MMM');
 

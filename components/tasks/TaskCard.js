@@ -3,18 +3,10 @@ import { useServices } from '../../hooks/useServices.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useSaveTaskMutation } from '../../store/taskApi.js';
 import { spacing } from '../../theme/index.js';
-import {
-  Badge,
-  Card,
-  CheckMark,
-  ListRow,
-  Touchable,
-  useOpenSheet,
-  useShowToast,
-  useToastAction,
-} from '../ui/index.js';
+import { Badge, CheckMark, Touchable, useOpenSheet, useShowToast, useToastAction } from '../ui/index.js';
+import { AgendaCard } from './AgendaCard.js';
 import { DueBadge } from './DueBadge.js';
-import { TaskSheet } from './TaskSheet.js';
+import { ReadOnlyTaskSheet, TaskSheet } from './TaskSheet.js';
 
 /** isChecked is optimistic while the write is pending. */
 function useTaskCheckbox(task) {
@@ -38,50 +30,50 @@ function useTaskCheckbox(task) {
   });
 
   const isChecked = isSameTask && isLoading ? lastChange.values.done : latestTask.done;
-  return { isChecked, toggleDone: toggleAction.run };
+  return { latestTask, isChecked, toggleDone: toggleAction.run };
 }
 
-/** Pressing the due date edits the task. So does pressing the title, unless onOpenLead is given. */
-export function TaskCard({ task, subtitle, onOpenLead }) {
+/** With onOpenLead, the card names the client and can call them, and the task's sheet links to the lead. */
+export function TaskCard({ task, onOpenLead }) {
   const openSheet = useOpenSheet();
   const isOwner = task.ownerId === useSession().user.id;
-  const { isChecked, toggleDone } = useTaskCheckbox(task);
-  const editTask = isOwner && !isChecked ? () => openSheet(TaskSheet, { task }) : undefined;
+  const { latestTask, isChecked, toggleDone } = useTaskCheckbox(task);
+  const client = onOpenLead && { id: task.leadId, name: task.leadName };
+
+  async function openTask() {
+    const action = await openSheet(isOwner ? TaskSheet : ReadOnlyTaskSheet, {
+      task: latestTask,
+      hasLeadLink: Boolean(onOpenLead),
+    });
+    if (action === 'openLead') onOpenLead();
+  }
+
+  const checkbox = (
+    <Touchable
+      role="checkbox"
+      aria-label={task.title}
+      aria-checked={isChecked}
+      disabled={!isOwner}
+      onPress={toggleDone}
+      style={styles.checkbox}
+    >
+      <CheckMark isChecked={isChecked} />
+    </Touchable>
+  );
 
   return (
-    <Card gap="none" style={styles.card}>
-      <Touchable
-        role="checkbox"
-        aria-label={task.title}
-        aria-checked={isChecked}
-        disabled={!isOwner}
-        onPress={toggleDone}
-        style={styles.checkbox}
-      >
-        <CheckMark isChecked={isChecked} />
-      </Touchable>
-      <ListRow
-        title={task.title}
-        titleColor={isChecked ? 'secondaryText' : 'text'}
-        subtitle={subtitle}
-        onPress={onOpenLead ?? editTask}
-        style={styles.row}
-      />
-      <Touchable
-        accessibilityHint="Reschedules the task"
-        disabled={!editTask}
-        onPress={editTask}
-        style={styles.dueButton}
-      >
-        {isChecked ? <Badge tone="success" label="Done" /> : <DueBadge dueAt={task.dueAt} />}
-      </Touchable>
-    </Card>
+    <AgendaCard
+      checkbox={checkbox}
+      title={task.title}
+      titleColor={isChecked ? 'secondaryText' : 'text'}
+      subtitle={client?.name}
+      badge={isChecked ? <Badge tone="success" label="Done" /> : <DueBadge dueAt={task.dueAt} />}
+      client={client}
+      onPress={openTask}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', padding: 0 },
-  dueButton: { maxWidth: '45%', paddingLeft: spacing.sm, paddingRight: spacing.lg, justifyContent: 'center' },
   checkbox: { paddingLeft: spacing.lg, paddingRight: spacing.md, justifyContent: 'center' },
-  row: { flex: 1, minHeight: 60 },
 });

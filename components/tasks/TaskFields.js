@@ -13,7 +13,14 @@ export function TaskFields({ form }) {
 
   return (
     <>
-      <TextField form={form} name="title" label="Task" placeholder="Call back, send samples…" />
+      <TextField
+        form={form}
+        name="title"
+        label="Task"
+        placeholder="Call back, send samples…"
+        multiline
+        submitBehavior="blurAndSubmit"
+      />
       <DateTimeFields form={form} name="dueAt" dateLabel="Due date" timeLabel="Due time" />
       <Row wrap>
         {Object.entries(DAY_COUNTS_BY_SHORTCUT).map(([label, dayCount]) => {

@@ -1,14 +1,40 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { taskSchema } from '../../domain/crm/leadSchemas.js';
+import { formatDateTime } from '../../domain/crm/tasks.js';
 import { useDeleteTaskMutation } from '../../store/taskApi.js';
 import { useDeletionConflict } from '../forms/useDeletionConflict.js';
-import { DeleteButton, FormSheet, useShowToast } from '../ui/index.js';
+import {
+  Button,
+  DeleteButton,
+  FormSheet,
+  Notice,
+  SecondaryText,
+  Sheet,
+  Text,
+  useShowToast,
+} from '../ui/index.js';
 import { TaskFields } from './TaskFields.js';
 import { useSaveTask } from './useSaveTask.js';
 
-/** Edits a stored task or, with newTaskHeading, saves one made by buildTask. */
-export function TaskSheet({ task, newTaskHeading, children, onClose }) {
+function CompletionNotice({ task }) {
+  return <Notice tone="success" message={task.done && `Completed ${formatDateTime(task.doneAt)}`} />;
+}
+
+export function ReadOnlyTaskSheet({ task }) {
+  return (
+    <Sheet title="Task" subtitle={task.leadName}>
+      <Text variant="bodyStrong" selectable>
+        {task.title}
+      </Text>
+      <SecondaryText>Due {formatDateTime(task.dueAt)}</SecondaryText>
+      <CompletionNotice task={task} />
+    </Sheet>
+  );
+}
+
+/** Edits a stored task or, with newTaskHeading, saves one made by buildTask. With hasLeadLink it can close with 'openLead'. */
+export function TaskSheet({ task, newTaskHeading, hasLeadLink, children, onClose }) {
   const showToast = useShowToast();
   const saveTask = useSaveTask();
   const [requestDeletion] = useDeleteTaskMutation();
@@ -38,7 +64,17 @@ export function TaskSheet({ task, newTaskHeading, children, onClose }) {
       onSubmit={submitTask}
     >
       {children}
+      <CompletionNotice task={task} />
       <TaskFields form={form} />
+      {hasLeadLink && (
+        <Button
+          label="Open lead"
+          icon="user"
+          variant="outline"
+          isDisabled={form.formState.isDirty}
+          onPress={() => onClose('openLead')}
+        />
+      )}
     </FormSheet>
   );
 }

@@ -8,6 +8,7 @@ export const QUOTE_STATUS_LABELS = {
 };
 
 export const EXPIRABLE_STATUSES = ['sent', 'approved'];
+export const EXPIRY_WARNING_DAY_COUNT = 3;
 
 /** 'expired' is derived from validUntil and never stored. currentDate is in the company's time zone. */
 export function getQuoteStatus({ status, validUntil }, currentDate) {

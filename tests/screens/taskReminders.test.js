@@ -94,13 +94,13 @@ describe('a task with a scheduled reminder', () => {
   test('loses the reminder when completed', async () => {
     await pressElement('checkbox', TASK_TITLE);
 
-    expect(await screen.findByText('You’re all caught up')).toBeOnTheScreen();
+    expect(await screen.findByText('Task completed')).toBeOnTheScreen();
     await waitForReminders([]);
   });
 
   test('is restored with its reminder by Undo', async () => {
     await pressElement('checkbox', TASK_TITLE);
-    await screen.findByText('You’re all caught up');
+    await screen.findByText('Task completed');
     await waitForReminders([]);
 
     await pressButton('Undo');

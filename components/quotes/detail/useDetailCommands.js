@@ -19,7 +19,7 @@ export function useDetailCommands(quote, { isAccepted }) {
   const openSheet = useOpenSheet();
   const showToast = useShowToast();
   const { haptics } = useServices().device;
-  const { locale } = useSession().company;
+  const { locale, lossReasons } = useSession().company;
   const { sharePdf, savePdf } = useQuotePdf();
   const { reviseQuote, duplicateQuote, chooseAlternative } = useCopyQuote();
   const [changeStatus] = useChangeQuoteStatusMutation();
@@ -44,6 +44,7 @@ export function useDetailCommands(quote, { isAccepted }) {
     return openSheet(ReasonSheet, {
       title: 'Mark as rejected?',
       message: 'You can still send a revision afterwards.',
+      reasons: lossReasons,
       placeholder: 'Optional',
       schema: rejectionSchema,
       submitLabel: 'Mark rejected',

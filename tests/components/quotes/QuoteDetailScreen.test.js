@@ -115,6 +115,18 @@ test('the WhatsApp message names the quote, the amount and the validity', async 
   );
 });
 
+test('a rejection stores one of the company’s reasons as it is listed', async () => {
+  const { services } = renderQuote({});
+  await pressButton('Mark rejected');
+
+  await pressButton('Price too high');
+  await pressButton('Mark rejected');
+
+  await waitFor(() =>
+    expect(services.quotes.changeStatus.mock.lastCall).toMatchObject([{ rejectionReason: 'Price too high' }]),
+  );
+});
+
 test('the quote of a cancelled order shows the cancellation', async () => {
   renderQuote(CANCELED_ORDER);
 
