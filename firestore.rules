@@ -242,10 +242,31 @@ service cloud.firestore {
     }
 
     match /Lead/{leadId} {
+      // lostAt dates the loss in the figures, so it is the server's time or stays as it is.
+      function hasValidLossFields(lead) {
+        return lead.status == 'lost'
+          ? isNullableText(lead.lossReason, 200)
+            && (lead.lostAt == request.time || areUnchanged(['status', 'lostAt']))
+          : lead.lossReason == null && lead.lostAt == null;
+      }
+
+      function hasValidLastContact(lead) {
+        return lead.lastContactAt == null || lead.lastContactAt is timestamp;
+      }
+
+      // The batch of an activity or a rejection writes these without a version. Only the server adds an open quote.
+      function isValidSummaryUpdate(lead) {
+        let difference = lead.openQuotes.diff(resource.data.openQuotes);
+        return getChangedKeys().hasOnly(['lastContactAt', 'openQuotes'])
+          && hasValidLastContact(lead)
+          && difference.affectedKeys() == difference.removedKeys();
+      }
+
       function isValidLead(lead) {
         return hasExactKeys(lead, [
             'ownerId', 'name', 'company', 'phone', 'email', 'siteAddress', 'source', 'channel', 'region',
-            'status', 'searchTokens', 'version', 'createdAt', 'updatedAt'
+            'status', 'lossReason', 'lostAt', 'lastContactAt', 'openQuotes', 'searchTokens', 'version',
+            'createdAt', 'updatedAt'
           ])
           && hasNextVersion()
           && isText(lead.name, 1, 200)
@@ -257,6 +278,8 @@ service cloud.firestore {
           && isText(lead.channel, 0, 200)
           && isText(lead.region, 0, 200)
           && lead.status in ['new', 'contacted', 'qualified', 'won', 'lost']
+          && hasValidLossFields(lead)
+          && hasValidLastContact(lead)
           && isStringList(lead.searchTokens, 400)
           && lead.updatedAt == request.time;
       }
@@ -265,10 +288,12 @@ service cloud.firestore {
       allow get: if canAccessMissingDocument();
       allow create: if canCreateOwnedDocument()
         && request.resource.data.createdAt == request.time
+        && request.resource.data.openQuotes == {}
         && isValidLead(request.resource.data);
       allow update: if canUpdateOwnedDocument()
-        && areUnchanged(['createdAt'])
+        && areUnchanged(['createdAt', 'openQuotes'])
         && isValidLead(request.resource.data);
+      allow update: if canUpdateOwnedDocument() && isValidSummaryUpdate(request.resource.data);
     }
 
     function canWriteChildOfLead() {

@@ -9,6 +9,7 @@ import { createFigureFunctions } from './figures/index.js';
 import { createImportFunctions } from './imports/index.js';
 import { createMediaFunctions } from './media/index.js';
 import { createOrderFunctions } from './orders/index.js';
+import { createPipelineFunctions } from './pipeline/index.js';
 import { createPriceListFunctions } from './priceLists/index.js';
 import { createProductFunctions } from './products/index.js';
 import { createQuoteFunctions } from './quotes/index.js';
@@ -30,6 +31,7 @@ export function createFunctions({ mediaStore }) {
     ...createImportFunctions(services),
     ...createMediaFunctions(services),
     ...createOrderFunctions(services),
+    ...createPipelineFunctions(services),
     ...createPriceListFunctions(services),
     ...createProductFunctions(services),
     ...createQuoteFunctions(services),

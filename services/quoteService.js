@@ -1,5 +1,11 @@
 import { countQuotesByStatus, findQuoteWithLines, listQuotePage } from './quoteQueries.js';
-import { addLineWrites, buildDraftData, buildDraftValues, buildStatusData } from './quoteWrites.js';
+import {
+  addLineWrites,
+  addStatusWrites,
+  buildDraftData,
+  buildDraftValues,
+  buildStatusData,
+} from './quoteWrites.js';
 import { getRecord } from './records.js';
 import { ConflictError, ServiceError } from './ServiceError.js';
 
@@ -88,6 +94,7 @@ export function createQuoteService({
       values,
       guardedFields: values.status === 'approved' ? ['supersededBy', 'confirmedOrderId'] : [],
       buildData: buildStatusData,
+      addWrites: (batch, changes, baseQuote) => addStatusWrites(firestore, batch, { changes, baseQuote }),
     });
   }
 

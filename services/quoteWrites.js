@@ -1,12 +1,12 @@
 // The Firestore data of a quote's writes.
 import isEqual from 'fast-deep-equal';
-import { doc, serverTimestamp } from 'firebase/firestore/lite';
+import { deleteField, doc, FieldPath, serverTimestamp } from 'firebase/firestore/lite';
 import { omitFields, pickFields } from '../domain/common/changes.js';
 import { generateId } from '../domain/common/ids.js';
 import { PREVIEW_PRODUCT_COUNT } from '../domain/common/limits.js';
 import { buildQuoteSearchTokens } from '../domain/common/searchTokens.js';
 import { calculateLineTotals, calculateQuoteTotals, selectMainLines } from '../domain/quotes/pricing.js';
-import { INITIAL_LINK_FIELDS } from '../domain/quotes/quoteChains.js';
+import { getRootQuoteId, INITIAL_LINK_FIELDS, isQuoteOpen } from '../domain/quotes/quoteChains.js';
 import { DRAFT_FIELD_NAMES } from '../domain/quotes/quoteDrafts.js';
 
 const STATUS_TIMESTAMP_FIELDS = { approved: 'approvedAt', rejected: 'rejectedAt' };
@@ -78,4 +78,11 @@ export function buildStatusData(changes) {
     [STATUS_TIMESTAMP_FIELDS[changes.status]]: serverTimestamp(),
     updatedAt: serverTimestamp(),
   };
+}
+
+/** Adds the write that removes a rejected quote from its lead's openQuotes. */
+export function addStatusWrites(firestore, batch, { changes, baseQuote }) {
+  if (changes.status !== 'rejected' || !isQuoteOpen(baseQuote)) return;
+  const entryPath = new FieldPath('openQuotes', getRootQuoteId(baseQuote));
+  batch.update(doc(firestore, 'Lead', baseQuote.leadId), entryPath, deleteField());
 }

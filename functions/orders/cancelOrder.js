@@ -1,6 +1,7 @@
 import { calculateUpdatedFigures, writeFigures } from '../figures/figureDocuments.js';
 import { buildCancellationEntry } from '../figures/figureEntries.js';
 import { removeObsoleteFile } from '../media/files.js';
+import { writeOpenQuote } from '../pipeline/pipelineFields.js';
 import { listSentVersions, updateSentVersions } from '../quotes/quoteChains.js';
 import { getOrder, getQuote, serializeRecord } from '../records.js';
 import { requireOwner } from '../requests/requireOwner.js';
@@ -16,6 +17,7 @@ async function writeCancellation(context, order, { reason, instant }) {
     quoteId: order.quoteId,
     quoteFields: { orderCancelledAt: instant },
   });
+  writeOpenQuote(context, { ...sentVersions.at(-1), confirmedOrderId: null });
   writeOrderChanges(context, order, {
     status: 'cancelled',
     cancelledAt: instant,

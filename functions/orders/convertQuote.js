@@ -7,6 +7,7 @@ import { getCompanySettings } from '../company/companySettings.js';
 import { calculateUpdatedFigures, writeFigures } from '../figures/figureDocuments.js';
 import { buildOrderEntry } from '../figures/figureEntries.js';
 import { allocateDocumentNumber, COUNTER_TRANSACTION_OPTIONS } from '../numbers/allocateDocumentNumber.js';
+import { writeOpenQuote } from '../pipeline/pipelineFields.js';
 import { listSentVersions, updateSentVersions } from '../quotes/quoteChains.js';
 import { getQuoteSnapshot } from '../quotes/quoteSnapshots.js';
 import { verifyFigures } from '../quotes/verifyQuote.js';
@@ -85,6 +86,7 @@ async function createOrder(context, { quote, company, instant, input }) {
     quoteFields: { status: 'ordered', orderId, orderedAt: instant, updatedAt: instant },
   });
   markLeadWon(context, lead, instant);
+  writeOpenQuote(context, { ...sentVersions.at(-1), confirmedOrderId: orderId });
   return orderId;
 }
 

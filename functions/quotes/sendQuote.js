@@ -3,6 +3,7 @@ import { buildQuoteSearchTokens } from '../../domain/common/searchTokens.js';
 import { INITIAL_LINK_FIELDS } from '../../domain/quotes/quoteChains.js';
 import { buildClientFields } from '../../domain/quotes/quoteDrafts.js';
 import { allocateDocumentNumber, COUNTER_TRANSACTION_OPTIONS } from '../numbers/allocateDocumentNumber.js';
+import { convertToMinorUnits, writeOpenQuote } from '../pipeline/pipelineFields.js';
 import { getQuote, serializeRecord } from '../records.js';
 import { requireOwner } from '../requests/requireOwner.js';
 import { requireVersion } from '../requests/versions.js';
@@ -32,6 +33,7 @@ async function sendDraft(context, draft) {
     sentAt: Timestamp.fromDate(instant),
     updatedAt: Timestamp.fromDate(instant),
     number,
+    totalMinorUnits: convertToMinorUnits(draft.total),
     ...clientFields,
     searchTokens: buildQuoteSearchTokens({ ...clientFields, number, siteName: draft.siteName }),
     supersedes: buildSupersedesLink(earlierVersions),
@@ -46,6 +48,7 @@ async function sendDraft(context, draft) {
   updateSentVersions(context, earlierVersions, {
     chainFields: { supersededBy: buildSupersededByLink(quote) },
   });
+  writeOpenQuote(context, quote);
   return quote;
 }
 

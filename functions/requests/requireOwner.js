@@ -1,5 +1,5 @@
 import { HttpsError } from 'firebase-functions/https';
-import { isSuperAdmin } from '../../domain/company/roles.js';
+import { canViewDashboard, isSuperAdmin } from '../../domain/company/roles.js';
 
 /** collectionName is 'Quote', 'Order' or 'Deck', and in lower case is also the noun in userMessage. */
 export function requireOwner(caller, collectionName, record) {
@@ -11,4 +11,11 @@ export function requireOwner(caller, collectionName, record) {
 
 export function requireOwnerOrSuperAdmin(caller, collectionName, record) {
   if (!isSuperAdmin(caller)) requireOwner(caller, collectionName, record);
+}
+
+export function requireDashboardAccess(caller) {
+  if (canViewDashboard(caller)) return;
+  throw new HttpsError('permission-denied', `Role ${caller.role} cannot read the company's figures`, {
+    userMessage: 'Only partners and super admins can see the dashboard.',
+  });
 }

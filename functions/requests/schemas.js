@@ -1,4 +1,7 @@
 import { string } from 'yup';
+import { priceListDetailsSchema } from '../../domain/catalogue/priceListSchemas.js';
+import { isCalendarDate } from '../../domain/common/calendarDates.js';
+import { periodSchema } from '../../domain/orders/periods.js';
 import { buildFieldTest } from '../../domain/common/fields.js';
 import { ID_PATTERN } from '../../domain/media/mediaPaths.js';
 import { buildFinancialYear } from '../../domain/orders/financialYear.js';
@@ -19,3 +22,14 @@ export const financialYearSchema = string()
   );
 
 export const idSchema = string().required().test(buildFieldTest('document-id', isDocumentId));
+
+export const currencySchema = priceListDetailsSchema.fields.currency;
+
+const dateSchema = string().required().test(buildFieldTest('calendar-date', isCalendarDate));
+export const calendarPeriodSchema = periodSchema
+  .shape({
+    startDate: dateSchema,
+    endDate: periodSchema.fields.endDate.concat(dateSchema),
+  })
+  .required()
+  .noUnknown();

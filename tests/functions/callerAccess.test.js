@@ -17,6 +17,7 @@ const OK = 'ok';
 const DENIED = 'permission-denied';
 // The data is validated only after the caller is accepted.
 const INVALID = 'invalid-argument';
+const NO_FIGURES = 'failed-precondition';
 
 // The last column is the outcome for the owner, another executive, a partner and a super admin.
 const CALLABLE_ROWS = [
@@ -41,7 +42,14 @@ const CALLABLE_ROWS = [
   ['exportOrders', { ownerId: 'user-1', period: null }, [OK, DENIED, DENIED, OK]],
   ['exportQuotes', { ownerId: 'user-1', period: null }, [OK, DENIED, DENIED, OK]],
   ['exportProducts', {}, [DENIED, DENIED, DENIED, INVALID]],
+  ['ownSalesFigures', {}, [OK, OK, OK, OK]],
   ['salesFigures', { fy: '2026-27' }, [DENIED, DENIED, OK, OK]],
+  [
+    'pipelineFigures',
+    { currency: 'INR', period: { startDate: '2026-04-01', endDate: '2027-03-31' } },
+    [DENIED, DENIED, OK, OK],
+  ],
+  ['exportFigures', { fy: '2010-11', currency: 'INR' }, [DENIED, DENIED, NO_FIGURES, NO_FIGURES]],
   ['findSimilarProducts', { productId: 'product-1' }, [OK, OK, OK, OK]],
   ['matchTile', {}, [INVALID, INVALID, INVALID, INVALID]],
   ['renderRoom', {}, [INVALID, INVALID, INVALID, INVALID]],

@@ -47,6 +47,7 @@ export function buildUser({ id = 'user-1', ...overrides } = {}) {
     priceListIds: ['price-list-1'],
     active: true,
     minAuthTime: 0,
+    monthlyTarget: null,
     version: 1,
     ...overrides,
   };
@@ -102,6 +103,10 @@ export function buildLead(overrides = {}) {
     channel: 'Architect',
     region: 'West',
     status: 'new',
+    lossReason: null,
+    lostAt: overrides.status === 'lost' ? new Date() : null,
+    lastContactAt: null,
+    openQuotes: {},
     version: 1,
     createdAt: new Date(),
     updatedAt: new Date(),
@@ -238,7 +243,14 @@ export function buildQuote({
     ...overrides,
   };
   const { subtotal, total, amountPayable } = calculateQuoteTotals({ ...quote, lines });
-  return { subtotal, total, amountPayable, searchTokens: buildQuoteSearchTokens(quote), ...quote };
+  return {
+    ...(status !== 'draft' && { totalMinorUnits: Number((overrides.total ?? total).replace('.', '')) }),
+    subtotal,
+    total,
+    amountPayable,
+    searchTokens: buildQuoteSearchTokens(quote),
+    ...quote,
+  };
 }
 
 /** A line without a product gets the default one. The totals follow from lines unless overridden. */

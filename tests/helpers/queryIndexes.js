@@ -3,6 +3,9 @@ import { readFileSync } from 'node:fs';
 
 const { indexes, fieldOverrides } = JSON.parse(readFileSync('firestore.indexes.json', 'utf8'));
 
+// In an index, a field that an aggregation sums follows the range field.
+const SUMMED_FIELD = 'totalMinorUnits';
+
 const MODES_BY_EQUALITY_OPERATOR = {
   EQUAL: 'ASCENDING',
   IN: 'ASCENDING',
@@ -20,13 +23,22 @@ export const COMPOSITE_INDEXES = indexes.map(({ collectionGroup, fields }) => {
   const fieldTexts = fields.map(
     ({ fieldPath, order, arrayConfig }) => `${fieldPath} ${order ?? arrayConfig}`,
   );
-  return formatIndex(collectionGroup, fieldTexts.slice(0, -1), fieldTexts.slice(-1));
+  const sortStart = fields.at(-1).fieldPath === SUMMED_FIELD ? -2 : -1;
+  return formatIndex(collectionGroup, fieldTexts.slice(0, sortStart), fieldTexts.slice(sortStart));
 });
 
 /** The composite indexes that only the functions' queries need. */
 export const SERVER_INDEXES = [
   'Order: ownerId ASCENDING, confirmedOn ASCENDING',
   'Quote: ownerId ASCENDING, createdAt ASCENDING',
+];
+
+/** The composite indexes of the aggregations in pipelineFigures. */
+export const PIPELINE_INDEXES = [
+  'Lead: lossReason ASCENDING, lostAt ASCENDING',
+  'Quote: confirmedOrderId ASCENDING, currency ASCENDING, status ASCENDING, supersededBy ASCENDING, validUntil ASCENDING, totalMinorUnits ASCENDING',
+  'Quote: currency ASCENDING, rejectedAt ASCENDING, totalMinorUnits ASCENDING',
+  'Quote: currency ASCENDING, rejectionReason ASCENDING, rejectedAt ASCENDING, totalMinorUnits ASCENDING',
 ];
 
 export const EXEMPT_FIELDS = fieldOverrides.map(
@@ -54,6 +66,12 @@ export function getCompositeIndex({ from, where, orderBy = [] }) {
   const sortFields = Array.from(directionsByField, (entry) => entry.join(' '));
   const isComposite = sortFields.length > 0 && equalityFields.length + sortFields.length > 1;
   return isComposite ? formatIndex(from[0].collectionId, equalityFields, sortFields) : null;
+}
+
+/** Like getCompositeIndex, for a StructuredAggregationQuery whose sums have a composite filter. */
+export function getAggregationIndex({ structuredQuery, aggregations }) {
+  const summedFields = aggregations.flatMap(({ sum }) => (sum ? `${sum.field.fieldPath} ASCENDING` : []));
+  return [getCompositeIndex(structuredQuery), ...summedFields].join(', ') || null;
 }
 
 /** Returns the fields that a StructuredQuery filters or sorts by although they are exempt from indexing. */

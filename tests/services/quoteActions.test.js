@@ -1,4 +1,5 @@
 import {
+  buildLead,
   buildQuoteLine,
   COMMIT_URL_PATTERN,
   findDocument,
@@ -163,4 +164,16 @@ test('a draft with an invalid line is unreadable, so no save can drop that line'
   ]);
 
   expect(await phone.runQuery('getQuote', QUOTE_KEY)).toMatchObject({ error: { code: 'unreadable' } });
+});
+
+test.each([
+  ['the open version', null, []],
+  ['a superseded version', SUPERSEDED_BY, ['quote-1']],
+])("rejecting %s leaves the lead's open quotes correct", async (_, supersededBy, expectedRootIds) => {
+  await seedDocuments('Lead', [buildLead({ openQuotes: { 'quote-1': {} } })]);
+  const quote = await seedAndGetQuote({ status: 'sent', supersededBy });
+
+  await phone.services.quotes.changeStatus({ quote, status: 'rejected', rejectionReason: null });
+
+  expect(Object.keys((await findDocument('Lead/lead-1')).openQuotes)).toEqual(expectedRootIds);
 });
