@@ -7,21 +7,19 @@ function sumLineTotals(lines) {
 }
 
 /**
- * Returns brand → money, summing to total exactly. total is allocated in proportion to lineTotal by largest
- * remainder, and a tie goes to the brand that comes first in lines.
+ * Returns getKey(line) → money, summing to total exactly. total is allocated in proportion to lineTotal by largest
+ * remainder, and a tie goes to the key that comes first in lines.
  */
-export function calculateBrandTotals({ lines, total }) {
-  const brands = [...new Set(lines.map((line) => line.product.brand))];
+export function allocateTotal({ lines, total }, getKey) {
+  const keys = [...new Set(lines.map(getKey))];
   const subtotal = sumLineTotals(lines);
-  if (subtotal.isZero()) return Object.fromEntries(brands.map((brand) => [brand, '0.00']));
+  if (subtotal.isZero()) return Object.fromEntries(keys.map((key) => [key, '0.00']));
 
   const totalMinorUnits = new Decimal(total).times(MINOR_UNITS_PER_UNIT);
-  const shares = brands.map((brand) => {
-    const numerator = sumLineTotals(lines.filter((line) => line.product.brand === brand)).times(
-      totalMinorUnits,
-    );
+  const shares = keys.map((key) => {
+    const numerator = sumLineTotals(lines.filter((line) => getKey(line) === key)).times(totalMinorUnits);
     return {
-      brand,
+      key,
       minorUnits: numerator.dividedToIntegerBy(subtotal),
       remainder: numerator.modulo(subtotal),
     };
@@ -36,7 +34,11 @@ export function calculateBrandTotals({ lines, total }) {
   return Object.fromEntries(
     shares.map((share) => {
       const minorUnits = share.minorUnits.plus(roundedUpShares.includes(share) ? 1 : 0);
-      return [share.brand, minorUnits.dividedBy(MINOR_UNITS_PER_UNIT).toFixed(2)];
+      return [share.key, minorUnits.dividedBy(MINOR_UNITS_PER_UNIT).toFixed(2)];
     }),
   );
+}
+
+export function calculateBrandTotals(sale) {
+  return allocateTotal(sale, (line) => line.product.brand);
 }

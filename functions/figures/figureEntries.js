@@ -1,4 +1,6 @@
+import { groupBy } from '../../domain/common/arrays.js';
 import { Decimal } from '../../domain/common/decimal.js';
+import { allocateTotal } from '../../domain/orders/brandTotals.js';
 import { unescapeBrandKey } from '../orders/brandKeys.js';
 import { OTHER_KEY } from './figureRows.js';
 
@@ -10,6 +12,7 @@ export const ORDER_ENTRY_FIELDS = [
   'ownerId',
   'total',
   'brandTotals',
+  'lines',
 ];
 
 /** Returns the rows under which a sale counts. A lead can hold any text, so an unlisted value gets no row. */
@@ -23,6 +26,18 @@ function negateRevenue(row) {
   return { ...row, revenue: new Decimal(row.revenue).negated().toFixed(2) };
 }
 
+/** The products share the overall discount, so their revenues sum to the order's total. */
+function listProductSales(order) {
+  const getProductId = (line) => line.productId;
+  const revenues = allocateTotal(order, getProductId);
+  return Array.from(groupBy(order.lines, getProductId), ([productId, lines]) => ({
+    productId,
+    revenue: revenues[productId],
+    boxes: lines.reduce((sum, line) => sum + line.boxes, 0),
+    orders: 1,
+  }));
+}
+
 export function buildOrderEntry(order) {
   return {
     ...order.figureDimensions,
@@ -32,6 +47,7 @@ export function buildOrderEntry(order) {
     revenue: order.total,
     orders: 1,
     quotes: 0,
+    products: listProductSales(order),
     brands: Object.entries(order.brandTotals).map(([brandKey, revenue]) => ({
       brand: unescapeBrandKey(brandKey),
       revenue,
@@ -41,7 +57,8 @@ export function buildOrderEntry(order) {
 
 export function buildCancellationEntry(order) {
   const entry = buildOrderEntry(order);
-  return { ...negateRevenue(entry), orders: -1, brands: entry.brands.map(negateRevenue) };
+  const products = entry.products.map((sale) => ({ ...negateRevenue(sale), boxes: -sale.boxes, orders: -1 }));
+  return { ...negateRevenue(entry), orders: -1, brands: entry.brands.map(negateRevenue), products };
 }
 
 export function buildSentQuoteEntry(sentQuote, companySettings) {
@@ -53,6 +70,7 @@ export function buildSentQuoteEntry(sentQuote, companySettings) {
     revenue: '0.00',
     orders: 0,
     quotes: 1,
+    products: [],
     brands: sentQuote.brands.map((brand) => ({ brand, revenue: '0.00' })),
   };
 }

@@ -1,11 +1,12 @@
 // An entry is what one order or sent quote adds to the figures:
-// { date, currency, region, channel, executiveId, revenue, orders, quotes, brands: [{ brand, revenue }] }.
+// { date, currency, region, channel, executiveId, revenue, orders, quotes, brands: [{ brand, revenue }],
+// products: [{ productId, revenue, boxes, orders }] }.
 import { sumDecimals } from '../../domain/common/decimal.js';
 import { groupItems } from '../../domain/common/arrays.js';
 
 export const OTHER_KEY = 'Other';
-// Five groupings of this size and the days of a quarter fit in a document, which Firestore limits to 1 MiB.
-const MAX_GROUPING_SIZE_BYTES = 190_000;
+// Five groupings of this size and the days of a month take about half of Firestore's 1 MiB per document.
+const MAX_GROUPING_SIZE_BYTES = 110_000;
 
 /** Storing these groupings, and not every combination of dimensions, keeps a document to a few hundred rows. */
 const DIMENSIONS_BY_GROUPING = {

@@ -1,14 +1,19 @@
-import { HttpsError } from 'firebase-functions/https';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { subYears } from 'date-fns/subYears';
 import { getCalendarDate } from '../../domain/common/calendarDates.js';
 import {
   buildFinancialYear,
   getFinancialPeriod,
   getPreviousFinancialYear,
 } from '../../domain/orders/financialYear.js';
-import { canViewDashboard } from '../../domain/company/roles.js';
 import { getCompanySettings } from '../company/companySettings.js';
 import { findRecords } from '../records.js';
-import { listRows, summarizeFigures } from './summarizeFigures.js';
+import { requireDashboardAccess } from '../requests/requireOwner.js';
+import { getMonth } from './figureDocuments.js';
+import { summarizeFigures } from './summarizeFigures.js';
+
+const TOP_TILE_FIELDS = ['name', 'code', 'brand', 'sizeMm', 'finish', 'thumbnailUrl'];
 
 function listFinancialYears(currentFy, earliestFy = currentFy) {
   const startYear = parseInt(currentFy, 10);
@@ -18,40 +23,66 @@ function listFinancialYears(currentFy, earliestFy = currentFy) {
 
 async function listFigures(query) {
   const { docs } = await query.get();
-  return docs.map((snapshot) => snapshot.data());
+  return docs.map((snapshot) => ({ ...snapshot.data(), collectionName: snapshot.ref.parent.id }));
 }
 
-async function findUserNamesById(context, records) {
-  const userIds = new Set(listRows(records, 'executives').map((row) => row.executiveId));
-  const users = await findRecords(context, 'User', [...userIds], { fieldMask: ['name'] });
-  return new Map(users.filter(Boolean).map(({ id, name }) => [id, name]));
+export async function getUsersById({ firestore }) {
+  const { docs } = await firestore.collection('User').select('name', 'active', 'monthlyTarget').get();
+  return new Map(docs.map((snapshot) => [snapshot.id, snapshot.data()]));
 }
 
-/** instant (a Date) sets the current financial year and the cutoff date of comparableQuarters. */
+async function addTopTileProducts(context, summary) {
+  const productIds = new Set(
+    Object.values(summary.topTiles)
+      .flat(2)
+      .map(({ productId }) => productId),
+  );
+  const products = await findRecords(context, 'Product', [...productIds], { fieldMask: TOP_TILE_FIELDS });
+  const productsById = Object.fromEntries(
+    products.filter(Boolean).map(({ id, ...product }) => [id, product]),
+  );
+  return { ...summary, topTiles: { ...summary.topTiles, productsById } };
+}
+
+/** instant (a Date) sets currentDate. comparisonDate is a year earlier, and ends the comparable periods. */
 export async function getYearFigures(context, { fy, instant }) {
-  const collection = context.firestore.collection('SalesFigures');
-  const previousFy = getPreviousFinancialYear(fy);
-  const [{ timeZone }, records, previousRecords, [earliestRecord]] = await Promise.all([
+  const { firestore } = context;
+  const collection = firestore.collection('SalesFigures');
+  const previousQuery = collection.where('fy', '==', getPreviousFinancialYear(fy));
+  const [{ timeZone }, usersById, [earliestRecord], ...recordLists] = await Promise.all([
     getCompanySettings(context),
-    listFigures(collection.where('fy', '==', fy)),
-    listFigures(
-      collection.where('fy', '==', previousFy).select('fy', 'quarter', 'currency', 'groupings.days'),
-    ),
+    getUsersById(context),
     listFigures(collection.orderBy('fy').limit(1).select('fy')),
+    listFigures(collection.where('fy', '==', fy)),
+    listFigures(previousQuery.select('fy', 'month', 'currency', 'groupings.days')),
+    listFigures(firestore.collection('ProductFigures').where('fy', '==', fy)),
   ]);
   const currentDate = getCalendarDate(instant, timeZone);
-  const userNamesById = await findUserNamesById(context, records);
+  const comparisonDate = format(subYears(parseISO(currentDate), 1), 'yyyy-MM-dd');
+  const summaries = summarizeFigures(recordLists.flat(), { fy, comparisonDate, usersById });
   return {
+    currentDate,
+    comparisonDate,
     financialYears: listFinancialYears(getFinancialPeriod(currentDate).fy, earliestRecord?.fy),
-    currencies: summarizeFigures([...records, ...previousRecords], { fy, currentDate, userNamesById }),
+    currencies: await Promise.all(summaries.map((summary) => addTopTileProducts(context, summary))),
   };
 }
 
+/** Returns the caller's totals for the current month, per currency in which they have any. */
+export async function getOwnSalesFigures(context) {
+  const { timeZone } = await getCompanySettings(context);
+  const month = getMonth(getCalendarDate(new Date(), timeZone));
+  const query = context.firestore.collection('SalesFigures').where('month', '==', month);
+  const records = await listFigures(query.select('currency', 'groupings.executives'));
+  const currencies = records.flatMap(({ currency, groupings }) =>
+    groupings.executives
+      .filter(({ executiveId }) => executiveId === context.caller.id)
+      .map(({ revenue, orders, quotes }) => ({ currency, revenue, orders, quotes })),
+  );
+  return { month, currencies };
+}
+
 export function getSalesFigures(context, { fy }) {
-  if (!canViewDashboard(context.caller)) {
-    throw new HttpsError('permission-denied', `Role ${context.caller.role} cannot read SalesFigures`, {
-      userMessage: 'Only partners and super admins can see the dashboard.',
-    });
-  }
+  requireDashboardAccess(context.caller);
   return getYearFigures(context, { fy, instant: new Date() });
 }

@@ -1,8 +1,14 @@
 import { isDeepStrictEqual } from 'node:util';
+import { groupItems } from '../../domain/common/arrays.js';
 import { getCompanySettings } from '../company/companySettings.js';
 import { findRecords } from '../records.js';
 import { buildSentQuotes } from './buildSentQuotes.js';
-import { buildFigures, writeFigures } from './figureDocuments.js';
+import {
+  buildFigures,
+  FIGURE_COLLECTION_NAMES,
+  getFigureReference,
+  writeFigures,
+} from './figureDocuments.js';
 import {
   buildOrderEntry,
   buildSentQuoteEntry,
@@ -54,13 +60,51 @@ function ensureSentQuotes({ firestore }, rootQuotes, companySettings) {
   });
 }
 
-function listVersions({ docs }) {
-  return docs.map(({ id, updateTime }) => `${id}@${updateTime.valueOf()}`);
+async function listFigureSnapshots(firestore) {
+  const results = await Promise.all(
+    FIGURE_COLLECTION_NAMES.map((name) => firestore.collection(name).select('month').get()),
+  );
+  return results.flatMap(({ docs }) => docs);
 }
 
-/** Returns null, and leaves SalesFigures unchanged, if a sale changed them during the scan. */
+/** Returns { reference, month } per stored or rebuilt document, with the updateTime and record that it has. */
+function listReplacements(firestore, initialSnapshots, records) {
+  const replacementsByPath = new Map(
+    initialSnapshots.map((snapshot) => [
+      snapshot.ref.path,
+      { reference: snapshot.ref, month: snapshot.get('month'), updateTime: snapshot.updateTime },
+    ]),
+  );
+  for (const record of records) {
+    const reference = getFigureReference(firestore, record);
+    replacementsByPath.set(reference.path, {
+      ...replacementsByPath.get(reference.path),
+      reference,
+      month: record.month,
+      record,
+    });
+  }
+  return [...replacementsByPath.values()];
+}
+
+/** Returns false, and writes nothing, if a document's updateTime has changed. */
+function replaceDocuments(firestore, replacements) {
+  return firestore.runTransaction(async (transaction) => {
+    const snapshots = await transaction.getAll(...replacements.map(({ reference }) => reference), {
+      fieldMask: [],
+    });
+    const getUpdateTime = ({ updateTime }) => updateTime?.valueOf();
+    if (!isDeepStrictEqual(snapshots.map(getUpdateTime), replacements.map(getUpdateTime))) return false;
+    for (const { reference, record } of replacements) {
+      if (record) writeFigures({ firestore, transaction }, [record]);
+      else transaction.delete(reference);
+    }
+    return true;
+  });
+}
+
+/** Returns null if a sale changed a month's figures during the scan. That month is left as it is. */
 async function attemptRebuild({ firestore }) {
-  const figuresQuery = firestore.collection('SalesFigures').select();
   const ordersQuery = firestore
     .collection('Order')
     .where('status', '==', 'confirmed')
@@ -71,7 +115,7 @@ async function attemptRebuild({ firestore }) {
     .select('ownerId', 'leadId', 'lineIds', 'currency', 'sentAt');
 
   const companySettings = await getCompanySettings({ firestore });
-  const initialVersions = listVersions(await figuresQuery.get());
+  const initialSnapshots = await listFigureSnapshots(firestore);
   const orderEntries = await mapPages(ordersQuery, (page) =>
     reclassifyOrders({ firestore }, page, companySettings),
   );
@@ -81,20 +125,13 @@ async function attemptRebuild({ firestore }) {
   const quoteEntries = sentQuotes.map((sentQuote) => buildSentQuoteEntry(sentQuote, companySettings));
   const records = buildFigures([...orderEntries, ...quoteEntries]);
 
-  return firestore.runTransaction(async (transaction) => {
-    const storedFigures = await transaction.get(figuresQuery);
-    if (!isDeepStrictEqual(listVersions(storedFigures), initialVersions)) return null;
-
-    const obsoleteSnapshots = storedFigures.docs.filter(
-      ({ id }) => !records.some((record) => record.id === id),
-    );
-    for (const snapshot of obsoleteSnapshots) transaction.delete(snapshot.ref);
-    writeFigures({ firestore, transaction }, records);
-    return { orderCount: orderEntries.length, quoteCount: sentQuotes.length };
-  });
+  // All months together could exceed Firestore's limit of 10 MiB per transaction.
+  const months = groupItems(listReplacements(firestore, initialSnapshots, records), ({ month }) => month);
+  const outcomes = await Promise.all(months.map((replacements) => replaceDocuments(firestore, replacements)));
+  return outcomes.every(Boolean) ? { orderCount: orderEntries.length, quoteCount: sentQuotes.length } : null;
 }
 
-/** Atomically replaces SalesFigures with the totals of all quotes and orders. Returns { orderCount, quoteCount }. */
+/** Replaces the figures with the totals of all quotes and orders. Returns { orderCount, quoteCount }. */
 export async function rebuildSalesFigures(context) {
   for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPTS; attemptIndex += 1) {
     const counts = await attemptRebuild(context);

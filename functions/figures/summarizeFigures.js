@@ -1,35 +1,57 @@
 import { sumDecimals } from '../../domain/common/decimal.js';
-import { groupItems } from '../../domain/common/arrays.js';
+import { groupBy, groupItems, splitIntoChunks } from '../../domain/common/arrays.js';
+import { getMonthIndex } from './figureDocuments.js';
 import { groupByBrand, OTHER_KEY, sumTotals } from './figureRows.js';
+import { calculateTopTiles } from './topTiles.js';
 
-const QUARTERS = [1, 2, 3, 4];
-
-/** Returns the rows of groupingName in every SalesFigures record, each with its quarter. */
-export function listRows(records, groupingName) {
-  return records.flatMap(({ quarter, groupings }) =>
-    groupings[groupingName].map((row) => ({ ...row, quarter })),
-  );
+/** Returns the rows of groupingName in every SalesFigures record, each with its monthIndex. */
+function listRows(records, groupingName) {
+  return records.flatMap(({ month, groupings }) => {
+    const monthIndex = getMonthIndex(month);
+    return groupings[groupingName].map((row) => ({ ...row, monthIndex }));
+  });
 }
 
-function sumByQuarter(rows) {
-  return QUARTERS.map((quarter) => sumTotals(rows.filter((row) => row.quarter === quarter)));
+/** Returns the totals of rows in 12 months and in 4 quarters. */
+function sumByPeriod(rows) {
+  const rowsByMonth = groupBy(rows, (row) => row.monthIndex);
+  const months = Array.from({ length: 12 }, (_, monthIndex) => sumTotals(rowsByMonth.get(monthIndex) ?? []));
+  return { months, quarters: splitIntoChunks(months, 3).map(sumTotals) };
 }
 
 function sumRevenue({ quarters }) {
   return sumDecimals(quarters.map((totals) => totals.revenue));
 }
 
-/** Returns { key, label, quarters } per value of dimension, highest revenue first. */
-function buildPanel(rows, dimension, getLabel = (key) => key) {
-  return groupItems(rows, (row) => row[dimension])
-    .map((group) => {
-      const key = group[0][dimension];
-      return { key, label: getLabel(key), quarters: sumByQuarter(group) };
-    })
-    .sort(
-      (first, second) =>
-        sumRevenue(second).comparedTo(sumRevenue(first)) || (first.key < second.key ? -1 : 1),
-    );
+/** Returns { key, label, months, quarters } per value of dimension, highest revenue first. */
+function buildPanel(rows, dimension) {
+  const panelRows = Array.from(
+    groupBy(rows, (row) => row[dimension]),
+    ([key, group]) => ({ key, label: key, ...sumByPeriod(group) }),
+  );
+  const revenues = new Map(panelRows.map((row) => [row, sumRevenue(row)]));
+  return panelRows.sort(
+    (first, second) =>
+      revenues.get(second).comparedTo(revenues.get(first)) || (first.key < second.key ? -1 : 1),
+  );
+}
+
+/** An active user with a target in currency has a row even before their first sale. */
+function buildExecutivePanel(rows, currency, usersById) {
+  const findTarget = (user) =>
+    user?.monthlyTarget?.currency === currency ? user.monthlyTarget.amount : null;
+  const targetRows = [...usersById]
+    .filter(([, user]) => user.active && findTarget(user))
+    .map(([executiveId]) => ({ ...sumTotals([]), executiveId, monthIndex: 0 }));
+
+  return buildPanel([...rows, ...targetRows], 'executiveId').map((row) => {
+    const user = usersById.get(row.key);
+    return {
+      ...row,
+      label: row.key === OTHER_KEY ? OTHER_KEY : (user?.name ?? ''),
+      monthlyTarget: findTarget(user),
+    };
+  });
 }
 
 /** Returns a function that gives a row the spelling of its brand that has the most revenue in brandRows. */
@@ -44,36 +66,40 @@ function createBrandUnifier(brandRows) {
   return (row) => ({ ...row, brand: spellingsByBrand.get(row.brand) ?? row.brand });
 }
 
-function summarizeCurrency(records, { fy, currentDate, userNamesById }) {
-  const yearRecords = records.filter((record) => record.fy === fy);
-  const previousRecords = records.filter((record) => record.fy !== fy);
+function summarizeCurrency(records, { fy, comparisonDate, usersById }) {
+  const [{ currency }] = records;
+  const salesRecords = records.filter(({ collectionName }) => collectionName === 'SalesFigures');
+  const yearRecords = salesRecords.filter((record) => record.fy === fy);
+  const previousRecords = salesRecords.filter((record) => record.fy !== fy);
   const previousDays = listRows(previousRecords, 'days');
   const brands = listRows(yearRecords, 'brands');
   const unifyBrand = createBrandUnifier(brands);
   const channelBrands = listRows(yearRecords, 'channelBrands').map(unifyBrand);
-  // For a completed fy, cutoffDate is later than every date in previousDays.
-  const cutoffDate = currentDate.replace(/^\d{4}/, (year) => Number(year) - 1);
+  const previous = sumByPeriod(previousDays);
+  // For a completed fy, comparisonDate is later than every date in previousDays.
+  const comparable = sumByPeriod(previousDays.filter((row) => row.date <= comparisonDate));
 
   return {
-    currency: records[0].currency,
-    quarters: sumByQuarter(listRows(yearRecords, 'days')),
-    previousQuarters: sumByQuarter(previousDays),
-    comparableQuarters: sumByQuarter(previousDays.filter((row) => row.date <= cutoffDate)),
+    currency,
+    ...sumByPeriod(listRows(yearRecords, 'days')),
+    previousMonths: previous.months,
+    previousQuarters: previous.quarters,
+    comparableMonths: comparable.months,
+    comparableQuarters: comparable.quarters,
     regions: buildPanel(listRows(yearRecords, 'regions'), 'region'),
     brands: buildPanel(brands.map(unifyBrand), 'brand'),
     channels: buildPanel(listRows(yearRecords, 'channels'), 'channel').map((channelRow) => {
       const brandRows = channelBrands.filter((row) => row.channel === channelRow.key);
       return { ...channelRow, brands: buildPanel(brandRows, 'brand') };
     }),
-    executives: buildPanel(listRows(yearRecords, 'executives'), 'executiveId', (id) =>
-      id === OTHER_KEY ? OTHER_KEY : (userNamesById.get(id) ?? ''),
-    ),
+    executives: buildExecutivePanel(listRows(yearRecords, 'executives'), currency, usersById),
+    topTiles: calculateTopTiles(records.filter(({ collectionName }) => collectionName === 'ProductFigures')),
   };
 }
 
 /**
- * Returns one summary per currency, highest order count first. records are the SalesFigures of options.fy and
- * of the year before.
+ * Returns one summary per currency, highest order count first. records are the figures of options.fy and the
+ * SalesFigures of the year before.
  */
 export function summarizeFigures(records, options) {
   const countOrders = (summary) => sumTotals(summary.quarters).orders;

@@ -7,8 +7,10 @@ const buildSale = (brandTotals) => buildOrder({ total: '300.00', brandTotals });
 
 function summarizeSales(...brandTotals) {
   const groupings = addEntries({}, brandTotals.map(buildSale).map(buildOrderEntry));
-  const records = [{ fy: '2026-27', quarter: 1, currency: 'INR', groupings }];
-  return summarizeFigures(records, { fy: '2026-27', currentDate: '2026-06-30', userNamesById: new Map() })[0];
+  const records = [
+    { collectionName: 'SalesFigures', fy: '2026-27', month: '2026-06', currency: 'INR', groupings },
+  ];
+  return summarizeFigures(records, { fy: '2026-27', comparisonDate: '2025-06-30', usersById: new Map() })[0];
 }
 
 test('spellings of a brand share one row, named as the one with the most revenue', () => {

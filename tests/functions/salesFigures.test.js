@@ -97,7 +97,12 @@ test('deletes figures that have no confirmed order in a rebuild', async () => {
 
   await seedSalesFigures([buildOrder({ confirmedAt, status: 'cancelled' })]);
 
-  expect(await getYear()).toEqual({ financialYears: ['2026-27'], currencies: [] });
+  expect(await getYear()).toEqual({
+    currentDate: '2026-06-15',
+    comparisonDate: '2025-06-15',
+    financialYears: ['2026-27'],
+    currencies: [],
+  });
 });
 
 test.each(['2026-28', '2026', undefined])('rejects fy %s', async (fy) => {

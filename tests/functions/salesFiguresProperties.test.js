@@ -3,6 +3,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { sumDecimals } from '../../domain/common/decimal.js';
 import { buildFigures } from '../../functions/figures/figureDocuments.js';
 import { buildOrderEntry } from '../../functions/figures/figureEntries.js';
+import { sumTotals } from '../../functions/figures/figureRows.js';
 import { getYearFigures } from '../../functions/figures/getSalesFigures.js';
 import { rebuildSalesFigures } from '../../functions/figures/rebuildSalesFigures.js';
 import { countSentQuote } from '../../functions/figures/recordSentQuote.js';
@@ -14,6 +15,7 @@ import { buildLead, buildOrder, buildProduct, buildQuoteLine, buildUser } from '
 import { seedQuotePrerequisites } from '../helpers/quoteExport.js';
 
 const LABELS = ['', 'West', '__proto__', '~West', 'a/b.c', 'पश्चिम'];
+const MONTHS = ['04', '05', '06', '07', '08', '09', '10', '11', '12', '01', '02', '03'];
 const PRODUCTS = LABELS.map((brand, index) => buildProduct({ id: `product-${index}`, brand }));
 
 const lineArbitrary = fc.record({
@@ -25,7 +27,10 @@ const SALE_ARBITRARIES = {
   region: fc.constantFrom(...LABELS),
   channel: fc.constantFrom(...LABELS),
   discountPct: fc.constantFrom('0', '10', '12.37'),
-  lines: fc.array(lineArbitrary.map(buildQuoteLine), { minLength: 1, maxLength: 4 }),
+  lines: fc.array(
+    lineArbitrary.map((line) => buildQuoteLine({ ...line, productId: line.product.id })),
+    { minLength: 1, maxLength: 4 },
+  ),
 };
 
 function sumRevenue(rows) {
@@ -55,18 +60,24 @@ async function recordSale({ ownerId, region, channel, lines, instant, outcome, .
 }
 
 describe('the summary of any orders', () => {
-  const confirmedOn = fc.constantFrom('2026-04-01', '2026-09-30', '2026-10-01', '2027-03-31');
+  const confirmedOn = fc.constantFrom('2026-04-01', '2026-05-31', '2026-09-30', '2026-10-01', '2027-03-31');
   const orderArbitrary = fc.record({ ...SALE_ARBITRARIES, confirmedOn }).map(buildOrder);
-  const options = { fy: '2026-27', currentDate: '2027-03-31', userNamesById: new Map() };
+  const options = { fy: '2026-27', comparisonDate: '2026-03-31', usersById: new Map() };
+
+  let samples;
+
+  // Summarizing dominates the time, so the properties share one seeded sample.
+  beforeAll(() => {
+    samples = fc
+      .sample(fc.array(orderArbitrary, { minLength: 1, maxLength: 30 }), { seed: 2627, numRuns: 200 })
+      .map((orders) => ({
+        orders,
+        figures: summarizeFigures(buildFigures(orders.map(buildOrderEntry)), options)[0],
+      }));
+  });
 
   function assertSummaryProperty(checkSummary) {
-    fc.assert(
-      fc.property(fc.array(orderArbitrary, { minLength: 1, maxLength: 30 }), (orders) => {
-        const [figures] = summarizeFigures(buildFigures(orders.map(buildOrderEntry)), options);
-        checkSummary(figures, orders);
-      }),
-      { seed: 2627, numRuns: 200 },
-    );
+    for (const { figures, orders } of samples) checkSummary(figures, orders);
   }
 
   test('sums the quarters and every panel exactly to the total of the orders', () => {
@@ -82,6 +93,42 @@ describe('the summary of any orders', () => {
   test("sums each channel's brands exactly to its revenue", () => {
     assertSummaryProperty(({ channels }) => {
       expect(channels.map((row) => sumRevenue(row.brands))).toEqual(channels.map((row) => sumRevenue([row])));
+    });
+  });
+
+  test("gives each month the total of that month's orders", () => {
+    assertSummaryProperty(({ months }, orders) => {
+      const sumMonth = (month) =>
+        sumDecimals(
+          orders.filter((order) => order.confirmedOn.slice(5, 7) === month).map(({ total }) => total),
+        ).toFixed(2);
+      expect(months.map(({ revenue }) => revenue)).toEqual(MONTHS.map(sumMonth));
+    });
+  });
+
+  test('sums the months of every row to its quarters', () => {
+    assertSummaryProperty((figures) => {
+      const rows = [
+        figures,
+        ...figures.regions,
+        ...figures.brands,
+        ...figures.channels,
+        ...figures.executives,
+      ];
+      expect(
+        rows.map(({ months }) => [0, 3, 6, 9].map((index) => sumTotals(months.slice(index, index + 3)))),
+      ).toEqual(rows.map(({ quarters }) => quarters));
+    });
+  });
+
+  test('sums the top tiles of each period to its revenue when fewer than ten were sold', () => {
+    assertSummaryProperty((figures) => {
+      const { year, quarters, months } = figures.topTiles;
+      const sumRows = (rows) => sumDecimals(rows.map(({ revenue }) => revenue)).toFixed(2);
+      expect([year, ...quarters, ...months].map(sumRows)).toEqual([
+        sumRevenue([figures]),
+        ...[...figures.quarters, ...figures.months].map(({ revenue }) => revenue),
+      ]);
     });
   });
 
@@ -114,6 +161,7 @@ test('gives the same figures incrementally and in a rebuild', async () => {
       const incrementalFigures = await getYear();
 
       await firestore.recursiveDelete(firestore.collection('SalesFigures'));
+      await firestore.recursiveDelete(firestore.collection('ProductFigures'));
       const { quoteCount } = await rebuildSalesFigures({ firestore });
 
       expect(quoteCount).toBe(sales.length);
