@@ -1,3 +1,7 @@
 export function createDashboardService({ callFunction }) {
-  return { getSalesFigures: (fy) => callFunction('salesFigures', { fy }) };
+  return {
+    getPipelineFigures: (options) => callFunction('pipelineFigures', options),
+    exportFigures: (options) => callFunction('exportFigures', options, { isLongRunning: true }),
+    getSalesFigures: (fy) => callFunction('salesFigures', { fy }),
+  };
 }

@@ -14,9 +14,9 @@ const RING = { cx: CENTER, cy: CENTER, r: CENTER - RING_WIDTH / 2, strokeWidth: 
 const calculateArcLength = (sharePct) => (2 * Math.PI * RING.r * sharePct) / 100;
 
 /** A channel's revenue by brand. The legend carries the figures for screen readers. */
-export function BrandSplit({ row, period }) {
+export function BrandSplit({ row, period, isDetailed }) {
   const { colors } = useTheme();
-  const brands = rankRows(row.brands, period.quarter).filter(({ sharePct }) => sharePct > 0);
+  const brands = rankRows(row.brands, period).filter(({ sharePct }) => sharePct > 0);
   const slices = mergeSmallestShares(brands, colors.chartSeries.length);
   const calculateStartPct = (index) =>
     slices.slice(0, index).reduce((sum, { sharePct }) => sum + sharePct, 0);
@@ -41,9 +41,16 @@ export function BrandSplit({ row, period }) {
         </Text>
       </View>
       <Column gap="xs" fill>
-        {slices.map(({ label, sharePct }, index) => (
+        {slices.map(({ label, sharePct, revenue }, index) => (
           <Row key={index} accessible aria-label={`${label} ${formatWholePercent(sharePct)}`}>
-            <LegendItem label={label} swatchColor={colors.chartSeries[index]} variant="detail" fill />
+            <Column fill>
+              <LegendItem label={label} swatchColor={colors.chartSeries[index]} variant="detail" />
+              {isDetailed && (
+                <Text variant="caption" color="secondaryText">
+                  {period.formatExactAmount(revenue)}
+                </Text>
+              )}
+            </Column>
             <Text variant="detailStrong">{formatWholePercent(sharePct)}</Text>
           </Row>
         ))}

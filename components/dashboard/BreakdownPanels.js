@@ -16,7 +16,7 @@ const PANELS = [
     name: 'channels',
     title: 'Channel',
     SelectionCard: BrandSplitCard,
-    selectionCardHeight: 276,
+    selectionCardHeight: 360,
     RowContent: ShareRow,
     previewsSelection: true,
   },
@@ -24,7 +24,7 @@ const PANELS = [
     name: 'executives',
     title: 'Sales Persons',
     SelectionCard: ExecutiveCard,
-    selectionCardHeight: 224,
+    selectionCardHeight: 330,
     RowContent: RosterRow,
     previewsSelection: true,
   },
@@ -62,7 +62,7 @@ export function NoSalesState({ period }) {
 }
 
 export function BreakdownPanels({ figures, period }) {
-  const rowsByPanel = PANELS.map(({ name }) => rankRows(figures[name], period.quarter));
+  const rowsByPanel = PANELS.map(({ name }) => rankRows(figures[name], period));
   if (rowsByPanel.every((rows) => rows.length === 0)) return <NoSalesState period={period} />;
 
   return PANELS.map(

@@ -31,7 +31,7 @@ export function BreakdownSheet({
 
   const header = (
     <ListItem gap="sm">
-      <SelectionCard row={selectedRow} period={period}>
+      <SelectionCard row={selectedRow} period={period} isDetailed>
         <QuarterlyRevenueChart quarters={selectedRow.quarters} period={period} height={48} />
       </SelectionCard>
     </ListItem>
@@ -40,7 +40,7 @@ export function BreakdownSheet({
   return (
     <Sheet
       title={title}
-      subtitle={joinDetails(period.label, period.formatAmount(totalRevenue))}
+      subtitle={joinDetails(period.label, period.formatExactAmount(totalRevenue))}
       listHeight={selectionCardHeight + rows.length * ROW_HEIGHT + spacing.xl}
     >
       <List

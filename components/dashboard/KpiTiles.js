@@ -1,12 +1,16 @@
 import { calculateKpiChanges, calculateKpis, sumPeriod } from '../../domain/orders/dashboard.js';
-import { createThemedStyles, radii, spacing } from '../../theme/index.js';
+import { createThemedStyles, radii, spacing, useTheme } from '../../theme/index.js';
 import { Column, Icon, Row, Text } from '../ui/index.js';
 import { buildKpiItems } from './kpiFormats.js';
+
+const DIRECTION_TONES = { up: 'success', down: 'error' };
 
 /** change is rounded, and null when there is nothing to compare with. */
 function KpiTile({ label, text, change, changeUnit }) {
   const styles = useStyles();
   const direction = change < 0 ? 'down' : 'up';
+  const { colors } = useTheme();
+  const tone = change === 0 ? 'neutral' : DIRECTION_TONES[direction];
   const changeText = `${Math.abs(change)}${changeUnit}`;
   const changeLabel = change ? `, ${direction} ${changeText} on last year` : '';
 
@@ -20,9 +24,9 @@ function KpiTile({ label, text, change, changeUnit }) {
           {text}
         </Text>
         {change !== null && (
-          <Row gap="xxs">
-            {change !== 0 && <Icon name={`arrow-${direction}`} size={12} color="onPrimary" />}
-            <Text variant="captionStrong" color="onPrimary">
+          <Row gap="xxs" style={[styles.change, { backgroundColor: colors[`${tone}Tint`] }]}>
+            {change !== 0 && <Icon name={`arrow-${direction}`} size={12} color={tone} />}
+            <Text variant="captionStrong" color={tone}>
               {changeText}
             </Text>
           </Row>
@@ -34,11 +38,8 @@ function KpiTile({ label, text, change, changeUnit }) {
 
 /** Each KPI against the same period of the year before. */
 export function KpiTiles({ figures, period }) {
-  const kpis = calculateKpis(sumPeriod(figures.quarters, period.quarter));
-  const changes = calculateKpiChanges(
-    kpis,
-    calculateKpis(sumPeriod(figures.comparableQuarters, period.quarter)),
-  );
+  const kpis = calculateKpis(sumPeriod(figures.months, period));
+  const changes = calculateKpiChanges(kpis, calculateKpis(sumPeriod(figures.comparableMonths, period)));
 
   return (
     <Row align="stretch" wrap>
@@ -56,6 +57,7 @@ export function KpiTiles({ figures, period }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  change: { paddingHorizontal: spacing.xs, paddingVertical: spacing.xxs, borderRadius: radii.sm },
   tile: {
     flexBasis: 150,
     flexGrow: 1,

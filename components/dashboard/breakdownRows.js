@@ -2,8 +2,8 @@ import { formatCount, joinDetails } from '../../domain/common/formatting.js';
 import { Column, ProgressBar, Row, SecondaryText, Text } from '../ui/index.js';
 import { formatWholePercent } from './kpiFormats.js';
 
-/** One line: the label, then the share and orders if isDetailed, then the revenue. */
-export function RosterRow({ row, period, isDetailed, isSelected }) {
+/** One line: the label, a caption and the revenue, which is exact if isDetailed. */
+function RevenueLine({ row, period, caption, captionColor = 'secondaryText', isDetailed, isSelected }) {
   return (
     <Row>
       <Text
@@ -14,24 +14,42 @@ export function RosterRow({ row, period, isDetailed, isSelected }) {
       >
         {row.label}
       </Text>
-      {isDetailed && (
-        <SecondaryText variant="caption">
-          {joinDetails(formatCount(row.orders, 'order'), formatWholePercent(row.sharePct))}
+      {caption && (
+        <SecondaryText variant="caption" color={captionColor}>
+          {caption}
         </SecondaryText>
       )}
-      <Text variant="detailStrong" align="right" style={{ minWidth: 60 }}>
-        {period.formatAmount(row.revenue)}
+      <Text variant="detailStrong" align="right" style={{ minWidth: isDetailed ? 100 : 60 }}>
+        {isDetailed ? period.formatExactAmount(row.revenue) : period.formatAmount(row.revenue)}
       </Text>
     </Row>
   );
 }
 
-/** A RosterRow over a bar that is full for topRow. */
-export function ShareRow({ topRow, ...rowProps }) {
+export function RosterRow(lineProps) {
+  const { targetPct } = lineProps.row;
+  return (
+    <RevenueLine
+      caption={targetPct !== null && `${targetPct}% of target`}
+      captionColor={targetPct >= 100 ? 'success' : 'secondaryText'}
+      {...lineProps}
+    />
+  );
+}
+
+/** A RevenueLine over a bar that is full for topRow. */
+export function ShareRow({ topRow, ...lineProps }) {
+  const { row, isDetailed } = lineProps;
+
   return (
     <Column gap="xs">
-      <RosterRow {...rowProps} />
-      <ProgressBar fraction={topRow.sharePct === 0 ? 0 : rowProps.row.sharePct / topRow.sharePct} />
+      <RevenueLine
+        caption={
+          isDetailed && joinDetails(formatCount(row.orders, 'order'), formatWholePercent(row.sharePct))
+        }
+        {...lineProps}
+      />
+      <ProgressBar fraction={topRow.sharePct === 0 ? 0 : row.sharePct / topRow.sharePct} />
     </Column>
   );
 }

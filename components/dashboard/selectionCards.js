@@ -1,7 +1,7 @@
 // The detail of the selected row of a panel.
 import { calculateKpis } from '../../domain/orders/dashboard.js';
 import { joinDetails } from '../../domain/common/formatting.js';
-import { Avatar, Column, InsetCard, ListRow, Row, Text } from '../ui/index.js';
+import { Avatar, Column, InsetCard, ListRow, ProgressBar, Row, Text } from '../ui/index.js';
 import { BrandSplit } from './BrandSplit.js';
 import { buildKpiItems, formatWholePercent } from './kpiFormats.js';
 
@@ -33,7 +33,9 @@ export function BrandSplitCard({ row, period, children }) {
   );
 }
 
-export function ExecutiveCard({ row, period, children }) {
+export function ExecutiveCard({ row, period, isDetailed, children }) {
+  const formatAmount = isDetailed ? period.formatExactAmount : period.formatAmount;
+
   return (
     <InsetCard>
       <ListRow
@@ -42,9 +44,17 @@ export function ExecutiveCard({ row, period, children }) {
         leading={<Avatar name={row.label} />}
         padding="none"
       />
+      {row.target !== null && (
+        <Column gap="xs">
+          <ProgressBar fraction={Math.min(1, row.targetPct / 100)} />
+          <Text variant="detail" color={row.targetPct >= 100 ? 'success' : 'secondaryText'}>
+            {`${row.targetPct}% of the ${period.formatAmount(row.target)} target for ${period.targetMonthCount === 1 ? 'the month' : `${period.targetMonthCount} months`}`}
+          </Text>
+        </Column>
+      )}
       <Row justify="space-between" wrap>
-        {buildKpiItems(calculateKpis(row), period).map(({ label, text }) => (
-          <Column key={label} accessible>
+        {buildKpiItems(calculateKpis(row), { ...period, formatAmount }).map(({ label, text }) => (
+          <Column key={label} accessible style={isDetailed && { width: '47%' }}>
             <Text variant="caption" color="secondaryText">
               {label}
             </Text>

@@ -1,8 +1,9 @@
-// Totals are { revenue, orders, quotes }. A quarter of null means the whole financial year.
+// Totals are { revenue, orders, quotes }. dashboardPeriods.js describes a selection.
 import { Decimal, sumDecimals } from '../common/decimal.js';
+import { listMonthIndexes } from './dashboardPeriods.js';
 
-export function sumPeriod(quarterTotals, quarter) {
-  const selectedTotals = quarter === null ? quarterTotals : [quarterTotals[quarter - 1]];
+export function sumPeriod(monthTotals, selection) {
+  const selectedTotals = listMonthIndexes(selection).map((monthIndex) => monthTotals[monthIndex]);
 
   return {
     revenue: sumDecimals(selectedTotals.map(({ revenue }) => revenue)).toFixed(2),
@@ -43,11 +44,27 @@ export function calculateKpiChanges(kpis, previousKpis) {
   };
 }
 
-/** Returns the rows that had orders or quotes in the period, with its totals and sharePct, by falling revenue. */
-export function rankRows(rows, quarter) {
+function calculateTargetProgress({ revenue, monthlyTarget }, monthCount) {
+  if (!monthlyTarget || monthCount === 0) return { target: null, targetPct: null };
+  const target = new Decimal(monthlyTarget).times(monthCount).toFixed(2);
+  // Rounded down, so that 100 means the target is met.
+  return { target, targetPct: Math.floor(calculatePercentage(revenue, target)) };
+}
+
+export function selectTopTiles({ year, quarters, months }, { quarter, monthIndex }) {
+  if (monthIndex !== null) return months[monthIndex];
+  return quarter === null ? year : quarters[quarter - 1];
+}
+
+/**
+ * Returns the rows with orders, quotes or a target in selection, by falling revenue. Each gains the selection's totals,
+ * its sharePct, and its target and targetPct over targetMonthCount months.
+ */
+export function rankRows(rows, { targetMonthCount = 0, ...selection }) {
   const activeRows = rows
-    .map((row) => ({ ...row, ...sumPeriod(row.quarters, quarter) }))
-    .filter(({ orders, quotes }) => orders + quotes > 0);
+    .map((row) => ({ ...row, ...sumPeriod(row.months, selection) }))
+    .map((row) => ({ ...row, ...calculateTargetProgress(row, targetMonthCount) }))
+    .filter(({ orders, quotes, target }) => orders + quotes > 0 || target !== null);
   const totalRevenue = sumDecimals(activeRows.map(({ revenue }) => revenue));
 
   return activeRows
@@ -59,9 +76,11 @@ export function rankRows(rows, quarter) {
     .sort((first, second) => second.sharePct - first.sharePct);
 }
 
-/** Returns at most maxCount { label, sharePct }, with the smallest of rankedRows merged into the last. */
+/** Returns at most maxCount { label, sharePct, revenue }, with the smallest of rankedRows merged into the last. */
 export function mergeSmallestShares(rankedRows, maxCount) {
   if (rankedRows.length <= maxCount) return rankedRows;
-  const sharePct = rankedRows.slice(maxCount - 1).reduce((sum, row) => sum + row.sharePct, 0);
-  return [...rankedRows.slice(0, maxCount - 1), { label: 'Others', sharePct }];
+  const mergedRows = rankedRows.slice(maxCount - 1);
+  const revenue = sumDecimals(mergedRows.map((row) => row.revenue)).toFixed(2);
+  const sharePct = mergedRows.reduce((sum, row) => sum + row.sharePct, 0);
+  return [...rankedRows.slice(0, maxCount - 1), { label: 'Others', sharePct, revenue }];
 }

@@ -1,9 +1,12 @@
-import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BreakdownPanels, NoSalesState } from '../../components/dashboard/BreakdownPanels.js';
+import { ExportFiguresButton } from '../../components/dashboard/ExportFiguresButton.js';
 import { KpiTiles } from '../../components/dashboard/KpiTiles.js';
+import { LossesCard, OpenQuotesCard } from '../../components/dashboard/PipelineCards.js';
 import { QuarterlyPulseCard } from '../../components/dashboard/QuarterlyPulseCard.js';
+import { TopTilesCard } from '../../components/dashboard/TopTilesCard.js';
+import { useDashboard } from '../../components/dashboard/useDashboard.js';
 import {
   BrandHeader,
   Column,
@@ -17,55 +20,35 @@ import {
   useRefreshControl,
   useTabBarClearance,
 } from '../../components/ui/index.js';
-import { formatCompactAmount } from '../../domain/common/compactAmounts.js';
-import {
-  formatFinancialYear,
-  getFinancialPeriod,
-  getPreviousFinancialYear,
-} from '../../domain/orders/financialYear.js';
-import { formatNumber } from '../../domain/common/formatting.js';
-import { useSession } from '../../hooks/useSession.js';
-import { useGetSalesFiguresQuery } from '../../store/dashboardApi.js';
+import { joinDetails } from '../../domain/common/formatting.js';
+import { formatComparison } from '../../domain/orders/dashboardPeriods.js';
+import { formatFinancialYear } from '../../domain/orders/financialYear.js';
 import { spacing, useTheme } from '../../theme/index.js';
 
-function buildPeriod({ fy, quarter, currency, locale }) {
-  const yearLabel = formatFinancialYear(fy);
-  const previousYearLabel = formatFinancialYear(getPreviousFinancialYear(fy));
-  const quarterPrefix = quarter === null ? '' : `Q${quarter} of `;
-
-  return {
-    quarter,
-    yearLabel,
-    previousYearLabel,
-    label: quarterPrefix + yearLabel,
-    previousLabel: quarterPrefix + previousYearLabel,
-    formatAmount: (amount) => formatCompactAmount(amount, currency, locale),
-    formatInteger: (count) => formatNumber(count, locale),
-  };
-}
-
-export function DashboardScreen({ navigation }) {
+export function DashboardScreen() {
   const openSheet = useOpenSheet();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const paddingBottom = useTabBarClearance();
-  const { company, currentDate } = useSession();
-  const [{ fy, quarter }, setSelection] = useState({ fy: getFinancialPeriod(currentDate).fy, quarter: null });
-  const [selectedCurrency, setSelectedCurrency] = useState(null);
-  const figuresQuery = useGetSalesFiguresQuery(fy);
-  const refreshControl = useRefreshControl(figuresQuery.refetch);
-  const currencies = figuresQuery.currentData?.currencies ?? [];
-  const figures = currencies.find(({ currency }) => currency === selectedCurrency) ?? currencies[0];
-  const period = buildPeriod({ fy, quarter, currency: figures?.currency, locale: company.locale });
-
-  // The tab stays mounted, and the server updates the figures some time after a quote is sent.
-  useEffect(() => navigation.addListener('focus', figuresQuery.refetch), [navigation, figuresQuery.refetch]);
+  const {
+    figuresQuery,
+    pipelineQuery,
+    currencies,
+    figures,
+    period,
+    setSelection,
+    setSelectedCurrency,
+    refetchFigures,
+  } = useDashboard();
+  const refreshControl = useRefreshControl(refetchFigures);
+  const { fy } = period;
+  const comparison = figures && formatComparison(period, figuresQuery.currentData.comparisonDate);
 
   async function changeYear() {
     const years = figuresQuery.data?.financialYears ?? [fy];
     const options = years.map((value) => ({ value, label: formatFinancialYear(value) }));
     const chosenYear = await openSheet(OptionSheet, { title: 'Financial year', options, selectedValue: fy });
-    if (chosenYear) setSelection({ fy: chosenYear, quarter: null });
+    if (chosenYear) setSelection({ fy: chosenYear, quarter: null, monthIndex: null });
   }
 
   const renderFigures = () => (
@@ -78,12 +61,12 @@ export function DashboardScreen({ navigation }) {
           onChange={setSelectedCurrency}
         />
       )}
-      <QuarterlyPulseCard
-        figures={figures}
-        period={period}
-        onSelectQuarter={(chosenQuarter) => setSelection({ fy, quarter: chosenQuarter })}
-      />
+      <QuarterlyPulseCard figures={figures} period={period} onSelect={setSelection} />
       <BreakdownPanels figures={figures} period={period} />
+      <OpenQuotesCard pipelineQuery={pipelineQuery} period={period} />
+      <TopTilesCard topTiles={figures.topTiles} period={period} />
+      <LossesCard pipelineQuery={pipelineQuery} period={period} />
+      <ExportFiguresButton period={period} currency={figures.currency} />
     </Column>
   );
 
@@ -97,7 +80,7 @@ export function DashboardScreen({ navigation }) {
       >
         <BrandHeader
           title="Dashboard"
-          subtitle={`Against ${period.previousLabel}`}
+          subtitle={joinDetails(period.quarter !== null && period.label, comparison)}
           action={{ label: period.yearLabel, icon: 'calendar', onPress: changeYear }}
         >
           {figures && <KpiTiles figures={figures} period={period} />}

@@ -8,7 +8,7 @@ import {
 const NO_TOTALS = { revenue: '0.00', orders: 0, quotes: 0 };
 
 function buildRow(label, revenue) {
-  return { label, quarters: [{ revenue, orders: 1, quotes: 1 }, NO_TOTALS, NO_TOTALS, NO_TOTALS] };
+  return { label, months: [{ revenue, orders: 1, quotes: 1 }, ...Array(11).fill(NO_TOTALS)] };
 }
 
 test('derives the average order value', () => {
@@ -36,7 +36,10 @@ test('compares conversion in points and the other KPIs in percent', () => {
 });
 
 test('ranks rows by their share of revenue', () => {
-  const rows = rankRows([buildRow('South', '100.00'), buildRow('West', '300.00')], null);
+  const rows = rankRows([buildRow('South', '100.00'), buildRow('West', '300.00')], {
+    quarter: null,
+    monthIndex: null,
+  });
 
   expect(rows).toMatchObject([
     { label: 'West', sharePct: 75 },
@@ -45,11 +48,14 @@ test('ranks rows by their share of revenue', () => {
 });
 
 test('omits a row with nothing in the selected quarter', () => {
-  expect(rankRows([buildRow('South', '100.00')], 2)).toEqual([]);
+  expect(rankRows([buildRow('South', '100.00')], { quarter: 2, monthIndex: null })).toEqual([]);
 });
 
 test('merges the smallest shares into Others', () => {
-  const rows = [60, 30, 10].map((sharePct) => ({ label: 'Brand', sharePct }));
+  const rows = [60, 30, 10].map((sharePct) => ({ label: 'Brand', sharePct, revenue: `${sharePct}.00` }));
 
-  expect(mergeSmallestShares(rows, 2)).toEqual([rows[0], { label: 'Others', sharePct: 40 }]);
+  expect(mergeSmallestShares(rows, 2)).toEqual([
+    rows[0],
+    { label: 'Others', sharePct: 40, revenue: '40.00' },
+  ]);
 });

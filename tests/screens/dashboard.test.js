@@ -1,4 +1,5 @@
 import {
+  findSharedFile,
   openDashboard,
   pressButton,
   pressTab,
@@ -64,4 +65,14 @@ test('includes a quote converted in the app', async () => {
   await pressButton('Back');
   await pressTab('Dashboard');
   expect(await screen.findByLabelText('Revenue ₹16,000')).toBeOnTheScreen();
+});
+
+test('shares the figures as an Excel workbook', async () => {
+  await openDashboard([{ total: '500000.00' }]);
+  await screen.findByText('of tiles in 0 quotes');
+
+  await pressButton('Export to Excel');
+  await pressButton('Share');
+
+  expect((await findSharedFile()).fileName).toMatch(/\.xlsx$/);
 });

@@ -4,12 +4,15 @@ import { buildScenario } from '../buildScenario.js';
 const NO_TOTALS = { revenue: '0.00', orders: 0, quotes: 0 };
 const NO_QUARTERS = Array(4).fill(NO_TOTALS);
 
+const convertToMonths = (quarters) => quarters.flatMap((totals) => [totals, NO_TOTALS, NO_TOTALS]);
+
 /** Returns one currency's figures, shared equally among rowCount rows of each panel. */
 function buildFigures(rowCount, rowQuarters) {
   const rows = Array.from({ length: rowCount }, (_, index) => ({
     key: `row-${index}`,
     label: `Venkatanarasimha Subramaniam ${index + 1}`,
     quarters: rowQuarters,
+    months: convertToMonths(rowQuarters),
   }));
   const quarters = rowQuarters.map(({ revenue, orders, quotes }) => ({
     revenue: (revenue * rowCount).toFixed(2),
@@ -21,6 +24,9 @@ function buildFigures(rowCount, rowQuarters) {
   return {
     currency: 'INR',
     quarters,
+    months: convertToMonths(quarters),
+    comparableMonths: convertToMonths(NO_QUARTERS),
+    topTiles: { year: [] },
     ...previousYear,
     regions: rows,
     brands: rows,
@@ -33,11 +39,27 @@ function buildFigures(rowCount, rowQuarters) {
 function buildDashboardScenario(name, currencies, ...buttonNames) {
   async function openDashboard(page) {
     if (currencies) {
-      await page.route(/salesFigures/, (route) => route.fulfill({ json: { result: { currencies } } }));
+      await page.route(/salesFigures/, (route) =>
+        route.fulfill({ json: { result: { currencies, comparisonDate: '9999-12-31' } } }),
+      );
     }
     await Promise.all([page.waitForResponse(/salesFigures/), selectTab(page, 'Dashboard')]);
   }
   return { ...buildScenario(name, openDashboard, ...buttonNames), login: 'partner' };
+}
+
+function extendScenario(scenario, continueScenario) {
+  return {
+    ...scenario,
+    arrange: (context) => scenario.arrange(context).then(() => continueScenario(context.page)),
+  };
+}
+
+function scrollToText(page, text) {
+  return page
+    .getByText(text)
+    .first()
+    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
 }
 
 const SINGLE_ORDER_FIGURES = buildFigures(
@@ -54,6 +76,16 @@ export const scenarios = [
   buildDashboardScenario('dashboard--channel', null, /^Channel/),
   buildDashboardScenario('dashboard--sales-persons', null, /^Sales Persons/),
   buildDashboardScenario('dashboard--panels', null, /^Sales Persons/, 'Close'),
+  buildDashboardScenario('dashboard--top-tiles', null, /^Top tiles/),
+  extendScenario(buildDashboardScenario('dashboard--month', null, 'Choose a month'), (page) =>
+    page.getByRole('radio').first().click(),
+  ),
+  extendScenario(buildDashboardScenario('dashboard--open-quotes', null), (page) =>
+    scrollToText(page, 'of tiles in'),
+  ),
+  extendScenario(buildDashboardScenario('dashboard--losses', null), (page) =>
+    scrollToText(page, /^\d+ leads?/),
+  ),
   buildDashboardScenario('dashboard--no-sales', []),
   buildDashboardScenario('dashboard--single-order', [SINGLE_ORDER_FIGURES]),
   buildDashboardScenario('dashboard--large-amounts', [
