@@ -14,6 +14,7 @@ export const USER_MESSAGES = {
   unreadable: 'This record is damaged and can’t be opened. Tell your administrator.',
   cancelled: 'Cancelled.',
   'invalid-request': 'This request was refused.',
+  unavailable: 'The server isn’t responding. Try again in a moment.',
   unconfirmed: 'We couldn’t confirm the result. It’s safe to try again.',
 };
 

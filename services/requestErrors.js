@@ -17,6 +17,7 @@ const REQUEST_ERROR_NAMES = ['FirebaseError', 'TimeoutError', 'TransportError'];
 
 const isPermissionDenied = ({ code }) => ['permission-denied', 'functions/permission-denied'].includes(code);
 const isUnauthenticated = ({ code, status }) => code === 'functions/unauthenticated' || status === 401;
+const isUnavailable = ({ code, status }) => code === 'functions/unavailable' || status === 503;
 
 /** Firestore's invalid-argument means that the app built a malformed request, which no retry corrects. */
 export function isRequestError(error) {
@@ -36,7 +37,11 @@ export async function convertToServiceError(error, checkAccess) {
   const knownCode = ERROR_CODES_BY_FIREBASE_CODE[error.code];
   if (knownCode) return new ServiceError(knownCode, error.message);
   if (error.details?.userMessage && !isUnauthenticated(error)) {
-    return new ServiceError('invalid-request', error.message, error.details.userMessage);
+    return new ServiceError(
+      isUnavailable(error) ? 'unavailable' : 'invalid-request',
+      error.message,
+      error.details.userMessage,
+    );
   }
 
   const access = await checkAccess();

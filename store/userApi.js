@@ -1,7 +1,8 @@
 import { api, createQueryFn, provideTags } from './api.js';
 
 // An admin may be editing their own account. After a rejection the list stays, so the action can be retried.
-const invalidatesTags = (user, error) => (error?.code === 'invalid-request' ? [] : ['User', 'Session']);
+const invalidatesTags = (user, error) =>
+  ['invalid-request', 'unavailable'].includes(error?.code) ? [] : ['User', 'Session'];
 
 export const { useListUsersQuery, useSaveUserMutation, useSetUserActiveMutation } = api.injectEndpoints({
   endpoints: (build) => ({

@@ -1,31 +1,57 @@
 import { useListActivityAttachmentsInfiniteQuery } from '../../store/leadApi.js';
-import { Button, getPagedItems, Notice } from '../ui/index.js';
+import { Button, getPagedItems, Notice, Spinner, UnreadableRow } from '../ui/index.js';
+import { AttachmentCard } from './AttachmentCard.js';
 import { AttachmentStrip } from './AttachmentStrip.js';
 
-/** Shows activity.attachments, or reads them in pages if the timeline came without them. */
-export function ActivityAttachments({ activity }) {
-  const pagedQuery = useListActivityAttachmentsInfiniteQuery(
-    { activityId: activity.id, ownerId: activity.ownerId },
-    { skip: 'attachments' in activity },
-  );
-  const attachments = activity.attachments ?? getPagedItems(pagedQuery.currentData);
-  const hasNextPage = Boolean(pagedQuery.currentData) && pagedQuery.hasNextPage;
+/** Reads activity's attachments in pages, the earliest first, and renders children(attachments). */
+function PagedAttachments({ activity, children }) {
+  const query = useListActivityAttachmentsInfiniteQuery({
+    activityId: activity.id,
+    ownerId: activity.ownerId,
+  });
 
   return (
     <>
-      {attachments.length > 0 && <AttachmentStrip attachments={attachments} />}
+      {children(getPagedItems(query.currentData))}
+      {query.isLoading && <Spinner size="small" />}
       <Notice
-        message={pagedQuery.error?.userMessage}
-        action={{ label: 'Retry', onPress: () => pagedQuery.refetch() }}
+        message={query.error?.userMessage}
+        action={{ label: 'Retry', onPress: () => query.refetch() }}
       />
-      {hasNextPage && (
+      {Boolean(query.currentData) && query.hasNextPage && (
         <Button
           label="Show more files"
           variant="outline"
-          isLoading={pagedQuery.isFetchingNextPage}
-          onPress={() => pagedQuery.fetchNextPage()}
+          isLoading={query.isFetchingNextPage}
+          onPress={() => query.fetchNextPage()}
         />
       )}
     </>
+  );
+}
+
+/** Shows activity.attachments, or reads them if the timeline came without them. */
+export function ActivityAttachments({ activity }) {
+  if (activity.attachments) return <AttachmentStrip attachments={activity.attachments} />;
+  return (
+    <PagedAttachments activity={activity}>
+      {(attachments) => <AttachmentStrip attachments={attachments} />}
+    </PagedAttachments>
+  );
+}
+
+/** Lists activity's stored attachments, each with its menu. */
+export function EditableActivityAttachments({ activity }) {
+  const renderAttachment = (attachment) =>
+    attachment.isUnreadable ? (
+      <UnreadableRow key={attachment.id} />
+    ) : (
+      <AttachmentCard key={attachment.id} attachment={attachment} />
+    );
+
+  return (
+    <PagedAttachments activity={activity}>
+      {(attachments) => attachments.map(renderAttachment)}
+    </PagedAttachments>
   );
 }

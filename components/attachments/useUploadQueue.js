@@ -3,17 +3,19 @@ import { generateId } from '../../domain/common/ids.js';
 import { useRemoveAttachmentMutation, useUploadAttachmentMutation } from '../../store/attachmentApi.js';
 import { useDiscardGuard } from '../ui/index.js';
 
+const RETRYABLE_ERROR_CODES = ['offline', 'unauthenticated', 'unavailable', 'unconfirmed'];
+
 /**
- * Uploads picked files one at a time, which bounds the memory that image compression uses.
- * An upload is { id, parent, pickedFile, progress, errorMessage }, and stays listed until it succeeds or is cancelled.
+ * Uploads picked files one at a time, which keeps their order and bounds the memory that image compression uses.
+ * An upload is { id, parent, pickedFile, status, progress, errorMessage }, and stays listed until it succeeds or is
+ * cancelled. status is 'staged', 'uploading', 'failed' or, when a retry cannot help, 'rejected'.
  */
-export function useUploadQueue() {
+export function useUploads() {
   const [uploads, setUploads] = useState([]);
   const [abortControllers] = useState(() => new Map());
   const lastUploadRef = useRef(Promise.resolve());
   const [uploadAttachment] = useUploadAttachmentMutation();
   const [removeAttachment] = useRemoveAttachmentMutation();
-  useDiscardGuard(uploads.length > 0);
   useEffect(() => () => abortControllers.forEach((controller) => controller.abort()), [abortControllers]);
 
   function updateUpload(id, changes) {
@@ -25,35 +27,56 @@ export function useUploadQueue() {
     setUploads((current) => current.filter((upload) => upload.id !== id));
   }
 
-  async function sendUpload(upload, signal) {
-    if (signal.aborted) return;
-    const onProgress = (progress) => updateUpload(upload.id, { progress });
-    const { error } = await uploadAttachment({ ...upload, signal, onProgress });
-    if (error) updateUpload(upload.id, { errorMessage: error.userMessage });
-    else dequeueUpload(upload.id);
+  async function sendUpload({ id, parent, pickedFile }, signal) {
+    if (signal.aborted) return false;
+    const onProgress = (progress) => updateUpload(id, { progress });
+    const { error } = await uploadAttachment({ id, parent, pickedFile, signal, onProgress });
+    if (error) {
+      const status = RETRYABLE_ERROR_CODES.includes(error.code) ? 'failed' : 'rejected';
+      updateUpload(id, { status, errorMessage: error.userMessage });
+    } else {
+      dequeueUpload(id);
+    }
+    return !error;
   }
 
+  function stageUploads(pickedFiles, parent) {
+    const addedUploads = pickedFiles.map((pickedFile) => ({
+      id: generateId(),
+      parent,
+      pickedFile,
+      status: 'staged',
+    }));
+    setUploads((current) => [...current, ...addedUploads]);
+    return addedUploads;
+  }
+
+  /** Resolves with whether the file was stored. */
   function startUpload(upload) {
     const controller = new AbortController();
     abortControllers.set(upload.id, controller);
-    updateUpload(upload.id, { progress: 0, errorMessage: null });
+    updateUpload(upload.id, { status: 'uploading', progress: 0, errorMessage: null });
     lastUploadRef.current = lastUploadRef.current.then(() => sendUpload(upload, controller.signal));
+    return lastUploadRef.current;
   }
 
-  function addUploads(pickedFiles, parent) {
-    const addedUploads = pickedFiles.map((pickedFile) => ({ id: generateId(), parent, pickedFile }));
-    setUploads((current) => [...current, ...addedUploads]);
-    addedUploads.forEach(startUpload);
-  }
-
-  function cancelUpload(upload) {
-    abortControllers.get(upload.id)?.abort();
-    dequeueUpload(upload.id);
+  function cancelUpload({ id, parent, status }) {
+    abortControllers.get(id)?.abort();
+    dequeueUpload(id);
     // The server may already hold the file or its record.
-    lastUploadRef.current = lastUploadRef.current.then(() =>
-      removeAttachment({ id: upload.id, ...upload.parent }),
-    );
+    if (status !== 'staged') {
+      lastUploadRef.current = lastUploadRef.current.then(() => removeAttachment({ id, ...parent }));
+    }
   }
 
+  return { uploads, stageUploads, startUpload, cancelUpload };
+}
+
+/** useUploads for a screen: files start at once, and leaving before they are stored shows the discard confirmation. */
+export function useUploadQueue() {
+  const { uploads, stageUploads, startUpload, cancelUpload } = useUploads();
+  useDiscardGuard(uploads.some(({ status }) => status !== 'rejected'));
+
+  const addUploads = (pickedFiles, parent) => stageUploads(pickedFiles, parent).forEach(startUpload);
   return { uploads, addUploads, retryUpload: startUpload, cancelUpload };
 }

@@ -1,22 +1,33 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { ACTIVITY_TYPE_LABELS } from '../../domain/crm/leads.js';
+import { formatCount } from '../../domain/common/formatting.js';
+import { UserError } from '../../domain/common/UserError.js';
+import { ACTIVITY_TYPE_LABELS, COMMON_CALL_OUTCOMES } from '../../domain/crm/leads.js';
 import { activitySchema } from '../../domain/crm/leadSchemas.js';
-import { buildTask, formatDateTime } from '../../domain/crm/tasks.js';
+import { buildTask, formatDateTime, getTaskGroup } from '../../domain/crm/tasks.js';
 import { useDeleteActivityMutation, useSaveActivityMutation } from '../../store/activityApi.js';
-import { PickedFileList } from '../attachments/PickedFileList.js';
+import { useSaveTaskMutation } from '../../store/taskApi.js';
+import { EditableActivityAttachments } from '../attachments/ActivityAttachments.js';
+import { UploadRow } from '../attachments/UploadList.js';
+import { usePickAttachments } from '../attachments/usePickAttachments.js';
+import { useUploads } from '../attachments/useUploadQueue.js';
 import { DateTimeFields } from '../forms/DateTimeFields.js';
 import { useDeletionConflict } from '../forms/useDeletionConflict.js';
 import { TaskFields } from '../tasks/TaskFields.js';
 import { useSaveTask } from '../tasks/useSaveTask.js';
 import {
+  Button,
   CheckboxRow,
+  Chip,
+  ChipRow,
+  ConfirmSheet,
   DeleteButton,
   FormSheet,
   SegmentedControl,
   TextField,
   useConflictResolution,
+  useOpenSheet,
 } from '../ui/index.js';
 
 const CONFLICT_FIELDS = {
@@ -27,10 +38,29 @@ const CONFLICT_FIELDS = {
 };
 
 function buildInput({ type, at, notes, outcome }, { title, dueAt }) {
-  return { type, at, notes, outcome: outcome ?? '', hasFollowUp: false, title, dueAt };
+  return { type, at, notes, outcome: outcome ?? '', completesTask: false, hasFollowUp: false, title, dueAt };
 }
 
-/** Saves activity and an optional follow-up. Closes with { pickedFiles }, which the caller uploads. */
+const isAfterToday = (instant) => getTaskGroup(instant, Date.now()) === 'upcoming';
+
+function buildFutureDatePrompt(at) {
+  return {
+    title: 'This date is in the future',
+    message: `It is dated ${formatDateTime(at)}. To plan something, schedule a follow-up.`,
+    confirmLabel: 'Save anyway',
+    cancelLabel: 'Change date',
+  };
+}
+
+function buildUploadError(failureCount) {
+  const advice = `Remove ${failureCount === 1 ? 'it' : 'them'}, or save again.`;
+  return new UserError(
+    `failureCount is ${failureCount}`,
+    `The activity is saved without ${formatCount(failureCount, 'file')}. ${advice}`,
+  );
+}
+
+/** Saves activity, its task changes and its new files. Closes with true once all are stored. */
 export function ActivitySheet({ lead, activity, isNew, onClose }) {
   const [writeActivity] = useSaveActivityMutation();
   const [requestDeletion] = useDeleteActivityMutation();
@@ -39,21 +69,34 @@ export function ActivitySheet({ lead, activity, isNew, onClose }) {
   const [record, setRecord] = useState(isNew ? null : activity);
   const saveTask = useSaveTask();
   const [followUp] = useState(() => buildTask(lead, { title: 'Follow up' }));
-  const [pickedFiles, setPickedFiles] = useState([]);
+  const [writeTask] = useSaveTaskMutation();
+  const openSheet = useOpenSheet();
+  const pickAttachments = usePickAttachments();
+  const { uploads, stageUploads, startUpload, cancelUpload } = useUploads();
   const form = useForm({
     defaultValues: buildInput(activity, followUp),
     resolver: yupResolver(activitySchema),
   });
-  const [type, hasFollowUp] = useWatch({ control: form.control, name: ['type', 'hasFollowUp'] });
+  const { type, outcome, completesTask, hasFollowUp } = useWatch({ control: form.control });
+  const dueTask = isNew && lead.nextTask && !isAfterToday(lead.nextTask.dueAt) ? lead.nextTask : null;
   const setField = (name, value) => form.setValue(name, value, { shouldDirty: true });
 
-  async function submitActivity({ hasFollowUp: savesFollowUp, title, dueAt, ...fields }) {
-    const values = { ...fields, leadId: lead.id };
+  async function addFiles() {
+    stageUploads(await pickAttachments(), { leadId: lead.id, parentType: 'activity', parentId: activity.id });
+  }
+
+  async function submitActivity({ at, notes, title, dueAt, ...fields }) {
+    const isNewFutureDate = at !== record?.at && isAfterToday(at);
+    if (isNewFutureDate && !(await openSheet(ConfirmSheet, buildFutureDatePrompt(at)))) return;
+    const values = { leadId: lead.id, type, at, notes, outcome: fields.outcome };
     const savedActivity = await saveActivity({ id: activity.id, record, values });
-    // If the follow-up fails, the next submission sends only what has been edited since.
+    // If a later step fails, the next submission sends only what has been edited since.
     setRecord({ ...(record ?? savedActivity), ...values });
-    if (savesFollowUp) await saveTask(followUp, { title, dueAt });
-    onClose({ pickedFiles });
+    if (completesTask) await writeTask({ id: dueTask.id, record: dueTask, values: { done: true } }).unwrap();
+    if (hasFollowUp) await saveTask(followUp, { title, dueAt });
+    const failureCount = (await Promise.all(uploads.map(startUpload))).filter((isStored) => !isStored).length;
+    if (failureCount > 0) throw buildUploadError(failureCount);
+    onClose(true);
   }
 
   async function removeActivity() {
@@ -74,7 +117,7 @@ export function ActivitySheet({ lead, activity, isNew, onClose }) {
         )
       }
       form={form}
-      hasUnsavedInput={pickedFiles.length > 0}
+      hasUnsavedInput={uploads.length > 0}
       submitLabel="Save activity"
       onSubmit={submitActivity}
     >
@@ -87,7 +130,30 @@ export function ActivitySheet({ lead, activity, isNew, onClose }) {
       <DateTimeFields form={form} name="at" dateLabel="Date" timeLabel="Time" />
       <TextField form={form} name="notes" label="Notes" type="multiline" placeholder="What was discussed?" />
       <TextField form={form} name="outcome" label="Outcome" placeholder="Optional" />
-      <PickedFileList pickedFiles={pickedFiles} onChange={setPickedFiles} />
+      {type === 'call' && (
+        <ChipRow>
+          {COMMON_CALL_OUTCOMES.map((label) => (
+            <Chip
+              key={label}
+              label={label}
+              isSelected={label === outcome}
+              onPress={() => setField('outcome', label)}
+            />
+          ))}
+        </ChipRow>
+      )}
+      {!isNew && <EditableActivityAttachments activity={activity} />}
+      {uploads.map((upload) => (
+        <UploadRow key={upload.id} upload={upload} onCancel={cancelUpload} />
+      ))}
+      <Button label="Add photos or files" icon="camera" variant="outline" onPress={addFiles} />
+      {dueTask && (
+        <CheckboxRow
+          title={`Complete “${dueTask.title}”`}
+          isChecked={completesTask}
+          onChange={(value) => setField('completesTask', value)}
+        />
+      )}
       <CheckboxRow
         title="Schedule a follow-up"
         isChecked={hasFollowUp}

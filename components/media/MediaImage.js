@@ -7,7 +7,7 @@ import { createThemedStyles, radii } from '../../theme/index.js';
 import { Icon } from '../ui/index.js';
 
 /** Returns a null source when url is null or cannot be loaded. The first failure may be an expired token. */
-function useImageSource(url) {
+export function useImageSource(url) {
   const { mediaStore } = useServices();
   const initialSource = useMemo(() => (url ? mediaStore.getImageSource(url) : null), [mediaStore, url]);
   const [retry, setRetry] = useState(null);
@@ -26,6 +26,7 @@ function useImageSource(url) {
     source: hasRetried ? retry.source : initialSource,
     attemptKey: `${hasRetried}-${isOffline}`,
     handleError,
+    reloadImage: () => setRetry(null),
   };
 }
 

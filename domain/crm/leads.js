@@ -8,6 +8,15 @@ export const LEAD_STATUS_LABELS = {
   lost: 'Lost',
 };
 
+export const COMMON_CALL_OUTCOMES = [
+  'No answer',
+  'Call back later',
+  'Wants a quote',
+  'Wants samples',
+  'Visit agreed',
+  'Not interested',
+];
+
 export const ACTIVITY_TYPE_LABELS = { call: 'Call', meeting: 'Meeting', site_visit: 'Site visit' };
 
 const DIRECTIONS_URL_PREFIXES = { ios: 'maps://?daddr=', android: 'geo:0,0?q=' };

@@ -4,11 +4,16 @@ import { MAX_FILE_SIZE_BYTES } from '../../domain/common/limits.js';
 import { detectFileType } from '../media/files.js';
 
 const ATTACHMENT_EXTENSIONS = ['pdf', 'docx', 'xlsx', 'jpg', 'png'];
+// PDF readers accept a header anywhere in the first kilobyte.
+const PDF_HEADER_RANGE_BYTES = 1024;
+
+const hasPdfHeader = (bytes) => /%PDF-\d\.\d/.test(bytes.toString('latin1', 0, PDF_HEADER_RANGE_BYTES));
 
 /** Returns the MIME type of bytes, or null if they are not of a type that can be attached. */
 export async function detectAttachmentType(bytes) {
   const fileType = await detectFileType(bytes);
-  return ATTACHMENT_EXTENSIONS.includes(fileType?.ext) ? fileType.mime : null;
+  if (!fileType) return hasPdfHeader(bytes) ? 'application/pdf' : null;
+  return ATTACHMENT_EXTENSIONS.includes(fileType.ext) ? fileType.mime : null;
 }
 
 /** Returns { bytes, contentType } for a request body of an allowed size and type, and throws otherwise. */

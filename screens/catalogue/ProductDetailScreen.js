@@ -50,6 +50,12 @@ export function ProductDetailScreen({ navigation, route }) {
                 {product.name}
               </Text>
             </Column>
+            {productQuery.isError && !productQuery.currentData && (
+              <Notice
+                message="The pictures didn’t load."
+                action={{ label: 'Retry', onPress: () => productQuery.refetch() }}
+              />
+            )}
             {!product.active && <Notice tone="warning" message="This product is no longer sold." />}
             <ProductPriceCard product={product} />
             <Button

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Gallery } from 'react-native-zoom-toolkit';
-import { MediaImage } from '../../components/media/MediaImage.js';
+import { ViewerImage } from '../../components/media/ViewerImage.js';
 import { Badge, IconButton, OverlayHeader } from '../../components/ui/index.js';
 import { createThemedStyles } from '../../theme/index.js';
 
@@ -19,14 +19,7 @@ export function ImageViewerScreen({ navigation, route }) {
         initialIndex={initialIndex}
         keyExtractor={(url) => url}
         onIndexChange={setImageIndex}
-        renderItem={(url) => (
-          <MediaImage
-            url={url}
-            label={title}
-            contentFit="contain"
-            style={[styles.image, { width, height }]}
-          />
-        )}
+        renderItem={(url) => <ViewerImage url={url} label={title} size={{ width, height }} />}
       />
       <OverlayHeader>
         <IconButton icon="x" label="Close" variant="overlay" onPress={() => navigation.goBack()} />
@@ -38,5 +31,4 @@ export function ImageViewerScreen({ navigation, route }) {
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.viewerBackground },
-  image: { backgroundColor: colors.viewerBackground },
 }));

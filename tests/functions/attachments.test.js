@@ -73,6 +73,16 @@ test.each([
   expect((await fetchMedia(FILE_URL, owner)).headers.get('Content-Type')).toBe(expected);
 });
 
+test.each([
+  ['a line break', '\r\n', 200],
+  ['a byte order mark and a comment', '\ufeff% scanned\n', 200],
+  ['a kilobyte of spaces', ' '.repeat(1024), 400],
+])('responds to a PDF after %s', async (description, prefix, expectedStatus) => {
+  const bytes = Buffer.concat([Buffer.from(prefix), createPdf()]);
+
+  expect((await putMedia(FILE_URL, owner, { bytes })).status).toBe(expectedStatus);
+});
+
 test('stores a file of exactly 20 MB unchanged', async () => {
   const bytes = createPdf(MAX_FILE_SIZE_BYTES);
 

@@ -1,6 +1,6 @@
 import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
-import { Linking, Platform } from 'react-native';
+import { Linking, Platform, ScrollView } from 'react-native';
 import {
   buildPdfFile,
   configureCamera,
@@ -22,6 +22,7 @@ import {
   unreleasedImageObjects,
   waitFor,
   waitForTextRemoval,
+  within,
 } from '../helpers/phone/index.js';
 
 describe('attaching', () => {
@@ -75,6 +76,13 @@ describe('attaching', () => {
       await mediaStore.setFault({ isFailing: true });
       await pickDocument(buildPdfFile());
       await screen.findByRole('alert', { name: /try again/i });
+    });
+
+    test('shows the failure outside the scrolling list', () => {
+      const list = screen.UNSAFE_getAllByType(ScrollView).at(-1);
+
+      expect(within(list).getByText('No attachments yet')).toBeOnTheScreen();
+      expect(within(list).queryByLabelText('Retry upload')).not.toBeOnTheScreen();
     });
 
     test('leaves no record', async () => {
