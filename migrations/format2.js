@@ -1,12 +1,15 @@
 import { isDeepStrictEqual } from 'node:util';
 import { splitIntoChunks } from '../domain/common/arrays.js';
 import { Decimal } from '../domain/common/decimal.js';
+import { DEFAULT_COMPANY_SETTINGS } from '../domain/company/companySettings.js';
 import { buildDerivedOrderFields, DEFAULT_ORDER_FIELDS } from '../domain/orders/orderFields.js';
 import { DEFAULT_LINE_FIELDS, DEFAULT_QUOTE_FIELDS } from '../domain/quotes/quoteFields.js';
 import { getCompanySettings } from '../functions/company/companySettings.js';
 import { getFigureDimensions } from '../functions/figures/figureEntries.js';
 import { rebuildSalesFigures } from '../functions/figures/rebuildSalesFigures.js';
 import { addMissingFields, listPages, updateDocuments } from './documentUpdates.js';
+import { addLastContacts } from './lastContacts.js';
+import { addPipelineFields } from './pipeline.js';
 import { migrateQuoteChain } from './quoteChains.js';
 import { rebuildSearchTokens } from './searchTokens.js';
 import { linkTasksToQuotes } from './taskQuotes.js';
@@ -17,16 +20,21 @@ const CONCURRENT_CHAIN_COUNT = 10;
 const DEFAULT_FIELDS_BY_COLLECTION = {
   Activity: { version: 1 },
   CatalogueShard: { version: 1 },
-  CompanySettings: { version: 1, extraPresets: [], isRoundOffEnabled: false },
+  CompanySettings: {
+    version: 1,
+    extraPresets: [],
+    isRoundOffEnabled: false,
+    lossReasons: DEFAULT_COMPANY_SETTINGS.lossReasons,
+  },
   Deck: { version: 1 },
-  Lead: { version: 1 },
+  Lead: { version: 1, lossReason: null, openQuotes: {} },
   Order: { version: 1, alternatives: [], ...DEFAULT_QUOTE_FIELDS, ...DEFAULT_ORDER_FIELDS },
   PriceList: { version: 1, adjustmentIds: [] },
   Product: { version: 1, weightKgPerBox: null, nonFaceImageUrls: [], tags: [] },
   Quote: DEFAULT_QUOTE_FIELDS,
   QuoteLine: DEFAULT_LINE_FIELDS,
   Task: { version: 1 },
-  User: { version: 1, minAuthTime: 0 },
+  User: { version: 1, minAuthTime: 0, monthlyTarget: null },
 };
 
 async function addDefaultFields(context) {
@@ -65,9 +73,10 @@ async function addAmountsPayable({ firestore }) {
   }
 }
 
+/** Format 1 recorded no payment or delivery, so its orders are listed as outstanding only after their next change. */
 function addDerivedOrderFields({ firestore }) {
   return updateDocuments(firestore.collection('Order'), (order) =>
-    order.balanceDue ? {} : buildDerivedOrderFields(order),
+    order.balanceDue ? {} : { ...buildDerivedOrderFields(order), hasBalanceDue: false, isToDeliver: false },
   );
 }
 
@@ -127,6 +136,13 @@ async function addFigureDimensions(context) {
   );
 }
 
+/** The last change of a lost lead is the closest that format 1 has to the time of the loss. */
+function addLossTimes({ firestore }) {
+  return updateDocuments(firestore.collection('Lead').select('status', 'updatedAt', 'lostAt'), (lead) =>
+    'lostAt' in lead ? {} : { lostAt: lead.status === 'lost' ? lead.updatedAt : null },
+  );
+}
+
 /** Each step is idempotent and leaves format 2 records as they are, so a rerun resumes an interrupted one. */
 export const FORMAT_2_STEPS = [
   { description: 'Adding new fields', run: addDefaultFields },
@@ -139,6 +155,9 @@ export const FORMAT_2_STEPS = [
   { description: 'Copying client companies', run: addClientCompanies },
   { description: 'Classifying orders', run: addFigureDimensions },
   { description: 'Linking tasks to quotes', run: linkTasksToQuotes },
+  { description: 'Dating lost leads', run: addLossTimes },
+  { description: 'Adding last contacts', run: addLastContacts },
+  { description: 'Listing open quotes', run: addPipelineFields },
   { description: 'Rebuilding search tokens', run: rebuildSearchTokens },
   { description: 'Rebuilding the sales figures', run: rebuildSalesFigures },
 ];

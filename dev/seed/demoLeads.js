@@ -81,6 +81,8 @@ export const DEMO_LEADS_BY_LOGIN = {
       channel: 'Retail',
       region: 'West',
       status: 'lost',
+      lossReason: 'Chose a competitor',
+      lostAfterDays: 10,
       ageDays: 44,
     },
     {

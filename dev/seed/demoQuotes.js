@@ -40,7 +40,7 @@ export const DEMO_QUOTES = [
     status: 'rejected',
     ageDays: 38,
     remainingDays: -23,
-    rejectionReason: 'Chose natural stone from a local quarry.',
+    rejectionReason: 'Chose a competitor',
     lines: [
       buildLine('sandstone-dholpur', 'Verandah', '72'),
       buildLine('athangudi-star', 'Pooja room', '9.5'),
@@ -167,7 +167,7 @@ export const DEMO_QUOTES = [
     status: 'rejected',
     ageDays: 33,
     remainingDays: -18,
-    rejectionReason: 'Over budget.',
+    rejectionReason: 'Price too high',
     lines: [buildLine('portoro-gold', 'Living room', '55')],
   },
   {

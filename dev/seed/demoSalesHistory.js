@@ -15,6 +15,8 @@ const STATUS_CYCLE = ['approved', 'sent', 'approved', 'rejected', 'sent'];
 // Every status change of a quote this old is in the past.
 const MIN_AGE_DAYS = 4;
 const VALIDITY_DAYS = 15;
+// Coprime with the sum of the quote weights, so consecutive quotes reach every salesperson.
+const OWNER_STRIDE = 7;
 
 const CHANNELS = [
   { channel: 'Project', nameSuffix: 'Developers', priceListId: 'project', discountPct: '6', areaM2: 620 },
@@ -23,6 +25,33 @@ const CHANNELS = [
   { channel: 'Retail', nameSuffix: 'Residence', priceListId: 'retail', discountPct: '0', areaM2: 170 },
 ];
 const CLIENT_SURNAMES = ['Gokhale', 'Krishnan', 'Ahuja', 'Sen', 'Parekh', 'Hegde', 'Bedi', 'Patnaik'];
+const LOST_CLIENT_SURNAMES = [
+  'Thakkar',
+  'Nambiar',
+  'Chawla',
+  'Ghosh',
+  'Sathe',
+  'Kamath',
+  'Dhillon',
+  'Mishra',
+];
+const LOST_LEAD_COUNT = 28;
+// A repeated reason is more frequent.
+const LOSS_REASON_CYCLE = [
+  'Price too high',
+  'Chose a competitor',
+  'Project postponed',
+  'Price too high',
+  'Design not available',
+  'Chose a competitor',
+  'Price too high',
+  'No response',
+  'Project postponed',
+  'Price too high',
+  'Chose a competitor',
+  'Delivery too slow',
+  'Price too high',
+];
 const SITE_NAMES = [
   'Ground floor',
   'Upper floors',
@@ -59,6 +88,34 @@ export function generateHistoryLeads() {
   );
 }
 
+const getLossReason = (index) => LOSS_REASON_CYCLE[index % LOSS_REASON_CYCLE.length];
+
+/** Returns enquiries that were lost before a quote, one every two weeks. */
+export function generateLostLeads() {
+  return Array.from({ length: LOST_LEAD_COUNT }, (_, index) => {
+    const ownerIndex = index % DEMO_SALESPEOPLE.length;
+    const { uid: ownerId, region } = DEMO_SALESPEOPLE[ownerIndex].profile;
+    const { channel, nameSuffix } = CHANNELS[Math.floor(index / DEMO_SALESPEOPLE.length)];
+    return {
+      id: `demo-lost-lead-${index + 1}`,
+      ownerId,
+      name: `${LOST_CLIENT_SURNAMES[ownerIndex]} ${nameSuffix}`,
+      phone: null,
+      email: null,
+      source: 'Website',
+      channel,
+      region,
+      status: 'lost',
+      lossReason: getLossReason(index),
+      ageDays: 12 + index * 14,
+      lostAfterDays: 10,
+    };
+  });
+}
+
+/** Recent quotes are this many times more frequent and smaller, so that most people have a sale this month. */
+const getFrequencyFactor = (ageDays) => (ageDays < 25 ? 5 : 1);
+
 function listQuoteAges() {
   const historyDays = calculateHistoryDays();
   const quoteAges = [];
@@ -67,7 +124,9 @@ function listQuoteAges() {
     quoteAges.push(Math.round(ageDays));
     const { quarter } = getFinancialPeriod(getRelativeDate(-quoteAges.at(-1)));
     const growthFactor = ANNUAL_GROWTH_FACTOR ** ((historyDays - ageDays) / 365);
-    ageDays -= 1 / (FIRST_YEAR_QUOTES_PER_DAY * growthFactor * SEASONAL_FACTORS[quarter]);
+    ageDays -=
+      1 /
+      (FIRST_YEAR_QUOTES_PER_DAY * growthFactor * SEASONAL_FACTORS[quarter] * getFrequencyFactor(ageDays));
   }
   return quoteAges;
 }
@@ -76,6 +135,8 @@ function listQuoteAges() {
 export function generateHistoryQuotes(productIds) {
   const getRandomNumber = createRandomGenerator('sales-history');
   const sampleItem = (items) => items[Math.floor(getRandomNumber() * items.length)];
+  // Squaring makes the first products the best sellers.
+  const sampleProductId = () => productIds[Math.floor(getRandomNumber() ** 2 * productIds.length)];
   const ownerIds = DEMO_SALESPEOPLE.flatMap(({ profile, quoteWeight }) =>
     Array(quoteWeight).fill(profile.uid),
   );
@@ -83,17 +144,20 @@ export function generateHistoryQuotes(productIds) {
   return listQuoteAges().map((ageDays, index) => {
     const { channel, priceListId, discountPct, areaM2 } = CHANNELS[index % CHANNELS.length];
     const lineCount = sampleItem([2, 2, 3]);
-    const sampleArea = () => String(Math.round((areaM2 / lineCount) * (0.75 + getRandomNumber() / 2)));
+    const sampleArea = () =>
+      String(Math.round((areaM2 / lineCount / getFrequencyFactor(ageDays)) * (0.75 + getRandomNumber() / 2)));
+    const status = STATUS_CYCLE[index % STATUS_CYCLE.length];
     return {
       id: `demo-history-quote-${index + 1}`,
-      leadId: buildLeadId(sampleItem(ownerIds), channel),
+      leadId: buildLeadId(ownerIds[(index * OWNER_STRIDE) % ownerIds.length], channel),
       siteName: sampleItem(SITE_NAMES),
       priceListId,
       discountPct,
-      status: STATUS_CYCLE[index % STATUS_CYCLE.length],
+      status,
+      rejectionReason: status === 'rejected' ? getLossReason(index) : null,
       ageDays,
       remainingDays: VALIDITY_DAYS - ageDays,
-      lines: Array.from({ length: lineCount }, () => buildLine(sampleItem(productIds), '', sampleArea())),
+      lines: Array.from({ length: lineCount }, () => buildLine(sampleProductId(), '', sampleArea())),
     };
   });
 }

@@ -17,6 +17,7 @@ export const DEMO_SALESPEOPLE = [
     phone: `+91900000010${index + 1}`,
     role: 'executive',
     region,
+    targetAmount: quoteWeight * 80_000,
   };
   return { profile, quoteWeight };
 });

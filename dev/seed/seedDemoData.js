@@ -1,5 +1,7 @@
 import { rebuildSalesFigures } from '../../functions/figures/rebuildSalesFigures.js';
 import { writeFormatVersion } from '../../migrations/formatVersion.js';
+import { addLastContacts } from '../../migrations/lastContacts.js';
+import { addPipelineFields } from '../../migrations/pipeline.js';
 import { seedActivities } from './seedActivities.js';
 import { seedAttachments } from './seedAttachments.js';
 import { seedCompany } from './seedCompany.js';
@@ -41,6 +43,8 @@ export async function seedDemoRecords({ onProgress, demoProducts, ...context }) 
     seedAttachments(context, leads),
     seedDecks(context, seededRecords),
   ]);
+  await addLastContacts(context);
+  await addPipelineFields(context);
 }
 
 export async function seedDemoSearchIndex({ onProgress, ...context }) {

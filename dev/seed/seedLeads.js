@@ -6,13 +6,16 @@ import { writeDocuments } from './writeDocuments.js';
 
 const FIRST_PHONE_SUFFIX = 11;
 
-export function buildLead({ ageDays, ...fields }, index) {
+export function buildLead({ ageDays, lostAfterDays, ...fields }, index) {
   const createdAt = getRelativeInstant(-ageDays);
   const lead = {
     company: null,
     siteAddress: null,
     phone: `+9190000000${FIRST_PHONE_SUFFIX + index}`,
     email: `${fields.id}@example.com`,
+    lossReason: null,
+    lostAt: lostAfterDays ? getRelativeInstant(lostAfterDays - ageDays) : null,
+    openQuotes: {},
     version: 1,
     createdAt,
     updatedAt: createdAt,

@@ -4,7 +4,7 @@ import { formatDocumentNumber, getFinancialPeriod } from '../../domain/orders/fi
 import { getCompanySettings } from '../../functions/company/companySettings.js';
 import { buildOrderDocument } from '../../functions/orders/buildOrderDocument.js';
 import { buildQuoteSnapshot } from '../../functions/quotes/quoteSnapshots.js';
-import { generateHistoryLeads, generateHistoryQuotes } from './demoSalesHistory.js';
+import { generateHistoryLeads, generateHistoryQuotes, generateLostLeads } from './demoSalesHistory.js';
 import { DEMO_SALESPEOPLE } from './demoSalespeople.js';
 import { applyOrderProgress } from './orderProgress.js';
 import { DEMO_TIME_ZONE, getRelativeInstant } from './relativeDates.js';
@@ -75,7 +75,10 @@ export async function seedSalesHistory(context, { products, priceLists }) {
   const orders = sales.flatMap((sale) => sale.order ?? []);
   const wonLeadIds = new Set(orders.map((order) => order.leadId));
   const recordsByCollection = {
-    Lead: leads.map((lead) => ({ ...lead, status: wonLeadIds.has(lead.id) ? 'won' : 'qualified' })),
+    Lead: [
+      ...leads.map((lead) => ({ ...lead, status: wonLeadIds.has(lead.id) ? 'won' : 'qualified' })),
+      ...generateLostLeads().map(buildLead),
+    ],
     Quote: sales.map((sale) => sale.quote),
     QuoteLine: sales.flatMap((sale) => sale.lines),
     QuoteSnapshot: sales.map((sale) => ({ ...sale.snapshot, id: sale.quote.id })),
