@@ -69,6 +69,9 @@ function createBrandUnifier(brandRows) {
 function summarizeCurrency(records, { fy, comparisonDate, usersById }) {
   const [{ currency }] = records;
   const salesRecords = records.filter(({ collectionName }) => collectionName === 'SalesFigures');
+  const productRecords = records.filter(
+    (record) => record.collectionName === 'ProductFigures' && record.fy === fy,
+  );
   const yearRecords = salesRecords.filter((record) => record.fy === fy);
   const previousRecords = salesRecords.filter((record) => record.fy !== fy);
   const previousDays = listRows(previousRecords, 'days');
@@ -93,7 +96,7 @@ function summarizeCurrency(records, { fy, comparisonDate, usersById }) {
       return { ...channelRow, brands: buildPanel(brandRows, 'brand') };
     }),
     executives: buildExecutivePanel(listRows(yearRecords, 'executives'), currency, usersById),
-    topTiles: calculateTopTiles(records.filter(({ collectionName }) => collectionName === 'ProductFigures')),
+    topTiles: calculateTopTiles(productRecords),
   };
 }
 
