@@ -26,7 +26,6 @@ export function useImageSource(url) {
     source: hasRetried ? retry.source : initialSource,
     attemptKey: `${hasRetried}-${isOffline}`,
     handleError,
-    reloadImage: () => setRetry(null),
   };
 }
 
