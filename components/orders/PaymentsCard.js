@@ -18,9 +18,9 @@ import {
 import { PaymentSheet } from './PaymentSheet.js';
 import { formatPaymentDetails } from './useUpdateOrder.js';
 
-function getHeadline({ status, hasBalanceDue, balanceDue }, amountPaid) {
+function getHeadline({ status, balanceDue }, amountPaid) {
   if (status === 'cancelled') return { label: 'Paid before cancelling', amount: amountPaid };
-  return hasBalanceDue
+  return new Decimal(balanceDue).greaterThan(0)
     ? { label: 'Balance due', amount: balanceDue }
     : { label: 'Paid in full', amount: amountPaid, color: 'success' };
 }
@@ -28,7 +28,9 @@ function getHeadline({ status, hasBalanceDue, balanceDue }, amountPaid) {
 export function PaymentsCard({ order, isOwner }) {
   const openSheet = useOpenSheet();
   const { locale } = useSession().company;
-  const { payments, amountPayable, hasBalanceDue } = order;
+  const { payments, amountPayable } = order;
+  // order.hasBalanceDue serves the list's filter, and is false for a migrated order with no recorded payments.
+  const hasBalanceDue = order.status === 'confirmed' && new Decimal(order.balanceDue).greaterThan(0);
   if (order.status === 'cancelled' && payments.length === 0) return null;
 
   const formatAmount = (amount) => formatCurrency(amount, order.currency, locale);

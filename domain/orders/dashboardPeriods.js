@@ -57,5 +57,6 @@ export function formatComparison(selection, comparisonDate) {
   const { startDate, endDate } = getSelectionDates(previousSelection);
   if (comparisonDate < startDate) return 'Not started yet';
   if (comparisonDate >= endDate) return `Against ${formatSelection(previousSelection)}`;
-  return `Against ${formatCalendarDate(startDate)} – ${formatCalendarDate(comparisonDate)}`;
+  const startPattern = selection.quarter === null ? 'd MMM yyyy' : 'd MMM';
+  return `Against ${formatCalendarDate(startDate, startPattern)} – ${formatCalendarDate(comparisonDate)}`;
 }

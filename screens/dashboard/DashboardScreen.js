@@ -20,7 +20,6 @@ import {
   useRefreshControl,
   useTabBarClearance,
 } from '../../components/ui/index.js';
-import { joinDetails } from '../../domain/common/formatting.js';
 import { formatComparison } from '../../domain/orders/dashboardPeriods.js';
 import { formatFinancialYear } from '../../domain/orders/financialYear.js';
 import { spacing, useTheme } from '../../theme/index.js';
@@ -80,7 +79,7 @@ export function DashboardScreen() {
       >
         <BrandHeader
           title="Dashboard"
-          subtitle={joinDetails(period.quarter !== null && period.label, comparison)}
+          subtitle={[period.quarter !== null && period.label, comparison].filter(Boolean).join('\n')}
           action={{ label: period.yearLabel, icon: 'calendar', onPress: changeYear }}
         >
           {figures && <KpiTiles figures={figures} period={period} />}

@@ -20,7 +20,7 @@ test.each([
 test.each([
   [year, 'Against 1 Apr 2025 – 9 Jan 2026'],
   [{ ...year, quarter: 3 }, 'Against Q3 of FY 2025–26'],
-  [{ ...year, quarter: 4 }, 'Against 1 Jan 2026 – 9 Jan 2026'],
+  [{ ...year, quarter: 4 }, 'Against 1 Jan – 9 Jan 2026'],
   [buildMonthSelection(fy, 8), 'Against December 2025'],
   [buildMonthSelection(fy, 10), 'Not started yet'],
 ])('on 9 January, the comparison of %j reads "%s"', (selection, expectedText) => {
