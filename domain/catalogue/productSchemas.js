@@ -19,7 +19,7 @@ import { formatTags, parseTags, validateTags } from './tags.js';
 const tagsSchema = array()
   .transform((_, text) => parseTags(text))
   .required()
-  .test('tags', (tags, { createError }) => {
+  .test('tags', (tags = [], { createError }) => {
     if (!isEqual(parseTags(formatTags(tags)), [...tags])) return false;
     const message = validateTags(tags);
     return message ? createError({ message }) : true;
