@@ -1,5 +1,5 @@
 import { orderBy } from 'firebase/firestore/lite';
-import { hasChanges, omitFields } from '../domain/common/changes.js';
+import { hasChanges } from '../domain/common/changes.js';
 import { listRecords } from './records.js';
 import { ServiceError } from './ServiceError.js';
 
@@ -18,7 +18,7 @@ export function createUserService({ firestore, callBackend, callFunction, saveRe
     return callFunction('updateUser', {
       id,
       expectedVersion: version,
-      changes: omitFields(changes, ['email']),
+      changes,
     });
   }
 

@@ -1,41 +1,83 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { matchFileNames } from '../../domain/catalogue/imageFileMatching.js';
-import { formatCount, joinDetails } from '../../domain/common/formatting.js';
+import { omitFields } from '../../domain/common/changes.js';
+import { formatCount, formatTileVariant, joinDetails } from '../../domain/common/formatting.js';
 import { PickedFileThumbnail } from '../attachments/PickedFileThumbnail.js';
+import { ProductRow } from '../catalogue/ProductRow.js';
+import { ProductSearchSheet } from '../catalogue/ProductSearchSheet.js';
 import {
   Badge,
   Button,
   FULL_LIST_HEIGHT,
+  IconButton,
   List,
   ListRow,
   ProgressBar,
+  Row,
   Sheet,
   useAsyncAction,
+  useOpenSheet,
 } from '../ui/index.js';
 import { useAddProductImage } from './useAddProductImage.js';
 import { useBatchWrite } from './useBatchWrite.js';
 
 const ADDED = 'added';
 
-function MatchRow({ match: { pickedFile, product }, outcome }) {
-  const errorMessage = outcome?.userMessage;
-  const target = product
-    ? joinDetails(product.name, product.code)
-    : 'The name must contain one product’s code';
-
-  return (
-    <ListRow
-      title={pickedFile.fileName}
-      subtitle={errorMessage ?? target}
-      subtitleColor={errorMessage ? 'error' : 'secondaryText'}
-      leading={<PickedFileThumbnail pickedFile={pickedFile} />}
-      trailing={
-        (outcome === ADDED && <Badge tone="success" label="Added" />) ||
-        (!product && <Badge tone="warning" label="No match" />)
-      }
-      padding="sm"
+function MatchProductSheet({ fileName, onClose }) {
+  const renderProduct = (product) => (
+    <ProductRow
+      product={product}
+      subtitle={joinDetails(product.code, formatTileVariant(product))}
+      onPress={() => onClose(product)}
     />
   );
+  return <ProductSearchSheet title="Choose its product" subtitle={fileName} renderProduct={renderProduct} />;
+}
+
+/** onChange receives another product, or null to leave the image out. */
+function MatchRow({ match: { pickedFile, product }, outcome, isLocked, onChange }) {
+  const openSheet = useOpenSheet();
+  const { fileName } = pickedFile;
+  const errorMessage = outcome?.userMessage;
+  const isEditable = !isLocked && outcome !== ADDED;
+
+  async function pickProduct() {
+    const pickedProduct = await openSheet(MatchProductSheet, { fileName });
+    if (pickedProduct) onChange(pickedProduct);
+  }
+
+  return (
+    <Row>
+      <ListRow
+        title={fileName}
+        subtitle={
+          errorMessage ?? (product ? joinDetails(product.name, product.code) : 'Tap to choose its product')
+        }
+        subtitleColor={errorMessage ? 'error' : 'secondaryText'}
+        leading={<PickedFileThumbnail pickedFile={pickedFile} />}
+        padding="sm"
+        onPress={isEditable ? pickProduct : undefined}
+        style={{ flex: 1 }}
+      />
+      {outcome === ADDED && <Badge tone="success" label="Added" />}
+      {!product && <Badge tone="warning" label="No match" />}
+      {product && isEditable && (
+        <IconButton icon="x" label={`Don’t add ${fileName}`} variant="plain" onPress={() => onChange(null)} />
+      )}
+    </Row>
+  );
+}
+
+function buildMatches(pickedFiles, products) {
+  const matchedProducts = matchFileNames(
+    pickedFiles.map(({ fileName }) => fileName),
+    products,
+  );
+  return pickedFiles.map((pickedFile, index) => ({
+    id: pickedFile.uri,
+    pickedFile,
+    product: matchedProducts[index],
+  }));
 }
 
 /** Adds each picked image to the product whose code is in its file name. A rejected image does not stop the rest. */
@@ -43,18 +85,13 @@ export function ImageMatchSheet({ pickedFiles, products, onClose }) {
   const addImage = useAddProductImage();
   // Maps a file's uri to ADDED or to its error.
   const [outcomes, setOutcomes] = useState({});
-  const matches = useMemo(() => {
-    const matchedProducts = matchFileNames(
-      pickedFiles.map(({ fileName }) => fileName),
-      products,
-    );
-    return pickedFiles.map((pickedFile, index) => ({
-      id: pickedFile.uri,
-      pickedFile,
-      product: matchedProducts[index],
-    }));
-  }, [pickedFiles, products]);
+  const [matches, setMatches] = useState(() => buildMatches(pickedFiles, products));
   const pendingMatches = matches.filter(({ id, product }) => product && outcomes[id] !== ADDED);
+
+  function changeProduct(id, product) {
+    setMatches((current) => current.map((match) => (match.id === id ? { ...match, product } : match)));
+    setOutcomes((current) => omitFields(current, [id]));
+  }
 
   async function uploadMatch({ id, pickedFile, product }) {
     const outcome = await addImage(product, pickedFile).then(
@@ -71,7 +108,7 @@ export function ImageMatchSheet({ pickedFiles, products, onClose }) {
   return (
     <Sheet
       title="Match images"
-      subtitle="By the product code in each file name"
+      subtitle="By the code in each file name. Tap one to change it."
       listHeight={FULL_LIST_HEIGHT}
       toolbar={progress !== null && <ProgressBar fraction={progress} label="Adding images" />}
       hasUnsavedInput={upload.isPending}
@@ -91,7 +128,14 @@ export function ImageMatchSheet({ pickedFiles, products, onClose }) {
     >
       <List
         items={matches}
-        renderItem={(match) => <MatchRow match={match} outcome={outcomes[match.id]} />}
+        renderItem={(match) => (
+          <MatchRow
+            match={match}
+            outcome={outcomes[match.id]}
+            isLocked={upload.isPending}
+            onChange={(product) => changeProduct(match.id, product)}
+          />
+        )}
         isInSheet
       />
     </Sheet>

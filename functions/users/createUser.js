@@ -1,26 +1,9 @@
 import { HttpsError } from 'firebase-functions/https';
 import { findRecord } from '../records.js';
+import { deleteIncompleteAccount, requireAvailableEmail } from './accountEmails.js';
 import { synchronizeAccount } from './updateUser.js';
 
 const INITIAL_FIELDS = { active: true, minAuthTime: 0, version: 1 };
-
-function buildEmailInUseError(userId) {
-  return new HttpsError('already-exists', `email belongs to User ${userId}`, {
-    userMessage: 'Someone already has an account with this email.',
-  });
-}
-
-/** Deletes an account that an interrupted createUser left, and throws for any other. */
-async function deleteIncompleteAccount(context, { uid, disabled, providerData }) {
-  if (await findRecord(context, 'User', uid)) throw buildEmailInUseError(uid);
-  if (!disabled || providerData.length > 0) {
-    throw new HttpsError('already-exists', `Auth account ${uid} was not created by createUser`, {
-      userMessage:
-        'This email already has an account that the company did not issue. Delete it under Authentication in the Firebase console, then try again.',
-    });
-  }
-  await context.auth.deleteUser(uid);
-}
 
 /** The account stays disabled until its User exists, so nobody can set a password on an incomplete one. */
 async function createDisabledAccount(context, { id, email }) {
@@ -30,12 +13,13 @@ async function createDisabledAccount(context, { id, email }) {
   await context.auth.createUser({ uid: id, email, disabled: true });
 }
 
-function createUserDocument({ firestore }, { id, ...fields }) {
-  const userCollection = firestore.collection('User');
+function createUserDocument(context, { id, ...fields }) {
+  const { firestore } = context;
   return firestore.runTransaction(async (transaction) => {
-    const { docs } = await transaction.get(userCollection.where('email', '==', fields.email));
-    if (docs.length === 0) transaction.create(userCollection.doc(id), { ...fields, ...INITIAL_FIELDS });
-    else if (docs[0].id !== id) throw buildEmailInUseError(docs[0].id);
+    const transactionContext = { ...context, transaction };
+    await requireAvailableEmail(transactionContext, id, fields.email);
+    if (await findRecord(transactionContext, 'User', id)) return;
+    transaction.create(firestore.collection('User').doc(id), { ...fields, ...INITIAL_FIELDS });
   });
 }
 

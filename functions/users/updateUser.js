@@ -1,8 +1,10 @@
+import { randomBytes } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { HttpsError } from 'firebase-functions/https';
 import { isSuperAdmin } from '../../domain/company/roles.js';
 import { findRecord, getRecord } from '../records.js';
 import { requireVersion } from '../requests/versions.js';
+import { requireAvailableEmail } from './accountEmails.js';
 
 const MAX_ACCOUNT_LOOKUP_COUNT = 100;
 
@@ -25,13 +27,24 @@ async function requireOtherSuperAdmin({ firestore, transaction, auth }, userId) 
   });
 }
 
+/** Whoever received mail at the former address may have set the password. An admin keeps their own. */
+function buildEmailFields(email, isOwnAccount) {
+  return {
+    email,
+    emailVerified: false,
+    ...(!isOwnAccount && { password: randomBytes(32).toString('base64') }),
+  };
+}
+
 /** The transaction locks the User, so an older copy cannot be written last. */
-function copyUserToAccount({ firestore, auth }, userId) {
+function copyUserToAccount({ firestore, auth, caller }, userId) {
   return firestore.runTransaction(async (transaction) => {
-    const { name, role, active } = await findRecord({ firestore, transaction }, 'User', userId);
+    const { name, email, role, active } = await findRecord({ firestore, transaction }, 'User', userId);
+    const isEmailChanged = (await auth.getUser(userId)).email !== email;
+    const emailFields = isEmailChanged && buildEmailFields(email, caller?.id === userId);
     await auth.setCustomUserClaims(userId, { role, active });
-    await auth.updateUser(userId, { displayName: name, disabled: !active });
-    if (!active) await auth.revokeRefreshTokens(userId);
+    await auth.updateUser(userId, { displayName: name, disabled: !active, ...emailFields });
+    if (!active || isEmailChanged) await auth.revokeRefreshTokens(userId);
   });
 }
 
@@ -59,9 +72,11 @@ function writeChanges(context, { id, expectedVersion, changes }) {
     if (isActiveSuperAdmin(user) && !isActiveSuperAdmin({ ...user, ...changes })) {
       await requireOtherSuperAdmin(transactionContext, id);
     }
+    const isEmailChanged = 'email' in changes && changes.email !== user.email;
+    if (isEmailChanged) await requireAvailableEmail(transactionContext, id, changes.email);
     const data = {
       ...changes,
-      ...(changes.active === false && buildRevocationFields()),
+      ...((changes.active === false || isEmailChanged) && buildRevocationFields()),
       version: user.version + 1,
     };
     transaction.update(context.firestore.collection('User').doc(id), data);

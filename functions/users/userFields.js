@@ -11,6 +11,9 @@ const keyFields = { id: idSchema, expectedVersion: versionSchema };
 
 export const NEW_USER_FIELDS = { ...profileFields, id: idSchema, email };
 
-export const USER_CHANGE_FIELDS = { ...keyFields, changes: buildChangesSchema(profileFields) };
+export const USER_CHANGE_FIELDS = {
+  ...keyFields,
+  changes: buildChangesSchema({ ...profileFields, email: email.lowercase() }),
+};
 
 export const USER_ACTIVE_FIELDS = { ...keyFields, active: boolean().required() };

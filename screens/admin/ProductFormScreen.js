@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { ProductImagesCard } from '../../components/admin/ProductImagesCard.js';
 import { ProductTagsCard } from '../../components/admin/ProductTagsCard.js';
+import { useConfirmCoverage } from '../../components/admin/useConfirmCoverage.js';
 import {
   Card,
   CheckboxRow,
@@ -69,6 +70,7 @@ export function ProductFormScreen({ navigation, route }) {
   const { company } = useSession();
   const [sendProduct] = useSaveProductMutation();
   const saveProduct = useConflictResolution((save) => sendProduct(save).unwrap(), CONFLICT_FIELDS);
+  const confirmCoverage = useConfirmCoverage(storedProduct);
   const [productId] = useState(() => storedProduct?.id ?? generateId());
   const form = useForm({
     defaultValues: buildInput(storedProduct ?? EMPTY_PRODUCT, company.locale),
@@ -76,7 +78,9 @@ export function ProductFormScreen({ navigation, route }) {
   });
   const isActive = useWatch({ control: form.control, name: 'active' });
 
-  const submitProduct = (values) => saveProduct({ id: productId, record: storedProduct, values });
+  async function submitProduct(values) {
+    return saveProduct({ id: productId, record: storedProduct, values: await confirmCoverage(values) });
+  }
 
   function finishEditing(product) {
     showToast({ message: storedProduct ? 'Product saved' : 'Product saved. Add its images next.' });

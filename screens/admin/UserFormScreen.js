@@ -7,6 +7,7 @@ import { PhoneField } from '../../components/forms/PhoneField.js';
 import {
   Card,
   CheckboxRow,
+  ConfirmSheet,
   FormScreen,
   ListCard,
   listNameOptions,
@@ -16,6 +17,7 @@ import {
   SectionHeader,
   TextField,
   useConflictResolution,
+  useOpenSheet,
   useShowToast,
 } from '../../components/ui/index.js';
 import { formatPriceListSummary } from '../../domain/catalogue/priceLists.js';
@@ -24,6 +26,7 @@ import { formatDecimalInput } from '../../domain/common/decimalInput.js';
 import { formatPrice } from '../../domain/common/formatting.js';
 import { generateId } from '../../domain/common/ids.js';
 import { formatPhoneNumber } from '../../domain/common/phoneNumbers.js';
+import { UserError } from '../../domain/common/UserError.js';
 import { buildUserSchema } from '../../domain/company/accountSchemas.js';
 import { isSuperAdmin, ROLE_LABELS } from '../../domain/company/roles.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
@@ -66,6 +69,7 @@ function buildConflictFields(priceLists, locale) {
 
   return {
     name: { label: 'Name' },
+    email: { label: 'Email' },
     phone: { label: 'Phone', formatValue: formatPhoneNumber },
     role: { label: 'Role', formatValue: (role) => ROLE_LABELS[role] },
     region: { label: 'Region' },
@@ -75,6 +79,13 @@ function buildConflictFields(priceLists, locale) {
       formatValue: ({ amount, currency }) => formatPrice(amount, currency, locale),
     },
   };
+}
+
+function buildEmailPrompt(email, isOwnAccount) {
+  const message = isOwnAccount
+    ? `You are signed out. Sign in again with ${email} and your password.`
+    : `They are signed out and their password stops working. They set a new one through ${email}.`;
+  return { title: 'Change the email?', message, confirmLabel: 'Change email' };
 }
 
 function PriceListChoices({ form }) {
@@ -111,7 +122,8 @@ function PriceListChoices({ form }) {
 export function UserFormScreen({ navigation, route }) {
   const storedUser = route.params?.user;
   const showToast = useShowToast();
-  const { company } = useSession();
+  const openSheet = useOpenSheet();
+  const { user: sessionUser, company } = useSession();
   const { priceLists } = usePriceLists();
   const [writeUser] = useSaveUserMutation();
   const saveUser = useConflictResolution(
@@ -127,12 +139,21 @@ export function UserFormScreen({ navigation, route }) {
 
   /** Resolves with the toast to show. */
   async function submitUser(values) {
-    const { email } = await saveUser({ id, record: storedUser ?? null, values });
-    if (storedUser) return { message: 'User saved' };
+    const isOwnAccount = id === sessionUser.id;
+    const isNewEmail = values.email !== storedUser?.email;
+    if (
+      storedUser &&
+      isNewEmail &&
+      !(await openSheet(ConfirmSheet, buildEmailPrompt(values.email, isOwnAccount)))
+    ) {
+      throw new UserError(`The email change of User ${id} was not confirmed`, 'Nothing was saved.');
+    }
+    const { email, active } = await saveUser({ id, record: storedUser ?? null, values });
+    if (!isNewEmail || isOwnAccount || !active) return { message: 'User saved' };
     const { error } = await sendPasswordReset(email);
     if (error) {
       return {
-        message: 'The account was created, but its email wasn’t sent. Open the user to send it.',
+        message: 'The account was saved, but its email wasn’t sent. Open the user to send it.',
         isError: true,
       };
     }
@@ -147,23 +168,14 @@ export function UserFormScreen({ navigation, route }) {
   return (
     <FormScreen
       title={storedUser ? 'Edit user' : 'New user'}
-      subtitle={storedUser?.email}
       form={form}
       submitLabel={storedUser ? 'Save user' : 'Create and send email'}
       onSubmit={submitUser}
       onSaved={finishEditing}
     >
       <Card gap="sm">
-        <TextField
-          form={form}
-          name="name"
-          label="Name"
-          type="name"
-          nextFieldName={storedUser ? 'phone' : 'email'}
-        />
-        {!storedUser && (
-          <TextField form={form} name="email" label="Email" type="email" nextFieldName="phone" />
-        )}
+        <TextField form={form} name="name" label="Name" type="name" nextFieldName="email" />
+        <TextField form={form} name="email" label="Email" type="email" nextFieldName="phone" />
         <PhoneField form={form} placeholder="Printed on their quotes" />
         <OptionField form={form} name="role" label="Role" options={listOptions(ROLE_LABELS)} />
         <OptionField form={form} name="region" label="Region" options={listNameOptions(company.regions)} />

@@ -155,6 +155,44 @@ describe.each([{ active: false }, { role: 'executive' }])(
   },
 );
 
+describe('a change of email', () => {
+  const changeEmail = (id, email) =>
+    callFunction('updateUser', { id, expectedVersion: 1, changes: { email } }, admin);
+
+  test('reaches the account, replaces its password and ends its sessions', async () => {
+    const user = await seedUser({ id: 'ravi' });
+    const { passwordHash } = await auth.getUser('ravi');
+
+    await changeEmail('ravi', 'ravi.rao@example.com');
+
+    const account = await auth.getUser('ravi');
+    expect(account.email).toBe('ravi.rao@example.com');
+    expect(account.passwordHash).not.toBe(passwordHash);
+    expect((await fetchMedia('attachments/ravi/file-1', user)).status).toBe(401);
+  });
+
+  test("keeps the calling admin's own password", async () => {
+    const { passwordHash } = await auth.getUser('admin');
+
+    await changeEmail('admin', 'owner@example.com');
+
+    expect(await auth.getUser('admin')).toMatchObject({ email: 'owner@example.com', passwordHash });
+  });
+
+  test.each([
+    ['admin@example.com', 'Someone already has an account'],
+    ['outsider@example.com', 'the company did not issue'],
+    ['Admin@example.com', 'not valid'],
+  ])('to %s is refused, and changes nothing', async (email, expectedText) => {
+    await Promise.all([seedUser({ id: 'ravi' }), auth.createUser({ email: 'outsider@example.com' })]);
+
+    await expect(changeEmail('ravi', email)).rejects.toMatchObject({
+      details: { userMessage: expect.stringContaining(expectedText) },
+    });
+    expect(await findDocument('User/ravi')).toMatchObject({ email: 'ravi@example.com', version: 1 });
+  });
+});
+
 describe('the last active super admin', () => {
   test.each([{ active: false }, { role: 'partner' }])('cannot be given %j', async (changes) => {
     await expect(changeUser('admin', changes)).rejects.toMatchObject({

@@ -1,11 +1,16 @@
 import {
   auth,
   chooseOption,
+  confirmPasswordReset,
+  fillFields,
   openAdminSection,
   pressButton,
+  pressTab,
   findDocument,
   screen,
   seedUser,
+  signOut,
+  submitCredentials,
 } from '../helpers/phone/index.js';
 
 beforeEach(async () => {
@@ -21,6 +26,25 @@ test('a changed role reaches the list and the account’s claims', async () => {
 
   await screen.findByRole('button', { name: 'Partner · West' });
   expect((await auth.getUser('user-2')).customClaims).toEqual({ role: 'partner', active: true });
+});
+
+test('a user whose email is corrected sets a password and signs in with it', async () => {
+  await pressButton('Ravi Nair');
+  await fillFields({ Email: 'Ravi@example.com' });
+  await pressButton('Save user');
+
+  await pressButton('Change email');
+
+  await screen.findByText('A set-password email went to ravi@example.com');
+  await confirmPasswordReset('ravi@example.com', 'chosen-by-ravi');
+  await screen.findByRole('heading', { name: 'Users' });
+  await pressButton('Back');
+  await screen.findByRole('heading', { name: 'Admin' });
+  await pressButton('Back');
+  await signOut();
+  await submitCredentials({ email: 'ravi@example.com', password: 'chosen-by-ravi' });
+  await pressTab('More');
+  expect(await screen.findByText('Ravi Nair')).toBeOnTheScreen();
 });
 
 describe('after Disable account', () => {
