@@ -180,6 +180,7 @@ service cloud.firestore {
     function hasUsablePriceList(quote) {
       let priceList = getData('PriceList', quote.priceListId);
       return canAccessPriceList(quote.priceListId)
+        && !priceList.isArchived
         && priceList.currency == quote.currency
         && priceList.startsAt <= request.time
         && (priceList.endsAt == null || request.time < priceList.endsAt);

@@ -8,11 +8,12 @@ export function usePriceLists() {
   const { user, currentDate } = useSession();
   const selectedId = useSelector((state) => state.preferences.priceListId);
   const priceListsQuery = useListPriceListsQuery({ role: user.role, priceListIds: user.priceListIds });
-  const priceLists = sortPriceLists(priceListsQuery.data ?? [], currentDate);
+  const allPriceLists = sortPriceLists(priceListsQuery.data ?? [], currentDate);
+  const priceLists = allPriceLists.filter(({ isArchived }) => !isArchived);
   const validPriceLists = priceLists.filter((priceList) => isPriceListValid(priceList, currentDate));
   const findValidPriceList = (priceListId) => validPriceLists.find(({ id }) => id === priceListId) ?? null;
   const selectedPriceList =
     findValidPriceList(selectedId ?? user.priceListIds[0]) ?? validPriceLists[0] ?? null;
 
-  return { priceListsQuery, priceLists, selectedPriceList, findValidPriceList };
+  return { priceListsQuery, allPriceLists, priceLists, selectedPriceList, findValidPriceList };
 }

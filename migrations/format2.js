@@ -29,7 +29,7 @@ const DEFAULT_FIELDS_BY_COLLECTION = {
   Deck: { version: 1 },
   Lead: { version: 1, lossReason: null, openQuotes: {} },
   Order: { version: 1, alternatives: [], ...DEFAULT_QUOTE_FIELDS, ...DEFAULT_ORDER_FIELDS },
-  PriceList: { version: 1, adjustmentIds: [] },
+  PriceList: { version: 1, adjustmentIds: [], isArchived: false },
   Product: { version: 1, weightKgPerBox: null, nonFaceImageUrls: [], tags: [] },
   Quote: DEFAULT_QUOTE_FIELDS,
   QuoteLine: DEFAULT_LINE_FIELDS,

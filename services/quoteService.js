@@ -1,3 +1,4 @@
+import { formatCurrencyChange } from '../domain/quotes/quoteDrafts.js';
 import { countQuotesByStatus, findQuoteWithLines, listQuotePage } from './quoteQueries.js';
 import {
   addLineWrites,
@@ -8,16 +9,6 @@ import {
 } from './quoteWrites.js';
 import { getRecord } from './records.js';
 import { ConflictError, ServiceError } from './ServiceError.js';
-
-/** The app validates a draft first, so a denial means that an admin has changed what rules compare it with. */
-function buildDenialError(quoteId, error) {
-  const message = `Rules denied the write of Quote ${quoteId}: ${error.message}`;
-  return new ServiceError(
-    error.code,
-    message,
-    'Your prices or limits have changed. Check them and try again.',
-  );
-}
 
 function buildConflictError(storedQuote) {
   return new ConflictError({ storedRecord: storedQuote, fieldNames: [], changes: {} });
@@ -46,6 +37,26 @@ export function createQuoteService({
     return quote;
   }
 
+  /** The app validates a draft first, so a denial means that an admin has changed what rules compare it with. */
+  async function buildDenialError(draft, error) {
+    const priceList = await callBackend(() => getRecord(firestore, 'PriceList', draft.priceListId)).catch(
+      (readError) => {
+        // A list that is no longer assigned cannot be read.
+        if (readError instanceof ServiceError) return null;
+        throw readError;
+      },
+    );
+    const userMessage =
+      priceList && priceList.currency !== draft.currency
+        ? formatCurrencyChange(priceList, draft.currency)
+        : 'Your prices or limits have changed. Check them and try again.';
+    return new ServiceError(
+      error.code,
+      `Rules denied the write of Quote ${draft.id}: ${error.message}`,
+      userMessage,
+    );
+  }
+
   /** Writes draft and its changed lines in one batch, over savedQuote (null if new). Returns the saved quote. */
   async function saveDraft({ draft, savedQuote }) {
     const values = buildDraftValues(draft);
@@ -59,8 +70,8 @@ export function createQuoteService({
       addWrites: (batch, changes, baseQuote) =>
         addLineWrites(firestore, batch, { lines, baseLines: baseQuote?.lines ?? [] }),
       findStoredRecord: () => findStoredDraft(draft),
-    }).catch((error) => {
-      throw error.code === 'permission-denied' ? buildDenialError(draft.id, error) : error;
+    }).catch(async (error) => {
+      throw error.code === 'permission-denied' ? await buildDenialError(draft, error) : error;
     });
     return { ...quote, lines };
   }

@@ -2,6 +2,9 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm, useWatch } from 'react-hook-form';
 import { priceListDetailsSchema } from '../../domain/catalogue/priceListSchemas.js';
 import { formatCalendarDate } from '../../domain/common/formatting.js';
+import { generateId } from '../../domain/common/ids.js';
+import { usePriceLists } from '../../hooks/usePriceLists.js';
+import { useSession } from '../../hooks/useSession.js';
 import { useSavePriceListMutation } from '../../store/adminApi.js';
 import { CalendarDateField } from '../forms/CalendarDateField.js';
 import {
@@ -11,6 +14,7 @@ import {
   Row,
   TextField,
   useConflictResolution,
+  useOpenSheet,
   useShowToast,
 } from '../ui/index.js';
 
@@ -37,9 +41,14 @@ export function PriceListDetailsSheet({ title, priceList, source, onClose }) {
   const isCurrencyChanged = input.currency !== currency && Object.keys(prices).length > 0;
 
   async function submitDetails(details) {
-    await savePriceList({ id, record: version > 0 ? priceList : null, values: details, source });
+    const savedList = await savePriceList({
+      id,
+      record: version > 0 ? priceList : null,
+      values: details,
+      source,
+    });
     showToast({ message: `${details.name} saved` });
-    onClose();
+    onClose(savedList);
   }
 
   return (
@@ -76,4 +85,25 @@ export function PriceListDetailsSheet({ title, priceList, source, onClose }) {
       )}
     </FormSheet>
   );
+}
+
+/** Returns createPriceList(), which resolves with the saved list, or undefined if the sheet is dismissed. */
+export function useCreatePriceList() {
+  const openSheet = useOpenSheet();
+  const { currentDate } = useSession();
+  const { priceLists } = usePriceLists();
+
+  return function createPriceList() {
+    const currency = priceLists[0]?.currency ?? '';
+    const priceList = {
+      id: generateId(),
+      version: 0,
+      name: '',
+      currency,
+      validFrom: currentDate,
+      validTo: null,
+      prices: {},
+    };
+    return openSheet(PriceListDetailsSheet, { title: 'New price list', priceList });
+  };
 }

@@ -8,13 +8,14 @@ import {
   NO_PRICE_EDITS,
   removeSavedEdits,
 } from '../../domain/catalogue/priceEdits.js';
-import { buildAdjustmentSchema, buildPriceSchema } from '../../domain/catalogue/priceListSchemas.js';
-import { formatCurrency, joinDetails } from '../../domain/common/formatting.js';
+import { buildPriceSchema } from '../../domain/catalogue/priceListSchemas.js';
+import { formatCount, formatCurrency, joinDetails } from '../../domain/common/formatting.js';
 import { useProductsById } from '../../hooks/useCatalogue.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useSavePricesMutation } from '../../store/adminApi.js';
 import { DecimalSheet } from '../forms/DecimalSheet.js';
 import { useConflictResolution, useOpenSheet, useShowToast } from '../ui/index.js';
+import { PriceAdjustmentSheet } from './PriceAdjustmentSheet.js';
 
 /** prices are priceList's with the unsaved edits applied, and changedPrices are those that differ from its own. */
 export function usePriceEditor(priceList) {
@@ -51,15 +52,21 @@ export function usePriceEditor(priceList) {
     );
   }
 
-  /** sign is '' for a rise and '-' for a reduction. */
-  async function adjustAll(title, sign) {
-    const result = await openSheet(DecimalSheet, {
-      title,
-      label: 'Percentage',
-      unit: '%',
-      buildSchema: buildAdjustmentSchema,
+  /** verb is 'Raise' or 'Lower'. A null productIds adjusts every price, including those of withdrawn products. */
+  async function adjustPrices(verb, productIds) {
+    const pricedIds = productIds ?? Object.keys(prices);
+    const result = await openSheet(PriceAdjustmentSheet, {
+      title: `${verb} ${formatCount(pricedIds.length, 'price')}`,
+      subtitle: joinDetails(priceList.name, productIds ? 'only the rows shown' : 'the whole list'),
+      sign: verb === 'Raise' ? '' : '-',
+      examplePrice: prices[pricedIds[0]],
+      currency: priceList.currency,
     });
-    if (result) setEdits((current) => addAdjustment(current, `${sign}${result.value}`));
+    if (result) {
+      setEdits((current) =>
+        addAdjustment(current, result.changePct, { increment: result.increment, productIds }),
+      );
+    }
   }
 
   async function savePrices() {
@@ -68,5 +75,5 @@ export function usePriceEditor(priceList) {
     showToast({ message: 'Prices saved' });
   }
 
-  return { edits, prices, changedPrices, editPrice, adjustAll, savePrices };
+  return { edits, prices, changedPrices, editPrice, adjustPrices, savePrices };
 }

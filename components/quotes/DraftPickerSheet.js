@@ -28,7 +28,7 @@ export function DraftPickerSheet({ product, subtitle = product.name, onClose }) 
   function renderDraft(quote) {
     const lineCount = quote.lineIds.length;
     const priceList = findValidPriceList(quote.priceListId);
-    const validationError = validateNewLine({ lineCount, priceList, product });
+    const validationError = validateNewLine({ lineCount, priceList, product, currency: quote.currency });
     return (
       <ListRow
         title={quote.clientName}

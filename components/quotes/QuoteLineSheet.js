@@ -95,7 +95,7 @@ export function QuoteLineSheet({
   }
 
   function pickTile(title, lineCount) {
-    const validationError = validateNewLine({ lineCount, priceList });
+    const validationError = validateNewLine({ lineCount, priceList, currency });
     if (validationError) {
       throw new UserError(`No tile can be picked at lineCount ${lineCount}`, validationError);
     }

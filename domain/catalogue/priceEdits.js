@@ -4,7 +4,7 @@
 import { pickFields } from '../common/changes.js';
 import { Decimal } from '../common/decimal.js';
 import { generateId } from '../common/ids.js';
-import { adjustPrice, diffPrices, listPendingAdjustments } from './priceChanges.js';
+import { adjustPrices, diffPrices, listPendingAdjustments } from './priceChanges.js';
 import { findUnitPrice } from './priceLists.js';
 
 const PRICE_FIELD_PREFIX = 'prices.';
@@ -22,15 +22,12 @@ export function addPriceChange(edits, priceList, { productId, unitPrice }) {
 }
 
 /** The server adjusts the stored prices. Those entered so far are adjusted here. */
-export function addAdjustment(edits, changePct) {
-  const adjustedEntries = Object.entries(edits.priceChanges).map(([productId, unitPrice]) => [
-    productId,
-    unitPrice && adjustPrice(unitPrice, changePct),
-  ]);
+export function addAdjustment(edits, changePct, { increment = null, productIds = null } = {}) {
+  const adjustment = { id: generateId(), changePct, increment, productIds };
   return {
     ...edits,
-    adjustments: [...edits.adjustments, { id: generateId(), changePct }],
-    priceChanges: Object.fromEntries(adjustedEntries),
+    adjustments: [...edits.adjustments, adjustment],
+    priceChanges: adjustPrices(edits.priceChanges, adjustment),
   };
 }
 

@@ -1,4 +1,4 @@
-import { object, string } from 'yup';
+import { boolean, object, string } from 'yup';
 import { isCalendarDate } from '../common/calendarDates.js';
 import { CURRENCY_CODES } from '../common/currencies.js';
 import { Decimal } from '../common/decimal.js';
@@ -36,6 +36,7 @@ export const priceListDetailsSchema = object({
   currency: buildTextSchema().uppercase().test(currencyTest),
   validFrom: dateSchema,
   validTo: dateSchema.nullable().test(dateOrderTest),
+  isArchived: boolean(),
 });
 
 /** An empty price is cast to null, which removes the product from the list. */

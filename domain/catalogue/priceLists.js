@@ -1,13 +1,16 @@
 import { formatCalendarDate, joinDetails } from '../common/formatting.js';
 
 /** validFrom and validTo are inclusive; a null validTo never expires. */
-export function isPriceListValid({ validFrom, validTo }, currentDate) {
-  return validFrom <= currentDate && (validTo === null || currentDate <= validTo);
+export function isPriceListValid({ validFrom, validTo, isArchived }, currentDate) {
+  return !isArchived && validFrom <= currentDate && (validTo === null || currentDate <= validTo);
 }
 
-/** Returns the valid lists and then the others, each by name. */
+/** Returns the valid lists first and the archived ones last, each by name. */
 export function sortPriceLists(priceLists, currentDate) {
-  const getRank = (priceList) => (isPriceListValid(priceList, currentDate) ? 0 : 1);
+  function getRank(priceList) {
+    if (priceList.isArchived) return 2;
+    return isPriceListValid(priceList, currentDate) ? 0 : 1;
+  }
   return [...priceLists].sort(
     (first, second) => getRank(first) - getRank(second) || first.name.localeCompare(second.name),
   );
@@ -18,7 +21,8 @@ export function findUnitPrice(priceList, productId) {
   return priceList?.prices[productId] ?? null;
 }
 
-function formatValidity({ validFrom, validTo }, currentDate) {
+function formatValidity({ validFrom, validTo, isArchived }, currentDate) {
+  if (isArchived) return 'Archived';
   if (currentDate < validFrom) return `Starts ${formatCalendarDate(validFrom)}`;
   if (validTo === null) return 'No end date';
   return `${validTo < currentDate ? 'Ended' : 'Valid until'} ${formatCalendarDate(validTo)}`;

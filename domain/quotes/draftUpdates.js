@@ -11,6 +11,7 @@ import {
 import { normalizeLines } from './lineEdits.js';
 import { updateDerivedFields } from './negotiation.js';
 import { calculateBoxCount } from './pricing.js';
+import { formatCurrencyChange } from './quoteDrafts.js';
 
 function applyPacking(line, { boxCoverageM2, piecesPerBox }) {
   return updateDerivedFields({ ...line, boxCoverageM2, piecesPerBox });
@@ -74,7 +75,7 @@ export function listPriceChangeMessages(draft, { priceList, productsById, curren
   if (!priceList || !isPriceListValid(priceList, currentDate)) {
     return ['This quote’s price list is no longer available.'];
   }
-  if (priceList.currency !== draft.currency) return [`${priceList.name} is now in ${priceList.currency}.`];
+  if (priceList.currency !== draft.currency) return [formatCurrencyChange(priceList, draft.currency)];
 
   const formatAmount = (amount) => formatPrice(amount, draft.currency, locale);
   const messages = draft.lines.flatMap(({ productId, unitPrice }) => {

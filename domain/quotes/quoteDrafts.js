@@ -50,10 +50,16 @@ export function buildClientFields(lead) {
   return { leadId: lead.id, clientName: lead.name, clientCompany: lead.company };
 }
 
+/** currency is the draft's, which priceList had when the draft was priced. */
+export function formatCurrencyChange(priceList, currency) {
+  return `${priceList.name} is now in ${priceList.currency}, and this quote is in ${currency}. Update its prices or choose another list.`;
+}
+
 /** Returns why a line cannot be added, in the user's words, or null. priceList is null when it is not valid. */
-export function validateNewLine({ lineCount, priceList, product }) {
+export function validateNewLine({ lineCount, priceList, product, currency }) {
   if (lineCount >= MAX_QUOTE_LINE_COUNT) return `A quote can have up to ${MAX_QUOTE_LINE_COUNT} lines.`;
   if (!priceList) return 'This quote’s price list is no longer available. Choose another.';
+  if (currency && currency !== priceList.currency) return formatCurrencyChange(priceList, currency);
   const isUnpriced = product && findUnitPrice(priceList, product.id) === null;
   return isUnpriced ? `${product.name} has no price in ${priceList.name}.` : null;
 }

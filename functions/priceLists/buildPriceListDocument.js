@@ -14,7 +14,16 @@ export function calculateValidityRange({ validFrom, validTo }, timeZone) {
 }
 
 export function buildPriceListDocument(priceList, timeZone) {
-  const { name, currency, prices, validFrom, validTo, adjustmentIds = [], version = 1 } = priceList;
+  const {
+    name,
+    currency,
+    prices,
+    validFrom,
+    validTo,
+    isArchived = false,
+    adjustmentIds = [],
+    version = 1,
+  } = priceList;
   const validityRange = calculateValidityRange(priceList, timeZone);
-  return { name, currency, prices, validFrom, validTo, ...validityRange, adjustmentIds, version };
+  return { name, currency, prices, validFrom, validTo, ...validityRange, isArchived, adjustmentIds, version };
 }

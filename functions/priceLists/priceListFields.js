@@ -1,11 +1,12 @@
 import { array, object, string } from 'yup';
+import { ROUNDING_INCREMENTS } from '../../domain/catalogue/priceChanges.js';
 import {
   buildAdjustmentSchema,
   isUnitPrice,
   priceListDetailsSchema,
 } from '../../domain/catalogue/priceListSchemas.js';
 import { buildFieldTest } from '../../domain/common/fields.js';
-import { MAX_PRICE_DIGIT_COUNT } from '../../domain/common/limits.js';
+import { MAX_PRICE_DIGIT_COUNT, MAX_PRODUCT_COUNT } from '../../domain/common/limits.js';
 import { DEFAULT_COMPANY_SETTINGS } from '../../domain/company/companySettings.js';
 import { idSchema, isDocumentId } from '../requests/schemas.js';
 import { buildChangesSchema, versionSchema } from '../requests/versions.js';
@@ -29,6 +30,11 @@ function isChangePct(changePct) {
 const adjustmentSchema = object({
   id: idSchema,
   changePct: string().required().test(buildFieldTest('percentage', isChangePct)),
+  increment: string().nullable().oneOf(ROUNDING_INCREMENTS),
+  productIds: array()
+    .nullable()
+    .max(MAX_PRODUCT_COUNT)
+    .test(buildFieldTest('ids', (ids) => ids.every(isDocumentId))),
 });
 
 export const PRICE_LIST_FIELDS = {

@@ -3,6 +3,7 @@ import { calculatePrices } from '../../domain/catalogue/priceChanges.js';
 import { isUnitPrice, priceListDetailsSchema } from '../../domain/catalogue/priceListSchemas.js';
 import { formatNumber } from '../../domain/common/formatting.js';
 import { MAX_PRODUCT_COUNT, MAX_UNIT_PRICE } from '../../domain/common/limits.js';
+import { foldText } from '../../domain/common/textInput.js';
 import { getCompanySettings } from '../company/companySettings.js';
 import { findRecord, getRecord } from '../records.js';
 import { requireVersion } from '../requests/versions.js';
@@ -38,6 +39,20 @@ export function getPriceList(context, priceListId) {
   return getRecord(context, 'PriceList', priceListId, 'This price list no longer exists. Choose another.');
 }
 
+const normalizeName = (name) => foldText(name).trim().replace(/\s+/g, ' ').toLowerCase();
+
+async function assertUniqueName({ firestore, transaction }, { id, name }) {
+  const { docs } = await transaction.get(firestore.collection('PriceList').select('name', 'isArchived'));
+  const duplicate = docs.find(
+    (snapshot) => snapshot.id !== id && normalizeName(snapshot.get('name')) === normalizeName(name),
+  );
+  if (!duplicate) return;
+  const subject = duplicate.get('isArchived') ? 'An archived price list' : 'Another price list';
+  throw new HttpsError('already-exists', `PriceList ${duplicate.id} already has the name ${name}`, {
+    userMessage: `${subject} is called ${duplicate.get('name')}. Choose another name.`,
+  });
+}
+
 async function buildNewPriceList(context, sourceId) {
   if (sourceId === null) return { prices: {}, adjustmentIds: [] };
   const { prices, adjustmentIds } = await getPriceList(context, sourceId);
@@ -53,7 +68,7 @@ function applyPriceEdits(priceList, { adjustments, priceChanges }) {
 }
 
 /**
- * Creates or edits a list, and returns it without its validity range. changes holds its name, currency and dates.
+ * Creates or edits a list, and returns it without its validity range. changes holds its name, currency, dates and isArchived.
  * A new list starts from the stored prices of sourceId, unless that is null.
  */
 export function savePriceList({ firestore }, request) {
@@ -65,10 +80,12 @@ export function savePriceList({ firestore }, request) {
     const storedList = await findRecord(context, 'PriceList', id);
     requireVersion('PriceList', storedList, expectedVersion);
     const baseList = storedList ?? (await buildNewPriceList(context, request.sourceId));
-    const { name, currency, validFrom, validTo } = { ...baseList, ...changes };
-    const details = { name, currency, validFrom, validTo };
+    const { name, currency, validFrom, validTo, isArchived = false } = { ...baseList, ...changes };
+    const details = { name, currency, validFrom, validTo, isArchived };
     // Each of two admins can change one date validly, and a new list can lack a field.
     await priceListDetailsSchema.validate(details, { strict: true });
+    // Format 1 allowed equal names, and such lists stay editable.
+    if (name !== storedList?.name) await assertUniqueName(context, { id, name });
 
     const priceList = { ...details, ...applyPriceEdits(baseList, request), id, version: expectedVersion + 1 };
     writeRevisedRecords(context, 'PriceList', [{ ...buildPriceListDocument(priceList, timeZone), id }]);

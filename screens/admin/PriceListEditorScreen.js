@@ -8,9 +8,11 @@ import {
   Button,
   ChipBar,
   ChipTabs,
+  ConfirmSheet,
   DetailLayout,
   EmptyState,
   List,
+  LoadingState,
   MenuSheet,
   RowCard,
   SearchBar,
@@ -18,6 +20,8 @@ import {
   useAsyncAction,
   useDiscardGuard,
   useOpenSheet,
+  useShowToast,
+  useToastAction,
 } from '../../components/ui/index.js';
 import { formatPriceListSummary } from '../../domain/catalogue/priceLists.js';
 import { formatCount, formatCurrency } from '../../domain/common/formatting.js';
@@ -26,21 +30,27 @@ import { useCatalogueSearch } from '../../hooks/useCatalogue.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { useSearchText } from '../../hooks/useSearchText.js';
 import { useSession } from '../../hooks/useSession.js';
+import { useSavePriceListMutation } from '../../store/adminApi.js';
 
 const TAB_LABELS = { all: 'All', unpriced: 'No price', changed: 'Changed' };
+const ARCHIVE_PROMPT = {
+  message: 'Nobody can quote from it until you restore it. Existing quotes keep their prices.',
+  confirmLabel: 'Archive',
+};
 
-export function PriceListEditorScreen({ route }) {
+function PriceListEditor({ priceList, navigation }) {
+  const showToast = useShowToast();
+  const [savePriceList] = useSavePriceListMutation();
   const openSheet = useOpenSheet();
   const { company, currentDate } = useSession();
-  const priceList = usePriceLists().priceLists.find(({ id }) => id === route.params.priceListId);
-  const { edits, prices, changedPrices, editPrice, adjustAll, savePrices } = usePriceEditor(priceList);
+  const { edits, prices, changedPrices, editPrice, adjustPrices, savePrices } = usePriceEditor(priceList);
   const [tabName, setTabName] = useState('all');
   const { searchText, fieldProps } = useSearchText();
   const { products } = useCatalogueSearch({ searchText });
   const saving = useAsyncAction(savePrices);
   const changeCount = Object.keys(changedPrices).length;
   const unchangedLabel = saving.errorMessage ? 'Save again' : 'No changes';
-  useDiscardGuard(changeCount > 0);
+  const disableDiscardGuard = useDiscardGuard(changeCount > 0);
 
   const productsByTab = {
     all: products,
@@ -49,13 +59,40 @@ export function PriceListEditorScreen({ route }) {
   };
   const countsByTab = { unpriced: productsByTab.unpriced.length, changed: productsByTab.changed.length };
 
-  function duplicateList() {
+  /** Unsaved edits go to the copy, and not to this list. */
+  async function duplicateList() {
     const copy = { ...priceList, id: generateId(), version: 0, name: `Copy of ${priceList.name}` };
-    openSheet(PriceListDetailsSheet, {
-      title: 'Duplicate price list',
+    const savedCopy = await openSheet(PriceListDetailsSheet, {
+      title: `Duplicate ${priceList.name}`,
       priceList: copy,
       source: { sourceId: priceList.id, adjustments: edits.adjustments, priceChanges: edits.priceChanges },
     });
+    if (!savedCopy) return;
+    disableDiscardGuard();
+    navigation.replace('PriceListEditor', { priceListId: savedCopy.id });
+  }
+
+  const archiving = useToastAction(async () => {
+    const isArchived = !priceList.isArchived;
+    if (
+      isArchived &&
+      !(await openSheet(ConfirmSheet, { ...ARCHIVE_PROMPT, title: `Archive ${priceList.name}?` }))
+    ) {
+      return;
+    }
+    await savePriceList({ id: priceList.id, record: priceList, values: { isArchived } }).unwrap();
+    showToast({ message: `${priceList.name} ${isArchived ? 'archived' : 'restored'}` });
+  });
+
+  function buildAdjustmentAction(verb, icon) {
+    const isFiltered = searchText !== '' || tabName !== 'all';
+    const shownIds = productsByTab[tabName].map(({ id }) => id).filter((id) => prices[id]);
+    return {
+      label: isFiltered ? `${verb} the ${formatCount(shownIds.length, 'price')} shown` : `${verb} all prices`,
+      icon,
+      isDisabled: shownIds.length === 0,
+      onPress: () => adjustPrices(verb, isFiltered ? shownIds : null),
+    };
   }
 
   function openMenu() {
@@ -65,9 +102,10 @@ export function PriceListEditorScreen({ route }) {
         icon: 'edit-2',
         onPress: () => openSheet(PriceListDetailsSheet, { title: 'Price list', priceList }),
       },
-      { label: 'Raise all prices', icon: 'trending-up', onPress: () => adjustAll('Raise all prices', '') },
-      { label: 'Lower all prices', icon: 'trending-down', onPress: () => adjustAll('Lower all prices', '-') },
+      buildAdjustmentAction('Raise', 'trending-up'),
+      buildAdjustmentAction('Lower', 'trending-down'),
       { label: 'Duplicate', icon: 'copy', onPress: duplicateList },
+      { label: priceList.isArchived ? 'Restore' : 'Archive', icon: 'archive', onPress: archiving.run },
     ];
     openSheet(MenuSheet, { title: priceList.name, actions });
   }
@@ -123,6 +161,18 @@ export function PriceListEditorScreen({ route }) {
           onPress={saving.run}
         />
       </ActionBar>
+    </DetailLayout>
+  );
+}
+
+export function PriceListEditorScreen({ navigation, route }) {
+  const priceList = usePriceLists().allPriceLists.find(({ id }) => id === route.params.priceListId);
+  if (priceList) return <PriceListEditor priceList={priceList} navigation={navigation} />;
+
+  // A reload that started before a copy was saved lacks it until the next one ends.
+  return (
+    <DetailLayout title="Price list">
+      <LoadingState />
     </DetailLayout>
   );
 }

@@ -1,30 +1,15 @@
 import { AdminList } from '../../components/admin/AdminList.js';
-import { PriceListDetailsSheet } from '../../components/admin/PriceListDetailsSheet.js';
-import { Badge, Button, EmptyState, IconTile, RowCard, useOpenSheet } from '../../components/ui/index.js';
+import { useCreatePriceList } from '../../components/admin/PriceListDetailsSheet.js';
+import { Badge, Button, EmptyState, IconTile, RowCard } from '../../components/ui/index.js';
 import { formatPriceListSummary, isPriceListValid } from '../../domain/catalogue/priceLists.js';
 import { formatCount } from '../../domain/common/formatting.js';
-import { generateId } from '../../domain/common/ids.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { useSession } from '../../hooks/useSession.js';
 
 export function PriceListsScreen({ navigation }) {
-  const openSheet = useOpenSheet();
+  const createPriceList = useCreatePriceList();
   const { currentDate } = useSession();
-  const { priceListsQuery, priceLists } = usePriceLists();
-
-  function createPriceList() {
-    const currency = priceLists[0]?.currency ?? '';
-    const priceList = {
-      id: generateId(),
-      version: 0,
-      name: '',
-      currency,
-      validFrom: currentDate,
-      validTo: null,
-      prices: {},
-    };
-    openSheet(PriceListDetailsSheet, { title: 'New price list', priceList });
-  }
+  const { priceListsQuery, allPriceLists } = usePriceLists();
 
   const renderPriceList = (priceList) => (
     <RowCard
@@ -42,7 +27,7 @@ export function PriceListsScreen({ navigation }) {
     <AdminList
       title="Price lists"
       query={priceListsQuery}
-      items={priceLists}
+      items={allPriceLists}
       renderItem={renderPriceList}
       emptyState={
         <EmptyState

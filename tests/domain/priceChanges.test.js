@@ -14,7 +14,7 @@ test.each([
   ['1.00', '+0.5', '1.01'],
   ['0.01', '-99', '0.01'],
 ])('adjustPrices changes %s by %s percent to %s', (unitPrice, changePct, expected) => {
-  expect(adjustPrices({ a: unitPrice }, changePct)).toEqual({ a: expected });
+  expect(adjustPrices({ a: unitPrice }, { changePct })).toEqual({ a: expected });
 });
 
 test.each([
@@ -25,6 +25,17 @@ test.each([
   const edits = addPriceChange(NO_PRICE_EDITS, PRICE_LIST, { productId, unitPrice });
 
   expect(calculatePrices(PRICE_LIST, edits)).toStrictEqual(expected);
+});
+
+test.each([
+  ['1480.00', '7', '1', '1584.00'],
+  ['1480.00', '7', '5', '1585.00'],
+  ['1480.00', '7', '10', '1580.00'],
+  ['14.00', '5', '10', '20.00'],
+  ['18.00', '-5', '10', '10.00'],
+  ['4.00', '-5', '10', '3.80'],
+])('%s changed by %s percent and rounded to %s is %s', (unitPrice, changePct, increment, expected) => {
+  expect(adjustPrices({ a: unitPrice }, { changePct, increment })).toEqual({ a: expected });
 });
 
 test('an adjustment also applies to the prices entered before it', () => {

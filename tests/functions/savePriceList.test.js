@@ -55,12 +55,38 @@ test.each([
   [{ name: undefined }, 'not valid'],
   [{ adjustments: [{ id: 'a', changePct: '-100' }] }, 'not valid'],
   [{ adjustments: [{ id: 'a', changePct: '--5' }] }, 'not valid'],
+  [{ adjustments: [{ id: 'a', changePct: '5', increment: '0' }] }, 'not valid'],
+  [{ adjustments: [{ id: 'a', changePct: '5', productIds: ['a/b'] }] }, 'not valid'],
   [{ id: '__list__' }, 'not valid'],
 ])('refuses %j', async (overrides, expectedText) => {
   await expect(savePriceList(overrides)).rejects.toMatchObject({
     code: 'invalid-argument',
     details: { userMessage: expect.stringContaining(expectedText) },
   });
+});
+
+test('rejects a second list whose name differs only in case and spaces', async () => {
+  await savePriceList({ name: 'Retail 2027' });
+  const request = {
+    id: 'other',
+    expectedVersion: 0,
+    sourceId: null,
+    changes: { ...DETAILS, name: 'RETAIL  2027' },
+    priceChanges: {},
+    adjustments: [],
+  };
+
+  await expect(callFunction('savePriceList', request, admin)).rejects.toMatchObject({
+    details: { userMessage: 'Another price list is called Retail 2027. Choose another name.' },
+  });
+});
+
+test('adjusts and rounds only the prices of productIds', async () => {
+  await savePriceList({ priceChanges: { a: '1480.00', b: '1480.00' } });
+
+  await savePriceList({ adjustments: [{ id: 'rise', changePct: '7', increment: '5', productIds: ['a'] }] });
+
+  expect((await findDocument('PriceList/retail')).prices).toEqual({ a: '1585.00', b: '1480.00' });
 });
 
 test('refuses a rise that takes a price past the limit', async () => {

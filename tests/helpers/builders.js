@@ -82,6 +82,7 @@ export function buildPriceList(overrides = {}) {
     name: 'Retail',
     currency: 'INR',
     prices: { 'product-1': '1000.00' },
+    isArchived: false,
     validFrom: '2020-01-01',
     validTo: null,
     adjustmentIds: [],

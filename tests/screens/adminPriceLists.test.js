@@ -8,6 +8,7 @@ import {
   pressTab,
   findDocument,
   screen,
+  waitForTextRemoval,
 } from '../helpers/phone/index.js';
 
 async function savePrices() {
@@ -59,4 +60,34 @@ test('a duplicate has the prices of the original', async () => {
     Retail: { 'product-1': '1000.00' },
     'Copy of Retail': { 'product-1': '1000.00' },
   });
+});
+
+test('a rise after Duplicate and a search applies to the copy’s rows shown', async () => {
+  await pressMenuAction('Duplicate');
+  await pressButton('Save price list');
+  await screen.findByRole('heading', { name: 'Copy of Retail' });
+  await fillFields({ 'Search prices': 'Statuario' });
+  await waitForTextRemoval('Kota Blue');
+
+  await pressMenuAction('Raise the 1 price shown');
+  await screen.findByText('Copy of Retail · only the rows shown');
+  await fillFields({ Percentage: '7.3' });
+  await pressButton('Round to 5');
+  await screen.findByText(/becomes ₹1,075.00/);
+  await pressButton('Done');
+
+  expect(await savePrices()).toEqual({ 'product-1': '1000.00' });
+  expect(await listDocuments('PriceList')).toContainEqual(
+    expect.objectContaining({ prices: { 'product-1': '1075.00' } }),
+  );
+});
+
+test('archives a list after a confirmation', async () => {
+  await pressMenuAction('Archive');
+  await screen.findByText('Archive Retail?');
+
+  await pressButton('Archive');
+
+  await screen.findByText('INR · Archived');
+  expect(await findDocument('PriceList/price-list-1')).toMatchObject({ isArchived: true });
 });

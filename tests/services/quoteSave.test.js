@@ -76,6 +76,20 @@ describe('saving a new draft', () => {
     expect((await findStoredQuote()).number).toMatch(/-0001$/);
   });
 
+  test('names a changed currency as the cause of a denial', async () => {
+    await seedPriceLists([buildPriceList({ currency: 'USD', version: 2 })]);
+
+    expect((await saveNewDraft()).error.userMessage).toMatch(
+      /^Retail is now in USD, and this quote is in INR/,
+    );
+  });
+
+  test('is denied on an archived list', async () => {
+    await seedPriceLists([buildPriceList({ isArchived: true, version: 2 })]);
+
+    expect((await saveNewDraft()).error.code).toBe('permission-denied');
+  });
+
   test('explains a denial that a changed price caused', async () => {
     await seedPriceLists([buildPriceList({ prices: { 'product-1': '1100.00' }, version: 2 })]);
 

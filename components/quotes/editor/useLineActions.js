@@ -46,7 +46,11 @@ export function useLineActions(editor) {
   const priceList = usePriceLists().findValidPriceList(draft.priceListId);
 
   async function addProducts() {
-    const validationError = validateNewLine({ lineCount: draft.lines.length, priceList });
+    const validationError = validateNewLine({
+      lineCount: draft.lines.length,
+      priceList,
+      currency: draft.currency,
+    });
     if (validationError) {
       showToast({ message: validationError, isError: true });
       return;

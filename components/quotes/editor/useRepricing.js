@@ -76,8 +76,13 @@ export function useRepricing({ draft, savedQuote, updateDraft }) {
   }
 
   async function updatePrices() {
-    if (!validPriceList) await changePriceList();
-    else if (checkPricesExist(validPriceList)) applyPriceList(validPriceList);
+    if (!validPriceList) {
+      await changePriceList();
+      return;
+    }
+    if (!checkPricesExist(validPriceList)) return;
+    const isSameCurrency = validPriceList.currency === draft.currency;
+    if (isSameCurrency || (await confirmRepricing(validPriceList))) applyPriceList(validPriceList);
   }
 
   const keepPrices = () => setAcknowledgedMessages(changeMessages);

@@ -37,7 +37,7 @@ export function useRoomActions(editor) {
 
   /** Returns false and shows an error toast if a quote with lineCount lines can take no tile. */
   function checkCanAddTile(lineCount) {
-    const validationError = validateNewLine({ lineCount, priceList });
+    const validationError = validateNewLine({ lineCount, priceList, currency: draft.currency });
     if (validationError) showToast({ message: validationError, isError: true });
     return validationError === null;
   }

@@ -59,6 +59,7 @@ export const scenarios = [
   buildAdminScenario('admin-price-lists--loaded', [/^Price lists/]),
   buildAdminScenario('admin-price-lists--new', [/^Price lists/, 'New price list']),
   buildAdminScenario('admin-prices--loaded', [/^Price lists/, /^Project/]),
+  buildAdminScenario('admin-prices--raise', [/^Price lists/, /^Project/, 'More actions', 'Raise all prices']),
   buildAdminScenario('admin-prices--edit', [/^Price lists/, /^Project/, /^Alfama/]),
   buildAdminScenario('admin-products--loaded', [/^Products/]),
   buildAdminScenario('admin-products--edit', [/^Products/, /^Alpine Oak/]),
