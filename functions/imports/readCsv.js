@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { HEADER_SEARCH_ROW_COUNT, selectProductTable } from './columns.js';
+import { HEADER_SEARCH_ROW_COUNT, selectBestSheet } from './headerRows.js';
 import { createImportError } from './importErrors.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -24,29 +24,34 @@ function parseRows(text, delimiter, rowCount) {
   }
   throw createImportError(
     `The text has over ${MAX_ROW_COUNT} rows or ${MAX_COLUMN_COUNT} columns`,
-    'This file has too many rows or columns. Copy only the products into a new one.',
+    'This file has too many rows or columns. Copy only the rows to import into a new one.',
   );
 }
 
 /** Papa's own detection counts fields per row, which title rows and decimal commas mislead. */
-function detectDelimiter(text) {
+function detectDelimiter(text, countFields) {
   const candidateTables = DELIMITERS.map((delimiter) => ({
     delimiter,
     rows: parseRows(text, delimiter, HEADER_SEARCH_ROW_COUNT).data,
   }));
-  return selectProductTable(candidateTables).delimiter;
+  return selectBestSheet(candidateTables, countFields).delimiter;
 }
 
-export function readCsv(bytes) {
+/** Returns one sheet, in the form of readXlsx's. */
+export function readCsv(bytes, countFields) {
   const text = decodeText(bytes).replace(/\r\n?/g, '\n');
   if (text.includes('\0')) throw createImportError('The text contains U+0000', UNREADABLE_MESSAGE);
 
-  const { data: rows, errors } = parseRows(text.trimEnd(), detectDelimiter(text), MAX_ROW_COUNT + 1);
+  const { data: rows, errors } = parseRows(
+    text.trimEnd(),
+    detectDelimiter(text, countFields),
+    MAX_ROW_COUNT + 1,
+  );
   if (errors.length > 0) {
     throw createImportError(
       errors[0].message,
       `Row ${errors[0].row + 1} has a misplaced quotation mark ("). Remove it, or save the file again from your spreadsheet.`,
     );
   }
-  return { rows, warnings: [], columnFormats: [] };
+  return { sheetName: null, rows, merges: [], columnFormats: [], hiddenRows: [] };
 }

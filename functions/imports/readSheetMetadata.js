@@ -1,5 +1,5 @@
-// What read-excel-file does not report: a sheet's size before it is read, and its number formats, which can add a
-// currency sign or leading zeros.
+// What read-excel-file does not report: a sheet's size before it is read, what is merged or hidden, where its
+// formulas are, and its number formats, which can add a currency sign or leading zeros.
 import path from 'node:path';
 import { SaxesParser } from 'saxes';
 
@@ -11,10 +11,11 @@ function getLocalName(qualifiedName) {
   return qualifiedName.split(':').at(-1);
 }
 
-/** Calls handlersByName[localName](attributes) for each element, in document order. xml may be undefined. */
-function visitElements(xml, handlersByName) {
+/** Calls handlersByName[localName](attributes) for each element and visitText(text), in document order. xml may be undefined. */
+function visitElements(xml, handlersByName, visitText) {
   const parser = new SaxesParser();
   parser.on('opentag', ({ name, attributes }) => handlersByName[getLocalName(name)]?.(attributes));
+  parser.on('text', visitText);
   parser.write(xml ?? '');
 }
 
@@ -34,7 +35,11 @@ function listSheets(xmlByPath) {
       if (sheets.some((sheet) => sheet.sheetPath === sheetPath)) {
         throw new Error(`Two sheets refer to ${sheetPath}`);
       }
-      sheets.push({ name: attributes.name, sheetPath });
+      sheets.push({
+        name: attributes.name,
+        isVisible: (attributes.state ?? 'visible') === 'visible',
+        sheetPath,
+      });
     },
   });
   return sheets;
@@ -65,10 +70,26 @@ function parseCellAddress(address) {
   return { column, row: Number(match[2]) };
 }
 
+/** Returns the inclusive indexes, from 0, of a range such as C2:C4. */
+function parseRange(reference) {
+  const [first, last = first] = reference.split(':').map(parseCellAddress);
+  return { top: first.row - 1, bottom: last.row - 1, left: first.column - 1, right: last.column - 1 };
+}
+
+function isHidden({ hidden, width }) {
+  return hidden === '1' || hidden === 'true' || Number(width) === 0;
+}
+
 function scanSheet(xml, styleFormats) {
   const columnFormats = [];
+  const structure = { merges: [], formulaCells: [], hiddenColumnRanges: [], hiddenRows: [] };
   const extent = { lastRow: 0, lastValueRow: 0, lastValueColumn: 0 };
   let cell;
+
+  function startRow(attributes) {
+    extent.lastRow = Math.max(extent.lastRow, attributes.r ?? 0);
+    if (isHidden(attributes)) structure.hiddenRows.push(Number(attributes.r));
+  }
 
   function startCell(attributes) {
     cell = {
@@ -82,26 +103,45 @@ function scanSheet(xml, styleFormats) {
   function recordValue() {
     extent.lastValueRow = extent.lastRow;
     extent.lastValueColumn = Math.max(extent.lastValueColumn, cell.column);
+    if (cell.type === 'e') structure.formulaCells.push(cell);
     if (cell.type === 'n' && cell.format) (columnFormats[cell.column - 1] ??= new Set()).add(cell.format);
   }
 
-  visitElements(xml, {
-    row: ({ r: row = 0 }) => (extent.lastRow = Math.max(extent.lastRow, row)),
+  // read-excel-file returns an error such as #N/A as an empty cell.
+  function recordErrorText(text) {
+    if (cell?.type === 'e' && text.startsWith('#')) cell.errorText = text;
+  }
+
+  const handlersByName = {
+    col: (attributes) =>
+      isHidden(attributes) &&
+      structure.hiddenColumnRanges.push({ min: Number(attributes.min), max: Number(attributes.max) }),
+    row: startRow,
     c: startCell,
+    // A formula of type str can have empty text as its result.
+    f: () => cell.type === 'n' && structure.formulaCells.push(cell),
+    mergeCell: ({ ref }) => structure.merges.push(parseRange(ref)),
     v: recordValue,
     is: recordValue,
-  });
-  return { columnFormats, cellCount: extent.lastValueRow * extent.lastValueColumn + extent.lastRow };
+  };
+  visitElements(xml, handlersByName, recordErrorText);
+  const mergedRowCount = structure.merges.reduce((sum, { top, bottom }) => sum + Math.abs(bottom - top), 0);
+  const columnCount = extent.lastValueColumn + structure.hiddenColumnRanges.length;
+  return {
+    ...structure,
+    columnFormats,
+    cellCount: extent.lastValueRow * columnCount + extent.lastRow + mergedRowCount,
+  };
 }
 
 /**
- * Returns { name, cellCount, columnFormats } for each sheet. cellCount is what read-excel-file allocates: every cell up
- * to the last value, and an array for every row. columnFormats has, for each column, the Set of its numbers' formats.
+ * Returns each sheet's name, isVisible, merges, formulaCells, hiddenColumnRanges, hiddenRows, columnFormats (for each
+ * column, the Set of its numbers' formats) and cellCount (the cells that reading and filling it would touch).
  */
 export function readSheetMetadata(xmlByPath) {
   const styleFormats = listStyleFormats(xmlByPath);
-  return listSheets(xmlByPath).map(({ name, sheetPath }) => ({
-    name,
+  return listSheets(xmlByPath).map(({ sheetPath, ...sheet }) => ({
+    ...sheet,
     ...scanSheet(xmlByPath.get(sheetPath), styleFormats),
   }));
 }

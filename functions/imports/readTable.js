@@ -1,54 +1,65 @@
-import { formatFileSize, formatNumber } from '../../domain/common/formatting.js';
-import { MAX_IMPORT_SIZE_BYTES, MAX_PRODUCT_COUNT } from '../../domain/common/limits.js';
+import { formatCount, formatFileSize, formatNumber } from '../../domain/common/formatting.js';
+import { MAX_IMPORT_SIZE_BYTES } from '../../domain/common/limits.js';
 import { formatCell, listNonEmptyTexts } from './cellText.js';
-import { findHeaderRow } from './columns.js';
+import { buildHeaders, findHeaderRow, selectBestSheet } from './headerRows.js';
 import { createImportError } from './importErrors.js';
 import { readCsv } from './readCsv.js';
 import { readXlsx } from './readXlsx.js';
-import { isUnitText } from './units.js';
 
+const MAX_IMPORT_ROW_COUNT = 20_000;
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
 const TOTAL_LABEL_PATTERN = /^(grand|sub)?[ -]?totals?\W*$/i;
 
-function isDataRow(cells, headers) {
-  const [firstText] = listNonEmptyTexts(cells);
-  const isRepeatedHeader = headers.every((header, index) => header === formatCell(cells[index]));
-  return firstText !== undefined && !TOTAL_LABEL_PATTERN.test(firstText) && !isRepeatedHeader;
-}
-
-/** A row of units directly below the header row is part of the headers. */
-function splitRows(rows, headerIndex) {
-  const titleRecords = rows.slice(0, headerIndex).map((cells, index) => ({ row: index + 1, cells }));
-  const headerTexts = (rows[headerIndex] ?? []).map(formatCell);
-  const nextTexts = (rows[headerIndex + 1] ?? []).map(formatCell);
-  const hasUnitRow = nextTexts.every(isUnitText);
-  const headers = headerTexts.map((text, index) =>
-    hasUnitRow ? listNonEmptyTexts([text, nextTexts[index]]).join(' ') : text,
+function isDataRow(cells, headerRows) {
+  const firstText = formatCell(cells.find(formatCell));
+  const isRepeatedHeader = headerRows.some((texts) =>
+    texts.every((text, index) => text === formatCell(cells[index])),
   );
-  const records = [];
-  for (let index = headerIndex + (hasUnitRow ? 2 : 1); index < rows.length; index += 1) {
-    if (isDataRow(rows[index], headerTexts)) records.push({ row: index + 1, cells: rows[index] });
-  }
-  return { titleRecords, headers, records };
+  return firstText !== '' && !TOTAL_LABEL_PATTERN.test(firstText) && !isRepeatedHeader;
 }
 
-function assertRowCount(fileName, rowCount) {
+function buildTable(sheet) {
+  const { sheetName, rows, columnFormats, headerIndex } = sheet;
+  const { headers, top, bottom } = buildHeaders(sheet, headerIndex);
+  const headerRows = rows
+    .slice(top, bottom + 1)
+    .map((cells) => cells.map(formatCell))
+    .filter((texts) => texts.some(Boolean));
+  const titleRecords = rows.slice(0, top).map((cells, index) => ({ row: index + 1, cells }));
+  const records = [];
+  for (let index = bottom + 1; index < rows.length; index += 1) {
+    if (isDataRow(rows[index], headerRows)) records.push({ row: index + 1, cells: rows[index] });
+  }
+  return { sheetName, titleRecords, headers, records, columnFormats };
+}
+
+function listSheetWarnings({ sheetName, rows, hiddenRows, headerIndex, fieldCount }) {
+  // A filter hides rows too, and those belong to the list.
+  const hiddenRowCount = hiddenRows.filter((row) => listNonEmptyTexts(rows[row - 1] ?? []).length > 0).length;
+  return [
+    fieldCount === 0 && `Row ${headerIndex + 1} was read as headings. If it isn’t, add headings above it.`,
+    hiddenRowCount > 0 &&
+      `The sheet “${sheetName}” was read with its ${formatCount(hiddenRowCount, 'hidden row')}. Delete any that you don’t want.`,
+  ].filter(Boolean);
+}
+
+function assertRowCount(rowCount, { fileName, noun }) {
   if (rowCount === 0) {
     throw createImportError(
       'rowCount is 0',
-      `“${fileName}” has no products. It needs a row of headings, then one row for each product.`,
+      `“${fileName}” has no ${noun}s. It needs a row of headings, then one row for each ${noun}.`,
     );
   }
-  if (rowCount > MAX_PRODUCT_COUNT) {
+  if (rowCount > MAX_IMPORT_ROW_COUNT) {
     throw createImportError(
-      `rowCount ${rowCount} exceeds MAX_PRODUCT_COUNT ${MAX_PRODUCT_COUNT}`,
-      `This file has ${formatNumber(rowCount, 'en')} rows. The limit is ${formatNumber(MAX_PRODUCT_COUNT, 'en')}.`,
+      `rowCount ${rowCount} exceeds MAX_IMPORT_ROW_COUNT ${MAX_IMPORT_ROW_COUNT}`,
+      `This file has ${formatNumber(rowCount, 'en')} rows. The limit is ${formatNumber(MAX_IMPORT_ROW_COUNT, 'en')}.`,
     );
   }
 }
 
-/** Returns the headers and the { row, cells } records around them. The content decides the format, not fileName. */
-export async function readTable({ fileName, bytes }) {
+/** The content decides the format, not the file's name. */
+async function readSheets(bytes, countFields) {
   if (bytes.length > MAX_IMPORT_SIZE_BYTES) {
     throw createImportError(
       `bytes.length ${bytes.length} exceeds MAX_IMPORT_SIZE_BYTES ${MAX_IMPORT_SIZE_BYTES}`,
@@ -56,13 +67,29 @@ export async function readTable({ fileName, bytes }) {
     );
   }
   const isArchive = ZIP_SIGNATURE.equals(bytes.subarray(0, ZIP_SIGNATURE.length));
-  const { rows, warnings, columnFormats } = isArchive ? await readXlsx(bytes) : readCsv(bytes);
+  const sheets = isArchive ? await readXlsx(bytes) : [readCsv(bytes, countFields)];
+  return sheets.map((sheet) => ({ ...sheet, ...findHeaderRow(sheet.rows, countFields) }));
+}
 
-  const { headerIndex, fieldCount } = findHeaderRow(rows);
-  if (fieldCount === 0) {
-    warnings.push(`Row ${headerIndex + 1} was read as headings. If it is a product, add headings above it.`);
-  }
-  const { titleRecords, headers, records } = splitRows(rows, headerIndex);
-  assertRowCount(fileName, records.length);
-  return { titleRecords, headers, records, warnings, columnFormats };
+/**
+ * Returns { tables, warnings }, with a table for each visible sheet whose headings countFields(cells) recognises, or
+ * else for the likeliest sheet. A record is { row, cells }. noun names a row in messages.
+ */
+export async function readTables({ fileName, bytes }, { countFields, noun }) {
+  const sheets = await readSheets(bytes, countFields);
+  const recognizedSheets = sheets.filter(({ fieldCount }) => fieldCount > 0);
+  const selectedSheets =
+    recognizedSheets.length > 0 ? recognizedSheets : [selectBestSheet(sheets, countFields)];
+  const tables = selectedSheets.map(buildTable).filter(({ records }) => records.length > 0);
+  const rowCount = tables.reduce((sum, { records }) => sum + records.length, 0);
+  assertRowCount(rowCount, { fileName, noun });
+
+  const skippedSheets = sheets.filter((sheet) => !selectedSheets.includes(sheet) && sheet.rows.length > 0);
+  const warnings = [
+    ...selectedSheets.flatMap(listSheetWarnings),
+    ...skippedSheets.map(
+      ({ sheetName }) => `The sheet “${sheetName}” was skipped, because it has no ${noun} headings.`,
+    ),
+  ];
+  return { tables, warnings };
 }

@@ -1,9 +1,9 @@
 import { Unzip, UnzipInflate } from 'fflate';
 import readExcelFile from 'read-excel-file/node';
 import { BYTES_PER_MEGABYTE } from '../../domain/common/limits.js';
-import { selectProductTable } from './columns.js';
 import { createImportError } from './importErrors.js';
 import { readSheetMetadata } from './readSheetMetadata.js';
+import { buildVisibleCells } from './sheetCells.js';
 
 const MAX_EXPANDED_SIZE_BYTES = 64 * BYTES_PER_MEGABYTE;
 // Deflate expands about 1,000 times at most, so one chunk passes the limit by 16 MB or less.
@@ -34,32 +34,36 @@ function expandArchive(bytes) {
 }
 
 /** Returns null for a workbook that is too large to hold in memory. */
-async function readProductSheet(bytes) {
+async function readVisibleSheets(bytes) {
   const xmlByPath = expandArchive(bytes);
   if (!xmlByPath) return null;
   const sheets = readSheetMetadata(xmlByPath);
   const isWithinLimit = sheets.reduce((sum, { cellCount }) => sum + cellCount, 0) <= MAX_CELL_COUNT;
   if (!isWithinLimit) return null;
-  const tables = (await readExcelFile(bytes)).map(({ sheet, data }) => ({ name: sheet, rows: data }));
-  const { name, rows } = selectProductTable(tables);
-  const warnings = tables
-    .filter((table) => table.name !== name && table.rows.length > 0)
-    .map((table) => `Only the sheet “${name}” was read. To import “${table.name}”, save it as its own file.`);
-  return { rows, warnings, columnFormats: sheets.find((sheet) => sheet.name === name).columnFormats };
+  const rowsByName = new Map((await readExcelFile(bytes)).map(({ sheet, data }) => [sheet, data]));
+  const visibleSheets = sheets.filter(({ name, isVisible }) => isVisible && rowsByName.has(name));
+  if (visibleSheets.length === 0) throw new Error(`None of ${sheets.length} sheets is a visible worksheet`);
+  return visibleSheets.map((sheet) => ({
+    ...buildVisibleCells(rowsByName.get(sheet.name), sheet),
+    sheetName: sheet.name,
+    columnFormats: sheet.columnFormats,
+    hiddenRows: sheet.hiddenRows,
+  }));
 }
 
+/** Returns a { sheetName, rows, merges, columnFormats, hiddenRows } for each visible sheet. */
 export async function readXlsx(bytes) {
-  const sheet = await readProductSheet(bytes).catch((error) => {
+  const sheets = await readVisibleSheets(bytes).catch((error) => {
     throw createImportError(
       error.message,
       'This workbook can’t be read. Open it in your spreadsheet and save it again as “Excel Workbook (.xlsx)”.',
     );
   });
-  if (sheet === null) {
+  if (sheets === null) {
     throw createImportError(
       `The workbook of ${bytes.length} bytes expands past ${MAX_EXPANDED_SIZE_BYTES} bytes or spans over ${MAX_CELL_COUNT} cells`,
-      'This workbook is too large once opened. Copy only the product rows and columns into a new one.',
+      'This workbook is too large once opened. Copy only the rows and columns to import into a new one.',
     );
   }
-  return sheet;
+  return sheets;
 }
