@@ -31,7 +31,7 @@ export const IMPORT_FIELDS = {
   price: { label: 'Price', property: 'unitPrice', maxValue: MAX_UNIT_PRICE },
 };
 
-export const PRICE_BASIS_LABELS = { box: 'Per box', m2: 'Per m²', sqft: 'Per sq ft' };
+export const PRICE_BASIS_LABELS = { box: 'Per box', piece: 'Per piece', m2: 'Per m²', sqft: 'Per sq ft' };
 
 export function getFieldLabel(field) {
   return IMPORT_FIELDS[field].label;

@@ -1,15 +1,14 @@
-import { formatCell, listNonEmptyTexts } from './cellText.js';
+import { formatCell } from './cellText.js';
+import { listHeadingCurrencySigns } from './currencySigns.js';
 import { extractUnit } from './units.js';
-
-export const HEADER_SEARCH_ROW_COUNT = 50;
-// A title such as "Price list" names one field.
-const MIN_HEADER_FIELD_COUNT = 2;
 
 // The first match gives a header's field, and among a field's columns the earliest pattern wins.
 const HEADER_PATTERNS = [
   [null, /\b(hsn|bar ?code|total|thickness|tax code|(gst|vat|tax|discount) rate|pallet)\b|^price currency$/],
-  [null, /\b(price|rate|mrp) (per )?(pcs?|piece|tile)\b|\b(colou?r|shade|brand|finish|size) code\b/],
-  ['price', /\b(prices?|rates?|mrp)\b/],
+  [null, /\b(colou?r|shade|brand|finish|size) code\b|\b(freight|transport|loading|exchange|absorption)\b/],
+  [null, /\b(price|rate) (code|group|band|date|valid\w*|change|increase|diff\w*|of (gst|vat|tax))\b/],
+  ['priceUnit', /^(uom|per|units?|unit of measure|((price|rate) )?basis|(price|rate) (per|unit|uom))$/],
+  ['price', /\b(prices?|rates?|mrp|m r p|rrp|msrp|cost)\b|^(revised|dp|dlp)$/],
   [null, /\b(weight|wt|kgs?|lbs?)\b.*\b(pcs?|piece|tile|sq\w*|m2?|sft)\b|\b(piece|tile) (weight|wt)\b/],
   ['weight', /\bgross (weight|wt)\b/],
   ['weight', /\b(weight|wt|kgs?|lbs?)\b/],
@@ -29,15 +28,23 @@ const HEADER_PATTERNS = [
   ['name', /\bdescription\b|^(product|item|tile|design|title)$/],
 ];
 
+const PRICE_RANK = HEADER_PATTERNS.findIndex(([field]) => field === 'price');
+const CHARGE_PATTERN = /^(gst|vat|tax|discount)\b/;
+
 /** Returns { field, rank }. field is null for a column that is not imported. */
 function classifyHeader(header) {
   const words = header
     .replace(/([a-z])([A-Z])/g, '$1 $2')
+    .replace(/\/ ?unit\b/i, '')
     .toLowerCase()
     .replace(/[^a-z\d]+/g, ' ')
     .trim();
   const rank = HEADER_PATTERNS.findIndex(([, pattern]) => pattern.test(words));
   if (rank >= 0) return { field: HEADER_PATTERNS[rank][0], rank };
+  // A heading such as "₹ / sq ft" names its field only by its units.
+  if (listHeadingCurrencySigns(header).length > 0 && !CHARGE_PATTERN.test(words)) {
+    return { field: 'price', rank: PRICE_RANK };
+  }
   const field = extractUnit('boxCoverage', header).unit ? 'boxCoverage' : null;
   return { field, rank: HEADER_PATTERNS.length };
 }
@@ -51,28 +58,7 @@ export function listFieldColumns(headers, field) {
   return matches.filter(({ rank }) => rank === bestRank).map(({ index }) => index);
 }
 
-function countHeaderFields(cells) {
-  const fields = new Set(cells.map((cell) => classifyHeader(formatCell(cell)).field).filter(Boolean));
-  return fields.size >= MIN_HEADER_FIELD_COUNT ? fields.size : 0;
-}
-
-function compareHeaderRows(first, second) {
-  const isUnrecognized = first.fieldCount === 0 && second.fieldCount === 0;
-  return isUnrecognized ? second.cellCount - first.cellCount : second.fieldCount - first.fieldCount;
-}
-
-/** Finds the first row that names the most fields or, where none is recognised, has the most cells. */
-export function findHeaderRow(rows) {
-  const candidates = rows.slice(0, HEADER_SEARCH_ROW_COUNT).map((cells, headerIndex) => ({
-    headerIndex,
-    fieldCount: countHeaderFields(cells),
-    cellCount: listNonEmptyTexts(cells).length,
-  }));
-  return candidates.sort(compareHeaderRows)[0] ?? { headerIndex: 0, fieldCount: 0, cellCount: 0 };
-}
-
-/** Returns the table ({ rows }) with the best header row. */
-export function selectProductTable(tables) {
-  const candidates = tables.map((table) => ({ table, ...findHeaderRow(table.rows) }));
-  return candidates.sort(compareHeaderRows)[0].table;
+/** Returns the number of fields that cells name, if they are read as headings. */
+export function countProductFields(cells) {
+  return new Set(cells.map((cell) => classifyHeader(formatCell(cell)).field).filter(Boolean)).size;
 }

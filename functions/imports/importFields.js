@@ -1,7 +1,7 @@
 import { array, number, object, string } from 'yup';
 import { IMPORT_FIELDS, PRICE_BASIS_LABELS } from '../../domain/catalogue/importFields.js';
 import { isUnitPrice } from '../../domain/catalogue/priceListSchemas.js';
-import { buildFieldTest } from '../../domain/common/fields.js';
+import { buildFieldTest, buildRequiredTextSchema } from '../../domain/common/fields.js';
 import { IMPORT_BATCH_SIZE } from '../../domain/common/limits.js';
 import { PRODUCT_FIELDS } from '../products/productFields.js';
 import { idSchema } from '../requests/schemas.js';
@@ -29,6 +29,7 @@ export const PREVIEW_IMPORT_FIELDS = {
   priceListId: priceListIdSchema,
   columnMapping: object(columnIndexFields).noUnknown().nullable(),
   priceBasis: string().oneOf(Object.keys(PRICE_BASIS_LABELS)).nullable(),
+  defaultBrand: buildRequiredTextSchema('Enter a brand').notRequired(),
 };
 
 export const APPLY_IMPORT_FIELDS = {

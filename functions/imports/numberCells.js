@@ -11,6 +11,8 @@ import { extractUnit } from './units.js';
 // What "2 pcs/box", "62 per sq ft" and "1,480/-" end with once the unit is removed.
 const SUFFIX_PATTERN = / *(\/|per) *(box|carton|ctn|-)?$/i;
 const EXPONENT_PATTERN = /^\d([.,]\d+)?e[+-]?\d{1,2}$/i;
+// A conversion is often nominal: 16 sq ft is 3% more than 1.44 m².
+const EQUIVALENCE_TOLERANCE = 0.05;
 
 export function createCellError(field, cell, explanation) {
   return new RowError(`${getFieldLabel(field)} “${formatCell(cell)}” ${explanation}`);
@@ -64,4 +66,8 @@ export function assertInRange(field, cell, value) {
   if (decimal.greaterThan(maxValue)) {
     throw createCellError(field, cell, `is too high. The limit is ${formatNumber(maxValue, 'en')}.`);
   }
+}
+
+export function areEquivalent(value, otherValue) {
+  return Math.abs(value / otherValue - 1) <= EQUIVALENCE_TOLERANCE;
 }

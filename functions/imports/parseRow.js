@@ -1,19 +1,33 @@
 import { formatTags, parseTags, validateTags } from '../../domain/catalogue/tags.js';
 import { getFieldLabel } from '../../domain/catalogue/importFields.js';
-import { Decimal } from '../../domain/common/decimal.js';
-import { AREA_DECIMAL_PLACES, MAX_NAME_LENGTH, WEIGHT_DECIMAL_PLACES } from '../../domain/common/limits.js';
-import { convertAreaToM2 } from '../../domain/quotes/area.js';
+import { findCoverageWarning } from '../../domain/catalogue/packing.js';
+import { MAX_NAME_LENGTH, WEIGHT_DECIMAL_PLACES } from '../../domain/common/limits.js';
 import { formatCell, listNonEmptyTexts } from './cellText.js';
+import { isFormulaError } from './formulaErrors.js';
 import { RowError } from './importErrors.js';
+import { listMissingFields } from './importTarget.js';
 import { assertInRange, createCellError, parseNumberCell } from './numberCells.js';
-import { calculateTileAreaM2, parseSizeCell } from './sizeCells.js';
+import { parsePacking } from './packingCells.js';
+import { hasPrice, parsePriceCell } from './priceCells.js';
 
 const TEXT_FIELDS = ['name', 'brand', 'finish', 'colour'];
 const KG_PER_UNIT = { kg: '1', lb: '0.45359237' };
-// Nominal sizes differ from real ones by a few percent, and units by a factor of 6 or more in area.
-const UNIT_MATCH_TOLERANCE = 0.1;
 const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?E\+\d+$/i;
-const FORMULA_ERROR_PATTERN = /^#(N\/A|NAME\?|(REF|VALUE|NUM|NULL|DIV\/0)!)$/;
+const EMPTY_TEXT_PATTERN = /^([-–—]*|n[/.]a\.?|NA)$/i;
+
+function assertReadable(field, cell, text) {
+  if (field !== 'tags' && text.length > MAX_NAME_LENGTH) {
+    throw createCellError(
+      field,
+      `${text.slice(0, 30)}…`,
+      `is over ${MAX_NAME_LENGTH} characters. Shorten it.`,
+    );
+  }
+  if (cell instanceof Date) throw createCellError(field, cell, 'is a date. Format it as text and retype it.');
+  if (field !== 'price' && isFormulaError(cell)) {
+    throw createCellError(field, cell, 'is a formula error. Correct it.');
+  }
+}
 
 /** Returns the row's non-empty cells by field. */
 function selectCells(cells, { columnMapping, columnCount }) {
@@ -25,27 +39,16 @@ function selectCells(cells, { columnMapping, columnCount }) {
   }
   const cellsByField = {};
   for (const [field, index] of Object.entries(columnMapping)) {
-    const cell = index === null ? null : cells[index];
-    const text = formatCell(cell);
-    if (field !== 'tags' && text.length > MAX_NAME_LENGTH) {
-      throw createCellError(
-        field,
-        `${text.slice(0, 30)}…`,
-        `is over ${MAX_NAME_LENGTH} characters. Shorten it.`,
-      );
-    }
-    if (cell instanceof Date) {
-      throw createCellError(field, cell, 'is a date. Format it as text and retype it.');
-    }
-    if (FORMULA_ERROR_PATTERN.test(text)) {
-      throw createCellError(field, cell, 'is a formula error. Correct it.');
-    }
-    if (text) cellsByField[field] = cell;
+    if (index === null) continue;
+    const text = formatCell(cells[index]);
+    assertReadable(field, cells[index], text);
+    if (!EMPTY_TEXT_PATTERN.test(text)) cellsByField[field] = cells[index];
   }
   return cellsByField;
 }
 
-function parseCode(cell, { hasPaddedCodes }) {
+export function parseCode(cell, { hasPaddedCodes }) {
+  assertReadable('code', cell, formatCell(cell));
   // Exporters write ="00417" or '00417 so that a spreadsheet keeps the zeros.
   const code = formatCell(formatCell(cell).replace(/^="(.*)"$|^'(\d+)$/, '$1$2'));
   if (!code) throw new RowError(`${getFieldLabel('code')} is empty. Enter one, or delete the row.`);
@@ -60,41 +63,6 @@ function parseCode(cell, { hasPaddedCodes }) {
     );
   }
   return code;
-}
-
-function parsePieceCount(cell, { decimalSeparators }) {
-  const { value } = parseNumberCell('piecesPerBox', cell, decimalSeparators.piecesPerBox);
-  assertInRange('piecesPerBox', cell, value);
-  if (!value.isInteger()) throw createCellError('piecesPerBox', cell, 'has decimals. Enter a whole number.');
-  return value.toNumber();
-}
-
-/** Returns the exact areas in m² that the cell can mean: two where nothing names its unit. */
-function listCoverageCandidates(cell, { decimalSeparators, coverageUnit }) {
-  const { value, unit } = parseNumberCell('boxCoverage', cell, decimalSeparators.boxCoverage);
-  const namedUnit = unit ?? coverageUnit;
-  return (namedUnit ? [namedUnit] : ['m2', 'sqft']).map((areaUnit) => convertAreaToM2(value, areaUnit));
-}
-
-/** Size, pieces and coverage are parsed together, because each can determine a unit that another omits. */
-function parsePacking({ size, piecesPerBox, boxCoverage }, layout) {
-  const packing = {};
-  if (piecesPerBox !== undefined) packing.piecesPerBox = parsePieceCount(piecesPerBox, layout);
-  const coverageCandidates = boxCoverage === undefined ? [] : listCoverageCandidates(boxCoverage, layout);
-
-  function findMatchingCoverage(sizeMm) {
-    if (!sizeMm || !packing.piecesPerBox) return undefined;
-    const tileAreaM2 = calculateTileAreaM2(sizeMm, packing.piecesPerBox).toNumber();
-    return coverageCandidates.find((areaM2) => Math.abs(areaM2 / tileAreaM2 - 1) <= UNIT_MATCH_TOLERANCE);
-  }
-
-  if (size !== undefined) packing.sizeMm = parseSizeCell(size, layout.sizeUnit, findMatchingCoverage);
-  if (boxCoverage === undefined) return { packing };
-
-  const exactCoverageM2 = findMatchingCoverage(packing.sizeMm) ?? coverageCandidates[0];
-  packing.boxCoverageM2 = new Decimal(exactCoverageM2).toDecimalPlaces(AREA_DECIMAL_PLACES).toFixed();
-  assertInRange('boxCoverage', boxCoverage, packing.boxCoverageM2);
-  return { packing, exactCoverageM2 };
 }
 
 function parseWeight(cell, { decimalSeparators, weightUnit }) {
@@ -113,29 +81,59 @@ function parseTagCells(rowCells, { tagColumns }) {
   return tags;
 }
 
-function parseRate(cell, { decimalSeparators, priceBasis }) {
-  const { value, unit } = parseNumberCell('price', cell, decimalSeparators.price);
-  if (unit && unit !== priceBasis) {
-    throw createCellError('price', cell, 'isn’t in the unit chosen for prices. Use one unit for every row.');
-  }
-  assertInRange('price', cell, value);
-  return value;
+function assertComplete(product) {
+  const missingLabels = listMissingFields(product).map(getFieldLabel).join(', ');
+  if (!missingLabels) return;
+  throw createCellError(
+    'code',
+    product.code,
+    `isn’t in the catalogue. Correct it, or add the product by filling in: ${missingLabels}.`,
+  );
 }
 
-/**
- * Returns { product, rate, exactCoverageM2 }, or throws a RowError. product has only the fields that the row
- * fills, and rate is the price per layout.priceBasis.
- */
-export function parseRow(rowCells, layout) {
-  const cells = selectCells(rowCells, layout);
-  const product = { code: parseCode(cells.code, layout) };
+/** Returns the cells that a new product takes from outside its row. */
+function buildDefaultCells(row, { columnMapping, findNoteSizes }, defaultBrand) {
+  const noteSizes = columnMapping.size === null ? findNoteSizes(row) : null;
+  return {
+    ...(defaultBrand && { brand: defaultBrand }),
+    ...(noteSizes?.length === 1 && { size: noteSizes[0] }),
+  };
+}
+
+function listWarnings(product, storedProduct, { cells }, { columnMapping }) {
+  const hasPacking = product.sizeMm || product.piecesPerBox || product.boxCoverageM2;
+  const isPriceMissing = columnMapping.price !== null && !product.unitPrice;
+  const priceText = isPriceMissing && formatCell(cells[columnMapping.price]);
+  return [
+    hasPacking && findCoverageWarning({ ...storedProduct, ...product }),
+    isPriceMissing &&
+      `“${product.code}” has no price here${priceText && ` (“${priceText}”)`}, so the price list stays as it is for it.`,
+  ].filter(Boolean);
+}
+
+/** Returns { product, warnings }, or throws a RowError. product has only the fields that the row determines. */
+export function parseRow(record, layout, { code, storedProduct, defaultBrand }) {
+  const ownCells = selectCells(record.cells, layout);
+  const cells = storedProduct
+    ? ownCells
+    : { ...buildDefaultCells(record.row, layout, defaultBrand), ...ownCells };
+  const product = { code };
   for (const field of TEXT_FIELDS) {
     if (field in cells) product[field] = formatCell(cells[field]);
   }
-  const tags = parseTagCells(rowCells, layout);
+  const tags = parseTagCells(record.cells, layout);
   if (tags.length > 0) product.tags = tags;
   if ('weight' in cells) product.weightKgPerBox = parseWeight(cells.weight, layout);
-  const { packing, exactCoverageM2 } = parsePacking(cells, layout);
-  const rate = 'price' in cells ? parseRate(cells.price, layout) : null;
-  return { product: { ...product, ...packing }, rate, exactCoverageM2 };
+  const { packing, exactCoverageM2 } = parsePacking(cells, layout, storedProduct);
+  Object.assign(product, packing);
+  if (!storedProduct) assertComplete(product);
+
+  if (hasPrice(cells.price)) {
+    const format = { bases: layout.listRowBases(record), decimalSeparator: layout.decimalSeparators.price };
+    product.unitPrice = parsePriceCell(cells.price, format, {
+      piecesPerBox: packing.piecesPerBox ?? storedProduct.piecesPerBox,
+      coverageM2: exactCoverageM2 ?? storedProduct.boxCoverageM2,
+    });
+  }
+  return { product, warnings: listWarnings(product, storedProduct, record, layout) };
 }

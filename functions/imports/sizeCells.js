@@ -1,9 +1,9 @@
-import { Decimal } from '../../domain/common/decimal.js';
 import { formatCell } from './cellText.js';
-import { assertInRange, createCellError } from './numberCells.js';
-import { extractUnit } from './units.js';
+import { areEquivalent, createCellError } from './numberCells.js';
+import { extractUnit, splitEquivalents } from './units.js';
 
 const MM_PER_UNIT = { mm: 1, cm: 10, inch: 25.4, foot: 304.8 };
+const NOMINAL_MM_PER_UNIT = { ...MM_PER_UNIT, inch: 25, foot: 300 };
 // No tile's short side is 200 cm, so from here a size with no unit is in millimetres.
 const MIN_UNAMBIGUOUS_SIDE = 200;
 const DECIMAL_SIDE_PATTERN = /^\d+([.,]\d{1,2})?$/;
@@ -32,26 +32,49 @@ function parseSides(cell, headerUnit) {
   return sides;
 }
 
-function convertToSizeMm(sides, defaultUnit) {
-  const lengthsMm = sides.map(({ length, unit }) => Math.round(length * MM_PER_UNIT[unit ?? defaultUnit]));
+function convertToSizeMm(sides, defaultUnit, mmPerUnit) {
+  const lengthsMm = sides.map(({ length, unit }) => Math.round(length * mmPerUnit[unit ?? defaultUnit]));
   return { w: Math.min(...lengthsMm), h: Math.max(...lengthsMm) };
 }
 
-/** Returns { w, h } with the short side first. isConfirmed(sizeMm) decides the unit where nothing names it. */
-export function parseSizeCell(cell, headerUnit, isConfirmed) {
-  const sides = parseSides(cell, headerUnit);
-  const isUnambiguous = sides.every(({ unit, length }) => unit || length >= MIN_UNAMBIGUOUS_SIDE);
-  const defaultUnit = isUnambiguous
-    ? 'mm'
-    : Object.keys(MM_PER_UNIT).find((unit) => isConfirmed(convertToSizeMm(sides, unit)));
-  if (!defaultUnit) {
-    throw createCellError('size', cell, 'has no unit. Add mm, cm, inch or ft to it or to the heading.');
-  }
-  const sizeMm = convertToSizeMm(sides, defaultUnit);
-  for (const lengthMm of Object.values(sizeMm)) assertInRange('size', cell, lengthMm);
-  return sizeMm;
+export function isSameSize(first, second) {
+  return (first.w === second.w && first.h === second.h) || (first.w === second.h && first.h === second.w);
 }
 
-export function calculateTileAreaM2({ w, h }, piecesPerBox) {
-  return new Decimal(w * h * piecesPerBox).dividedBy(1_000_000);
+function listReadings(text, headerUnit) {
+  const sides = parseSides(text, headerUnit);
+  const hasUnit = sides.every(({ unit, length }) => unit || length >= MIN_UNAMBIGUOUS_SIDE);
+  return (hasUnit ? ['mm'] : Object.keys(MM_PER_UNIT)).flatMap((defaultUnit) => {
+    const exactReading = {
+      sizeMm: convertToSizeMm(sides, defaultUnit, MM_PER_UNIT),
+      hasUnit,
+      isNominal: false,
+    };
+    const sizeMm = convertToSizeMm(sides, defaultUnit, NOMINAL_MM_PER_UNIT);
+    return isSameSize(sizeMm, exactReading.sizeMm)
+      ? [exactReading]
+      : [exactReading, { sizeMm, hasUnit, isNominal: true }];
+  });
+}
+
+/**
+ * Returns each { sizeMm, hasUnit, isNominal } that the cell can mean, with the short side first. A size in feet or inches
+ * has its exact reading, and then its nominal one. Of a size in two units, the less ambiguous is used.
+ */
+export function listSizeCandidates(cell, headerUnit) {
+  const parts = splitEquivalents(cell);
+  if (parts.length === 1) return listReadings(cell, headerUnit);
+
+  const readingsByPart = parts
+    .map((part) => listReadings(part, null))
+    .sort((first, second) => first.length - second.length);
+  const isEquivalent = (first, second) =>
+    areEquivalent(first.w, second.w) && areEquivalent(first.h, second.h);
+  const agreedReadings = readingsByPart[0].filter(({ sizeMm }) =>
+    readingsByPart.every((readings) => readings.some((reading) => isEquivalent(reading.sizeMm, sizeMm))),
+  );
+  if (agreedReadings.length === 0) {
+    throw createCellError('size', cell, 'holds different sizes. Give each its own row.');
+  }
+  return agreedReadings.map((reading) => ({ ...reading, hasUnit: true }));
 }
