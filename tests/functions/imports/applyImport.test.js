@@ -21,7 +21,8 @@ function applyProducts(products, priceListId = 'price-list-1') {
 }
 
 async function importRow(cells) {
-  const input = buildPreviewInput(buildCsv([HEADERS, buildRow(cells)]));
+  const answers = [{ code: 'AU-1001', kind: 'price', isAccepted: true }];
+  const input = buildPreviewInput(buildCsv([HEADERS, buildRow(cells)]), { answers });
   const { changes } = await callFunction('previewImport', input, admin);
   await applyProducts([changes[0].product]);
 }

@@ -90,3 +90,73 @@ test('previews no change for a sheet that would add product 20,001', async () =>
 
   expect(preview).toMatchObject({ changes: [], errors: [{ row: null, message }] });
 });
+
+describe.each(['AU 1001', 'au1001', 'AU-01001'])('the code %j', (code) => {
+  const rows = [HEADERS, buildRow({ code, price: 1100 })];
+  const answerMatch = (isAccepted) => previewRows(rows, { answers: [{ code, kind: 'match', isAccepted }] });
+
+  test('is held as a probable match', async () => {
+    expect(await previewRows(rows)).toMatchObject({ changes: [], questions: [{ code, kind: 'match' }] });
+  });
+
+  test('changes the stored product once confirmed', async () => {
+    expect((await answerMatch(true)).changes).toMatchObject([{ isNew: false, product: { code: 'AU-1001' } }]);
+  });
+
+  test('is a new product once declined', async () => {
+    expect((await answerMatch(false)).changes).toMatchObject([{ isNew: true, product: { code } }]);
+  });
+});
+
+test.each([
+  [1500, 0],
+  [1500.01, 1],
+  [500, 0],
+  [499.99, 1],
+])('a price of %d over 1,000 raises %i questions', async (price, expectedCount) => {
+  const { changes, questions } = await previewRows([HEADERS, buildRow({ price })]);
+
+  expect([questions.length, changes.length]).toEqual([expectedCount, 1 - expectedCount]);
+});
+
+test.each([
+  [true, '62.00'],
+  [false, undefined],
+])('answering %s to a large price change imports the price %s', async (isAccepted, expected) => {
+  const answers = [{ code: 'AU-1001', kind: 'price', isAccepted }];
+
+  const { changes } = await previewRows([HEADERS, buildRow({ name: 'Oro', price: 62 })], { answers });
+
+  expect(changes.map(({ product }) => [product.name, product.unitPrice])).toEqual([['Oro', expected]]);
+});
+
+test("gives a new product the catalogue's spelling", async () => {
+  const { changes } = await previewRows([
+    HEADERS,
+    buildRow({ code: 'N-1', brand: 'AURELIA', colour: 'white' }),
+  ]);
+
+  expect(changes[0].product).toMatchObject({ brand: 'Aurelia', colour: 'White' });
+});
+
+test.each([
+  ['the same values', {}, 1, 0],
+  ['another price', { price: 950 }, 0, 1],
+  ['an unreadable price', { price: '9x0' }, 0, 2],
+])('a code repeated with %s', async (_, overrides, changeCount, errorCount) => {
+  const { changes, errors } = await previewRows([
+    HEADERS,
+    buildRow({ code: 'N-1' }),
+    buildRow({ code: 'n-1', ...overrides }),
+  ]);
+
+  expect([changes.length, errors.length]).toEqual([changeCount, errorCount]);
+});
+
+test('warns of two new codes that differ only in a separator', async () => {
+  const { warnings } = await previewRows([HEADERS, buildRow({ code: 'N-1' }), buildRow({ code: 'N 1' })]);
+
+  expect(warnings).toEqual([
+    { row: 3, message: 'Code “N 1” looks like “N-1” in this file. Both would be added.' },
+  ]);
+});
