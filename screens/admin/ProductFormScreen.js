@@ -15,10 +15,13 @@ import {
   useShowToast,
 } from '../../components/ui/index.js';
 import { buildProductSchema } from '../../domain/catalogue/productSchemas.js';
+import { createSpellingNormalizer } from '../../domain/catalogue/spellings.js';
 import { formatTags } from '../../domain/catalogue/tags.js';
+import { pickChanges } from '../../domain/common/changes.js';
 import { formatDecimalInput } from '../../domain/common/decimalInput.js';
 import { formatTileSize } from '../../domain/common/formatting.js';
 import { generateId } from '../../domain/common/ids.js';
+import { useProductsById } from '../../hooks/useCatalogue.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useSaveProductMutation } from '../../store/adminApi.js';
 
@@ -71,6 +74,7 @@ export function ProductFormScreen({ navigation, route }) {
   const [sendProduct] = useSaveProductMutation();
   const saveProduct = useConflictResolution((save) => sendProduct(save).unwrap(), CONFLICT_FIELDS);
   const confirmCoverage = useConfirmCoverage(storedProduct);
+  const productsById = useProductsById();
   const [productId] = useState(() => storedProduct?.id ?? generateId());
   const form = useForm({
     defaultValues: buildInput(storedProduct ?? EMPTY_PRODUCT, company.locale),
@@ -78,7 +82,15 @@ export function ProductFormScreen({ navigation, route }) {
   });
   const isActive = useWatch({ control: form.control, name: 'active' });
 
-  async function submitProduct(values) {
+  /** Only edited fields change, and only to another product's spelling, so a brand of one product can be corrected. */
+  function applyCatalogueSpellings(values) {
+    const otherProducts = [...productsById.values()].filter(({ id }) => id !== productId);
+    const changes = pickChanges(storedProduct ?? EMPTY_PRODUCT, values);
+    return { ...values, ...createSpellingNormalizer(otherProducts)(changes) };
+  }
+
+  async function submitProduct(typedValues) {
+    const values = applyCatalogueSpellings(typedValues);
     return saveProduct({ id: productId, record: storedProduct, values: await confirmCoverage(values) });
   }
 

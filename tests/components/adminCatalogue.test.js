@@ -132,7 +132,10 @@ test('labels an image that the admin marks as not a face', async () => {
 test('saves typed tags together with those toggled by their chips', async () => {
   const product = buildProduct();
   const saveProduct = jest.fn(async () => product);
-  const services = { catalogue: { getProduct: async () => product }, admin: { saveProduct } };
+  const services = {
+    catalogue: { listProducts: async () => [], getProduct: async () => product },
+    admin: { saveProduct },
+  };
   renderScreen(ProductFormScreen, { params: { product }, services });
 
   await fillFields({ Tags: 'wall, Bookmatch' });

@@ -51,6 +51,8 @@ const CALLABLE_ROWS = [
   ],
   ['exportFigures', { fy: '2010-11', currency: 'INR' }, [DENIED, DENIED, NO_FIGURES, NO_FIGURES]],
   ['findSimilarProducts', { productId: 'product-1' }, [OK, OK, OK, OK]],
+  ['previewLeadImport', {}, [INVALID, INVALID, INVALID, INVALID]],
+  ['applyLeadImport', {}, [INVALID, INVALID, INVALID, INVALID]],
   ['matchTile', {}, [INVALID, INVALID, INVALID, INVALID]],
   ['renderRoom', {}, [INVALID, INVALID, INVALID, INVALID]],
   ['exportRoomImage', {}, [INVALID, INVALID, INVALID, INVALID]],

@@ -46,6 +46,20 @@ describe('the product form', () => {
     expect(saveProduct).not.toHaveBeenCalled();
   });
 
+  test("saves a brand and finish in the catalogue's spelling, and a new colour as typed", async () => {
+    const saveProduct = renderProductForm(buildProduct({ brand: 'Kiln', finish: 'Matt' }));
+    await fillFields({ Brand: 'AURE-LIA', Finish: 'polished', Colour: 'Sea green' });
+
+    await pressButton('Save product');
+
+    await screen.findByText('Product saved');
+    expect(saveProduct.mock.lastCall[0].values).toMatchObject({
+      brand: 'Aurelia',
+      finish: 'Polished',
+      colour: 'Sea green',
+    });
+  });
+
   test('does not question stored packing that was not edited', async () => {
     renderProductForm(buildProduct({ boxCoverageM2: '1.5' }));
     await fillFields({ Name: 'Statuario' });
