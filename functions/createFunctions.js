@@ -7,6 +7,7 @@ import { createDeckFunctions } from './decks/index.js';
 import { createExportFunctions } from './exports/index.js';
 import { createFigureFunctions } from './figures/index.js';
 import { createImportFunctions } from './imports/index.js';
+import { createLeadFunctions } from './leads/index.js';
 import { createMediaFunctions } from './media/index.js';
 import { createOrderFunctions } from './orders/index.js';
 import { createPipelineFunctions } from './pipeline/index.js';
@@ -29,6 +30,7 @@ export function createFunctions({ mediaStore }) {
     ...createExportFunctions(services),
     ...createFigureFunctions(services),
     ...createImportFunctions(services),
+    ...createLeadFunctions(services),
     ...createMediaFunctions(services),
     ...createOrderFunctions(services),
     ...createPipelineFunctions(services),

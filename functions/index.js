@@ -34,6 +34,7 @@ onInit(getMediaStoreConfig);
 export const {
   addProductImage,
   applyImport,
+  applyLeadImport,
   assignQuoteNumber,
   cancelOrder,
   convertQuote,
@@ -53,6 +54,7 @@ export const {
   ownSalesFigures,
   pipelineFigures,
   previewImport,
+  previewLeadImport,
   recordSentQuote,
   refitSearchIndex,
   removeAttachmentFiles,

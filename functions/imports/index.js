@@ -4,7 +4,7 @@ import { APPLY_IMPORT_FIELDS, PREVIEW_IMPORT_FIELDS } from './importFields.js';
 import { previewImport } from './previewImport.js';
 
 // A request holds a whole workbook and the catalogue in memory.
-const IMPORT_RUNTIME = { memory: '2GiB', timeoutSeconds: 120, concurrency: 2 };
+export const IMPORT_RUNTIME = { memory: '2GiB', timeoutSeconds: 120, concurrency: 2 };
 
 export function createImportFunctions(services) {
   return {
