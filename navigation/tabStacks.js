@@ -7,6 +7,7 @@ import { VisualSearchScreen } from '../screens/catalogue/VisualSearchScreen.js';
 import { CrmScreen } from '../screens/crm/CrmScreen.js';
 import { LeadDetailScreen } from '../screens/crm/LeadDetailScreen.js';
 import { LeadFormScreen } from '../screens/crm/LeadFormScreen.js';
+import { LeadImportScreen } from '../screens/crm/LeadImportScreen.js';
 import { TasksScreen } from '../screens/crm/TasksScreen.js';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen.js';
 import { DeckEditorScreen } from '../screens/decks/DeckEditorScreen.js';
@@ -31,6 +32,7 @@ const DETAIL_SCREENS = {
   Decks: DecksScreen,
   LeadDetail: LeadDetailScreen,
   LeadForm: LeadFormScreen,
+  LeadImport: LeadImportScreen,
   NewQuote: NewQuoteScreen,
   OrderDetail: OrderDetailScreen,
   ProductDetail: ProductDetailScreen,

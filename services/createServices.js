@@ -8,6 +8,7 @@ import { createCompanyService } from './companyService.js';
 import { createDashboardService } from './dashboardService.js';
 import { createDeckService } from './deckService.js';
 import { createExportService } from './exportService.js';
+import { createLeadImportService } from './leadImportService.js';
 import { createLeadService } from './leadService.js';
 import { createMediaStore } from './mediaStore.js';
 import { createOrderService } from './orderService.js';
@@ -40,6 +41,7 @@ export function createServices({ firebase, functionsOrigin, device, reportError,
     dashboard: createDashboardService(backend),
     decks: createDeckService(backend),
     exports: createExportService(backend),
+    leadImports: createLeadImportService(backend, device),
     leads: createLeadService(backend, tasks),
     mediaStore,
     orders: createOrderService(backend),

@@ -5,6 +5,7 @@ import { ExportChip } from '../../components/exports/ExportSheet.js';
 import {
   BrandHeader,
   Button,
+  Chip,
   ChipBar,
   ChipTabs,
   Column,
@@ -83,6 +84,7 @@ export function CrmScreen({ navigation }) {
       <ChipBar>
         {ownerChip}
         <ChipTabs labelsByValue={STATUS_FILTER_LABELS} value={status} onChange={setStatus} />
+        <Chip label="Import" icon="upload" onPress={() => navigation.navigate('LeadImport')} />
         <ExportChip kind="leads" ownerId={ownerId} />
       </ChipBar>
       <PagedList

@@ -3,6 +3,9 @@ import {
   fillFields,
   listQueryLimits,
   openCrm,
+  pressElement,
+  pressButton,
+  pickCsvFile,
   pressTab,
   screen,
   waitForTextRemoval,
@@ -52,4 +55,16 @@ test('finding the oldest of 5,000 leads takes one page for the list and one for 
   await waitForTextRemoval('Om');
   await screen.findByText('Zubin Wadia');
   expect(listQueryLimits('Lead')).toEqual([25, 25]);
+});
+
+test('imports a sheet of leads, with a duplicate phone only when it is included', async () => {
+  await openCrm();
+  await pressButton('Import');
+  await pickCsvFile(['Name,Phone', 'Ravi Nair,90000 00077', 'Meera Nair,090000-00077']);
+  await screen.findByText('Import 1 lead');
+  await pressElement('checkbox', 'Import the duplicates too');
+
+  await pressButton('Import 2 leads');
+
+  expect(await screen.findByRole('button', { name: 'Meera Nair' })).toBeOnTheScreen();
 });

@@ -44,6 +44,22 @@ export const scenarios = [
     await pressControl(page, 'radio', 'Lost');
     await waitForText(page, 'Why was it lost?');
   }),
+  buildScenario('lead-import--preview', async (page) => {
+    const rows = [
+      'Name,Firm,Mobile',
+      'Ravi Nair,Nair Builders,9000000077',
+      'Meera Nair,,9000000077',
+      'Kabir Rao,,9000000078',
+    ];
+    await openCrm(page);
+    await pressButton(page, 'Import');
+    await chooseFiles(page, 'Choose a file', {
+      name: 'Expo visitors.csv',
+      mimeType: 'text/csv',
+      buffer: Buffer.from(rows.join('\n')),
+    });
+    await waitForText(page, 'Import 2 leads');
+  }),
   buildScenario('crm--empty', async (page) => {
     await emptyCollection(page, 'Lead');
     await openCrm(page);
