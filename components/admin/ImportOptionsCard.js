@@ -1,68 +1,126 @@
-import { getFieldLabel, IMPORT_FIELDS, PRICE_BASIS_LABELS } from '../../domain/catalogue/importFields.js';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm } from 'react-hook-form';
+import { object } from 'yup';
+import { IMPORT_FIELDS, PRICE_BASIS_LABELS } from '../../domain/catalogue/importFields.js';
 import { formatPriceListSummary } from '../../domain/catalogue/priceLists.js';
+import { buildRequiredTextSchema } from '../../domain/common/fields.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { useSession } from '../../hooks/useSession.js';
-import { Card, OptionSheet, PickerField, SegmentedControl, useOpenSheet } from '../ui/index.js';
-import { ImportColumnsSheet } from './ImportColumnsSheet.js';
+import { ImportColumnsField, listColumnOptions } from '../imports/ImportColumnsSheet.js';
+import {
+  Card,
+  FormSheet,
+  OptionSheet,
+  PickerField,
+  SegmentedControl,
+  TextField,
+  useOpenSheet,
+} from '../ui/index.js';
+import { useCreatePriceList } from './PriceListDetailsSheet.js';
 
 const NO_PRICES_OPTION = { value: null, label: 'Don’t import prices' };
+// No document ID contains a slash.
+const NEW_LIST_OPTION = { value: '/new', label: 'New price list' };
 
-/** priceListId is undefined until the admin chooses, and null for no prices. onChange receives the changed options. */
-export function ImportOptionsCard({
-  preview: { columns, columnMapping, priceBasis },
-  priceListId,
-  onChange,
-}) {
+function PriceListField({ priceListId, onChange }) {
   const openSheet = useOpenSheet();
+  const createPriceList = useCreatePriceList();
   const { currentDate } = useSession();
-  const priceListOptions = [
-    ...usePriceLists().priceLists.map((priceList) => ({
-      value: priceList.id,
-      label: priceList.name,
-      description: formatPriceListSummary(priceList, currentDate),
-    })),
-    NO_PRICES_OPTION,
-  ];
-  const mappedLabels = Object.keys(IMPORT_FIELDS)
-    .filter((field) => columnMapping[field] !== null)
-    .map(getFieldLabel);
-  const hasEveryColumn = mappedLabels.length === Object.keys(IMPORT_FIELDS).length;
+  const listOptions = usePriceLists().priceLists.map((priceList) => ({
+    value: priceList.id,
+    label: priceList.name,
+    description: formatPriceListSummary(priceList, currentDate),
+  }));
+  const options = [...listOptions, NEW_LIST_OPTION, NO_PRICES_OPTION];
 
-  async function changeColumns() {
-    const correctedMapping = await openSheet(ImportColumnsSheet, { columns, columnMapping });
-    if (!correctedMapping) return;
+  async function changePriceList() {
+    const value = await openSheet(OptionSheet, {
+      title: 'Prices go to',
+      options,
+      selectedValue: priceListId,
+    });
+    const chosenId = value === NEW_LIST_OPTION.value ? (await createPriceList())?.id : value;
+    if (chosenId !== undefined) onChange(chosenId);
+  }
+
+  return (
+    <PickerField
+      label="Prices go to"
+      valueLabel={options.find(({ value }) => value === priceListId)?.label}
+      placeholder="Choose a price list"
+      icon="chevron-down"
+      onPress={changePriceList}
+    />
+  );
+}
+
+/** Closes with { defaultBrand }. */
+function BrandSheet({ defaultBrand, onClose }) {
+  const form = useForm({
+    defaultValues: { defaultBrand: defaultBrand ?? '' },
+    resolver: yupResolver(object({ defaultBrand: buildRequiredTextSchema('Enter a brand') })),
+  });
+
+  return (
+    <FormSheet
+      title="Brand"
+      subtitle="For new products that name none"
+      form={form}
+      submitLabel="Use this brand"
+      onSubmit={onClose}
+    >
+      <TextField form={form} name="defaultBrand" label="Brand" type="name" autoFocus />
+    </FormSheet>
+  );
+}
+
+/** options.priceListId is undefined until the admin chooses, and null for no prices. onChange receives changed options. */
+export function ImportOptionsCard({ preview, options, onChange }) {
+  const openSheet = useOpenSheet();
+  const { columns, columnMapping, priceBasis, priceColumnChoices, needsBrand } = preview;
+  const hasPrices = columnMapping.price !== null;
+
+  function changeColumns(correctedMapping) {
     // Another price column may have another basis, which the server reads from its header.
     onChange({
       columnMapping: correctedMapping,
-      priceBasis: correctedMapping.price === columnMapping.price ? priceBasis : null,
+      priceBasis: correctedMapping.price === columnMapping.price ? options.priceBasis : null,
     });
   }
 
-  async function changePriceList() {
-    const chosenId = await openSheet(OptionSheet, {
-      title: 'Prices go to',
-      options: priceListOptions,
-      selectedValue: priceListId,
-    });
-    if (chosenId !== undefined) onChange({ priceListId: chosenId });
+  async function choosePriceColumn() {
+    const columnOptions = listColumnOptions(columns).filter(({ value }) =>
+      priceColumnChoices.includes(value),
+    );
+    const price = await openSheet(OptionSheet, { title: 'Price column', options: columnOptions });
+    if (price !== undefined) changeColumns({ ...columnMapping, price });
+  }
+
+  async function chooseBrand() {
+    const changes = await openSheet(BrandSheet, { defaultBrand: options.defaultBrand });
+    if (changes) onChange(changes);
   }
 
   return (
     <Card gap="sm">
-      <PickerField
-        label="Columns found"
-        valueLabel={hasEveryColumn ? `All ${mappedLabels.length}` : mappedLabels.join(', ')}
-        icon="chevron-down"
-        onPress={changeColumns}
-      />
-      {columnMapping.price !== null && (
+      <ImportColumnsField fields={IMPORT_FIELDS} preview={preview} onChange={changeColumns} />
+      {!hasPrices && priceColumnChoices.length > 0 && (
+        <PickerField label="Price column" icon="chevron-down" onPress={choosePriceColumn} />
+      )}
+      {needsBrand && (
+        <PickerField
+          label="Brand"
+          valueLabel={options.defaultBrand}
+          placeholder="Enter the sheet’s brand"
+          icon="edit-2"
+          onPress={chooseBrand}
+        />
+      )}
+      {hasPrices && (
         <>
-          <PickerField
-            label="Prices go to"
-            valueLabel={priceListOptions.find(({ value }) => value === priceListId)?.label}
-            placeholder="Choose a price list"
-            icon="chevron-down"
-            onPress={changePriceList}
+          <PriceListField
+            priceListId={options.priceListId}
+            onChange={(priceListId) => onChange({ priceListId })}
           />
           <SegmentedControl
             label="Prices in the file are"

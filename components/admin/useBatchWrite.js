@@ -4,9 +4,9 @@ import { api } from '../../store/api.js';
 
 /**
  * writeAll(requests) awaits sendRequest(request, previousResult) for each request in turn, stops at the first
- * failure, and reloads the catalogue. progress is from 0 to 1 meanwhile, and otherwise null.
+ * failure, and invalidates tags. progress is from 0 to 1 meanwhile, and otherwise null.
  */
-export function useBatchWrite(sendRequest) {
+export function useBatchWrite(sendRequest, tags = ['Product', 'PriceList']) {
   const dispatch = useDispatch();
   const [progress, setProgress] = useState(null);
 
@@ -20,7 +20,7 @@ export function useBatchWrite(sendRequest) {
 
   function finishWriting() {
     setProgress(null);
-    dispatch(api.util.invalidateTags(['Product', 'PriceList']));
+    dispatch(api.util.invalidateTags(tags));
   }
 
   return { progress, writeAll: (requests) => sendAll(requests).finally(finishWriting) };

@@ -1,10 +1,8 @@
 import { useState } from 'react';
 import { splitIntoChunks } from '../../domain/common/arrays.js';
-import { IMPORT_BATCH_SIZE, MAX_IMPORT_SIZE_BYTES } from '../../domain/common/limits.js';
+import { IMPORT_BATCH_SIZE } from '../../domain/common/limits.js';
 import { UserError } from '../../domain/common/UserError.js';
-import { validateFileSize } from '../../domain/media/attachments.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
-import { useServices } from '../../hooks/useServices.js';
 import { useApplyImportMutation, usePreviewImportQuery } from '../../store/adminApi.js';
 import { useBatchWrite } from './useBatchWrite.js';
 
@@ -12,7 +10,6 @@ const OUTDATED_PREVIEW_MESSAGE = 'Products or prices have changed. Check the new
 
 /** options is null until a file is chosen. Nothing is written before applyChanges(). */
 export function useImport() {
-  const { pickers } = useServices().device;
   const { priceLists } = usePriceLists();
   const [chosenOptions, setChosenOptions] = useState(null);
   // With several lists a default could overwrite the wrong one, so the admin must choose.
@@ -31,32 +28,14 @@ export function useImport() {
     return data;
   }
 
-  async function chooseFile() {
-    // Providers report CSV files under many MIME types, so the server decides what it can read.
-    const [pickedFile] = await pickers.pickFiles({ mimeTypes: ['*/*'], isMultiple: false });
-    if (!pickedFile) return;
-    const sizeError = validateFileSize(pickedFile, MAX_IMPORT_SIZE_BYTES);
-    if (sizeError) {
-      throw new UserError(
-        `sizeBytes ${pickedFile.sizeBytes} exceeds MAX_IMPORT_SIZE_BYTES ${MAX_IMPORT_SIZE_BYTES}`,
-        sizeError,
-      );
-    }
-    setChosenOptions({ pickedFile, columnMapping: null, priceBasis: null });
-  }
+  const selectFile = (pickedFile) =>
+    setChosenOptions({ pickedFile, columnMapping: null, priceBasis: null, defaultBrand: null, answers: [] });
 
   async function applyChanges() {
-    const { changes, columnMapping } = previewQuery.currentData;
-    if (columnMapping.price !== null && options.priceListId === undefined) {
-      throw new UserError(
-        'options.priceListId is not chosen',
-        'Choose the price list that the prices go to.',
-      );
-    }
-    const products = changes.map(({ product }) => product);
+    const products = previewQuery.currentData.changes.map(({ product }) => product);
     await writeAll(splitIntoChunks(products, IMPORT_BATCH_SIZE));
   }
 
   const changeOptions = (changes) => setChosenOptions((current) => ({ ...current, ...changes }));
-  return { options, previewQuery, progress, chooseFile, changeOptions, applyChanges };
+  return { options, previewQuery, progress, selectFile, changeOptions, applyChanges };
 }

@@ -1,78 +1,62 @@
 import { ImportOptionsCard } from '../../components/admin/ImportOptionsCard.js';
-import { ImportPreviewList } from '../../components/admin/ImportPreviewList.js';
 import { useImport } from '../../components/admin/useImport.js';
-import {
-  ActionBar,
-  Button,
-  Column,
-  DetailLayout,
-  EmptyState,
-  ProgressBar,
-  QueryBoundary,
-  ScrollContent,
-  useCommands,
-  useShowToast,
-} from '../../components/ui/index.js';
-import { formatCount } from '../../domain/common/formatting.js';
+import { ImportLayout } from '../../components/imports/ImportLayout.js';
+import { ImportPreviewList } from '../../components/imports/ImportPreviewList.js';
+import { Notice, ScrollContent } from '../../components/ui/index.js';
 
-export function ImportScreen({ navigation }) {
-  const showToast = useShowToast();
-  const { options, previewQuery, progress, chooseFile, changeOptions, applyChanges } = useImport();
-  const rowCount = previewQuery.currentData?.changes.length ?? 0;
+/** Returns the choice that must precede the preview, in the user's words, or null. */
+function findPendingChoice({ columnMapping, priceColumnChoices }, { priceListId }) {
+  if (columnMapping.price === null) {
+    return priceColumnChoices.length > 0
+      ? 'More than one column could be the price. Choose which to import.'
+      : null;
+  }
+  return priceListId === undefined ? 'Choose the price list that the prices go to.' : null;
+}
 
-  async function confirmImport() {
-    await applyChanges();
-    showToast({ message: `${formatCount(rowCount, 'row')} imported` });
-    navigation.goBack();
+export function ImportScreen() {
+  const { options, previewQuery, progress, selectFile, changeOptions, applyChanges } = useImport();
+  const preview = previewQuery.currentData;
+  const pendingChoice = preview && findPendingChoice(preview, options);
+  // Another list, column or basis gives other prices, which the admin has not confirmed.
+  const changeSheetOptions = (changes) =>
+    changeOptions({ ...changes, answers: options.answers.filter(({ kind }) => kind !== 'price') });
+
+  function renderPreview() {
+    const optionsCard = (
+      <ImportOptionsCard preview={preview} options={options} onChange={changeSheetOptions} />
+    );
+    if (pendingChoice) {
+      return (
+        <ScrollContent>
+          <Notice tone="info" message={pendingChoice} />
+          {optionsCard}
+        </ScrollContent>
+      );
+    }
+    return (
+      <ImportPreviewList
+        key={options.pickedFile.uri}
+        preview={preview}
+        optionsCard={optionsCard}
+        onAnswer={(answers) => changeOptions({ answers: [...options.answers, ...answers] })}
+      />
+    );
   }
 
-  const { commands, pendingName, errorMessage } = useCommands({ chooseFile, confirmImport });
-
-  const renderPreview = (preview) => (
-    <ImportPreviewList
-      key={options.pickedFile.uri}
-      preview={preview}
-      optionsCard={
-        <ImportOptionsCard preview={preview} priceListId={options.priceListId} onChange={changeOptions} />
-      }
-    />
-  );
-
   return (
-    <DetailLayout title="Import" subtitle={options?.pickedFile.fileName}>
-      {options ? (
-        <Column fill>
-          <QueryBoundary query={previewQuery}>{renderPreview}</QueryBoundary>
-        </Column>
-      ) : (
-        <ScrollContent>
-          <EmptyState
-            icon="upload"
-            title="Import a spreadsheet"
-            message="Use a CSV or XLSX file with a row per product: code, name, brand, size, pieces, coverage and price. Code and price alone update prices. You see a preview first."
-          />
-        </ScrollContent>
-      )}
-      <ActionBar
-        errorMessage={errorMessage}
-        header={progress !== null && <ProgressBar fraction={progress} label="Importing" />}
-      >
-        <Button
-          label={options ? 'Another file' : 'Choose a file'}
-          variant={options ? 'tinted' : 'solid'}
-          fill
-          onPress={commands.chooseFile}
-        />
-        {options && (
-          <Button
-            label={`Import ${formatCount(rowCount, 'row')}`}
-            fill
-            isDisabled={rowCount === 0 || previewQuery.isFetching}
-            isLoading={pendingName === 'confirmImport'}
-            onPress={commands.confirmImport}
-          />
-        )}
-      </ActionBar>
-    </DetailLayout>
+    <ImportLayout
+      title="Import"
+      emptyMessage="Use a CSV or XLSX file with a row per product: code, name, brand, size, pieces, coverage and price. Code and price alone update prices. You see a preview first."
+      noun="row"
+      pickedFile={options?.pickedFile}
+      previewQuery={previewQuery}
+      count={preview && !pendingChoice ? preview.changes.length : 0}
+      progress={progress}
+      onPickFile={selectFile}
+      onImport={applyChanges}
+    >
+      {renderPreview}
+    </ImportLayout>
   );
 }

@@ -79,6 +79,7 @@ describe('the import', () => {
       columns: [],
       columnMapping,
       priceBasis: 'box',
+      priceColumnChoices: [],
       priceListVersion: 1,
       changes,
       errors: [],

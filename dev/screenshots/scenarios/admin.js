@@ -6,7 +6,8 @@ import { emptyCollection } from '../firestoreRoutes.js';
 const SHEET_TEXT = `Item code,Product,Brand,Finish,Colour,Size,Pcs/box,Sqm per box,Rate per box
 MV-NEW-1,Bianco Lasa,Marvella,Polished,White,600x1200,2,1.44,1520
 MV-NEW-2,Grigio Orobico,Marvella,Matt,Grey,large,2,1.44,1610
-MV-NEW-3,Rosa Aurora,Marvella,Matt,Pink,250x750,5,1.125,990`;
+MV-NEW-3,Rosa Aurora,Marvella,Matt,Pink,250x750,5,1.125,990
+MV 6012 CORO,Calacatta Oro,Marvella,Polished,White,600x1200,2,1.44,1520`;
 
 function buildAdminScenario(name, buttonNames, finishArranging = () => {}) {
   async function openScreen(page) {
@@ -23,7 +24,12 @@ async function previewSheet(page) {
     mimeType: 'text/csv',
     buffer: Buffer.from(SHEET_TEXT),
   });
-  await waitForText(page, 'Columns found');
+  await pressButton(page, /^Prices go to/);
+  await page
+    .getByRole('radio', { name: /^Retail/ })
+    .first()
+    .click();
+  await waitForText(page, 'Errors');
 }
 
 async function matchImages(page) {
