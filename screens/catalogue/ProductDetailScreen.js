@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { ProductAttributes } from '../../components/catalogue/ProductAttributes.js';
 import { ProductGallery } from '../../components/catalogue/ProductGallery.js';
@@ -10,6 +11,7 @@ import {
   Badge,
   Button,
   Column,
+  DetailHeader,
   IconButton,
   Notice,
   OverlayHeader,
@@ -22,10 +24,14 @@ import { useProductsById } from '../../hooks/useCatalogue.js';
 import { useGetProductQuery } from '../../store/catalogueApi.js';
 import { createThemedStyles, radii, readableWidth, spacing } from '../../theme/index.js';
 
+// Past this offset a floating Back button could cover text, so a solid header replaces it.
+const SOLID_HEADER_SCROLL_OFFSET = 150;
+
 export function ProductDetailScreen({ navigation, route }) {
   const styles = useStyles();
   const addToDeck = useAddToDeck();
   const addToQuote = useAddToQuote();
+  const [isScrolled, setIsScrolled] = useState(false);
   const productQuery = useGetProductQuery(route.params.productId);
   // The catalogue entry has every field but imageUrls, so the screen opens without waiting.
   const catalogueEntry = useProductsById().get(route.params.productId);
@@ -35,7 +41,12 @@ export function ProductDetailScreen({ navigation, route }) {
 
   return (
     <Column fill>
-      <ScrollContent isFullBleed>
+      <ScrollContent
+        isFullBleed
+        onScroll={({ nativeEvent }) =>
+          setIsScrolled(nativeEvent.contentOffset.y > SOLID_HEADER_SCROLL_OFFSET)
+        }
+      >
         <ProductGallery product={product} imageUrls={product.imageUrls ?? []} />
         <View style={styles.panel}>
           <Column gap="md" style={readableWidth}>
@@ -69,9 +80,15 @@ export function ProductDetailScreen({ navigation, route }) {
           </Column>
         </View>
       </ScrollContent>
-      <OverlayHeader>
-        <IconButton icon="arrow-left" label="Back" variant="overlay" onPress={() => navigation.goBack()} />
-      </OverlayHeader>
+      {isScrolled ? (
+        <View style={styles.header}>
+          <DetailHeader title={product.name} />
+        </View>
+      ) : (
+        <OverlayHeader>
+          <IconButton icon="arrow-left" label="Back" variant="overlay" onPress={() => navigation.goBack()} />
+        </OverlayHeader>
+      )}
       <ActionBar>
         <Button
           label="Add to deck"
@@ -94,6 +111,7 @@ export function ProductDetailScreen({ navigation, route }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  header: { position: 'absolute', top: 0, left: 0, right: 0 },
   panel: {
     marginTop: -radii.xl,
     padding: spacing.lg,

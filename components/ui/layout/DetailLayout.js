@@ -11,16 +11,16 @@ import { ScreenStatusBar } from './ScreenStatusBar.js';
 import { SecondaryText, Text } from '../controls/Text.js';
 
 /**
- * A pushed screen that shrinks above the keyboard. action holds the props of an optional icon button.
+ * The header of a pushed screen. action holds the props of an optional icon button.
  * With subtitleAction, the props of a Touchable, the subtitle opens a menu.
  */
-export function DetailLayout({ title, subtitle, subtitleAction, action, children }) {
+export function DetailHeader({ title, subtitle, subtitleAction, action }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
 
   return (
-    <KeyboardAvoidingScreen style={styles.screen}>
+    <>
       <ScreenStatusBar />
       <Row style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
         <IconButton icon="arrow-left" label="Back" onPress={() => navigation.goBack()} />
@@ -44,6 +44,15 @@ export function DetailLayout({ title, subtitle, subtitleAction, action, children
         </Column>
         {action ? <IconButton {...action} /> : <View style={styles.actionSpacer} />}
       </Row>
+    </>
+  );
+}
+
+/** A pushed screen that shrinks above the keyboard. headerProps go to DetailHeader. */
+export function DetailLayout({ children, ...headerProps }) {
+  return (
+    <KeyboardAvoidingScreen style={useStyles().screen}>
+      <DetailHeader {...headerProps} />
       {children}
     </KeyboardAvoidingScreen>
   );
