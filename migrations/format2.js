@@ -114,18 +114,12 @@ async function migrateQuoteChains(context) {
   }
 }
 
-async function addClientCompanies({ firestore }) {
-  const query = firestore.collection('Quote').select('leadId', 'clientCompany');
-  async function addClientCompany(snapshot) {
-    const lead = await firestore.collection('Lead').doc(snapshot.get('leadId')).get();
-    await snapshot.ref.update({ clientCompany: lead.get('company') ?? null });
-  }
-
-  for await (const snapshots of listPages(query)) {
-    await Promise.all(
-      snapshots.filter((snapshot) => snapshot.get('clientCompany') === undefined).map(addClientCompany),
-    );
-  }
+function addClientCompanies({ firestore }) {
+  return updateDocuments(firestore.collection('Quote').select('leadId', 'clientCompany'), async (quote) => {
+    if ('clientCompany' in quote) return {};
+    const lead = await firestore.collection('Lead').doc(quote.leadId).get();
+    return { clientCompany: lead.get('company') ?? null };
+  });
 }
 
 async function addFigureDimensions(context) {
