@@ -31,10 +31,6 @@ export const roomDesignSchema = object({
   .noUnknown()
   .strict();
 
-export function isValidDesign(value) {
-  return roomDesignSchema.isValidSync(value);
-}
-
 export function listDesignProductIds(design) {
   return [...new Set(Object.values(design.surfaces).map(({ productId }) => productId))];
 }

@@ -2,7 +2,7 @@ import { getRootQuoteId } from '../../domain/quotes/quoteChains.js';
 import { getQuote } from '../records.js';
 
 /** Returns the root quote and its revisions. Reads in context.transaction. */
-export async function listChainQuotes(context, rootQuoteId) {
+async function listChainQuotes(context, rootQuoteId) {
   const revisionQuery = context.firestore.collection('Quote').where('rootQuoteId', '==', rootQuoteId);
   const [rootQuote, { docs }] = await Promise.all([
     getQuote(context, rootQuoteId),

@@ -1,4 +1,4 @@
-import { buildDefaultDesign, changeScene, isValidDesign, placeTile } from '../../domain/rooms/designs.js';
+import { buildDefaultDesign, changeScene, placeTile, roomDesignSchema } from '../../domain/rooms/designs.js';
 import { buildSharedTexts } from '../../domain/rooms/sharedTexts.js';
 import { buildCompanySettings, buildPriceList, buildProduct } from '../helpers/builders.js';
 
@@ -23,7 +23,7 @@ test.each([
   const design = buildDefaultDesign(buildProduct({ finish, sizeMm }));
 
   expect(design).toMatchObject({ sceneId, surfaces });
-  expect(isValidDesign(design)).toBe(true);
+  expect(roomDesignSchema.isValidSync(design)).toBe(true);
 });
 
 test('a new tile keeps the layout and the joint', () => {
@@ -48,7 +48,7 @@ test.each([
 });
 
 test.each([DESIGN, { ...DESIGN, surfaces: {} }])('accepts the design %j', (design) => {
-  expect(isValidDesign(design)).toBe(true);
+  expect(roomDesignSchema.isValidSync(design)).toBe(true);
 });
 
 test.each([
@@ -60,7 +60,7 @@ test.each([
   { ...DESIGN, surfaces: { ceiling: SURFACE } },
   { ...DESIGN, surfaces: { floor: null } },
 ])('rejects the design %j', (design) => {
-  expect(isValidDesign(design)).toBe(false);
+  expect(roomDesignSchema.isValidSync(design)).toBe(false);
 });
 
 test.each([
@@ -72,7 +72,9 @@ test.each([
   { jointColour: '#000' },
   { scale: 2 },
 ])('rejects a surface with %j', (overrides) => {
-  expect(isValidDesign({ ...DESIGN, surfaces: { floor: { ...SURFACE, ...overrides } } })).toBe(false);
+  expect(roomDesignSchema.isValidSync({ ...DESIGN, surfaces: { floor: { ...SURFACE, ...overrides } } })).toBe(
+    false,
+  );
 });
 
 describe('the texts of a shared image', () => {
