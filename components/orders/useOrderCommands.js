@@ -1,5 +1,6 @@
 import { LEAD_STATUS_LABELS } from '../../domain/crm/leads.js';
 import { cancellationSchema } from '../../domain/orders/orderSchemas.js';
+import { useStableCallback } from '../../hooks/useStableCallback.js';
 import { useLazyGetLeadQuery } from '../../store/leadApi.js';
 import { useCancelOrderMutation, useExportOrderPdfMutation } from '../../store/orderApi.js';
 import { useSaveLead } from '../crm/useSaveLead.js';
@@ -22,6 +23,8 @@ export function useOrderCommands(order) {
   const [requestCancellation] = useCancelOrderMutation();
   const [getLead] = useLazyGetLeadQuery();
   const saveLead = useSaveLead();
+  // After a conflict, a retry from the open sheet needs the reloaded version of order.
+  const submitCancellation = useStableCallback((reason) => requestCancellation({ order, reason }).unwrap());
 
   /** The conversion marked the lead won, and only the user knows whether that still holds. */
   async function offerLeadStatusChange() {
@@ -43,7 +46,7 @@ export function useOrderCommands(order) {
       message: 'It will no longer count as a sale. This can’t be undone.',
       schema: cancellationSchema,
       submitLabel: 'Cancel order',
-      onSubmit: (reason) => requestCancellation({ order, reason }).unwrap(),
+      onSubmit: submitCancellation,
     });
     if (isCanceled) await offerLeadStatusChange();
   }

@@ -1,11 +1,15 @@
 import {
+  buildLead,
   buildPriceList,
   buildProduct,
   openDraft,
   pressButton,
+  fillFields,
   findDocument,
+  findSharedFile,
   renderApp,
   screen,
+  seedDocuments,
   seedDraft,
   seedPriceLists,
   submitLine,
@@ -45,6 +49,21 @@ describe('Add to quote', () => {
     await submitLine({ Area: '20' });
 
     expect(await screen.findByLabelText('Total ₹16,000.00')).toBeOnTheScreen();
+  });
+
+  test('takes one tile to a PDF in 6 taps', async () => {
+    await seedDocuments('Lead', [buildLead()]);
+
+    await pressButton('Add Statuario Gold to quote');
+    await pressButton('New quote');
+    await fillFields({ Area: '20' });
+    expect(screen.getByDisplayValue('20')).toHaveProp('autoFocus', true);
+    await pressButton(/^Add to quote · /);
+    await pressButton('Choose a client');
+    await pressButton('Banyan Design Studio');
+    await pressButton('Generate PDF');
+
+    expect((await findSharedFile()).mimeType).toBe('application/pdf');
   });
 
   test('disables an unpriced product and shows the reason', async () => {

@@ -1,4 +1,5 @@
 import { OrderDetailScreen } from '../../../screens/orders/OrderDetailScreen.js';
+import { ServiceError } from '../../../services/ServiceError.js';
 import {
   buildLead,
   buildOrder,
@@ -31,18 +32,46 @@ async function cancelOrder() {
   await pressButton('Cancel order');
 }
 
-test.each([
-  ['Mark Lost', 'lost'],
-  ['Move to Qualified', 'qualified'],
-])('after a cancellation, %s saves the lead as %s', async (optionName, status) => {
+test('after a cancellation, "Move to Qualified" saves the lead as qualified', async () => {
   const lead = buildLead({ status: 'won' });
   renderOrder(lead);
   await cancelOrder();
 
-  await pressElement('radio', optionName);
+  await pressElement('radio', 'Move to Qualified');
 
   await screen.findByText(/^Lead marked/);
-  expect(saveLead).toHaveBeenCalledWith({ id: 'lead-1', record: lead, values: { status } });
+  expect(saveLead).toHaveBeenCalledWith({ id: 'lead-1', record: lead, values: { status: 'qualified' } });
+});
+
+test('after a cancellation, "Mark Lost" saves the lead as lost with a reason', async () => {
+  const lead = buildLead({ status: 'won' });
+  renderOrder(lead);
+  await cancelOrder();
+
+  await pressElement('radio', 'Mark Lost');
+  await pressElement('radio', 'Price too high');
+
+  await screen.findByText(/^Lead marked/);
+  expect(saveLead).toHaveBeenCalledWith({
+    id: 'lead-1',
+    record: lead,
+    values: { status: 'lost', lossReason: 'Price too high' },
+  });
+});
+
+test('a cancellation that is retried after a conflict uses the reloaded order', async () => {
+  const { orders } = renderOrder(buildLead({ status: 'won' })).services;
+  const order = await orders.getOrder();
+  await screen.findByRole('button', { name: 'Cancel order' });
+  orders.getOrder = async () => ({ ...order, version: 2, note: 'Reloaded' });
+  orders.cancelOrder.mockRejectedValueOnce(new ServiceError('conflict', 'Order order-1 has version 2'));
+  await cancelOrder();
+  await screen.findByText('Reloaded', { includeHiddenElements: true });
+
+  await pressButton('Cancel order');
+
+  await screen.findByText('Is this lead still Won?');
+  expect(orders.cancelOrder.mock.lastCall).toMatchObject([{ order: { version: 2 }, reason: 'Site closed' }]);
 });
 
 test('after a cancellation, "Keep as Won" saves nothing', async () => {
