@@ -1,7 +1,7 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { passwordResetSchema } from '../../domain/company/accountSchemas.js';
 import { useSendPasswordResetMutation } from '../../store/accountApi.js';
+import { createFormResolver } from '../forms/createFormResolver.js';
 import { FormSheet, Text, TextField } from '../ui/index.js';
 
 /** Closes with the address that the link was sent to. */
@@ -9,7 +9,7 @@ export function PasswordResetSheet({ initialEmail, onClose }) {
   const [sendPasswordReset] = useSendPasswordResetMutation();
   const form = useForm({
     defaultValues: { email: initialEmail },
-    resolver: yupResolver(passwordResetSchema),
+    resolver: createFormResolver(passwordResetSchema),
   });
 
   async function sendLink({ email }) {

@@ -1,9 +1,9 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useSelector } from 'react-redux';
 import { signInSchema } from '../../domain/company/accountSchemas.js';
 import { useSignInMutation } from '../../store/accountApi.js';
+import { createFormResolver } from '../forms/createFormResolver.js';
 import { Button, Column, IconButton, Notice, TextField, useAsyncAction, useOpenSheet } from '../ui/index.js';
 import { PasswordResetSheet } from './PasswordResetSheet.js';
 
@@ -16,7 +16,10 @@ export function SignInForm() {
   const [signIn] = useSignInMutation();
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   const [notice, setNotice] = useState(wasRevoked ? { tone: 'warning', message: REVOKED_MESSAGE } : null);
-  const form = useForm({ defaultValues: { email: '', password: '' }, resolver: yupResolver(signInSchema) });
+  const form = useForm({
+    defaultValues: { email: '', password: '' },
+    resolver: createFormResolver(signInSchema),
+  });
 
   async function submitCredentials(credentials) {
     setNotice(null);

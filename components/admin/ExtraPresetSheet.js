@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { formatDecimalInput } from '../../domain/common/decimalInput.js';
 import { generateId } from '../../domain/common/ids.js';
@@ -6,6 +5,7 @@ import { AREA_UNIT_LABELS } from '../../domain/quotes/area.js';
 import { buildExtraPresetSchema } from '../../domain/quotes/extraSchemas.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { useSession } from '../../hooks/useSession.js';
+import { createFormResolver } from '../forms/createFormResolver.js';
 import {
   FormSheet,
   IconButton,
@@ -37,7 +37,7 @@ export function ExtraPresetSheet({ preset, otherNames, onClose }) {
   const schema = buildExtraPresetSchema(company);
   const form = useForm({
     defaultValues: buildInput(preset, { ...company, currency }),
-    resolver: yupResolver(
+    resolver: createFormResolver(
       schema.shape({ name: schema.fields.name.notOneOf(otherNames, 'Another item has this name') }),
     ),
   });

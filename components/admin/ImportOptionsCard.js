@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { object } from 'yup';
 import { IMPORT_FIELDS, PRICE_BASIS_LABELS } from '../../domain/catalogue/importFields.js';
@@ -7,6 +6,7 @@ import { buildRequiredTextSchema } from '../../domain/common/fields.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { useSession } from '../../hooks/useSession.js';
 import { ImportColumnsField, listColumnOptions } from '../imports/ImportColumnsSheet.js';
+import { createFormResolver } from '../forms/createFormResolver.js';
 import {
   Card,
   FormSheet,
@@ -58,7 +58,7 @@ function PriceListField({ priceListId, onChange }) {
 function BrandSheet({ defaultBrand, onClose }) {
   const form = useForm({
     defaultValues: { defaultBrand: defaultBrand ?? '' },
-    resolver: yupResolver(object({ defaultBrand: buildRequiredTextSchema('Enter a brand') })),
+    resolver: createFormResolver(object({ defaultBrand: buildRequiredTextSchema('Enter a brand') })),
   });
 
   return (

@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm, useWatch } from 'react-hook-form';
 import { object } from 'yup';
 import { adjustPrice, ROUNDING_INCREMENTS } from '../../domain/catalogue/priceChanges.js';
@@ -6,6 +5,7 @@ import { buildAdjustmentSchema } from '../../domain/catalogue/priceListSchemas.j
 import { castIfValid } from '../../domain/common/fields.js';
 import { formatCurrency } from '../../domain/common/formatting.js';
 import { useSession } from '../../hooks/useSession.js';
+import { createFormResolver } from '../forms/createFormResolver.js';
 import { Chip, FormSheet, Row, SecondaryText, TextField } from '../ui/index.js';
 
 /** sign is '' for a rise and '-' for a reduction. Closes with { changePct, increment }. */
@@ -14,7 +14,7 @@ export function PriceAdjustmentSheet({ title, subtitle, sign, examplePrice, curr
   const pctSchema = buildAdjustmentSchema(locale);
   const form = useForm({
     defaultValues: { pct: '', increment: null },
-    resolver: yupResolver(object({ pct: pctSchema })),
+    resolver: createFormResolver(object({ pct: pctSchema })),
   });
   const input = useWatch({ control: form.control });
   const buildAdjustment = (pct) => ({ changePct: `${sign}${pct}`, increment: input.increment });

@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm, useWatch } from 'react-hook-form';
 import { priceListDetailsSchema } from '../../domain/catalogue/priceListSchemas.js';
 import { formatCalendarDate } from '../../domain/common/formatting.js';
@@ -7,6 +6,7 @@ import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useSavePriceListMutation } from '../../store/adminApi.js';
 import { CalendarDateField } from '../forms/CalendarDateField.js';
+import { createFormResolver } from '../forms/createFormResolver.js';
 import {
   Button,
   FormSheet,
@@ -35,7 +35,7 @@ export function PriceListDetailsSheet({ title, priceList, source, onClose }) {
   const savePriceList = useConflictResolution((save) => sendPriceList(save).unwrap(), CONFLICT_FIELDS);
   const form = useForm({
     defaultValues: { name, currency, validFrom, validTo },
-    resolver: yupResolver(priceListDetailsSchema),
+    resolver: createFormResolver(priceListDetailsSchema),
   });
   const input = useWatch({ control: form.control });
   const isCurrencyChanged = input.currency !== currency && Object.keys(prices).length > 0;

@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm, useWatch } from 'react-hook-form';
 import { searchCatalogue } from '../../domain/catalogue/catalogueSearch.js';
 import { buildPriceFilterSchema } from '../../domain/catalogue/priceFilterSchema.js';
@@ -8,6 +7,7 @@ import { castIfValid } from '../../domain/common/fields.js';
 import { formatCount, formatPrice } from '../../domain/common/formatting.js';
 import { AREA_UNIT_LABELS } from '../../domain/quotes/area.js';
 import { useSession } from '../../hooks/useSession.js';
+import { createFormResolver } from '../forms/createFormResolver.js';
 import { Button, FormSheet, Row, TextField } from '../ui/index.js';
 
 /** At least one of min and max is not null. */
@@ -27,7 +27,7 @@ export function PriceFilterSheet({ catalogueIndex, search, onChange, onClose }) 
   const formatBound = (name) => formatDecimalInput(filters.price?.[name] ?? '', locale);
   const form = useForm({
     defaultValues: { min: formatBound('min'), max: formatBound('max') },
-    resolver: yupResolver(schema),
+    resolver: createFormResolver(schema),
   });
   const typedRange = castIfValid(schema, useWatch({ control: form.control }));
   const buildFilters = (range) => ({

@@ -1,6 +1,5 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { formatCount } from '../../domain/common/formatting.js';
 import { UserError } from '../../domain/common/UserError.js';
 import { ACTIVITY_TYPE_LABELS, COMMON_CALL_OUTCOMES } from '../../domain/crm/leads.js';
@@ -16,6 +15,7 @@ import { DateTimeFields } from '../forms/DateTimeFields.js';
 import { useDeletionConflict } from '../forms/useDeletionConflict.js';
 import { TaskFields } from '../tasks/TaskFields.js';
 import { useSaveTask } from '../tasks/useSaveTask.js';
+import { createFormResolver } from '../forms/createFormResolver.js';
 import {
   Button,
   CheckboxRow,
@@ -75,10 +75,14 @@ export function ActivitySheet({ lead, activity, isNew, onClose }) {
   const { uploads, stageUploads, startUpload, cancelUpload } = useUploads();
   const form = useForm({
     defaultValues: buildInput(activity, followUp),
-    resolver: yupResolver(activitySchema),
+    resolver: createFormResolver(activitySchema),
   });
   const { type, outcome, completesTask, hasFollowUp } = useWatch({ control: form.control });
-  const dueTask = isNew && lead.nextTask && !isAfterToday(lead.nextTask.dueAt) ? lead.nextTask : null;
+  // Completing it changes lead.nextTask, and a second submission must not complete that one.
+  const [dueTask] = useState(() =>
+    isNew && lead.nextTask && !isAfterToday(lead.nextTask.dueAt) ? lead.nextTask : null,
+  );
+  const { isSubmitting } = useFormState({ control: form.control });
   const setField = (name, value) => form.setValue(name, value, { shouldDirty: true });
 
   async function addFiles() {
@@ -146,7 +150,13 @@ export function ActivitySheet({ lead, activity, isNew, onClose }) {
       {uploads.map((upload) => (
         <UploadRow key={upload.id} upload={upload} onCancel={cancelUpload} />
       ))}
-      <Button label="Add photos or files" icon="camera" variant="outline" onPress={addFiles} />
+      <Button
+        label="Add photos or files"
+        icon="camera"
+        variant="outline"
+        isDisabled={isSubmitting}
+        onPress={addFiles}
+      />
       {dueTask && (
         <CheckboxRow
           title={`Complete “${dueTask.title}”`}

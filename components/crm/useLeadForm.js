@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { generateId } from '../../domain/common/ids.js';
@@ -6,6 +5,7 @@ import { formatPhoneNumber } from '../../domain/common/phoneNumbers.js';
 import { buildLeadSchema } from '../../domain/crm/leadSchemas.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useSaveLead } from './useSaveLead.js';
+import { createFormResolver } from '../forms/createFormResolver.js';
 
 function buildInput(lead, user) {
   return {
@@ -28,7 +28,7 @@ export function useLeadForm(storedLead, initialFields = {}) {
   const [leadId] = useState(() => storedLead?.id ?? generateId());
   const form = useForm({
     defaultValues: buildInput(storedLead ?? initialFields, user),
-    resolver: yupResolver(buildLeadSchema(company)),
+    resolver: createFormResolver(buildLeadSchema(company)),
   });
 
   const saveValues = (values) => saveLead({ id: leadId, record: storedLead, values });

@@ -1,9 +1,9 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm, useWatch } from 'react-hook-form';
 import { deckDetailsSchema } from '../../domain/decks/deckSchemas.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { PriceListSheet } from '../catalogue/PriceListSheet.js';
 import { ClientPickerSheet } from '../crm/ClientPickerSheet.js';
+import { createFormResolver } from '../forms/createFormResolver.js';
 import {
   CheckboxRow,
   FormSheet,
@@ -20,7 +20,7 @@ export function DeckDetailsSheet({ deck: { title, leadId, clientName, priceListI
   const { findValidPriceList } = usePriceLists();
   const form = useForm({
     defaultValues: { title, leadId, clientName, priceListId },
-    resolver: yupResolver(deckDetailsSchema),
+    resolver: createFormResolver(deckDetailsSchema),
   });
   const input = useWatch({ control: form.control });
   const showsPrices = input.priceListId !== null;

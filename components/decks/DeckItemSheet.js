@@ -1,9 +1,9 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm, useWatch } from 'react-hook-form';
 import { formatProductName, formatTileVariant } from '../../domain/common/formatting.js';
 import { formatDeckRoom } from '../../domain/decks/decks.js';
 import { deckNoteSchema } from '../../domain/decks/deckSchemas.js';
 import { Thumbnail } from '../media/MediaImage.js';
+import { createFormResolver } from '../forms/createFormResolver.js';
 import { Button, CheckboxRow, FormSheet, Row, SecondaryText, Sheet, Text, TextField } from '../ui/index.js';
 
 function getHeaderProps(product) {
@@ -29,7 +29,7 @@ function ItemLinks({ product, onOpen }) {
 export function DeckItemSheet({ item, product, onClose }) {
   const form = useForm({
     defaultValues: { note: item.note, hasRoom: 'room' in item },
-    resolver: yupResolver(deckNoteSchema),
+    resolver: createFormResolver(deckNoteSchema),
   });
   const hasRoom = useWatch({ control: form.control, name: 'hasRoom' });
   const roomLabel = item.room ? formatDeckRoom(item.room) : 'A room that suits this tile';

@@ -1,8 +1,8 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { object } from 'yup';
 import { formatDecimalInput } from '../../domain/common/decimalInput.js';
 import { useSession } from '../../hooks/useSession.js';
+import { createFormResolver } from './createFormResolver.js';
 import { FormSheet, TextField } from '../ui/index.js';
 
 /** Asks for one number, validated by buildSchema(locale). Closes with { value }. */
@@ -10,7 +10,7 @@ export function DecimalSheet({ title, subtitle, initialValue = '', buildSchema, 
   const { locale } = useSession().company;
   const form = useForm({
     defaultValues: { value: formatDecimalInput(initialValue, locale) },
-    resolver: yupResolver(object({ value: buildSchema(locale) })),
+    resolver: createFormResolver(object({ value: buildSchema(locale) })),
   });
 
   return (

@@ -1,14 +1,14 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { findPeriodLabel, listPeriodOptions, periodSchema } from '../../domain/orders/periods.js';
 import { useSession } from '../../hooks/useSession.js';
+import { createFormResolver } from './createFormResolver.js';
 import { FormSheet, OptionSheet, Row, useOpenSheet } from '../ui/index.js';
 import { CalendarDateField } from './CalendarDateField.js';
 
 const CUSTOM_LABEL = 'Choose dates';
 
 function PeriodDatesSheet({ period, onClose }) {
-  const form = useForm({ defaultValues: period, resolver: yupResolver(periodSchema) });
+  const form = useForm({ defaultValues: period, resolver: createFormResolver(periodSchema) });
 
   return (
     <FormSheet

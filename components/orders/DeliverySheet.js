@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import {
   optionalDateSchema,
@@ -7,6 +6,7 @@ import {
 } from '../../domain/orders/orderSchemas.js';
 import { useSession } from '../../hooks/useSession.js';
 import { OptionalDateField } from '../forms/CalendarDateField.js';
+import { createFormResolver } from '../forms/createFormResolver.js';
 import { FormSheet } from '../ui/index.js';
 import { OrderDetailFields } from './OrderDetailFields.js';
 import { STEP_DATE_LABELS, useUpdateOrder } from './useUpdateOrder.js';
@@ -29,7 +29,7 @@ export function DeliverySheet({ order, onClose }) {
   const schema = buildDeliverySchema(order.confirmedOn, useSession().currentDate);
   const form = useForm({
     defaultValues: Object.fromEntries(Object.keys(schema.fields).map((name) => [name, order[name] ?? ''])),
-    resolver: yupResolver(schema),
+    resolver: createFormResolver(schema),
   });
 
   async function saveDetails(values) {

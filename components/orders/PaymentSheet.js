@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { formatDecimalInput } from '../../domain/common/decimalInput.js';
@@ -8,6 +7,7 @@ import { buildPaymentSchema } from '../../domain/orders/orderSchemas.js';
 import { calculateBalance, PAYMENT_METHOD_LABELS, upsertPayment } from '../../domain/orders/payments.js';
 import { useSession } from '../../hooks/useSession.js';
 import { CalendarDateField } from '../forms/CalendarDateField.js';
+import { createFormResolver } from '../forms/createFormResolver.js';
 import { Button, DeleteButton, FormSheet, listOptions, OptionField, Row, TextField } from '../ui/index.js';
 import { useUpdateOrder } from './useUpdateOrder.js';
 
@@ -32,7 +32,7 @@ export function PaymentSheet({ order, payment, onClose }) {
   const balance = calculateBalance({ ...order, payments: otherPayments });
   const form = useForm({
     defaultValues: { ...initialValues, amount: formatDecimalInput(initialValues.amount, locale) },
-    resolver: yupResolver(
+    resolver: createFormResolver(
       buildPaymentSchema({ locale, currency: order.currency, currentDate, maxAmount: balance }),
     ),
   });

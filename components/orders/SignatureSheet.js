@@ -1,9 +1,9 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { formatPrice, joinDetails } from '../../domain/common/formatting.js';
 import { signatureSchema } from '../../domain/orders/signature.js';
 import { useSession } from '../../hooks/useSession.js';
+import { createFormResolver } from '../forms/createFormResolver.js';
 import { Button, FieldError, Sheet, TextField } from '../ui/index.js';
 import { isSignatureFull, SignaturePad } from './SignaturePad.js';
 
@@ -12,7 +12,10 @@ const signerSchema = signatureSchema.pick(['name']);
 /** The client signs for quote. Closes with { name, strokes }. */
 export function SignatureSheet({ quote, onClose }) {
   const { locale } = useSession().company;
-  const form = useForm({ defaultValues: { name: quote.clientName }, resolver: yupResolver(signerSchema) });
+  const form = useForm({
+    defaultValues: { name: quote.clientName },
+    resolver: createFormResolver(signerSchema),
+  });
   const [strokes, setStrokes] = useState([]);
   const hasLine = strokes.some(({ points }) => points.length > 2);
   const submitSignature = form.handleSubmit(({ name }) => onClose({ name, strokes }));

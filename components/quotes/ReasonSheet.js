@@ -1,5 +1,5 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm, useWatch } from 'react-hook-form';
+import { createFormResolver } from '../forms/createFormResolver.js';
 import { Chip, FormSheet, Row, Text, TextField } from '../ui/index.js';
 
 /** Confirms a rejection or a cancellation, and passes its reason to onSubmit. Closes with true once submitted. */
@@ -13,7 +13,7 @@ export function ReasonSheet({
   onSubmit,
   onClose,
 }) {
-  const form = useForm({ defaultValues: { reason: '' }, resolver: yupResolver(schema) });
+  const form = useForm({ defaultValues: { reason: '' }, resolver: createFormResolver(schema) });
   const typedReason = useWatch({ control: form.control, name: 'reason' });
 
   async function submitReason({ reason }) {

@@ -1,10 +1,10 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { lazy, mixed } from 'yup';
 import { buildPaymentSchema, orderDetailsSchema } from '../../domain/orders/orderSchemas.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useGetLeadQuery } from '../../store/leadApi.js';
 import { useListOrdersInfiniteQuery } from '../../store/orderApi.js';
+import { createFormResolver } from '../forms/createFormResolver.js';
 import { getPagedItems } from '../ui/index.js';
 
 /** Returns the lead's site address and the tax ID of the client's latest order, as they load. */
@@ -46,6 +46,6 @@ export function useConvertForm(quote) {
       advance: { amount: '', paidOn: currentDate, method: 'cash', reference: '' },
     },
     resetOptions: { keepDirtyValues: true },
-    resolver: yupResolver(orderDetailsSchema.shape({ advance })),
+    resolver: createFormResolver(orderDetailsSchema.shape({ advance })),
   });
 }

@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm, useWatch } from 'react-hook-form';
 import { pickChanges } from '../../domain/common/changes.js';
 import { Decimal } from '../../domain/common/decimal.js';
@@ -9,6 +8,7 @@ import { resolveNetRate } from '../../domain/quotes/negotiation.js';
 import { applyQuantity, buildQuantityInput } from '../../domain/quotes/quantityInput.js';
 import { useAreaUnit } from '../../hooks/useAreaUnit.js';
 import { useSession } from '../../hooks/useSession.js';
+import { createFormResolver } from '../forms/createFormResolver.js';
 
 /** Discounts are stored to ten decimals and shown to two. */
 export const roundDiscount = (discountPct) => new Decimal(discountPct).toDecimalPlaces(2).toFixed();
@@ -46,7 +46,7 @@ export function useQuoteLineForm(line, { currency, overallDiscountPct }) {
   const schema = buildQuoteLineSchema(options);
   const form = useForm({
     defaultValues: buildInput(line, { areaUnit, locale: company.locale }),
-    resolver: yupResolver(schema),
+    resolver: createFormResolver(schema),
     mode: 'onChange',
   });
   const input = useWatch({ control: form.control });

@@ -1,9 +1,9 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { taskSchema } from '../../domain/crm/leadSchemas.js';
 import { formatDateTime } from '../../domain/crm/tasks.js';
 import { useDeleteTaskMutation } from '../../store/taskApi.js';
 import { useDeletionConflict } from '../forms/useDeletionConflict.js';
+import { createFormResolver } from '../forms/createFormResolver.js';
 import {
   Button,
   DeleteButton,
@@ -41,7 +41,7 @@ export function TaskSheet({ task, newTaskHeading, hasLeadLink, children, onClose
   const deleteTask = useDeletionConflict(requestDeletion, 'task');
   const form = useForm({
     defaultValues: { title: task.title, dueAt: task.dueAt },
-    resolver: yupResolver(taskSchema),
+    resolver: createFormResolver(taskSchema),
   });
 
   async function submitTask(values) {

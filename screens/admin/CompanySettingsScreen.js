@@ -1,10 +1,10 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { COMPANY_CONFLICT_FIELDS } from '../../components/admin/companyConflictFields.js';
 import { ExtraPresetsField } from '../../components/admin/ExtraPresetsField.js';
 import { LogoField } from '../../components/admin/LogoField.js';
 import { RegionalFields } from '../../components/admin/RegionalFields.js';
+import { createFormResolver } from '../../components/forms/createFormResolver.js';
 import {
   Card,
   CheckboxRow,
@@ -45,7 +45,7 @@ export function CompanySettingsScreen({ navigation }) {
   );
   const form = useForm({
     defaultValues: buildInput(company),
-    resolver: yupResolver(buildCompanySchema(company)),
+    resolver: createFormResolver(buildCompanySchema(company)),
   });
   const isRoundOffEnabled = useWatch({ control: form.control, name: 'isRoundOffEnabled' });
 

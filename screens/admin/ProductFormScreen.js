@@ -1,9 +1,9 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { ProductImagesCard } from '../../components/admin/ProductImagesCard.js';
 import { ProductTagsCard } from '../../components/admin/ProductTagsCard.js';
 import { useConfirmCoverage } from '../../components/admin/useConfirmCoverage.js';
+import { createFormResolver } from '../../components/forms/createFormResolver.js';
 import {
   Card,
   CheckboxRow,
@@ -78,7 +78,7 @@ export function ProductFormScreen({ navigation, route }) {
   const [productId] = useState(() => storedProduct?.id ?? generateId());
   const form = useForm({
     defaultValues: buildInput(storedProduct ?? EMPTY_PRODUCT, company.locale),
-    resolver: yupResolver(buildProductSchema(company)),
+    resolver: createFormResolver(buildProductSchema(company)),
   });
   const isActive = useWatch({ control: form.control, name: 'active' });
 

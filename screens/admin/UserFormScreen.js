@@ -1,9 +1,9 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { AccountActions } from '../../components/admin/AccountActions.js';
 import { MonthlyTargetCard } from '../../components/admin/MonthlyTargetCard.js';
 import { PhoneField } from '../../components/forms/PhoneField.js';
+import { createFormResolver } from '../../components/forms/createFormResolver.js';
 import {
   Card,
   CheckboxRow,
@@ -134,7 +134,7 @@ export function UserFormScreen({ navigation, route }) {
   const [id] = useState(() => storedUser?.id ?? generateId());
   const form = useForm({
     defaultValues: buildInput(storedUser ?? EMPTY_USER, priceLists, company.locale),
-    resolver: yupResolver(buildUserSchema(company)),
+    resolver: createFormResolver(buildUserSchema(company)),
   });
 
   /** Resolves with the toast to show. */

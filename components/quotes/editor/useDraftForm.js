@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useEffect, useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { omitFields, pickFields } from '../../../domain/common/changes.js';
@@ -16,6 +15,7 @@ import { buildQuoteSchema } from '../../../domain/quotes/quoteSchemas.js';
 import { useProductsById } from '../../../hooks/useCatalogue.js';
 import { useSession } from '../../../hooks/useSession.js';
 import { useStableCallback } from '../../../hooks/useStableCallback.js';
+import { createFormResolver } from '../../forms/createFormResolver.js';
 
 /** Returns what the editor holds for draft: the form's input, and the lists of rooms, lines and extras. */
 export function buildContent(draft, locale) {
@@ -42,7 +42,7 @@ export function useDraftForm(initialDraft) {
   );
   const form = useForm({
     defaultValues: initialContent.input,
-    resolver: yupResolver(schema),
+    resolver: createFormResolver(schema),
     mode: 'onChange',
   });
   const input = useWatch({ control: form.control });

@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useMemo } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { formatDecimalInput } from '../../../domain/common/decimalInput.js';
@@ -13,6 +12,7 @@ import {
 import { buildExtraSchema } from '../../../domain/quotes/extraSchemas.js';
 import { calculateExtraAmount } from '../../../domain/quotes/pricing.js';
 import { useSession } from '../../../hooks/useSession.js';
+import { createFormResolver } from '../../forms/createFormResolver.js';
 import {
   Button,
   Chip,
@@ -63,7 +63,7 @@ export function ExtraSheet({ extra, lines, currency, loadKg, onClose }) {
   const schema = useMemo(() => buildExtraSchema({ locale }), [locale]);
   const form = useForm({
     defaultValues: { id: extra?.id ?? generateId(), ...buildInput(extra ?? EMPTY_EXTRA, locale) },
-    resolver: yupResolver(schema),
+    resolver: createFormResolver(schema),
   });
   const input = useWatch({ control: form.control });
   const validExtra = castIfValid(schema, input);

@@ -1,7 +1,7 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { object, string } from 'yup';
+import { createFormResolver } from '../../../components/forms/createFormResolver.js';
 import { FormSheet, TextField } from '../../../components/ui/index.js';
 import { UserError } from '../../../domain/common/UserError.js';
 import {
@@ -18,7 +18,7 @@ import {
 const nameSchema = object({ name: string().required('Enter a name') });
 
 function NameSheet({ onSubmit }) {
-  const form = useForm({ defaultValues: { name: '' }, resolver: yupResolver(nameSchema) });
+  const form = useForm({ defaultValues: { name: '' }, resolver: createFormResolver(nameSchema) });
 
   return (
     <FormSheet title="Client" form={form} submitLabel="Save" onSubmit={onSubmit}>

@@ -1,7 +1,7 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm, useFormState } from 'react-hook-form';
 import { ScrollView, View } from 'react-native';
 import { array, object, string } from 'yup';
+import { createFormResolver } from '../../../components/forms/createFormResolver.js';
 import { FieldError, FormScreen, FormSheet, TextField } from '../../../components/ui/index.js';
 import {
   fillFields,
@@ -21,7 +21,7 @@ const schema = object({
 function RoomForm({ Form }) {
   const form = useForm({
     defaultValues: { name: '', doors: [{ width: '90' }] },
-    resolver: yupResolver(schema),
+    resolver: createFormResolver(schema),
   });
   const doorsError = useFormState({ control: form.control }).errors.doors;
 
