@@ -1,5 +1,6 @@
 // firestore.rules cannot import domain/, so these tests fail when only one of the two changes.
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
+import { serverTimestamp } from 'firebase/firestore/lite';
 import { addCalendarDays, getCalendarDate } from '../../domain/common/calendarDates.js';
 import * as limits from '../../domain/common/limits.js';
 import { getDiscountLimitPct } from '../../domain/company/roles.js';
@@ -20,6 +21,7 @@ import {
 const { owner } = callers;
 // UTC+14, where a date starts first.
 const EARLIEST_TIME_ZONE = 'Pacific/Kiritimati';
+const REQUIRED_FIELDS_BY_LEAD_STATUS = { lost: { lostAt: serverTimestamp() } };
 
 function createMeasuredLine(overrides) {
   return createLine(owner, { measurement: { ...buildQuoteLine().measurement, ...overrides } });
@@ -103,7 +105,7 @@ test.each(Object.keys(AREA_UNIT_LABELS))('allows the most precise area in %s', a
 });
 
 test.each(Object.keys(LEAD_STATUS_LABELS))('allows the lead status %s', async (status) => {
-  await assertSucceeds(createLead(owner, { status }));
+  await assertSucceeds(createLead(owner, { status, ...REQUIRED_FIELDS_BY_LEAD_STATUS[status] }));
 });
 
 test.each(Object.keys(ACTIVITY_TYPE_LABELS))('allows the activity type %s', async (type) => {
