@@ -13,7 +13,7 @@ export function buildKpiItems(kpis, period) {
   return [
     buildKpiItem('revenue', 'Revenue', period.formatAmount),
     buildKpiItem('orders', 'Orders', period.formatInteger),
-    buildKpiItem('averageOrderValue', 'Average order', period.formatAmount),
+    buildKpiItem('averageOrderValue', 'Average order value', period.formatAmount),
     buildKpiItem('conversionPct', 'Conversion', formatWholePercent),
   ];
 }
