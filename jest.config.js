@@ -129,7 +129,8 @@ export default async function createConfig() {
     maxWorkers: (await areEmulatorsRunning(TEST_BASE_PORT)) ? 1 : 2,
     // A worker retains about 20 MB per test file. The limit also counts garbage, and a restart costs seconds.
     workerIdleMemoryLimit: '1800MB',
-    testTimeout: 120_000,
+    // The longest test takes about 30 s, and several times that on a shared machine.
+    testTimeout: 300_000,
     projects: [
       ...['domain', 'rules', 'functions', 'browser'].map(createNodeProject),
       {
