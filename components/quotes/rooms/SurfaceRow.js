@@ -28,24 +28,39 @@ const THUMBNAIL_SIZE = 44;
 
 function SurfaceFields({ form, path, title, kind, scale, isFirstOfKind }) {
   if (kind === 'wall') {
+    const bottomField = (
+      <DimensionField
+        form={form}
+        scale={scale}
+        name={`${path}.bottom`}
+        label="From"
+        accessibleName={`${title} bottom`}
+        placeholder={isFirstOfKind ? 'Floor' : 'Last band'}
+      />
+    );
+    const topField = (
+      <DimensionField
+        form={form}
+        scale={scale}
+        name={`${path}.top`}
+        label="Up to"
+        accessibleName={`${title} top`}
+        placeholder="Ceiling"
+      />
+    );
+    // Four fields in a row leave no width for an error message.
+    if (scale === 'feetAndInches') {
+      return (
+        <>
+          <Row>{bottomField}</Row>
+          <Row>{topField}</Row>
+        </>
+      );
+    }
     return (
       <Row align="flex-start">
-        <DimensionField
-          form={form}
-          scale={scale}
-          name={`${path}.bottom`}
-          label="From"
-          accessibleName={`${title} bottom`}
-          placeholder={isFirstOfKind ? 'Floor' : 'Last band'}
-        />
-        <DimensionField
-          form={form}
-          scale={scale}
-          name={`${path}.top`}
-          label="Up to"
-          accessibleName={`${title} top`}
-          placeholder="Ceiling"
-        />
+        {bottomField}
+        {topField}
       </Row>
     );
   }

@@ -1,5 +1,6 @@
 import { CrmScreen } from '../../../screens/crm/CrmScreen.js';
 import { LeadDetailScreen } from '../../../screens/crm/LeadDetailScreen.js';
+import { ServiceError } from '../../../services/ServiceError.js';
 import {
   buildLead,
   buildQuote,
@@ -14,14 +15,17 @@ import {
 
 const buildPage = (items) => ({ items, nextCursor: null });
 
-function renderLead({ quotes = [], nextTask = null }) {
+function renderLead({ quotes = [], nextTask = null, services }) {
   const leads = {
-    getLead: async () => ({ ...buildLead({ createdAt: 0, updatedAt: 0 }), nextTask }),
+    getLead: async () => ({ ...buildLead({ createdAt: 0, updatedAt: 0 }), nextTask, laterTasks: [] }),
     listLeadRecords: async ({ collectionName }) => buildPage(collectionName === 'Quote' ? quotes : []),
     saveLead: jest.fn(async ({ record, values }) => ({ ...record, ...values })),
     completeTasks: jest.fn(),
   };
-  return { ...renderScreen(LeadDetailScreen, { params: { leadId: 'lead-1' }, services: { leads } }), leads };
+  return {
+    ...renderScreen(LeadDetailScreen, { params: { leadId: 'lead-1' }, services: { leads, ...services } }),
+    leads,
+  };
 }
 
 function renderLeads(leads) {
@@ -47,6 +51,40 @@ test('the timeline shows a quote’s steps, and opens its order', async () => {
 
   expect(screen.root).toHaveTextContent(/Order confirmed.*Quote approved.*Quote sent/);
   expect(onNavigate).toHaveBeenCalledWith('OrderDetail', { orderId: 'order-1' });
+});
+
+test('saving an activity again after a failed follow-up completes no other task', async () => {
+  const buildSavedRecord = async ({ id, record, values }) => ({
+    ...record,
+    ...values,
+    id,
+    version: (record?.version ?? 0) + 1,
+  });
+  const saveTask = jest
+    .fn(buildSavedRecord)
+    .mockImplementationOnce(buildSavedRecord)
+    .mockRejectedValueOnce(new ServiceError('unconfirmed', 'The commit timed out'));
+  const services = {
+    activities: { saveActivity: buildSavedRecord },
+    tasks: { saveTask },
+    preferences: { hasAskedForReminders: async () => true },
+  };
+  const { leads } = renderLead({ nextTask: buildTask({ dueAt: 0 }), services });
+  await pressButton('Log activity');
+  leads.getLead = async () => ({
+    ...buildLead(),
+    nextTask: buildTask({ id: 'task-2', dueAt: 0 }),
+    laterTasks: [],
+  });
+  await pressElement('checkbox', /^Complete/);
+  await pressElement('checkbox', 'Schedule a follow-up');
+  await pressButton('Save activity');
+  await screen.findByText(/couldn’t confirm/);
+
+  await pressButton('Save activity');
+
+  await screen.findByText('Activity saved');
+  expect(saveTask).not.toHaveBeenCalledWith(expect.objectContaining({ id: 'task-2' }));
 });
 
 describe('marking a lead with a task lost', () => {
