@@ -8,7 +8,7 @@ import { buildTask, formatDateTime, getTaskGroup } from '../../domain/crm/tasks.
 import { useDeleteActivityMutation, useSaveActivityMutation } from '../../store/activityApi.js';
 import { useSaveTaskMutation } from '../../store/taskApi.js';
 import { EditableActivityAttachments } from '../attachments/ActivityAttachments.js';
-import { UploadRow } from '../attachments/UploadList.js';
+import { UploadList, UploadRow } from '../attachments/UploadList.js';
 import { usePickAttachments } from '../attachments/usePickAttachments.js';
 import { useUploads } from '../attachments/useUploadQueue.js';
 import { DateTimeFields } from '../forms/DateTimeFields.js';
@@ -83,6 +83,7 @@ export function ActivitySheet({ lead, activity, isNew, onClose }) {
     isNew && lead.nextTask && !isAfterToday(lead.nextTask.dueAt) ? lead.nextTask : null,
   );
   const { isSubmitting } = useFormState({ control: form.control });
+  const isUploading = uploads.some(({ status }) => status === 'uploading');
   const setField = (name, value) => form.setValue(name, value, { shouldDirty: true });
 
   async function addFiles() {
@@ -121,6 +122,8 @@ export function ActivitySheet({ lead, activity, isNew, onClose }) {
         )
       }
       form={form}
+      // The form takes no taps while it saves, so running uploads show above it, where they can be cancelled.
+      toolbar={isUploading && <UploadList uploads={uploads} cancelUpload={cancelUpload} />}
       hasUnsavedInput={uploads.length > 0}
       submitLabel="Save activity"
       onSubmit={submitActivity}
@@ -147,9 +150,8 @@ export function ActivitySheet({ lead, activity, isNew, onClose }) {
         </ChipRow>
       )}
       {!isNew && <EditableActivityAttachments activity={activity} />}
-      {uploads.map((upload) => (
-        <UploadRow key={upload.id} upload={upload} onCancel={cancelUpload} />
-      ))}
+      {!isUploading &&
+        uploads.map((upload) => <UploadRow key={upload.id} upload={upload} onCancel={cancelUpload} />)}
       <Button
         label="Add photos or files"
         icon="camera"

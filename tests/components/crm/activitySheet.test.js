@@ -9,6 +9,7 @@ import {
   buildAttachment,
   buildLead,
   buildTask,
+  fireEvent,
   pressButton,
   pressElement,
   renderComponent,
@@ -60,6 +61,17 @@ test('stays open until its files are stored', async () => {
 
   expect(await screen.findByRole('progressbar', { name: 'Uploading Plan.pdf' })).toBeOnTheScreen();
   expect(onClose).not.toHaveBeenCalled();
+});
+
+test('a running upload can be cancelled while the form saves', async () => {
+  const uploadAttachment = jest.fn(() => new Promise(() => {}));
+  renderActivitySheet({ uploadAttachment });
+  await saveWithFiles();
+  await screen.findByRole('progressbar', { name: 'Uploading Plan.pdf' });
+
+  fireEvent.press(screen.getAllByRole('button', { name: 'Cancel upload' })[0]);
+
+  expect(uploadAttachment.mock.lastCall[0].signal.aborted).toBe(true);
 });
 
 test('uploads files in order, and repeats only the one that failed', async () => {
