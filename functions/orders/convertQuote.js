@@ -41,6 +41,8 @@ function markLeadWon({ firestore, transaction }, lead, instant) {
   const version = lead.version + 1;
   transaction.update(firestore.collection('Lead').doc(lead.id), {
     status: 'won',
+    lossReason: null,
+    lostAt: null,
     version,
     updatedAt: instant,
   });

@@ -1,7 +1,7 @@
 import { cancelOrder } from '../../functions/orders/cancelOrder.js';
 import { confirmOrder } from '../../functions/orders/convertQuote.js';
 import { firestore, mediaStore, findDocument, seedDocuments, seedQuote } from '../helpers/backend.js';
-import { buildProduct, buildQuoteLine } from '../helpers/builders.js';
+import { buildLead, buildProduct, buildQuoteLine } from '../helpers/builders.js';
 import { seedQuotePrerequisites } from '../helpers/quoteExport.js';
 
 const OWNER_CONTEXT = { firestore, mediaStore, caller: { id: 'user-1' } };
@@ -72,6 +72,15 @@ test('marks the lead won', async () => {
   await runConversion();
 
   expect(await findDocument('Lead/lead-1')).toMatchObject({ status: 'won', version: 2 });
+});
+
+test('clears the loss of a lead that orders after all', async () => {
+  await seedDocuments('Lead', [buildLead({ status: 'lost', lossReason: 'No response', lostAt: new Date() })]);
+  await seedApprovedQuote();
+
+  await runConversion();
+
+  expect(await findDocument('Lead/lead-1')).toMatchObject({ status: 'won', lossReason: null, lostAt: null });
 });
 
 test('refuses a quote at midnight after validUntil in the company time zone', async () => {
