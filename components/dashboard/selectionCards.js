@@ -24,10 +24,10 @@ export function TrendCard({ row, children }) {
   );
 }
 
-export function BrandSplitCard({ row, period, children }) {
+export function BrandSplitCard({ row, period, isDetailed, children }) {
   return (
     <TitledCard title="Brand split" row={row}>
-      <BrandSplit row={row} period={period} />
+      <BrandSplit row={row} period={period} isDetailed={isDetailed} />
       {children}
     </TitledCard>
   );

@@ -30,7 +30,17 @@ const FIGURES = {
   comparableMonths: buildTotals(12, { 0: '400000.00', 9: '33290.00' }),
   regions: [{ key: 'West', label: 'West', ...SALES }],
   brands: [],
-  channels: [],
+  channels: [
+    {
+      key: 'Retail',
+      label: 'Retail',
+      ...SALES,
+      brands: [
+        { label: 'Aurelia', months: buildTotals(12, { 0: '500000.00' }) },
+        { label: 'Kaveri', months: buildTotals(12, { 9: '16645.00' }) },
+      ],
+    },
+  ],
   executives: [
     { key: 'user-1', label: 'Asha', monthlyTarget: '20000.00', ...SALES },
     { key: 'user-2', label: 'Ravi', monthlyTarget: '50000.00', ...NO_SALES },
@@ -76,6 +86,12 @@ test.each(['Region', 'Top tiles'])('the %s drill-down shows the exact amount', a
   await pressButton(title);
 
   expect(await screen.findByText('₹5,16,645.00')).toBeOnTheScreen();
+});
+
+test('the Channel drill-down shows the exact amount of each brand', async () => {
+  await pressButton('Channel');
+
+  expect(await screen.findByText('₹5,00,000.00')).toBeOnTheScreen();
 });
 
 test('shows the open quotes and the loss reasons', async () => {
