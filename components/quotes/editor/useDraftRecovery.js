@@ -52,7 +52,7 @@ export function useDraftRecovery({ editor, disableDiscardGuard }) {
     }
     const shouldRevise = await openSheet(ConfirmSheet, {
       title: 'This quote has been sent',
-      message: `It was sent at ${formatCurrency(sentQuote.total, sentQuote.currency, locale)}, without your latest changes. You can keep them in a revision.`,
+      message: `It was sent at ${formatCurrency(sentQuote.amountPayable, sentQuote.currency, locale)}, without your latest changes. You can keep them in a revision.`,
       confirmLabel: 'Keep as revision',
       cancelLabel: 'Discard changes',
     });

@@ -28,13 +28,14 @@ export function useSurfaceActions({ form, parsedInput, surfaceArray }, { draft, 
   const showToast = useShowToast();
   const { locale } = useSession().company;
   const productsById = useProductsById();
+  const priceListError = validateNewLine({ lineCount: 0, priceList, currency: draft.currency });
   const getSurfaces = () => form.getValues('surfaces');
   const getFloorIndex = () => getSurfaces().findIndex(({ kind }) => kind === 'floor');
   const setLine = (index, line) => surfaceArray.update(index, { ...getSurfaces()[index], line });
 
   async function pickProduct(kind) {
-    if (!priceList) {
-      showToast({ message: validateNewLine({ lineCount: 0, priceList }), isError: true });
+    if (priceListError) {
+      showToast({ message: priceListError, isError: true });
       return null;
     }
     const lines = [...draft.lines, ...getSurfaces().flatMap(({ line }) => line ?? [])];
@@ -43,7 +44,7 @@ export function useSurfaceActions({ form, parsedInput, surfaceArray }, { draft, 
 
   function findQuotableProduct(line) {
     const product = productsById.get(line?.productId);
-    return priceList && product && isQuotable(product, priceList) ? product : null;
+    return !priceListError && product && isQuotable(product, priceList) ? product : null;
   }
 
   async function addSurface(kind) {

@@ -185,3 +185,12 @@ describe('the tile picker', () => {
     await waitFor(() => expect(onClose).toHaveBeenCalledWith(PRODUCTS.slice(1)));
   });
 });
+
+test('offers no tile from a list whose currency is no longer the draft’s', async () => {
+  await openRoomSheet({ ...BATHROOM_DRAFT, currency: 'AED' }, BATHROOM_DRAFT.rooms[0].id);
+
+  await pressButton('Add skirting');
+
+  expect(await screen.findByText(/^Retail is now in INR, and this quote is in AED/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Skirting height')).not.toBeOnTheScreen();
+});
