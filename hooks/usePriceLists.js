@@ -13,7 +13,7 @@ export function usePriceLists() {
   const validPriceLists = priceLists.filter((priceList) => isPriceListValid(priceList, currentDate));
   const findValidPriceList = (priceListId) => validPriceLists.find(({ id }) => id === priceListId) ?? null;
   const selectedPriceList =
-    findValidPriceList(selectedId ?? user.priceListIds[0]) ?? validPriceLists[0] ?? null;
+    findValidPriceList(selectedId) ?? findValidPriceList(user.priceListIds[0]) ?? validPriceLists[0] ?? null;
 
   return { priceListsQuery, allPriceLists, priceLists, selectedPriceList, findValidPriceList };
 }

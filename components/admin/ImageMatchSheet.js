@@ -89,7 +89,9 @@ export function ImageMatchSheet({ pickedFiles, products, onClose }) {
   const pendingMatches = matches.filter(({ id, product }) => product && outcomes[id] !== ADDED);
 
   function changeProduct(id, product) {
-    setMatches((current) => current.map((match) => (match.id === id ? { ...match, product } : match)));
+    setMatches((current) =>
+      current.map((match) => (match.id === id ? { ...match, product, isEdited: true } : match)),
+    );
     setOutcomes((current) => omitFields(current, [id]));
   }
 
@@ -111,7 +113,7 @@ export function ImageMatchSheet({ pickedFiles, products, onClose }) {
       subtitle="By the code in each file name. Tap one to change it."
       listHeight={FULL_LIST_HEIGHT}
       toolbar={progress !== null && <ProgressBar fraction={progress} label="Adding images" />}
-      hasUnsavedInput={upload.isPending}
+      hasUnsavedInput={upload.isPending || pendingMatches.some(({ isEdited }) => isEdited)}
       errorMessage={upload.errorMessage}
       footer={
         pendingMatches.length > 0 ? (

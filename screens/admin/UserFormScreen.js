@@ -111,7 +111,7 @@ function PriceListChoices({ form }) {
           ))}
         </ListCard>
       )}
-      {selectedIds.length === 0 && (
+      {!priceLists.some(({ id }) => selectedIds.includes(id)) && (
         <Notice tone="warning" message="Without a price list they can browse but not quote." />
       )}
     </>

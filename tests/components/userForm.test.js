@@ -26,3 +26,17 @@ test.each([
   await screen.findByText('User saved');
   expect(saveUser.mock.lastCall[0].values.monthlyTarget).toEqual(expected);
 });
+
+test('warns that a user whose only price list is archived cannot quote', async () => {
+  const user = buildUser();
+  const priceLists = [buildPriceList({ isArchived: true }), buildPriceList({ id: 'trade', name: 'Trade' })];
+  const services = {
+    users: { listUsers: async () => [user] },
+    catalogue: { listPriceLists: async () => priceLists },
+  };
+
+  renderScreen(UserFormScreen, { params: { user }, services });
+
+  await screen.findByText('Trade');
+  expect(screen.getByText('Without a price list they can browse but not quote.')).toBeOnTheScreen();
+});

@@ -93,3 +93,15 @@ test('Match images drops one match and assigns another by hand', async () => {
     [{ product: { id: 'product-2' }, pickedFile: pickedFiles[1] }],
   ]);
 });
+
+test('Match images shows the discard confirmation after a match was assigned by hand', async () => {
+  const pickedFiles = [{ uri: 'IMG_1.jpg', fileName: 'IMG_1.jpg', mimeType: 'image/jpeg' }];
+  renderSheet(ImageMatchSheet, { pickedFiles, products: PRODUCTS }, { services: { catalogue } });
+  await pressButton(/^IMG_1\.jpg/);
+  await pressButton('Kota Blue');
+  await screen.findByText('Add 1 image');
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+});

@@ -1,4 +1,6 @@
+import { act } from '@testing-library/react-native';
 import { CatalogueScreen } from '../../../screens/catalogue/CatalogueScreen.js';
+import { preferencesSlice } from '../../../store/preferencesSlice.js';
 import {
   buildPriceList,
   buildProduct,
@@ -87,4 +89,19 @@ test('scrolling hides the title and keeps the search field', async () => {
 
   expect(screen.queryByRole('heading', { name: 'Catalogue' })).not.toBeOnTheScreen();
   expect(screen.getByLabelText('Search the catalogue')).toBeOnTheScreen();
+});
+
+test('uses the user’s default price list when the remembered one has ended', async () => {
+  const priceLists = [
+    buildPriceList({ id: 'dealer', name: 'Dealer' }),
+    buildPriceList({ id: 'ended', name: 'Monsoon', validTo: '2020-12-31' }),
+    priceList,
+  ];
+  const catalogue = { listProducts: async () => PRODUCTS, listPriceLists: async () => priceLists };
+  screen.unmount();
+  const { store } = renderScreen(CatalogueScreen, { services: { catalogue } });
+
+  await act(async () => store.dispatch(preferencesSlice.actions.priceListSelected('ended')));
+
+  expect(await screen.findByRole('button', { name: 'Prices: Retail' })).toBeOnTheScreen();
 });
