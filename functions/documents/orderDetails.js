@@ -4,6 +4,7 @@ import { formatCalendarDate, formatCurrency, joinDetails } from '../../domain/co
 import { calculateAmountPaid, PAYMENT_METHOD_LABELS } from '../../domain/orders/payments.js';
 import { buildSignaturePath, SIGNATURE_SIZE } from '../../domain/orders/signature.js';
 import { createRule, createSpacer, stackBlocks } from './blocks.js';
+import { drawNotes } from './notes.js';
 import { appendBlock, appendGap, CONTENT_WIDTH } from './page.js';
 import { drawParties } from './parties.js';
 import { COLORS, GAP, TABLE_STYLES, TEXT_STYLES } from './styles.js';
@@ -12,11 +13,20 @@ import { createText } from './text.js';
 
 const SIGNATURE_WIDTH = 180;
 const STROKE_WIDTH = 1.1;
+// A panel cannot span pages and shortens a long text, so a longer address is printed below it.
+const MAX_PANEL_ADDRESS = { length: 160, lineCount: 6 };
+
+function isLongAddress(address) {
+  return (
+    address.length > MAX_PANEL_ADDRESS.length || address.split('\n').length > MAX_PANEL_ADDRESS.lineCount
+  );
+}
 
 export function drawDeliveryDetails(pdf, { sale: order }) {
   const { deliveryAddress, deliveryDate, dispatchedOn, deliveredOn, purchaseOrderNumber } = order;
+  const hasLongAddress = deliveryAddress !== null && isLongAddress(deliveryAddress);
   drawParties(pdf, [
-    { label: 'Deliver to', details: [deliveryAddress] },
+    { label: 'Deliver to', details: hasLongAddress ? [] : [deliveryAddress] },
     {
       label: 'Delivery',
       name: deliveryDate && `Planned for ${formatCalendarDate(deliveryDate)}`,
@@ -27,6 +37,7 @@ export function drawDeliveryDetails(pdf, { sale: order }) {
     },
     { label: 'Purchase order', name: purchaseOrderNumber, details: [] },
   ]);
+  if (hasLongAddress) drawNotes(pdf, [{ label: 'Deliver to', text: deliveryAddress }]);
 }
 
 /** A cancelled order lists what was paid, and has no balance. */

@@ -1,7 +1,7 @@
 import { formatCount, formatFileSize, formatNumber } from '../../domain/common/formatting.js';
 import { MAX_IMPORT_SIZE_BYTES } from '../../domain/common/limits.js';
 import { formatCell, listNonEmptyTexts } from './cellText.js';
-import { buildHeaders, findHeaderRow, selectBestSheet } from './headerRows.js';
+import { buildHeaders, findHeaderRow, HEADER_SEARCH_ROW_COUNT, selectBestSheet } from './headerRows.js';
 import { createImportError } from './importErrors.js';
 import { readCsv } from './readCsv.js';
 import { readXlsx } from './readXlsx.js';
@@ -71,6 +71,13 @@ async function readSheets(bytes, countFields) {
   return sheets.map((sheet) => ({ ...sheet, ...findHeaderRow(sheet.rows, countFields) }));
 }
 
+/** One field is too few to tell headings from a title, unless the sheet has only one column. */
+function recognizeSingleColumn(sheet, countFields) {
+  const firstRows = sheet.rows.slice(0, HEADER_SEARCH_ROW_COUNT);
+  const headerIndex = firstRows.findIndex((cells) => countFields(cells) === 1);
+  return sheet.cellCount === 1 && headerIndex !== -1 ? { ...sheet, headerIndex, fieldCount: 1 } : sheet;
+}
+
 /**
  * Returns { tables, warnings }, with a table for each visible sheet whose headings countFields(cells) recognises, or
  * else for the likeliest sheet. A record is { row, cells }. noun names a row in messages.
@@ -79,12 +86,17 @@ export async function readTables({ fileName, bytes }, { countFields, noun }) {
   const sheets = await readSheets(bytes, countFields);
   const recognizedSheets = sheets.filter(({ fieldCount }) => fieldCount > 0);
   const selectedSheets =
-    recognizedSheets.length > 0 ? recognizedSheets : [selectBestSheet(sheets, countFields)];
+    recognizedSheets.length > 0
+      ? recognizedSheets
+      : [recognizeSingleColumn(selectBestSheet(sheets, countFields), countFields)];
   const tables = selectedSheets.map(buildTable).filter(({ records }) => records.length > 0);
   const rowCount = tables.reduce((sum, { records }) => sum + records.length, 0);
   assertRowCount(rowCount, { fileName, noun });
 
-  const skippedSheets = sheets.filter((sheet) => !selectedSheets.includes(sheet) && sheet.rows.length > 0);
+  const selectedNames = selectedSheets.map(({ sheetName }) => sheetName);
+  const skippedSheets = sheets.filter(
+    (sheet) => !selectedNames.includes(sheet.sheetName) && sheet.rows.length > 0,
+  );
   const warnings = [
     ...selectedSheets.flatMap(listSheetWarnings),
     ...skippedSheets.map(

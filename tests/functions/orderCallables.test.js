@@ -109,6 +109,12 @@ test('prints a measured area with two decimals', async () => {
   expect(extractPdfText(await downloadOrderPdf('order-1', owner))).toContain('Statuario Gold 6.99 m²');
 });
 
+test('prints every line of a delivery address that is longer than a page', async () => {
+  await seedOrder({ deliveryAddress: 'Gate\n'.repeat(100) });
+
+  expect(extractPdfText(await downloadOrderPdf('order-1', owner)).match(/Gate/g)).toHaveLength(100);
+});
+
 describe('an existing order', () => {
   beforeEach(() => seedOrder());
 

@@ -1,6 +1,7 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { countProductFields } from '../../../functions/imports/columns.js';
 import { readTables } from '../../../functions/imports/readTable.js';
+import { countLeadFields } from '../../../functions/leads/leadColumns.js';
 import { buildXlsx } from './sheetFiles.js';
 
 const SHEET_PATH = 'xl/worksheets/sheet1.xml';
@@ -123,4 +124,13 @@ test.each([
   const bytes = editPart(buildXlsx(ROWS), SHEET_PATH, '><v>880</v>', ` ${cellXml}`);
 
   expect((await readRows(bytes))[1]).toEqual(['T-1', 'Arvano', expectedCell]);
+});
+
+test('finds the heading of a single column of names below a title', async () => {
+  const file = { fileName: 'leads.csv', bytes: Buffer.from('Exhibition visitors\nName\nFarah Merchant') };
+
+  expect(await readTables(file, { countFields: countLeadFields, noun: 'lead' })).toMatchObject({
+    tables: [{ headers: ['Name'], records: [{ row: 3, cells: ['Farah Merchant'] }] }],
+    warnings: [],
+  });
 });
