@@ -4,6 +4,7 @@ import { UserError } from '../../domain/common/UserError.js';
 import { buildClientFields } from '../../domain/quotes/quoteDrafts.js';
 import { useProductsById } from '../../hooks/useCatalogue.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
+import { useListProductsQuery } from '../../store/catalogueApi.js';
 import { useLazyGetClientQuery } from '../../store/quoteApi.js';
 import { NO_PRICE_LIST_MESSAGE } from '../catalogue/PriceListSheet.js';
 import { useConfirmOmissions } from '../quotes/useConfirmOmissions.js';
@@ -19,6 +20,15 @@ export function useQuoteDeck(deck) {
   const productsById = useProductsById();
   const { selectedPriceList, findValidPriceList } = usePriceLists();
   const [getClient] = useLazyGetClientQuery();
+  const { refetch: reloadProducts } = useListProductsQuery();
+
+  /** Another device may have added a product that is newer than the cached catalogue. */
+  async function listDeckProducts() {
+    const productIds = deck.items.map(({ productId }) => productId);
+    if (productIds.every((id) => productsById.has(id))) return productIds.map((id) => productsById.get(id));
+    const products = await reloadProducts().unwrap();
+    return productIds.flatMap((productId) => products.filter(({ id }) => id === productId));
+  }
 
   async function confirmPriceList({ id, name }) {
     if (deck.priceListId === null || deck.priceListId === id) return true;
@@ -34,7 +44,7 @@ export function useQuoteDeck(deck) {
     if (!priceList) throw new UserError('The user has no valid price list', NO_PRICE_LIST_MESSAGE);
     if (!(await confirmPriceList(priceList))) return;
 
-    const products = deck.items.map(({ productId }) => productsById.get(productId)).filter(Boolean);
+    const products = await listDeckProducts();
     const omittedProducts = products.filter((product) => !isQuotable(product, priceList));
     if (!(await confirmOmissions(omittedProducts, priceList))) return;
 
