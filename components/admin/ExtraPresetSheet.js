@@ -5,6 +5,7 @@ import { AREA_UNIT_LABELS } from '../../domain/quotes/area.js';
 import { buildExtraPresetSchema } from '../../domain/quotes/extraSchemas.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { useSession } from '../../hooks/useSession.js';
+import { ExtraUnitField } from '../quotes/extras/ExtraUnitField.js';
 import { createFormResolver } from '../forms/createFormResolver.js';
 import {
   FormSheet,
@@ -55,14 +56,7 @@ export function ExtraPresetSheet({ preset, otherNames, onClose }) {
       onSubmit={(values) => onClose({ action: 'save', preset: values })}
     >
       <TextField form={form} name="name" label="Item" placeholder="Tile adhesive" nextFieldName="unit" />
-      <TextField
-        form={form}
-        name="unit"
-        label="Unit"
-        placeholder="bags, kg…"
-        autoCapitalize="none"
-        nextFieldName="rate"
-      />
+      <ExtraUnitField form={form} />
       <Row align="flex-start">
         <TextField form={form} name="rate" label="Rate for one" type="decimal" placeholder="Optional" fill />
         <TextField

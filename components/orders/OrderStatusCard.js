@@ -6,10 +6,12 @@ import { ClientSummary } from '../quotes/ClientSummary.js';
 import {
   Button,
   Card,
+  ConfirmSheet,
   Divider,
   MenuRow,
   Notice,
   Timeline,
+  useOpenSheet,
   useShowToast,
   useToastAction,
 } from '../ui/index.js';
@@ -20,6 +22,12 @@ const DELIVERY_STEPS = [
   { fieldName: 'dispatchedOn', label: 'Dispatched', icon: 'truck' },
   { fieldName: 'deliveredOn', label: 'Delivered', icon: 'check-circle' },
 ];
+// The button replaces Mark dispatched in place, so a second tap on that one can land on it.
+const DELIVERY_PROMPT = {
+  title: 'Has it been delivered?',
+  message: 'The order will show today as its delivery.',
+  confirmLabel: 'Yes, delivered',
+};
 
 function listSteps(order, cancelledOn) {
   const steps = [
@@ -35,6 +43,7 @@ function listSteps(order, cancelledOn) {
 
 export function OrderStatusCard({ order, isEditable }) {
   const navigation = useNavigation();
+  const openSheet = useOpenSheet();
   const showToast = useShowToast();
   const updateOrder = useUpdateOrder();
   const { company, currentDate } = useSession();
@@ -43,6 +52,7 @@ export function OrderStatusCard({ order, isEditable }) {
   const reversal = useToastAction((savedOrder, fieldName) => updateOrder(savedOrder, { [fieldName]: null }));
   const completion = useToastAction(async () => {
     const { fieldName, label } = nextStep;
+    if (fieldName === 'deliveredOn' && !(await openSheet(ConfirmSheet, DELIVERY_PROMPT))) return;
     const savedOrder = await updateOrder(order, { [fieldName]: currentDate });
     showToast({
       message: `Marked ${label.toLowerCase()}`,

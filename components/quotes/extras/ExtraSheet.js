@@ -23,6 +23,7 @@ import {
   SecondaryText,
   TextField,
 } from '../../ui/index.js';
+import { ExtraUnitField } from './ExtraUnitField.js';
 
 const EMPTY_EXTRA = { name: '', quantity: '1', unit: '', rate: '' };
 
@@ -117,15 +118,7 @@ export function ExtraSheet({ extra, lines, currency, loadKg, onClose }) {
       />
       <Row align="flex-start">
         <TextField form={form} name="quantity" label="Quantity" type="decimal" nextFieldName="unit" fill />
-        <TextField
-          form={form}
-          name="unit"
-          label="Unit"
-          placeholder="bags, kg…"
-          autoCapitalize="none"
-          nextFieldName="rate"
-          fill
-        />
+        <ExtraUnitField form={form} fill />
       </Row>
       {selectedPreset && (
         <QuantitySuggestion

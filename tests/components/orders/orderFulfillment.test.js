@@ -74,6 +74,19 @@ test('a correction replaces the payment, up to the balance without it', async ()
   expect(updateOrder.mock.lastCall[0].values).toEqual({ payments: [{ ...ADVANCE, amount: '16000.00' }] });
 });
 
+test('Mark delivered records today only after a confirmation', async () => {
+  const updateOrder = renderOrder();
+  await pressButton('Mark dispatched');
+  await pressButton('Mark delivered');
+  await screen.findByText('Has it been delivered?');
+  expect(updateOrder).toHaveBeenCalledTimes(1);
+
+  await pressButton('Yes, delivered');
+
+  await screen.findByText('Marked delivered');
+  expect(updateOrder.mock.lastCall[0].values).toEqual({ deliveredOn: getCompanyDate(0) });
+});
+
 test('Mark dispatched records today, and Undo clears it', async () => {
   const updateOrder = renderOrder();
 
