@@ -4,7 +4,7 @@ import { useProductsById } from '../../hooks/useCatalogue.js';
 import { radii } from '../../theme/index.js';
 import { useAddToDeck } from '../decks/useAddToDeck.js';
 import { useQuoteRoom } from '../quotes/useQuoteRoom.js';
-import { ActionBar, Button, IconButton, useToastAction } from '../ui/index.js';
+import { ActionBar, Button, Column, IconButton, useToastAction } from '../ui/index.js';
 
 /** room is a result of useRoomDesign, and params are the route's. */
 export function RoomActionBar({ room: { design, surface, surfaces }, params }) {
@@ -37,7 +37,9 @@ export function RoomActionBar({ room: { design, surface, surfaces }, params }) {
       ) : (
         <>
           <IconButton icon="layers" label="Add to deck" onPress={deckUpdate.run} {...iconButtonProps} />
-          <Button label="Quote this room" icon="plus" fill onPress={quotation.run} />
+          <Column fill>
+            <Button label="Quote this room" icon="plus" onPress={quotation.run} />
+          </Column>
         </>
       )}
     </ActionBar>
