@@ -63,7 +63,7 @@ describe('the preview', () => {
     ['errors', 'Who,Phone\nRavi,9000000001', 'No column has the names'],
     ['warnings', 'Name,Phone\nRavi,9000000001 / 9000000002', 'Only the first is imported'],
     ['warnings', 'Name,Status\nRavi,Hot', 'Status “Hot” is imported as New'],
-    ['warnings', 'Name\nRavi', 'Row 1 was read as headings'],
+    ['warnings', 'Farah\nRavi', 'Row 1 was read as headings'],
     ['warnings', 'Name,Phone,Notes\nRavi,,Call on Monday', 'aren’t imported: Notes'],
   ])('has %s for %j', async (listName, content, text) => {
     expect((await previewFile(content))[listName]).toMatchObject([
