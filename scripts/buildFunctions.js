@@ -5,12 +5,13 @@ import path from 'node:path';
 import { build } from 'esbuild';
 import { FONT_DIRECTORY } from '../functions/documents/fontFamilies.js';
 import { LAYER_DIRECTORY } from '../functions/rooms/sceneLayers.js';
+import { REFERENCE_DIRECTORY } from '../functions/search/scoring/referenceSurfaces.js';
 import { assertNoDevContent } from './releaseCheck.js';
 
 const MANIFEST_PATH = 'functions/package.json';
 const OUTPUT_DIRECTORY = 'dist/functions';
 // Each is found relative to the module that reads it, and every chunk is written to OUTPUT_DIRECTORY.
-const ASSET_DIRECTORIES = [FONT_DIRECTORY, LAYER_DIRECTORY];
+const ASSET_DIRECTORIES = [FONT_DIRECTORY, LAYER_DIRECTORY, REFERENCE_DIRECTORY];
 
 /** Returns esbuild's metafile. */
 async function bundleFunctions() {

@@ -10,16 +10,21 @@ export function reflectCoordinate(coordinate, length) {
 
 /**
  * Resamples a square RGB view bilinearly. centerX and centerY are in image pixels, stepX and stepY are image
- * pixels per view pixel, and angle is in radians.
+ * pixels per view pixel, and angle is in radians. A positive keystone samples a trapezoid that widens downwards.
  */
-export function renderView(image, { centerX, centerY, stepX, stepY, angle }, size = VIEW_SIZE_PX) {
+export function renderView(
+  image,
+  { centerX, centerY, stepX, stepY, angle, keystone = 0 },
+  size = VIEW_SIZE_PX,
+) {
   const { width, height, pixels: source } = image;
   const pixels = new Uint8ClampedArray(3 * size * size);
   const [cosine, sine] = [Math.cos(angle), Math.sin(angle)];
   for (let y = 0; y < size; y += 1) {
+    const rowScale = 1 / (1 - keystone * (y / size - 0.5));
     for (let x = 0; x < size; x += 1) {
-      const offsetX = (x - size / 2) * stepX;
-      const offsetY = (y - size / 2) * stepY;
+      const offsetX = (x - size / 2) * stepX * rowScale;
+      const offsetY = (y - size / 2) * stepY * rowScale;
       const sourceX = reflectCoordinate(centerX + offsetX * cosine - offsetY * sine, width);
       const sourceY = reflectCoordinate(centerY + offsetX * sine + offsetY * cosine, height);
       const column = sourceX | 0;

@@ -10,6 +10,8 @@ import {
 import { buildPyramid } from './planes.js';
 
 export const DESCRIPTOR_LENGTH = 318;
+// A descriptor ends with this many values of chroma texture.
+export const CHROMA_TEXTURE_LENGTH = 24;
 const LEVEL_COUNT = 5;
 // Coarser levels have too few pixels to fill a histogram.
 const CURVATURE_LEVEL_COUNT = 4;

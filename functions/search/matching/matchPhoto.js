@@ -1,49 +1,70 @@
+// A candidate is a pair of a product and a crop of the photo.
 import { COLOUR_LENGTH } from '../descriptor/colour.js';
-import { DESCRIPTOR_LENGTH } from '../descriptor/viewDescriptor.js';
+import { renderQueryViews } from '../descriptor/imageDescriptors.js';
+import { calculateViewDescriptor } from '../descriptor/viewDescriptor.js';
+import { scoreCandidates } from '../scoring/scoreCandidates.js';
 import { countMatchingFeatures, extractQueryKeypoints } from '../verification/index.js';
-import { calculateDescriptorDistances } from './descriptorDistance.js';
 import { calculateCentroid } from './distances.js';
+import { renderCrops } from './photoCrops.js';
 import { calculatePhotoDistance, splitVectors } from './photoDistance.js';
-import { decodeVectors } from './projection.js';
-import { rankCandidates, scoreCandidates } from './scoring.js';
+import { decodeVectors, projectDescriptor } from './projection.js';
+import { rankCandidates } from './rankCandidates.js';
 import { listNearestEntries } from './searchIndex.js';
-import { selectCrop } from './selectCrop.js';
-import { decodeFloatRows } from './serialization.js';
 
-// Each stage costs more per product than the one before, so it receives fewer.
-const SHORTLIST_COUNT = 80;
-const VERIFIED_COUNT = 40;
+// Only keypoints tell look-alikes apart, so this is as high as the time for a search allows.
+const CANDIDATE_COUNT = 130;
+// Once a candidate has this many keypoint matches, only the nearest are measured, for its other shades.
+const CONCLUSIVE_MATCH_COUNT = 15;
+const MIN_MEASURED_COUNT = 50;
 const MATCH_COUNT = 10;
-const LEADER_COUNT = 3;
 
-function listNearestProducts({ entries }, cropVectors) {
-  const photo = splitVectors(cropVectors, COLOUR_LENGTH);
-  return listNearestEntries(entries, calculateCentroid(cropVectors), SHORTLIST_COUNT)
-    .map(({ productId, vectors }) => ({
-      productId,
-      distance: calculatePhotoDistance(photo, splitVectors(decodeVectors(vectors), COLOUR_LENGTH)),
-    }))
+async function analyzeCrop(projection, crop) {
+  const descriptors = (await renderQueryViews(crop.imageBuffer)).map(calculateViewDescriptor);
+  return {
+    ...crop,
+    descriptors,
+    vectors: descriptors.map((descriptor) => projectDescriptor(projection, descriptor)),
+  };
+}
+
+function listCandidates(entries, crops) {
+  return crops
+    .flatMap((crop) =>
+      listNearestEntries(entries, calculateCentroid(crop.vectors), CANDIDATE_COUNT).map((nearest) => ({
+        ...nearest,
+        crop,
+      })),
+    )
     .sort((first, second) => first.distance - second.distance)
-    .slice(0, VERIFIED_COUNT);
+    .slice(0, CANDIDATE_COUNT);
 }
 
-async function verifyCandidates(candidates, imageBuffer, listFeatures) {
-  const [featuresList, queryKeypoints] = await Promise.all([
-    listFeatures(candidates.map(({ productId }) => productId)),
-    extractQueryKeypoints(imageBuffer),
+function calculateCandidateDistance({ entry, crop }) {
+  const product = splitVectors(decodeVectors(entry.vectors), COLOUR_LENGTH);
+  return calculatePhotoDistance(splitVectors(crop.vectors, COLOUR_LENGTH), product);
+}
+
+/** Returns a { productId, crop, distance, matchCount } for each candidate that was measured. */
+async function measureCandidates(candidates, listFeatures) {
+  const productIds = [...new Set(candidates.map(({ entry }) => entry.productId))];
+  const crops = [...new Set(candidates.map(({ crop }) => crop))];
+  const [productFeatures, ...cropKeypoints] = await Promise.all([
+    listFeatures(productIds),
+    ...crops.map(({ imageBuffer, keypointEdgePx }) => extractQueryKeypoints(imageBuffer, keypointEdgePx)),
   ]);
-  return candidates.map((candidate, index) => ({
-    ...candidate,
-    matchCount: featuresList[index]?.length ? countMatchingFeatures(queryKeypoints, featuresList[index]) : 0,
-  }));
-}
-
-async function listLeaderDistances(rankedCandidates, crop, listDescriptors) {
-  const leaderIds = rankedCandidates.slice(0, LEADER_COUNT).map(({ productId }) => productId);
-  const photoDescriptor = calculateCentroid(crop.descriptors);
-  return (await listDescriptors(leaderIds)).map((descriptors) =>
-    calculateDescriptorDistances(photoDescriptor, decodeFloatRows(descriptors, DESCRIPTOR_LENGTH)),
-  );
+  const results = [];
+  let isConclusive = false;
+  for (const { entry, crop } of candidates) {
+    const { productId } = entry;
+    const features = productFeatures[productIds.indexOf(productId)];
+    const matchCount = features?.length
+      ? countMatchingFeatures(cropKeypoints[crops.indexOf(crop)], features)
+      : 0;
+    results.push({ productId, crop, matchCount, distance: calculateCandidateDistance({ entry, crop }) });
+    isConclusive ||= matchCount >= CONCLUSIVE_MATCH_COUNT;
+    if (isConclusive && results.length >= MIN_MEASURED_COUNT) break;
+  }
+  return results;
 }
 
 /**
@@ -51,12 +72,12 @@ async function listLeaderDistances(rankedCandidates, crop, listDescriptors) {
  * listDescriptors(productIds) resolve to those parts of extractProductFeatures, in the same order. A product with
  * missing or empty features is ranked by its vectors alone.
  */
-export async function matchPhoto(searchIndex, imageBuffer, { listFeatures, listDescriptors }) {
-  const productCount = searchIndex.entries.length;
-  if (productCount === 0) return [];
-  const crop = await selectCrop(searchIndex, imageBuffer);
-  const nearestProducts = listNearestProducts(searchIndex, crop.vectors);
-  const candidates = rankCandidates(await verifyCandidates(nearestProducts, crop.imageBuffer, listFeatures));
-  const leaderDistances = await listLeaderDistances(candidates, crop, listDescriptors);
-  return scoreCandidates(candidates.slice(0, MATCH_COUNT), { leaderDistances, productCount });
+export async function matchPhoto({ projection, entries }, imageBuffer, { listFeatures, listDescriptors }) {
+  if (entries.length === 0) return [];
+  const crops = await Promise.all(
+    (await renderCrops(imageBuffer)).map((crop) => analyzeCrop(projection, crop)),
+  );
+  const candidates = rankCandidates(await measureCandidates(listCandidates(entries, crops), listFeatures));
+  const [bestDescriptors] = await listDescriptors([candidates[0].productId]);
+  return scoreCandidates(candidates.slice(0, MATCH_COUNT), { bestDescriptors, productCount: entries.length });
 }

@@ -13,14 +13,14 @@ export function calculateColourDistance(first, second) {
   );
 }
 
-/** Combines the mean of the crops with the nearest crop, which is the least affected by glare or grout. */
-function calculateTextureDistance(cropTextures, viewTextures) {
-  const [centroidDistance, ...cropDistances] = calculateMahalanobisDistances(
-    [calculateCentroid(cropTextures), ...cropTextures],
-    viewTextures,
-    COVARIANCE_SHRINKAGE,
+/** Combines the mean of the photo's views with its nearest view, which is the least affected by glare or grout. */
+export function calculateTextureDistance(photoTextures, productTextures, shrinkage = COVARIANCE_SHRINKAGE) {
+  const [centroidDistance, ...viewDistances] = calculateMahalanobisDistances(
+    [calculateCentroid(photoTextures), ...photoTextures],
+    productTextures,
+    shrinkage,
   );
-  return Math.sqrt(centroidDistance * Math.min(...cropDistances));
+  return Math.sqrt(centroidDistance * Math.min(...viewDistances));
 }
 
 /** Returns the mean colour of vectors and the texture part of each. */

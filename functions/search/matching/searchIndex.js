@@ -13,12 +13,12 @@ export function createSearchIndex({ projection, entries }) {
   };
 }
 
+/** Returns an { entry, distance } for each of the count entries whose centroid is nearest to vector. */
 export function listNearestEntries(entries, vector, count) {
   return entries
     .map((entry) => ({ entry, distance: calculateSquaredDistance(entry.centroid, vector) }))
     .sort((first, second) => first.distance - second.distance)
-    .slice(0, count)
-    .map(({ entry }) => entry);
+    .slice(0, count);
 }
 
 /** Returns up to count other products, most similar first, or none when productId is not indexed. */
@@ -26,5 +26,5 @@ export function listSimilarProductIds({ entries }, productId, count) {
   const productEntry = entries.find((entry) => entry.productId === productId);
   if (!productEntry) return [];
   const otherEntries = entries.filter((entry) => entry !== productEntry);
-  return listNearestEntries(otherEntries, productEntry.centroid, count).map((entry) => entry.productId);
+  return listNearestEntries(otherEntries, productEntry.centroid, count).map(({ entry }) => entry.productId);
 }

@@ -6,7 +6,7 @@ export function splitRows(values, rowLength) {
 }
 
 export function encodeFloatRows(rows) {
-  return Buffer.from(Float32Array.from(rows.flat()).buffer);
+  return Buffer.from(Float32Array.from(rows.flatMap((row) => Array.from(row))).buffer);
 }
 
 export function decodeFloatRows(bytes, rowLength) {

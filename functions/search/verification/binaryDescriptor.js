@@ -1,5 +1,8 @@
 const BITS_PER_WORD = 32;
 export const DESCRIPTOR_WORD_COUNT = 4;
+const MAX_DISTANCE = 40;
+// The two central words describe the rows nearest the keypoint, which change least between photos.
+const MAX_CENTRAL_DISTANCE = 16;
 
 /** Packs 128 booleans into DESCRIPTOR_WORD_COUNT integers, least significant bit first. */
 export function packBits(bits) {
@@ -10,33 +13,36 @@ export function packBits(bits) {
   return words;
 }
 
+// JavaScript has no built-in population count, and a search needs tens of millions.
+const SET_BIT_COUNTS = new Uint8Array(2 ** 16);
+for (let value = 1; value < SET_BIT_COUNTS.length; value += 1) {
+  SET_BIT_COUNTS[value] = SET_BIT_COUNTS[value >> 1] + (value & 1);
+}
+
+function countSetBits(word) {
+  return SET_BIT_COUNTS[word & 0xffff] + SET_BIT_COUNTS[word >>> 16];
+}
+
 /**
- * Replaces each byte with its number of set bits (Warren, "Hacker's Delight", 5-1). JavaScript has no built-in
- * population count, and a search needs tens of millions, which rules out a loop over the bits.
+ * Returns the { offset, distance } in productWords of the descriptor with the least Hamming distance from the one
+ * at queryOffset, or null if none is within MAX_DISTANCE.
  */
-function countBitsPerByte(word) {
-  const pairCounts = (word - ((word >>> 1) & 0x55555555)) | 0;
-  const nibbleCounts = (pairCounts & 0x33333333) + ((pairCounts >>> 2) & 0x33333333);
-  return (nibbleCounts + (nibbleCounts >>> 4)) & 0x0f0f0f0f;
-}
-
-/** Returns the descriptor at offset as an object, whose fields a search loop reads faster than elements. */
-export function unpackDescriptor(words, offset) {
-  return {
-    word0: words[offset],
-    word1: words[offset + 1],
-    word2: words[offset + 2],
-    word3: words[offset + 3],
-  };
-}
-
-/** Returns the number of bits that differ between a result of unpackDescriptor and the descriptor at offset. */
-export function calculateHammingDistance({ word0, word1, word2, word3 }, words, offset) {
-  const byteCounts =
-    countBitsPerByte(word0 ^ words[offset]) +
-    countBitsPerByte(word1 ^ words[offset + 1]) +
-    countBitsPerByte(word2 ^ words[offset + 2]) +
-    countBitsPerByte(word3 ^ words[offset + 3]);
-  // The multiplication sums the four bytes into the highest one.
-  return Math.imul(byteCounts, 0x01010101) >>> 24;
+export function findNearestDescriptor(queryWords, queryOffset, productWords) {
+  const word0 = queryWords[queryOffset];
+  const word1 = queryWords[queryOffset + 1];
+  const word2 = queryWords[queryOffset + 2];
+  const word3 = queryWords[queryOffset + 3];
+  let nearestOffset = 0;
+  let nearestDistance = MAX_DISTANCE + 1;
+  for (let offset = 0; offset < productWords.length; offset += DESCRIPTOR_WORD_COUNT) {
+    let distance =
+      countSetBits(word1 ^ productWords[offset + 1]) + countSetBits(word2 ^ productWords[offset + 2]);
+    if (distance > MAX_CENTRAL_DISTANCE) continue;
+    distance += countSetBits(word0 ^ productWords[offset]) + countSetBits(word3 ^ productWords[offset + 3]);
+    if (distance < nearestDistance) {
+      nearestOffset = offset;
+      nearestDistance = distance;
+    }
+  }
+  return nearestDistance > MAX_DISTANCE ? null : { offset: nearestOffset, distance: nearestDistance };
 }

@@ -1,4 +1,5 @@
 const MAX_HYPOTHESIS_COUNT = 25;
+const MIN_GROUP_SIZE = 4;
 const MAX_SCALE_RATIO = 1.35;
 const MAX_ANGLE_ERROR_RADIANS = 0.45;
 // In query pixels. It absorbs the perspective that a similarity transform cannot model.
@@ -6,9 +7,14 @@ const MAX_POSITION_ERROR_PX = 10;
 // One match gives only a rough scale and rotation, so its error grows with the distance from that match.
 const HYPOTHESIS_ERROR_PER_PX = 0.25;
 
-/** A transform maps product positions to query positions: it scales and rotates, and moves source to target. */
-function createTransform({ query, product }) {
+/**
+ * Returns the match with the transform that it implies. A transform maps product positions to query positions: it
+ * scales and rotates, and moves source to target.
+ */
+function addTransform({ query, product }) {
   return {
+    query,
+    product,
     source: product,
     target: query,
     scale: query.sigma / product.sigma,
@@ -45,17 +51,27 @@ export function fitTransform(matches) {
   };
 }
 
+function calculateAngleDifference(first, second) {
+  const turnCount = (first - second) / (2 * Math.PI);
+  return Math.abs(turnCount - Math.floor(turnCount + 0.5)) * 2 * Math.PI;
+}
+
+/** Several times faster than Math.hypot, which guards against overflow. */
+function calculateLength(x, y) {
+  return Math.sqrt(x * x + y * y);
+}
+
 function selectInliers(matches, { source, target, scale, rotation }, errorPerPx) {
   const scaledCosine = scale * Math.cos(rotation);
   const scaledSine = scale * Math.sin(rotation);
-  return matches.filter(({ query, product }) => {
-    const scaleRatio = query.sigma / product.sigma / scale;
-    if (scaleRatio > MAX_SCALE_RATIO || scaleRatio < 1 / MAX_SCALE_RATIO) return false;
-    if (Math.cos(query.angle - product.angle - rotation) < Math.cos(MAX_ANGLE_ERROR_RADIANS)) return false;
+  return matches.filter((match) => {
+    if (calculateAngleDifference(match.rotation, rotation) > MAX_ANGLE_ERROR_RADIANS) return false;
+    if (match.scale > scale * MAX_SCALE_RATIO || match.scale < scale / MAX_SCALE_RATIO) return false;
+    const { query, product } = match;
     const offsetX = scaledCosine * (product.x - source.x) - scaledSine * (product.y - source.y);
     const offsetY = scaledSine * (product.x - source.x) + scaledCosine * (product.y - source.y);
-    const errorPx = Math.hypot(target.x + offsetX - query.x, target.y + offsetY - query.y);
-    return errorPx <= MAX_POSITION_ERROR_PX + errorPerPx * Math.hypot(offsetX, offsetY);
+    const errorPx = calculateLength(target.x + offsetX - query.x, target.y + offsetY - query.y);
+    return errorPx <= MAX_POSITION_ERROR_PX + errorPerPx * calculateLength(offsetX, offsetY);
   });
 }
 
@@ -64,15 +80,15 @@ function countProductKeypoints(matches) {
   return new Set(matches.map(({ product }) => `${Math.round(product.x)},${Math.round(product.y)}`)).size;
 }
 
-/** Returns the size of the largest group of two or more matches that agree on a similarity transform, or 0. */
-export function countInliers(matches) {
-  const hypotheses = matches
+/** Returns the size of the largest group of MIN_GROUP_SIZE or more matches that agree on a similarity transform, or 0. */
+export function countInliers(unsortedMatches) {
+  const matches = unsortedMatches
     .toSorted((first, second) => first.distance - second.distance)
+    .map(addTransform);
+  const inlierCounts = matches
     .slice(0, MAX_HYPOTHESIS_COUNT)
-    .map(createTransform);
-  const inlierCounts = hypotheses
     .map((transform) => selectInliers(matches, transform, HYPOTHESIS_ERROR_PER_PX))
-    .filter((inliers) => countProductKeypoints(inliers) >= 2)
+    .filter((inliers) => inliers.length >= MIN_GROUP_SIZE && countProductKeypoints(inliers) >= MIN_GROUP_SIZE)
     .map((inliers) => countProductKeypoints(selectInliers(matches, fitTransform(inliers), 0)));
   return Math.max(0, ...inlierCounts);
 }

@@ -1,8 +1,7 @@
-import { calculateHammingDistance, DESCRIPTOR_WORD_COUNT, unpackDescriptor } from './binaryDescriptor.js';
+import { DESCRIPTOR_WORD_COUNT, findNearestDescriptor } from './binaryDescriptor.js';
 import { calculateDescriptor, calculateOrientation } from './keypointDescriptor.js';
 
 const POSE_LENGTH = 4;
-const MAX_HAMMING_DISTANCE = 40;
 
 /** Returns flat typed arrays: x, y, sigma and angle per keypoint in poses, and its words in descriptors. */
 export function createFeatureSet(keypoints) {
@@ -21,19 +20,6 @@ function getPose({ poses }, descriptorOffset) {
   return { x: poses[offset], y: poses[offset + 1], sigma: poses[offset + 2], angle: poses[offset + 3] };
 }
 
-function findNearestDescriptor(queryDescriptor, productWords) {
-  let productOffset = 0;
-  let distance = Infinity;
-  for (let offset = 0; offset < productWords.length; offset += DESCRIPTOR_WORD_COUNT) {
-    const candidateDistance = calculateHammingDistance(queryDescriptor, productWords, offset);
-    if (candidateDistance < distance) {
-      distance = candidateDistance;
-      productOffset = offset;
-    }
-  }
-  return { productOffset, distance };
-}
-
 /**
  * Returns { query, product, distance } for each query keypoint and its nearest product descriptor; query and
  * product are poses. There is no ratio test, because it rejects many correct matches on a faint pattern.
@@ -41,17 +27,13 @@ function findNearestDescriptor(queryDescriptor, productWords) {
 export function matchFeatureSets(querySet, productSet) {
   const matches = [];
   for (let offset = 0; offset < querySet.descriptors.length; offset += DESCRIPTOR_WORD_COUNT) {
-    const { productOffset, distance } = findNearestDescriptor(
-      unpackDescriptor(querySet.descriptors, offset),
-      productSet.descriptors,
-    );
-    if (distance <= MAX_HAMMING_DISTANCE) {
-      matches.push({
-        query: getPose(querySet, offset),
-        product: getPose(productSet, productOffset),
-        distance,
-      });
-    }
+    const nearest = findNearestDescriptor(querySet.descriptors, offset, productSet.descriptors);
+    if (!nearest) continue;
+    matches.push({
+      query: getPose(querySet, offset),
+      product: getPose(productSet, nearest.offset),
+      distance: nearest.distance,
+    });
   }
   return matches;
 }

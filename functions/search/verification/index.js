@@ -5,7 +5,6 @@ import { createFeatureSet, matchFeatureSets } from './featureSet.js';
 import { decodeLuminance } from './luminanceImage.js';
 
 const PRODUCT_PIXEL_COUNT = 320 ** 2;
-const QUERY_PIXEL_COUNT = 256 ** 2;
 // A keypoint takes 32 bytes, so a product stays under 60 KB.
 const MAX_PRODUCT_KEYPOINT_COUNT = 1800;
 const MAX_QUERY_KEYPOINT_COUNT = 260;
@@ -32,8 +31,8 @@ export async function extractProductKeypoints(imageBuffers) {
   return serialize(faces);
 }
 
-export function extractQueryKeypoints(imageBuffer) {
-  return extractImageKeypoints(imageBuffer, QUERY_PIXEL_COUNT, MAX_QUERY_KEYPOINT_COUNT);
+export function extractQueryKeypoints(imageBuffer, edgePx) {
+  return extractImageKeypoints(imageBuffer, edgePx ** 2, MAX_QUERY_KEYPOINT_COUNT);
 }
 
 /**

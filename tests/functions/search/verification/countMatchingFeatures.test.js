@@ -9,7 +9,8 @@ import {
   extractQueryKeypoints,
 } from '../../../../functions/search/verification/index.js';
 
-const [paleMarble] = createDesignProducts(0);
+const QUERY_EDGE_PX = 256;
+const [paleMarble] = createDesignProducts(0, 1);
 let faces;
 let productKeypoints;
 let queryKeypoints;
@@ -17,7 +18,7 @@ let queryKeypoints;
 beforeAll(async () => {
   faces = [await renderFace(paleMarble, 0), await renderFace(paleMarble, 1)];
   productKeypoints = await extractProductKeypoints(faces);
-  queryKeypoints = await extractQueryKeypoints(await simulatePhoto(faces[1], alea('photo')));
+  queryKeypoints = await extractQueryKeypoints(await simulatePhoto(faces[1], alea('photo')), QUERY_EDGE_PX);
 });
 
 test("recognises a photograph of a product's second face", () => {
@@ -32,7 +33,7 @@ test('recognises a blurred close-up of a third of the tile width', async () => {
     .toBuffer();
 
   expect(
-    countMatchingFeatures(await extractQueryKeypoints(closeUp), productKeypoints),
+    countMatchingFeatures(await extractQueryKeypoints(closeUp, QUERY_EDGE_PX), productKeypoints),
   ).toBeGreaterThanOrEqual(6);
 });
 
@@ -60,5 +61,7 @@ test('stores a product in under 60 KB', () => {
 });
 
 test('rejects a buffer that is not an image', async () => {
-  await expect(extractQueryKeypoints(Buffer.from('text'))).rejects.toThrow('unsupported image format');
+  await expect(extractQueryKeypoints(Buffer.from('text'), QUERY_EDGE_PX)).rejects.toThrow(
+    'unsupported image format',
+  );
 });

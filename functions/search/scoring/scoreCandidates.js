@@ -1,0 +1,24 @@
+import { DESCRIPTOR_LENGTH } from '../descriptor/viewDescriptor.js';
+import { decodeFloatRows } from '../matching/serialization.js';
+import { calculateConfidence } from './calculateConfidence.js';
+import { compareDescriptors } from './compareDescriptors.js';
+import { readReferenceSurfaces } from './referenceSurfaces.js';
+
+/**
+ * Returns a { productId, score } for each of rankedCandidates. bestDescriptors are the stored descriptors of the
+ * first. The scores after the first fall with similarity.
+ */
+export function scoreCandidates(rankedCandidates, { bestDescriptors, productCount }) {
+  const [best, secondBest = best] = rankedCandidates;
+  const productDescriptors = decodeFloatRows(bestDescriptors, DESCRIPTOR_LENGTH);
+  const bestScore = calculateConfidence({
+    ...compareDescriptors(readReferenceSurfaces(), best.crop.descriptors, productDescriptors),
+    matchCount: best.matchCount,
+    margin: best.similarity - secondBest.similarity,
+    productCount,
+  });
+  return rankedCandidates.map(({ productId, similarity }) => ({
+    productId,
+    score: bestScore * Math.exp(similarity - best.similarity),
+  }));
+}

@@ -1,0 +1,41 @@
+import { rankCandidates } from '../../../../functions/search/matching/rankCandidates.js';
+
+const WHOLE_PHOTO = { penalty: 0 };
+const REGION = { penalty: 0.35 };
+
+function buildCandidate(productId, distance, overrides) {
+  return { productId, distance, crop: WHOLE_PHOTO, matchCount: 0, ...overrides };
+}
+
+test.each([
+  [4, 'nearer'],
+  [20, 'verified'],
+])('with %i keypoint matches, the %s product ranks first', (matchCount, expectedId) => {
+  const candidates = [buildCandidate('nearer', 40), buildCandidate('verified', 60, { matchCount })];
+
+  expect(rankCandidates(candidates)[0].productId).toBe(expectedId);
+});
+
+test('distance decides between two products with many keypoint matches', () => {
+  const candidates = [
+    buildCandidate('other-shade', 16, { matchCount: 60 }),
+    buildCandidate('nearer-shade', 12, { matchCount: 40 }),
+  ];
+
+  expect(rankCandidates(candidates)[0].productId).toBe('nearer-shade');
+});
+
+test.each([
+  [35, 'close-up'],
+  [15, 'sample'],
+])('with a region at distance %i and the whole photo at 40, the %s ranks first', (distance, expectedId) => {
+  const candidates = [buildCandidate('sample', distance, { crop: REGION }), buildCandidate('close-up', 40)];
+
+  expect(rankCandidates(candidates)[0].productId).toBe(expectedId);
+});
+
+test('lists a product once, with its most similar crop', () => {
+  const candidates = [buildCandidate('sample', 90), buildCandidate('sample', 15, { crop: REGION })];
+
+  expect(rankCandidates(candidates)).toMatchObject([{ crop: REGION }]);
+});
