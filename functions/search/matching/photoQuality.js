@@ -7,7 +7,7 @@ const MIN_HIGHLIGHT_LEVEL = 30;
 const COARSE_STEP_PX = 8;
 const MIN_COARSE_DETAIL = 1;
 const NOISE_VARIANCE = 0.2;
-const MIN_FINE_TO_COARSE_RATIO = 0.13;
+const MIN_FINE_TO_COARSE_RATIO = 0.1;
 
 /** Returns the RMS difference of a pixel from its four neighbours at stepPx, which ignores even shading. */
 function calculateDetail(levels, stepPx) {

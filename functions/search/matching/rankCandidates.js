@@ -3,20 +3,35 @@ import { groupItems } from '../../../domain/common/arrays.js';
 // Among the verified candidates of a search, unrelated surfaces reach about this many keypoint matches by chance.
 const CHANCE_MATCH_COUNT = 4.5;
 const KEYPOINT_WEIGHT = 2;
+const MIN_CENTER_MATCH_COUNT = 7;
+const MIN_CENTER_MATCH_FRACTION = 0.3;
+const CENTER_BONUS = 1.5;
 
 /**
  * A low matchCount has no penalty, because the photo may show a face that the catalogue lacks. The bonus for
  * a high one saturates, so that distance decides between shades with the same printed face.
  */
-function calculateSimilarity({ crop, distance, matchCount }) {
+function calculateSimilarity({ productId, crop, distance, matchCount }, centralProductIds) {
   const keypointBonus = KEYPOINT_WEIGHT * Math.max(0, 1 - CHANCE_MATCH_COUNT / matchCount);
-  return keypointBonus - Math.log1p(distance) - crop.penalty;
+  const centerBonus = centralProductIds.includes(productId) ? CENTER_BONUS : 0;
+  return keypointBonus + centerBonus - Math.log1p(distance) - crop.penalty;
+}
+
+/** Returns the products whose print is at the photo's center. A sample may lie on another catalogued tile. */
+function listCentralProductIds(candidates) {
+  const centerCandidates = candidates.filter(({ crop }) => crop.name === 'center');
+  const maxMatchCount = Math.max(...centerCandidates.map(({ matchCount }) => matchCount));
+  if (maxMatchCount < MIN_CENTER_MATCH_COUNT) return [];
+  return centerCandidates
+    .filter(({ matchCount }) => matchCount >= MIN_CENTER_MATCH_FRACTION * maxMatchCount)
+    .map(({ productId }) => productId);
 }
 
 /** Returns each product's most similar candidate with its similarity, best first. */
 export function rankCandidates(candidates) {
+  const centralProductIds = listCentralProductIds(candidates);
   const sortedCandidates = candidates
-    .map((candidate) => ({ ...candidate, similarity: calculateSimilarity(candidate) }))
+    .map((candidate) => ({ ...candidate, similarity: calculateSimilarity(candidate, centralProductIds) }))
     .sort((first, second) => second.similarity - first.similarity);
   return groupItems(sortedCandidates, ({ productId }) => productId).map(([bestCandidate]) => bestCandidate);
 }

@@ -5,14 +5,14 @@ const MIN_VIEW_DISTANCE = 0.005;
 const HALF_WEIGHT_PRODUCT_COUNT = 20;
 // Logistic coefficients, fitted on the tuning sets in docs/visual-search.md.
 const COEFFICIENTS = {
-  intercept: 2.03,
+  intercept: 1.3,
   texture: -3.14,
   neighbors: 3.49,
   views: 1.87,
   chroma: -1.01,
   colour: -0.5,
   keypoints: 6.37,
-  catalogue: -3.92,
+  catalogue: -2.8,
   margin: 1.83,
 };
 

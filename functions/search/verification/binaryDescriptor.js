@@ -2,7 +2,7 @@ const BITS_PER_WORD = 32;
 export const DESCRIPTOR_WORD_COUNT = 4;
 const MAX_DISTANCE = 40;
 // The two central words describe the rows nearest the keypoint, which change least between photos.
-const MAX_CENTRAL_DISTANCE = 16;
+const MAX_CENTRAL_DISTANCE = 18;
 
 /** Packs 128 booleans into DESCRIPTOR_WORD_COUNT integers, least significant bit first. */
 export function packBits(bits) {

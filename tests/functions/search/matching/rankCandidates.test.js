@@ -1,7 +1,7 @@
 import { rankCandidates } from '../../../../functions/search/matching/rankCandidates.js';
 
-const WHOLE_PHOTO = { penalty: 0 };
-const REGION = { penalty: 0.35 };
+const WHOLE_PHOTO = { name: 'whole', penalty: 0 };
+const CENTER = { name: 'center', penalty: 0.42 };
 
 function buildCandidate(productId, distance, overrides) {
   return { productId, distance, crop: WHOLE_PHOTO, matchCount: 0, ...overrides };
@@ -28,14 +28,23 @@ test('distance decides between two products with many keypoint matches', () => {
 test.each([
   [35, 'close-up'],
   [15, 'sample'],
-])('with a region at distance %i and the whole photo at 40, the %s ranks first', (distance, expectedId) => {
-  const candidates = [buildCandidate('sample', distance, { crop: REGION }), buildCandidate('close-up', 40)];
+])('with the center at distance %i and the whole photo at 40, the %s ranks first', (distance, expectedId) => {
+  const candidates = [buildCandidate('sample', distance, { crop: CENTER }), buildCandidate('close-up', 40)];
 
   expect(rankCandidates(candidates)[0].productId).toBe(expectedId);
 });
 
-test('lists a product once, with its most similar crop', () => {
-  const candidates = [buildCandidate('sample', 90), buildCandidate('sample', 15, { crop: REGION })];
+test('ranks a sample above the catalogued floor that it lies on', () => {
+  const candidates = [
+    buildCandidate('floor', 30, { matchCount: 27 }),
+    buildCandidate('sample', 47, { crop: CENTER, matchCount: 12 }),
+  ];
 
-  expect(rankCandidates(candidates)).toMatchObject([{ crop: REGION }]);
+  expect(rankCandidates(candidates)[0].productId).toBe('sample');
+});
+
+test('lists a product once, with its most similar crop', () => {
+  const candidates = [buildCandidate('sample', 90), buildCandidate('sample', 15, { crop: CENTER })];
+
+  expect(rankCandidates(candidates)).toMatchObject([{ crop: CENTER }]);
 });

@@ -32,13 +32,13 @@ test.each([
   [[0, 0, 0, 0], 0],
   [[0b1, 0b11, 0b10101, 0xff000000], 14],
   [[-1, 0, 0, 0], 32],
-  [[0, 0xffff, 0, 0], 16],
+  [[0, 0xffff, 0b11, 0], 18],
 ])('measures the Hamming distance of %j from zero as %d', (words, expectedDistance) => {
   expect(findNearestDescriptor(words, 0, [0, 0, 0, 0]).distance).toBe(expectedDistance);
 });
 
-test('rejects a descriptor whose central words differ in 17 bits', () => {
-  expect(findNearestDescriptor([0, 0xffff, 1, 0], 0, [0, 0, 0, 0])).toBeNull();
+test('rejects a descriptor whose central words differ in 19 bits', () => {
+  expect(findNearestDescriptor([0, 0xffff, 0b111, 0], 0, [0, 0, 0, 0])).toBeNull();
 });
 
 test('matches a keypoint to the nearest descriptor', () => {
