@@ -73,6 +73,7 @@ export const {
   setUserActive,
   updateOrder,
   updateUser,
+  uploadCompanyLogo,
 } = createFunctions({
   mediaStore: new HttpMediaStore(getMediaStoreConfig),
 });

@@ -1,5 +1,4 @@
 import { collection, doc, getDoc, getDocs, query, where } from 'firebase/firestore/lite';
-import { omitFields } from '../domain/common/changes.js';
 import { COMPANY_SETTINGS_PATH, DEFAULT_COMPANY_SETTINGS } from '../domain/company/companySettings.js';
 import { MAX_IMAGE_EDGE_PX } from '../domain/media/attachments.js';
 
@@ -17,36 +16,23 @@ export async function refreshCompanySettings(firestore, cachedSettings) {
 }
 
 export function createCompanyService({ firestore, callBackend, callFunction, saveRecord }, { images }) {
-  async function encodeLogo({ uri, mimeType }) {
-    const image = await images.compressImage(uri, {
-      maxEdgePx: MAX_IMAGE_EDGE_PX,
-      mimeType,
-      includesBase64: true,
-    });
-    return image.base64;
+  async function uploadLogo({ uri, mimeType }) {
+    const options = { maxEdgePx: MAX_IMAGE_EDGE_PX, mimeType, includesBase64: true };
+    const { base64: imageBase64 } = await images.compressImage(uri, options);
+    return callFunction('uploadCompanyLogo', { imageBase64 }, { isLongRunning: true });
   }
 
-  /** A logoUrl that is pickedLogo's local URI is sent as the image itself. */
-  async function writeChanges(changes, { version }, pickedLogo) {
-    const isLogoPicked = Boolean(pickedLogo) && changes.logoUrl === pickedLogo.uri;
-    const data = {
-      expectedVersion: version,
-      changes: isLogoPicked ? omitFields(changes, ['logoUrl']) : changes,
-      logoBase64: isLogoPicked ? await encodeLogo(pickedLogo) : null,
-    };
-    return callFunction('saveCompanySettings', data, { isLongRunning: true });
-  }
-
-  function saveSettings({ record, values, pickedLogo }) {
+  function saveSettings({ record, values }) {
     return saveRecord({
       collectionName: 'CompanySettings',
       id: 'company',
       record,
       values,
-      writeChanges: (changes, baseRecord) => writeChanges(changes, baseRecord, pickedLogo),
+      writeChanges: (changes, { version }) =>
+        callFunction('saveCompanySettings', { expectedVersion: version, changes }),
       findStoredRecord: () => callBackend(() => getCompanySettings(firestore)),
     });
   }
 
-  return { saveSettings };
+  return { uploadLogo, saveSettings };
 }

@@ -13,6 +13,7 @@ export const {
   useSignInMutation,
   useSendPasswordResetMutation,
   useSaveCompanySettingsMutation,
+  useUploadCompanyLogoMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
     getSession: build.query({
@@ -22,6 +23,9 @@ export const {
     saveCompanySettings: build.mutation({
       queryFn: createQueryFn((services, change) => services.company.saveSettings(change)),
       invalidatesTags: ['Session'],
+    }),
+    uploadCompanyLogo: build.mutation({
+      queryFn: createQueryFn((services, pickedFile) => services.company.uploadLogo(pickedFile)),
     }),
     signIn: build.mutation({
       queryFn: createQueryFn((services, credentials) => services.account.signIn(credentials)),

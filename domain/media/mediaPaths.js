@@ -1,9 +1,11 @@
 // A media path has no host, and is both where a file is stored and its URL in a document.
 const ID = '[\\w-]{1,128}';
 const HASH = '[0-9a-f]{16}';
+const LOGO_PATH = `company/logo-${HASH}\\.png`;
 
 /** An ID is safe as one segment of a Firestore path, a media path and a URL. */
 export const ID_PATTERN = new RegExp(`^${ID}$`);
+export const LOGO_PATH_PATTERN = new RegExp(`^${LOGO_PATH}$`);
 
 /** The only capturing group of a pattern is the ID of the user who owns the file. */
 const MEDIA_PATH_RULES = [
@@ -12,7 +14,7 @@ const MEDIA_PATH_RULES = [
     contentType: 'image/jpeg',
     isImmutable: true,
   },
-  { pattern: `company/logo-${HASH}\\.png`, contentType: 'image/png', isImmutable: true },
+  { pattern: LOGO_PATH, contentType: 'image/png', isImmutable: true },
   {
     pattern: `documents/(${ID})/quotes/${ID}-v\\d+\\.pdf`,
     contentType: 'application/pdf',

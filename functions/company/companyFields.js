@@ -1,7 +1,8 @@
-import { mixed, string } from 'yup';
+import { string } from 'yup';
 import { buildFieldTest, buildTextSchema } from '../../domain/common/fields.js';
 import { buildCompanySchema } from '../../domain/company/companySchemas.js';
 import { DEFAULT_COMPANY_SETTINGS } from '../../domain/company/companySettings.js';
+import { LOGO_PATH_PATTERN } from '../../domain/media/mediaPaths.js';
 import { buildChangesSchema, versionSchema } from '../requests/versions.js';
 
 function isSupportedLocale(locale) {
@@ -26,8 +27,8 @@ const textSchema = buildTextSchema();
 
 // locale and timeZone depend on the server's Intl data, so the form cannot test them.
 const settingsSchema = companySchema.shape({
-  // The server names a new logo, so a caller can only remove one.
-  logoUrl: mixed().nullable().oneOf([null]),
+  // Only uploadCompanyLogo writes to such a path, so logoUrl cannot refer to a private file.
+  logoUrl: string().nullable().matches(LOGO_PATH_PATTERN),
   locale: textSchema.test(buildFieldTest('locale', isSupportedLocale, 'This number format isn’t known.')),
   timeZone: textSchema.test(buildFieldTest('time-zone', isNamedTimeZone, 'This time zone isn’t known.')),
   phoneCountry: companySchema.fields.phoneCountry.nullable(),
@@ -36,5 +37,6 @@ const settingsSchema = companySchema.shape({
 export const COMPANY_SETTINGS_FIELDS = {
   expectedVersion: versionSchema,
   changes: buildChangesSchema(settingsSchema.fields),
-  logoBase64: string().defined().min(1).nullable(),
 };
+
+export const COMPANY_LOGO_FIELDS = { imageBase64: string().required() };

@@ -1,6 +1,7 @@
 import { createAdminCallable } from '../requests/createCallable.js';
-import { ADMIN_RUNTIME } from '../requests/runtimeOptions.js';
-import { COMPANY_SETTINGS_FIELDS } from './companyFields.js';
+import { ADMIN_RUNTIME, DEFAULT_RUNTIME } from '../requests/runtimeOptions.js';
+import { COMPANY_LOGO_FIELDS, COMPANY_SETTINGS_FIELDS } from './companyFields.js';
+import { uploadCompanyLogo } from './saveCompanyLogo.js';
 import { saveCompanySettings } from './saveCompanySettings.js';
 
 export function createCompanyFunctions(services) {
@@ -9,7 +10,8 @@ export function createCompanyFunctions(services) {
       services,
       saveCompanySettings,
       COMPANY_SETTINGS_FIELDS,
-      ADMIN_RUNTIME,
+      DEFAULT_RUNTIME,
     ),
+    uploadCompanyLogo: createAdminCallable(services, uploadCompanyLogo, COMPANY_LOGO_FIELDS, ADMIN_RUNTIME),
   };
 }

@@ -1,5 +1,6 @@
 import { buildLogoPath } from '../../domain/media/mediaPaths.js';
 import { calculateContentHash, convertImage, limitLongEdge } from '../media/images.js';
+import { parsePhoto } from '../media/parsePhoto.js';
 
 const LONG_EDGE_PX = 480;
 
@@ -9,4 +10,9 @@ export async function saveCompanyLogo({ mediaStore }, imageBytes) {
   const logoPath = buildLogoPath(calculateContentHash(bytes));
   const { url } = await mediaStore.put({ bytes, contentType: 'image/png' }, logoPath);
   return url;
+}
+
+/** Returns { logoUrl } for saveCompanySettings. The same image always gets the same logoUrl. */
+export async function uploadCompanyLogo(context, { imageBase64 }) {
+  return { logoUrl: await saveCompanyLogo(context, await parsePhoto(imageBase64)) };
 }

@@ -1,9 +1,7 @@
 import { COMPANY_SETTINGS_PATH } from '../../domain/company/companySettings.js';
-import { parsePhoto } from '../media/parsePhoto.js';
 import { calculateValidityRange } from '../priceLists/buildPriceListDocument.js';
 import { requireVersion } from '../requests/versions.js';
 import { getCompanySettings } from './companySettings.js';
-import { saveCompanyLogo } from './saveCompanyLogo.js';
 
 async function updateValidityRanges({ firestore, transaction }, timeZone) {
   const { docs } = await transaction.get(firestore.collection('PriceList').select('validFrom', 'validTo'));
@@ -12,23 +10,13 @@ async function updateValidityRanges({ firestore, transaction }, timeZone) {
   }
 }
 
-/**
- * Applies changes, and the logo in logoBase64 if there is one. Returns the saved settings.
- * A replaced logo's file stays, because sent quotes print it.
- */
-export async function saveCompanySettings(
-  { firestore, mediaStore },
-  { expectedVersion, changes, logoBase64 },
-) {
-  const logoChange = logoBase64 && {
-    logoUrl: await saveCompanyLogo({ mediaStore }, await parsePhoto(logoBase64)),
-  };
-
+/** Returns the saved settings. A replaced logo's file stays, because sent quotes print it. */
+export function saveCompanySettings({ firestore }, { expectedVersion, changes }) {
   return firestore.runTransaction(async (transaction) => {
     const context = { firestore, transaction };
     const storedSettings = await getCompanySettings(context);
     requireVersion('CompanySettings', storedSettings, expectedVersion);
-    const settings = { ...storedSettings, ...changes, ...logoChange, version: expectedVersion + 1 };
+    const settings = { ...storedSettings, ...changes, version: expectedVersion + 1 };
     if (settings.timeZone !== storedSettings.timeZone) await updateValidityRanges(context, settings.timeZone);
     transaction.set(firestore.doc(COMPANY_SETTINGS_PATH), settings);
     return settings;

@@ -1,13 +1,13 @@
 import { useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { COMPANY_CONFLICT_FIELDS } from '../../components/admin/companyConflictFields.js';
 import { ExtraPresetsField } from '../../components/admin/ExtraPresetsField.js';
 import { LogoField } from '../../components/admin/LogoField.js';
 import { RegionalFields } from '../../components/admin/RegionalFields.js';
+import { CheckboxField } from '../../components/forms/CheckboxField.js';
 import { createFormResolver } from '../../components/forms/createFormResolver.js';
 import {
   Card,
-  CheckboxRow,
   FormScreen,
   Row,
   SectionHeader,
@@ -18,7 +18,7 @@ import {
 import { formatDecimalInput } from '../../domain/common/decimalInput.js';
 import { buildCompanySchema } from '../../domain/company/companySchemas.js';
 import { useSession } from '../../hooks/useSession.js';
-import { useSaveCompanySettingsMutation } from '../../store/accountApi.js';
+import { useSaveCompanySettingsMutation, useUploadCompanyLogoMutation } from '../../store/accountApi.js';
 
 function buildInput({ version, ...company }) {
   return {
@@ -38,6 +38,7 @@ export function CompanySettingsScreen({ navigation }) {
   const showToast = useShowToast();
   // The session refreshes while the form is open, but the input is based on the settings that it opened with.
   const [company] = useState(useSession().company);
+  const [uploadLogo] = useUploadCompanyLogoMutation();
   const [writeSettings] = useSaveCompanySettingsMutation();
   const saveSettings = useConflictResolution(
     (change) => writeSettings(change).unwrap(),
@@ -47,11 +48,10 @@ export function CompanySettingsScreen({ navigation }) {
     defaultValues: buildInput(company),
     resolver: createFormResolver(buildCompanySchema(company)),
   });
-  const isRoundOffEnabled = useWatch({ control: form.control, name: 'isRoundOffEnabled' });
 
-  function submitSettings({ pickedLogo, ...settings }) {
-    const values = { ...settings, logoUrl: pickedLogo?.uri ?? settings.logoUrl };
-    return saveSettings({ record: company, values, pickedLogo });
+  async function submitSettings({ pickedLogo, ...settings }) {
+    const { logoUrl } = pickedLogo ? await uploadLogo(pickedLogo).unwrap() : settings;
+    return saveSettings({ record: company, values: { ...settings, logoUrl } });
   }
 
   function finishEditing() {
@@ -93,11 +93,11 @@ export function CompanySettingsScreen({ navigation }) {
             fill
           />
         </Row>
-        <CheckboxRow
+        <CheckboxField
+          form={form}
+          name="isRoundOffEnabled"
           title="Round to whole amounts"
           subtitle="Adds a round-off row to the amount payable."
-          isChecked={isRoundOffEnabled}
-          onChange={(value) => form.setValue('isRoundOffEnabled', value, { shouldDirty: true })}
         />
         <TextField form={form} name="taxNote" label="Tax note" type="multiline" />
         <TextField form={form} name="quoteTerms" label="Terms" type="multiline" />

@@ -68,6 +68,7 @@ const CALLABLE_ROWS = [
   ['setProductImageFace', {}, [DENIED, DENIED, DENIED, INVALID]],
   ['setUserActive', {}, [DENIED, DENIED, DENIED, INVALID]],
   ['updateUser', {}, [DENIED, DENIED, DENIED, INVALID]],
+  ['uploadCompanyLogo', {}, [DENIED, DENIED, DENIED, INVALID]],
 ];
 const MEDIA_ROWS = [
   ['GET', 'products/product-1/0123456789abcdef.jpg', [200, 200, 200, 200]],

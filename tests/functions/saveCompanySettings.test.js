@@ -10,20 +10,19 @@ import { buildCompanySettings, buildPriceList } from '../helpers/builders.js';
 import { createImage } from '../helpers/images.js';
 
 let admin;
-let logoBase64;
 
 beforeEach(async () => {
   await resetBackend();
   admin = await seedUser({ role: 'super_admin' });
-  logoBase64 = (await createImage()).toString('base64');
 });
 
 function saveSettings(changes, request) {
-  return callFunction(
-    'saveCompanySettings',
-    { expectedVersion: 0, changes, logoBase64: null, ...request },
-    admin,
-  );
+  return callFunction('saveCompanySettings', { expectedVersion: 0, changes, ...request }, admin);
+}
+
+async function uploadLogo() {
+  const imageBase64 = (await createImage()).toString('base64');
+  return callFunction('uploadCompanyLogo', { imageBase64 }, admin);
 }
 
 test('stores the settings', async () => {
@@ -43,7 +42,7 @@ test('refuses a stale expectedVersion', async () => {
 });
 
 test('keeps the logo when another field changes', async () => {
-  const { logoUrl } = await saveSettings({}, { logoBase64 });
+  const { logoUrl } = await saveSettings(await uploadLogo());
 
   await saveSettings({ taxId: 'GST-1' }, { expectedVersion: 1 });
 
@@ -52,17 +51,22 @@ test('keeps the logo when another field changes', async () => {
 });
 
 test('removes the logo when logoUrl is null, and keeps its file for sent quotes', async () => {
-  const { logoUrl } = await saveSettings({}, { logoBase64 });
+  const { logoUrl } = await saveSettings(await uploadLogo());
 
   expect(await saveSettings({ logoUrl: null }, { expectedVersion: 1 })).toMatchObject({ logoUrl: null });
   expect(await mediaStore.get(logoUrl)).toMatchObject({ contentType: 'image/png' });
 });
 
-test('saves nothing when the logo upload fails', async () => {
+test('returns the same logoUrl for a repeated upload', async () => {
+  const { logoUrl } = await uploadLogo();
+
+  expect(await uploadLogo()).toEqual({ logoUrl });
+});
+
+test('reports a media store failure during the logo upload as unavailable', async () => {
   await mediaStore.setFault({ isFailing: true });
 
-  await expect(saveSettings({}, { logoBase64 })).rejects.toMatchObject({ code: 'unavailable' });
-  expect(await findDocument('CompanySettings/company')).toBeUndefined();
+  await expect(uploadLogo()).rejects.toMatchObject({ code: 'unavailable' });
 });
 
 test("moves each price list's validity to a new time zone", async () => {
@@ -83,6 +87,7 @@ test.each([
   [{ taxNote: null }, 'not valid'],
   [{ unknownField: '' }, 'not valid'],
   [{ logoUrl: 'attachments/user-2/file-1' }, 'not valid'],
+  [{ logoUrl: '' }, 'not valid'],
   [{ version: 7 }, 'not valid'],
 ])('refuses %p', async (overrides, expectedText) => {
   await expect(saveSettings(overrides)).rejects.toMatchObject({

@@ -171,11 +171,7 @@ test('a sent quote keeps its logo and thumbnail after both are removed', async (
   await storeProducts({ firestore, mediaStore }, [{ product: buildProduct(), images: [image] }]);
   await sendFirstVersion();
 
-  await callFunction(
-    'saveCompanySettings',
-    { expectedVersion: 1, changes: { logoUrl: null }, logoBase64: null },
-    admin,
-  );
+  await callFunction('saveCompanySettings', { expectedVersion: 1, changes: { logoUrl: null } }, admin);
   await firestore.doc('Product/product-1').update({ imageUrls: [], thumbnailUrl: null });
 
   expect(countPdfImages(await downloadQuotePdf(owner))).toBe(2);

@@ -1,4 +1,5 @@
 // The settings also stand for every record that services/versionedWrites.js saves.
+import { createImage } from '../helpers/images.js';
 import { findDocument, openPhone, seedCompany } from '../helpers/services/index.js';
 
 const SAVE_URL_PATTERN = /saveCompanySettings/;
@@ -73,6 +74,19 @@ test('a save whose response is lost succeeds without a second write', async () =
 
   expect(await savePromise).toMatchObject({ data: { bankDetails: 'New Bank' } });
   expect(phone.proxy.countRequests(SAVE_URL_PATTERN)).toBe(1);
+});
+
+test('the retry of an unconfirmed save with a new logo is no conflict', async () => {
+  const pickedFile = { uri: phone.device.files.writeFile(await createImage()), mimeType: 'image/jpeg' };
+  const uploadLogo = () => phone.runMutation('uploadCompanyLogo', pickedFile).unwrap();
+  await saveBeforeOutage(await uploadLogo());
+
+  await saveSettings(phone, await uploadLogo()).unwrap();
+
+  expect(await findSettings()).toMatchObject({
+    logoUrl: expect.stringMatching(/^company\/logo-/),
+    version: 2,
+  });
 });
 
 test.each([

@@ -63,8 +63,10 @@ function createNetwork() {
 }
 
 export function createNodeDevice() {
+  const files = createFiles();
   return {
-    files: createFiles(),
+    files,
+    images: { compressImage: async (uri) => ({ uri, base64: await files.readBase64(uri) }) },
     network: createNetwork(),
     storage: createStorage(),
     reminders: { clearAll: async () => {} },
