@@ -1,6 +1,8 @@
 import { limit, serverTimestamp, where } from 'firebase/firestore/lite';
 import { splitIntoChunks } from '../domain/common/arrays.js';
 import { buildLeadSearchTokens, normalizeLeadSearchText } from '../domain/common/searchTokens.js';
+import { isQuoteOpen } from '../domain/quotes/quoteChains.js';
+import { getQuoteStatus } from '../domain/quotes/quoteStatus.js';
 import { listActivityAttachmentPage, listLeadRecordPage } from './leadRecords.js';
 import { addRenameWrites } from './leadRenames.js';
 import { getNextTaskFieldsByLeadId } from './leadTasks.js';
@@ -66,9 +68,18 @@ export function createLeadService({ auth, firestore, callBackend, saveDocument }
     );
   }
 
-  async function completeTasks({ id: leadId, ownerId }) {
-    const filters = [...filterByOwner(ownerId), where('leadId', '==', leadId), where('done', '==', false)];
-    const tasks = await callBackend(() => listRecords(firestore, 'Task', ...filters));
+  /** Returns the lead's open tasks, and its quotes that await a reply. */
+  async function getOpenRecords({ leadId, ownerId, currentDate }) {
+    const filters = [...filterByOwner(ownerId), where('leadId', '==', leadId)];
+    const [tasks, sentQuotes] = await Promise.all([
+      listRecords(firestore, 'Task', ...filters, where('done', '==', false)),
+      listRecords(firestore, 'Quote', ...filters, where('status', '==', 'sent')),
+    ]);
+    const isAwaitingReply = (quote) => isQuoteOpen(quote) && getQuoteStatus(quote, currentDate) === 'sent';
+    return { tasks, quotes: sentQuotes.filter(isAwaitingReply) };
+  }
+
+  async function completeTasks(tasks) {
     for (const records of splitIntoChunks(tasks, CONCURRENT_TASK_WRITE_COUNT)) {
       await Promise.all(
         records.map((record) => taskService.saveTask({ id: record.id, record, values: { done: true } })),
@@ -82,6 +93,7 @@ export function createLeadService({ auth, firestore, callBackend, saveDocument }
     listLeadRecords: (options) => callBackend(() => listLeadRecordPage(firestore, options)),
     listActivityAttachments: (options) => callBackend(() => listActivityAttachmentPage(firestore, options)),
     listLeadsWithPhone: (phone) => callBackend(() => listLeadsWithPhone(phone)),
+    getOpenRecords: (options) => callBackend(() => getOpenRecords(options)),
     getLead: (leadKey) => callBackend(() => getLead(leadKey)),
     saveLead: ({ id, record, values }) =>
       saveDocument({ collectionName: 'Lead', id, record, values, buildData: buildLeadData, addWrites }),

@@ -2,7 +2,7 @@ import { api, createPageQueryFn, createQueryFn, CURSOR_PAGING, provideTags } fro
 import { handleSuccess } from './cacheUpdates.js';
 import { cacheSavedLead, LEAD_LIST_TAG } from './leadCache.js';
 
-export /** A save can move a lead between filtered lists. Tasks, decks and drafts hold a copy of its name. */
+/** A save can move a lead between filtered lists. Tasks, decks and drafts hold a copy of its name. */
 function listTagsAfterSave(lead, error, { record, values }) {
   const isRenamed =
     record !== null && ['name', 'company'].some((key) => key in values && values[key] !== record[key]);
@@ -17,6 +17,7 @@ export const {
   useGetLeadQuery,
   useLazyGetLeadQuery,
   useSaveLeadMutation,
+  useLazyGetOpenRecordsQuery,
   useCompleteLeadTasksMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
@@ -43,8 +44,12 @@ export const {
       queryFn: createQueryFn((services, leadKey) => services.leads.getLead(leadKey)),
       providesTags: provideTags('Lead', 'Task'),
     }),
+    getOpenRecords: build.query({
+      queryFn: createQueryFn((services, options) => services.leads.getOpenRecords(options)),
+      keepUnusedDataFor: 0,
+    }),
     completeLeadTasks: build.mutation({
-      queryFn: createQueryFn((services, lead) => services.leads.completeTasks(lead)),
+      queryFn: createQueryFn((services, tasks) => services.leads.completeTasks(tasks)),
       invalidatesTags: ['Task'],
     }),
     saveLead: build.mutation({

@@ -28,17 +28,23 @@ function StatusButton({ lead }) {
   const saveLead = useSaveLead();
   const { pickLossReason } = useLeadLoss();
   const label = LEAD_STATUS_LABELS[lead.status];
+  const saveValues = (values) => saveLead({ id: lead.id, record: lead, values });
+
+  async function changeLossReason() {
+    const lossReason = await pickLossReason(lead.lossReason);
+    if (lossReason !== undefined) await saveValues({ lossReason });
+  }
+
   const statusChange = useToastAction(async () => {
     const status = await openSheet(OptionSheet, {
       title: 'Status',
       options: listOptions(LEAD_STATUS_LABELS),
       selectedValue: lead.status,
     });
-    if (!status) return;
-    const isStillLost = status === 'lost' && lead.status === 'lost';
-    const values = isStillLost ? { lossReason: await pickLossReason(lead.lossReason) } : { status };
-    await saveLead({ id: lead.id, record: lead, values });
+    if (status === 'lost' && lead.status === 'lost') await changeLossReason();
+    else if (status) await saveValues({ status });
   });
+
   return (
     <Touchable aria-label={`Status: ${label}`} onPress={statusChange.run} style={styles.statusButton}>
       <LeadStatusBadge status={lead.status} hasMenu />

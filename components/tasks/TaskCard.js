@@ -34,7 +34,7 @@ function useTaskCheckbox(task) {
 }
 
 /** With onOpenLead, the card names the client and can call them, and the task's sheet links to the lead. */
-export function TaskCard({ task, onOpenLead }) {
+export function TaskCard({ task, subtitle, onOpenLead }) {
   const openSheet = useOpenSheet();
   const isOwner = task.ownerId === useSession().user.id;
   const { latestTask, isChecked, toggleDone } = useTaskCheckbox(task);
@@ -66,7 +66,7 @@ export function TaskCard({ task, onOpenLead }) {
       checkbox={checkbox}
       title={task.title}
       titleColor={isChecked ? 'secondaryText' : 'text'}
-      subtitle={client?.name}
+      subtitle={client?.name ?? subtitle}
       badge={isChecked ? <Badge tone="success" label="Done" /> : <DueBadge dueAt={task.dueAt} />}
       client={client}
       onPress={openTask}

@@ -40,6 +40,7 @@ const ARGUMENTS_BY_METHOD = {
   'decks.getDeck': ['deck-1'],
   'decks.listDecks': addOwnerFilters({}),
   'leads.getLead': addOwnerFilters({ leadId: 'lead-1' }),
+  'leads.getOpenRecords': [{ leadId: 'lead-1', ownerId: 'user-1', currentDate }],
   'leads.listActivityAttachments': addOwnerFilters({ activityId: 'activity-1' }),
   'leads.listLeadRecords': addOwnerFilters(
     ...['Activity', 'Attachment', 'Quote', 'Task'].map((collectionName) => ({

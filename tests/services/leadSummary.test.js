@@ -1,5 +1,6 @@
 import {
   buildActivity,
+  buildQuote,
   buildTask,
   findDocument,
   listDocuments,
@@ -17,6 +18,7 @@ beforeEach(async () => {
   phone = await openPhone(await seedCompany());
 });
 
+const getOpenRecords = () => phone.services.leads.getOpenRecords({ ...LEAD_KEY, currentDate: '2024-06-01' });
 const getLead = () => phone.services.leads.getLead(LEAD_KEY);
 
 async function saveLead(values) {
@@ -72,9 +74,20 @@ test('completing a lead’s tasks leaves another lead’s open', async () => {
     buildTask({ id: 'task-3', leadId: 'lead-2' }),
   ]);
 
-  await phone.runMutation('completeLeadTasks', await getLead()).unwrap();
+  await phone.runMutation('completeLeadTasks', (await getOpenRecords()).tasks).unwrap();
 
   expect((await listDocuments('Task')).map(({ done }) => done)).toEqual([true, true, false]);
+});
+
+test('a lead’s open records leave out approved, expired and superseded quotes', async () => {
+  await seedDocuments('Quote', [
+    buildQuote({ id: 'sent', status: 'sent' }),
+    buildQuote({ id: 'approved', status: 'approved' }),
+    buildQuote({ id: 'expired', status: 'sent', validUntil: '2024-05-31' }),
+    buildQuote({ id: 'superseded', status: 'sent', supersededBy: { id: 'sent' } }),
+  ]);
+
+  expect((await getOpenRecords()).quotes).toMatchObject([{ id: 'sent' }]);
 });
 
 test('a lead’s tasks are paged from the most overdue to the oldest completed', async () => {

@@ -20,6 +20,7 @@ function renderLead({ quotes = [], nextTask = null, services }) {
     getLead: async () => ({ ...buildLead({ createdAt: 0, updatedAt: 0 }), nextTask, laterTasks: [] }),
     listLeadRecords: async ({ collectionName }) => buildPage(collectionName === 'Quote' ? quotes : []),
     saveLead: jest.fn(async ({ record, values }) => ({ ...record, ...values })),
+    getOpenRecords: async () => ({ tasks: [nextTask].filter(Boolean), quotes }),
     completeTasks: jest.fn(),
   };
   return {
@@ -87,27 +88,53 @@ test('saving an activity again after a failed follow-up completes no other task'
   expect(saveTask).not.toHaveBeenCalledWith(expect.objectContaining({ id: 'task-2' }));
 });
 
-describe('marking a lead with a task lost', () => {
+test('labels the earliest open task as the next follow-up', async () => {
+  renderLead({ nextTask: buildTask({ dueAt: 0 }) });
+
+  expect(await screen.findByText('Next follow-up')).toBeOnTheScreen();
+});
+
+describe('marking a lead with a task and a sent quote lost', () => {
+  const task = buildTask({ dueAt: 0 });
+  const quote = buildQuote({ status: 'sent', sentAt: 1000 });
   let leads;
+  let changeStatus;
 
   beforeEach(async () => {
-    ({ leads } = renderLead({ nextTask: buildTask({ dueAt: 0 }) }));
+    changeStatus = jest.fn(async ({ status }) => ({ ...quote, status }));
+    ({ leads } = renderLead({ nextTask: task, quotes: [quote], services: { quotes: { changeStatus } } }));
     await pressButton('Status: New');
     await pressElement('radio', 'Lost');
-    await pressElement('radio', 'Price too high');
+    await screen.findByText('Why was it lost?');
+  });
+
+  test('saves nothing when the reason sheet is dismissed', async () => {
+    await pressButton('Close');
+
+    await screen.findByText('Choose a reason to mark this lead lost.');
+    expect(leads.saveLead).not.toHaveBeenCalled();
   });
 
   test('shows the chosen reason', async () => {
-    await pressButton('Keep them');
+    await pressElement('radio', 'Price too high');
+    await pressButton('Keep open');
 
     expect(await screen.findByText('Lost: Price too high')).toBeOnTheScreen();
     expect(leads.completeTasks).not.toHaveBeenCalled();
   });
 
-  test('closes its tasks after a confirmation', async () => {
-    await pressButton('Close tasks');
+  test('completes the task and rejects the quote after a confirmation', async () => {
+    await pressElement('radio', 'Price too high');
+    await screen.findByText('1 open task is marked done, and 1 sent quote is marked rejected.');
 
-    await waitFor(() => expect(leads.completeTasks).toHaveBeenCalledTimes(1));
+    await pressButton('Close all');
+
+    await waitFor(() => expect(leads.completeTasks).toHaveBeenCalledWith([task]));
+    expect(changeStatus).toHaveBeenCalledWith({
+      quote,
+      status: 'rejected',
+      rejectionReason: 'Price too high',
+    });
   });
 });
 

@@ -17,7 +17,11 @@ const saveLead = jest.fn(async ({ record, values }) => ({ ...record, ...values }
 function renderOrder(lead, order = buildOrder()) {
   const services = {
     catalogue: { listProducts: async () => [buildProduct()] },
-    leads: { getLead: jest.fn(async () => lead), saveLead },
+    leads: {
+      getLead: jest.fn(async () => lead),
+      saveLead,
+      getOpenRecords: async () => ({ tasks: [], quotes: [] }),
+    },
     orders: {
       getOrder: async () => order,
       cancelOrder: jest.fn(async () => ({ orderId: 'order-1' })),
