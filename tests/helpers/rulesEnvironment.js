@@ -2,9 +2,12 @@ import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { deleteApp, getApps, initializeApp } from 'firebase/app';
 import {
+  collection,
   connectFirestoreEmulator,
   doc,
+  getDocs,
   getFirestore,
+  query,
   setLogLevel,
   writeBatch,
 } from 'firebase/firestore/lite';
@@ -43,6 +46,8 @@ export const callers = {
   accountWithoutUser: { ...buildCaller('user-7', 'super_admin'), user: null },
   signedOut: { uid: 'user-8', user: buildUser({ id: 'user-8' }), firestore: connectClient('signed-out') },
 };
+
+export const ACTIVE_CALLERS = ['owner', 'otherExecutive', 'partner', 'superAdmin'];
 
 // The emulator applies no rules to the token 'owner'.
 const serverFirestore = connectClient('server', 'owner');
@@ -106,4 +111,14 @@ export async function listAllowedCallers(sendRequest) {
     }
   }
   return allowedCallerNames;
+}
+
+export function listAllowedForDocument(operation, documentPath, ...parameters) {
+  return listAllowedCallers(({ firestore }) => operation(doc(firestore, documentPath), ...parameters));
+}
+
+export function listAllowedForQuery(collectionName, ...constraints) {
+  return listAllowedCallers(({ firestore }) =>
+    getDocs(query(collection(firestore, collectionName), ...constraints)),
+  );
 }

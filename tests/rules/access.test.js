@@ -1,16 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { assertSucceeds } from '@firebase/rules-unit-testing';
-import {
-  collection,
-  deleteDoc,
-  doc,
-  getDoc,
-  getDocs,
-  query,
-  setDoc,
-  updateDoc,
-  where,
-} from 'firebase/firestore/lite';
+import { deleteDoc, doc, getDoc, setDoc, updateDoc, where } from 'firebase/firestore/lite';
 import {
   buildAttachment,
   buildCompanySettings,
@@ -20,39 +10,18 @@ import {
   buildUser,
 } from '../helpers/builders.js';
 import {
+  ACTIVE_CALLERS,
   AUTH_TIME_SECONDS,
   callers,
   listAllowedCallers,
-  seedDraft,
+  listAllowedForDocument,
+  listAllowedForQuery,
   seedPriceList,
   seedRecords,
   setUpRulesTests,
 } from '../helpers/rulesEnvironment.js';
-import {
-  createDraft,
-  createLead,
-  createLine,
-  deleteDocument,
-  deleteLine,
-  deleteQuote,
-  updateDraft,
-  updateLead,
-  updateLine,
-} from '../helpers/rulesWrites.js';
-
-const ACTIVE_CALLERS = ['owner', 'otherExecutive', 'partner', 'superAdmin'];
 
 setUpRulesTests();
-
-function listAllowedForDocument(operation, documentPath, ...parameters) {
-  return listAllowedCallers(({ firestore }) => operation(doc(firestore, documentPath), ...parameters));
-}
-
-function listAllowedForQuery(collectionName, ...constraints) {
-  return listAllowedCallers(({ firestore }) =>
-    getDocs(query(collection(firestore, collectionName), ...constraints)),
-  );
-}
 
 const SERVER_COLLECTION_ROWS = [
   ['User', buildUser(), ['owner', 'superAdmin'], ['superAdmin']],
@@ -77,7 +46,7 @@ const SERVER_COLLECTION_ROWS = [
   ['SearchRefitRequest', { id: 'refit-1' }, [], []],
   ['UnknownCollection', { id: 'document-1', ownerId: callers.owner.uid }, [], []],
 ];
-// Tested below, and in crmAccess.test.js, decks.test.js and deletions.test.js.
+// Tested in leadAndQuoteAccess.test.js, crmAccess.test.js, decks.test.js and deletions.test.js.
 const OWNED_COLLECTION_NAMES = ['Lead', 'Quote', 'QuoteLine', 'Activity', 'Task', 'Deck', 'Deletion'];
 
 test('has a row for every collection in firestore.rules', () => {
@@ -170,116 +139,5 @@ test.each(['Attachment', 'Order'])(
     const ownerConstraint = where('ownerId', '==', callers.owner.uid);
 
     expect(await listAllowedForQuery(collectionName, ownerConstraint)).toEqual(['owner', 'superAdmin']);
-  },
-);
-
-describe.each([
-  ['Lead', 'Lead/lead-1', []],
-  ['Quote', 'Quote/quote-1', [where('status', '==', 'draft')]],
-  ['QuoteLine', 'QuoteLine/line-1', [where('quoteId', '==', 'quote-1')]],
-])('%s', (collectionName, documentPath, constraints) => {
-  beforeEach(() => seedDraft());
-
-  test('allows get to the owner and a super admin', async () => {
-    expect(await listAllowedForDocument(getDoc, documentPath)).toEqual(['owner', 'superAdmin']);
-  });
-
-  test('allows get of their own document only to active users', async () => {
-    const allowedCallers = await listAllowedCallers(async ({ firestore, uid }) => {
-      await seedDraft({ ownerId: uid });
-      await getDoc(doc(firestore, documentPath));
-    });
-
-    expect(allowedCallers).toEqual(ACTIVE_CALLERS);
-  });
-
-  test('allows get of a missing document to active users', async () => {
-    expect(await listAllowedForDocument(getDoc, `${collectionName}/missing`)).toEqual(ACTIVE_CALLERS);
-  });
-
-  test('allows a query by ownerId to that owner and a super admin', async () => {
-    const ownerConstraint = where('ownerId', '==', callers.owner.uid);
-
-    expect(await listAllowedForQuery(collectionName, ownerConstraint, ...constraints)).toEqual([
-      'owner',
-      'superAdmin',
-    ]);
-  });
-
-  test('allows a query across owners only to a super admin', async () => {
-    expect(await listAllowedForQuery(collectionName, ...constraints)).toEqual(['superAdmin']);
-  });
-});
-
-test.each(['Lead/lead-1', 'QuoteLine/line-1'])(
-  'denies every caller deleting only %s',
-  async (documentPath) => {
-    await seedDraft();
-
-    expect(await listAllowedForDocument(deleteDoc, documentPath)).toEqual([]);
-  },
-);
-
-describe.each(Object.entries({ createLead, createDraft, createLine }))('%s', (_, createRecord) => {
-  test('is allowed only to the user in ownerId', async () => {
-    await seedDraft();
-
-    expect(await listAllowedCallers(createRecord)).toEqual(['owner']);
-  });
-
-  test('is allowed only to active users', async () => {
-    const allowedCallers = await listAllowedCallers(async (caller) => {
-      await seedDraft({ ownerId: caller.uid });
-      await createRecord(caller, { id: `record-of-${caller.uid}`, ownerId: caller.uid });
-    });
-
-    expect(allowedCallers).toEqual(ACTIVE_CALLERS);
-  });
-});
-
-describe.each(Object.entries({ updateLead, updateDraft, updateLine, deleteLine }))(
-  '%s',
-  (_, changeRecord) => {
-    test('is allowed only to the owner', async () => {
-      await seedDraft();
-
-      expect(await listAllowedCallers(changeRecord)).toEqual(['owner']);
-    });
-
-    test('is allowed only to active users', async () => {
-      const allowedCallers = await listAllowedCallers(async (caller) => {
-        await seedDraft({ ownerId: caller.uid });
-        await changeRecord(caller, { ownerId: caller.uid });
-      });
-
-      expect(allowedCallers).toEqual(ACTIVE_CALLERS);
-    });
-  },
-);
-
-describe('deleteQuote', () => {
-  test('is allowed only to the owner', async () => {
-    await seedDraft();
-
-    expect(await listAllowedCallers(deleteQuote)).toEqual(['owner']);
-  });
-
-  test('is allowed only to active users', async () => {
-    const allowedCallers = await listAllowedCallers(async (caller) => {
-      await seedDraft({ id: caller.uid, ownerId: caller.uid });
-      await deleteDocument(caller, `Quote/${caller.uid}`);
-    });
-
-    expect(allowedCallers).toEqual(ACTIVE_CALLERS);
-  });
-});
-
-test.each(Object.entries({ updateLead, updateDraft, updateLine }))(
-  '%s cannot change ownerId',
-  async (_, updateRecord) => {
-    await seedDraft();
-    const changes = { ownerId: callers.otherExecutive.uid };
-
-    expect(await listAllowedCallers((caller) => updateRecord(caller, changes))).toEqual([]);
   },
 );

@@ -36,3 +36,14 @@ export async function getDocumentsByPath() {
     snapshots.map((snapshot) => [snapshot.ref.path, convertTimestamps(snapshot.data())]),
   );
 }
+
+// The labels and serial numbers that only one of the two releases' layouts prints.
+const LAYOUT_WORD_PATTERN = /^(No\.|Discount|Room|subtotal|payable|with|tax|Order|value|–|\d)$/;
+
+/** Returns the distinct names, figures and other words of a document, whatever their positions. */
+export function listContentWords(pdfText) {
+  const words = pdfText
+    .replace(/You save \S+ on list prices |Loading list .*? To load: \d+ boxes /g, '')
+    .split(/,? /);
+  return [...new Set(words)].filter((word) => !LAYOUT_WORD_PATTERN.test(word)).sort();
+}
