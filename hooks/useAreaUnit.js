@@ -1,5 +1,5 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { saveAreaUnit } from '../store/preferencesSlice.js';
+import { saveUserPreferences } from '../store/preferencesSlice.js';
 import { useSession } from './useSession.js';
 
 /** areaUnit is the one that the user last measured in on this phone, or the company's until then. */
@@ -8,5 +8,5 @@ export function useAreaUnit() {
   const { company } = useSession();
   const areaUnit = useSelector((state) => state.preferences.areaUnit) ?? company.areaUnit;
 
-  return { areaUnit, rememberAreaUnit: (unit) => dispatch(saveAreaUnit(unit)) };
+  return { areaUnit, rememberAreaUnit: (unit) => dispatch(saveUserPreferences({ areaUnit: unit })) };
 }

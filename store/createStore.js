@@ -3,7 +3,7 @@ import { api, refreshSessionData } from './api.js';
 import { authSlice, userChanged } from './authSlice.js';
 import './catalogueApi.js';
 import { connectionSlice, networkChanged } from './connectionSlice.js';
-import { appearanceChanged, preferencesSlice, restoreUserPreferences } from './preferencesSlice.js';
+import { preferencesChanged, preferencesSlice, restoreUserPreferences } from './preferencesSlice.js';
 
 export function createStore(services) {
   return configureStore({
@@ -49,7 +49,7 @@ export function startSubscriptions() {
 
     services.preferences
       .getAppearance()
-      .then((appearance) => dispatch(appearanceChanged(appearance)))
+      .then((appearance) => dispatch(preferencesChanged({ appearance })))
       .catch(services.reportError);
     const unsubscribeFunctions = [
       services.account.subscribeToUserId(handleUserChange),

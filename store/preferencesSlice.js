@@ -1,73 +1,62 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { pickFields } from '../domain/common/changes.js';
 import { userChanged } from './authSlice.js';
 
+const MAX_KEPT_PRICE_KEY_COUNT = 200;
 const MAX_RECENT_PRODUCT_COUNT = 12;
-const INITIAL_USER_PREFERENCES = { areaUnit: null, priceListId: null, recentProductIds: [] };
+const INITIAL_USER_PREFERENCES = {
+  areaUnit: null,
+  priceListId: null,
+  recentProductIds: [],
+  keptPriceKeys: [],
+};
 
 export const preferencesSlice = createSlice({
   name: 'preferences',
   initialState: { appearance: 'system', ...INITIAL_USER_PREFERENCES },
-  reducers: {
-    appearanceChanged(state, { payload: appearance }) {
-      state.appearance = appearance;
-    },
-    areaUnitChanged(state, { payload: areaUnit }) {
-      state.areaUnit = areaUnit;
-    },
-    recentProductsChanged(state, { payload: productIds }) {
-      state.recentProductIds = productIds;
-    },
-    priceListSelected(state, { payload: priceListId }) {
-      state.priceListId = priceListId;
-    },
-  },
+  reducers: { preferencesChanged: (state, { payload: changes }) => ({ ...state, ...changes }) },
   extraReducers: (builder) => {
     builder.addCase(userChanged, (state) => ({ ...state, ...INITIAL_USER_PREFERENCES }));
   },
 });
 
-export const { appearanceChanged } = preferencesSlice.actions;
-const { areaUnitChanged, priceListSelected, recentProductsChanged } = preferencesSlice.actions;
+export const { preferencesChanged } = preferencesSlice.actions;
 
 export function saveAppearance(appearance) {
   return (dispatch, getState, services) => {
-    dispatch(appearanceChanged(appearance));
+    dispatch(preferencesChanged({ appearance }));
     return services.preferences.saveAppearance(appearance).catch(services.reportError);
   };
 }
 
 export function restoreUserPreferences(userId) {
-  return async (dispatch, getState, { preferences }) => {
-    dispatch(priceListSelected(await preferences.findPriceListId(userId)));
-    dispatch(areaUnitChanged(await preferences.findAreaUnit(userId)));
-    dispatch(recentProductsChanged(await preferences.listRecentProductIds(userId)));
+  return async (dispatch, getState, services) => {
+    dispatch(preferencesChanged(await services.preferences.findUserPreferences(userId)));
   };
 }
 
-export function saveAreaUnit(areaUnit) {
+/** changes holds any of the fields of INITIAL_USER_PREFERENCES. */
+export function saveUserPreferences(changes) {
   return (dispatch, getState, services) => {
-    dispatch(areaUnitChanged(areaUnit));
-    return services.preferences.saveAreaUnit(getState().auth.userId, areaUnit).catch(services.reportError);
+    dispatch(preferencesChanged(changes));
+    const { auth, preferences } = getState();
+    const userPreferences = pickFields(preferences, Object.keys(INITIAL_USER_PREFERENCES));
+    return services.preferences.saveUserPreferences(auth.userId, userPreferences).catch(services.reportError);
   };
 }
 
-export function savePriceListId(priceListId) {
-  return (dispatch, getState, services) => {
-    dispatch(priceListSelected(priceListId));
-    return services.preferences
-      .savePriceListId(getState().auth.userId, priceListId)
-      .catch(services.reportError);
+function prependToPreference(fieldName, value, maxCount) {
+  return (dispatch, getState) => {
+    const values = [...new Set([value, ...getState().preferences[fieldName]])];
+    return dispatch(saveUserPreferences({ [fieldName]: values.slice(0, maxCount) }));
   };
 }
 
 export function saveRecentProduct(productId) {
-  return (dispatch, getState, services) => {
-    const { auth, preferences } = getState();
-    const productIds = [...new Set([productId, ...preferences.recentProductIds])].slice(
-      0,
-      MAX_RECENT_PRODUCT_COUNT,
-    );
-    dispatch(recentProductsChanged(productIds));
-    return services.preferences.saveRecentProductIds(auth.userId, productIds).catch(services.reportError);
-  };
+  return prependToPreference('recentProductIds', productId, MAX_RECENT_PRODUCT_COUNT);
+}
+
+/** Records a choice of "Keep quoted prices". key is the result of buildKeptPriceKey. */
+export function saveKeptPriceKey(key) {
+  return prependToPreference('keptPriceKeys', key, MAX_KEPT_PRICE_KEY_COUNT);
 }

@@ -2,7 +2,7 @@ import { useDispatch } from 'react-redux';
 import { formatPriceListSummary, isPriceListValid } from '../../domain/catalogue/priceLists.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { useSession } from '../../hooks/useSession.js';
-import { savePriceListId } from '../../store/preferencesSlice.js';
+import { saveUserPreferences } from '../../store/preferencesSlice.js';
 import { Notice, OptionSheet, QueryBoundary, Sheet, useOpenSheet } from '../ui/index.js';
 
 export const NO_PRICE_LIST_MESSAGE = 'You have no current price list. Ask your admin to assign one.';
@@ -51,6 +51,6 @@ export function useChangePriceList(selectedPriceList) {
 
   return async function changePriceList() {
     const priceList = await openSheet(PriceListSheet, { selectedId: selectedPriceList.id });
-    if (priceList) dispatch(savePriceListId(priceList.id));
+    if (priceList) dispatch(saveUserPreferences({ priceListId: priceList.id }));
   };
 }

@@ -110,7 +110,10 @@ describe('a change of unit', () => {
     await pressTab('sq ft');
 
     expect((await submitLine(sheet)).measurement).toEqual({ unit: 'sqft', area: '155', surfaces: [] });
-    expect(sheet.services.preferences.saveAreaUnit).toHaveBeenCalledWith('user-1', 'sqft');
+    expect(sheet.services.preferences.saveUserPreferences).toHaveBeenCalledWith(
+      'user-1',
+      expect.objectContaining({ areaUnit: 'sqft' }),
+    );
   });
 });
 

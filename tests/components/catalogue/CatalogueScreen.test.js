@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
 import { CatalogueScreen } from '../../../screens/catalogue/CatalogueScreen.js';
-import { preferencesSlice } from '../../../store/preferencesSlice.js';
+import { preferencesChanged } from '../../../store/preferencesSlice.js';
 import {
   buildPriceList,
   buildProduct,
@@ -101,7 +101,7 @@ test('uses the user’s default price list when the remembered one has ended', a
   screen.unmount();
   const { store } = renderScreen(CatalogueScreen, { services: { catalogue } });
 
-  await act(async () => store.dispatch(preferencesSlice.actions.priceListSelected('ended')));
+  await act(async () => store.dispatch(preferencesChanged({ priceListId: 'ended' })));
 
   expect(await screen.findByRole('button', { name: 'Prices: Retail' })).toBeOnTheScreen();
 });

@@ -36,10 +36,7 @@ function buildServices({ device, mediaStore, ...services } = {}) {
       haptics: { playImpact: jest.fn(), playSuccess: jest.fn() },
       ...device,
     },
-    preferences: {
-      saveAreaUnit: jest.fn().mockResolvedValue(),
-      saveRecentProductIds: jest.fn().mockResolvedValue(),
-    },
+    preferences: { saveUserPreferences: jest.fn().mockResolvedValue() },
     mediaStore: { getImageSource: (url) => ({ uri: url }), ...mediaStore },
     ...services,
   };
