@@ -1,7 +1,6 @@
 export function createDashboardService({ callFunction }) {
   return {
     getPipelineFigures: (options) => callFunction('pipelineFigures', options),
-    exportFigures: (options) => callFunction('exportFigures', options, { isLongRunning: true }),
     getSalesFigures: (fy) => callFunction('salesFigures', { fy }),
   };
 }

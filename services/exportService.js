@@ -1,4 +1,5 @@
 const FUNCTION_NAMES_BY_KIND = {
+  figures: 'exportFigures',
   leads: 'exportLeads',
   orders: 'exportOrders',
   products: 'exportProducts',

@@ -1,7 +1,8 @@
 import { rankRows } from '../../domain/orders/dashboard.js';
-import { Card, Chevron, EmptyState, Row, SecondaryText, Text, useOpenSheet } from '../ui/index.js';
+import { EmptyState, useOpenSheet } from '../ui/index.js';
 import { RosterRow, ShareRow } from './breakdownRows.js';
 import { BreakdownSheet } from './BreakdownSheet.js';
+import { DrillDownCard } from './DrillDownCard.js';
 import { BrandSplitCard, ExecutiveCard, TrendCard } from './selectionCards.js';
 
 const PREVIEW_ROW_COUNT = 4;
@@ -35,19 +36,16 @@ function BreakdownPanel({ panel, rows, period }) {
   const { title, SelectionCard, RowContent, previewsSelection } = panel;
 
   return (
-    <Card onPress={() => openSheet(BreakdownSheet, { panel, rows, period })}>
-      <Row gap="xs">
-        <Text variant="bodyStrong" fill>
-          {title}
-        </Text>
-        {rows.length > PREVIEW_ROW_COUNT && <SecondaryText>All {rows.length}</SecondaryText>}
-        <Chevron />
-      </Row>
+    <DrillDownCard
+      title={title}
+      caption={rows.length > PREVIEW_ROW_COUNT && `All ${rows.length}`}
+      onPress={() => openSheet(BreakdownSheet, { panel, rows, period })}
+    >
       {previewsSelection && <SelectionCard row={rows[0]} period={period} />}
       {rows.slice(0, PREVIEW_ROW_COUNT).map((row) => (
         <RowContent key={row.key} row={row} topRow={rows[0]} period={period} />
       ))}
-    </Card>
+    </DrillDownCard>
   );
 }
 

@@ -6,7 +6,7 @@ export function LegendItem({ label, swatchColor, variant = 'caption' }) {
   return (
     <Row gap="xs">
       <View style={{ width: 8, height: 8, borderRadius: radii.pill, backgroundColor: swatchColor }} />
-      <Text variant={variant} numberOfLines={1} style={{ flexShrink: 1 }}>
+      <Text variant={variant} style={{ flexShrink: 1 }}>
         {label}
       </Text>
     </Row>

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { formatTileVariant, joinDetails } from '../../domain/common/formatting.js';
 import { selectTopTiles } from '../../domain/orders/dashboard.js';
 import { ProductRow } from '../catalogue/ProductRow.js';
-import { Card, Chevron, Column, Row, SecondaryText, Sheet, Text, useOpenSheet } from '../ui/index.js';
+import { Column, SecondaryText, Sheet, Text, useOpenSheet } from '../ui/index.js';
+import { DrillDownCard } from './DrillDownCard.js';
 
 const PREVIEW_ROW_COUNT = 3;
 
@@ -56,17 +57,14 @@ export function TopTilesCard({ topTiles, period }) {
   }
 
   return (
-    <Card onPress={openDrillDown}>
-      <Row gap="xs">
-        <Text variant="bodyStrong" fill>
-          Top tiles
-        </Text>
-        {rows.length > PREVIEW_ROW_COUNT && <SecondaryText>Top {rows.length}</SecondaryText>}
-        <Chevron />
-      </Row>
+    <DrillDownCard
+      title="Top tiles"
+      caption={rows.length > PREVIEW_ROW_COUNT && `Top ${rows.length}`}
+      onPress={openDrillDown}
+    >
       {rows.slice(0, PREVIEW_ROW_COUNT).map((row) => (
         <TileRow key={row.productId} row={row} period={period} formatAmount={period.formatAmount} />
       ))}
-    </Card>
+    </DrillDownCard>
   );
 }

@@ -1,24 +1,22 @@
 import { formatCount, joinDetails } from '../../domain/common/formatting.js';
+import { spacing } from '../../theme/index.js';
 import { Column, ProgressBar, Row, SecondaryText, Text } from '../ui/index.js';
 import { formatWholePercent } from './kpiFormats.js';
 
-/** One line: the label, a caption and the revenue, which is exact if isDetailed. */
+/** The label, a caption and the revenue, which is exact if isDetailed. The caption wraps below a long label. */
 function RevenueLine({ row, period, caption, captionColor = 'secondaryText', isDetailed, isSelected }) {
   return (
     <Row>
-      <Text
-        variant={isSelected ? 'detailStrong' : 'detail'}
-        color={isSelected ? 'primary' : 'text'}
-        numberOfLines={1}
-        fill
-      >
-        {row.label}
-      </Text>
-      {caption && (
-        <SecondaryText variant="caption" color={captionColor}>
-          {caption}
-        </SecondaryText>
-      )}
+      <Row gap="none" justify="space-between" wrap fill style={{ columnGap: spacing.sm }}>
+        <Text variant={isSelected ? 'detailStrong' : 'detail'} color={isSelected ? 'primary' : 'text'}>
+          {row.label}
+        </Text>
+        {caption && (
+          <SecondaryText variant="caption" color={captionColor}>
+            {caption}
+          </SecondaryText>
+        )}
+      </Row>
       <Text variant="detailStrong" align="right" style={{ minWidth: isDetailed ? 100 : 60 }}>
         {isDetailed ? period.formatExactAmount(row.revenue) : period.formatAmount(row.revenue)}
       </Text>

@@ -8,7 +8,7 @@ import { buildKpiItems, formatWholePercent } from './kpiFormats.js';
 function TitledCard({ title, row, children }) {
   return (
     <InsetCard>
-      <Text role="heading" variant="overline" color="secondaryText" numberOfLines={1}>
+      <Text role="heading" variant="overline" color="secondaryText">
         {joinDetails(title, row.label)}
       </Text>
       {children}

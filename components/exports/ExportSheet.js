@@ -9,7 +9,6 @@ import { usePickPeriod } from '../forms/usePickPeriod.js';
 import { useFileActions } from '../media/useFileActions.js';
 import {
   Button,
-  Chip,
   OptionSheet,
   PickerField,
   SecondaryText,
@@ -23,6 +22,7 @@ const DESCRIPTIONS_BY_KIND = {
   orders: 'Every order confirmed in the period, with a sheet each for orders, lines and payments.',
   quotes: 'Every quote created in the period, whatever its status.',
   leads: 'Every lead, whatever its status, with its contact details.',
+  figures: 'The whole financial year by month, with a sheet for each panel.',
   products: 'Every product with one list’s prices. You can edit the file and import it again.',
 };
 
@@ -136,15 +136,13 @@ function ProductExportSheet() {
   return <WorkbookSheet kind="products" filters={{ priceListId }} renderFields={renderFields} />;
 }
 
-/** kind is 'orders', 'quotes', 'leads' or 'products'. All but products take ownerId, which is null for everyone's. */
-export function ExportSheet({ kind, ownerId, period }) {
+/**
+ * kind is a key of DESCRIPTIONS_BY_KIND. Figures take fy and currency. Leads, quotes and orders take
+ * ownerId, which is null for everyone's. The last two also take an initial period.
+ */
+export function ExportSheet({ kind, ownerId, period, fy, currency }) {
   if (kind === 'products') return <ProductExportSheet />;
+  if (kind === 'figures') return <WorkbookSheet kind={kind} filters={{ fy, currency }} />;
   if (kind === 'leads') return <WorkbookSheet kind={kind} filters={{ ownerId }} />;
   return <PeriodExportSheet kind={kind} ownerId={ownerId} period={period} />;
-}
-
-/** Takes ExportSheet's props. */
-export function ExportChip(sheetProps) {
-  const openSheet = useOpenSheet();
-  return <Chip label="Export" icon="download" onPress={() => openSheet(ExportSheet, sheetProps)} />;
 }

@@ -1,18 +1,19 @@
 import { useState } from 'react';
 import { useOwnerFilter } from '../../components/account/useOwnerFilter.js';
 import { LeadCard } from '../../components/crm/LeadCard.js';
-import { ExportChip } from '../../components/exports/ExportSheet.js';
+import { ExportSheet } from '../../components/exports/ExportSheet.js';
 import {
   BrandHeader,
   Button,
-  Chip,
   ChipBar,
   ChipTabs,
   Column,
   EmptyState,
+  MenuSheet,
   PagedList,
   Row,
   SearchField,
+  useOpenSheet,
 } from '../../components/ui/index.js';
 import { formatCount } from '../../domain/common/formatting.js';
 import { LEAD_STATUS_LABELS } from '../../domain/crm/leads.js';
@@ -24,6 +25,7 @@ import { useListLeadsInfiniteQuery } from '../../store/leadApi.js';
 const STATUS_FILTER_LABELS = { '': 'All', ...LEAD_STATUS_LABELS };
 
 export function CrmScreen({ navigation }) {
+  const openSheet = useOpenSheet();
   const [status, setStatus] = useState('');
   const { searchText, fieldProps, clearSearch } = useSearchText();
   const { ownerId, ownerChip } = useOwnerFilter();
@@ -35,6 +37,18 @@ export function CrmScreen({ navigation }) {
   function clearFilters() {
     setStatus('');
     clearSearch();
+  }
+
+  function openSpreadsheetMenu() {
+    const actions = [
+      { label: 'Import leads', icon: 'upload', onPress: () => navigation.navigate('LeadImport') },
+      {
+        label: 'Export leads',
+        icon: 'download',
+        onPress: () => openSheet(ExportSheet, { kind: 'leads', ownerId }),
+      },
+    ];
+    openSheet(MenuSheet, { title: 'Import or export', actions });
   }
 
   function renderEmptyState() {
@@ -81,11 +95,9 @@ export function CrmScreen({ navigation }) {
           <Button label="New lead" icon="plus" variant="header" onPress={addLead} />
         </Row>
       </BrandHeader>
-      <ChipBar>
+      <ChipBar action={{ icon: 'more-vertical', label: 'Import or export', onPress: openSpreadsheetMenu }}>
         {ownerChip}
         <ChipTabs labelsByValue={STATUS_FILTER_LABELS} value={status} onChange={setStatus} />
-        <Chip label="Import" icon="upload" onPress={() => navigation.navigate('LeadImport')} />
-        <ExportChip kind="leads" ownerId={ownerId} />
       </ChipBar>
       <PagedList
         key={status}

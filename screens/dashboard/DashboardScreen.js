@@ -1,14 +1,15 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BreakdownPanels, NoSalesState } from '../../components/dashboard/BreakdownPanels.js';
-import { ExportFiguresButton } from '../../components/dashboard/ExportFiguresButton.js';
 import { KpiTiles } from '../../components/dashboard/KpiTiles.js';
 import { LossesCard, OpenQuotesCard } from '../../components/dashboard/PipelineCards.js';
 import { QuarterlyPulseCard } from '../../components/dashboard/QuarterlyPulseCard.js';
 import { TopTilesCard } from '../../components/dashboard/TopTilesCard.js';
 import { useDashboard } from '../../components/dashboard/useDashboard.js';
+import { ExportSheet } from '../../components/exports/ExportSheet.js';
 import {
   BrandHeader,
+  Button,
   Column,
   ListItem,
   OptionSheet,
@@ -65,7 +66,12 @@ export function DashboardScreen() {
       <OpenQuotesCard pipelineQuery={pipelineQuery} period={period} />
       <TopTilesCard topTiles={figures.topTiles} period={period} />
       <LossesCard pipelineQuery={pipelineQuery} period={period} />
-      <ExportFiguresButton period={period} currency={figures.currency} />
+      <Button
+        label="Export to Excel"
+        icon="download"
+        variant="tinted"
+        onPress={() => openSheet(ExportSheet, { kind: 'figures', fy, currency: figures.currency })}
+      />
     </Column>
   );
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useOwnerFilter } from '../../components/account/useOwnerFilter.js';
-import { ExportChip } from '../../components/exports/ExportSheet.js';
+import { ExportSheet } from '../../components/exports/ExportSheet.js';
 import { QuoteCard } from '../../components/quotes/QuoteCard.js';
 import {
   BrandHeader,
@@ -10,6 +10,7 @@ import {
   EmptyState,
   PagedList,
   SearchField,
+  useOpenSheet,
 } from '../../components/ui/index.js';
 import { formatCount } from '../../domain/common/formatting.js';
 import { QUOTE_STATUS_LABELS } from '../../domain/quotes/quoteStatus.js';
@@ -34,6 +35,7 @@ function formatSubtitle(counts) {
 }
 
 export function QuotesScreen({ navigation }) {
+  const openSheet = useOpenSheet();
   const { currentDate } = useSession();
   const [status, setStatus] = useState('draft');
   const { searchText, fieldProps, clearSearch } = useSearchText();
@@ -43,6 +45,7 @@ export function QuotesScreen({ navigation }) {
     searchText ? { ownerId, searchText } : { ownerId, status, currentDate },
   );
   const newAction = { icon: 'plus', onPress: () => navigation.navigate('NewQuote') };
+  const exportQuotes = () => openSheet(ExportSheet, { kind: 'quotes', ownerId });
 
   function selectStatus(value) {
     setStatus(value);
@@ -74,7 +77,7 @@ export function QuotesScreen({ navigation }) {
       >
         <SearchField label="Search quotes" placeholder="Number, client, company or site" {...fieldProps} />
       </BrandHeader>
-      <ChipBar>
+      <ChipBar action={{ icon: 'more-vertical', label: 'Export', onPress: exportQuotes }}>
         {ownerChip}
         {/* A search covers every status, so no tab is selected during one. */}
         <ChipTabs
@@ -83,7 +86,6 @@ export function QuotesScreen({ navigation }) {
           value={searchText ? null : status}
           onChange={selectStatus}
         />
-        <ExportChip kind="quotes" ownerId={ownerId} />
       </ChipBar>
       <PagedList
         key={status}

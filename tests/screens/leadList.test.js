@@ -59,7 +59,8 @@ test('finding the oldest of 5,000 leads takes one page for the list and one for 
 
 test('imports a sheet of leads, with a duplicate phone only when it is included', async () => {
   await openCrm();
-  await pressButton('Import');
+  await pressButton('Import or export');
+  await pressButton('Import leads');
   await pickCsvFile(['Name,Phone', 'Ravi Nair,90000 00077', 'Meera Nair,090000-00077']);
   await screen.findByText('Import 1 lead');
   await pressElement('checkbox', 'Import the duplicates too');

@@ -1,6 +1,7 @@
 import { ScrollView, View } from 'react-native';
 import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing } from '../../../theme/index.js';
 import { Icon } from './Icon.js';
+import { IconButton } from './IconButton.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
@@ -36,12 +37,12 @@ export function ChipTabs({ labelsByValue, countsByValue = {}, value, onChange })
   ));
 }
 
-/** A horizontally scrolling row of chips below a header. */
-export function ChipBar({ children }) {
+/** A horizontally scrolling row of chips below a header. action holds the props of an optional icon button, which does not scroll. */
+export function ChipBar({ action, children }) {
   const styles = useStyles();
 
   return (
-    <View>
+    <View style={styles.barRow}>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -50,6 +51,11 @@ export function ChipBar({ children }) {
       >
         {children}
       </ScrollView>
+      {action && (
+        <View style={styles.action}>
+          <IconButton variant="plain" {...action} />
+        </View>
+      )}
     </View>
   );
 }
@@ -81,5 +87,7 @@ const useStyles = createThemedStyles((colors) => ({
   selected: { borderColor: colors.primaryFill, backgroundColor: colors.primaryFill },
   label: { flexShrink: 1, fontWeight: '500' },
   row: { marginHorizontal: -spacing.lg, marginVertical: -spacing.md },
+  barRow: { flexDirection: 'row', alignItems: 'center' },
+  action: { paddingRight: spacing.xs, borderLeftWidth: 1, borderLeftColor: colors.border },
   bar: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, gap: spacing.sm },
 }));

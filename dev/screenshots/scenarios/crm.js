@@ -32,6 +32,13 @@ async function attachPdf(page, sizeBytes) {
   });
 }
 
+async function openFailingPhoto(page) {
+  await page.route(ATTACHMENT_URL_PATTERN, (route) => route.abort());
+  await openLead(page);
+  await pressButton(page, /^Open .*\.jpg$/);
+  await waitForText(page, 'This image didn’t load.');
+}
+
 export const scenarios = [
   buildScenario('crm--loaded', openCrm),
   buildScenario('lead-detail--quote-events', async (page) => {
@@ -52,7 +59,8 @@ export const scenarios = [
       'Kabir Rao,,9000000078',
     ];
     await openCrm(page);
-    await pressButton(page, 'Import');
+    await pressButton(page, 'Import or export');
+    await pressButton(page, 'Import leads');
     await chooseFiles(page, 'Choose a file', {
       name: 'Expo visitors.csv',
       mimeType: 'text/csv',
@@ -98,6 +106,21 @@ export const scenarios = [
     }),
     expectedConsoleErrors: /status of 4/,
   },
+  {
+    ...buildScenario('image-viewer--failed', openFailingPhoto),
+    expectedConsoleErrors: /ERR_FAILED|Failed to fetch/,
+  },
+  {
+    ...buildScenario('image-viewer--retried', async (page) => {
+      await openFailingPhoto(page);
+      await page.unroute(ATTACHMENT_URL_PATTERN);
+      await pressButton(page, 'Retry');
+      await page.getByText('This image didn’t load.').waitFor({ state: 'hidden' });
+    }),
+    expectedConsoleErrors: /ERR_FAILED|Failed to fetch/,
+  },
+  buildScenario('activity-sheet--call', openLead, 'Log activity', 'Wants a quote'),
+  buildScenario('activity-sheet--files', openLead, 'Edit site visit'),
   buildScenario('activity-sheet--follow-up', async (page) => {
     await openLead(page);
     await pressButton(page, 'Log activity');

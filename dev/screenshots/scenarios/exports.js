@@ -3,5 +3,5 @@ import { buildScenario } from '../buildScenario.js';
 
 export const scenarios = [
   buildScenario('export--quotes', (page) => selectTab(page, 'Quotes'), 'Export'),
-  buildScenario('export--leads', (page) => selectTab(page, 'CRM'), 'Export'),
+  buildScenario('export--leads', (page) => selectTab(page, 'CRM'), 'Import or export', 'Export leads'),
 ];
