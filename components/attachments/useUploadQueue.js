@@ -28,16 +28,17 @@ export function useUploads() {
   }
 
   async function sendUpload({ id, parent, pickedFile }, signal) {
-    if (signal.aborted) return false;
+    if (signal.aborted) return 'cancelled';
     const onProgress = (progress) => updateUpload(id, { progress });
     const { error } = await uploadAttachment({ id, parent, pickedFile, signal, onProgress });
-    if (error) {
-      const status = RETRYABLE_ERROR_CODES.includes(error.code) ? 'failed' : 'rejected';
-      updateUpload(id, { status, errorMessage: error.userMessage });
-    } else {
+    if (signal.aborted) return 'cancelled';
+    if (!error) {
       dequeueUpload(id);
+      return 'stored';
     }
-    return !error;
+    const status = RETRYABLE_ERROR_CODES.includes(error.code) ? 'failed' : 'rejected';
+    updateUpload(id, { status, errorMessage: error.userMessage });
+    return 'failed';
   }
 
   function stageUploads(pickedFiles, parent) {
@@ -51,7 +52,7 @@ export function useUploads() {
     return addedUploads;
   }
 
-  /** Resolves with whether the file was stored. */
+  /** Resolves with 'stored', 'failed' or 'cancelled'. */
   function startUpload(upload) {
     const controller = new AbortController();
     abortControllers.set(upload.id, controller);

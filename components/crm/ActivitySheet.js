@@ -68,7 +68,7 @@ export function ActivitySheet({ lead, activity, isNew, onClose }) {
   const deleteActivity = useDeletionConflict(requestDeletion, 'activity');
   const [record, setRecord] = useState(isNew ? null : activity);
   const saveTask = useSaveTask();
-  const [followUp] = useState(() => buildTask(lead, { title: 'Follow up' }));
+  const [followUp, setFollowUp] = useState(() => buildTask(lead, { title: 'Follow up' }));
   const [writeTask] = useSaveTaskMutation();
   const openSheet = useOpenSheet();
   const pickAttachments = usePickAttachments();
@@ -79,7 +79,7 @@ export function ActivitySheet({ lead, activity, isNew, onClose }) {
   });
   const { type, outcome, completesTask, hasFollowUp } = useWatch({ control: form.control });
   // Completing it changes lead.nextTask, and a second submission must not complete that one.
-  const [dueTask] = useState(() =>
+  const [dueTask, setDueTask] = useState(() =>
     isNew && lead.nextTask && !isAfterToday(lead.nextTask.dueAt) ? lead.nextTask : null,
   );
   const { isSubmitting } = useFormState({ control: form.control });
@@ -97,16 +97,20 @@ export function ActivitySheet({ lead, activity, isNew, onClose }) {
     const savedActivity = await saveActivity({ id: activity.id, record, values });
     // If a later step fails, the next submission sends only what has been edited since.
     setRecord({ ...(record ?? savedActivity), ...values });
-    if (completesTask) await writeTask({ id: dueTask.id, record: dueTask, values: { done: true } }).unwrap();
-    if (hasFollowUp) await saveTask(followUp, { title, dueAt });
-    const failureCount = (await Promise.all(uploads.map(startUpload))).filter((isStored) => !isStored).length;
+    if (dueTask && completesTask !== dueTask.done) {
+      setDueTask(
+        await writeTask({ id: dueTask.id, record: dueTask, values: { done: completesTask } }).unwrap(),
+      );
+    }
+    if (hasFollowUp) setFollowUp(await saveTask(followUp, { title, dueAt }));
+    const uploadResults = await Promise.all(uploads.map(startUpload));
+    const failureCount = uploadResults.filter((result) => result === 'failed').length;
     if (failureCount > 0) throw buildUploadError(failureCount);
     onClose(true);
   }
 
   async function removeActivity() {
-    await deleteActivity(activity);
-    onClose();
+    if (await deleteActivity(activity)) onClose();
   }
 
   return (

@@ -1,7 +1,8 @@
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { buildContactUrls } from '../../domain/crm/leads.js';
 import { createThemedStyles, radii, spacing } from '../../theme/index.js';
-import { Icon, Row, Text, Touchable, useShowToast } from '../ui/index.js';
+import { Icon, Row, Text, Touchable, useToastAction } from '../ui/index.js';
+import { openExternalUrl } from './openExternalUrl.js';
 
 const CONTACT_METHODS = [
   { name: 'call', label: 'Call', icon: 'phone' },
@@ -13,18 +14,11 @@ const CONTACT_METHODS = [
 /** Links to the phone's own apps. onCall runs once the dialer has opened. */
 export function ContactButtons({ lead, onCall }) {
   const styles = useStyles();
-  const showToast = useShowToast();
   const urls = buildContactUrls(lead, Platform.OS);
-
-  async function openContactMethod(name) {
-    try {
-      await Linking.openURL(urls[name]);
-    } catch {
-      showToast({ message: 'No app on this phone opened this link.', isError: true });
-      return;
-    }
-    if (name === 'call') onCall();
-  }
+  const contact = useToastAction(async (methodName) => {
+    await openExternalUrl(urls[methodName]);
+    if (methodName === 'call') onCall();
+  });
 
   return (
     <Row>
@@ -33,7 +27,7 @@ export function ContactButtons({ lead, onCall }) {
           key={name}
           aria-label={label}
           disabled={!urls[name]}
-          onPress={() => openContactMethod(name)}
+          onPress={() => contact.run(name)}
           style={[styles.button, !urls[name] && styles.disabled]}
         >
           <Icon name={icon} size={18} color="primary" />

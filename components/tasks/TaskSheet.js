@@ -50,15 +50,15 @@ export function TaskSheet({ task, newTaskHeading, hasLeadLink, children, onClose
     onClose();
   }
 
+  async function removeTask() {
+    if (await deleteTask(task)) onClose();
+  }
+
   return (
     <FormSheet
       title={newTaskHeading ?? 'Edit task'}
       subtitle={task.leadName}
-      headerAction={
-        !newTaskHeading && (
-          <DeleteButton noun="task" onDelete={() => deleteTask(task).then(() => onClose())} />
-        )
-      }
+      headerAction={!newTaskHeading && <DeleteButton noun="task" onDelete={removeTask} />}
       form={form}
       submitLabel="Save task"
       onSubmit={submitTask}

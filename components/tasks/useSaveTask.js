@@ -10,7 +10,7 @@ const CONFLICT_FIELDS = {
 };
 
 /**
- * Returns saveTask(task, { title, dueAt }) for a stored task or a result of buildTask.
+ * Returns saveTask(task, { title, dueAt }) for a stored task or a result of buildTask. It resolves with the saved task.
  * The first task saved on this phone asks for permission to show reminders. If that fails, it is still saved.
  */
 export function useSaveTask() {
@@ -28,7 +28,7 @@ export function useSaveTask() {
     await requestPermissionOnce().catch(reportError);
     const { id, leadId, leadName, quoteId } = task;
     const isStored = 'version' in task;
-    await saveChange({
+    return saveChange({
       id,
       record: isStored ? task : null,
       values: { leadId, leadName, quoteId, title, dueAt },

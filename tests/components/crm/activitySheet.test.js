@@ -17,6 +17,7 @@ import {
   screen,
   waitFor,
 } from '../../helpers/components/index.js';
+import { createSaveStub } from '../../helpers/components/saveStubs.js';
 
 const buildFile = (fileName) => ({
   uri: `file:///${fileName}`,
@@ -33,9 +34,10 @@ function renderActivitySheet({ lead, activity, isNew = true, uploadAttachment } 
     {
       services: {
         activities: { saveActivity: jest.fn(async ({ id, values }) => ({ ...values, id, version: 1 })) },
-        attachments: { uploadAttachment },
+        attachments: { uploadAttachment, removeAttachment: async () => {} },
+        preferences: { hasAskedForReminders: async () => true },
         leads: { listActivityAttachments: async () => ({ items: [buildAttachment()], nextCursor: null }) },
-        tasks: { saveTask: jest.fn(async ({ record, values }) => ({ ...record, ...values })) },
+        tasks: { saveTask: createSaveStub() },
         device: {
           pickers: { pickFiles: async () => PICKED_FILES },
           reminders: { cancelOne: async () => {} },
@@ -63,15 +65,42 @@ test('stays open until its files are stored', async () => {
   expect(onClose).not.toHaveBeenCalled();
 });
 
-test('a running upload can be cancelled while the form saves', async () => {
-  const uploadAttachment = jest.fn(() => new Promise(() => {}));
-  renderActivitySheet({ uploadAttachment });
+test('closes without an error after a running upload is cancelled', async () => {
+  const rejectOnAbort = ({ signal }) =>
+    new Promise((resolve, reject) => {
+      signal.addEventListener('abort', () => reject(new ServiceError('cancelled', 'The upload was aborted')));
+    });
+  const { onClose } = renderActivitySheet({
+    uploadAttachment: jest.fn(storeUpload).mockImplementationOnce(rejectOnAbort),
+  });
   await saveWithFiles();
   await screen.findByRole('progressbar', { name: 'Uploading Plan.pdf' });
 
   fireEvent.press(screen.getAllByRole('button', { name: 'Cancel upload' })[0]);
 
-  expect(uploadAttachment.mock.lastCall[0].signal.aborted).toBe(true);
+  await waitFor(() => expect(onClose).toHaveBeenCalledWith(true));
+});
+
+test('saving again after a failed upload neither completes nor creates a task twice', async () => {
+  const { services, onClose } = renderActivitySheet({
+    lead: { nextTask: buildTask({ dueAt: 0 }) },
+    uploadAttachment: jest
+      .fn(storeUpload)
+      .mockRejectedValueOnce(new ServiceError('unconfirmed', 'Timed out')),
+  });
+  await pressElement('checkbox', /^Complete/);
+  await pressElement('checkbox', 'Schedule a follow-up');
+  await saveWithFiles();
+  await screen.findByText(/^The activity is saved without/);
+
+  await pressButton('Save activity');
+
+  await waitFor(() => expect(onClose).toHaveBeenCalled());
+  expect(services.tasks.saveTask.mock.calls).toMatchObject([
+    [{ values: { done: true } }],
+    [{ record: null }],
+    [{ record: { title: 'Follow up', version: 1 } }],
+  ]);
 });
 
 test('uploads files in order, and repeats only the one that failed', async () => {

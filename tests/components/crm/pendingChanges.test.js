@@ -127,19 +127,41 @@ describe('a task', () => {
       expect(saveTask.mock.lastCall).toMatchObject([{ record: { version: 2 }, values: { done: false } }]),
     );
   });
+});
 
-  test('that changed meanwhile is deleted after a second confirmation', async () => {
-    const storedRecord = { ...task, version: 2 };
-    const deleteTask = jest
+describe.each([
+  ['task', TaskSheet, buildTask({ dueAt: 0 })],
+  ['activity', ActivitySheet, buildActivity({ at: 0 })],
+])('deleting the %s after it changed on another device', (noun, RecordSheet, record) => {
+  const storedRecord = { ...record, version: 2 };
+  let deleteRecord;
+  let onClose;
+
+  beforeEach(async () => {
+    deleteRecord = jest
       .fn()
       .mockRejectedValueOnce(new ConflictError({ storedRecord, fieldNames: [], changes: {} }));
-    const { onClose } = renderSheet(TaskSheet, { task }, { services: { tasks: { deleteTask } } });
-    await pressButton('Delete task');
+    const services = {
+      activities: { deleteActivity: deleteRecord },
+      tasks: { deleteTask: deleteRecord },
+      leads: { listActivityAttachments: async () => ({ items: [], nextCursor: null }) },
+    };
+    ({ onClose } = renderSheet(RecordSheet, { [noun]: record, lead: buildLead() }, { services }));
+    await pressButton(`Delete ${noun}`);
     await pressButton('Delete');
+  });
 
+  test('deletes the stored version after a second confirmation', async () => {
     await pressButton('Delete anyway');
 
     await waitFor(() => expect(onClose).toHaveBeenCalled());
-    expect(deleteTask).toHaveBeenLastCalledWith(storedRecord);
+    expect(deleteRecord).toHaveBeenLastCalledWith(storedRecord);
+  });
+
+  test('leaves the sheet open after "Keep it"', async () => {
+    await pressButton('Keep it');
+
+    await screen.findByRole('button', { name: `Delete ${noun}`, disabled: false });
+    expect(onClose).not.toHaveBeenCalled();
   });
 });
