@@ -1,4 +1,4 @@
-import { FACET_NAMES } from '../../domain/catalogue/catalogueSearch.js';
+import { FACET_NAMES } from '../../domain/catalogue/facets.js';
 import { joinDetails } from '../../domain/common/formatting.js';
 import { useSession } from '../../hooks/useSession.js';
 import { Chip, ChipBar, ListItem, SecondaryText, Text, useOpenSheet } from '../ui/index.js';

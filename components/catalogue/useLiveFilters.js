@@ -1,12 +1,13 @@
 import { useState } from 'react';
-import { searchCatalogue } from '../../domain/catalogue/catalogueSearch.js';
+import { listFacetOptions, searchCatalogue } from '../../domain/catalogue/catalogueSearch.js';
 import { formatCount } from '../../domain/common/formatting.js';
 import { Button } from '../ui/index.js';
 
 /** The state and footer of a sheet that selects values of facetName. Each change applies at once through onChange. */
 export function useLiveFilters({ facetName, catalogueIndex, search, onChange, onClose }) {
   const [filters, setFilters] = useState(search.filters);
-  const { products, facets } = searchCatalogue(catalogueIndex, { ...search, filters });
+  const { products } = searchCatalogue(catalogueIndex, { ...search, filters });
+  const options = listFacetOptions(catalogueIndex, facetName, { ...search, filters });
   const selectedValues = filters[facetName];
 
   function selectValues(values) {
@@ -27,5 +28,5 @@ export function useLiveFilters({ facetName, catalogueIndex, search, onChange, on
     </>
   );
 
-  return { options: facets[facetName], selectedValues, selectValues, footer };
+  return { options, selectedValues, selectValues, footer };
 }

@@ -1,11 +1,9 @@
 import { splitSearchWords } from '../common/searchTokens.js';
 import { joinWords, listCodeWords, listJoinedSuffixes } from './catalogueWords.js';
-import { buildFacet, buildFacetFilter, compareSortKeys, countFacetOptions, FACET_NAMES } from './facets.js';
+import { buildFacet, compareSortKeys, countFacetOptions, FACET_NAMES, filterByFacet } from './facets.js';
 import { filterByRate, sortByRate } from './priceIndex.js';
 import { buildVocabulary } from './spelling.js';
 import { searchByText } from './textSearch.js';
-
-export { FACET_NAMES };
 
 /** wordText has the plain words. indexedText also has what matches only from its start: joined words, codes and sizes. */
 function buildGroupTexts({ values, product: { sizeMm } }, facetName) {
@@ -70,53 +68,38 @@ export function buildCatalogueIndex(allProducts) {
   return buildProductIndex(allProducts.filter((product) => product.active));
 }
 
-/** Returns the matches of all the facets' filters and, by facet name, those of all but that facet's. */
-function applyFacetFilters(productIndexes, facets, filters) {
-  const filteredFacets = facets.filter(({ facetName }) => filters[facetName]?.length > 0);
-  const predicates = filteredFacets.map((facet) => buildFacetFilter(facet, filters[facet.facetName]));
-  const matchesByIgnoredFacet = {};
-  let matches = productIndexes;
-  filteredFacets.forEach(({ facetName }, index) => {
-    // matches already satisfies the earlier filters. Another tag narrows the results, so tags count within their own.
-    if (facetName !== 'tags') {
-      matchesByIgnoredFacet[facetName] = predicates
-        .slice(index + 1)
-        .reduce((indexes, isMatch) => indexes.filter(isMatch), matches);
-    }
-    matches = matches.filter(predicates[index]);
-  });
-  return { matches, matchesByIgnoredFacet };
+function matchProducts(catalogueIndex, { searchText = '', filters = {}, priceList, areaUnit }) {
+  let { productIndexes, correctedText } = searchByText(catalogueIndex, searchText);
+  for (const facet of catalogueIndex.facets) {
+    productIndexes = filterByFacet(facet, productIndexes, filters[facet.facetName]);
+  }
+  if (priceList && filters.price) {
+    productIndexes = filterByRate(catalogueIndex, productIndexes, filters.price, { priceList, areaUnit });
+  }
+  return { productIndexes, correctedText };
 }
 
 /**
- * filters maps a facet name to its selected values, and `price` to { min, max } per areaUnit in priceList. sortOrder is
- * 'relevance', 'priceAscending' or 'priceDescending'. Returns the matching products, correctedText if a word was
- * corrected and, for each facet, every option as { value, count }.
+ * search is { searchText, filters, sortOrder, priceList, areaUnit }, each optional. filters maps a facet name to its
+ * selected values, and `price` to { min, max } per areaUnit in priceList. sortOrder is 'relevance', 'priceAscending' or
+ * 'priceDescending'. Returns the matching products, and correctedText if a word was corrected.
  */
-export function searchCatalogue(
-  catalogueIndex,
-  { searchText = '', filters = {}, sortOrder = 'relevance', priceList, areaUnit },
-) {
-  const { products, facets } = catalogueIndex;
-  const pricing = { priceList, areaUnit };
-  const { productIndexes: textMatches, correctedText } = searchByText(catalogueIndex, searchText);
-  const priceMatches =
-    priceList && filters.price
-      ? filterByRate(catalogueIndex, textMatches, filters.price, pricing)
-      : textMatches;
-  const { matches, matchesByIgnoredFacet } = applyFacetFilters(priceMatches, facets, filters);
-  const sortedMatches =
+export function searchCatalogue(catalogueIndex, search) {
+  const { sortOrder = 'relevance', priceList, areaUnit } = search;
+  const { productIndexes, correctedText } = matchProducts(catalogueIndex, search);
+  const isDescending = sortOrder === 'priceDescending';
+  const sortedIndexes =
     priceList && sortOrder !== 'relevance'
-      ? sortByRate(catalogueIndex, matches, { ...pricing, isDescending: sortOrder === 'priceDescending' })
-      : matches;
-  const countOptions = (facet) => countFacetOptions(facet, matchesByIgnoredFacet[facet.facetName] ?? matches);
+      ? sortByRate(catalogueIndex, productIndexes, { priceList, areaUnit, isDescending })
+      : productIndexes;
+  const { products } = catalogueIndex;
+  return { products: sortedIndexes.map((productIndex) => products[productIndex]), correctedText };
+}
 
-  return {
-    products: sortedMatches.map((productIndex) => products[productIndex]),
-    correctedText,
-    // Only a filter sheet reads the counts, so a keystroke does not calculate them.
-    get facets() {
-      return Object.fromEntries(facets.map((facet) => [facet.facetName, countOptions(facet)]));
-    },
-  };
+/** Returns every option of facetName as { value, count }, where count is the option's matches within search. */
+export function listFacetOptions(catalogueIndex, facetName, search) {
+  // Another tag narrows the results, whereas another value of any other facet widens them.
+  const filters = facetName === 'tags' ? search.filters : { ...search.filters, [facetName]: [] };
+  const { productIndexes } = matchProducts(catalogueIndex, { ...search, filters });
+  return countFacetOptions(catalogueIndex.facets[FACET_NAMES.indexOf(facetName)], productIndexes);
 }

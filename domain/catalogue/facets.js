@@ -50,14 +50,15 @@ export function buildFacet(products, facetName) {
   return { facetName, groups, groupIndexes, options: buildOptions(groups, facetName) };
 }
 
-/** Returns a filter of product indexes. A product needs every selected tag, or one selected value of another facet. */
-export function buildFacetFilter({ facetName, groups, groupIndexes }, selectedValues) {
+/** A product needs every selected tag, or one selected value of another facet. */
+export function filterByFacet({ facetName, groups, groupIndexes }, productIndexes, selectedValues = []) {
+  if (selectedValues.length === 0) return productIndexes;
   const selectedKeys = selectedValues.map(getOptionKey);
   const isGroupSelected = groups.map(({ keys }) => {
     const hasKey = (key) => keys.includes(key);
     return facetName === 'tags' ? selectedKeys.every(hasKey) : selectedKeys.some(hasKey);
   });
-  return (productIndex) => isGroupSelected[groupIndexes[productIndex]];
+  return productIndexes.filter((productIndex) => isGroupSelected[groupIndexes[productIndex]]);
 }
 
 /** Returns every option as { value, count }. */

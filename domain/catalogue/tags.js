@@ -1,8 +1,8 @@
 import { groupItems } from '../common/arrays.js';
 import { cleanText } from '../common/textInput.js';
 
-export const MAX_TAG_COUNT = 20;
-export const MAX_TAG_LENGTH = 40;
+const MAX_TAG_COUNT = 20;
+const MAX_TAG_LENGTH = 40;
 
 /** The suggested tags. A product may have others. */
 export const TAG_GROUPS = [

@@ -1,4 +1,8 @@
-import { buildCatalogueIndex, searchCatalogue } from '../../domain/catalogue/catalogueSearch.js';
+import {
+  buildCatalogueIndex,
+  listFacetOptions,
+  searchCatalogue,
+} from '../../domain/catalogue/catalogueSearch.js';
 import { buildProduct } from '../helpers/builders.js';
 
 const ACTIVE_PRODUCTS = [
@@ -38,10 +42,10 @@ test('orders products of the same name by code, before longer names', () => {
 });
 
 test('returns no products or options for an empty catalogue', () => {
-  expect(searchCatalogue(buildCatalogueIndex([]), { searchText: 'oak' })).toEqual({
-    products: [],
-    facets: { brand: [], finish: [], size: [], colour: [], tags: [] },
-  });
+  const emptyIndex = buildCatalogueIndex([]);
+
+  expect(searchCatalogue(emptyIndex, { searchText: 'oak' })).toEqual({ products: [] });
+  expect(listFacetOptions(emptyIndex, 'brand', { searchText: 'oak' })).toEqual([]);
 });
 
 test.each(['', '  ', '(*'])('returns every product for %j', (searchText) => {
@@ -110,9 +114,9 @@ test.each([
 });
 
 test("counts a facet's options under the other facets' selections only", () => {
-  const { facets } = searchCatalogue(catalogueIndex, { filters: { brand: ['Aurelia'], finish: ['Matt'] } });
+  const filters = { brand: ['Aurelia'], finish: ['Matt'] };
 
-  expect(facets.brand).toEqual([
+  expect(listFacetOptions(catalogueIndex, 'brand', { filters })).toEqual([
     { value: 'Aurelia', count: 1 },
     { value: 'Étoile', count: 0 },
     { value: 'Nova Terra', count: 1 },
@@ -120,7 +124,7 @@ test("counts a facet's options under the other facets' selections only", () => {
 });
 
 test('lists sizes by area, counting only the products that match the text', () => {
-  expect(searchCatalogue(catalogueIndex, { searchText: 'aurelia' }).facets.size).toEqual([
+  expect(listFacetOptions(catalogueIndex, 'size', { searchText: 'aurelia' })).toEqual([
     { value: '75 × 300 mm', count: 0 },
     { value: '200 × 1200 mm', count: 0 },
     { value: '600 × 600 mm', count: 0 },
@@ -131,7 +135,7 @@ test('lists sizes by area, counting only the products that match the text', () =
 test('counts the middle facet of three under the selections before and after it', () => {
   const filters = { brand: ['Aurelia'], finish: ['Matt'], colour: ['White'] };
 
-  expect(searchCatalogue(catalogueIndex, { filters }).facets.finish).toEqual([
+  expect(listFacetOptions(catalogueIndex, 'finish', { filters })).toEqual([
     { value: 'Gloss', count: 0 },
     { value: 'Matt', count: 0 },
     { value: 'Polished', count: 1 },
@@ -139,7 +143,7 @@ test('counts the middle facet of three under the selections before and after it'
 });
 
 test('counts every product in the only facet that has a selection', () => {
-  expect(searchCatalogue(catalogueIndex, { filters: { finish: ['Gloss'] } }).facets.finish).toEqual([
+  expect(listFacetOptions(catalogueIndex, 'finish', { filters: { finish: ['Gloss'] } })).toEqual([
     { value: 'Gloss', count: 1 },
     { value: 'Matt', count: 2 },
     { value: 'Polished', count: 2 },

@@ -3,6 +3,7 @@ import { DEMO_PRODUCTS } from '../../dev/seed/demoProducts.js';
 import {
   buildCatalogueIndex,
   buildProductIndex,
+  listFacetOptions,
   searchCatalogue,
 } from '../../domain/catalogue/catalogueSearch.js';
 import { findRateRange } from '../../domain/catalogue/priceIndex.js';
@@ -140,12 +141,12 @@ test.each([
 });
 
 test('values that differ only in case are one option', () => {
-  const { products, facets } = searchCatalogue(catalogueIndex, { filters: { finish: ['Polished'] } });
+  const search = { filters: { finish: ['Polished'] } };
+  const { products } = searchCatalogue(catalogueIndex, search);
+  const options = listFacetOptions(catalogueIndex, 'finish', search);
 
   expect(products).toHaveLength(3);
-  expect(facets.finish.filter(({ value }) => /polished/i.test(value))).toEqual([
-    { value: 'Polished', count: 3 },
-  ]);
+  expect(options.filter(({ value }) => /polished/i.test(value))).toEqual([{ value: 'Polished', count: 3 }]);
 });
 
 test('requires every selected tag', () => {
@@ -153,7 +154,7 @@ test('requires every selected tag', () => {
 });
 
 test('counts tags within the selected ones', () => {
-  expect(searchCatalogue(catalogueIndex, { filters: { tags: ['Marble'] } }).facets.tags).toEqual([
+  expect(listFacetOptions(catalogueIndex, 'tags', { filters: { tags: ['Marble'] } })).toEqual([
     { value: 'Bathroom', count: 0 },
     { value: 'Floor', count: 1 },
     { value: 'Marble', count: 2 },
