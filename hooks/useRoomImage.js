@@ -3,7 +3,7 @@ import { useRenderRoomQuery } from '../store/roomApi.js';
 import { useProductsById } from './useCatalogue.js';
 
 /** Returns the query of design's picture, whose data is { uri, missingImageProductIds }. */
-export function useRoomImage(design, sizePx) {
+export function useRoomImage(design) {
   const { isLoading: isCatalogueLoading } = useListProductsQuery();
   const productsById = useProductsById();
   // The picture also depends on each product's images, size and finish.
@@ -11,5 +11,5 @@ export function useRoomImage(design, sizePx) {
     ({ productId }) => productsById.get(productId)?.version,
   );
 
-  return useRenderRoomQuery({ design, sizePx, productVersions }, { skip: isCatalogueLoading });
+  return useRenderRoomQuery({ design, productVersions }, { skip: isCatalogueLoading });
 }

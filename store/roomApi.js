@@ -6,7 +6,7 @@ const UNUSED_IMAGE_LIFETIME_SECONDS = 30;
 export const { useRenderRoomQuery, useExportRoomImageMutation } = api.injectEndpoints({
   endpoints: (build) => ({
     renderRoom: build.query({
-      queryFn: createQueryFn((services, { design, sizePx }) => services.rooms.renderRoom({ design, sizePx })),
+      queryFn: createQueryFn((services, { design }) => services.rooms.renderRoom({ design })),
       providesTags: provideTags(),
       keepUnusedDataFor: UNUSED_IMAGE_LIFETIME_SECONDS,
     }),

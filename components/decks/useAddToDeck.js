@@ -9,7 +9,7 @@ import { useCreateDeck } from './useCreateDeck.js';
 
 /**
  * Returns addToDeck(product, { room, deckId }), whose options are optional. It picks a deck or starts one.
- * With deckId, it stores room on that deck's item and returns to the previous screen.
+ * With deckId, it stores room on that deck's item and returns to its editor.
  */
 export function useAddToDeck() {
   const navigation = useNavigation();
@@ -40,7 +40,7 @@ export function useAddToDeck() {
     await saveItem({ deck, product, room }).unwrap();
     haptics.playSuccess();
     showToast({ message: 'Room saved to the deck' });
-    navigation.goBack();
+    navigation.popTo('DeckEditor', { deckId });
   }
 
   async function pickDeck(product, room) {

@@ -5,7 +5,6 @@ import { calculateCropPosition } from '../../domain/rooms/surfaceCrop.js';
 import { useRoomImage } from '../../hooks/useRoomImage.js';
 import { createThemedStyles, radii, spacing } from '../../theme/index.js';
 import { Thumbnail } from '../media/MediaImage.js';
-import { useAddToQuote } from '../quotes/useAddToQuote.js';
 import {
   Button,
   Card,
@@ -19,13 +18,12 @@ import {
 } from '../ui/index.js';
 import { AreaRate } from './AreaRate.js';
 
-const IMAGE_SIZE_PX = 1080;
 const FADE_DURATION_MS = 200;
 // Three cards fit on a phone's screen.
 const IMAGE_ASPECT_RATIO = 2.1;
 
 function ComparisonImage({ design, product, contentPosition, onPress }) {
-  const { currentData: image, error, isFetching, refetch } = useRoomImage(design, IMAGE_SIZE_PX);
+  const { currentData: image, error, isFetching, refetch } = useRoomImage(design);
 
   if (image?.missingImageProductIds.includes(product.id)) {
     return <SecondaryText align="center">This tile has no image yet, so it can’t be laid.</SecondaryText>;
@@ -60,9 +58,8 @@ function ComparisonImage({ design, product, contentPosition, onPress }) {
 }
 
 /** product laid on surface in design. Without onRemove it cannot be removed. */
-export function ComparisonCard({ design, surface, product, onOpen, onRemove }) {
+export function ComparisonCard({ design, surface, product, onOpen, onAddToQuote, onRemove }) {
   const styles = useStyles();
-  const addToQuote = useAddToQuote();
   const cropPosition = calculateCropPosition(design.sceneId, surface, IMAGE_ASPECT_RATIO);
   const contentPosition = { top: `${Math.round(cropPosition * 100)}%`, left: '50%' };
 
@@ -92,9 +89,7 @@ export function ComparisonCard({ design, surface, product, onOpen, onRemove }) {
             <Text variant="detailStrong" numberOfLines={2}>
               {product.name}
             </Text>
-            <Text variant="caption" color="secondaryText">
-              {formatTileVariant(product)}
-            </Text>
+            <SecondaryText variant="caption">{formatTileVariant(product)}</SecondaryText>
           </Column>
           <AreaRate product={product} />
         </Row>
@@ -103,7 +98,7 @@ export function ComparisonCard({ design, surface, product, onOpen, onRemove }) {
           label={`Add ${product.name} to quote`}
           variant="tinted"
           isDisabled={!product.active}
-          onPress={() => addToQuote(product)}
+          onPress={onAddToQuote}
         />
       </Row>
     </Card>

@@ -1,10 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
 import { useProductsById } from '../../hooks/useCatalogue.js';
-import { radii } from '../../theme/index.js';
+import { createThemedStyles, radii, spacing } from '../../theme/index.js';
 import { useAddToDeck } from '../decks/useAddToDeck.js';
 import { useQuoteRoom } from '../quotes/useQuoteRoom.js';
-import { ActionBar, Button, Column, IconButton, useToastAction } from '../ui/index.js';
+import { ActionBar, Button, Column, Icon, Text, Touchable, useToastAction } from '../ui/index.js';
+
+function CaptionedButton({ icon, caption, label = caption, isDisabled, onPress }) {
+  const styles = useStyles();
+
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={[styles.button, isDisabled && styles.disabled]}
+    >
+      <Icon name={icon} size={18} color="primary" />
+      <Text variant="captionStrong" color="primary" maxFontSizeMultiplier={1.3}>
+        {caption}
+      </Text>
+    </Touchable>
+  );
+}
 
 /** room is a result of useRoomDesign, and params are the route's. */
 export function RoomActionBar({ room: { design, surface, surfaces }, params }) {
@@ -15,15 +32,14 @@ export function RoomActionBar({ room: { design, surface, surfaces }, params }) {
   const tiledSurface = [surface, ...surfaces].find(({ product }) => product);
   const deckProduct = useProductsById().get(params.deckId ? params.productId : tiledSurface?.product.id);
   const deckUpdate = useToastAction(() => addToDeck(deckProduct, { room: design, deckId: params.deckId }));
-  const iconButtonProps = { variant: 'tinted', isDisabled: !tiledSurface, style: styles.iconButton };
 
   return (
     <ActionBar>
-      <IconButton
+      <CaptionedButton
         icon="columns"
-        label="Compare"
-        onPress={() => navigation.navigate('Compare', { design, surfaceId: tiledSurface.id })}
-        {...iconButtonProps}
+        caption="Compare"
+        onPress={() => navigation.navigate('Compare', { ...params, design, surfaceId: tiledSurface.id })}
+        isDisabled={!tiledSurface}
       />
       {params.deckId ? (
         <Button
@@ -36,9 +52,15 @@ export function RoomActionBar({ room: { design, surface, surfaces }, params }) {
         />
       ) : (
         <>
-          <IconButton icon="layers" label="Add to deck" onPress={deckUpdate.run} {...iconButtonProps} />
+          <CaptionedButton
+            icon="layers"
+            caption="Deck"
+            label="Add to deck"
+            onPress={deckUpdate.run}
+            isDisabled={!tiledSurface}
+          />
           <Column fill>
-            <Button label="Quote this room" icon="plus" onPress={quotation.run} />
+            <Button label="Quote this room" onPress={quotation.run} />
           </Column>
         </>
       )}
@@ -46,4 +68,15 @@ export function RoomActionBar({ room: { design, surface, surfaces }, params }) {
   );
 }
 
-const styles = StyleSheet.create({ iconButton: { width: 52, height: 52, borderRadius: radii.md } });
+const useStyles = createThemedStyles((colors) => ({
+  button: {
+    minWidth: 52,
+    alignSelf: 'stretch',
+    padding: spacing.xs,
+    borderRadius: radii.md,
+    backgroundColor: colors.primaryTint,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  disabled: { opacity: 0.45 },
+}));

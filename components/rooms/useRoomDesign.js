@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { omitFields } from '../../domain/common/changes.js';
-import { changeScene, placeTile } from '../../domain/rooms/designs.js';
+import { changeScene, listDesignProductIds, placeTile } from '../../domain/rooms/designs.js';
 import { SCENES } from '../../domain/rooms/scenes/index.js';
 import { useProductsById } from '../../hooks/useCatalogue.js';
 
@@ -16,7 +16,7 @@ function chooseSurfaceId({ sceneId, surfaces }, productId) {
  * two when it is plain. removeTile is null for the design's only tile.
  */
 export function useRoomDesign(initialDesign, { productId, surfaceId: initialSurfaceId }) {
-  const productsById = useProductsById();
+  const productsById = useProductsById(listDesignProductIds(initialDesign));
   const [design, setDesign] = useState(initialDesign);
   const [surfaceId, setSurfaceId] = useState(initialSurfaceId ?? chooseSurfaceId(initialDesign, productId));
   const scene = SCENES[design.sceneId];

@@ -1,4 +1,6 @@
 import { useState } from 'react';
+import { useAddToQuote } from '../../components/quotes/useAddToQuote.js';
+import { useQuoteRoom } from '../../components/quotes/useQuoteRoom.js';
 import { AddTileCard } from '../../components/rooms/AddTileCard.js';
 import { ComparisonCard } from '../../components/rooms/ComparisonCard.js';
 import { useShareRoom } from '../../components/rooms/useShareRoom.js';
@@ -9,7 +11,7 @@ import { SCENES } from '../../domain/rooms/scenes/index.js';
 import { useProductsById } from '../../hooks/useCatalogue.js';
 import { useRecentTiles } from '../../hooks/useRecentTiles.js';
 
-/** Shows route.params.design once for each tile that is tried on its surfaceId. */
+/** route.params are those of the room preview. Shows their design once for each tile that is tried on surfaceId. */
 export function CompareScreen({ navigation, route }) {
   const { design, surfaceId } = route.params;
   const scene = SCENES[design.sceneId];
@@ -19,6 +21,8 @@ export function CompareScreen({ navigation, route }) {
   const productsById = useProductsById(productIds);
   const { rememberTile } = useRecentTiles();
   const shareRoom = useShareRoom();
+  const addToQuote = useAddToQuote();
+  const quoteRoom = useQuoteRoom();
   const paddingBottom = useTabBarClearance();
   const products = productIds.map((id) => productsById.get(id)).filter(Boolean);
   const designs = products.map((product) =>
@@ -50,7 +54,10 @@ export function CompareScreen({ navigation, route }) {
             design={designs[index]}
             surface={surface}
             product={product}
-            onOpen={() => navigation.navigate('RoomPreview', { design: designs[index], surfaceId })}
+            onOpen={() => navigation.navigate('RoomPreview', { ...route.params, design: designs[index] })}
+            onAddToQuote={() =>
+              route.params.quoteRoom ? quoteRoom(designs[index], route.params) : addToQuote(product)
+            }
             onRemove={products.length > 1 && (() => removeTile(product))}
           />
         ))}

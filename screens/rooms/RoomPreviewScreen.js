@@ -22,7 +22,6 @@ import { useListProductsQuery } from '../../store/catalogueApi.js';
 import { createThemedStyles } from '../../theme/index.js';
 
 const TITLE = 'See it in a room';
-const PICTURE_SIZE_PX = 1080;
 // The header, the controls and the action bar.
 const CONTROLS_HEIGHT = 440;
 const MIN_PICTURE_HEIGHT_FRACTION = 0.43;
@@ -50,7 +49,7 @@ function RoomPreview({ initialDesign, params }) {
   const productsById = useProductsById();
   const room = useRoomDesign(initialDesign, params);
   const { design, scene, surface } = room;
-  const imageQuery = useRoomImage(design, PICTURE_SIZE_PX);
+  const imageQuery = useRoomImage(design);
   const shareRoom = useShareRoom();
   const tileNames = room.surfaces.flatMap(({ product }) => product?.name ?? []);
 

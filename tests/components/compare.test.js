@@ -30,9 +30,9 @@ const catalogue = {
   findSimilarProducts: async () => ['product-2'],
 };
 
-function renderCompare(renderRoom = jest.fn().mockResolvedValue(IMAGE)) {
+function renderCompare(renderRoom = jest.fn().mockResolvedValue(IMAGE), sourceParams = {}) {
   return renderScreen(CompareScreen, {
-    params: { design: DESIGN, surfaceId: 'floor' },
+    params: { design: DESIGN, surfaceId: 'floor', ...sourceParams },
     services: {
       catalogue: { ...catalogue },
       rooms: {
@@ -52,6 +52,32 @@ test('shows the tile in its room, with its rate', async () => {
     await screen.findByRole('button', { name: 'See Statuario Gold in the whole room' }),
   ).toBeOnTheScreen();
   expect(screen.getByText(/₹694\.44/)).toBeOnTheScreen();
+});
+
+test('opens the whole room with the source deck', async () => {
+  const sourceParams = { deckId: 'deck-1', productId: 'product-1' };
+  const { onNavigate } = renderCompare(async () => IMAGE, sourceParams);
+
+  await pressButton(/in the whole room/);
+
+  expect(onNavigate).toHaveBeenCalledWith('RoomPreview', {
+    design: DESIGN,
+    surfaceId: 'floor',
+    ...sourceParams,
+  });
+});
+
+test('adds a tile to the source quote’s room without a draft picker', async () => {
+  const { navigationRef } = renderCompare(async () => IMAGE, {
+    quoteRoom: { routeName: 'Previous', roomId: 'room-1' },
+  });
+
+  await pressButton('Add Statuario Gold to quote');
+
+  expect(navigationRef.getCurrentRoute()).toMatchObject({
+    name: 'Previous',
+    params: { roomPreview: { design: DESIGN, roomId: 'room-1' } },
+  });
 });
 
 test('offers no fourth tile until one is removed', async () => {

@@ -68,13 +68,4 @@ export const scenarios = [
     }),
     expectedConsoleErrors: /ERR_INTERNET_DISCONNECTED|@firebase\/firestore/,
   },
-  ...Object.entries({
-    'room-preview--small-phone': { width: 360, height: 640 },
-    'room-preview--tablet': { width: 820, height: 1180 },
-  }).map(([name, viewport]) =>
-    buildScenario(name, async (page) => {
-      await page.setViewportSize(viewport);
-      await openBathroom(page);
-    }),
-  ),
 ];

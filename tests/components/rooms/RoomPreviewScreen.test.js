@@ -143,6 +143,17 @@ test('keeps the tile when the scene changes', async () => {
   await expectRenderedDesign({ sceneId: 'kitchen', surfaces: { floor: OAK_FLOOR } });
 });
 
+test('passes the source deck to Compare', async () => {
+  const { onNavigate } = renderPreview({ productId: 'oak', deckId: 'deck-1' });
+
+  await pressButton('Compare');
+
+  expect(onNavigate).toHaveBeenCalledWith(
+    'Compare',
+    expect.objectContaining({ productId: 'oak', deckId: 'deck-1' }),
+  );
+});
+
 test('Retry repeats a failed render', async () => {
   renderRoom.mockRejectedValueOnce(new ServiceError('unconfirmed', 'renderRoom timed out'));
   renderPreview();
