@@ -1,15 +1,4 @@
-const PAGE_SIZE = 100;
-
-/** Yields the document snapshots of query, at most PAGE_SIZE at a time. */
-export async function* listPages(query) {
-  const pageQuery = query.limit(PAGE_SIZE);
-  let { docs } = await pageQuery.get();
-  while (docs.length > 0) {
-    yield docs;
-    if (docs.length < PAGE_SIZE) return;
-    ({ docs } = await pageQuery.startAfter(docs.at(-1)).get());
-  }
-}
+import { listPages } from '../functions/records.js';
 
 /**
  * Writes the fields that buildChanges(data, id) returns to each document of query; an empty object skips it.

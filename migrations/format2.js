@@ -7,7 +7,8 @@ import { DEFAULT_LINE_FIELDS, DEFAULT_QUOTE_FIELDS } from '../domain/quotes/quot
 import { getCompanySettings } from '../functions/company/companySettings.js';
 import { getFigureDimensions } from '../functions/figures/figureEntries.js';
 import { rebuildSalesFigures } from '../functions/figures/rebuildSalesFigures.js';
-import { addMissingFields, listPages, updateDocuments } from './documentUpdates.js';
+import { listPages } from '../functions/records.js';
+import { addMissingFields, updateDocuments } from './documentUpdates.js';
 import { addLastContacts } from './lastContacts.js';
 import { addPipelineFields } from './pipeline.js';
 import { migrateQuoteChain } from './quoteChains.js';

@@ -2,7 +2,8 @@ import { pickChanges } from '../domain/common/changes.js';
 import { buildOpenQuoteEntry } from '../domain/crm/openQuotes.js';
 import { getRootQuoteId } from '../domain/quotes/quoteChains.js';
 import { convertToMinorUnits } from '../functions/pipeline/pipelineFields.js';
-import { listPages, updateDocuments } from './documentUpdates.js';
+import { convertToRecord, listPages } from '../functions/records.js';
+import { updateDocuments } from './documentUpdates.js';
 
 const QUOTE_FIELDS = [
   'leadId',
@@ -18,8 +19,7 @@ const QUOTE_FIELDS = [
 async function getOpenQuotesByLeadId(firestore) {
   const openQuotesByLeadId = new Map();
   for await (const snapshots of listPages(firestore.collection('Quote').select(...QUOTE_FIELDS))) {
-    for (const snapshot of snapshots) {
-      const quote = { ...snapshot.data(), id: snapshot.id };
+    for (const quote of snapshots.map(convertToRecord)) {
       const entry = buildOpenQuoteEntry(quote);
       if (!entry) continue;
       openQuotesByLeadId.set(quote.leadId, {

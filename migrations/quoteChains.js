@@ -7,30 +7,24 @@ import {
   selectSentVersions,
 } from '../functions/quotes/quoteChains.js';
 import { buildQuoteSnapshot, getQuoteParties } from '../functions/quotes/quoteSnapshots.js';
-import { findRecords } from '../functions/records.js';
-import { isDocumentId } from '../functions/requests/schemas.js';
+import { convertToRecord, findRecordsById } from '../functions/records.js';
 
 // Replaces a Lead or User that was deleted outside the app.
 const BLANK_CONTACT = { name: '', company: null, phone: null, email: null, siteAddress: null };
-
-async function listExistingRecords(context, collectionName, ids) {
-  const records = await findRecords(context, collectionName, [...new Set(ids)].filter(isDocumentId));
-  return records.filter(Boolean);
-}
 
 /**
  * Returns the QuoteSnapshot of quote from the current records. Format 1 sent a quote unverified, so an invalid
  * line is left out, and verifyFigures still rejects that quote's export and conversion.
  */
 export async function captureQuoteSnapshot(context, quote) {
-  const storedLines = await listExistingRecords(context, 'QuoteLine', quote.lineIds);
+  const storedLines = [...(await findRecordsById(context, 'QuoteLine', quote.lineIds)).values()];
   const productIds = storedLines.map((line) => line.productId);
-  const [products, { company, lead, owner }] = await Promise.all([
-    listExistingRecords(context, 'Product', productIds),
+  const [productsById, { company, lead, owner }] = await Promise.all([
+    findRecordsById(context, 'Product', productIds),
     getQuoteParties(context, quote),
   ]);
   const lines = storedLines
-    .map((line) => ({ ...line, product: products.find(({ id }) => id === line.productId) }))
+    .map((line) => ({ ...line, product: productsById.get(line.productId) }))
     .filter((line) => line.product && line.quoteId === quote.id && line.ownerId === quote.ownerId);
   return buildQuoteSnapshot({
     quote,
@@ -63,7 +57,7 @@ function buildLinkFields(quote, sentVersions, orders) {
 async function listQuoteUpdates(context, quotes) {
   const sentVersions = selectSentVersions(quotes);
   const orderIds = quotes.map((quote) => quote.orderId);
-  const orders = await listExistingRecords(context, 'Order', orderIds);
+  const orders = [...(await findRecordsById(context, 'Order', orderIds)).values()];
   return Promise.all(
     quotes.map(async (quote) => ({
       quoteId: quote.id,
@@ -85,20 +79,17 @@ export async function migrateQuoteChain({ firestore }, rootQuoteId) {
     quoteCollection.where('rootQuoteId', '==', rootQuoteId).get(),
   ]);
   const documents = [rootDocument, ...docs].filter(({ exists }) => exists);
-  const quotes = documents.map((document) => ({ ...document.data(), id: document.id }));
+  const quotes = documents.map(convertToRecord);
   const clientChains = groupItems(quotes, (quote) => quote.leadId);
   const updates = await Promise.all(clientChains.map((chain) => listQuoteUpdates({ firestore }, chain)));
-  const storedSnapshots = await listExistingRecords(
-    { firestore },
-    'QuoteSnapshot',
-    quotes.map(({ id }) => id),
-  );
+  const quoteIds = quotes.map(({ id }) => id);
+  const snapshotsById = await findRecordsById({ firestore }, 'QuoteSnapshot', quoteIds);
 
   const batch = firestore.batch();
   for (const { quoteId, fields, snapshot } of updates.flat()) {
     const { ref, updateTime } = documents.find(({ id }) => id === quoteId);
     batch.update(ref, fields, { lastUpdateTime: updateTime });
-    const isFrozen = storedSnapshots.some(({ id }) => id === quoteId);
+    const isFrozen = snapshotsById.has(quoteId);
     if (snapshot && !isFrozen) batch.create(firestore.collection('QuoteSnapshot').doc(quoteId), snapshot);
   }
   await batch.commit();

@@ -1,9 +1,10 @@
 // One request stores both the file and its record, so a phone that loses its connection leaves both or neither.
+import { Timestamp } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 import { object, string } from 'yup';
 import { MAX_FILE_NAME_LENGTH, METADATA_HEADER } from '../../domain/media/attachments.js';
 import { buildAttachmentPath } from '../../domain/media/mediaPaths.js';
-import { findRecord, getRecord } from '../records.js';
+import { findRecord, getRecord, serializeRecord } from '../records.js';
 import { requireOwner } from '../requests/requireOwner.js';
 import { idSchema } from '../requests/schemas.js';
 import { DELETION_ID_PREFIX, removeFileAndThumbnail, storeAttachmentFile } from './attachmentFiles.js';
@@ -67,7 +68,7 @@ function createRecord(context, { id, ...fields }) {
 export async function createAttachment(context, { id, metadata, file }) {
   const { caller, mediaStore } = context;
   const storedAttachment = await verifyUpload(context, id, metadata);
-  if (storedAttachment) return { ...storedAttachment, uploadedAt: storedAttachment.uploadedAt.toMillis() };
+  if (storedAttachment) return serializeRecord(storedAttachment);
 
   const attachment = {
     ...metadata,
@@ -76,7 +77,7 @@ export async function createAttachment(context, { id, metadata, file }) {
     kind: file.contentType.startsWith('image/') ? 'image' : 'document',
     url: buildAttachmentPath(caller.id, id),
     sizeBytes: file.bytes.length,
-    uploadedAt: new Date(),
+    uploadedAt: Timestamp.now(),
   };
   try {
     await storeAttachmentFile(mediaStore, file, attachment.url);
@@ -88,5 +89,5 @@ export async function createAttachment(context, { id, metadata, file }) {
     }
     throw error;
   }
-  return { ...attachment, uploadedAt: attachment.uploadedAt.getTime() };
+  return serializeRecord(attachment);
 }

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { groupItems } from '../../domain/common/arrays.js';
 import { getCompanySettings } from '../company/companySettings.js';
-import { findRecords } from '../records.js';
+import { convertToRecord, findRecords, listPages } from '../records.js';
 import { buildSentQuotes } from './buildSentQuotes.js';
 import {
   buildFigures,
@@ -22,11 +22,8 @@ const MAX_ATTEMPTS = 3;
 /** Returns the concatenated results of mapPage(records) for each page of query. */
 async function mapPages(query, mapPage) {
   const results = [];
-  const pageQuery = query.limit(PAGE_SIZE);
-  let { docs } = await pageQuery.get();
-  while (docs.length > 0) {
-    results.push(...(await mapPage(docs.map((snapshot) => ({ ...snapshot.data(), id: snapshot.id })))));
-    ({ docs } = await pageQuery.startAfter(docs.at(-1)).get());
+  for await (const snapshots of listPages(query, PAGE_SIZE)) {
+    results.push(...(await mapPage(snapshots.map(convertToRecord))));
   }
   return results;
 }

@@ -1,6 +1,6 @@
 // A year has tens of thousands of rows, so revenue is summed as BigInt minor units, which are exact and fast.
 import { splitIntoChunks } from '../../domain/common/arrays.js';
-import { Decimal } from '../../domain/common/decimal.js';
+import { convertFromMinorUnits } from '../pipeline/pipelineFields.js';
 import { getMonthIndex } from './figureDocuments.js';
 
 const TOP_TILE_COUNT = 10;
@@ -37,7 +37,7 @@ function selectTopSales(sales) {
   }
   return topSales.map(({ minorUnits, ...sale }) => ({
     ...sale,
-    revenue: new Decimal(String(minorUnits)).dividedBy(100).toFixed(2),
+    revenue: convertFromMinorUnits(String(minorUnits)),
   }));
 }
 

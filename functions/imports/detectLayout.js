@@ -1,4 +1,3 @@
-import { formatCell } from './cellText.js';
 import { listFieldColumns } from './columns.js';
 import { listDecimalSeparators } from './numberCells.js';
 import { createBasisLookup } from './priceCells.js';
@@ -6,17 +5,8 @@ import { createNoteLookup, listNotes } from './sheetNotes.js';
 import { extractUnit } from './units.js';
 
 const NUMBER_FIELDS = ['piecesPerBox', 'boxCoverage', 'weight', 'price'];
-const SAMPLED_ROW_COUNT = 1000;
 // This number format adds leading zeros, which the cell's value lacks.
 const PADDED_FORMAT_PATTERN = /^0{2,}$/;
-
-export function buildColumns({ headers, records }) {
-  const firstRecords = records.slice(0, SAMPLED_ROW_COUNT);
-  return headers.map((header, index) => {
-    const sampleRecord = firstRecords.find(({ cells }) => formatCell(cells[index]));
-    return { header, sample: formatCell(sampleRecord?.cells[index]) };
-  });
-}
 
 /** A sheet often has one column each for use, look and body, so the other unmapped tag columns are read too. */
 function listTagColumns(headers, columnMapping) {

@@ -1,17 +1,13 @@
-import { array, boolean, number, object, string } from 'yup';
+import { array, boolean, object, string } from 'yup';
 import { IMPORT_FIELDS, PRICE_BASIS_LABELS } from '../../domain/catalogue/importFields.js';
 import { isUnitPrice } from '../../domain/catalogue/priceListSchemas.js';
 import { buildFieldTest, buildRequiredTextSchema } from '../../domain/common/fields.js';
 import { IMPORT_BATCH_SIZE, MAX_PRODUCT_COUNT } from '../../domain/common/limits.js';
 import { PRODUCT_FIELDS } from '../products/productFields.js';
-import { idSchema } from '../requests/schemas.js';
+import { buildSheetFields, idSchema } from '../requests/schemas.js';
 import { versionSchema } from '../requests/versions.js';
 
 const priceListIdSchema = idSchema.notRequired().defined();
-const columnIndexSchema = number().integer().min(0).nullable().defined();
-const columnIndexFields = Object.fromEntries(
-  Object.keys(IMPORT_FIELDS).map((field) => [field, columnIndexSchema]),
-);
 
 const productSchema = object(PRODUCT_FIELDS)
   .omit(['active'])
@@ -31,10 +27,8 @@ const answerSchema = object({
 });
 
 export const PREVIEW_IMPORT_FIELDS = {
-  fileName: string().required(),
-  fileBase64: string().defined(),
+  ...buildSheetFields(Object.keys(IMPORT_FIELDS)),
   priceListId: priceListIdSchema,
-  columnMapping: object(columnIndexFields).noUnknown().nullable(),
   priceBasis: string().oneOf(Object.keys(PRICE_BASIS_LABELS)).nullable(),
   answers: array(answerSchema.required()).max(MAX_PRODUCT_COUNT * QUESTION_KINDS.length),
   defaultBrand: buildRequiredTextSchema('Enter a brand').notRequired(),

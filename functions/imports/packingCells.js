@@ -33,14 +33,14 @@ function listCoverageCandidates(cell, layout) {
   if (parts.length === 1) return listAreas(cell, layout.coverageUnit, layout).map(({ areaM2 }) => areaM2);
 
   const areasByPart = parts.map((part) => listAreas(part, null, layout));
-  const agreedArea = areasByPart
+  const consistentArea = areasByPart
     .flat()
     .filter(({ unit }) => unit === 'm2')
     .find(({ areaM2 }) =>
       areasByPart.every((areas) => areas.some((area) => areEquivalent(area.areaM2, areaM2))),
     );
-  if (!agreedArea) throw createCellError('boxCoverage', cell, 'holds different areas. Keep one.');
-  return [agreedArea.areaM2];
+  if (!consistentArea) throw createCellError('boxCoverage', cell, 'holds different areas. Keep one.');
+  return [consistentArea.areaM2];
 }
 
 /** Returns the pairing of a size and a coverage that agrees best, or undefined if none agrees. */

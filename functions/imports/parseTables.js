@@ -1,6 +1,6 @@
 import { getFieldLabel, PRICE_BASIS_LABELS } from '../../domain/catalogue/importFields.js';
-import { formatCell, listNonEmptyTexts } from './cellText.js';
-import { buildColumns, detectLayout } from './detectLayout.js';
+import { formatCell, listColumnSamples, listNonEmptyTexts } from './cellText.js';
+import { detectLayout } from './detectLayout.js';
 import { RowError } from './importErrors.js';
 import { listMissingFields } from './importTarget.js';
 import { detectMapping, transferCorrections, validateMapping } from './mapColumns.js';
@@ -68,8 +68,9 @@ function prepareTable(table, shownTable, options) {
     options.columnMapping && transferCorrections(options.columnMapping, shownTable.headers, headers);
   const columnMapping = { ...detected.columnMapping, ...corrections };
   const layout = detectLayout(table, { columnMapping, priceBasis: options.priceBasis });
+  const mappingError = validateMapping(columnMapping, headers);
   const arePricesDeclined = options.columnMapping?.price === null;
-  const isPriceOpen =
+  const isPriceAmbiguous =
     detected.priceColumnChoices.length > 0 && columnMapping.price === null && !arePricesDeclined;
 
   return {
@@ -77,10 +78,10 @@ function prepareTable(table, shownTable, options) {
     layout,
     priceColumnChoices: detected.priceColumnChoices,
     warnings: corrections ? [] : detected.warnings,
-    priceError: isPriceOpen
+    priceError: isPriceAmbiguous
       ? formatPriceChoiceError(headers, detected.priceColumnChoices, isShown)
-      : validateMapping(columnMapping, headers) === null && validateCurrency(table, layout, options.currency),
-    columnError: validateMapping(columnMapping, headers) ?? validateRequiredColumns(layout, options),
+      : mappingError === null && validateCurrency(table, layout, options.currency),
+    columnError: mappingError ?? validateRequiredColumns(layout, options),
   };
 }
 
@@ -88,7 +89,7 @@ function buildShownLayout({ table, layout, priceColumnChoices }) {
   const firstRecord = table.records.find(({ cells }) => listNonEmptyTexts(cells).length > 1);
   const [priceBasis] = firstRecord ? layout.listRowBases(firstRecord) : [];
   return {
-    columns: buildColumns(table),
+    columns: listColumnSamples(table),
     columnMapping: layout.columnMapping,
     priceBasis: priceBasis in PRICE_BASIS_LABELS ? priceBasis : 'box',
     priceColumnChoices,

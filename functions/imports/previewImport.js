@@ -48,7 +48,7 @@ function createAnswerLookup(answers) {
   return (kind, code) => answersByKey.get(`${kind}:${code}`) ?? null;
 }
 
-/** A row with a probable match or a large price change is in questions, and not in changes, until answers settles it. */
+/** A row with a probable match or a large price change is in questions, and not in changes, until answers resolves it. */
 export async function previewImport(
   context,
   { fileName, fileBase64, priceListId, answers = [], ...options },
@@ -80,8 +80,8 @@ export async function previewImport(
     message,
   });
 
-  const settledEntries = entries.filter((entry) => findPriceAnswer(entry) !== null).map(omitDeclinedPrice);
-  const changes = settledEntries
+  const resolvedEntries = entries.filter((entry) => findPriceAnswer(entry) !== null).map(omitDeclinedPrice);
+  const changes = resolvedEntries
     .map((entry) => ({ ...buildRowFields(entry), ...buildRowChange(entry, priceList, locale) }))
     .filter(({ summary }) => summary);
   const questions = [
@@ -104,7 +104,7 @@ export async function previewImport(
     // Batches are applied one by one, so a sheet past the limit would otherwise be half written.
     changes: limitError ? [] : changes,
     questions,
-    unchangedCount: settledEntries.length - changes.length,
+    unchangedCount: resolvedEntries.length - changes.length,
     errors: limitError ? [{ row: null, message: limitError }, ...errors] : errors,
     warnings,
   };

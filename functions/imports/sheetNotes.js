@@ -1,5 +1,5 @@
 // A note is text that describes the rows below it: the sheet's name, a title, or a row with one filled cell.
-import { listNonEmptyTexts } from './cellText.js';
+import { formatCell, listNonEmptyTexts } from './cellText.js';
 import { listHeadingCurrencySigns } from './currencySigns.js';
 import { isUnitText, listPriceBases } from './units.js';
 
@@ -21,13 +21,22 @@ function listStatedBases(text) {
   return isAboutPrices || isUnitText(text) ? listPriceBases(clauses.join(' ')) : [];
 }
 
-/** Returns { row, priceBases, sizeTexts } for each note, in order. */
-export function listNotes({ sheetName, titleRecords, records }) {
+/** Returns { row, text } for each title above the headings and each row with one filled cell. */
+export function listNoteRows({ titleRecords, records }) {
   const noteRecords = records.filter(({ cells }) => listNonEmptyTexts(cells).length === 1);
-  return [{ row: 0, cells: [sheetName] }, ...titleRecords, ...noteRecords].map(({ row, cells }) => {
-    const text = listNonEmptyTexts(cells).join(' ');
-    return { row, priceBases: listStatedBases(text), sizeTexts: text.match(SIZE_PATTERN) ?? [] };
-  });
+  return [...titleRecords, ...noteRecords].map(({ row, cells }) => ({
+    row,
+    text: listNonEmptyTexts(cells).join(' '),
+  }));
+}
+
+/** Returns { row, priceBases, sizeTexts } for each note, in order. */
+export function listNotes(table) {
+  return [{ row: 0, text: formatCell(table.sheetName) }, ...listNoteRows(table)].map(({ row, text }) => ({
+    row,
+    priceBases: listStatedBases(text),
+    sizeTexts: text.match(SIZE_PATTERN) ?? [],
+  }));
 }
 
 /** Returns a function that gives a row the values under key of the nearest note above it that has any, or null. */

@@ -41,40 +41,42 @@ export function isSameSize(first, second) {
   return (first.w === second.w && first.h === second.h) || (first.w === second.h && first.h === second.w);
 }
 
-function listReadings(text, headerUnit) {
+function listPartCandidates(text, headerUnit) {
   const sides = parseSides(text, headerUnit);
   const hasUnit = sides.every(({ unit, length }) => unit || length >= MIN_UNAMBIGUOUS_SIDE);
   return (hasUnit ? ['mm'] : Object.keys(MM_PER_UNIT)).flatMap((defaultUnit) => {
-    const exactReading = {
+    const exactCandidate = {
       sizeMm: convertToSizeMm(sides, defaultUnit, MM_PER_UNIT),
       hasUnit,
       isNominal: false,
     };
     const sizeMm = convertToSizeMm(sides, defaultUnit, NOMINAL_MM_PER_UNIT);
-    return isSameSize(sizeMm, exactReading.sizeMm)
-      ? [exactReading]
-      : [exactReading, { sizeMm, hasUnit, isNominal: true }];
+    return isSameSize(sizeMm, exactCandidate.sizeMm)
+      ? [exactCandidate]
+      : [exactCandidate, { sizeMm, hasUnit, isNominal: true }];
   });
 }
 
 /**
  * Returns each { sizeMm, hasUnit, isNominal } that the cell can mean, with the short side first. A size in feet or inches
- * has its exact reading, and then its nominal one. Of a size in two units, the less ambiguous is used.
+ * has its exact value, and then its nominal one. Of a size in two units, the less ambiguous is used.
  */
 export function listSizeCandidates(cell, headerUnit) {
   const parts = splitEquivalents(cell);
-  if (parts.length === 1) return listReadings(cell, headerUnit);
+  if (parts.length === 1) return listPartCandidates(cell, headerUnit);
 
-  const readingsByPart = parts
-    .map((part) => listReadings(part, null))
+  const candidatesByPart = parts
+    .map((part) => listPartCandidates(part, null))
     .sort((first, second) => first.length - second.length);
   const isEquivalent = (first, second) =>
     areEquivalent(first.w, second.w) && areEquivalent(first.h, second.h);
-  const agreedReadings = readingsByPart[0].filter(({ sizeMm }) =>
-    readingsByPart.every((readings) => readings.some((reading) => isEquivalent(reading.sizeMm, sizeMm))),
+  const consistentCandidates = candidatesByPart[0].filter(({ sizeMm }) =>
+    candidatesByPart.every((candidates) =>
+      candidates.some((candidate) => isEquivalent(candidate.sizeMm, sizeMm)),
+    ),
   );
-  if (agreedReadings.length === 0) {
+  if (consistentCandidates.length === 0) {
     throw createCellError('size', cell, 'holds different sizes. Give each its own row.');
   }
-  return agreedReadings.map((reading) => ({ ...reading, hasUnit: true }));
+  return consistentCandidates.map((candidate) => ({ ...candidate, hasUnit: true }));
 }

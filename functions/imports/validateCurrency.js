@@ -1,5 +1,6 @@
-import { formatCell, listNonEmptyTexts } from './cellText.js';
+import { formatCell } from './cellText.js';
 import { createSignMatcher, listCurrencySigns, listHeadingCurrencySigns } from './currencySigns.js';
+import { listNoteRows } from './sheetNotes.js';
 
 const CURRENCY_HEADER_PATTERN = /^(price )?(currency( code)?|curr\.?|ccy)$/i;
 
@@ -26,12 +27,10 @@ function listColumnCurrencyReferences({ headers, records, columnFormats }, price
   ];
 }
 
-/** Reads the titles above the headers, and the rows that hold only a note. */
-function listNoteCurrencyReferences({ titleRecords, records }) {
-  const noteRecords = records.filter(({ cells }) => listNonEmptyTexts(cells).length === 1);
-  return [...titleRecords, ...noteRecords].map(({ row, cells }) => ({
+function listNoteCurrencyReferences(table) {
+  return listNoteRows(table).map(({ row, text }) => ({
     location: `Row ${row}`,
-    signs: listHeadingCurrencySigns(listNonEmptyTexts(cells).join(' ')),
+    signs: listHeadingCurrencySigns(text),
   }));
 }
 

@@ -1,21 +1,15 @@
-import { array, number, object, string } from 'yup';
+import { array, string } from 'yup';
 import { LEAD_IMPORT_BATCH_SIZE, LEAD_IMPORT_FIELDS } from '../../domain/crm/leadImport.js';
 import { LEAD_STATUS_LABELS } from '../../domain/crm/leads.js';
 import { IMPORT_RUNTIME } from '../imports/index.js';
 import { createCallable } from '../requests/createCallable.js';
 import { DEFAULT_RUNTIME } from '../requests/runtimeOptions.js';
+import { buildSheetFields } from '../requests/schemas.js';
 import { applyLeadImport } from './applyLeadImport.js';
 import { buildImportedLeadSchema } from './parseLeadRow.js';
 import { previewLeadImport } from './previewLeadImport.js';
 
-const columnIndexSchema = number().integer().min(0).nullable().defined();
-const columnIndexEntries = Object.keys(LEAD_IMPORT_FIELDS).map((field) => [field, columnIndexSchema]);
-
-const PREVIEW_FIELDS = {
-  fileName: string().required(),
-  fileBase64: string().defined(),
-  columnMapping: object(Object.fromEntries(columnIndexEntries)).noUnknown().nullable(),
-};
+const PREVIEW_FIELDS = buildSheetFields(Object.keys(LEAD_IMPORT_FIELDS));
 
 // The preview has already given each phone its country code.
 const leadSchema = buildImportedLeadSchema({ phoneCountry: null })

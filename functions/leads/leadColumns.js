@@ -39,7 +39,7 @@ export function countLeadFields(cells) {
   return ['name', 'company', 'contact'].some((field) => fields.has(field)) ? fields.size : 0;
 }
 
-export function findColumnSample({ records }, columnIndex) {
+function findColumnSample({ records }, columnIndex) {
   return formatCell(records.find(({ cells }) => formatCell(cells[columnIndex]))?.cells[columnIndex]);
 }
 
@@ -62,9 +62,9 @@ export function detectColumnMapping(table) {
 /** Returns the headers of the columns whose contents would be lost, apart from dates, owners and serial numbers. */
 export function listUnmappedHeaders(table, columnMapping) {
   return table.headers.filter((header, index) => {
-    const isExpendable = header === '' || classifyHeader(header).rank === 0;
+    const isIgnored = header === '' || classifyHeader(header).rank === 0;
     return (
-      !isExpendable && !Object.values(columnMapping).includes(index) && findColumnSample(table, index) !== ''
+      !isIgnored && !Object.values(columnMapping).includes(index) && findColumnSample(table, index) !== ''
     );
   });
 }

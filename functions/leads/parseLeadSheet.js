@@ -1,11 +1,7 @@
+import { listColumnSamples } from '../imports/cellText.js';
 import { RowError } from '../imports/importErrors.js';
 import { readTables } from '../imports/readTable.js';
-import {
-  countLeadFields,
-  detectColumnMapping,
-  findColumnSample,
-  listUnmappedHeaders,
-} from './leadColumns.js';
+import { countLeadFields, detectColumnMapping, listUnmappedHeaders } from './leadColumns.js';
 import { buildImportedLeadSchema, parseLeadRow } from './parseLeadRow.js';
 
 /** chosenMapping refers to firstTable's columns. Another sheet follows each correction by its heading. */
@@ -70,10 +66,7 @@ export async function parseLeadSheet(file, { columnMapping: chosenMapping, compa
   );
 
   return {
-    columns: firstTable.headers.map((header, index) => ({
-      header,
-      sample: findColumnSample(firstTable, index),
-    })),
+    columns: listColumnSamples(firstTable),
     columnMapping: columnMappings[0],
     entries: results.flatMap(({ entries }) => entries),
     errors: results.flatMap(({ errors }) => errors),

@@ -2,15 +2,12 @@ import { joinDetails } from '../../domain/common/formatting.js';
 import { formatPhoneNumber } from '../../domain/common/phoneNumbers.js';
 import { LEAD_STATUS_LABELS } from '../../domain/crm/leads.js';
 import { getCompanySettings } from '../company/companySettings.js';
+import { listRecords } from '../records.js';
 import { buildImportedLeadId, IDENTITY_FIELD_NAMES } from './importedLeadId.js';
 
-async function listOwnLeads({ firestore, caller }) {
-  const { docs } = await firestore
-    .collection('Lead')
-    .where('ownerId', '==', caller.id)
-    .select(...IDENTITY_FIELD_NAMES)
-    .get();
-  return docs.map((snapshot) => ({ ...snapshot.data(), id: snapshot.id }));
+function listOwnLeads(context) {
+  const query = context.firestore.collection('Lead').where('ownerId', '==', context.caller.id);
+  return listRecords(context, query.select(...IDENTITY_FIELD_NAMES));
 }
 
 /** Leaves out the entries that are stored or repeated, and flags one whose phone is already in use. */

@@ -2,7 +2,7 @@
 import { AggregateField } from 'firebase-admin/firestore';
 import { getCalendarDate } from '../../domain/common/calendarDates.js';
 import { getCompanySettings } from '../company/companySettings.js';
-import { calculateValidityRange } from '../priceLists/buildPriceListDocument.js';
+import { filterByPeriod } from '../periods.js';
 import { requireDashboardAccess } from '../requests/requireOwner.js';
 import { convertFromMinorUnits } from './pipelineFields.js';
 
@@ -47,11 +47,10 @@ function subtractLosses(remaining, row) {
 }
 
 /** A typed reason can name a client, so any that is not in lossReasons counts as OTHER_REASON. */
-async function listLosses(firestore, { currency, startsAt, endsAt, lossReasons }) {
-  const buildPeriodQuery = (collectionName, fieldName) =>
-    firestore.collection(collectionName).where(fieldName, '>=', startsAt).where(fieldName, '<', endsAt);
-  const leadQuery = buildPeriodQuery('Lead', 'lostAt');
-  const quoteQuery = buildPeriodQuery('Quote', 'rejectedAt').where('currency', '==', currency);
+async function listLosses(firestore, { currency, period, timeZone, lossReasons }) {
+  const currencyQuery = firestore.collection('Quote').where('currency', '==', currency);
+  const leadQuery = filterByPeriod(firestore.collection('Lead'), 'lostAt', period, timeZone);
+  const quoteQuery = filterByPeriod(currencyQuery, 'rejectedAt', period, timeZone);
   const getReasonRow = async (reason) => ({
     reason: reason ?? MISSING_REASON,
     ...(await aggregateLosses(
@@ -76,10 +75,9 @@ async function listLosses(firestore, { currency, startsAt, endsAt, lossReasons }
 export async function getPipelineFigures({ firestore, caller }, { currency, period }) {
   requireDashboardAccess(caller);
   const { timeZone, lossReasons } = await getCompanySettings({ firestore });
-  const range = calculateValidityRange({ validFrom: period.startDate, validTo: period.endDate }, timeZone);
   const [openQuotes, losses] = await Promise.all([
     getOpenQuotes(firestore, { currency, currentDate: getCalendarDate(Date.now(), timeZone) }),
-    listLosses(firestore, { currency, lossReasons, ...range }),
+    listLosses(firestore, { currency, period, timeZone, lossReasons }),
   ]);
   return { openQuotes, losses };
 }

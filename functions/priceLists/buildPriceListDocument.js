@@ -1,15 +1,9 @@
-import { tz } from '@date-fns/tz';
-import { parseISO } from 'date-fns/parseISO';
-import { addCalendarDays } from '../../domain/common/calendarDates.js';
-
-function getStartOfDay(calendarDate, timeZone) {
-  return new Date(parseISO(calendarDate, { in: tz(timeZone) }).getTime());
-}
+import { getStartOfDay, getStartOfNextDay } from '../periods.js';
 
 /** Returns the valid days in timeZone as instants. endsAt is exclusive. */
 export function calculateValidityRange({ validFrom, validTo }, timeZone) {
   const startsAt = getStartOfDay(validFrom, timeZone);
-  const endsAt = validTo === null ? null : getStartOfDay(addCalendarDays(validTo, 1), timeZone);
+  const endsAt = validTo === null ? null : getStartOfNextDay(validTo, timeZone);
   return { startsAt, endsAt };
 }
 

@@ -5,7 +5,7 @@ import { formatNumber } from '../../domain/common/formatting.js';
 import { MAX_PRODUCT_COUNT, MAX_UNIT_PRICE } from '../../domain/common/limits.js';
 import { foldText } from '../../domain/common/textInput.js';
 import { getCompanySettings } from '../company/companySettings.js';
-import { findRecord, getRecord } from '../records.js';
+import { findRecord, getRecord, listRecords } from '../records.js';
 import { requireVersion } from '../requests/versions.js';
 import { writeRevisedRecords } from '../revisions.js';
 import { buildPriceListDocument } from './buildPriceListDocument.js';
@@ -41,15 +41,15 @@ export function getPriceList(context, priceListId) {
 
 const normalizeName = (name) => foldText(name).trim().replace(/\s+/g, ' ').toLowerCase();
 
-async function assertUniqueName({ firestore, transaction }, { id, name }) {
-  const { docs } = await transaction.get(firestore.collection('PriceList').select('name', 'isArchived'));
-  const duplicate = docs.find(
-    (snapshot) => snapshot.id !== id && normalizeName(snapshot.get('name')) === normalizeName(name),
+async function assertUniqueName(context, { id, name }) {
+  const query = context.firestore.collection('PriceList').select('name', 'isArchived');
+  const duplicate = (await listRecords(context, query)).find(
+    (priceList) => priceList.id !== id && normalizeName(priceList.name) === normalizeName(name),
   );
   if (!duplicate) return;
-  const subject = duplicate.get('isArchived') ? 'An archived price list' : 'Another price list';
+  const subject = duplicate.isArchived ? 'An archived price list' : 'Another price list';
   throw new HttpsError('already-exists', `PriceList ${duplicate.id} already has the name ${name}`, {
-    userMessage: `${subject} is called ${duplicate.get('name')}. Choose another name.`,
+    userMessage: `${subject} is called ${duplicate.name}. Choose another name.`,
   });
 }
 

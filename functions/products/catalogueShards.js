@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { HttpsError } from 'firebase-functions/https';
 import { groupBy } from '../../domain/common/arrays.js';
+import { listRecords } from '../records.js';
 
 const SHARD_COUNT = 32;
 // Firestore limits a document to 1,048,576 bytes, including its name and other fields.
@@ -11,8 +12,8 @@ function getShardId(productId) {
   return String(shardIndex).padStart(2, '0');
 }
 
-function parseShardProducts(shardSnapshot) {
-  return JSON.parse(shardSnapshot.get('productsJson'));
+function parseShardProducts(shard) {
+  return JSON.parse(shard.productsJson);
 }
 
 function serializeShardEntries(entries) {
@@ -36,7 +37,7 @@ export function groupProductsByShard(products) {
 
 /** Returns the shard document with products added or replaced. shard is null before its first write. */
 export function mergeShardProducts(shard, products) {
-  const entries = shard ? JSON.parse(shard.productsJson) : [];
+  const entries = shard ? parseShardProducts(shard) : [];
   const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
   for (const product of products) entriesById.set(product.id, { ...product, imageUrls: undefined });
   const mergedEntries = [...entriesById.values()];
@@ -54,16 +55,14 @@ export function calculateLargestShardSize(products) {
 }
 
 /** Returns every product without its imageUrls. In a transaction, this blocks all other product writes. */
-export async function listCatalogueProducts({ firestore, transaction }) {
-  const query = firestore.collection('CatalogueShard');
-  const { docs } = await (transaction ? transaction.get(query) : query.get());
-  return docs.flatMap(parseShardProducts);
+export async function listCatalogueProducts(context) {
+  const shards = await listRecords(context, context.firestore.collection('CatalogueShard'));
+  return shards.flatMap(parseShardProducts);
 }
 
 /** Returns a Set, at a cost of at most SHARD_COUNT reads. */
-export async function listInactiveProductIds({ firestore, transaction }) {
-  const query = firestore.collection('CatalogueShard').where('hasInactiveProducts', '==', true);
-  const { docs } = await transaction.get(query);
-  const entries = docs.flatMap(parseShardProducts);
+export async function listInactiveProductIds(context) {
+  const query = context.firestore.collection('CatalogueShard').where('hasInactiveProducts', '==', true);
+  const entries = (await listRecords(context, query)).flatMap(parseShardProducts);
   return new Set(entries.filter(({ active }) => !active).map(({ id }) => id));
 }

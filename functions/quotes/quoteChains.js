@@ -1,14 +1,14 @@
 import { getRootQuoteId } from '../../domain/quotes/quoteChains.js';
-import { getQuote } from '../records.js';
+import { getQuote, listRecords } from '../records.js';
 
 /** Returns the root quote and its revisions. Reads in context.transaction. */
 async function listChainQuotes(context, rootQuoteId) {
   const revisionQuery = context.firestore.collection('Quote').where('rootQuoteId', '==', rootQuoteId);
-  const [rootQuote, { docs }] = await Promise.all([
+  const [rootQuote, revisions] = await Promise.all([
     getQuote(context, rootQuoteId),
-    context.transaction.get(revisionQuery),
+    listRecords(context, revisionQuery),
   ]);
-  return [rootQuote, ...docs.map((document) => ({ ...document.data(), id: document.id }))];
+  return [rootQuote, ...revisions];
 }
 
 /** Returns the quotes that are not drafts, in the order in which they were sent. */

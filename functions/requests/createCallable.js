@@ -1,20 +1,9 @@
-import { HttpsError, onCall } from 'firebase-functions/https';
+import { onCall } from 'firebase-functions/https';
 import { object } from 'yup';
-import { isSuperAdmin } from '../../domain/company/roles.js';
 import { authenticateCaller } from './authenticateCaller.js';
 import { convertToHttpsError } from './convertToHttpsError.js';
 import { requireBoundedData } from './requireBoundedData.js';
-
-function requireSuperAdmin(caller) {
-  if (isSuperAdmin(caller)) return;
-  throw new HttpsError(
-    'permission-denied',
-    `User ${caller.id} has role ${caller.role}, expected super_admin`,
-    {
-      userMessage: 'Only a super admin can do this.',
-    },
-  );
-}
+import { requireSuperAdmin } from './requireOwner.js';
 
 /**
  * Returns a callable function that authenticates the caller, validates the data against inputFields (yup

@@ -1,4 +1,4 @@
-import { string } from 'yup';
+import { number, object, string } from 'yup';
 import { priceListDetailsSchema } from '../../domain/catalogue/priceListSchemas.js';
 import { isCalendarDate } from '../../domain/common/calendarDates.js';
 import { periodSchema } from '../../domain/orders/periods.js';
@@ -33,3 +33,14 @@ export const calendarPeriodSchema = periodSchema
   })
   .required()
   .noUnknown();
+
+/** Returns the input fields of an import's preview. Its columnMapping has a column index or null for each of fieldNames. */
+export function buildSheetFields(fieldNames) {
+  const columnIndexSchema = number().integer().min(0).nullable().defined();
+  const columnIndexFields = Object.fromEntries(fieldNames.map((name) => [name, columnIndexSchema]));
+  return {
+    fileName: string().required(),
+    fileBase64: string().defined(),
+    columnMapping: object(columnIndexFields).noUnknown().nullable(),
+  };
+}

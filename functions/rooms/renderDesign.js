@@ -2,12 +2,10 @@ import { HttpsError } from 'firebase-functions/https';
 import { listDesignProductIds } from '../../domain/rooms/designs.js';
 import { JOINT_COLOURS } from '../../domain/rooms/joints.js';
 import { SCENES } from '../../domain/rooms/scenes/index.js';
-import { findRecords } from '../records.js';
-import { isDocumentId } from '../requests/schemas.js';
+import { findRecordsById } from '../records.js';
 
 async function getProductsById(context, productIds) {
-  const products = await findRecords(context, 'Product', productIds.filter(isDocumentId));
-  const productsById = new Map(products.filter(Boolean).map((product) => [product.id, product]));
+  const productsById = await findRecordsById(context, 'Product', productIds);
   const missingId = productIds.find((productId) => !productsById.has(productId));
   if (!missingId) return productsById;
   throw new HttpsError('not-found', `Product ${missingId} does not exist`, {

@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import sharp from 'sharp';
 import { compositeRoom } from './compositeRoom.js';
 import { prepareScene } from './sceneGeometry.js';
@@ -7,17 +8,16 @@ import { getSceneLayers } from './sceneLayers.js';
 const MAX_CACHED_SCENE_COUNT = 4;
 const JPEG_QUALITIES = [84, 70, 52, 36, 22, 10];
 
-const scenePromises = new Map();
+const sceneCache = new LRUCache({
+  max: MAX_CACHED_SCENE_COUNT,
+  fetchMethod: async (key, staleValue, { context: { scene, sizePx } }) =>
+    prepareScene(scene, await getSceneLayers(scene.id, sizePx)),
+  // Otherwise the eviction of a pending entry fails the request that is waiting for it.
+  ignoreFetchAbort: true,
+});
 
-/** Keeps the most recently used scenes. A Map iterates in insertion order, so its first key is the oldest. */
 function getPreparedScene(scene, sizePx) {
-  const key = `${scene.id}-${sizePx}`;
-  const scenePromise =
-    scenePromises.get(key) ?? getSceneLayers(scene.id, sizePx).then((layers) => prepareScene(scene, layers));
-  scenePromises.delete(key);
-  scenePromises.set(key, scenePromise);
-  if (scenePromises.size > MAX_CACHED_SCENE_COUNT) scenePromises.delete(scenePromises.keys().next().value);
-  return scenePromise;
+  return sceneCache.fetch(`${scene.id}-${sizePx}`, { context: { scene, sizePx } });
 }
 
 /** Returns a JPEG in the first of JPEG_QUALITIES that fits maxSizeBytes, or else in the last. */
