@@ -1,8 +1,8 @@
-import isEqual from 'fast-deep-equal';
-import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
 import { formatCount } from '../../../domain/common/formatting.js';
 import { listPriceChangeMessages } from '../../../domain/quotes/draftUpdates.js';
 import {
+  buildKeptPriceKey,
   hasSavedPrice,
   listOutdatedLines,
   listUnpricedLines,
@@ -11,17 +11,19 @@ import {
 import { useProductsById } from '../../../hooks/useCatalogue.js';
 import { usePriceLists } from '../../../hooks/usePriceLists.js';
 import { useSession } from '../../../hooks/useSession.js';
+import { saveKeptPriceKey } from '../../../store/preferencesSlice.js';
 import { PriceListSheet } from '../../catalogue/PriceListSheet.js';
 import { ConfirmSheet, useOpenSheet, useShowToast } from '../../ui/index.js';
 
 /** messages lists the draft's prices that are not current, until the user updates or keeps them. */
 export function useRepricing({ draft, savedQuote, updateDraft }) {
+  const dispatch = useDispatch();
   const openSheet = useOpenSheet();
   const showToast = useShowToast();
   const productsById = useProductsById();
   const { company, currentDate } = useSession();
   const { priceListsQuery, priceLists, findValidPriceList } = usePriceLists();
-  const [acknowledgedMessages, setAcknowledgedMessages] = useState([]);
+  const keptPriceKeys = useSelector((state) => state.preferences.keptPriceKeys);
 
   const validPriceList = findValidPriceList(draft.priceListId);
   const changeMessages = listPriceChangeMessages(draft, {
@@ -30,13 +32,14 @@ export function useRepricing({ draft, savedQuote, updateDraft }) {
     currentDate,
     locale: company.locale,
   });
-  const messages =
-    priceListsQuery.data && !isEqual(changeMessages, acknowledgedMessages) ? changeMessages : [];
   // Rules accept a price that is not the list's only if it is already saved.
   const savedLines = savedQuote?.lines ?? [];
   const canKeepPrices = validPriceList
     ? listOutdatedLines(draft.lines, savedLines, validPriceList).length === 0
     : savedQuote !== null && draft.lines.every((line) => hasSavedPrice(line, savedLines));
+  const keptPriceKey = buildKeptPriceKey(draft, validPriceList);
+  const arePricesKept = canKeepPrices && keptPriceKeys.includes(keptPriceKey);
+  const messages = priceListsQuery.data && !arePricesKept ? changeMessages : [];
 
   /** Returns false and shows an error toast if priceList lacks the price of a line. */
   function checkPricesExist(priceList) {
@@ -85,7 +88,7 @@ export function useRepricing({ draft, savedQuote, updateDraft }) {
     if (isSameCurrency || (await confirmRepricing(validPriceList))) applyPriceList(validPriceList);
   }
 
-  const keepPrices = () => setAcknowledgedMessages(changeMessages);
+  const keepPrices = () => dispatch(saveKeptPriceKey(keptPriceKey));
 
   /** Resolves with true if the quoted prices stand. After an update it is false, so the user sees the new total first. */
   async function confirmPrices() {

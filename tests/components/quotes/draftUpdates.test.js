@@ -1,4 +1,6 @@
+import { act } from '@testing-library/react-native';
 import { ServiceError } from '../../../services/ServiceError.js';
+import { saveKeptPriceKey } from '../../../store/preferencesSlice.js';
 import {
   buildPriceList,
   buildProduct,
@@ -57,9 +59,11 @@ test('updating removes a withdrawn product', async () => {
 });
 
 describe('a draft whose list has a new price', () => {
+  let services;
+
   beforeEach(async () => {
     const priceList = buildPriceList({ prices: { 'product-1': '1100.00' } });
-    await renderQuote({}, { catalogue: { listPriceLists: async () => [priceList] } });
+    ({ services } = await renderQuote({}, { catalogue: { listPriceLists: async () => [priceList] } }));
     await screen.findByText('Statuario Gold is now ₹1,100 a box, quoted at ₹1,000.');
   });
 
@@ -69,11 +73,35 @@ describe('a draft whose list has a new price', () => {
     expect(await screen.findByLabelText('Total ₹17,600.00')).toBeOnTheScreen();
   });
 
-  test('keeps its total on Keep quoted prices', async () => {
+  test('keeps its total on Keep quoted prices, and stores the choice', async () => {
     await pressButton('Keep quoted prices');
 
     await waitForTextRemoval('Prices have changed');
     expect(screen.getByLabelText('Total ₹16,000.00')).toBeOnTheScreen();
+    expect(services.preferences.saveUserPreferences.mock.lastCall[1].keptPriceKeys).toEqual([
+      'quote-1/price-list-1/1',
+    ]);
+  });
+});
+
+describe('a draft whose prices were kept at version 2 of its list', () => {
+  async function reopenDraft(listVersion) {
+    const priceList = buildPriceList({ prices: { 'product-1': '1100.00' }, version: listVersion });
+    const { store } = await renderQuote({}, { catalogue: { listPriceLists: async () => [priceList] } });
+    await screen.findByText('Prices have changed');
+    await act(() => store.dispatch(saveKeptPriceKey('quote-1/price-list-1/2')));
+  }
+
+  test('shows no price change at that version', async () => {
+    await reopenDraft(2);
+
+    expect(screen.queryByText('Prices have changed')).not.toBeOnTheScreen();
+  });
+
+  test('shows the price change again at version 3', async () => {
+    await reopenDraft(3);
+
+    expect(screen.getByText('Prices have changed')).toBeOnTheScreen();
   });
 });
 
