@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { upsertById } from '../../domain/common/arrays.js';
 import { formatDecimalInput } from '../../domain/common/decimalInput.js';
 import { formatCurrency } from '../../domain/common/formatting.js';
 import { generateId } from '../../domain/common/ids.js';
 import { buildPaymentSchema } from '../../domain/orders/orderSchemas.js';
-import { calculateBalance, PAYMENT_METHOD_LABELS, upsertPayment } from '../../domain/orders/payments.js';
+import { calculateBalance, PAYMENT_METHOD_LABELS } from '../../domain/orders/payments.js';
 import { useSession } from '../../hooks/useSession.js';
+import { useGetOrderQuery } from '../../store/orderApi.js';
 import { CalendarDateField } from '../forms/CalendarDateField.js';
 import { createFormResolver } from '../forms/createFormResolver.js';
 import { Button, DeleteButton, FormSheet, listOptions, OptionField, Row, TextField } from '../ui/index.js';
@@ -28,8 +30,10 @@ export function PaymentSheet({ order, payment, onClose }) {
         reference: '',
       },
   );
-  const otherPayments = order.payments.filter((other) => other.id !== id);
-  const balance = calculateBalance({ ...order, payments: otherPayments });
+  const listOtherPayments = ({ payments }) => payments.filter((other) => other.id !== id);
+  // A rejected save reloads the order, which may then have another device's payments.
+  const { data: latestOrder = order } = useGetOrderQuery(order.id);
+  const balance = calculateBalance({ ...order, payments: listOtherPayments(latestOrder) });
   const form = useForm({
     defaultValues: { ...initialValues, amount: formatDecimalInput(initialValues.amount, locale) },
     resolver: createFormResolver(
@@ -48,10 +52,12 @@ export function PaymentSheet({ order, payment, onClose }) {
     <FormSheet
       title={payment ? 'Correct payment' : 'Note a payment'}
       subtitle={`${payment ? 'Balance without it' : 'Balance'} ${formatCurrency(balance, order.currency, locale)}`}
-      headerAction={payment && <DeleteButton noun="payment" onDelete={() => savePayments(otherPayments)} />}
+      headerAction={
+        payment && <DeleteButton noun="payment" onDelete={() => savePayments(listOtherPayments(order))} />
+      }
       form={form}
       submitLabel="Save payment"
-      onSubmit={(values) => savePayments(upsertPayment(order.payments, { id, ...values }))}
+      onSubmit={(values) => savePayments(upsertById(order.payments, { id, ...values }))}
     >
       <TextField
         form={form}

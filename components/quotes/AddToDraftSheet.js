@@ -1,5 +1,6 @@
 import { findUnitPrice } from '../../domain/catalogue/priceLists.js';
-import { validateNewLine, upsertLine } from '../../domain/quotes/quoteDrafts.js';
+import { upsertById } from '../../domain/common/arrays.js';
+import { validateNewLine } from '../../domain/quotes/quoteDrafts.js';
 import { UserError } from '../../domain/common/UserError.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { useGetQuoteQuery, useSaveDraftMutation } from '../../store/quoteApi.js';
@@ -29,7 +30,7 @@ export function AddToDraftSheet({ draft, product, line, onClose }) {
     if (validationError) {
       throw new UserError(`Product ${product.id} cannot be added to Quote ${draft.id}`, validationError);
     }
-    const lines = upsertLine(savedQuote.lines, editedLine);
+    const lines = upsertById(savedQuote.lines, editedLine);
     await saveDraft({ draft: { ...savedQuote, lines }, savedQuote }).unwrap();
   }
 

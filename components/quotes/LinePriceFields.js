@@ -1,10 +1,10 @@
 import { formatDecimalInput } from '../../domain/common/decimalInput.js';
 import { RATE_UNIT_LABELS } from '../../domain/quotes/negotiation.js';
-import { calculateNetRate } from '../../domain/quotes/pricing.js';
+import { calculateNetRate, roundDiscount } from '../../domain/quotes/pricing.js';
 import { getShownAreaUnit } from '../../domain/quotes/quantityInput.js';
 import { useSession } from '../../hooks/useSession.js';
 import { listOptions, OptionSheet, PickerField, Row, TextField, useOpenSheet } from '../ui/index.js';
-import { roundDiscount, trimZeroFraction } from './useQuoteLineForm.js';
+import { trimZeroFraction } from './useQuoteLineForm.js';
 
 /** The line form's waste, discount and net rate. Typing one of the last two sets the other. */
 export function LinePriceFields({ lineForm: { form, input, pricedLine, updateInput } }) {

@@ -23,7 +23,7 @@ export function listAddedCharges(quote, totals, locale) {
       label: `${quote.taxLabel ?? 'Tax'} ${formatPercent(quote.taxRatePct, locale)}`,
       amount: totals.taxAmount,
     },
-    !new Decimal(totals.roundOff).isZero() && { label: 'Round off', amount: totals.roundOff },
+    !new Decimal(totals.roundOff).isZero() && { label: 'Round-off', amount: totals.roundOff },
   ].filter(Boolean);
 }
 

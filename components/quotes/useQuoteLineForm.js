@@ -1,17 +1,14 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { pickChanges } from '../../domain/common/changes.js';
-import { Decimal } from '../../domain/common/decimal.js';
 import { formatDecimalInput } from '../../domain/common/decimalInput.js';
 import { castIfValid } from '../../domain/common/fields.js';
 import { buildQuoteLineSchema, findMeasuredLine } from '../../domain/quotes/lineSchemas.js';
 import { resolveNetRate } from '../../domain/quotes/negotiation.js';
+import { roundDiscount } from '../../domain/quotes/pricing.js';
 import { applyQuantity, buildQuantityInput } from '../../domain/quotes/quantityInput.js';
 import { useAreaUnit } from '../../hooks/useAreaUnit.js';
 import { useSession } from '../../hooks/useSession.js';
 import { createFormResolver } from '../forms/createFormResolver.js';
-
-/** Discounts are stored to ten decimals and shown to two. */
-export const roundDiscount = (discountPct) => new Decimal(discountPct).toDecimalPlaces(2).toFixed();
 
 export const trimZeroFraction = (amount) => amount.replace(/\.00$/, '');
 

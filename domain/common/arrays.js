@@ -24,3 +24,9 @@ export function groupBy(items, getKey) {
 export function groupItems(items, getKey) {
   return [...groupBy(items, getKey).values()];
 }
+
+/** Replaces the item that has item.id, or appends item. Other items keep their identity. */
+export function upsertById(items, item) {
+  const isNew = !items.some(({ id }) => id === item.id);
+  return isNew ? [...items, item] : items.map((other) => (other.id === item.id ? item : other));
+}

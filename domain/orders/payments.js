@@ -19,14 +19,6 @@ export function calculateBalance({ amountPayable, payments }) {
   return new Decimal(amountPayable).minus(calculateAmountPaid(payments)).toFixed(2);
 }
 
-/** Replaces the payment that has payment.id, or appends payment. */
-export function upsertPayment(payments, payment) {
-  const isNew = !payments.some(({ id }) => id === payment.id);
-  return isNew
-    ? [...payments, payment]
-    : payments.map((other) => (other.id === payment.id ? payment : other));
-}
-
 /** A three-way merge by payment ID. Returns undefined if both sides changed one payment differently. */
 export function mergePayments({ seenValue, ownValue, storedValue }) {
   const mergedPayments = [];

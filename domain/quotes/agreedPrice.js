@@ -3,14 +3,14 @@ import { ValidationError } from 'yup';
 import { Decimal } from '../common/decimal.js';
 import { formatPrice } from '../common/formatting.js';
 import { calculateTargetRange, resolveTargetAmount } from './negotiation.js';
-import { calculateQuoteTotals } from './pricing.js';
+import { calculateMaxLineDiscountPct, calculateQuoteTotals } from './pricing.js';
 import { buildDiscountSchema } from './quoteSchemas.js';
 import { listRoundAmounts, listScaledAmounts, parseAmountInput } from './targetAmount.js';
 
 const ROUND_SUGGESTION_COUNT = 3;
 
 function resolveDiscountText(quote, text, context) {
-  const lineDiscountPct = Decimal.max(0, ...quote.lines.map((line) => line.discountPct)).toFixed();
+  const lineDiscountPct = calculateMaxLineDiscountPct(quote.lines);
   const schema = buildDiscountSchema(context, (overallDiscountPct) => ({
     lineDiscountPct,
     overallDiscountPct,

@@ -3,6 +3,7 @@ import { hasChanges, pickFields } from '../common/changes.js';
 import { generateId } from '../common/ids.js';
 import { flattenGroups, getGroupKey, groupLinesByRoom } from './lineGroups.js';
 import { updateDerivedFields } from './negotiation.js';
+import { selectMainLines } from './pricing.js';
 import { buildUniqueRoomName, duplicateRoom, getBaseRoomName, removeRoom } from './roomEdits.js';
 import { applyRooms, calculateLineMeasurement, listLineParts } from './rooms.js';
 
@@ -10,7 +11,7 @@ const SHARED_FIELD_NAMES = ['areaM2', 'measurement', 'roomId', 'roomName', 'surf
 
 /** Derives each line's figures again, and drops an alternative without its main line and a room without lines. */
 export function normalizeLines({ rooms, lines }) {
-  const mainLines = lines.filter((line) => line.alternativeToLineId === null);
+  const mainLines = selectMainLines(lines);
   const mainLinesById = new Map(
     mainLines.map((line) => [line.id, updateDerivedFields(applyRooms(line, rooms))]),
   );

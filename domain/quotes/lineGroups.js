@@ -1,4 +1,5 @@
 import { isPooledLine } from './pooling.js';
+import { selectMainLines } from './pricing.js';
 
 const POOLED_GROUP_KEY = 'pooled';
 const POOLED_GROUP_NAME = 'Several rooms';
@@ -20,7 +21,7 @@ export function getGroupKey(line) {
  */
 export function groupLinesByRoom({ rooms, lines }) {
   const groupsByKey = new Map();
-  for (const line of lines.filter(({ alternativeToLineId }) => alternativeToLineId === null)) {
+  for (const line of selectMainLines(lines)) {
     const key = getGroupKey(line);
     if (!groupsByKey.has(key)) {
       const room = rooms.find(({ id }) => id === line.roomId) ?? null;

@@ -8,6 +8,7 @@ import {
   calculateDiscountForRate,
   calculateDiscountForTarget,
   calculateExactRate,
+  calculateMaxLineDiscountPct,
   calculateQuoteTotals,
 } from './pricing.js';
 
@@ -26,9 +27,8 @@ function calculateRemainingDiscountPct(role, otherDiscountPct) {
   return remainingPct.toDecimalPlaces(DISCOUNT_DECIMAL_PLACES, Decimal.ROUND_FLOOR).toFixed();
 }
 
-/** Alternatives count, because the overall discount applies to one that is chosen. */
 export function calculateMaxOverallDiscountPct(lines, role) {
-  return calculateRemainingDiscountPct(role, Decimal.max(0, ...lines.map((line) => line.discountPct)));
+  return calculateRemainingDiscountPct(role, calculateMaxLineDiscountPct(lines));
 }
 
 export function applyBoxCount(line, enteredBoxes) {

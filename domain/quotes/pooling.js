@@ -1,9 +1,10 @@
 // Each line is rounded up to whole boxes. A pooled line covers surfaces in several rooms and is rounded up once.
+import { groupItems } from '../common/arrays.js';
 import { Decimal, sumDecimals } from '../common/decimal.js';
 import { generateId } from '../common/ids.js';
 import { MAX_AREA_M2 } from '../common/limits.js';
 import { updateDerivedFields } from './negotiation.js';
-import { calculateLineTotals } from './pricing.js';
+import { calculateLineTotals, selectMainLines } from './pricing.js';
 import { applyRooms, listLineParts } from './rooms.js';
 
 export const isPooledLine = (line) => line.surface?.kind === 'pooled';
@@ -21,20 +22,17 @@ export function buildPartLines(pooledLine, rooms) {
   );
 }
 
-/** Lines can share boxes when they differ only in their surface. An alternative stands for one line's area. */
+/** Lines can share boxes when they differ only in their surface. */
+function getPoolKey({ productId, unitPrice, boxCoverageM2, wastePct, discountPct, netRate, measurement }) {
+  const priceTerms = netRate ? [netRate.amount, netRate.unit] : [discountPct];
+  return [productId, unitPrice, boxCoverageM2, wastePct, measurement.unit, ...priceTerms].join('/');
+}
+
+/** A line with an alternative is not pooled, because the alternative stands for that line's area. */
 function groupPoolableLines(lines) {
   const idsWithAlternatives = new Set(lines.map(({ alternativeToLineId }) => alternativeToLineId));
-  const linesByKey = new Map();
-  for (const line of lines) {
-    if (line.surface === null || line.alternativeToLineId !== null || idsWithAlternatives.has(line.id)) {
-      continue;
-    }
-    const { productId, unitPrice, boxCoverageM2, wastePct, discountPct, netRate, measurement } = line;
-    const priceTerms = netRate ? [netRate.amount, netRate.unit] : [discountPct];
-    const key = [productId, unitPrice, boxCoverageM2, wastePct, measurement.unit, ...priceTerms].join('/');
-    linesByKey.set(key, [...(linesByKey.get(key) ?? []), line]);
-  }
-  return [...linesByKey.values()];
+  const isPoolable = (line) => line.surface !== null && !idsWithAlternatives.has(line.id);
+  return groupItems(selectMainLines(lines).filter(isPoolable), getPoolKey);
 }
 
 function findPoolingOffer(lines, rooms) {

@@ -83,19 +83,9 @@ export function buildLine(product, priceList) {
   };
 }
 
-/** Replaces the line that has line.id, or appends line. Other lines keep their identity. */
-export function upsertLine(lines, line) {
-  const isNew = !lines.some(({ id }) => id === line.id);
-  return isNew ? [...lines, line] : lines.map((otherLine) => (otherLine.id === line.id ? line : otherLine));
-}
-
 /** A copied line, or one saved under another role, can have a discount above limitPct. */
 export function findLineOverDiscountLimit(lines, limitPct) {
   return lines.find(({ discountPct }) => new Decimal(discountPct).greaterThan(limitPct)) ?? null;
-}
-
-export function calculateMaxLineDiscountPct(lines) {
-  return Decimal.max(0, ...lines.map((line) => line.discountPct)).toFixed();
 }
 
 export function listUnpricedLines(lines, priceList) {
@@ -128,4 +118,9 @@ export function listOutdatedLines(lines, savedLines, priceList) {
   return lines.filter(
     (line) => line.unitPrice !== findUnitPrice(priceList, line.productId) && !hasSavedPrice(line, savedLines),
   );
+}
+
+/** Identifies a choice to keep the prices of draft, until its list changes. priceList is null when it is not valid. */
+export function buildKeptPriceKey(draft, priceList) {
+  return [draft.id, draft.priceListId, priceList?.version ?? 'invalid'].join('/');
 }

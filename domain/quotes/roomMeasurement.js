@@ -2,8 +2,8 @@
 // Its sides are in metres when areaUnit is 'm2', and in feet and inches when it is 'sqft'.
 import { Decimal, sumDecimals } from '../common/decimal.js';
 import { AREA_DECIMAL_PLACES } from '../common/limits.js';
+import { INCHES_PER_FOOT } from './roomGeometry.js';
 
-const INCHES_PER_FOOT = 12;
 const METERS_PER_INCH = '0.0254';
 
 function calculateSideLength(length, inches, areaUnit) {

@@ -24,9 +24,8 @@ export function buildLineTable({
   isOrder,
 }) {
   const groups = groupLinesByRoom({ rooms, lines });
-  const namedGroups = groups.filter(({ name }) => name);
-  const orderedGroups = [...namedGroups, ...groups.filter(({ name }) => !name)];
-  const mainLines = orderedGroups.flatMap(({ entries }) => entries.map(({ line }) => line));
+  const hasRooms = groups.some(({ name }) => name !== '');
+  const mainLines = groups.flatMap(({ entries }) => entries.map(({ line }) => line));
   const buildRecord = (line, fields) => ({
     line,
     thumbnail: thumbnails.get(line.productId),
@@ -49,8 +48,8 @@ export function buildLineTable({
     ];
   }
 
-  const sections = orderedGroups.map((group) => ({
-    title: namedGroups.length > 0 ? formatRoomTitle(group, locale) : '',
+  const sections = groups.map((group) => ({
+    title: hasRooms ? formatRoomTitle(group, locale) : '',
     caption: formatRoomSubtotal(group, currency, locale),
     records: group.entries.flatMap(listEntryRecords),
   }));

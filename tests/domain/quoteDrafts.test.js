@@ -1,4 +1,5 @@
-import { validateNewLine, listOutdatedLines, upsertLine } from '../../domain/quotes/quoteDrafts.js';
+import { upsertById } from '../../domain/common/arrays.js';
+import { validateNewLine, listOutdatedLines } from '../../domain/quotes/quoteDrafts.js';
 import { buildPriceList, buildProduct, buildQuoteLine } from '../helpers/builders.js';
 
 const priceList = buildPriceList();
@@ -22,7 +23,7 @@ test('rejects a product that has no price in the list', () => {
 test('replacing a line keeps the identity of the others', () => {
   const otherLine = buildQuoteLine({ id: 'line-2' });
 
-  const lines = upsertLine([buildQuoteLine(), otherLine], buildQuoteLine({ areaM2: '30' }));
+  const lines = upsertById([buildQuoteLine(), otherLine], buildQuoteLine({ areaM2: '30' }));
 
   expect(lines[1]).toBe(otherLine);
 });

@@ -5,12 +5,12 @@ import { rejectionSchema } from '../../../domain/quotes/quoteSchemas.js';
 import { useServices } from '../../../hooks/useServices.js';
 import { useSession } from '../../../hooks/useSession.js';
 import { useStableCallback } from '../../../hooks/useStableCallback.js';
-import { useChangeQuoteStatusMutation } from '../../../store/quoteApi.js';
+import { useChangeQuoteStatusMutation, useExportQuotePdfMutation } from '../../../store/quoteApi.js';
+import { useFileActions } from '../../media/useFileActions.js';
 import { ConvertSheet } from '../ConvertSheet.js';
 import { ConfirmSheet, useCommands, useOpenSheet, useShowToast } from '../../ui/index.js';
 import { ReasonSheet } from '../ReasonSheet.js';
 import { useCopyQuote } from '../useCopyQuote.js';
-import { useQuotePdf } from '../useQuotePdf.js';
 import { formatNewerVersion } from './NewerVersionNotice.js';
 
 /** With isAccepted, acceptQuote starts on mount: the editor has just sent the quote for "Client accepted". */
@@ -20,13 +20,15 @@ export function useDetailCommands(quote, { isAccepted }) {
   const showToast = useShowToast();
   const { haptics } = useServices().device;
   const { locale, lossReasons } = useSession().company;
-  const { sharePdf, savePdf } = useQuotePdf();
+  const { shareFile, saveFile } = useFileActions();
   const { reviseQuote, duplicateQuote, chooseAlternative } = useCopyQuote();
   const [changeStatus] = useChangeQuoteStatusMutation();
+  const [exportQuotePdf] = useExportQuotePdfMutation();
   const amountText = formatCurrency(quote.amountPayable, quote.currency, locale);
 
   /** A client may return to a superseded version, so the user first sees the newer one's number and total. */
-  function confirmEarlierVersion(confirmLabel) {
+  async function confirmVersion(confirmLabel) {
+    if (!quote.supersededBy) return true;
     return openSheet(ConfirmSheet, {
       title: 'There is a newer version',
       message: `This quote (${amountText}) was superseded by ${formatNewerVersion(quote.supersededBy, locale)}. Continue only if ${quote.clientName} chose this earlier one.`,
@@ -35,7 +37,7 @@ export function useDetailCommands(quote, { isAccepted }) {
   }
 
   async function markApproved() {
-    if (quote.supersededBy && !(await confirmEarlierVersion('Approve this one'))) return;
+    if (!(await confirmVersion('Approve this one'))) return;
     await changeStatus({ quote, status: 'approved' }).unwrap();
     showToast({ message: 'Marked approved' });
   }
@@ -60,12 +62,12 @@ export function useDetailCommands(quote, { isAccepted }) {
   }
 
   async function convertToOrder() {
-    if (quote.supersededBy && !(await confirmEarlierVersion('Order this one'))) return;
+    if (!(await confirmVersion('Order this one'))) return;
     await openConvertSheet(quote);
   }
 
   async function acceptQuote() {
-    if (quote.supersededBy && !(await confirmEarlierVersion('Order this one'))) return;
+    if (!(await confirmVersion('Order this one'))) return;
     await openConvertSheet(await changeStatus({ quote, status: 'approved' }).unwrap());
   }
 
@@ -78,8 +80,8 @@ export function useDetailCommands(quote, { isAccepted }) {
     reviseQuote: () => reviseQuote(quote),
     duplicateQuote: () => duplicateQuote(quote),
     chooseAlternative: (line) => chooseAlternative(quote, line),
-    sharePdf: () => sharePdf(quote),
-    savePdf: () => savePdf(quote),
+    sharePdf: async () => shareFile(await exportQuotePdf(quote).unwrap()),
+    savePdf: async () => saveFile(await exportQuotePdf(quote).unwrap()),
   };
   const commandState = useCommands(actions, { resetKey: quote.status });
   const startAcceptance = useStableCallback(commandState.commands.acceptQuote);

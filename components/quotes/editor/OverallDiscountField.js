@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Decimal } from '../../../domain/common/decimal.js';
 import { formatDecimalInput } from '../../../domain/common/decimalInput.js';
+import { roundDiscount } from '../../../domain/quotes/pricing.js';
 import { useSession } from '../../../hooks/useSession.js';
 import { TextField } from '../../ui/index.js';
 
@@ -10,7 +10,7 @@ export function OverallDiscountField({ editor: { form, draft, hasInvalidDiscount
   const { locale } = useSession().company;
   const text = useWatch({ control: form.control, name: 'discountPct' });
   const [typedText, setTypedText] = useState(null);
-  const roundedText = formatDecimalInput(new Decimal(draft.discountPct).toDecimalPlaces(2).toFixed(), locale);
+  const roundedText = formatDecimalInput(roundDiscount(draft.discountPct), locale);
 
   return (
     <TextField

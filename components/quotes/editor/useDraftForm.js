@@ -5,8 +5,8 @@ import { formatDecimalInput } from '../../../domain/common/decimalInput.js';
 import { castIfValid } from '../../../domain/common/fields.js';
 import { UserError } from '../../../domain/common/UserError.js';
 import { getDiscountLimitPct } from '../../../domain/company/roles.js';
+import { calculateMaxLineDiscountPct } from '../../../domain/quotes/pricing.js';
 import {
-  calculateMaxLineDiscountPct,
   DRAFT_FIELD_NAMES,
   DRAFT_LIST_NAMES,
   findLineOverDiscountLimit,

@@ -1,3 +1,4 @@
+import { upsertById } from '../../../domain/common/arrays.js';
 import { MAX_EXTRA_COUNT } from '../../../domain/common/limits.js';
 import { useStableCallback } from '../../../hooks/useStableCallback.js';
 import { useOpenSheet, useShowToast } from '../../ui/index.js';
@@ -36,9 +37,7 @@ export function useExtraActions({ draft: { extras, lines, currency }, loadKg, se
   const editExtra = useStableCallback(async (extra) => {
     const result = await openExtraSheet(extra);
     if (result?.action === 'remove') removeExtra(extra);
-    if (result?.action === 'save') {
-      setExtras((current) => current.map((other) => (other.id === extra.id ? result.extra : other)));
-    }
+    if (result?.action === 'save') setExtras((current) => upsertById(current, result.extra));
   });
 
   return { addExtra, editExtra };

@@ -2,7 +2,7 @@
 // field, as a form does. lifecycleAdapters.js covers status changes, Order and Attachment.
 import { pickFields } from '../../../domain/common/changes.js';
 import { addPriceChange, buildPriceSave, NO_PRICE_EDITS } from '../../../domain/catalogue/priceEdits.js';
-import { upsertPayment } from '../../../domain/orders/payments.js';
+import { upsertById } from '../../../domain/common/arrays.js';
 import {
   buildActivity,
   buildDeck,
@@ -76,7 +76,7 @@ function savePayments(phone, record, amountsById) {
   const payments = Object.entries(amountsById)
     .filter(([, amount]) => amount !== '')
     .map(([id, amount]) => ({ id, amount, paidOn: record.confirmedOn, method: 'cash', reference: '' }))
-    .reduce((earlierPayments, payment) => upsertPayment(earlierPayments, payment), record.payments);
+    .reduce((earlierPayments, payment) => upsertById(earlierPayments, payment), record.payments);
   return phone.runMutation('updateOrder', { id: record.id, record, values: { payments } });
 }
 
