@@ -3,6 +3,7 @@ export * from './controls/CheckboxRow.js';
 export * from './controls/CheckMark.js';
 export * from './controls/Chip.js';
 export * from './controls/FieldFrame.js';
+export { FormSavingContext } from './controls/formSubmission.js';
 export * from './controls/Icon.js';
 export * from './controls/IconButton.js';
 export * from './controls/PickerField.js';

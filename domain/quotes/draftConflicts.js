@@ -30,6 +30,13 @@ function rebaseItems(savedItems, draftItems, storedItems) {
   ];
 }
 
+/** Rates are not converted, so the extras of a side that is not in currency are dropped. */
+function rebaseExtras(draft, { savedQuote, storedQuote }, currency) {
+  if (draft.currency !== currency) return storedQuote.extras;
+  if (storedQuote.currency !== currency) return draft.extras;
+  return rebaseItems(savedQuote.extras, draft.extras, storedQuote.extras);
+}
+
 /** Returns storedQuote with the edits that turned savedQuote into draft. Where both changed a field or an item, draft wins. */
 export function rebaseDraft(draft, { savedQuote, storedQuote }) {
   const rebaseList = (listName) => rebaseItems(savedQuote[listName], draft[listName], storedQuote[listName]);
@@ -48,7 +55,7 @@ export function rebaseDraft(draft, { savedQuote, storedQuote }) {
     rooms: content.rooms,
     // A line from the other list keeps its price here, which the editor then reports as outdated.
     lines: content.lines.map((line) => ({ ...line, priceListId: fields.priceListId })),
-    extras: rebaseList('extras'),
+    extras: rebaseExtras(draft, { savedQuote, storedQuote }, fields.currency),
   };
 }
 
@@ -58,6 +65,7 @@ export function listStoredChangeMessages({ savedQuote, storedQuote }, { products
     leadId: `Client: ${storedQuote.clientName}`,
     siteName: `Site: ${storedQuote.siteName || 'none'}`,
     priceListId: 'Another price list',
+    currency: `Now in ${storedQuote.currency}. Other items in another currency are removed.`,
     validUntil: `Valid until ${formatCalendarDate(storedQuote.validUntil)}`,
     discountPct: `Overall discount: ${formatPercent(storedQuote.discountPct, locale)}`,
     taxRatePct: 'Updated tax',

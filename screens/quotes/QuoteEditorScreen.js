@@ -4,6 +4,7 @@ import {
   ActionBar,
   Button,
   DetailLayout,
+  FormSavingContext,
   MenuSheet,
   Row,
   ScrollContent,
@@ -24,6 +25,8 @@ import { useQuoteDraft } from '../../components/quotes/editor/useQuoteDraft.js';
 import { useRepeatDraft } from '../../components/quotes/editor/useRepeatDraft.js';
 import { useRepricing } from '../../components/quotes/editor/useRepricing.js';
 
+const CLOSING_COMMAND_NAMES = ['acceptQuote', 'deleteDraft'];
+
 function formatTitle({ draft, savedQuote }) {
   if (savedQuote) return savedQuote.number ?? 'Not numbered yet';
   return draft.rootQuoteId ? 'New revision' : 'New quote';
@@ -41,9 +44,11 @@ export function QuoteEditorScreen({ initialDraft, isNew }) {
     confirmPrices: repricing.confirmPrices,
   });
   const isSaving = pendingName !== null && !PDF_COMMAND_NAMES.includes(pendingName);
+  // The editor closes after these commands, which would lose the input of a sheet that was opened meanwhile.
+  const isReadOnly = editor.isSending || CLOSING_COMMAND_NAMES.includes(pendingName);
   const totals = calculateQuoteTotals(draft);
   const title = formatTitle(editor);
-  const hasLines = draft.lines.length > 0;
+  const hasEditableLines = draft.lines.length > 0 && !isReadOnly;
 
   async function agreePrice() {
     const result = await openSheet(AgreePriceSheet, { quote: draft });
@@ -66,7 +71,7 @@ export function QuoteEditorScreen({ initialDraft, isNew }) {
         isDisabled: true,
       },
       { label: 'Save PDF to files', icon: 'download', onPress: commands.savePdf },
-      hasLines && { label: 'Repeat for more homes', icon: 'layers', onPress: repeatDraft },
+      hasEditableLines && { label: 'Repeat for more homes', icon: 'layers', onPress: repeatDraft },
       { label: 'Duplicate for another client', icon: 'copy', onPress: commands.duplicateQuote },
       savedQuote && {
         label: 'Delete draft',
@@ -84,30 +89,32 @@ export function QuoteEditorScreen({ initialDraft, isNew }) {
       subtitle={joinDetails('Draft', hasUnsavedChanges && 'unsaved changes')}
       action={{ icon: 'more-horizontal', label: 'More actions', onPress: openMenu }}
     >
-      <ScrollContent form={form}>
-        {draft.rootQuoteId && <RevisionNotice quote={draft} />}
-        <DraftChangeCards editor={editor} repricing={repricing} />
-        <QuoteDetailsCard
-          form={form}
-          isRevision={draft.rootQuoteId !== null}
-          updateDraft={updateDraft}
-          onChangePriceList={changePriceList}
-        />
-        <QuoteLinesSection editor={editor} />
-        <TotalsCard
-          quote={draft}
-          totals={totals}
-          hasInvalidDiscount={hasInvalidDiscount}
-          discountField={<OverallDiscountField editor={editor} />}
-        />
-        <QuoteNoteCard form={form} />
-      </ScrollContent>
+      <FormSavingContext value={isReadOnly}>
+        <ScrollContent form={form}>
+          {draft.rootQuoteId && <RevisionNotice quote={draft} />}
+          <DraftChangeCards editor={editor} repricing={repricing} />
+          <QuoteDetailsCard
+            form={form}
+            isRevision={draft.rootQuoteId !== null}
+            updateDraft={updateDraft}
+            onChangePriceList={changePriceList}
+          />
+          <QuoteLinesSection editor={editor} />
+          <TotalsCard
+            quote={draft}
+            totals={totals}
+            hasInvalidDiscount={hasInvalidDiscount}
+            discountField={<OverallDiscountField editor={editor} />}
+          />
+          <QuoteNoteCard form={form} />
+        </ScrollContent>
+      </FormSavingContext>
       <ActionBar errorMessage={errorMessage}>
         <TotalSummary
           quote={draft}
           totals={totals}
           hasInvalidDiscount={hasInvalidDiscount}
-          onPress={hasLines ? agreePrice : undefined}
+          onPress={hasEditableLines ? agreePrice : undefined}
         />
         <Row style={{ flexGrow: 1 }}>
           <QuotePdfButton pendingName={pendingName} onPress={commands.sharePdf} />

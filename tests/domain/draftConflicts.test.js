@@ -68,3 +68,16 @@ test('a rebased wall band takes the other device’s dimensions', () => {
 
   expect(rebaseDraft(draft, versions).lines.map(({ measurement }) => measurement.area)).toEqual(['50', '90']);
 });
+
+describe('an extra in INR', () => {
+  const extras = [{ id: 'freight', name: 'Freight', quantity: '1', unit: '', rate: '3500.00' }];
+  const rupeeQuote = { ...savedQuote, extras };
+  const dollarQuote = { ...savedQuote, currency: 'USD' };
+
+  test.each([
+    ['the other device', rupeeQuote, dollarQuote],
+    ['the draft', dollarQuote, rupeeQuote],
+  ])('is dropped by a rebase when %s changed to USD', (description, draft, storedQuote) => {
+    expect(rebaseDraft(draft, { savedQuote, storedQuote })).toMatchObject({ currency: 'USD', extras: [] });
+  });
+});

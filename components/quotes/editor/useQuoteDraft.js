@@ -23,7 +23,7 @@ export function useQuoteDraft({ initialDraft, isNew }) {
   const draftForm = useDraftForm(initialDraft);
   const [requestSave] = useSaveDraftMutation();
   const [requestVerification] = useVerifyDraftMutation();
-  const [requestSend] = useSendQuoteMutation();
+  const [requestSend, { isLoading: isSending }] = useSendQuoteMutation();
   const [requestDeletion] = useDeleteDraftMutation();
   // The store requests the number after the first save.
   const [, { data: assignedNumber = null }] = useAssignQuoteNumberMutation({
@@ -98,6 +98,7 @@ export function useQuoteDraft({ initialDraft, isNew }) {
     savedQuote: addNumber(lastSave.quote),
     saveStatus: lastSave.status,
     hasUnsavedChanges: isEdited || lastSave.status === 'save-unconfirmed',
+    isSending,
     getLatestState,
     saveDraft,
     saveAllEdits,

@@ -69,14 +69,27 @@ describe('during an export', () => {
   });
 });
 
-test('an edit made during a send can continue as a revision', async () => {
-  const pendingSend = createDeferred();
-  const { onNavigate } = await renderQuote({}, { quotes: { sendQuote: () => pendingSend.promise } });
-  await markSent();
+test.each([
+  ['Mark sent', markSent],
+  ['Client accepted', () => pressMenuAction('Client accepted')],
+])('the editor is read-only during %s', async (label, startSend) => {
+  const sendQuote = jest.fn(() => createDeferred().promise);
+  await renderQuote({}, { quotes: { sendQuote } });
+
+  await startSend();
+
+  await waitForCall(sendQuote);
+  await waitFor(() => expect(screen.getByLabelText('Site')).toBeDisabled());
+});
+
+test('the input of a draft that another device sent can continue as a revision', async () => {
+  const { onNavigate } = await renderQuote(
+    {},
+    { quotes: { saveDraft: buildFailingStub('conflict'), findQuote: async () => SENT_QUOTE } },
+  );
   await fillFields({ Site: 'Hill House' });
-  pendingSend.resolve(SENT_QUOTE);
-  await screen.findByText('Sent. Add a follow-up?');
-  await pressButton('Close');
+  await screen.findByText('Draft · unsaved changes');
+  await pressButton('Save');
 
   await pressButton('Keep as revision');
 
