@@ -1,5 +1,5 @@
 import { DEMO_FLAT } from './demoFlat.js';
-import { buildLine } from './demoQuotes.js';
+import { buildLine } from './buildLine.js';
 
 /** Oldest first, so order numbers follow confirmation dates. ageDays counts from the confirmation. */
 export const DEMO_ORDERS = [

@@ -1,7 +1,7 @@
 import createRandomGenerator from 'alea';
 import { countDaysBetween } from '../../domain/common/calendarDates.js';
 import { getFinancialPeriod } from '../../domain/orders/financialYear.js';
-import { buildLine } from './demoQuotes.js';
+import { buildLine } from './buildLine.js';
 import { DEMO_SALESPEOPLE } from './demoSalespeople.js';
 import { getRelativeDate } from './relativeDates.js';
 

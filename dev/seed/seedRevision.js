@@ -1,6 +1,6 @@
 import { Decimal } from '../../domain/common/decimal.js';
 import { findUnitPrice } from '../../domain/catalogue/priceLists.js';
-import { buildLine } from './demoQuotes.js';
+import { buildLine } from './buildLine.js';
 import { getDemoRecord, seedQuote } from './seedQuotes.js';
 
 const PRICE_INCREASE = 60;

@@ -1,0 +1,3 @@
+export function buildLine(productId, roomName, areaM2, discountPct = '0') {
+  return { productId, roomName, areaM2, discountPct };
+}
