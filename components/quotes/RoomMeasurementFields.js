@@ -1,17 +1,18 @@
 import { useFieldArray, useFormState } from 'react-hook-form';
 import { MAX_SURFACE_COUNT } from '../../domain/common/limits.js';
-import { buildSurfaceInput } from '../../domain/quotes/quantityInput.js';
+import { buildSurfaceInput, SIDE_FIELD_NAMES } from '../../domain/quotes/quantityInput.js';
 import {
   Button,
   Column,
   FieldError,
+  FieldRow,
   IconButton,
   Row,
   SecondaryText,
   Stepper,
   Text,
-  TextField,
 } from '../ui/index.js';
+import { DimensionField } from './rooms/DimensionField.js';
 
 const SURFACE_KINDS = {
   floor: { label: 'Floor', sideLabels: { length: 'Length', width: 'Width' } },
@@ -19,37 +20,11 @@ const SURFACE_KINDS = {
   opening: { label: 'Door or window', sideLabels: { length: 'Width', width: 'Height' } },
 };
 
-function SideFields({ form, name, label, surfaceTitle, hasInches }) {
-  const fieldProps = { form, type: 'decimal', fill: true };
-  const accessibleName = `${surfaceTitle} ${label.toLowerCase()}`;
-
-  return (
-    <Row gap="xs" align="flex-start" fill>
-      <TextField
-        {...fieldProps}
-        name={name}
-        label={label}
-        aria-label={accessibleName}
-        unit={hasInches ? 'ft' : 'm'}
-      />
-      {hasInches && (
-        <TextField
-          {...fieldProps}
-          name={`${name}Inches`}
-          label="Inches"
-          aria-label={`${accessibleName} inches`}
-          placeholder="0"
-        />
-      )}
-    </Row>
-  );
-}
-
-function SurfaceFields({ form, index, surface, hasInches, onRemove }) {
+function SurfaceFields({ form, index, surface, scale, onRemove }) {
   const { label, sideLabels } = SURFACE_KINDS[surface.kind];
   const title = `${label} ${index + 1}`;
-  const changeCount = (count) =>
-    form.setValue(`surfaces.${index}.count`, String(count), { shouldDirty: true });
+  const path = `surfaces.${index}`;
+  const changeCount = (count) => form.setValue(`${path}.count`, String(count), { shouldDirty: true });
 
   return (
     <Column>
@@ -60,18 +35,19 @@ function SurfaceFields({ form, index, surface, hasInches, onRemove }) {
         <Stepper label={`${title} count`} count={Number(surface.count)} onChange={changeCount} />
         <IconButton icon="trash-2" label={`Remove ${title}`} variant="plain" onPress={onRemove} />
       </Row>
-      <Row align="flex-start">
+      <FieldRow form={form} fieldNames={SIDE_FIELD_NAMES.map((name) => `${path}.${name}`)}>
         {Object.entries(sideLabels).map(([sideName, sideLabel]) => (
-          <SideFields
+          <DimensionField
             key={sideName}
             form={form}
-            name={`surfaces.${index}.${sideName}`}
+            valueName={`${path}.${sideName}`}
+            inchesName={`${path}.${sideName}Inches`}
+            scale={scale}
             label={sideLabel}
-            surfaceTitle={title}
-            hasInches={hasInches}
+            accessibleName={`${title} ${sideLabel.toLowerCase()}`}
           />
         ))}
-      </Row>
+      </FieldRow>
     </Column>
   );
 }
@@ -89,7 +65,7 @@ export function RoomMeasurementFields({ form, input }) {
           form={form}
           index={index}
           surface={{ ...field, ...input.surfaces[index] }}
-          hasInches={input.roomUnit === 'sqft'}
+          scale={input.roomUnit === 'sqft' ? 'feetAndInches' : 'meters'}
           onRemove={() => remove(index)}
         />
       ))}

@@ -10,7 +10,7 @@ import { calculateBoxCount } from './pricing.js';
 import { calculateRoomArea, convertSideLength } from './roomMeasurement.js';
 
 const SHOWN_FIELD_NAMES = { area: ['unit', 'area'], room: ['roomUnit', 'surfaces'], boxes: ['boxes'] };
-const SIDE_FIELD_NAMES = ['length', 'lengthInches', 'width', 'widthInches'];
+export const SIDE_FIELD_NAMES = ['length', 'lengthInches', 'width', 'widthInches'];
 
 const pickShownInput = (input) => pickFields(input, SHOWN_FIELD_NAMES[input.method]);
 const pickQuantity = (line) => pickFields(line, ['measurement', 'areaM2', 'enteredBoxes']);

@@ -1,9 +1,16 @@
 import { Row, TextField } from '../../ui/index.js';
 
+/** Returns the form's field names for dimensionNames. */
+export function listDimensionFields(...dimensionNames) {
+  return dimensionNames.flatMap((name) => [`${name}.value`, `${name}.inches`]);
+}
+
 /** Edits the dimension `name`: one field, or two when scale is 'feetAndInches'. nextName is the next dimension. */
 export function DimensionField({
   form,
   name,
+  valueName = `${name}.value`,
+  inchesName = `${name}.inches`,
   scale,
   label,
   accessibleName = label,
@@ -17,19 +24,19 @@ export function DimensionField({
     <Row gap="xs" align="flex-start" fill>
       <TextField
         form={form}
-        name={`${name}.value`}
+        name={valueName}
         label={label}
         aria-label={accessibleName}
         type="decimal"
         unit={scale === 'meters' ? 'm' : 'ft'}
-        nextFieldName={hasInches ? `${name}.inches` : nextFieldName}
+        nextFieldName={hasInches ? inchesName : nextFieldName}
         fill
         {...inputProps}
       />
       {hasInches && (
         <TextField
           form={form}
-          name={`${name}.inches`}
+          name={inchesName}
           label="Inches"
           aria-label={`${accessibleName} inches`}
           type="decimal"

@@ -2,8 +2,8 @@ import { useFieldArray } from 'react-hook-form';
 import { buildOpeningInput } from '../../../domain/quotes/roomInput.js';
 import { MAX_OPENING_COUNT } from '../../../domain/quotes/rooms.js';
 import { useSession } from '../../../hooks/useSession.js';
-import { Chip, Column, IconButton, Row, SecondaryText, TextField } from '../../ui/index.js';
-import { DimensionField } from './DimensionField.js';
+import { Chip, Column, FieldRow, IconButton, Row, SecondaryText, TextField } from '../../ui/index.js';
+import { DimensionField, listDimensionFields } from './DimensionField.js';
 
 // Sizes are the usual width, height and sill height.
 const OPENING_KINDS = {
@@ -21,22 +21,25 @@ function buildDefaultOpening(kind, scale) {
 function OpeningFields({ form, scale, index, kind, onRemove }) {
   const { label } = OPENING_KINDS[kind];
   const title = `${label} ${index + 1}`;
+  const path = `openings.${index}`;
+  const countName = `${path}.count`;
+  const sizeNames = listDimensionFields(`${path}.width`, `${path}.height`);
   const fitsOneRow = kind === 'door' && scale !== 'feetAndInches';
 
-  const renderDimension = (name, fieldLabel, spokenName = name) => (
+  const renderDimension = (name, fieldLabel, accessibleName = name) => (
     <DimensionField
       form={form}
       scale={scale}
-      name={`openings.${index}.${name}`}
+      name={`${path}.${name}`}
       label={fieldLabel}
-      accessibleName={`${title} ${spokenName}`}
+      accessibleName={`${title} ${accessibleName}`}
     />
   );
   const countAndRemoval = (
     <>
       <TextField
         form={form}
-        name={`openings.${index}.count`}
+        name={countName}
         label={`${label}s`}
         aria-label={`${title} count`}
         type="integer"
@@ -49,16 +52,16 @@ function OpeningFields({ form, scale, index, kind, onRemove }) {
   return (
     <Column gap="xs">
       <SecondaryText>{`Less ${label.toLowerCase()}`}</SecondaryText>
-      <Row align="flex-start">
+      <FieldRow form={form} fieldNames={fitsOneRow ? [...sizeNames, countName] : sizeNames}>
         {renderDimension('width', 'Width')}
         {renderDimension('height', 'Height')}
         {fitsOneRow && countAndRemoval}
-      </Row>
+      </FieldRow>
       {!fitsOneRow && (
-        <Row align="flex-start">
+        <FieldRow form={form} fieldNames={[...listDimensionFields(`${path}.sillHeight`), countName]}>
           {kind === 'window' && renderDimension('sillHeight', 'Sill', 'sill height')}
           {countAndRemoval}
-        </Row>
+        </FieldRow>
       )}
     </Column>
   );

@@ -48,7 +48,7 @@ function SurfaceFields({ form, path, title, kind, scale, isFirstOfKind }) {
         placeholder="Ceiling"
       />
     );
-    // Four fields in a row leave no width for an error message.
+    // Four fields in a row leave no width for the placeholders.
     if (scale === 'feetAndInches') {
       return (
         <>

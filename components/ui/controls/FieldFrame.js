@@ -1,10 +1,13 @@
-import { useContext, useEffect, useRef } from 'react';
+import { createContext, useContext, useEffect, useRef } from 'react';
+import { get, useFormState } from 'react-hook-form';
 import { Pressable } from 'react-native';
 import { createThemedStyles, radii, spacing } from '../../../theme/index.js';
 import { Column, Row } from '../layout/Flex.js';
 import { ErrorViewsContext } from './formErrors.js';
 import { Icon } from './Icon.js';
 import { SecondaryText, Text } from './Text.js';
+
+const IsInFieldRowContext = createContext(false);
 
 export function FieldError({ message }) {
   const errorViews = useContext(ErrorViewsContext);
@@ -28,9 +31,27 @@ export function FieldError({ message }) {
   );
 }
 
+/** A row of fields that are too narrow for a message. The errors of fieldNames show below it, at its full width. */
+export function FieldRow({ form, fieldNames, children }) {
+  const { errors } = useFormState({ control: form.control });
+  const messages = new Set(fieldNames.flatMap((fieldName) => get(errors, fieldName)?.message ?? []));
+
+  return (
+    <Column gap="xs">
+      <Row align="stretch">
+        <IsInFieldRowContext value={true}>{children}</IsInFieldRowContext>
+      </Row>
+      {[...messages].map((message) => (
+        <FieldError key={message} message={message} />
+      ))}
+    </Column>
+  );
+}
+
 /** The outlined box, inner label and error message of every form field. */
 export function FieldFrame({ label, errorMessage, isFocused, trailing, fill, children, ...pressableProps }) {
   const styles = useStyles();
+  const isInFieldRow = useContext(IsInFieldRowContext);
   const getBoxStyle = ({ pressed }) => [
     styles.box,
     (isFocused || pressed) && styles.focused,
@@ -48,7 +69,7 @@ export function FieldFrame({ label, errorMessage, isFocused, trailing, fill, chi
         </Column>
         {trailing}
       </Pressable>
-      <FieldError message={errorMessage} />
+      {!isInFieldRow && <FieldError message={errorMessage} />}
     </Column>
   );
 }

@@ -134,6 +134,19 @@ test('the error of a band above the ceiling clears when the ceiling is raised', 
   expect(screen.getByLabelText('Wall band 2 top')).toHaveDisplayValue('9');
 });
 
+test.each([
+  [{ Length: '', Width: '' }, 'Required'],
+  [{ 'Door 1 height': '9' }, 'This is above the ceiling'],
+])('the input %j shows "%s" once, below its row', async (textByLabel, message) => {
+  await openRoomSheet(BATHROOM_DRAFT, 'room-1');
+  await pressButton('Add door');
+  await fillFields(textByLabel);
+
+  await pressButton(/^Update room/);
+
+  expect(await screen.findAllByText(message)).toHaveLength(1);
+});
+
 test('a room without a tile is not added', async () => {
   await openRoomSheet(EMPTY_DRAFT);
   await pressButton('Kitchen');
