@@ -15,11 +15,7 @@ export function createUserService({ firestore, callBackend, callFunction, saveRe
   }
 
   function updateUser({ id, version }, changes) {
-    return callFunction('updateUser', {
-      id,
-      expectedVersion: version,
-      changes,
-    });
+    return callFunction('updateUser', { id, expectedVersion: version, changes });
   }
 
   function saveUser({ id, record, values }) {

@@ -16,6 +16,7 @@ import {
   SecondaryText,
   TextField,
 } from '../ui/index.js';
+import { CurrencyField } from './CurrencyField.js';
 
 function buildInput(preset, { locale, areaUnit, currency }) {
   return {
@@ -59,14 +60,7 @@ export function ExtraPresetSheet({ preset, otherNames, onClose }) {
       <ExtraUnitField form={form} />
       <Row align="flex-start">
         <TextField form={form} name="rate" label="Rate for one" type="decimal" placeholder="Optional" fill />
-        <TextField
-          form={form}
-          name="currency"
-          label="Currency"
-          autoCapitalize="characters"
-          autoCorrect={false}
-          fill
-        />
+        <CurrencyField form={form} name="currency" fill />
       </Row>
       <Row align="flex-start">
         <TextField

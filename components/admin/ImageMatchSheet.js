@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { matchFileNames } from '../../domain/catalogue/imageFileMatching.js';
-import { omitFields } from '../../domain/common/changes.js';
 import { formatCount, formatTileVariant, joinDetails } from '../../domain/common/formatting.js';
 import { PickedFileThumbnail } from '../attachments/PickedFileThumbnail.js';
 import { ProductRow } from '../catalogue/ProductRow.js';
@@ -21,8 +20,6 @@ import {
 import { useAddProductImage } from './useAddProductImage.js';
 import { useBatchWrite } from './useBatchWrite.js';
 
-const ADDED = 'added';
-
 function MatchProductSheet({ fileName, onClose }) {
   const renderProduct = (product) => (
     <ProductRow
@@ -35,11 +32,10 @@ function MatchProductSheet({ fileName, onClose }) {
 }
 
 /** onChange receives another product, or null to leave the image out. */
-function MatchRow({ match: { pickedFile, product }, outcome, isLocked, onChange }) {
+function MatchRow({ match: { pickedFile, product, isAdded, errorMessage }, isLocked, onChange }) {
   const openSheet = useOpenSheet();
   const { fileName } = pickedFile;
-  const errorMessage = outcome?.userMessage;
-  const isEditable = !isLocked && outcome !== ADDED;
+  const isEditable = !isLocked && !isAdded;
 
   async function pickProduct() {
     const pickedProduct = await openSheet(MatchProductSheet, { fileName });
@@ -59,7 +55,7 @@ function MatchRow({ match: { pickedFile, product }, outcome, isLocked, onChange 
         onPress={isEditable ? pickProduct : undefined}
         style={{ flex: 1 }}
       />
-      {outcome === ADDED && <Badge tone="success" label="Added" />}
+      {isAdded && <Badge tone="success" label="Added" />}
       {!product && <Badge tone="warning" label="No match" />}
       {product && isEditable && (
         <IconButton icon="x" label={`Don’t add ${fileName}`} variant="plain" onPress={() => onChange(null)} />
@@ -77,31 +73,30 @@ function buildMatches(pickedFiles, products) {
     id: pickedFile.uri,
     pickedFile,
     product: matchedProducts[index],
+    isEdited: false,
+    isAdded: false,
+    errorMessage: null,
   }));
 }
 
 /** Adds each picked image to the product whose code is in its file name. A rejected image does not stop the rest. */
 export function ImageMatchSheet({ pickedFiles, products, onClose }) {
   const addImage = useAddProductImage();
-  // Maps a file's uri to ADDED or to its error.
-  const [outcomes, setOutcomes] = useState({});
   const [matches, setMatches] = useState(() => buildMatches(pickedFiles, products));
-  const pendingMatches = matches.filter(({ id, product }) => product && outcomes[id] !== ADDED);
+  const pendingMatches = matches.filter(({ product, isAdded }) => product && !isAdded);
 
-  function changeProduct(id, product) {
-    setMatches((current) =>
-      current.map((match) => (match.id === id ? { ...match, product, isEdited: true } : match)),
-    );
-    setOutcomes((current) => omitFields(current, [id]));
+  function updateMatch(id, changes) {
+    setMatches((current) => current.map((match) => (match.id === id ? { ...match, ...changes } : match)));
   }
 
   async function uploadMatch({ id, pickedFile, product }) {
-    const outcome = await addImage(product, pickedFile).then(
-      () => ADDED,
-      (error) => error,
-    );
-    if (outcome.code === 'offline') throw outcome;
-    setOutcomes((current) => ({ ...current, [id]: outcome }));
+    try {
+      await addImage(product, pickedFile);
+      updateMatch(id, { isAdded: true, errorMessage: null });
+    } catch (error) {
+      if (error.code === 'offline') throw error;
+      updateMatch(id, { errorMessage: error.userMessage });
+    }
   }
 
   const { progress, writeAll } = useBatchWrite(uploadMatch);
@@ -133,9 +128,8 @@ export function ImageMatchSheet({ pickedFiles, products, onClose }) {
         renderItem={(match) => (
           <MatchRow
             match={match}
-            outcome={outcomes[match.id]}
             isLocked={upload.isPending}
-            onChange={(product) => changeProduct(match.id, product)}
+            onChange={(product) => updateMatch(match.id, { product, isEdited: true, errorMessage: null })}
           />
         )}
         isInSheet

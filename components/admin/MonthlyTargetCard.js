@@ -1,4 +1,5 @@
 import { Card, Row, SecondaryText, TextField } from '../ui/index.js';
+import { CurrencyField } from './CurrencyField.js';
 
 /** Edits the form field monthlyTarget. */
 export function MonthlyTargetCard({ form }) {
@@ -13,14 +14,7 @@ export function MonthlyTargetCard({ form }) {
           placeholder="No target"
           fill
         />
-        <TextField
-          form={form}
-          name="monthlyTarget.currency"
-          label="Currency"
-          autoCapitalize="characters"
-          autoCorrect={false}
-          fill
-        />
+        <CurrencyField form={form} name="monthlyTarget.currency" fill />
       </Row>
       <SecondaryText>
         Their orders in this currency count, before tax and other items. It applies to every month, past ones

@@ -17,6 +17,7 @@ import {
   useOpenSheet,
   useShowToast,
 } from '../ui/index.js';
+import { CurrencyField } from './CurrencyField.js';
 
 const formatDate = (date) => formatCalendarDate(date);
 
@@ -54,14 +55,7 @@ export function PriceListDetailsSheet({ title, priceList, source, onClose }) {
   return (
     <FormSheet title={title} form={form} submitLabel="Save price list" onSubmit={submitDetails}>
       <TextField form={form} name="name" label="Name" placeholder="Retail" nextFieldName="currency" />
-      <TextField
-        form={form}
-        name="currency"
-        label="Currency"
-        placeholder="A code like INR or USD"
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
+      <CurrencyField form={form} name="currency" placeholder="A code like INR or USD" />
       {isCurrencyChanged && (
         <Notice tone="warning" message="Prices keep their numbers. They are not converted." />
       )}

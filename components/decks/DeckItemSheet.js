@@ -3,8 +3,9 @@ import { formatProductName, formatTileVariant } from '../../domain/common/format
 import { formatDeckRoom } from '../../domain/decks/decks.js';
 import { deckNoteSchema } from '../../domain/decks/deckSchemas.js';
 import { Thumbnail } from '../media/MediaImage.js';
+import { CheckboxField } from '../forms/CheckboxField.js';
 import { createFormResolver } from '../forms/createFormResolver.js';
-import { Button, CheckboxRow, FormSheet, Row, SecondaryText, Sheet, Text, TextField } from '../ui/index.js';
+import { Button, FormSheet, Row, SecondaryText, Sheet, Text, TextField } from '../ui/index.js';
 
 function getHeaderProps(product) {
   return {
@@ -38,11 +39,11 @@ export function DeckItemSheet({ item, product, onClose }) {
     <FormSheet {...getHeaderProps(product)} form={form} submitLabel="Done" onSubmit={onClose}>
       <TextField form={form} name="note" label="Note" type="multiline" placeholder="Where it goes, and why" />
       {product?.thumbnailUrl || item.room ? (
-        <CheckboxRow
+        <CheckboxField
+          form={form}
+          name="hasRoom"
           title="Show a room on its slide"
           subtitle={hasRoom ? roomLabel : 'The slide shows only the tile'}
-          isChecked={hasRoom}
-          onChange={(isChecked) => form.setValue('hasRoom', isChecked, { shouldDirty: true })}
         />
       ) : (
         <SecondaryText>This tile has no image, so its slide can’t show a room.</SecondaryText>

@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { ProductImagesCard } from '../../components/admin/ProductImagesCard.js';
 import { ProductTagsCard } from '../../components/admin/ProductTagsCard.js';
 import { useConfirmCoverage } from '../../components/admin/useConfirmCoverage.js';
+import { CheckboxField } from '../../components/forms/CheckboxField.js';
 import { createFormResolver } from '../../components/forms/createFormResolver.js';
 import {
   Card,
-  CheckboxRow,
   FormScreen,
   Row,
   SectionHeader,
@@ -80,7 +80,6 @@ export function ProductFormScreen({ navigation, route }) {
     defaultValues: buildInput(storedProduct ?? EMPTY_PRODUCT, company.locale),
     resolver: createFormResolver(buildProductSchema(company)),
   });
-  const isActive = useWatch({ control: form.control, name: 'active' });
 
   /** Only edited fields change, and only to another product's spelling, so a brand of one product can be corrected. */
   function applyCatalogueSpellings(values) {
@@ -127,11 +126,11 @@ export function ProductFormScreen({ navigation, route }) {
           <TextField form={form} name="finish" label="Finish" type="name" nextFieldName="colour" fill />
           <TextField form={form} name="colour" label="Colour" type="name" nextFieldName="sizeMm.w" fill />
         </Row>
-        <CheckboxRow
+        <CheckboxField
+          form={form}
+          name="active"
           title="In the catalogue"
           subtitle="Untick to hide it. Existing quotes keep it."
-          isChecked={isActive}
-          onChange={(value) => form.setValue('active', value, { shouldDirty: true })}
         />
       </Card>
       <SectionHeader title="Size and packing" />
