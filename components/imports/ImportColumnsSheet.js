@@ -33,13 +33,20 @@ function ImportColumnsSheet({ fields, columns, columnMapping, onClose }) {
   );
 }
 
+/** Names the found or the missing fields, whichever are fewer. */
+function formatFoundColumns(fields, columnMapping) {
+  const formatLabels = (names) => names.map((name) => fields[name].label).join(', ');
+  const foundNames = Object.keys(fields).filter((name) => columnMapping[name] !== null);
+  const missingNames = Object.keys(fields).filter((name) => columnMapping[name] === null);
+  if (missingNames.length === 0) return `All ${foundNames.length}`;
+  return missingNames.length < foundNames.length
+    ? `All except ${formatLabels(missingNames)}`
+    : formatLabels(foundNames);
+}
+
 /** Shows which of fields, { label } by name, the preview found. onChange receives a corrected columnMapping. */
 export function ImportColumnsField({ fields, preview: { columns, columnMapping }, onChange }) {
   const openSheet = useOpenSheet();
-  const mappedLabels = Object.keys(fields)
-    .filter((name) => columnMapping[name] !== null)
-    .map((name) => fields[name].label);
-  const hasEveryColumn = mappedLabels.length === Object.keys(fields).length;
 
   async function changeColumns() {
     const correctedMapping = await openSheet(ImportColumnsSheet, { fields, columns, columnMapping });
@@ -49,7 +56,7 @@ export function ImportColumnsField({ fields, preview: { columns, columnMapping }
   return (
     <PickerField
       label="Columns found"
-      valueLabel={hasEveryColumn ? `All ${mappedLabels.length}` : mappedLabels.join(', ')}
+      valueLabel={formatFoundColumns(fields, columnMapping)}
       icon="chevron-down"
       onPress={changeColumns}
     />

@@ -83,7 +83,7 @@ export function ImportLayout({
         />
         {pickedFile && (
           <Button
-            label={`Import ${formatCount(count, noun)}`}
+            label={count > 0 ? `Import ${formatCount(count, noun)}` : 'Import'}
             fill
             isDisabled={count === 0 || previewQuery.isFetching}
             isLoading={isImporting}

@@ -1,21 +1,19 @@
-import { ProductImagesCard } from '../../components/admin/ProductImagesCard.js';
-import { IMPORT_FIELDS } from '../../domain/catalogue/importFields.js';
-import { ImportScreen } from '../../screens/admin/ImportScreen.js';
-import { PriceListEditorScreen } from '../../screens/admin/PriceListEditorScreen.js';
-import { ProductFormScreen } from '../../screens/admin/ProductFormScreen.js';
-import { ConflictError, ServiceError } from '../../services/ServiceError.js';
-import { api } from '../../store/api.js';
-import { usePriceLists } from '../../hooks/usePriceLists.js';
+import { IMPORT_FIELDS } from '../../../domain/catalogue/importFields.js';
+import { ImportScreen } from '../../../screens/admin/ImportScreen.js';
+import { PriceListEditorScreen } from '../../../screens/admin/PriceListEditorScreen.js';
+import { ConflictError, ServiceError } from '../../../services/ServiceError.js';
+import { api } from '../../../store/api.js';
+import { usePriceLists } from '../../../hooks/usePriceLists.js';
 import {
   buildPriceList,
   buildProduct,
+  chooseOption,
   fillFields,
   pressButton,
   pressElement,
-  renderComponent,
   renderScreen,
   screen,
-} from '../helpers/components/index.js';
+} from '../../helpers/components/index.js';
 
 const IMPORTED_LIST = buildPriceList({ version: 2, prices: { 'product-1': '1400.00' } });
 
@@ -105,6 +103,51 @@ describe('the import', () => {
     expect(screen.getByText(/Check the new preview/)).toBeOnTheScreen();
   });
 
+  test.each([
+    ['All: Same product', 'match', true],
+    ['All: Keep old price', 'price', false],
+  ])('"%s" answers only the %s questions, with %s', async (buttonName, kind, isAccepted) => {
+    const questions = ['match', 'price'].flatMap((questionKind) =>
+      ['A', 'B'].map((code) => ({ row: 2, code, kind: questionKind, message: 'Check this row' })),
+    );
+    const previewImport = jest
+      .fn(async () => buildPreview(2))
+      .mockResolvedValueOnce({ ...buildPreview(0), questions });
+    await chooseFile({ previewImport });
+
+    await pressButton(buttonName);
+
+    await screen.findByText('Import 2 rows');
+    expect(previewImport.mock.lastCall[0].answers).toEqual([
+      { code: 'A', kind, isAccepted },
+      { code: 'B', kind, isAccepted },
+    ]);
+  });
+
+  test('imports into a price list that was created from the preview', async () => {
+    const savePriceList = async ({ values }) => buildPriceList({ ...values, id: 'trade', prices: {} });
+    const applyImport = jest.fn(async () => ({ priceListVersion: 2 }));
+    await chooseFile({ previewImport: async () => buildPreview(1), savePriceList, applyImport });
+    await chooseOption('Prices go to', 'New price list');
+    await fillFields({ Name: 'Trade' });
+    await pressButton('Save price list');
+    await screen.findByRole('button', { name: 'Prices go to: Trade' });
+
+    await pressButton('Import 1 row');
+
+    await screen.findByText('1 row imported');
+    expect(applyImport.mock.lastCall[0].priceListId).toBe('trade');
+  });
+
+  test('names the missing columns when most were found', async () => {
+    const preview = buildPreview(1);
+    const columnMapping = { ...preview.columnMapping, tags: null };
+
+    await chooseFile({ previewImport: async () => ({ ...preview, columnMapping }) });
+
+    expect(await screen.findByText('All except Tags')).toBeOnTheScreen();
+  });
+
   test('sends each batch with the price list version that the previous one returned', async () => {
     const applyImport = jest.fn(async () => ({ priceListVersion: 2 }));
     await chooseFile({ previewImport: async () => buildPreview(2001), applyImport });
@@ -114,36 +157,4 @@ describe('the import', () => {
     await screen.findByText('2001 rows imported');
     expect(applyImport.mock.calls.map(([batch]) => batch.expectedPriceListVersion)).toEqual([1, 2]);
   });
-});
-
-test('labels an image that the admin marks as not a face', async () => {
-  const imageUrl = 'products/product-1/a.jpg';
-  const product = buildProduct({ imageUrls: [imageUrl] });
-  const setProductImageFace = jest.fn(async () => ({ ...product, version: 2, nonFaceImageUrls: [imageUrl] }));
-  const services = { catalogue: { getProduct: async () => product }, admin: { setProductImageFace } };
-  renderComponent(<ProductImagesCard productId={product.id} />, { services });
-
-  await pressButton('Image 1');
-  await pressButton('Mark as not a face');
-
-  expect(await screen.findByRole('button', { name: 'Image 1, not a face' })).toBeOnTheScreen();
-  expect(setProductImageFace).toHaveBeenCalledWith({ product, imageUrl, isFace: false });
-});
-
-test('saves typed tags together with those toggled by their chips', async () => {
-  const product = buildProduct();
-  const saveProduct = jest.fn(async () => product);
-  const services = {
-    catalogue: { listProducts: async () => [], getProduct: async () => product },
-    admin: { saveProduct },
-  };
-  renderScreen(ProductFormScreen, { params: { product }, services });
-
-  await fillFields({ Tags: 'wall, Bookmatch' });
-  await pressElement('checkbox', 'Wall');
-  await pressElement('checkbox', 'Marble');
-  await pressButton('Save product');
-
-  await screen.findByText('Product saved');
-  expect(saveProduct.mock.lastCall[0].values.tags).toEqual(['Bookmatch', 'Marble']);
 });
