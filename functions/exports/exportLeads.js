@@ -1,50 +1,58 @@
 import { getCalendarDate } from '../../domain/common/calendarDates.js';
 import { LEAD_STATUS_LABELS } from '../../domain/crm/leads.js';
 import { getCompanySettings } from '../company/companySettings.js';
-import { buildOwnedQuery, listExportRecords, listUserNames } from './exportQueries.js';
+import { getUsersById } from '../users/getUsersById.js';
+import { buildOwnedQuery, listExportRecords } from './exportQueries.js';
 import { saveWorkbook } from './workbook.js';
 
-const HEADERS_BY_TEXT_FIELD = {
-  name: 'Name',
-  company: 'Company',
-  phone: 'Phone',
-  email: 'Email',
-  siteAddress: 'Site address',
-  source: 'Source',
-  channel: 'Channel',
-  region: 'Region',
-};
-const FIELD_NAMES = [...Object.keys(HEADERS_BY_TEXT_FIELD), 'status', 'ownerId', 'createdAt'];
-
-function buildColumns({ timeZone, userNames }) {
-  return [
-    ...Object.entries(HEADERS_BY_TEXT_FIELD).map(([fieldName, header]) => ({
-      header,
-      type: 'text',
-      getValue: (lead) => lead[fieldName],
-    })),
-    { header: 'Status', type: 'text', getValue: ({ status }) => LEAD_STATUS_LABELS[status] },
-    { header: 'Salesperson', type: 'text', getValue: ({ ownerId }) => userNames.get(ownerId) },
-    {
-      header: 'Created',
-      type: 'date',
-      getValue: ({ createdAt }) => getCalendarDate(createdAt.toMillis(), timeZone),
-    },
-  ];
-}
+const COLUMNS = [
+  { header: 'Name', type: 'text', key: 'name' },
+  { header: 'Company', type: 'text', key: 'company' },
+  { header: 'Phone', type: 'text', key: 'phone' },
+  { header: 'Email', type: 'text', key: 'email' },
+  { header: 'Site address', type: 'text', key: 'siteAddress' },
+  { header: 'Source', type: 'text', key: 'source' },
+  { header: 'Channel', type: 'text', key: 'channel' },
+  { header: 'Region', type: 'text', key: 'region' },
+  { header: 'Status', type: 'text', key: 'statusLabel' },
+  { header: 'Loss reason', type: 'text', key: 'lossReason' },
+  { header: 'Salesperson', type: 'text', key: 'ownerName' },
+  { header: 'Created', type: 'date', key: 'createdOn' },
+];
+// Omits searchTokens, which are most of a lead's size.
+const FIELD_NAMES = [
+  'name',
+  'company',
+  'phone',
+  'email',
+  'siteAddress',
+  'source',
+  'channel',
+  'region',
+  'status',
+  'lossReason',
+  'ownerId',
+  'createdAt',
+];
 
 export async function exportLeads(context, { ownerId }) {
   const query = buildOwnedQuery(context, 'Lead', ownerId).select(...FIELD_NAMES);
-  const [{ timeZone }, userNames, leads] = await Promise.all([
+  const [{ timeZone }, usersById, leads] = await Promise.all([
     getCompanySettings(context),
-    listUserNames(context),
+    getUsersById(context),
     listExportRecords(query, { advice: 'Choose one person’s leads.' }),
   ]);
-  const rows = leads.toSorted((first, second) => first.createdAt.toMillis() - second.createdAt.toMillis());
+  leads.sort((first, second) => first.createdAt.toMillis() - second.createdAt.toMillis());
+  const rows = leads.map((lead) => ({
+    ...lead,
+    statusLabel: LEAD_STATUS_LABELS[lead.status],
+    ownerName: usersById.get(lead.ownerId)?.name,
+    createdOn: getCalendarDate(lead.createdAt.toMillis(), timeZone),
+  }));
 
   return saveWorkbook(context, {
     kind: 'leads',
     title: `Leads ${getCalendarDate(Date.now(), timeZone)}`,
-    sheets: [{ name: 'Leads', rows, columns: buildColumns({ timeZone, userNames }) }],
+    sheets: [{ name: 'Leads', rows, columns: COLUMNS }],
   });
 }

@@ -7,24 +7,30 @@ import { saveWorkbook } from './workbook.js';
 
 // The import recognizes these headers.
 const PRODUCT_COLUMNS = [
-  { header: 'Code', type: 'text', getValue: (product) => product.code },
-  { header: 'Name', type: 'text', getValue: (product) => product.name },
-  { header: 'Brand', type: 'text', getValue: (product) => product.brand },
-  { header: 'Finish', type: 'text', getValue: (product) => product.finish },
-  { header: 'Colour', type: 'text', getValue: (product) => product.colour },
-  { header: 'Tags', type: 'text', getValue: (product) => formatTags(product.tags) },
-  { header: 'Size', type: 'text', getValue: (product) => formatTileSize(product.sizeMm) },
-  { header: 'Pieces per box', type: 'number', getValue: (product) => product.piecesPerBox },
-  { header: 'Box coverage (m²)', type: 'number', getValue: (product) => product.boxCoverageM2 },
-  { header: 'Box weight (kg)', type: 'number', getValue: (product) => product.weightKgPerBox },
-  { header: 'In the catalogue', type: 'text', getValue: (product) => (product.active ? 'Yes' : 'No') },
+  { header: 'Code', type: 'text', key: 'code' },
+  { header: 'Name', type: 'text', key: 'name' },
+  { header: 'Brand', type: 'text', key: 'brand' },
+  { header: 'Finish', type: 'text', key: 'finish' },
+  { header: 'Colour', type: 'text', key: 'colour' },
+  { header: 'Tags', type: 'text', key: 'tagsText' },
+  { header: 'Size', type: 'text', key: 'sizeText' },
+  { header: 'Pieces per box', type: 'number', key: 'piecesPerBox' },
+  { header: 'Box coverage (m²)', type: 'number', key: 'boxCoverageM2' },
+  { header: 'Box weight (kg)', type: 'number', key: 'weightKgPerBox' },
+  { header: 'In the catalogue', type: 'text', key: 'activeLabel' },
 ];
 
-function buildPriceColumn(priceList) {
+function buildPriceColumn({ currency }) {
+  return { header: `Price per box (${currency})`, type: 'money', key: 'unitPrice' };
+}
+
+function buildRow(product, priceList) {
   return {
-    header: `Price per box (${priceList.currency})`,
-    type: 'money',
-    getValue: (product) => findUnitPrice(priceList, product.id),
+    ...product,
+    tagsText: formatTags(product.tags),
+    sizeText: formatTileSize(product.sizeMm),
+    activeLabel: product.active ? 'Yes' : 'No',
+    unitPrice: priceList && findUnitPrice(priceList, product.id),
   };
 }
 
@@ -35,9 +41,10 @@ export async function exportProducts(context, { priceListId }) {
     priceListId && getPriceList(context, priceListId),
   ]);
   const collator = new Intl.Collator('en', { numeric: true });
+  products.sort((first, second) => collator.compare(first.code, second.code));
   const sheet = {
     name: 'Products',
-    rows: products.sort((first, second) => collator.compare(first.code, second.code)),
+    rows: products.map((product) => buildRow(product, priceList)),
     columns: priceList ? [...PRODUCT_COLUMNS, buildPriceColumn(priceList)] : PRODUCT_COLUMNS,
   };
   return saveWorkbook(context, {

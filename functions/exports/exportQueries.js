@@ -1,8 +1,9 @@
 import { HttpsError } from 'firebase-functions/https';
 import { formatNumber } from '../../domain/common/formatting.js';
 import { isSuperAdmin } from '../../domain/company/roles.js';
+import { convertToRecord } from '../records.js';
 
-export const MAX_EXPORT_ROW_COUNT = 50_000;
+const MAX_EXPORT_ROW_COUNT = 50_000;
 
 /** Returns the query for ownerId's records. With a null ownerId, it has all those that the caller may read. */
 export function buildOwnedQuery({ firestore, caller }, collectionName, ownerId) {
@@ -38,16 +39,10 @@ export async function listExportRecords(
   const records = [];
   let rowCount = 0;
   for await (const snapshot of query.stream()) {
-    const record = { ...snapshot.data(), id: snapshot.id };
+    const record = convertToRecord(snapshot);
     rowCount += countRows(record);
     assertRowCount(rowCount, advice);
     records.push(record);
   }
   return records;
-}
-
-/** Returns a Map from user ID to name. */
-export async function listUserNames({ firestore }) {
-  const { docs } = await firestore.collection('User').select('name').get();
-  return new Map(docs.map((snapshot) => [snapshot.id, snapshot.get('name')]));
 }

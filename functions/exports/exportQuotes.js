@@ -1,72 +1,82 @@
 import { getCalendarDate } from '../../domain/common/calendarDates.js';
 import { Decimal } from '../../domain/common/decimal.js';
-import { getQuoteStatus, QUOTE_STATUS_LABELS } from '../../domain/quotes/quoteStatus.js';
+import { isQuoteOpen } from '../../domain/quotes/quoteChains.js';
+import { EXPIRABLE_STATUSES, getQuoteStatus, QUOTE_STATUS_LABELS } from '../../domain/quotes/quoteStatus.js';
 import { getCompanySettings } from '../company/companySettings.js';
-import { calculateValidityRange } from '../priceLists/buildPriceListDocument.js';
-import { buildOwnedQuery, listExportRecords, listUserNames } from './exportQueries.js';
+import { filterByPeriod } from '../periods.js';
+import { getUsersById } from '../users/getUsersById.js';
+import { buildOwnedQuery, listExportRecords } from './exportQueries.js';
 import { saveWorkbook } from './workbook.js';
 
-/** A column reads only its fieldNames, which keeps rooms and search tokens out of the query's result. */
-function buildColumn(header, type, fieldNames, convertValues = (value) => value) {
-  return {
-    header,
-    type,
-    fieldNames,
-    getValue: (quote) => convertValues(...fieldNames.map((name) => quote[name])),
-  };
-}
+const COLUMNS = [
+  { header: 'Quote', type: 'text', key: 'number' },
+  { header: 'Status', type: 'text', key: 'statusLabel' },
+  { header: 'Client', type: 'text', key: 'clientName' },
+  { header: 'Company', type: 'text', key: 'clientCompany' },
+  { header: 'Site', type: 'text', key: 'siteName' },
+  { header: 'Salesperson', type: 'text', key: 'ownerName' },
+  { header: 'Created', type: 'date', key: 'createdOn' },
+  { header: 'Sent', type: 'date', key: 'sentOn' },
+  { header: 'Valid until', type: 'date', key: 'validUntil' },
+  { header: 'Currency', type: 'text', key: 'currency' },
+  { header: 'Subtotal', type: 'money', key: 'subtotal' },
+  { header: 'Discount', type: 'money', key: 'discountAmount' },
+  { header: 'Total', type: 'money', key: 'total' },
+  { header: 'Amount payable', type: 'money', key: 'amountPayable' },
+  { header: 'Open value', type: 'money', key: 'openValue' },
+  { header: 'Replaced by', type: 'text', key: 'newerNumber' },
+  { header: 'Order', type: 'text', key: 'confirmedOrderNumber' },
+  { header: 'Rejection reason', type: 'text', key: 'rejectionReason' },
+];
+// Omits rooms and searchTokens, which are most of a quote's size.
+const FIELD_NAMES = [
+  'number',
+  'status',
+  'clientName',
+  'clientCompany',
+  'siteName',
+  'ownerId',
+  'createdAt',
+  'sentAt',
+  'validUntil',
+  'currency',
+  'subtotal',
+  'total',
+  'amountPayable',
+  'supersededBy',
+  'confirmedOrderId',
+  'confirmedOrderNumber',
+  'orderCancelledAt',
+  'rejectionReason',
+];
 
-function buildColumns({ timeZone, currentDate, userNames }) {
+function buildRow(quote, { timeZone, currentDate, usersById }) {
+  const status = getQuoteStatus(quote, currentDate);
   const convertTimestamp = (timestamp) => timestamp && getCalendarDate(timestamp.toMillis(), timeZone);
-
-  function formatStatus(status, validUntil, orderCancelledAt) {
-    return orderCancelledAt
-      ? 'Order cancelled'
-      : QUOTE_STATUS_LABELS[getQuoteStatus({ status, validUntil }, currentDate)];
-  }
-
-  return [
-    buildColumn('Quote', 'text', ['number']),
-    buildColumn('Status', 'text', ['status', 'validUntil', 'orderCancelledAt'], formatStatus),
-    buildColumn('Client', 'text', ['clientName']),
-    buildColumn('Company', 'text', ['clientCompany']),
-    buildColumn('Site', 'text', ['siteName']),
-    buildColumn('Salesperson', 'text', ['ownerId'], (ownerId) => userNames.get(ownerId)),
-    buildColumn('Created', 'date', ['createdAt'], convertTimestamp),
-    buildColumn('Sent', 'date', ['sentAt'], convertTimestamp),
-    buildColumn('Valid until', 'date', ['validUntil']),
-    buildColumn('Currency', 'text', ['currency']),
-    buildColumn('Subtotal', 'money', ['subtotal']),
-    buildColumn('Discount', 'money', ['subtotal', 'total'], (subtotal, total) =>
-      new Decimal(subtotal).minus(total).toFixed(2),
-    ),
-    buildColumn('Total', 'money', ['total']),
-    buildColumn('Amount payable', 'money', ['amountPayable']),
-    buildColumn('Replaced by', 'text', ['supersededBy'], (newerQuote) => newerQuote?.number),
-    buildColumn('Order', 'text', ['confirmedOrderNumber']),
-    buildColumn('Rejection reason', 'text', ['rejectionReason']),
-  ];
-}
-
-function filterByPeriod(query, { startDate, endDate }, timeZone) {
-  const { startsAt, endsAt } = calculateValidityRange({ validFrom: startDate, validTo: endDate }, timeZone);
-  return query.where('createdAt', '>=', startsAt).where('createdAt', '<', endsAt);
+  return {
+    ...quote,
+    statusLabel: quote.orderCancelledAt ? 'Order cancelled' : QUOTE_STATUS_LABELS[status],
+    ownerName: usersById.get(quote.ownerId)?.name,
+    createdOn: convertTimestamp(quote.createdAt),
+    sentOn: convertTimestamp(quote.sentAt),
+    discountAmount: new Decimal(quote.subtotal).minus(quote.total).toFixed(2),
+    openValue: EXPIRABLE_STATUSES.includes(status) && isQuoteOpen(quote) ? quote.total : null,
+    newerNumber: quote.supersededBy?.number,
+  };
 }
 
 /** Exports the quotes created in period, or all of them if it is null. */
 export async function exportQuotes(context, { ownerId, period }) {
   const ownedQuery = buildOwnedQuery(context, 'Quote', ownerId).orderBy('createdAt');
-  const [{ timeZone }, userNames] = await Promise.all([getCompanySettings(context), listUserNames(context)]);
+  const [{ timeZone }, usersById] = await Promise.all([getCompanySettings(context), getUsersById(context)]);
   const currentDate = getCalendarDate(Date.now(), timeZone);
-  const columns = buildColumns({ timeZone, currentDate, userNames });
-  const query = period ? filterByPeriod(ownedQuery, period, timeZone) : ownedQuery;
-  const rows = await listExportRecords(
-    query.select(...new Set(columns.flatMap(({ fieldNames }) => fieldNames))),
-  );
+  const query = period ? filterByPeriod(ownedQuery, 'createdAt', period, timeZone) : ownedQuery;
+  const quotes = await listExportRecords(query.select(...FIELD_NAMES));
+  const rows = quotes.map((quote) => buildRow(quote, { timeZone, currentDate, usersById }));
 
   return saveWorkbook(context, {
     kind: 'quotes',
     title: period ? `Quotes ${period.startDate} to ${period.endDate}` : `Quotes ${currentDate}`,
-    sheets: [{ name: 'Quotes', rows, columns }],
+    sheets: [{ name: 'Quotes', rows, columns: COLUMNS }],
   });
 }

@@ -1,60 +1,65 @@
-import { addMonths } from 'date-fns/addMonths';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
+import { formatCalendarDate } from '../../domain/common/formatting.js';
+import { buildMonthSelection, getSelectionDates } from '../../domain/orders/dashboardPeriods.js';
 import { sumTotals } from '../figures/figureRows.js';
 
-function buildColumn(header, type, fieldName) {
-  return { header, type, getValue: (row) => row[fieldName] };
-}
-
 const TOTAL_COLUMNS = [
-  buildColumn('Revenue', 'money', 'revenue'),
-  buildColumn('Orders', 'number', 'orders'),
-  buildColumn('Quotes sent', 'number', 'quotes'),
+  { header: 'Revenue', type: 'money', key: 'revenue' },
+  { header: 'Orders', type: 'number', key: 'orders' },
+  { header: 'Quotes sent', type: 'number', key: 'quotes' },
 ];
 const MONTH_COLUMNS = [
-  buildColumn('Month', 'text', 'label'),
+  { header: 'Month', type: 'text', key: 'label' },
   ...TOTAL_COLUMNS,
-  buildColumn('Revenue in that month a year earlier', 'money', 'previousRevenue'),
+  { header: 'Revenue in that month a year earlier', type: 'money', key: 'previousRevenue' },
 ];
 const TILE_COLUMNS = [
-  buildColumn('Code', 'text', 'code'),
-  buildColumn('Tile', 'text', 'name'),
-  buildColumn('Brand', 'text', 'brand'),
-  buildColumn('Revenue', 'money', 'revenue'),
-  buildColumn('Boxes', 'number', 'boxes'),
-  buildColumn('Orders', 'number', 'orders'),
+  { header: 'Code', type: 'text', key: 'code' },
+  { header: 'Tile', type: 'text', key: 'name' },
+  { header: 'Brand', type: 'text', key: 'brand' },
+  { header: 'Revenue', type: 'money', key: 'revenue' },
+  { header: 'Boxes', type: 'number', key: 'boxes' },
+  { header: 'Orders', type: 'number', key: 'orders' },
 ];
 const OPEN_QUOTE_COLUMNS = [
-  buildColumn('Status', 'text', 'label'),
-  buildColumn('Quotes', 'number', 'count'),
-  buildColumn('Value', 'money', 'value'),
-  buildColumn('As of', 'date', 'currentDate'),
+  { header: 'Status', type: 'text', key: 'label' },
+  { header: 'Quotes', type: 'number', key: 'count' },
+  { header: 'Value', type: 'money', key: 'value' },
+  { header: 'As of', type: 'date', key: 'currentDate' },
 ];
 const LOSS_COLUMNS = [
-  buildColumn('Reason', 'text', 'reason'),
-  buildColumn('Leads lost', 'number', 'leadCount'),
-  buildColumn('Quotes rejected', 'number', 'quoteCount'),
-  buildColumn('Value of those quotes', 'money', 'value'),
+  { header: 'Reason', type: 'text', key: 'reason' },
+  { header: 'Leads lost', type: 'number', key: 'leadCount' },
+  { header: 'Quotes rejected', type: 'number', key: 'quoteCount' },
+  { header: 'Value of those quotes', type: 'money', key: 'value' },
 ];
 
-/** summary is one currency of getYearFigures, for the year from startDate. */
-export function buildFigureSheets({ summary, openQuotes, losses, startDate, currentDate }) {
+function formatMonth(fy, monthIndex) {
+  return formatCalendarDate(getSelectionDates(buildMonthSelection(fy, monthIndex)).startDate, 'MMM yyyy');
+}
+
+/** Each month's revenue has its label as its key. */
+function buildPanelRow(row, monthLabels) {
+  const revenueEntries = monthLabels.map((label, index) => [label, row.months[index].revenue]);
+  return {
+    ...row,
+    ...sumTotals(row.months),
+    ...Object.fromEntries(revenueEntries),
+    label: row.label || 'Not set',
+  };
+}
+
+/** summary is one currency of getYearFigures. */
+export function buildFigureSheets({ summary, openQuotes, losses, fy, currentDate }) {
   const { months, previousMonths, topTiles } = summary;
-  const monthLabels = months.map((_, index) => format(addMonths(parseISO(startDate), index), 'MMM yyyy'));
-  const monthlyRevenueColumns = monthLabels.map((header, index) => ({
-    header,
-    type: 'money',
-    getValue: (row) => row.months[index].revenue,
-  }));
+  const monthLabels = months.map((_, index) => formatMonth(fy, index));
   const buildPanelSheet = (name, rows, otherColumns = []) => ({
     name,
-    rows: rows.map((row) => ({ ...row, ...sumTotals(row.months), label: row.label || 'Not set' })),
+    rows: rows.map((row) => buildPanelRow(row, monthLabels)),
     columns: [
-      buildColumn(name, 'text', 'label'),
+      { header: name, type: 'text', key: 'label' },
       ...TOTAL_COLUMNS,
       ...otherColumns,
-      ...monthlyRevenueColumns,
+      ...monthLabels.map((label) => ({ header: label, type: 'money', key: label })),
     ],
   });
 
@@ -72,7 +77,7 @@ export function buildFigureSheets({ summary, openQuotes, losses, startDate, curr
     buildPanelSheet('Brand', summary.brands),
     buildPanelSheet('Channel', summary.channels),
     buildPanelSheet('Sales person', summary.executives, [
-      buildColumn('Monthly target', 'money', 'monthlyTarget'),
+      { header: 'Monthly target', type: 'money', key: 'monthlyTarget' },
     ]),
     {
       name: 'Top tiles',

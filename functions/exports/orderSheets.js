@@ -3,69 +3,95 @@ import { formatTileSize } from '../../domain/common/formatting.js';
 import { calculateAmountPaid, PAYMENT_METHOD_LABELS } from '../../domain/orders/payments.js';
 import { calculateExtraAmount, calculatePayableAmounts } from '../../domain/quotes/pricing.js';
 
-/** Each column is [header, type, key], and reads that key of its rows. */
-function buildColumns(definitions) {
-  return definitions.map(([header, type, key]) => ({ header, type, getValue: (row) => row[key] }));
-}
+const ORDER_COLUMNS = [
+  { header: 'Order', type: 'text', key: 'number' },
+  { header: 'Date', type: 'date', key: 'confirmedOn' },
+  { header: 'Status', type: 'text', key: 'statusLabel' },
+  { header: 'Client', type: 'text', key: 'clientName' },
+  { header: 'Site', type: 'text', key: 'siteName' },
+  { header: 'Currency', type: 'text', key: 'currency' },
+  { header: 'Subtotal', type: 'money', key: 'subtotal' },
+  { header: 'Discount', type: 'money', key: 'discountAmount' },
+  { header: 'Total', type: 'money', key: 'total' },
+  { header: 'Other items', type: 'money', key: 'extrasTotal' },
+  { header: 'Tax %', type: 'number', key: 'taxRatePct' },
+  { header: 'Tax', type: 'money', key: 'taxAmount' },
+  { header: 'Round-off', type: 'money', key: 'roundOff' },
+  { header: 'Amount payable', type: 'money', key: 'amountPayable' },
+  { header: 'Paid', type: 'money', key: 'amountPaid' },
+  { header: 'Balance', type: 'money', key: 'balanceDue' },
+  { header: 'Client tax ID', type: 'text', key: 'clientTaxId' },
+  { header: 'Purchase order', type: 'text', key: 'purchaseOrderNumber' },
+  { header: 'Delivery address', type: 'text', key: 'deliveryAddress' },
+  { header: 'Delivery date', type: 'date', key: 'deliveryDate' },
+  { header: 'Dispatched', type: 'date', key: 'dispatchedOn' },
+  { header: 'Delivered', type: 'date', key: 'deliveredOn' },
+  { header: 'Quote', type: 'text', key: 'quoteNumber' },
+  { header: 'Salesperson', type: 'text', key: 'ownerName' },
+  { header: 'Region', type: 'text', key: 'region' },
+  { header: 'Channel', type: 'text', key: 'channel' },
+  { header: 'Cancelled amount', type: 'money', key: 'cancelledAmount' },
+  { header: 'Cancellation reason', type: 'text', key: 'cancellationReason' },
+];
 
-const ORDER_COLUMNS = buildColumns([
-  ['Order', 'text', 'number'],
-  ['Date', 'date', 'confirmedOn'],
-  ['Status', 'text', 'statusLabel'],
-  ['Client', 'text', 'clientName'],
-  ['Site', 'text', 'siteName'],
-  ['Currency', 'text', 'currency'],
-  ['Subtotal', 'money', 'subtotal'],
-  ['Discount', 'money', 'discountAmount'],
-  ['Total', 'money', 'total'],
-  ['Other items', 'money', 'extrasTotal'],
-  ['Tax %', 'number', 'taxRatePct'],
-  ['Tax', 'money', 'taxAmount'],
-  ['Round-off', 'money', 'roundOff'],
-  ['Amount payable', 'money', 'amountPayable'],
-  ['Paid', 'money', 'amountPaid'],
-  ['Balance', 'money', 'balanceDue'],
-  ['Client tax ID', 'text', 'clientTaxId'],
-  ['Purchase order', 'text', 'purchaseOrderNumber'],
-  ['Delivery address', 'text', 'deliveryAddress'],
-  ['Delivery date', 'date', 'deliveryDate'],
-  ['Dispatched', 'date', 'dispatchedOn'],
-  ['Delivered', 'date', 'deliveredOn'],
-  ['Quote', 'text', 'quoteNumber'],
-  ['Salesperson', 'text', 'ownerName'],
-  ['Region', 'text', 'region'],
-  ['Channel', 'text', 'channel'],
-  ['Cancelled amount', 'money', 'cancelledAmount'],
-  ['Cancellation reason', 'text', 'cancellationReason'],
-]);
+const LINE_COLUMNS = [
+  { header: 'Order', type: 'text', key: 'number' },
+  { header: 'Date', type: 'date', key: 'confirmedOn' },
+  { header: 'Client', type: 'text', key: 'clientName' },
+  { header: 'Room', type: 'text', key: 'roomName' },
+  { header: 'Code', type: 'text', key: 'code' },
+  { header: 'Item', type: 'text', key: 'name' },
+  { header: 'Brand', type: 'text', key: 'brand' },
+  { header: 'Size', type: 'text', key: 'size' },
+  { header: 'Quantity', type: 'number', key: 'quantity' },
+  { header: 'Unit', type: 'text', key: 'unit' },
+  { header: 'Currency', type: 'text', key: 'currency' },
+  { header: 'Rate', type: 'money', key: 'rate' },
+  { header: 'Discount %', type: 'number', key: 'discountPct' },
+  { header: 'Amount', type: 'money', key: 'amount' },
+];
 
-const LINE_COLUMNS = buildColumns([
-  ['Order', 'text', 'number'],
-  ['Date', 'date', 'confirmedOn'],
-  ['Client', 'text', 'clientName'],
-  ['Room', 'text', 'roomName'],
-  ['Code', 'text', 'code'],
-  ['Item', 'text', 'name'],
-  ['Brand', 'text', 'brand'],
-  ['Size', 'text', 'size'],
-  ['Quantity', 'number', 'quantity'],
-  ['Unit', 'text', 'unit'],
-  ['Currency', 'text', 'currency'],
-  ['Rate', 'money', 'rate'],
-  ['Discount %', 'number', 'discountPct'],
-  ['Amount', 'money', 'amount'],
-]);
+const PAYMENT_COLUMNS = [
+  { header: 'Order', type: 'text', key: 'number' },
+  { header: 'Order status', type: 'text', key: 'statusLabel' },
+  { header: 'Client', type: 'text', key: 'clientName' },
+  { header: 'Date', type: 'date', key: 'paidOn' },
+  { header: 'Currency', type: 'text', key: 'currency' },
+  { header: 'Amount', type: 'money', key: 'amount' },
+  { header: 'Method', type: 'text', key: 'methodLabel' },
+  { header: 'Reference', type: 'text', key: 'reference' },
+];
 
-const PAYMENT_COLUMNS = buildColumns([
-  ['Order', 'text', 'number'],
-  ['Order status', 'text', 'statusLabel'],
-  ['Client', 'text', 'clientName'],
-  ['Date', 'date', 'paidOn'],
-  ['Currency', 'text', 'currency'],
-  ['Amount', 'money', 'amount'],
-  ['Method', 'text', 'methodLabel'],
-  ['Reference', 'text', 'reference'],
-]);
+/** The Order fields that the sheets read. Decoding the others, such as rooms and searchTokens, is slow. */
+export const ORDER_FIELD_NAMES = [
+  'number',
+  'status',
+  'confirmedAt',
+  'confirmedOn',
+  'clientName',
+  'siteName',
+  'currency',
+  'subtotal',
+  'total',
+  'taxRatePct',
+  'isRoundOffEnabled',
+  'amountPayable',
+  'balanceDue',
+  'clientTaxId',
+  'purchaseOrderNumber',
+  'deliveryAddress',
+  'deliveryDate',
+  'dispatchedOn',
+  'deliveredOn',
+  'quoteNumber',
+  'ownerId',
+  'region',
+  'channel',
+  'cancellationReason',
+  'lines',
+  'extras',
+  'payments',
+];
 
 const NO_AMOUNTS = { subtotal: null, total: null, taxRatePct: null, amountPayable: null, balanceDue: null };
 
@@ -95,14 +121,14 @@ function calculateAmounts(order) {
   };
 }
 
-function buildOrderRow(order, userNames) {
+function buildOrderRow(order, usersById) {
   return {
     ...order,
     ...buildCommonFields(order),
     ...calculateAmounts(order),
     amountPaid: calculateAmountPaid(order.payments),
     deliveryAddress: order.deliveryAddress?.replace(/,?\s*\n\s*/g, ', '),
-    ownerName: userNames.get(order.ownerId),
+    ownerName: usersById.get(order.ownerId)?.name,
   };
 }
 
@@ -151,9 +177,9 @@ export function countOrderRows(order) {
   return 1 + order.payments.length + (isCancelled(order) ? 0 : order.lines.length + order.extras.length);
 }
 
-export function buildOrderSheets(orders, userNames) {
+export function buildOrderSheets(orders, usersById) {
   return [
-    { name: 'Orders', columns: ORDER_COLUMNS, rows: orders.map((order) => buildOrderRow(order, userNames)) },
+    { name: 'Orders', columns: ORDER_COLUMNS, rows: orders.map((order) => buildOrderRow(order, usersById)) },
     { name: 'Lines', columns: LINE_COLUMNS, rows: orders.flatMap(listLineRows) },
     { name: 'Payments', columns: PAYMENT_COLUMNS, rows: orders.flatMap(listPaymentRows) },
   ];

@@ -34,8 +34,8 @@ function buildSheet({ name, columns, rows }) {
   const widths = columns.map(({ header }) => header.length);
 
   function buildRow(row) {
-    return columns.map(({ type, getValue }, index) => {
-      const value = getValue(row) ?? '';
+    return columns.map(({ type, key }, index) => {
+      const value = row[key] ?? '';
       if (value === '') return null;
       widths[index] = Math.max(widths[index], CELL_TYPES[type].measureValue(value));
       return CELL_TYPES[type].buildCell(value);
@@ -59,8 +59,8 @@ function buildSheet({ name, columns, rows }) {
 }
 
 /**
- * Returns the bytes of an XLSX file. A sheet is { name, rows, columns }, and a column { header, type, getValue(row) },
- * where type is a key of CELL_TYPES. A value that is null or '' leaves its cell empty.
+ * Returns the bytes of an XLSX file. A sheet is { name, rows, columns }, and a column { header, type, key }, where type
+ * is one of CELL_TYPES. A cell holds row[key], and is empty if that is missing, null or ''.
  */
 export function renderWorkbook(sheets) {
   return writeExcelFile(sheets.map(buildSheet)).toBuffer();

@@ -10,6 +10,7 @@ import {
 import { getCompanySettings } from '../company/companySettings.js';
 import { findRecords } from '../records.js';
 import { requireDashboardAccess } from '../requests/requireOwner.js';
+import { getUsersById } from '../users/getUsersById.js';
 import { getMonth } from './figureDocuments.js';
 import { summarizeFigures } from './summarizeFigures.js';
 
@@ -24,11 +25,6 @@ function listFinancialYears(currentFy, earliestFy = currentFy) {
 async function listFigures(query) {
   const { docs } = await query.get();
   return docs.map((snapshot) => ({ ...snapshot.data(), collectionName: snapshot.ref.parent.id }));
-}
-
-export async function getUsersById({ firestore }) {
-  const { docs } = await firestore.collection('User').select('name', 'active', 'monthlyTarget').get();
-  return new Map(docs.map((snapshot) => [snapshot.id, snapshot.data()]));
 }
 
 async function addTopTileProducts(context, summary) {

@@ -38,6 +38,32 @@ test('a lead keeps its phone and a leading = as text, and its date as a date', a
   ]);
 });
 
+test('a lost lead has its reason', async () => {
+  await seedDocuments('Lead', [buildLead({ status: 'lost', lossReason: 'Price' })]);
+
+  expect((await exportSheets('exportLeads')).Leads).toMatchObject([
+    { Status: 'Lost', 'Loss reason': 'Price' },
+  ]);
+});
+
+test('only an open quote has an open value', async () => {
+  const overridesList = [
+    {},
+    { status: 'draft' },
+    { validUntil: '2020-01-31' },
+    { supersededBy: { id: 'quote-0', number: 'Q-0' } },
+    { confirmedOrderId: 'order-1' },
+  ];
+  const quotes = overridesList.map((overrides, index) =>
+    buildQuote({ id: `quote-${index}`, status: 'sent', createdAt: new Date(index), ...overrides }),
+  );
+  await seedDocuments('Quote', quotes);
+
+  const { Quotes } = await exportSheets('exportQuotes', { period: null });
+
+  expect(Quotes.map((row) => row['Open value'])).toEqual([16000, null, null, null, null]);
+});
+
 test('a quote has numeric amounts and its derived status', async () => {
   await seedDocuments('Quote', [buildQuote({ status: 'sent', validUntil: '2020-01-31', discountPct: '10' })]);
 
