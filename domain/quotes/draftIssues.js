@@ -24,13 +24,18 @@ export function validateDiscounts(discounts, { role, locale }) {
   return `${lineText} and ${overallText} overall make ${combinedText}. Your discount limit is ${limitPct}%`;
 }
 
-function listLineIssues(line, draft, { productsById, company, role }) {
-  const product = productsById.get(line.productId);
-  const discountError = validateDiscounts(
-    { lineDiscountPct: line.discountPct, overallDiscountPct: draft.discountPct },
-    { role, locale: company.locale },
+/** Returns a Map with the result of validateDiscounts for each distinct discountPct of lines. */
+function validateLineDiscounts({ lines, discountPct: overallDiscountPct }, context) {
+  const lineDiscounts = [...new Set(lines.map((line) => line.discountPct))];
+  return new Map(
+    lineDiscounts.map((lineDiscountPct) => [
+      lineDiscountPct,
+      validateDiscounts({ lineDiscountPct, overallDiscountPct }, context),
+    ]),
   );
+}
 
+function listLineIssues(line, product, discountError) {
   const issues = [];
   if (!product.active) {
     issues.push({ type: 'inactive-product', userMessage: `${product.name} has been withdrawn.` });
@@ -55,7 +60,10 @@ function validateValidity(validUntil, currentDate) {
  * role is that of the draft's owner. The 'tax' and 'validity' issues have no lineId.
  */
 export function listDraftIssues(draft, { productsById, company, role, currentDate }) {
-  const issues = draft.lines.flatMap((line) => listLineIssues(line, draft, { productsById, company, role }));
+  const errorsByDiscount = validateLineDiscounts(draft, { role, locale: company.locale });
+  const issues = draft.lines.flatMap((line) =>
+    listLineIssues(line, productsById.get(line.productId), errorsByDiscount.get(line.discountPct)),
+  );
   if (draft.taxRatePct !== company.taxRatePct || draft.taxLabel !== company.taxLabel) {
     issues.push({ type: 'tax', userMessage: 'The company’s tax has changed.' });
   } else if (draft.isRoundOffEnabled !== company.isRoundOffEnabled) {
