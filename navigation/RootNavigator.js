@@ -10,6 +10,7 @@ import { useTheme } from '../theme/index.js';
 import { guardScreen } from './guardScreen.js';
 import { FADE_SCREEN_OPTIONS, SHEET_SCREEN_OPTIONS, STACK_SCREEN_OPTIONS } from './screenOptions.js';
 import { TabNavigator } from './TabNavigator.js';
+import { TransitionTouchBlocker } from './TransitionTouchBlocker.js';
 
 const Stack = createStackNavigator();
 
@@ -62,6 +63,7 @@ export function RootNavigator() {
   return (
     <NavigationContainer theme={theme}>
       {userId ? <AuthenticatedStack /> : <SignInStack />}
+      <TransitionTouchBlocker />
     </NavigationContainer>
   );
 }

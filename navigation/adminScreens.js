@@ -8,7 +8,7 @@ import { ProductsScreen } from '../screens/admin/ProductsScreen.js';
 import { UserFormScreen } from '../screens/admin/UserFormScreen.js';
 import { UsersScreen } from '../screens/admin/UsersScreen.js';
 
-/** Reached from More, and from the set-up checklist in an empty catalogue. */
+/** Reached from More, and from the set-up checklist on the Catalogue tab. */
 export const ADMIN_SCREENS = {
   Admin: AdminScreen,
   CompanySettings: CompanySettingsScreen,

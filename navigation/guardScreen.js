@@ -5,23 +5,17 @@ import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { ScreenOpenContext, useRemoveToastAction } from '../components/ui/index.js';
 import { ServicesContext, useServices } from '../hooks/useServices.js';
 
-const NAVIGATION_METHOD_NAMES = [
-  'dispatch',
-  'navigate',
-  'pop',
-  'popTo',
-  'popToTop',
-  'push',
-  'reset',
-  'setParams',
-];
+const NAVIGATION_METHOD_NAMES = ['dispatch', 'navigate', 'pop', 'popTo', 'popToTop', 'reset', 'setParams'];
 
-function guardNavigation(navigation, isScreenOpen) {
+function guardNavigation(navigation, routeKey, isScreenOpen) {
   // Without a target, a stack applies these two actions to its top screen instead of their source.
   const dispatchToOwnRoute = (action) =>
     navigation.dispatch({ ...action, target: navigation.getState().key });
+  const isTopRoute = () => navigation.getState().routes.at(-1).key === routeKey;
   const methodEntries = [
     ...NAVIGATION_METHOD_NAMES.map((name) => [name, navigation[name]]),
+    // Unlike navigate, push would add a second screen for the second tap of a double tap.
+    ['push', (routeName, params) => isTopRoute() && navigation.push(routeName, params)],
     ['goBack', () => dispatchToOwnRoute(CommonActions.goBack())],
     ['replace', (routeName, params) => dispatchToOwnRoute(StackActions.replace(routeName, params))],
   ];
@@ -78,8 +72,8 @@ export function guardScreen(Screen) {
     const isScreenOpen = useIsScreenOpen(navigation, route.key);
     useRemoveToastAction(isScreenOpen);
     const guardedNavigation = useMemo(
-      () => guardNavigation(navigation, isScreenOpen),
-      [navigation, isScreenOpen],
+      () => guardNavigation(navigation, route.key, isScreenOpen),
+      [navigation, route.key, isScreenOpen],
     );
     const guardedServices = useMemo(
       () => ({ ...services, device: guardDevice(services.device, isScreenOpen) }),
