@@ -8,7 +8,7 @@ import { useConfirmDiscard } from '../ui/index.js';
  */
 export function useSaveBeforeLeaving({ hasUnsavedChanges, saveErrorMessage, trySaveDeck }) {
   const navigation = useNavigation();
-  const confirmDiscard = useConfirmDiscard();
+  const confirmDiscard = useConfirmDiscard(hasUnsavedChanges);
   // 'idle', 'waiting' or 'disabled'
   const guardStatusRef = useRef('idle');
 

@@ -10,7 +10,7 @@ export function SheetScreen({ navigation, route }) {
   const [{ Component, props }] = useState(() => getSheetRequest(sheetId));
   const [hasUnsavedInput, setHasUnsavedInput] = useState(false);
   const disableDiscardGuard = useDiscardGuard(hasUnsavedInput);
-  const confirmDiscard = useConfirmDiscard();
+  const confirmDiscard = useConfirmDiscard(hasUnsavedInput);
 
   // Android's back button and sign-out remove the screen without calling closeSheet.
   useEffect(() => () => resolveSheetRequest(sheetId, undefined), [sheetId]);

@@ -1,18 +1,30 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import { ConfirmSheet } from './ConfirmSheet.js';
 import { useOpenSheet } from './sheetRequests.js';
 
-export function useConfirmDiscard() {
-  const openSheet = useOpenSheet();
+function DiscardSheet({ ref, onClose }) {
+  useImperativeHandle(ref, () => ({ closeSheet: onClose }));
 
-  return () =>
-    openSheet(ConfirmSheet, {
-      title: 'Discard changes?',
-      message: 'Anything that isn’t saved will be lost.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-    });
+  return (
+    <ConfirmSheet
+      title="Discard changes?"
+      message="Anything that isn’t saved will be lost."
+      confirmLabel="Discard"
+      cancelLabel="Keep editing"
+      onClose={onClose}
+    />
+  );
+}
+
+/** Returns confirmDiscard(). It also resolves with true if a pending save clears hasUnsavedInput or closes the caller. */
+export function useConfirmDiscard(hasUnsavedInput) {
+  const openSheet = useOpenSheet();
+  const sheetRef = useRef(null);
+  const acceptConfirmation = useEffectEvent(() => sheetRef.current?.closeSheet(true));
+  useEffect(() => (hasUnsavedInput ? () => acceptConfirmation() : undefined), [hasUnsavedInput]);
+
+  return () => openSheet(DiscardSheet, { ref: sheetRef });
 }
 
 /**
@@ -21,7 +33,7 @@ export function useConfirmDiscard() {
  */
 export function useDiscardGuard(hasUnsavedInput) {
   const navigation = useNavigation();
-  const confirmDiscard = useConfirmDiscard();
+  const confirmDiscard = useConfirmDiscard(hasUnsavedInput);
   const isDisabledRef = useRef(false);
 
   usePreventRemove(hasUnsavedInput, async ({ data }) => {

@@ -94,6 +94,21 @@ test('closes with undefined when the discard confirmation is accepted', async ()
   await waitFor(() => expect(onClose).toHaveBeenCalledWith(undefined));
 });
 
+test('closes the discard confirmation when a pending save closes the sheet', async () => {
+  const request = createDeferred();
+  const ClosingSheet = ({ onClose }) => <NameSheet onSubmit={() => request.promise.then(onClose)} />;
+  const { onClose, navigationRef } = renderSheet(ClosingSheet);
+  await fillFields({ Name: 'Ravi Iyer' });
+  await pressButton('Save');
+  await pressButton('Close');
+  await screen.findByText('Discard changes?');
+
+  request.resolve('saved');
+
+  await waitFor(() => expect(navigationRef.getCurrentRoute().name).toBe('Current'));
+  expect(onClose).toHaveBeenCalledWith('saved');
+});
+
 test('adds the height of the footer to the offset of the focused input', async () => {
   renderSheet(NameSheet);
   const saveButton = await screen.findByRole('button', { name: 'Save' });
