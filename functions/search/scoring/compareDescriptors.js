@@ -13,7 +13,8 @@ function calculateMean(values) {
   return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
 
-function calculateMeanDistance(vectors, centroid) {
+function calculateTotalVariance(vectors) {
+  const centroid = calculateCentroid(vectors);
   return calculateMean(vectors.map((vector) => calculateSquaredDistance(vector, centroid)));
 }
 
@@ -36,8 +37,8 @@ function calculateChromaDistance(photoDescriptor, productDescriptors) {
 }
 
 /**
- * Compares the views of a photo and of a product, independently of the rest of the catalogue. A textureDistance
- * means more when the photo is unlike other surfaces (neighborDistance) or its own views differ (viewDistance).
+ * Compares the views of a photo and of a product, independently of the rest of the catalogue. A larger
+ * textureDistance is tolerable when the photo is unlike other surfaces (neighborDistance) or either side's views vary.
  */
 export function compareDescriptors(referenceSurfaces, photoDescriptors, productDescriptors) {
   const { textures, projectTexture } = referenceSurfaces;
@@ -47,7 +48,8 @@ export function compareDescriptors(referenceSurfaces, photoDescriptors, productD
   return {
     textureDistance: calculateTextureDistance(photoTextures, productTextures, UNIT_VECTOR_SHRINKAGE),
     neighborDistance: calculateNeighborDistance(textures, projectTexture(photoCentroid)),
-    viewDistance: calculateMeanDistance(photoTextures, calculateCentroid(photoTextures)),
+    photoVariance: calculateTotalVariance(photoTextures),
+    productVariance: calculateTotalVariance(productTextures),
     chromaDistance: calculateChromaDistance(photoCentroid, productDescriptors),
     colourDistance: calculateColourDistance(
       photoCentroid.slice(0, COLOUR_LENGTH),

@@ -14,6 +14,7 @@ export function scoreCandidates(rankedCandidates, { bestDescriptors, productCoun
   const bestScore = calculateConfidence({
     ...compareDescriptors(readReferenceSurfaces(), best.crop.descriptors, productDescriptors),
     matchCount: best.matchCount,
+    isCropped: best.crop.name !== 'whole',
     margin: best.similarity - secondBest.similarity,
     productCount,
   });

@@ -3,7 +3,9 @@ import { calculateConfidence } from '../../../../functions/search/scoring/calcul
 const AMBIGUOUS_EVIDENCE = {
   textureDistance: 0.15,
   neighborDistance: 0.8,
-  viewDistance: 0.1,
+  photoVariance: 0.1,
+  productVariance: 0.25,
+  isCropped: false,
   chromaDistance: 0.5,
   colourDistance: 3,
   matchCount: 0,
