@@ -1,15 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { useSession } from '../../hooks/useSession.js';
+import { useListProductsQuery } from '../../store/catalogueApi.js';
 import { useListUsersQuery } from '../../store/userApi.js';
 import { Column, ListCard, MenuRow, SecondaryText, Text } from '../ui/index.js';
 
-/** Shown to a super admin while the catalogue is empty. */
+/** Shown to a super admin until the company has a name and a product. */
 export function SetupChecklist() {
   const navigation = useNavigation();
   const { company } = useSession();
   const { priceLists } = usePriceLists();
   const { data: users = [] } = useListUsersQuery();
+  const { data: products = [] } = useListProductsQuery();
   const steps = [
     {
       title: 'Describe your company',
@@ -34,10 +36,10 @@ export function SetupChecklist() {
     },
     {
       title: 'Import your range',
-      hint: 'Products and prices from a spreadsheet',
+      hint: 'From a CSV or Excel file',
       icon: 'upload',
       routeName: 'Import',
-      isDone: false,
+      isDone: products.length > 0,
     },
   ];
 

@@ -1,18 +1,16 @@
 import { useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { AccountActions } from '../../components/admin/AccountActions.js';
 import { MonthlyTargetCard } from '../../components/admin/MonthlyTargetCard.js';
+import { PriceListChoices } from '../../components/admin/PriceListChoices.js';
 import { PhoneField } from '../../components/forms/PhoneField.js';
 import { createFormResolver } from '../../components/forms/createFormResolver.js';
 import {
   Card,
-  CheckboxRow,
   ConfirmSheet,
   FormScreen,
-  ListCard,
   listNameOptions,
   listOptions,
-  Notice,
   OptionField,
   SectionHeader,
   TextField,
@@ -20,29 +18,30 @@ import {
   useOpenSheet,
   useShowToast,
 } from '../../components/ui/index.js';
-import { formatPriceListSummary } from '../../domain/catalogue/priceLists.js';
-import { toggleValue } from '../../domain/common/arrays.js';
 import { formatDecimalInput } from '../../domain/common/decimalInput.js';
 import { formatPrice } from '../../domain/common/formatting.js';
 import { generateId } from '../../domain/common/ids.js';
 import { formatPhoneNumber } from '../../domain/common/phoneNumbers.js';
 import { UserError } from '../../domain/common/UserError.js';
 import { buildUserSchema } from '../../domain/company/accountSchemas.js';
-import { isSuperAdmin, ROLE_LABELS } from '../../domain/company/roles.js';
+import { ROLE_LABELS } from '../../domain/company/roles.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useSendPasswordResetMutation } from '../../store/accountApi.js';
 import { useSaveUserMutation } from '../../store/userApi.js';
 
-const EMPTY_USER = {
-  name: '',
-  email: '',
-  phone: null,
-  role: 'executive',
-  region: '',
-  priceListIds: [],
-  monthlyTarget: null,
-};
+function buildNewUser(priceLists) {
+  const priceListIds = priceLists.length === 1 ? [priceLists[0].id] : [];
+  return {
+    name: '',
+    email: '',
+    phone: null,
+    role: 'executive',
+    region: '',
+    priceListIds,
+    monthlyTarget: null,
+  };
+}
 
 function buildInput({ name, email, phone, role, region, priceListIds, monthlyTarget }, priceLists, locale) {
   const defaultPriceList = priceLists.find(({ id }) => id === priceListIds[0]) ?? priceLists[0];
@@ -88,36 +87,6 @@ function buildEmailPrompt(email, isOwnAccount) {
   return { title: 'Change the email?', message, confirmLabel: 'Change email' };
 }
 
-function PriceListChoices({ form }) {
-  const { currentDate } = useSession();
-  const { priceLists } = usePriceLists();
-  const [role, selectedIds] = useWatch({ control: form.control, name: ['role', 'priceListIds'] });
-  const toggleId = (id) => form.setValue('priceListIds', toggleValue(selectedIds, id), { shouldDirty: true });
-  if (isSuperAdmin({ role })) return <Notice tone="info" message="A super admin can use every price list." />;
-
-  return (
-    <>
-      {priceLists.length > 0 && (
-        <ListCard>
-          {priceLists.map((priceList) => (
-            <CheckboxRow
-              key={priceList.id}
-              title={priceList.name}
-              subtitle={formatPriceListSummary(priceList, currentDate)}
-              padding="md"
-              isChecked={selectedIds.includes(priceList.id)}
-              onChange={() => toggleId(priceList.id)}
-            />
-          ))}
-        </ListCard>
-      )}
-      {!priceLists.some(({ id }) => selectedIds.includes(id)) && (
-        <Notice tone="warning" message="Without a price list they can browse but not quote." />
-      )}
-    </>
-  );
-}
-
 /** Edits route.params.user, or creates an account when there is none. */
 export function UserFormScreen({ navigation, route }) {
   const storedUser = route.params?.user;
@@ -133,9 +102,10 @@ export function UserFormScreen({ navigation, route }) {
   const [sendPasswordReset] = useSendPasswordResetMutation();
   const [id] = useState(() => storedUser?.id ?? generateId());
   const form = useForm({
-    defaultValues: buildInput(storedUser ?? EMPTY_USER, priceLists, company.locale),
+    defaultValues: buildInput(storedUser ?? buildNewUser(priceLists), priceLists, company.locale),
     resolver: createFormResolver(buildUserSchema(company)),
   });
+  const hasRegions = company.regions.length > 0 || Boolean(storedUser?.region);
 
   /** Resolves with the toast to show. */
   async function submitUser(values) {
@@ -178,13 +148,19 @@ export function UserFormScreen({ navigation, route }) {
         <TextField form={form} name="email" label="Email" type="email" nextFieldName="phone" />
         <PhoneField form={form} placeholder="Printed on their quotes" />
         <OptionField form={form} name="role" label="Role" options={listOptions(ROLE_LABELS)} />
-        <OptionField form={form} name="region" label="Region" options={listNameOptions(company.regions)} />
+        {hasRegions && (
+          <OptionField form={form} name="region" label="Region" options={listNameOptions(company.regions)} />
+        )}
       </Card>
       <SectionHeader title="Price lists" />
       <PriceListChoices form={form} />
-      <SectionHeader title="Monthly target" />
-      <MonthlyTargetCard form={form} />
-      {storedUser && <AccountActions user={storedUser} />}
+      {storedUser && (
+        <>
+          <SectionHeader title="Monthly target" />
+          <MonthlyTargetCard form={form} />
+          <AccountActions user={storedUser} />
+        </>
+      )}
     </FormScreen>
   );
 }

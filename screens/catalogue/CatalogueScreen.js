@@ -35,7 +35,7 @@ function formatMatchCount(matchCount, productCount) {
 }
 
 export function CatalogueScreen({ navigation }) {
-  const { user } = useSession();
+  const { user, company } = useSession();
   const tabBarClearance = useTabBarClearance();
   const [filters, setFilters] = useState(NO_FILTERS);
   const { searchText, fieldProps, clearSearch } = useSearchText();
@@ -56,10 +56,10 @@ export function CatalogueScreen({ navigation }) {
     clearSearch();
   }
 
-  if (isSuperAdmin(user) && productsQuery.data?.length === 0) {
+  if (isSuperAdmin(user) && (productsQuery.data?.length === 0 || company.name === '')) {
     return (
       <Column fill>
-        <BrandHeader title="Catalogue" subtitle="No products yet" />
+        <BrandHeader title="Catalogue" subtitle="Getting started" />
         <ScrollContent contentStyle={{ paddingBottom: tabBarClearance }}>
           <SetupChecklist />
         </ScrollContent>
@@ -121,6 +121,7 @@ export function CatalogueScreen({ navigation }) {
             )}
             <ProductGrid
               products={products}
+              search={search}
               priceList={priceList}
               header={
                 priceList && (

@@ -10,7 +10,6 @@ import {
   pickCsvFile,
   pickPhoto,
   pressButton,
-  pressElement,
   pressTab,
   saveQuote,
   screen,
@@ -70,7 +69,6 @@ async function createExecutive() {
   await pressButton('New user');
   await fillFields({ Name: 'Ravi Nair', Email: EXECUTIVE_CREDENTIALS.email });
   await chooseOption('Region', 'South');
-  await pressElement('checkbox', 'Retail');
   await pressButton('Create and send email');
   await screen.findByText('A set-password email went to ravi@example.com');
 }
@@ -94,9 +92,10 @@ test('a company set up from an empty database exports a quote with its letterhea
   const firstAdmin = await seedUser({ role: 'super_admin', region: '', priceListIds: [] });
   launchApp();
   await submitCredentials(firstAdmin);
-  await saveCompany();
   await createPriceList();
   await importProducts();
+  // The checklist outlasts the import, because the company has no name yet.
+  await saveCompany();
   await pressTab('More');
   await pressButton('Admin');
   await addProductImage();
