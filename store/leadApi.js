@@ -1,6 +1,6 @@
 import { api, createPageQueryFn, createQueryFn, CURSOR_PAGING, provideTags } from './api.js';
 import { handleSuccess } from './cacheUpdates.js';
-import { cacheSavedLead, LEAD_LIST_TAG } from './leadCache.js';
+import { cacheCreatedLead, cacheSavedLead, LEAD_LIST_TAG } from './leadCache.js';
 
 /** A save can move a lead between filtered lists. Tasks, decks and drafts hold a copy of its name. */
 function listTagsAfterSave(lead, error, { record, values }) {
@@ -54,7 +54,9 @@ export const {
     }),
     saveLead: build.mutation({
       queryFn: createQueryFn((services, change) => services.leads.saveLead(change)),
-      onQueryStarted: handleSuccess((lead, change, dispatch) => dispatch(cacheSavedLead(lead))),
+      onQueryStarted: handleSuccess((lead, { record }, dispatch) =>
+        dispatch(record ? cacheSavedLead(lead) : cacheCreatedLead(lead)),
+      ),
       invalidatesTags: listTagsAfterSave,
     }),
   }),

@@ -1,5 +1,6 @@
 import { omitFields } from '../domain/common/changes.js';
-import { updateCachedQueries } from './cacheUpdates.js';
+import { buildNextTaskFields } from '../domain/crm/nextTasks.js';
+import { insertPageItem, updateCachedQueries } from './cacheUpdates.js';
 
 export const LEAD_LIST_TAG = { type: 'Lead', id: 'list' };
 
@@ -25,6 +26,14 @@ export function cacheSavedLead(savedLead) {
   return updateCachedLead(savedLead.id, (lead) =>
     Object.assign(lead, omitFields(savedLead, NEXT_TASK_FIELD_NAMES)),
   );
+}
+
+/** Lists a new lead before the lists reload, so that the user does not take it for unsaved and add it again. */
+export function cacheCreatedLead(lead) {
+  return updateCachedQueries('listLeads', (data, { ownerId, status, searchText }) => {
+    const isListed = [null, lead.ownerId].includes(ownerId) && !status && !searchText;
+    if (isListed) insertPageItem(data, { ...lead, ...buildNextTaskFields([], false) });
+  });
 }
 
 /** Calls updatePages(draft) for the cached list of a lead's records in collectionName. */

@@ -39,6 +39,7 @@ export function UploadRow({ upload, onRetry, onCancel }) {
 
 /** For a fixed bar, so it shows only the first few uploads, with failures before the others. */
 export function UploadList({ uploads, retryUpload, cancelUpload }) {
+  if (uploads.length === 0) return null;
   const orderedUploads = [
     ...uploads.filter((upload) => upload.errorMessage),
     ...uploads.filter((upload) => !upload.errorMessage),
@@ -46,11 +47,11 @@ export function UploadList({ uploads, retryUpload, cancelUpload }) {
   const hiddenCount = uploads.length - MAX_VISIBLE_UPLOAD_COUNT;
 
   return (
-    <>
+    <Column gap="sm">
       {orderedUploads.slice(0, MAX_VISIBLE_UPLOAD_COUNT).map((upload) => (
         <UploadRow key={upload.id} upload={upload} onRetry={retryUpload} onCancel={cancelUpload} />
       ))}
       {hiddenCount > 0 && <SecondaryText>and {hiddenCount} more</SecondaryText>}
-    </>
+    </Column>
   );
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { joinDetails } from '../../domain/common/formatting.js';
 import { LEAD_STATUS_LABELS } from '../../domain/crm/leads.js';
@@ -6,6 +7,7 @@ import { MIN_TOUCH_SIZE, spacing } from '../../theme/index.js';
 import { OwnerName } from '../account/OwnerName.js';
 import {
   Avatar,
+  Badge,
   Card,
   Column,
   Icon,
@@ -25,6 +27,7 @@ import { useSaveLead } from './useSaveLead.js';
 
 function StatusButton({ lead }) {
   const openSheet = useOpenSheet();
+  const isFocused = useIsFocused();
   const saveLead = useSaveLead();
   const { pickLossReason } = useLeadLoss();
   const label = LEAD_STATUS_LABELS[lead.status];
@@ -44,10 +47,12 @@ function StatusButton({ lead }) {
     if (status === 'lost' && lead.status === 'lost') await changeLossReason();
     else if (status) await saveValues({ status });
   });
+  // While the action waits for a sheet, the screen is not focused.
+  const isSaving = statusChange.isPending && isFocused;
 
   return (
     <Touchable aria-label={`Status: ${label}`} onPress={statusChange.run} style={styles.statusButton}>
-      <LeadStatusBadge status={lead.status} hasMenu />
+      {isSaving ? <Badge label="Saving…" /> : <LeadStatusBadge status={lead.status} hasMenu />}
     </Touchable>
   );
 }

@@ -1,5 +1,6 @@
 import { useSession } from '../../hooks/useSession.js';
-import { FormSheet, listNameOptions, OptionField, TextField } from '../ui/index.js';
+import { FormSheet, TextField } from '../ui/index.js';
+import { CompanyListField } from './CompanyListField.js';
 import { LeadPhoneField } from './LeadPhoneField.js';
 import { useLeadForm } from './useLeadForm.js';
 
@@ -18,7 +19,7 @@ export function NewClientSheet({ initialName, onClose }) {
       <TextField form={form} name="name" label="Name" type="name" autoFocus nextFieldName="phone" />
       <LeadPhoneField form={form} leadId={leadId} nextFieldName="company" />
       <TextField form={form} name="company" label="Company" type="name" placeholder="Optional" />
-      <OptionField form={form} name="channel" label="Channel" options={listNameOptions(channels)} />
+      <CompanyListField form={form} name="channel" label="Channel" names={channels} />
     </FormSheet>
   );
 }

@@ -8,11 +8,14 @@ import { AgendaCard } from './AgendaCard.js';
 import { DueBadge } from './DueBadge.js';
 import { ReadOnlyTaskSheet, TaskSheet } from './TaskSheet.js';
 
+const DOUBLE_TAP_INTERVAL_MS = 500;
+
 /** isChecked is optimistic while the write is pending. */
 function useTaskCheckbox(task) {
   const showToast = useShowToast();
   const { haptics } = useServices().device;
-  const [saveTask, { data: savedTask, originalArgs: lastChange, isLoading }] = useSaveTaskMutation();
+  const [saveTask, { data: savedTask, originalArgs: lastChange, isLoading, startedTimeStamp }] =
+    useSaveTaskMutation();
   // The list recycles rows, so the last write may belong to another task.
   const isSameTask = lastChange?.id === task.id;
   const latestTask = isSameTask && savedTask?.version > task.version ? savedTask : task;
@@ -20,6 +23,8 @@ function useTaskCheckbox(task) {
   const invertDone = (record) => saveTask({ id: record.id, record, values: { done: !record.done } }).unwrap();
   const undoAction = useToastAction(invertDone);
   const toggleAction = useToastAction(async () => {
+    // A lead's next follow-up replaces the completed one, which can happen between the taps of a double tap.
+    if (!isSameTask && Date.now() - startedTimeStamp < DOUBLE_TAP_INTERVAL_MS) return;
     const updatedTask = await invertDone(latestTask);
     if (!updatedTask.done) return;
     haptics.playSuccess();

@@ -12,12 +12,11 @@ export function buildOpenQuoteEntry(quote) {
     : null;
 }
 
-/** Returns a { currency, amount, count } for each currency of the lead's open, unexpired quotes. */
+/** Returns a { currency, amount } for each currency of the lead's open, unexpired quotes. */
 export function listOpenQuoteValues({ openQuotes }, currentDate) {
   const entries = Object.values(openQuotes).filter(({ validUntil }) => validUntil >= currentDate);
   return groupItems(entries, ({ currency }) => currency).map((group) => ({
     currency: group[0].currency,
     amount: sumDecimals(group.map(({ amountPayable }) => amountPayable)).toFixed(2),
-    count: group.length,
   }));
 }

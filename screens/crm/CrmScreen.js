@@ -32,11 +32,16 @@ export function CrmScreen({ navigation }) {
   const leadsQuery = useListLeadsInfiniteQuery({ ownerId, status, searchText, includesNextTask: true });
   const { user } = useSession();
   const dueTaskCount = useDueTaskCount();
-  const addLead = () => navigation.navigate('LeadForm');
 
   function clearFilters() {
     setStatus('');
     clearSearch();
+  }
+
+  function addLead() {
+    // A filter could hide the new lead.
+    clearFilters();
+    navigation.navigate('LeadForm');
   }
 
   function openSpreadsheetMenu() {

@@ -1,12 +1,11 @@
+import { CompanyListField } from '../../components/crm/CompanyListField.js';
 import { LeadPhoneField } from '../../components/crm/LeadPhoneField.js';
 import { useLeadForm } from '../../components/crm/useLeadForm.js';
 import {
   Card,
   FormScreen,
-  listNameOptions,
   listOptions,
   OptionField,
-  Row,
   TextField,
   useShowToast,
 } from '../../components/ui/index.js';
@@ -55,38 +54,10 @@ export function LeadFormScreen({ navigation, route }) {
         <TextField form={form} name="siteAddress" label="Site address" type="name" placeholder="Optional" />
       </Card>
       <Card gap="sm">
-        <Row align="flex-start">
-          <OptionField
-            form={form}
-            name="status"
-            label="Status"
-            options={listOptions(LEAD_STATUS_LABELS)}
-            fill
-          />
-          <OptionField
-            form={form}
-            name="source"
-            label="Source"
-            options={listNameOptions(company.leadSources)}
-            fill
-          />
-        </Row>
-        <Row align="flex-start">
-          <OptionField
-            form={form}
-            name="channel"
-            label="Channel"
-            options={listNameOptions(company.channels)}
-            fill
-          />
-          <OptionField
-            form={form}
-            name="region"
-            label="Region"
-            options={listNameOptions(company.regions)}
-            fill
-          />
-        </Row>
+        <OptionField form={form} name="status" label="Status" options={listOptions(LEAD_STATUS_LABELS)} />
+        <CompanyListField form={form} name="source" label="Source" names={company.leadSources} />
+        <CompanyListField form={form} name="channel" label="Channel" names={company.channels} />
+        <CompanyListField form={form} name="region" label="Region" names={company.regions} />
       </Card>
     </FormScreen>
   );

@@ -11,6 +11,7 @@ import {
   Notice,
   PagedList,
   SectionHeader,
+  Spinner,
 } from '../../components/ui/index.js';
 import { getTaskGroup } from '../../domain/crm/tasks.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
@@ -30,8 +31,8 @@ const GROUP_HEADERS = {
 const QUERY_OPTIONS = { refetchOnMountOrArgChange: true };
 
 /** Returns { id, group, task, quote, lead } rows in the order of GROUP_HEADERS, each with one of the three records. */
-function listRows(tasks, nextSteps, currentTime) {
-  const { quotes = [], leads = [] } = nextSteps ?? {};
+function listRows(tasks, nextStepsQuery, currentTime) {
+  const { quotes = [], leads = [] } = nextStepsQuery.data ?? {};
   const buildTaskRow = (task) =>
     task.isUnreadable
       ? { ...task, group: 'unreadable' }
@@ -41,9 +42,11 @@ function listRows(tasks, nextSteps, currentTime) {
     ...quotes.map((quote) => ({ id: `quote:${quote.id}`, group: 'nextSteps', quote })),
     ...leads.map((lead) => ({ id: `lead:${lead.id}`, group: 'nextSteps', lead })),
   ];
-  return [...Object.keys(GROUP_HEADERS), 'unreadable'].flatMap((group) =>
-    rows.filter((row) => row.group === group),
-  );
+  // Upcoming tasks wait for the next steps, which would otherwise move them from under a tap.
+  const groups = nextStepsQuery.isLoading
+    ? ['overdue', 'today']
+    : [...Object.keys(GROUP_HEADERS), 'unreadable'];
+  return groups.flatMap((group) => rows.filter((row) => row.group === group));
 }
 
 export function TasksScreen({ navigation }) {
@@ -54,7 +57,7 @@ export function TasksScreen({ navigation }) {
   const nextStepsQuery = useGetNextStepsQuery(currentDate, QUERY_OPTIONS);
   const { refetch: refetchNextSteps } = nextStepsQuery;
   const rows = tasksQuery.currentData
-    ? listRows(getPagedItems(tasksQuery.currentData), nextStepsQuery.data, currentTime)
+    ? listRows(getPagedItems(tasksQuery.currentData), nextStepsQuery, currentTime)
     : [];
 
   // The user takes a next step on another screen.
@@ -105,7 +108,7 @@ export function TasksScreen({ navigation }) {
         header={header}
         gap="sm"
         topGap="lg"
-        emptyState={nextStepsQuery.data ? emptyState : null}
+        emptyState={nextStepsQuery.data ? emptyState : nextStepsQuery.isLoading && <Spinner />}
       />
     </DetailLayout>
   );

@@ -1,3 +1,5 @@
+import { omitFields } from '../../domain/common/changes.js';
+import { api } from '../../store/api.js';
 import {
   buildActivity,
   buildAttachment,
@@ -31,6 +33,16 @@ function seedTasks(count) {
     buildTask({ id: `task-${number}`, dueAt: new Date(Date.UTC(2099, 0, number)) });
   return seedDocuments('Task', buildRecords(count, buildNumberedTask));
 }
+
+test('a new lead is listed before the list has reloaded', async () => {
+  await phone.runQuery('listLeads', LEAD_LIST_KEY);
+  const values = omitFields(buildLead(), ['id']);
+
+  await phone.runMutation('saveLead', { id: 'lead-2', record: null, values }).unwrap();
+
+  const { data } = api.endpoints.listLeads.select(LEAD_LIST_KEY)(phone.store.getState());
+  expect(listIds(data.pages[0].items)).toEqual(['lead-2', 'lead-1']);
+});
 
 describe('with every task query subscribed', () => {
   beforeEach(async () => {

@@ -23,13 +23,14 @@ function renderTasks({
   leads = [],
   phone = '+919000000001',
   monthlyTarget = null,
+  getNextSteps = async () => ({ quotes, leads }),
 } = {}) {
   const services = {
     catalogue: { listProducts: async () => [] },
     quotes: { getClient: async () => ({ name: 'Banyan Design Studio', phone }) },
     tasks: {
       listOpenTasks: async () => ({ items: tasks, nextCursor: null }),
-      getNextSteps: async () => ({ quotes, leads }),
+      getNextSteps,
       getOwnSalesFigures: async () => ({ currencies: SALES }),
       saveTask: async ({ record, values }) => ({
         ...record,
@@ -53,7 +54,7 @@ test('a completed task keeps its position, so a second tap cannot reach the next
   expect(secondCheckbox).not.toBeChecked();
 });
 
-test('next steps stand between today’s tasks and the upcoming ones', async () => {
+test('next steps are listed between today’s tasks and the upcoming ones', async () => {
   const quote = buildQuote({
     status: 'sent',
     validUntil: '2027-01-11',
@@ -72,6 +73,15 @@ test('next steps stand between today’s tasks and the upcoming ones', async () 
   expect(screen.root).toHaveTextContent(
     /Today.*Expires in 2 days.*Approved, no order yet.*Meera IyerNew lead, no task.*Upcoming/,
   );
+});
+
+test('shows today’s tasks, but no upcoming ones, while the next steps load', async () => {
+  renderTasks({
+    tasks: [buildTaskRecord(), buildTaskRecord({ id: 'task-2', dueAt: Date.parse('2099-01-01') })],
+    getNextSteps: () => new Promise(() => {}),
+  });
+
+  expect(await screen.findAllByRole('checkbox')).toHaveLength(1);
 });
 
 test.each([

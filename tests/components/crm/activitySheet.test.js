@@ -122,7 +122,7 @@ test('uploads files in order, and repeats only the one that failed', async () =>
   ]);
 });
 
-test('a call takes a common outcome and completes the due task', async () => {
+test('a call stores a common outcome and completes the due task', async () => {
   const { services, onClose } = renderActivitySheet({
     lead: { nextTask: buildTask({ title: 'Call back', dueAt: 0 }) },
   });

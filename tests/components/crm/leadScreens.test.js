@@ -12,12 +12,13 @@ import {
   screen,
   waitFor,
 } from '../../helpers/components/index.js';
+import { buildSavedRecord, createSaveStub } from '../../helpers/components/saveStubs.js';
 
 const buildPage = (items) => ({ items, nextCursor: null });
 
-function renderLead({ quotes = [], nextTask = null, services }) {
+function renderLead({ quotes = [], nextTask = null, laterTasks = [], services }) {
   const leads = {
-    getLead: async () => ({ ...buildLead({ createdAt: 0, updatedAt: 0 }), nextTask, laterTasks: [] }),
+    getLead: async () => ({ ...buildLead({ createdAt: 0, updatedAt: 0 }), nextTask, laterTasks }),
     listLeadRecords: async ({ collectionName }) => buildPage(collectionName === 'Quote' ? quotes : []),
     saveLead: jest.fn(async ({ record, values }) => ({ ...record, ...values })),
     getOpenRecords: async () => ({ tasks: [nextTask].filter(Boolean), quotes }),
@@ -55,14 +56,7 @@ test('the timeline shows a quote’s steps, and opens its order', async () => {
 });
 
 test('saving an activity again after a failed follow-up completes no other task', async () => {
-  const buildSavedRecord = async ({ id, record, values }) => ({
-    ...record,
-    ...values,
-    id,
-    version: (record?.version ?? 0) + 1,
-  });
-  const saveTask = jest
-    .fn(buildSavedRecord)
+  const saveTask = createSaveStub()
     .mockImplementationOnce(buildSavedRecord)
     .mockRejectedValueOnce(new ServiceError('unconfirmed', 'The commit timed out'));
   const services = {
@@ -92,6 +86,35 @@ test('labels the earliest open task as the next follow-up', async () => {
   renderLead({ nextTask: buildTask({ dueAt: 0 }) });
 
   expect(await screen.findByText('Next follow-up')).toBeOnTheScreen();
+});
+
+test('a double tap completes one task, although the next has replaced it', async () => {
+  const saveTask = createSaveStub();
+  renderLead({
+    nextTask: buildTask({ title: 'Call back', dueAt: 0 }),
+    laterTasks: [buildTask({ id: 'task-2', title: 'Send samples', dueAt: 1 })],
+    services: { tasks: { saveTask } },
+  });
+  const firstTapTime = Date.now();
+  await pressElement('checkbox', 'Call back');
+  await screen.findByText('Task completed');
+
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(firstTapTime + 200);
+  await pressElement('checkbox', 'Send samples');
+  clock.mockRestore();
+
+  await screen.findByRole('checkbox', { name: 'Send samples', checked: false });
+  expect(saveTask).toHaveBeenCalledTimes(1);
+});
+
+test('shows that a status change is being saved', async () => {
+  const { leads } = renderLead({});
+  leads.saveLead.mockReturnValueOnce(new Promise(() => {}));
+  await pressButton('Status: New');
+
+  await pressElement('radio', 'Qualified');
+
+  expect(await screen.findByText('Saving…')).toBeOnTheScreen();
 });
 
 describe('marking a lead with a task and a sent quote lost', () => {
@@ -145,6 +168,15 @@ test('a lead’s card shows its last contact and open quote value', async () => 
   expect(await screen.findByRole('button', { name: 'Banyan Design Studio' })).toHaveTextContent(
     /Last contact: 10 Jun 2024.*₹16,000 open/,
   );
+});
+
+test('"New lead" clears the status filter', async () => {
+  renderLeads([]);
+  await pressElement('tab', 'Won');
+
+  await pressButton('New lead');
+
+  expect(await screen.findByRole('tab', { name: 'All', selected: true })).toBeOnTheScreen();
 });
 
 test('an admin is not asked to add a colleague’s first lead', async () => {

@@ -47,6 +47,14 @@ test('the lead form warns about a phone number that lacks a digit', async () => 
   expect(await screen.findByText(/^Check this number/)).toBeOnTheScreen();
 });
 
+test('the lead form hides a field whose company list is empty', async () => {
+  renderScreen(LeadFormScreen, { company: { leadSources: [] } });
+
+  await screen.findByLabelText(/^Channel/);
+
+  expect(screen.queryByLabelText(/^Source/)).not.toBeOnTheScreen();
+});
+
 test('an activity is not created again when only its follow-up failed', async () => {
   const saveActivity = createSaveStub();
   const saveTask = createSaveStub().mockRejectedValueOnce(
@@ -73,7 +81,7 @@ test('an activity is not created again when only its follow-up failed', async ()
   expect(saveActivity.mock.calls).toMatchObject([[{ record: null }], [{ record: { version: 1 } }]]);
 });
 
-test('an activity that came without attachments reads them in pages', async () => {
+test('an activity loaded without attachments reads them in pages', async () => {
   const listActivityAttachments = jest
     .fn()
     .mockResolvedValueOnce({ items: [buildAttachment()], nextCursor: { id: 'attachment-1' } })
@@ -93,7 +101,7 @@ test('an activity that came without attachments reads them in pages', async () =
 describe('a task', () => {
   const task = buildTask({ dueAt: 0 });
 
-  test('is ticked before the response arrives', async () => {
+  test('is checked before the response arrives', async () => {
     const saveTask = createSaveStub();
     holdNextCall(saveTask, buildSavedRecord);
     renderComponent(<TaskCard task={task} />, { services: { tasks: { saveTask } } });

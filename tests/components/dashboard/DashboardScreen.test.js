@@ -78,7 +78,7 @@ test('compares the running quarter with the same days of last year', () => {
   expect(screen.getByLabelText('Q4: ₹16,645, last year ₹33,290')).toBeOnTheScreen();
 });
 
-test('shows a rise in the success colour', () => {
+test('shows an increase in the success colour', () => {
   expect(screen.getAllByText('19%')[0]).toHaveStyle({ color: '#17692F' });
 });
 
@@ -99,14 +99,14 @@ test('shows the open quotes and the loss reasons', async () => {
   expect(screen.getByText('2 leads · 1 quote')).toBeOnTheScreen();
 });
 
-describe('narrowed to January', () => {
+describe('filtered to January', () => {
   beforeEach(async () => {
     await pressButton('Choose a month');
     await pressElement('radio', 'January 2027');
     await screen.findByLabelText('Revenue ₹16,645, down 50% on last year');
   });
 
-  test('shows a fall in the error colour', () => {
+  test('shows a decrease in the error colour', () => {
     expect(screen.getAllByText('50%')[0]).toHaveStyle({ color: '#B3261E' });
   });
 
