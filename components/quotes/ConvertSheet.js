@@ -22,6 +22,7 @@ import {
   useOpenSheet,
   useShowToast,
 } from '../ui/index.js';
+import { useConfirmVersion } from './useConfirmVersion.js';
 import { useConvertForm } from './useConvertForm.js';
 
 function SignatureField({ quote, signature, onChange }) {
@@ -41,6 +42,7 @@ function SignatureField({ quote, signature, onChange }) {
 
 /** Converts quote, which is approved, and closes with { orderId }. */
 export function ConvertSheet({ quote, onClose }) {
+  const confirmVersion = useConfirmVersion();
   const showToast = useShowToast();
   const { company, currentDate } = useSession();
   const form = useConvertForm(quote);
@@ -48,7 +50,7 @@ export function ConvertSheet({ quote, onClose }) {
   const [signature, setSignature] = useState(null);
   const [closesFollowUps, setClosesFollowUps] = useState(true);
   const { data: tasks = [] } = useListQuoteTasksQuery(getRootQuoteId(quote));
-  const [convertQuote] = useConvertQuoteMutation();
+  const [requestConversion] = useConvertQuoteMutation();
   const [saveTask] = useSaveTaskMutation();
 
   async function closeFollowUp(task) {
@@ -58,9 +60,20 @@ export function ConvertSheet({ quote, onClose }) {
     }
   }
 
+  /** Another device may have sent a revision since the sheet opened. */
+  async function convertQuote(conversion) {
+    try {
+      return await requestConversion(conversion).unwrap();
+    } catch (error) {
+      const storedQuote = error.conflict?.storedRecord;
+      if (!storedQuote || !(await confirmVersion(storedQuote, 'Order this one'))) throw error;
+      return convertQuote({ ...conversion, quote: storedQuote });
+    }
+  }
+
   async function confirmOrder({ advance, ...details }) {
     const conversion = { quote, details, advance: advance && { ...advance, id: advanceId }, signature };
-    const { orderId, hasIgnoredInput } = await convertQuote(conversion).unwrap();
+    const { orderId, hasIgnoredInput } = await convertQuote(conversion);
     if (hasIgnoredInput) {
       showToast({
         message: 'This order was already confirmed. Check its details and payments.',

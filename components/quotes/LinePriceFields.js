@@ -15,7 +15,8 @@ export function LinePriceFields({ lineForm: { form, input, pricedLine, updateInp
 
   function buildLinkedFieldProps(name, derivedValue) {
     function changeText(text) {
-      updateInput({ priceField: name, [name]: text, ...(name === 'netRate' && { rateUnit }) });
+      const fixesRateUnit = name === 'netRate' && form.getValues('rateUnit') === null;
+      updateInput({ priceField: name, [name]: text, ...(fixesRateUnit && { rateUnit }) });
       form.trigger(['discountPct', 'netRate']);
     }
 

@@ -52,10 +52,11 @@ function DerivedArea({ line, lines, rooms }) {
 }
 
 /**
- * Closes with { action: 'submit', line } after the optional onSubmit(line) resolves. With stepLabel the line is one of a
- * series, and it can close with { action: 'skip' } from minSkipTime on. With isExistingLine it takes the quote's priceList, lines and rooms,
- * and can close with { action: 'remove' }; a submit may then add `alternative`, a new line, or `nextAction`, the name of
- * one of lineActions ({ name, label, icon }).
+ * With isExistingLine, it also takes the quote's priceList, lines and rooms. Closes with one of:
+ * - { action: 'submit', line }, after the optional onSubmit(line) resolves. An existing line may add `alternative`,
+ *   a new line, or `nextAction`, the name of one of lineActions ({ name, label, icon }).
+ * - { action: 'remove' }, for an existing line.
+ * - { action: 'skip' }, for a line of a series, which has a stepLabel.
  */
 export function QuoteLineSheet({
   line: initialLine,
@@ -67,7 +68,6 @@ export function QuoteLineSheet({
   rooms = [],
   lineActions = [],
   stepLabel,
-  minSkipTime = 0,
   onSubmit,
   onClose,
 }) {
@@ -88,10 +88,6 @@ export function QuoteLineSheet({
     if (!values.retained && values.method !== 'boxes') rememberAreaUnit(editedLine.measurement.unit);
     haptics.playSuccess();
     onClose({ action: 'submit', line: editedLine, ...resultFields });
-  }
-
-  function skipLine() {
-    if (Date.now() >= minSkipTime) onClose({ action: 'skip' });
   }
 
   function pickTile(title, lineCount) {
@@ -148,7 +144,12 @@ export function QuoteLineSheet({
       submitLabel={joinDetails(isExistingLine ? 'Update line' : 'Add to quote', lineTotal)}
       onSubmit={(values) => submitLine(values)}
     >
-      {stepLabel && <SectionHeader title={stepLabel} action={{ label: 'Skip', onPress: skipLine }} />}
+      {stepLabel && (
+        <SectionHeader
+          title={stepLabel}
+          action={{ label: 'Skip', onPress: () => onClose({ action: 'skip' }) }}
+        />
+      )}
       {line.surface || line.alternativeToLineId ? (
         <DerivedArea line={line} lines={lines} rooms={rooms} />
       ) : (

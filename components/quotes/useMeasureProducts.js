@@ -4,8 +4,6 @@ import { buildLine } from '../../domain/quotes/quoteDrafts.js';
 import { ConfirmSheet, ScreenOpenContext, useOpenSheet } from '../ui/index.js';
 import { useOpenLineSheet } from './QuoteLineSheet.js';
 
-const DOUBLE_TAP_INTERVAL_MS = 500;
-
 /**
  * Returns measureProducts(products, priceList, overallDiscountPct), which asks for each product's area in turn
  * and resolves with the lines. Ending a series early needs a confirmation, and keeps the lines entered so far.
@@ -27,7 +25,6 @@ export function useMeasureProducts() {
   return async function measureProducts(products, priceList, overallDiscountPct = '0') {
     const isSeries = products.length > 1;
     const lines = [];
-    let lastSkipTime = -Infinity;
     let index = 0;
 
     while (index < products.length) {
@@ -36,11 +33,8 @@ export function useMeasureProducts() {
         currency: priceList.currency,
         overallDiscountPct,
         stepLabel: isSeries ? `Product ${index + 1} of ${products.length}` : null,
-        // The second tap of a double tap lands on the next sheet's Skip button.
-        minSkipTime: lastSkipTime + DOUBLE_TAP_INTERVAL_MS,
       });
       if (action === 'submit') lines.push(line);
-      if (action === 'skip') lastSkipTime = Date.now();
       if (action !== 'dismiss') index += 1;
       else if (!isSeries || !isScreenOpen() || (await confirmEarlyEnd(products.length - index))) break;
     }

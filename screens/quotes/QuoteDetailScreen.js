@@ -1,6 +1,6 @@
 import { formatCalendarDate } from '../../domain/common/formatting.js';
 import { calculateQuoteTotals } from '../../domain/quotes/pricing.js';
-import { hasOrderOnOtherVersion } from '../../domain/quotes/quoteChains.js';
+import { hasOrderOnOtherVersion, isQuoteOpen } from '../../domain/quotes/quoteChains.js';
 import { getQuoteStatus } from '../../domain/quotes/quoteStatus.js';
 import { useSession } from '../../hooks/useSession.js';
 import {
@@ -38,6 +38,7 @@ export function QuoteDetailScreen({ quote, isAccepted, refetch }) {
   const isOwner = quote.ownerId === user.id;
   const nextAction = isOwner && NEXT_ACTIONS[hasOrderOnOtherVersion(quote) ? 'ordered' : status];
   const canChooseAlternative = isOwner && quote.confirmedOrderId === null;
+  const canMessageClient = isOwner && status === 'sent' && isQuoteOpen(quote);
   const title = quote.number ?? 'Quote';
 
   function openMenu() {
@@ -47,6 +48,11 @@ export function QuoteDetailScreen({ quote, isAccepted, refetch }) {
         description: 'Starts a revision at current prices',
         icon: 'edit-2',
         onPress: commands.reviseQuote,
+      },
+      canMessageClient && {
+        label: 'Message on WhatsApp',
+        icon: 'message-circle',
+        onPress: commands.messageClient,
       },
       { label: 'Duplicate for another client', icon: 'copy', onPress: commands.duplicateQuote },
       { label: 'Save PDF to files', icon: 'download', onPress: commands.savePdf },

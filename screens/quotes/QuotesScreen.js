@@ -77,7 +77,7 @@ export function QuotesScreen({ navigation }) {
       >
         <SearchField label="Search quotes" placeholder="Number, client, company or site" {...fieldProps} />
       </BrandHeader>
-      <ChipBar action={{ icon: 'more-vertical', label: 'Export', onPress: exportQuotes }}>
+      <ChipBar action={{ icon: 'download', label: 'Export', onPress: exportQuotes }}>
         {ownerChip}
         {/* A search covers every status, so no tab is selected during one. */}
         <ChipTabs

@@ -93,7 +93,7 @@ test('Undo restores a removed item', async () => {
   expect(await screen.findByText('₹840.00')).toBeOnTheScreen();
 });
 
-test('a 31st item is refused', async () => {
+test('rejects a 31st item', async () => {
   renderEditor({
     initialExtras: Array.from({ length: 30 }, (_, index) => ({ ...EXTRA, id: `extra-${index}` })),
   });

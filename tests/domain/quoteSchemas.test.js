@@ -41,7 +41,7 @@ test.each([
   ['discountPct', '-1', 'Enter 0 or more'],
   ['discountPct', '2.125', 'Use up to 2 decimal places'],
   ['discountPct', '30.01', 'Your discount limit is 30%'],
-])('refuses %s %j with "%s"', (fieldName, text, expectedMessage) => {
+])('rejects %s %j with "%s"', (fieldName, text, expectedMessage) => {
   expect(() => validateLine({ [fieldName]: text })).toThrow(expectedMessage);
 });
 

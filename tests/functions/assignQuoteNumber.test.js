@@ -89,7 +89,7 @@ test.each([
   [{ quoteId: 1 }, 'invalid-argument'],
   [{ quoteId: 'quote-1/a/b' }, 'invalid-argument'],
   [{ quoteId: 'missing' }, 'not-found'],
-])('refuses the input %j as %s', async (data, code) => {
+])('rejects the input %j as %s', async (data, code) => {
   await expect(requestNumber(owner, data)).rejects.toMatchObject({
     code,
     details: { userMessage: expect.any(String) },

@@ -74,7 +74,7 @@ test('marks the lead won', async () => {
   expect(await findDocument('Lead/lead-1')).toMatchObject({ status: 'won', version: 2 });
 });
 
-test('clears the loss of a lead that orders after all', async () => {
+test('clears the loss of a lost lead', async () => {
   await seedDocuments('Lead', [buildLead({ status: 'lost', lossReason: 'No response', lostAt: new Date() })]);
   await seedApprovedQuote();
 
@@ -83,7 +83,7 @@ test('clears the loss of a lead that orders after all', async () => {
   expect(await findDocument('Lead/lead-1')).toMatchObject({ status: 'won', lossReason: null, lostAt: null });
 });
 
-test('refuses a quote at midnight after validUntil in the company time zone', async () => {
+test('rejects a quote at midnight after validUntil in the company time zone', async () => {
   await seedApprovedQuote();
 
   await expect(runConversion({ instant: new Date('2026-06-15T18:30:00Z') })).rejects.toThrow(
@@ -109,7 +109,7 @@ test.each([
   ['lineTotal 1.00', { lines: [buildQuoteLine({ lineTotal: '1.00' })] }],
   ['total 1.00', { total: '1.00' }],
   ['priceListId dealer', { lines: [buildQuoteLine({ priceListId: 'dealer' })] }],
-])('refuses a quote with %s', async (expectedMessage, overrides) => {
+])('rejects a quote with %s', async (expectedMessage, overrides) => {
   await seedApprovedQuote(overrides);
 
   await expect(runConversion()).rejects.toThrow(expectedMessage);
@@ -135,7 +135,7 @@ test('stores brand totals that sum to the total for any brand text', async () =>
 test.each([
   ['quote-1', 'quote-2'],
   ['quote-2', 'quote-1'],
-])('after %s is ordered, refuses %s of the same revision chain', async (firstId, secondId) => {
+])('after %s is ordered, rejects %s of the same revision chain', async (firstId, secondId) => {
   await Promise.all([seedApprovedQuote(), seedApprovedRevision()]);
   await runConversion({ quoteId: firstId });
 

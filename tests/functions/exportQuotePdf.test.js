@@ -94,7 +94,7 @@ test.each([
   ['Product ID is not a valid document ID', { lines: [buildQuoteLine({ productId: '__reserved__' })] }],
   ['has duplicate lineIds', { lineIds: ['line-1', 'line-1'] }],
   ['has no lineIds', { lines: [] }],
-])('refuses an inconsistent quote: %s', async (expectedMessage, overrides) => {
+])('rejects an inconsistent quote: %s', async (expectedMessage, overrides) => {
   await seedQuote(overrides);
 
   await expect(requestExport(owner)).rejects.toMatchObject({

@@ -17,6 +17,6 @@ test('accepts the exact conversion of an area entered with four decimals', async
   expect(lines).toMatchObject([{ areaM2: '14.399980490304', boxes: 11 }]);
 });
 
-test('refuses a rounded conversion', async () => {
+test('rejects a rounded conversion', async () => {
   await expect(verifyConvertedArea('14.4')).rejects.toThrow('has areaM2 14.4, expected 14.399980490304');
 });

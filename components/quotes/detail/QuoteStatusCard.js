@@ -1,7 +1,6 @@
 import { hasOrderOnOtherVersion } from '../../../domain/quotes/quoteChains.js';
 import { Button, Card, Divider, Notice, Row, SecondaryText } from '../../ui/index.js';
 import { ClientSummary } from '../ClientSummary.js';
-import { QuoteMessageButton } from '../QuoteMessageButton.js';
 import { QuoteStatusBadge } from '../QuoteStatusBadge.js';
 import { StatusTimeline } from './StatusTimeline.js';
 
@@ -29,7 +28,6 @@ export function QuoteStatusCard({ quote, status, isOwner, isAccepting, onAccept,
             isLoading={isAccepting}
             onPress={onAccept}
           />
-          {quote.supersededBy === null && <QuoteMessageButton quote={quote} />}
           <Row wrap>
             <Button label="Mark rejected" variant="outline" fill onPress={onReject} />
             <Button label="Convert to order" variant="outline" fill isDisabled />

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { formatCurrency } from '../../../domain/common/formatting.js';
 import { rejectionSchema } from '../../../domain/quotes/quoteSchemas.js';
 import { useServices } from '../../../hooks/useServices.js';
 import { useSession } from '../../../hooks/useSession.js';
@@ -8,36 +7,28 @@ import { useStableCallback } from '../../../hooks/useStableCallback.js';
 import { useChangeQuoteStatusMutation, useExportQuotePdfMutation } from '../../../store/quoteApi.js';
 import { useFileActions } from '../../media/useFileActions.js';
 import { ConvertSheet } from '../ConvertSheet.js';
-import { ConfirmSheet, useCommands, useOpenSheet, useShowToast } from '../../ui/index.js';
+import { useCommands, useOpenSheet, useShowToast } from '../../ui/index.js';
+import { useQuoteMessage } from '../QuoteMessageButton.js';
 import { ReasonSheet } from '../ReasonSheet.js';
+import { useConfirmVersion } from '../useConfirmVersion.js';
 import { useCopyQuote } from '../useCopyQuote.js';
-import { formatNewerVersion } from './NewerVersionNotice.js';
 
 /** With isAccepted, acceptQuote starts on mount: the editor has just sent the quote for "Client accepted". */
 export function useDetailCommands(quote, { isAccepted }) {
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
+  const confirmVersion = useConfirmVersion();
   const showToast = useShowToast();
   const { haptics } = useServices().device;
-  const { locale, lossReasons } = useSession().company;
+  const { lossReasons } = useSession().company;
   const { shareFile, saveFile } = useFileActions();
   const { reviseQuote, duplicateQuote, chooseAlternative } = useCopyQuote();
+  const { messageClient } = useQuoteMessage(quote);
   const [changeStatus] = useChangeQuoteStatusMutation();
   const [exportQuotePdf] = useExportQuotePdfMutation();
-  const amountText = formatCurrency(quote.amountPayable, quote.currency, locale);
-
-  /** A client may return to a superseded version, so the user first sees the newer one's number and total. */
-  async function confirmVersion(confirmLabel) {
-    if (!quote.supersededBy) return true;
-    return openSheet(ConfirmSheet, {
-      title: 'There is a newer version',
-      message: `This quote (${amountText}) was superseded by ${formatNewerVersion(quote.supersededBy, locale)}. Continue only if ${quote.clientName} chose this earlier one.`,
-      confirmLabel,
-    });
-  }
 
   async function markApproved() {
-    if (!(await confirmVersion('Approve this one'))) return;
+    if (!(await confirmVersion(quote, 'Approve this one'))) return;
     await changeStatus({ quote, status: 'approved' }).unwrap();
     showToast({ message: 'Marked approved' });
   }
@@ -62,12 +53,12 @@ export function useDetailCommands(quote, { isAccepted }) {
   }
 
   async function convertToOrder() {
-    if (!(await confirmVersion('Order this one'))) return;
+    if (!(await confirmVersion(quote, 'Order this one'))) return;
     await openConvertSheet(quote);
   }
 
   async function acceptQuote() {
-    if (!(await confirmVersion('Order this one'))) return;
+    if (!(await confirmVersion(quote, 'Order this one'))) return;
     await openConvertSheet(await changeStatus({ quote, status: 'approved' }).unwrap());
   }
 
@@ -76,6 +67,7 @@ export function useDetailCommands(quote, { isAccepted }) {
     markApproved,
     markRejected,
     convertToOrder,
+    messageClient,
     openOrder: () => navigation.navigate('OrderDetail', { orderId: quote.confirmedOrderId ?? quote.orderId }),
     reviseQuote: () => reviseQuote(quote),
     duplicateQuote: () => duplicateQuote(quote),

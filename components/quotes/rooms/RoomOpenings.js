@@ -45,12 +45,14 @@ function OpeningFields({ form, scale, index, kind, onRemove }) {
         type="integer"
         fill
       />
-      <IconButton icon="x" label={`Remove ${title}`} variant="plain" onPress={onRemove} />
+      <Column justify="center">
+        <IconButton icon="x" label={`Remove ${title}`} variant="plain" onPress={onRemove} />
+      </Column>
     </>
   );
 
   return (
-    <Column gap="xs">
+    <Column gap="sm">
       <SecondaryText>{`Less ${label.toLowerCase()}`}</SecondaryText>
       <FieldRow form={form} fieldNames={fitsOneRow ? [...sizeNames, countName] : sizeNames}>
         {renderDimension('width', 'Width')}

@@ -48,6 +48,24 @@ test('an overpayment shows the balance at the field', async () => {
   expect(await screen.findByText('This is more than the balance of ₹10,000.00')).toBeOnTheScreen();
 });
 
+test('Full balance follows another device’s payment after a rejected save', async () => {
+  const storedFields = {};
+  const updateOrder = renderOrder(storedFields).mockImplementationOnce(async () => {
+    storedFields.payments = [ADVANCE, { ...ADVANCE, id: 'payment-2' }];
+    throw new ServiceError('invalid-request', 'payments exceed amountPayable', 'This is too much.');
+  });
+  await pressButton('Note a payment');
+  await pressButton('Full balance');
+  await pressButton('Save payment');
+  await screen.findByText('Balance ₹4,000.00');
+
+  await pressButton('Full balance');
+  await pressButton('Save payment');
+
+  await screen.findByText('Balance due');
+  expect(updateOrder.mock.lastCall[0].values.payments).toMatchObject([ADVANCE, { amount: '4000.00' }]);
+});
+
 test('a retry sends the same payment ID', async () => {
   const updateOrder = renderOrder().mockRejectedValueOnce(
     new ServiceError('unconfirmed', 'updateOrder timed out'),

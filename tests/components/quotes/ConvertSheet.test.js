@@ -1,5 +1,5 @@
 import { ConvertSheet } from '../../../components/quotes/ConvertSheet.js';
-import { ServiceError } from '../../../services/ServiceError.js';
+import { ConflictError, ServiceError } from '../../../services/ServiceError.js';
 import {
   buildLead,
   buildOrder,
@@ -14,6 +14,7 @@ import {
   screen,
   waitFor,
 } from '../../helpers/components/index.js';
+import { buildQuoteRecord } from '../../helpers/components/quoteScreen.js';
 
 const lead = buildLead({ siteAddress: '4 Lake Road' });
 
@@ -40,7 +41,12 @@ function renderConvertSheet({ leadPromise = lead } = {}) {
     return services.orders.convertQuote.mock.lastCall[0];
   }
 
-  return { confirmOrder, saveTask: services.tasks.saveTask };
+  return {
+    confirmOrder,
+    onClose,
+    convertQuote: services.orders.convertQuote,
+    saveTask: services.tasks.saveTask,
+  };
 }
 
 test('confirms with the site address and the client’s last tax ID, and no advance', async () => {
@@ -103,4 +109,21 @@ test('leaves an unchecked follow-up open', async () => {
   await confirmOrder();
 
   expect(saveTask).not.toHaveBeenCalled();
+});
+
+test('names a revision that was sent meanwhile, then converts the stored version with the input', async () => {
+  const supersededBy = { id: 'quote-2', number: 'Q-2627-0002', amountPayable: '15000.00', currency: 'INR' };
+  const storedRecord = buildQuoteRecord({ status: 'approved', supersededBy, version: 4 });
+  const { convertQuote, onClose } = renderConvertSheet();
+  convertQuote.mockRejectedValueOnce(new ConflictError({ storedRecord, fieldNames: [], changes: {} }));
+  await fillFields({ Advance: '1000' });
+  await pressButton('Confirm order');
+  await screen.findByText(/superseded by Q-2627-0002 \(₹15,000.00\)/);
+
+  await pressButton('Order this one');
+
+  await waitFor(() => expect(onClose).toHaveBeenCalledWith({ orderId: 'order-2' }));
+  expect(convertQuote.mock.lastCall).toMatchObject([
+    { quote: { version: 4 }, advance: { amount: '1000.00' } },
+  ]);
 });

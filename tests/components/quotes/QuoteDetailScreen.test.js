@@ -10,6 +10,7 @@ import {
   buildQuoteLine,
   createDeferred,
   pressButton,
+  pressMenuAction,
   renderComponent,
   renderScreen,
   screen,
@@ -105,7 +106,7 @@ test('the WhatsApp message names the quote, the amount and the validity', async 
   Linking.openURL.mockResolvedValueOnce();
   renderQuote({ siteName: 'A & B #2', validUntil: '2099-06-15' });
 
-  await pressButton('Message on WhatsApp');
+  await pressMenuAction('Message on WhatsApp');
 
   await waitFor(() => expect(Linking.openURL).toHaveBeenCalled());
   const url = new URL(Linking.openURL.mock.lastCall[0]);

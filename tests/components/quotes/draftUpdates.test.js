@@ -17,7 +17,7 @@ import { renderQuote } from '../../helpers/components/quoteScreen.js';
 const COMBINED_DISCOUNT_MESSAGE = '30% and 30% overall make 51%. Your discount limit is 30%';
 const REPACKED_PRODUCT = buildProduct({ boxCoverageM2: '1.08' });
 
-test('one tap applies the current packing and tax', async () => {
+test('Update quote applies the current packing and tax', async () => {
   await renderQuote(
     { lines: [buildQuoteLine({ areaM2: '500' })], taxLabel: 'GST', taxRatePct: '18' },
     {

@@ -99,7 +99,7 @@ test('the input of a draft that another device sent can continue as a revision',
   ]);
 });
 
-test('the sent quote replaces the editor when an unconfirmed send turns out to have committed', async () => {
+test('the sent quote replaces the editor when an unconfirmed send has committed', async () => {
   const quotes = { sendQuote: buildFailingStub('unconfirmed'), getQuoteSummary: async () => SENT_QUOTE };
   const { onNavigate } = await renderQuote({}, { quotes });
 
