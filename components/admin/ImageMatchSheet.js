@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { matchFileNames } from '../../domain/catalogue/imageFileMatching.js';
 import { formatCount, formatTileVariant, joinDetails } from '../../domain/common/formatting.js';
+import { useBatchWrite } from '../../hooks/useBatchWrite.js';
 import { PickedFileThumbnail } from '../attachments/PickedFileThumbnail.js';
 import { ProductRow } from '../catalogue/ProductRow.js';
 import { ProductSearchSheet } from '../catalogue/ProductSearchSheet.js';
@@ -18,7 +19,6 @@ import {
   useOpenSheet,
 } from '../ui/index.js';
 import { useAddProductImage } from './useAddProductImage.js';
-import { useBatchWrite } from './useBatchWrite.js';
 
 function MatchProductSheet({ fileName, onClose }) {
   const renderProduct = (product) => (

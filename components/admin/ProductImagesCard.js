@@ -1,6 +1,7 @@
 import { listFaceUrls } from '../../domain/catalogue/productFaces.js';
 import { MAX_PRODUCT_IMAGE_COUNT } from '../../domain/common/limits.js';
 import { UserError } from '../../domain/common/UserError.js';
+import { useBatchWrite } from '../../hooks/useBatchWrite.js';
 import { useServices } from '../../hooks/useServices.js';
 import {
   useRemoveProductImageMutation,
@@ -23,7 +24,6 @@ import {
   useOpenSheet,
 } from '../ui/index.js';
 import { useAddProductImage } from './useAddProductImage.js';
-import { useBatchWrite } from './useBatchWrite.js';
 
 function ImageButton({ url, label, isFace, ...touchableProps }) {
   return (

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { splitIntoChunks } from '../../domain/common/arrays.js';
 import { IMPORT_BATCH_SIZE } from '../../domain/common/limits.js';
 import { UserError } from '../../domain/common/UserError.js';
+import { useBatchWrite } from '../../hooks/useBatchWrite.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { useApplyImportMutation, usePreviewImportQuery } from '../../store/adminApi.js';
-import { useBatchWrite } from './useBatchWrite.js';
 
 const OUTDATED_PREVIEW_MESSAGE = 'Products or prices have changed. Check the new preview, then import again.';
 

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { pickFields } from '../../domain/common/changes.js';
 import { formatCount, joinDetails } from '../../domain/common/formatting.js';
 import {
   Button,
@@ -24,7 +25,6 @@ const TAB_LABELS = {
   added: 'New',
   changed: 'Changed',
 };
-const TABS_HIDDEN_WHEN_EMPTY = ['questions', 'duplicates', 'changed'];
 const ANSWER_LABELS = {
   match: { rejection: 'New product', acceptance: 'Same product' },
   price: { rejection: 'Keep old price', acceptance: 'Use new price' },
@@ -70,7 +70,7 @@ function QuestionsSummary({ questions, onAnswer }) {
 }
 
 /**
- * The rows of an import preview by kind, below optionsCard. It opens on the first kind that has any.
+ * The rows of an import preview below optionsCard, with a tab for each kind that has any.
  * onAnswer receives a list of { code, kind, isAccepted } for the preview's questions.
  */
 export function ImportPreviewList({
@@ -90,10 +90,8 @@ export function ImportPreviewList({
   const countsByTab = Object.fromEntries(
     Object.entries(entriesByTab).map(([name, entries]) => [name, entries.length]),
   );
-  const tabName = chosenTab ?? Object.keys(TAB_LABELS).find((name) => countsByTab[name] > 0) ?? 'added';
-  const visibleTabs = Object.entries(TAB_LABELS).filter(
-    ([name]) => countsByTab[name] > 0 || !TABS_HIDDEN_WHEN_EMPTY.includes(name),
-  );
+  const tabNames = Object.keys(TAB_LABELS).filter((name) => countsByTab[name] > 0);
+  const tabName = tabNames.includes(chosenTab) ? chosenTab : tabNames[0];
 
   const renderEntry = ({ row, sheetName, name, summary, message, code, kind }) => (
     <Card>
@@ -132,7 +130,7 @@ export function ImportPreviewList({
       </ListItem>
       <ChipBar>
         <ChipTabs
-          labelsByValue={Object.fromEntries(visibleTabs)}
+          labelsByValue={pickFields(TAB_LABELS, tabNames)}
           countsByValue={countsByTab}
           value={tabName}
           onChange={setChosenTab}
@@ -143,14 +141,19 @@ export function ImportPreviewList({
 
   return (
     <List
-      items={entriesByTab[tabName]}
+      items={entriesByTab[tabName] ?? []}
       keyExtractor={(entry, index) => `${tabName}-${index}`}
       renderItem={renderEntry}
       ListHeaderComponent={header}
       gap="sm"
       topGap="md"
       emptyState={
-        <EmptyState icon="check" title="None" message="This file has no rows of this kind." isCompact />
+        <EmptyState
+          icon="check"
+          title="Nothing to import"
+          message="This file has no new or changed rows."
+          isCompact
+        />
       }
     />
   );

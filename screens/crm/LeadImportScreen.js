@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useBatchWrite } from '../../components/admin/useBatchWrite.js';
 import { ImportColumnsField } from '../../components/imports/ImportColumnsSheet.js';
 import { ImportLayout } from '../../components/imports/ImportLayout.js';
 import { ImportPreviewList } from '../../components/imports/ImportPreviewList.js';
@@ -7,6 +6,7 @@ import { Card, CheckboxRow } from '../../components/ui/index.js';
 import { splitIntoChunks } from '../../domain/common/arrays.js';
 import { formatCount } from '../../domain/common/formatting.js';
 import { LEAD_IMPORT_BATCH_SIZE, LEAD_IMPORT_FIELDS } from '../../domain/crm/leadImport.js';
+import { useBatchWrite } from '../../hooks/useBatchWrite.js';
 import { useApplyLeadImportMutation, usePreviewLeadImportQuery } from '../../store/leadImportApi.js';
 
 export function LeadImportScreen() {

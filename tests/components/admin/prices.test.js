@@ -139,6 +139,19 @@ describe('the import', () => {
     expect(applyImport.mock.lastCall[0].priceListId).toBe('trade');
   });
 
+  test('has tabs only for the kinds of row in the preview', async () => {
+    await chooseFile({ previewImport: async () => buildPreview(1) });
+
+    await screen.findByRole('tab', { name: 'Changed 1', selected: true });
+    expect(screen.queryByText('Errors')).not.toBeOnTheScreen();
+  });
+
+  test('shows the empty state for a preview without rows', async () => {
+    await chooseFile({ previewImport: async () => buildPreview(0) });
+
+    expect(await screen.findByText('Nothing to import')).toBeOnTheScreen();
+  });
+
   test('names the missing columns when most were found', async () => {
     const preview = buildPreview(1);
     const columnMapping = { ...preview.columnMapping, tags: null };

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { api } from '../../store/api.js';
+import { api } from '../store/api.js';
 
 /**
  * writeAll(requests) awaits sendRequest(request, previousResult) for each request in turn, stops at the first
