@@ -177,8 +177,7 @@ service cloud.firestore {
       return hasRole('super_admin') || priceListId in getData('User', request.auth.uid).priceListIds;
     }
 
-    function hasUsablePriceList(quote) {
-      let priceList = getData('PriceList', quote.priceListId);
+    function isUsablePriceList(priceList, quote) {
       return canAccessPriceList(quote.priceListId)
         && !priceList.isArchived
         && priceList.currency == quote.currency
@@ -448,7 +447,7 @@ service cloud.firestore {
           && hasValidEditableFields(quote)
           && isValidityWithinLimit(quote.validUntil)
           && hasValidClient(quote)
-          && hasUsablePriceList(quote);
+          && isUsablePriceList(getData('PriceList', quote.priceListId), quote);
       }
 
       // A draft stays editable after its price list expires or is unassigned.
@@ -459,7 +458,7 @@ service cloud.firestore {
           && hasValidEditableFields(quote)
           && (areUnchanged(['validUntil']) || isValidityWithinLimit(quote.validUntil))
           && (areUnchanged(['leadId']) || hasValidClient(quote))
-          && (areUnchanged(['priceListId', 'currency']) || hasUsablePriceList(quote));
+          && (areUnchanged(['priceListId', 'currency']) || isUsablePriceList(getData('PriceList', quote.priceListId), quote));
       }
 
       // A date ends last in UTC-12, 36 hours after it starts in UTC.
@@ -545,8 +544,8 @@ service cloud.firestore {
       }
 
       function hasListPrice(line, quote) {
-        return hasUsablePriceList(quote)
-          && line.unitPrice == getData('PriceList', line.priceListId).prices[line.productId];
+        let priceList = getData('PriceList', quote.priceListId);
+        return isUsablePriceList(priceList, quote) && line.unitPrice == priceList.prices[line.productId];
       }
 
       function isValidLine(line, isPriceUnchanged) {
