@@ -4,8 +4,8 @@ export const radii = { sm: 8, md: 12, lg: 16, xl: 24, pill: 999 };
 
 export const MIN_TOUCH_SIZE = 44;
 
-/** Centres a column of content on a tablet. */
-export const readableWidth = { width: '100%', maxWidth: 720, alignSelf: 'center' };
+/** Centres a column of content in a window that is wider than a portrait tablet. */
+export const readableWidth = { width: '100%', maxWidth: 840, alignSelf: 'center' };
 
 export const shadows = {
   card: '0 2px 8px rgba(0, 0, 0, 0.05)',

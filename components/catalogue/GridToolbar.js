@@ -18,11 +18,12 @@ const SORT_LABELS = {
   priceDescending: 'Highest price',
 };
 
-function MenuButton({ label, valueLabel, style, onPress }) {
+function MenuButton({ label, valueLabel, isValueHidden, style, onPress }) {
   return (
     <Touchable aria-label={`${label}: ${valueLabel}`} onPress={onPress} style={[styles.button, style]}>
       <SecondaryText numberOfLines={1} style={styles.shrinking}>
-        {label}: <Text variant="detailStrong">{valueLabel}</Text>
+        {isValueHidden ? label : `${label}: `}
+        {!isValueHidden && <Text variant="detailStrong">{valueLabel}</Text>}
       </SecondaryText>
       <Icon name="chevron-down" size={14} />
     </Touchable>
@@ -51,7 +52,12 @@ export function GridToolbar({ priceList, sortOrder, onChangeSortOrder }) {
         style={styles.shrinking}
         onPress={changePriceList}
       />
-      <MenuButton label="Sort" valueLabel={SORT_LABELS[sortOrder]} onPress={changeSortOrder} />
+      <MenuButton
+        label="Sort"
+        valueLabel={SORT_LABELS[sortOrder]}
+        isValueHidden={sortOrder === 'relevance'}
+        onPress={changeSortOrder}
+      />
     </Row>
   );
 }

@@ -5,7 +5,8 @@ import { useSession } from '../../hooks/useSession.js';
 import { saveUserPreferences } from '../../store/preferencesSlice.js';
 import { Notice, OptionSheet, QueryBoundary, Sheet, useOpenSheet } from '../ui/index.js';
 
-export const NO_PRICE_LIST_MESSAGE = 'You have no current price list. Ask your admin to assign one.';
+export const NO_PRICE_LIST_MESSAGE =
+  'You have no current price list. A super admin adds and assigns them under More.';
 
 export function NoPriceListNotice({ priceListsQuery }) {
   return (

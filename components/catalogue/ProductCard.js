@@ -8,12 +8,18 @@ import { MediaImage } from '../media/MediaImage.js';
 import { Card, Column, IconButton, Row, SecondaryText, Text } from '../ui/index.js';
 import { PriceListRate } from './PriceListRate.js';
 
-const OUTLINE_LENGTH = 14;
+const OUTLINE_LENGTH = 12;
 const MIN_OUTLINE_HEIGHT = 4;
 
-function TileOutline({ sizeMm: { w, h } }) {
+function TileSize({ sizeMm: { w, h } }) {
   const height = Math.max(MIN_OUTLINE_HEIGHT, (OUTLINE_LENGTH * Math.min(w, h)) / Math.max(w, h));
-  return <View style={[useStyles().outline, { height }]} />;
+
+  return (
+    <Row gap="xs">
+      <View style={[useStyles().outline, { height }]} />
+      <SecondaryText variant="caption">{`${w} × ${h}`}</SecondaryText>
+    </Row>
+  );
 }
 
 export const ProductCard = memo(function ProductCard({ product, priceList, onPress, onAddToQuote }) {
@@ -29,12 +35,11 @@ export const ProductCard = memo(function ProductCard({ product, priceList, onPre
           <Text variant="bodyStrong" numberOfLines={2}>
             {product.name}
           </Text>
-          <Row gap="xs">
-            <TileOutline sizeMm={product.sizeMm} />
+          <Row gap="none" wrap>
             <SecondaryText variant="caption" numberOfLines={1} style={styles.brand}>
               {product.brand}
             </SecondaryText>
-            <SecondaryText variant="caption">{`· ${product.sizeMm.w} × ${product.sizeMm.h}`}</SecondaryText>
+            <TileSize sizeMm={product.sizeMm} />
           </Row>
         </Column>
         <Column style={styles.prices}>
@@ -73,7 +78,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   details: { flexGrow: 1, paddingTop: spacing.sm, paddingLeft: spacing.md, paddingRight: spacing.xs },
   outline: { width: OUTLINE_LENGTH, borderWidth: 1, borderColor: colors.secondaryText },
-  brand: { flexShrink: 1 },
+  brand: { flexShrink: 1, marginRight: spacing.xs + spacing.xxs },
   prices: { paddingTop: spacing.xxs, paddingBottom: spacing.sm, paddingHorizontal: spacing.md },
   footer: { minHeight: spacing.xxl, marginRight: spacing.xxl },
   // The border makes the circle smaller than its touch target.

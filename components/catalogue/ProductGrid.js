@@ -8,7 +8,16 @@ import { ProductCard } from './ProductCard.js';
 
 const MIN_COLUMN_WIDTH = 185;
 
-export function ProductGrid({ products, header, emptyState, refreshControl, onScroll, ...cardProps }) {
+/** A new search scrolls to the top. Reloaded products and prices keep the scroll offset. */
+export function ProductGrid({
+  products,
+  search: { searchText, filters, sortOrder },
+  header,
+  emptyState,
+  refreshControl,
+  onScroll,
+  ...cardProps
+}) {
   const listRef = useRef(null);
   // The expanded header pushes the end of the grid below the window.
   const paddingBottom = useTabBarClearance() + spacing.xxxl;
@@ -17,7 +26,7 @@ export function ProductGrid({ products, header, emptyState, refreshControl, onSc
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [products]);
+  }, [searchText, filters, sortOrder]);
 
   return (
     <FlashList

@@ -5,7 +5,7 @@ import { useProductsById } from '../../hooks/useCatalogue.js';
 import { useFindSimilarProductsQuery } from '../../store/catalogueApi.js';
 import { spacing } from '../../theme/index.js';
 import { Thumbnail } from '../media/MediaImage.js';
-import { SectionHeader, Text, Touchable } from '../ui/index.js';
+import { SecondaryText, SectionHeader, Text, Touchable } from '../ui/index.js';
 
 const THUMBNAIL_SIZE = 104;
 
@@ -36,9 +36,9 @@ export function SimilarProducts({ productId }) {
             <Text variant="detailStrong" numberOfLines={1}>
               {name}
             </Text>
-            <Text variant="caption" color="secondaryText" numberOfLines={1}>
+            <SecondaryText variant="caption" numberOfLines={1}>
               {formatTileSize(sizeMm)}
-            </Text>
+            </SecondaryText>
           </Touchable>
         ))}
       </ScrollView>

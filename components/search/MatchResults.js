@@ -12,6 +12,7 @@ import {
   LoadingState,
   Row,
   ScrollContent,
+  SecondaryText,
   Text,
 } from '../ui/index.js';
 
@@ -41,9 +42,7 @@ function ScoreBadge({ score }) {
   return (
     <Column gap="xxs" align="flex-end">
       <Badge tone="warning" label="Low confidence" />
-      <Text variant="caption" color="secondaryText">
-        {scoreLabel}
-      </Text>
+      <SecondaryText variant="caption">{scoreLabel}</SecondaryText>
     </Column>
   );
 }

@@ -16,8 +16,9 @@ async function emulateSafeArea(page) {
 
 /** Approximates the phone's text size setting, which a browser lacks. Icons keep their size. */
 function enlargeText(page) {
-  return page.locator('div[dir="auto"], h1, input, textarea').evaluateAll((elements, scale) => {
-    for (const element of elements) {
+  return page.locator('div[dir="auto"], span, h1, input, textarea').evaluateAll((elements, scale) => {
+    // Nested text comes first, so that an inherited size is scaled once.
+    for (const element of elements.reverse()) {
       const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
       if (fontFamily === 'feather') continue;
       element.style.fontSize = `calc(${fontSize} * ${scale})`;

@@ -58,7 +58,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.fieldBorder,
   },
   header: { minHeight: MIN_TOUCH_SIZE, borderRadius: radii.pill, backgroundColor: colors.onPrimaryFill },
-  fill: { flexGrow: 1, flexShrink: 1 },
+  fill: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
   disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },
 }));

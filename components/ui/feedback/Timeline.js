@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { formatCalendarDate } from '../../../domain/common/formatting.js';
 import { createThemedStyles, spacing } from '../../../theme/index.js';
-import { Text } from '../controls/Text.js';
+import { SecondaryText, Text } from '../controls/Text.js';
 import { Column, Row } from '../layout/Flex.js';
 import { IconTile } from '../lists/IconTile.js';
 
@@ -27,9 +27,9 @@ export function Timeline({ steps }) {
           <Text variant="captionStrong" color={date ? 'text' : 'secondaryText'}>
             {label}
           </Text>
-          <Text variant="caption" color="secondaryText">
+          <SecondaryText variant="caption">
             {date ? formatCalendarDate(date, 'd MMM') : 'Not yet'}
-          </Text>
+          </SecondaryText>
         </Column>
       ))}
     </Row>

@@ -21,7 +21,7 @@ export function ActionBar({ errorMessage, header, children }) {
 
   return (
     <View style={[styles.bar, { paddingBottom }]} onLayout={handleLayout}>
-      <Column gap="sm" style={readableWidth}>
+      <Column gap="sm" style={styles.content}>
         <Notice message={errorMessage} />
         {header}
         <Row wrap>{children}</Row>
@@ -32,11 +32,11 @@ export function ActionBar({ errorMessage, header, children }) {
 
 const useStyles = createThemedStyles((colors) => ({
   bar: {
-    paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
     borderTopLeftRadius: radii.xl,
     borderTopRightRadius: radii.xl,
     backgroundColor: colors.card,
     boxShadow: shadows.actionBar,
   },
+  content: { ...readableWidth, paddingHorizontal: spacing.lg },
 }));

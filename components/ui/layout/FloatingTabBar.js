@@ -35,6 +35,7 @@ function TabButton({ options: { title, tabBarIconName, tabBarBadge }, isSelected
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={1.3}
+        style={styles.label}
       >
         {title}
       </Text>
@@ -93,7 +94,9 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.tabBar,
   },
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', justifyContent: 'center' },
+  // The tabs are about equally wide until large text needs more room for the long labels.
+  label: { minWidth: 54, textAlign: 'center' },
   iconCircle: {
     width: 36,
     height: 36,

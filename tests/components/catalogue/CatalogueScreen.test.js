@@ -1,5 +1,7 @@
 import { act } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { CatalogueScreen } from '../../../screens/catalogue/CatalogueScreen.js';
+import { api } from '../../../store/api.js';
 import { preferencesChanged } from '../../../store/preferencesSlice.js';
 import {
   buildPriceList,
@@ -11,6 +13,7 @@ import {
   pressElement,
   renderScreen,
   screen,
+  waitFor,
 } from '../../helpers/components/index.js';
 
 const PRODUCTS = [
@@ -23,9 +26,12 @@ const priceList = buildPriceList({ prices: { calacatta: '1480.00', oak: '720.00'
 /** FlashList recycles its cells, so the order of the elements is not that of the products. */
 const listProductIds = () => screen.UNSAFE_getByProps({ numColumns: 4 }).props.data.map(({ id }) => id);
 
+let catalogue;
+let store;
+
 beforeEach(async () => {
-  const catalogue = { listProducts: async () => PRODUCTS, listPriceLists: async () => [priceList] };
-  renderScreen(CatalogueScreen, { company: { areaUnit: 'sqft' }, services: { catalogue } });
+  catalogue = { listProducts: async () => PRODUCTS, listPriceLists: async () => [priceList] };
+  ({ store } = renderScreen(CatalogueScreen, { company: { areaUnit: 'sqft' }, services: { catalogue } }));
   await screen.findByRole('button', { name: 'Prices: Retail' });
 });
 
@@ -91,15 +97,35 @@ test('scrolling hides the title and keeps the search field', async () => {
   expect(screen.getByLabelText('Search the catalogue')).toBeOnTheScreen();
 });
 
+test('keeps the scroll offset when the prices reload', async () => {
+  ScrollView.prototype.scrollTo.mockClear();
+  catalogue.listPriceLists = async () => [buildPriceList({ prices: { oak: '800.00' } })];
+
+  store.dispatch(api.util.invalidateTags(['PriceList']));
+
+  await screen.findByText('₹800 / box');
+  expect(ScrollView.prototype.scrollTo).not.toHaveBeenCalled();
+});
+
+test('scrolls to the top when the search changes', async () => {
+  ScrollView.prototype.scrollTo.mockClear();
+
+  await fillFields({ 'Search the catalogue': 'oak' });
+
+  await waitFor(() =>
+    expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ x: 0, y: 0, animated: false }),
+  );
+});
+
 test('uses the user’s default price list when the remembered one has ended', async () => {
   const priceLists = [
     buildPriceList({ id: 'dealer', name: 'Dealer' }),
     buildPriceList({ id: 'ended', name: 'Monsoon', validTo: '2020-12-31' }),
     priceList,
   ];
-  const catalogue = { listProducts: async () => PRODUCTS, listPriceLists: async () => priceLists };
+  catalogue.listPriceLists = async () => priceLists;
   screen.unmount();
-  const { store } = renderScreen(CatalogueScreen, { services: { catalogue } });
+  ({ store } = renderScreen(CatalogueScreen, { services: { catalogue } }));
 
   await act(async () => store.dispatch(preferencesChanged({ priceListId: 'ended' })));
 

@@ -5,6 +5,7 @@ import { MatchResults } from '../../../components/search/MatchResults.js';
 import { RoomPreviewScreen } from '../../../screens/rooms/RoomPreviewScreen.js';
 import { ServiceError } from '../../../services/ServiceError.js';
 import {
+  buildDeck,
   buildPriceList,
   buildProduct,
   chooseOption,
@@ -152,6 +153,19 @@ test('passes the source deck to Compare', async () => {
     'Compare',
     expect.objectContaining({ productId: 'oak', deckId: 'deck-1' }),
   );
+});
+
+test('Save to deck stores the room and returns to the deck’s editor', async () => {
+  const decks = { getDeck: async () => buildDeck(), addProduct: jest.fn().mockResolvedValue(buildDeck()) };
+  const { onNavigate } = renderScreen(RoomPreviewScreen, {
+    params: { productId: 'oak', deckId: 'deck-1' },
+    services: { catalogue, decks, rooms: { renderRoom } },
+  });
+
+  await pressButton('Save to deck');
+
+  await waitFor(() => expect(onNavigate).toHaveBeenCalledWith('DeckEditor', { deckId: 'deck-1' }));
+  expect(decks.addProduct.mock.lastCall[0].room).toMatchObject({ surfaces: { floor: { productId: 'oak' } } });
 });
 
 test('Retry repeats a failed render', async () => {
