@@ -76,7 +76,7 @@ export function buildFigureSheets({ summary, openQuotes, losses, fy, currentDate
     buildPanelSheet('Region', summary.regions),
     buildPanelSheet('Brand', summary.brands),
     buildPanelSheet('Channel', summary.channels),
-    buildPanelSheet('Sales person', summary.executives, [
+    buildPanelSheet('Salesperson', summary.executives, [
       { header: 'Monthly target', type: 'money', key: 'monthlyTarget' },
     ]),
     {

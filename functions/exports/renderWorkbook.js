@@ -5,6 +5,8 @@ const HEADER_STYLE = { fontFamily: 'Arial', fontSize: 10, fontWeight: 'bold', ba
 const COLUMN_PADDING = 3;
 const MAX_COLUMN_WIDTH = 60;
 const DATE_FORMAT = 'dd mmm yyyy';
+// Each _) pads the right by the width of a bracket, which separates an amount from text in the next cell.
+const MONEY_FORMAT = '#,##0.00_)_)';
 // Once edited, such text would become a formula or a number without the text format. Formatting all text is slow.
 const AMBIGUOUS_TEXT_PATTERN = /^[=+@-]|^[\d\s.,/e-]+$/i;
 
@@ -13,20 +15,27 @@ const CELL_TYPES = {
     buildCell: (text) =>
       AMBIGUOUS_TEXT_PATTERN.test(text) ? { type: String, value: text, format: '@' } : text,
     measureValue: (text) => text.length * 1.1,
-    align: 'left',
   },
   money: {
-    buildCell: (amount) => ({ type: Number, value: Number(amount), format: '#,##0.00' }),
+    buildCell: (amount) => ({ type: Number, value: Number(amount), format: MONEY_FORMAT }),
     // Allows for group separators.
     measureValue: (amount) => String(amount).length * 1.4,
-    align: 'right',
+    headerStyle: { align: 'right', indent: 1 },
   },
-  number: { buildCell: Number, measureValue: (value) => String(value).length, align: 'right' },
+  number: {
+    buildCell: Number,
+    measureValue: (value) => String(value).length,
+    headerStyle: { align: 'right' },
+  },
   // A calendar date parses as midnight UTC, which is the zone that the library writes.
   date: {
-    buildCell: (calendarDate) => ({ type: Date, value: new Date(calendarDate), format: DATE_FORMAT }),
+    buildCell: (calendarDate) => ({
+      type: Date,
+      value: new Date(calendarDate),
+      format: DATE_FORMAT,
+      align: 'left',
+    }),
     measureValue: () => DATE_FORMAT.length,
-    align: 'right',
   },
 };
 
@@ -44,8 +53,8 @@ function buildSheet({ name, columns, rows }) {
 
   const headerRow = columns.map(({ header, type }) => ({
     ...HEADER_STYLE,
+    ...CELL_TYPES[type].headerStyle,
     value: header,
-    align: CELL_TYPES[type].align,
   }));
   const data = [headerRow, ...rows.map(buildRow)];
   return {

@@ -179,7 +179,7 @@ test('exportFigures writes a sheet for each panel, with no client name', async (
     Region: [{ Region: 'West', Revenue: 16000 }],
     Brand: [{ Brand: 'Aurelia', Revenue: 16000 }],
     Channel: [{ Channel: 'Architect', Revenue: 16000 }],
-    'Sales person': [{ 'Sales person': 'Asha Mehta', Revenue: 16000 }],
+    Salesperson: [{ Salesperson: 'Asha Mehta', Revenue: 16000 }],
     'Top tiles': [{ Tile: 'Statuario Gold', Boxes: 16 }],
     'Open quotes': [
       { Status: 'Sent', Value: 16000 },
