@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import { buildContactUrls } from '../../domain/crm/leads.js';
-import { createThemedStyles, radii, spacing } from '../../theme/index.js';
+import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing } from '../../theme/index.js';
 import { Icon, Row, Text, Touchable, useToastAction } from '../ui/index.js';
 import { openExternalUrl } from './openExternalUrl.js';
 
@@ -31,7 +31,13 @@ export function ContactButtons({ lead, onCall }) {
           style={[styles.button, !urls[name] && styles.disabled]}
         >
           <Icon name={icon} size={18} color="primary" />
-          <Text variant="captionStrong" color="primary" numberOfLines={1} adjustsFontSizeToFit>
+          <Text
+            variant="captionStrong"
+            color="primary"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.label}
+          >
             {label}
           </Text>
         </Touchable>
@@ -42,13 +48,16 @@ export function ContactButtons({ lead, onCall }) {
 
 const useStyles = createThemedStyles((colors) => ({
   button: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: 56,
+    paddingHorizontal: spacing.xs,
     gap: spacing.xs,
     borderRadius: radii.md,
     backgroundColor: colors.primaryTint,
     alignItems: 'center',
     justifyContent: 'center',
   },
+  label: { minWidth: MIN_TOUCH_SIZE, textAlign: 'center' },
   disabled: { opacity: 0.4 },
 }));

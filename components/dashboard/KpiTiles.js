@@ -1,4 +1,5 @@
 import { calculateKpiChanges, calculateKpis, sumPeriod } from '../../domain/orders/dashboard.js';
+import { formatComparison } from '../../domain/orders/dashboardPeriods.js';
 import { createThemedStyles, radii, spacing, useTheme } from '../../theme/index.js';
 import { Column, Icon, Row, Text } from '../ui/index.js';
 import { buildKpiItems } from './kpiFormats.js';
@@ -36,23 +37,28 @@ function KpiTile({ label, text, change, changeUnit }) {
   );
 }
 
-/** Each KPI against the same period of the year before. */
-export function KpiTiles({ figures, period }) {
+/** Each KPI against the same period of the year before, which ends at comparisonDate at the latest. */
+export function KpiTiles({ figures, period, comparisonDate }) {
   const kpis = calculateKpis(sumPeriod(figures.months, period));
   const changes = calculateKpiChanges(kpis, calculateKpis(sumPeriod(figures.comparableMonths, period)));
 
   return (
-    <Row align="stretch" wrap>
-      {buildKpiItems(kpis, period).map(({ name, label, text }) => (
-        <KpiTile
-          key={name}
-          label={label}
-          text={text}
-          change={changes[name] && Math.round(changes[name])}
-          changeUnit={name === 'conversionPct' ? ' pt' : '%'}
-        />
-      ))}
-    </Row>
+    <Column gap="sm">
+      <Row align="stretch" wrap>
+        {buildKpiItems(kpis, period).map(({ name, label, text }) => (
+          <KpiTile
+            key={name}
+            label={label}
+            text={text}
+            change={changes[name] && Math.round(changes[name])}
+            changeUnit={name === 'conversionPct' ? ' pt' : '%'}
+          />
+        ))}
+      </Row>
+      <Text variant="caption" color="onPrimarySecondary" align="center">
+        {formatComparison(period, comparisonDate)}
+      </Text>
+    </Column>
   );
 }
 

@@ -54,7 +54,7 @@ export function ExecutiveCard({ row, period, isDetailed, children }) {
       )}
       <Row justify="space-between" wrap>
         {buildKpiItems(calculateKpis(row), { ...period, formatAmount }).map(({ label, text }) => (
-          <Column key={label} accessible style={isDetailed && { width: '47%' }}>
+          <Column key={label} accessible style={{ width: '47%' }}>
             <Text variant="caption" color="secondaryText">
               {label}
             </Text>

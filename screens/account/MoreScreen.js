@@ -31,7 +31,9 @@ function ProfileCard({ user }) {
         <Avatar name={user.name} size={56} />
         <Column fill>
           <Text variant="subheading">{user.name}</Text>
-          <SecondaryText>{user.email}</SecondaryText>
+          <SecondaryText numberOfLines={1} adjustsFontSizeToFit>
+            {user.email}
+          </SecondaryText>
         </Column>
       </Row>
       <Row wrap>

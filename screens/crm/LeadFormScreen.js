@@ -6,6 +6,7 @@ import {
   FormScreen,
   listOptions,
   OptionField,
+  Row,
   TextField,
   useShowToast,
 } from '../../components/ui/index.js';
@@ -54,10 +55,20 @@ export function LeadFormScreen({ navigation, route }) {
         <TextField form={form} name="siteAddress" label="Site address" type="name" placeholder="Optional" />
       </Card>
       <Card gap="sm">
-        <OptionField form={form} name="status" label="Status" options={listOptions(LEAD_STATUS_LABELS)} />
-        <CompanyListField form={form} name="source" label="Source" names={company.leadSources} />
-        <CompanyListField form={form} name="channel" label="Channel" names={company.channels} />
-        <CompanyListField form={form} name="region" label="Region" names={company.regions} />
+        <Row align="flex-start">
+          <OptionField
+            form={form}
+            name="status"
+            label="Status"
+            options={listOptions(LEAD_STATUS_LABELS)}
+            fill
+          />
+          <CompanyListField form={form} name="source" label="Source" names={company.leadSources} fill />
+        </Row>
+        <Row align="flex-start">
+          <CompanyListField form={form} name="channel" label="Channel" names={company.channels} fill />
+          <CompanyListField form={form} name="region" label="Region" names={company.regions} fill />
+        </Row>
       </Card>
     </FormScreen>
   );

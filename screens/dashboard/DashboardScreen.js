@@ -21,7 +21,6 @@ import {
   useRefreshControl,
   useTabBarClearance,
 } from '../../components/ui/index.js';
-import { formatComparison } from '../../domain/orders/dashboardPeriods.js';
 import { formatFinancialYear } from '../../domain/orders/financialYear.js';
 import { spacing, useTheme } from '../../theme/index.js';
 
@@ -42,7 +41,6 @@ export function DashboardScreen() {
   } = useDashboard();
   const refreshControl = useRefreshControl(refetchFigures);
   const { fy } = period;
-  const comparison = figures && formatComparison(period, figuresQuery.currentData.comparisonDate);
 
   async function changeYear() {
     const years = figuresQuery.data?.financialYears ?? [fy];
@@ -85,10 +83,16 @@ export function DashboardScreen() {
       >
         <BrandHeader
           title="Dashboard"
-          subtitle={[period.quarter !== null && period.label, comparison].filter(Boolean).join('\n')}
+          subtitle={period.quarter === null ? 'Whole year' : period.label}
           action={{ label: period.yearLabel, icon: 'calendar', onPress: changeYear }}
         >
-          {figures && <KpiTiles figures={figures} period={period} />}
+          {figures && (
+            <KpiTiles
+              figures={figures}
+              period={period}
+              comparisonDate={figuresQuery.currentData.comparisonDate}
+            />
+          )}
         </BrandHeader>
         <RefreshErrorNotice query={figuresQuery} />
         <ListItem gap="none">
