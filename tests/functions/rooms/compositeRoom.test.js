@@ -1,6 +1,8 @@
 import sharp from 'sharp';
+import { SCENES } from '../../../domain/rooms/scenes/index.js';
 import { LINEAR_VALUES } from '../../../functions/rooms/colourSpaces.js';
 import { compositeRoom } from '../../../functions/rooms/compositeRoom.js';
+import { renderRoom } from '../../../functions/rooms/renderRoom.js';
 import { prepareScene } from '../../../functions/rooms/sceneGeometry.js';
 import { createTileTexture, getGloss } from '../../../functions/rooms/tileTexture.js';
 
@@ -231,4 +233,11 @@ test.each([
   ['', 0.1],
 ])('the finish %j has gloss %d', (finish, expectedGloss) => {
   expect(getGloss(finish)).toBe(expectedGloss);
+});
+
+test('does not cache a scene that failed to load', async () => {
+  const renderScene = (scene) => renderRoom(scene, {}, { sizePx: 360 });
+  await expect(renderScene({ ...SCENES.kitchen, surfaces: null })).rejects.toThrow(TypeError);
+
+  await expect(renderScene(SCENES.kitchen)).resolves.not.toHaveLength(0);
 });
