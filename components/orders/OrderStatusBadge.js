@@ -1,6 +1,6 @@
 import { Badge } from '../ui/index.js';
 
-export const ORDER_STATUS_LABELS = { confirmed: 'Confirmed', cancelled: 'Cancelled' };
+const ORDER_STATUS_LABELS = { confirmed: 'Confirmed', cancelled: 'Cancelled' };
 
 export function OrderStatusBadge({ order: { status } }) {
   return <Badge tone={status === 'confirmed' ? 'success' : 'error'} label={ORDER_STATUS_LABELS[status]} />;

@@ -3,7 +3,7 @@ import { Decimal } from '../../domain/common/decimal.js';
 import { formatCurrency } from '../../domain/common/formatting.js';
 import { listRoundSuggestions, listScaledSuggestions } from '../../domain/quotes/agreedPrice.js';
 import { calculateQuoteTotals } from '../../domain/quotes/pricing.js';
-import { Chip, ChipRow, FormSheet, InsetCard, Row, TextField } from '../ui/index.js';
+import { Chip, ChipRow, FieldRow, FormSheet, InsetCard, TextField } from '../ui/index.js';
 import { SavingBadge, TotalsRows } from './TotalsCard.js';
 import { useAgreedPriceForm } from './useAgreedPriceForm.js';
 
@@ -36,10 +36,10 @@ export function AgreePriceSheet({ quote, onClose }) {
       submitLabel="Use this price"
       onSubmit={onClose}
     >
-      <Row align="flex-start">
+      <FieldRow form={form} fieldNames={['discountPct', 'amount']}>
         <TextField label="Overall discount" unit="%" {...buildFieldProps('discountPct')} />
         <TextField label="Client pays" prefix={currencySymbol} {...buildFieldProps('amount')} />
-      </Row>
+      </FieldRow>
       <ChipRow>
         {suggestions.map(({ label, amount }) => (
           <Chip

@@ -3,7 +3,7 @@ import { RATE_UNIT_LABELS } from '../../domain/quotes/negotiation.js';
 import { calculateNetRate, roundDiscount } from '../../domain/quotes/pricing.js';
 import { getShownAreaUnit } from '../../domain/quotes/quantityInput.js';
 import { useSession } from '../../hooks/useSession.js';
-import { listOptions, OptionSheet, PickerField, Row, TextField, useOpenSheet } from '../ui/index.js';
+import { FieldRow, listOptions, OptionSheet, PickerField, TextField, useOpenSheet } from '../ui/index.js';
 import { trimZeroFraction } from './useQuoteLineForm.js';
 
 /** The line form's waste, discount and net rate. Typing one of the last two sets the other. */
@@ -38,15 +38,15 @@ export function LinePriceFields({ lineForm: { form, input, pricedLine, updateInp
 
   return (
     <>
-      <Row align="flex-start">
+      <FieldRow form={form} fieldNames={['wastePct', 'discountPct']}>
         {!isInBoxes && <TextField form={form} name="wastePct" label="Waste" type="decimal" unit="%" fill />}
         <TextField
           {...buildLinkedFieldProps('discountPct', pricedLine && roundDiscount(pricedLine.discountPct))}
           label="Discount"
           unit="%"
         />
-      </Row>
-      <Row align="flex-start">
+      </FieldRow>
+      <FieldRow form={form} fieldNames={['netRate']}>
         <TextField
           {...buildLinkedFieldProps(
             'netRate',
@@ -61,7 +61,7 @@ export function LinePriceFields({ lineForm: { form, input, pricedLine, updateInp
           onPress={chooseRateUnit}
           fill
         />
-      </Row>
+      </FieldRow>
     </>
   );
 }

@@ -132,7 +132,7 @@ export function QuoteLineSheet({
   return (
     <FormSheet
       title={formatProductName(product)}
-      subtitle={`${formatPrice(line.unitPrice, currency, locale)} / box of ${formatNumber(line.boxCoverageM2, locale, 4)} m²`}
+      subtitle={`${formatPrice(line.unitPrice, currency, locale)} / box of ${formatNumber(line.boxCoverageM2, locale, 4)}\u00a0m²`}
       leading={<Thumbnail url={product?.thumbnailUrl} />}
       headerAction={
         isExistingLine && (

@@ -10,7 +10,9 @@ function AmountRow({ label, amount, isTotal, isCompact }) {
   return (
     <Row accessible justify="space-between" wrap>
       <Text variant={isTotal ? 'bodyStrong' : labelVariant}>{label}</Text>
-      <Text variant={isTotal ? 'amount' : amountVariant}>{amount}</Text>
+      <Text variant={isTotal ? 'amount' : amountVariant} align="right" style={{ flexGrow: 1 }}>
+        {amount}
+      </Text>
     </Row>
   );
 }
@@ -36,6 +38,7 @@ export function TotalsRows({ quote, totals, discountField, hasInvalidDiscount, i
   const hasLineDiscount = selectMainLines(quote.lines).some((line) => line.discountPct !== '0');
   const discountAmount = `${hasDiscount ? '− ' : ''}${formatDiscountedAmount(totals.discountAmount)}`;
   const charges = listAddedCharges(quote, totals, locale);
+  const payableLabel = quote.status === 'cancelled' ? 'Order value' : 'Amount payable';
   const intermediateRows = charges.length > 0 ? [{ label: 'Total', amount: totals.total }, ...charges] : [];
 
   return (
@@ -67,7 +70,7 @@ export function TotalsRows({ quote, totals, discountField, hasInvalidDiscount, i
       ))}
       <Divider />
       <AmountRow
-        label={charges.length > 0 ? 'Amount payable' : 'Total'}
+        label={charges.length > 0 ? payableLabel : 'Total'}
         amount={formatDiscountedAmount(totals.amountPayable)}
         isTotal
       />

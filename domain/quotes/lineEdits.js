@@ -1,9 +1,9 @@
 // Each edit takes a draft and returns its new { rooms, lines }. Unchanged lines keep their identity.
 import { hasChanges, pickFields } from '../common/changes.js';
-import { generateId } from '../common/ids.js';
 import { flattenGroups, getGroupKey, groupLinesByRoom } from './lineGroups.js';
 import { updateDerivedFields } from './negotiation.js';
 import { selectMainLines } from './pricing.js';
+import { assignNewLineIds } from './quoteDrafts.js';
 import { buildUniqueRoomName, duplicateRoom, getBaseRoomName, removeRoom } from './roomEdits.js';
 import { applyRooms, calculateLineMeasurement, listLineParts } from './rooms.js';
 
@@ -28,16 +28,6 @@ export function normalizeLines({ rooms, lines }) {
   );
   const usedRooms = rooms.filter(({ id }) => usedRoomIds.has(id));
   return { rooms: usedRooms.length === rooms.length ? rooms : usedRooms, lines: normalizedLines };
-}
-
-/** Returns lines with new IDs. Each alternative refers to the copy of its main line. */
-export function assignNewLineIds(lines) {
-  const newIds = new Map(lines.map(({ id }) => [id, generateId()]));
-  return lines.map((line) => ({
-    ...line,
-    id: newIds.get(line.id),
-    alternativeToLineId: newIds.get(line.alternativeToLineId) ?? null,
-  }));
 }
 
 const listEntryLines = (lines, lineId) =>

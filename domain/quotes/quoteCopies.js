@@ -1,8 +1,8 @@
 import { isQuotable } from '../catalogue/priceLists.js';
 import { pickFields } from '../common/changes.js';
-import { assignNewLineIds, normalizeLines } from './lineEdits.js';
+import { normalizeLines } from './lineEdits.js';
 import { getRootQuoteId } from './quoteChains.js';
-import { buildClientFields, buildLine, DRAFT_FIELD_NAMES } from './quoteDrafts.js';
+import { assignNewLineIds, buildClientFields, buildLine, DRAFT_FIELD_NAMES } from './quoteDrafts.js';
 
 const COPIED_LINE_FIELD_NAMES = [
   'id',

@@ -83,6 +83,16 @@ export function buildLine(product, priceList) {
   };
 }
 
+/** Returns lines with new IDs. Each alternative refers to the copy of its main line. */
+export function assignNewLineIds(lines) {
+  const newIds = new Map(lines.map(({ id }) => [id, generateId()]));
+  return lines.map((line) => ({
+    ...line,
+    id: newIds.get(line.id),
+    alternativeToLineId: newIds.get(line.alternativeToLineId) ?? null,
+  }));
+}
+
 /** A copied line, or one saved under another role, can have a discount above limitPct. */
 export function findLineOverDiscountLimit(lines, limitPct) {
   return lines.find(({ discountPct }) => new Decimal(discountPct).greaterThan(limitPct)) ?? null;

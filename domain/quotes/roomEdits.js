@@ -7,6 +7,7 @@ import { generateId } from '../common/ids.js';
 import { MAX_AREA_M2, MAX_NAME_LENGTH, MAX_QUOTE_LINE_COUNT, MAX_ROOM_COUNT } from '../common/limits.js';
 import { updateDerivedFields } from './negotiation.js';
 import { buildPartLines, buildPooledLine, isPooledLine } from './pooling.js';
+import { assignNewLineIds } from './quoteDrafts.js';
 import { applyRooms, findRoom, MAX_REPEAT_COUNT } from './rooms.js';
 
 const isMainLine = (line) => line.alternativeToLineId === null;
@@ -98,13 +99,7 @@ export function duplicateRoom(draft, roomId) {
   const room = { ...sourceRoom, id: generateId(), name };
   const splitLines = splitPools(draft);
   const sourceLines = splitLines.filter((line) => line.roomId === roomId);
-  const copyIds = new Map(sourceLines.map(({ id }) => [id, generateId()]));
-  const copiedLines = sourceLines.map((line) => ({
-    ...line,
-    id: copyIds.get(line.id),
-    roomId: room.id,
-    alternativeToLineId: copyIds.get(line.alternativeToLineId) ?? null,
-  }));
+  const copiedLines = assignNewLineIds(sourceLines).map((line) => ({ ...line, roomId: room.id }));
 
   return completeEdit(
     draft,

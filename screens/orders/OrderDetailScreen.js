@@ -27,7 +27,8 @@ export function OrderDetailScreen({ route }) {
 
   const totals = calculateQuoteTotals(order);
   const isOwner = order.ownerId === user.id;
-  const isEditable = isOwner && order.status === 'confirmed';
+  const isConfirmed = order.status === 'confirmed';
+  const isEditable = isOwner && isConfirmed;
 
   return (
     <DetailLayout
@@ -48,7 +49,10 @@ export function OrderDetailScreen({ route }) {
           <Button label="Cancel order" icon="x-circle" variant="text" onPress={commands.cancelOrder} />
         )}
       </ScrollContent>
-      <ActionBar errorMessage={errorMessage} header={<TotalSummary quote={order} totals={totals} isInline />}>
+      <ActionBar
+        errorMessage={errorMessage}
+        header={isConfirmed && <TotalSummary quote={order} totals={totals} isInline />}
+      >
         <Button
           label="Download confirmation"
           icon="download"

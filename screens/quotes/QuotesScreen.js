@@ -75,7 +75,7 @@ export function QuotesScreen({ navigation }) {
         subtitle={formatSubtitle(countsQuery.currentData)}
         action={{ ...newAction, label: 'New' }}
       >
-        <SearchField label="Search quotes" placeholder="Number, client, company or site" {...fieldProps} />
+        <SearchField label="Search quotes" placeholder="Number, client or site" {...fieldProps} />
       </BrandHeader>
       <ChipBar action={{ icon: 'download', label: 'Export', onPress: exportQuotes }}>
         {ownerChip}

@@ -27,7 +27,7 @@ const EXTRA = { id: 'extra-1', name: 'Tile adhesive', quantity: '2', unit: 'bags
 function ExtrasEditor({ initialExtras = [], currency = 'INR' }) {
   const [extras, setExtras] = useState(initialExtras);
   const draft = { extras, currency, lines: [buildQuoteLine()] };
-  const { addExtra, editExtra } = useExtraActions({ draft, loadKg: null, setExtras });
+  const { addExtra, editExtra } = useExtraActions({ draft, loadMessage: null, setExtras });
 
   return (
     <>

@@ -34,7 +34,7 @@ test.each([
   ['only an opening', [buildSurface({ kind: 'opening' })], 'Doors and windows are larger than the surfaces'],
   ['an empty side', [buildSurface({ width: '' })], 'Required'],
   ['millimetres typed as metres', [buildSurface({ length: '4000', width: '3000' })], 'The limit is'],
-])('refuses %s', (description, surfaces, expectedMessage) => {
+])('rejects %s', (description, surfaces, expectedMessage) => {
   const schema = buildSurfacesSchema({ unit: 'm2', locale: 'en-IN' });
 
   expect(() => schema.validateSync(surfaces)).toThrow(expectedMessage);

@@ -1,18 +1,13 @@
 import { useMemo } from 'react';
-import {
-  formatCount,
-  formatCurrency,
-  formatNumber,
-  formatProductName,
-} from '../../../domain/common/formatting.js';
+import { formatCount, formatCurrency, formatProductName } from '../../../domain/common/formatting.js';
 import { listPoolingOffers, poolLines } from '../../../domain/quotes/pooling.js';
-import { calculateLoadKg } from '../../../domain/quotes/pricing.js';
 import { useProductsById } from '../../../hooks/useCatalogue.js';
 import { useSession } from '../../../hooks/useSession.js';
 import { Button, Card, EmptyState, Notice, Row, SecondaryText } from '../../ui/index.js';
 import { ExtrasCard } from '../extras/ExtrasCard.js';
 import { useExtraActions } from '../extras/useExtraActions.js';
 import { QuoteLineList } from '../QuoteLineList.js';
+import { useLoadMessage } from '../useLoadMessage.js';
 import { useApplyEdit } from './useApplyEdit.js';
 import { useLineActions } from './useLineActions.js';
 import { useRoomActions } from './useRoomActions.js';
@@ -45,15 +40,10 @@ function PoolingOffers({ editor }) {
 export function QuoteLinesSection({ editor }) {
   const { draft, setExtras } = editor;
   const { lines, extras, currency } = draft;
-  const { locale } = useSession().company;
-  const productsById = useProductsById();
-  const areProductsLoaded = lines.every(({ productId }) => productsById.has(productId));
-  const loadKg = areProductsLoaded
-    ? calculateLoadKg(lines, (line) => productsById.get(line.productId))
-    : null;
+  const loadMessage = useLoadMessage(lines);
   const { addProducts, editLine } = useLineActions(editor);
   const { addRoom, openRoomMenu } = useRoomActions(editor);
-  const { addExtra, editExtra } = useExtraActions({ draft, loadKg, setExtras });
+  const { addExtra, editExtra } = useExtraActions({ draft, loadMessage, setExtras });
 
   return (
     <>
@@ -82,11 +72,7 @@ export function QuoteLinesSection({ editor }) {
         />
         <Button label="Item" aria-label="Add an item" icon="plus" variant="tinted" fill onPress={addExtra} />
       </Row>
-      {loadKg && (
-        <SecondaryText align="center">
-          The tiles weigh about {formatNumber(loadKg, locale, 0)} kg
-        </SecondaryText>
-      )}
+      {loadMessage && <SecondaryText align="center">{loadMessage}</SecondaryText>}
     </>
   );
 }

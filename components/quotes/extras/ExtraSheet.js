@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { formatDecimalInput } from '../../../domain/common/decimalInput.js';
 import { castIfValid } from '../../../domain/common/fields.js';
-import { formatArea, formatCurrency, formatNumber } from '../../../domain/common/formatting.js';
+import { formatArea, formatCurrency, formatNumber, joinDetails } from '../../../domain/common/formatting.js';
 import { generateId } from '../../../domain/common/ids.js';
 import {
   calculateSuggestedQuantity,
@@ -59,7 +59,7 @@ function QuantitySuggestion({ preset, lines, quantityText, onAccept }) {
 }
 
 /** Edits extra, or a new one if it is null. Closes with { action: 'save', extra } or { action: 'remove' }. */
-export function ExtraSheet({ extra, lines, currency, loadKg, onClose }) {
+export function ExtraSheet({ extra, lines, currency, loadMessage, onClose }) {
   const { locale, extraPresets } = useSession().company;
   const schema = useMemo(() => buildExtraSchema({ locale }), [locale]);
   const form = useForm({
@@ -69,7 +69,6 @@ export function ExtraSheet({ extra, lines, currency, loadKg, onClose }) {
   const input = useWatch({ control: form.control });
   const validExtra = castIfValid(schema, input);
   const selectedPreset = extraPresets.find(({ name }) => name === input.name);
-  const actionLabel = extra ? 'Update item' : 'Add item';
   const amount = validExtra && formatCurrency(calculateExtraAmount(validExtra), currency, locale);
 
   function setFields(textsByName) {
@@ -85,16 +84,14 @@ export function ExtraSheet({ extra, lines, currency, loadKg, onClose }) {
   return (
     <FormSheet
       title={extra ? 'Edit item' : 'Add an item'}
-      subtitle={
-        loadKg ? `The tiles weigh about ${formatNumber(loadKg, locale, 0)} kg` : 'Items take no discount'
-      }
+      subtitle={loadMessage ?? 'Items take no discount'}
       headerAction={
         extra && (
           <IconButton icon="trash-2" label="Remove item" onPress={() => onClose({ action: 'remove' })} />
         )
       }
       form={form}
-      submitLabel={amount ? `${actionLabel} · ${amount}` : actionLabel}
+      submitLabel={joinDetails(extra ? 'Update item' : 'Add item', amount)}
       onSubmit={(values) => onClose({ action: 'save', extra: values })}
     >
       {!extra && extraPresets.length > 0 && (

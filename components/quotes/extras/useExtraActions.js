@@ -5,12 +5,12 @@ import { useOpenSheet, useShowToast } from '../../ui/index.js';
 import { ExtraSheet } from './ExtraSheet.js';
 
 /** setExtras takes a function from the draft's current extras to its new ones. */
-export function useExtraActions({ draft: { extras, lines, currency }, loadKg, setExtras }) {
+export function useExtraActions({ draft: { extras, lines, currency }, loadMessage, setExtras }) {
   const openSheet = useOpenSheet();
   const showToast = useShowToast();
   const isFull = extras.length >= MAX_EXTRA_COUNT;
 
-  const openExtraSheet = (extra) => openSheet(ExtraSheet, { extra, lines, currency, loadKg });
+  const openExtraSheet = (extra) => openSheet(ExtraSheet, { extra, lines, currency, loadMessage });
   const showLimit = () =>
     showToast({ message: `A quote can have up to ${MAX_EXTRA_COUNT} other items.`, isError: true });
 

@@ -34,7 +34,10 @@ async function openOrder(page) {
 export const scenarios = [
   buildScenario('signature-sheet--signed', drawSignature),
   buildScenario('convert-sheet--signed', drawSignature, 'Use signature'),
-  buildScenario('order-detail--balance', openOrder),
+  buildScenario('order-detail--totals', async (page) => {
+    await openOrder(page);
+    await page.getByRole('button', { name: 'Cancel order' }).scrollIntoViewIfNeeded();
+  }),
   buildScenario('order-detail--edit-details', openOrder, 'Edit order details'),
   buildScenario('payment-sheet--overpayment', async (page) => {
     await openOrder(page);

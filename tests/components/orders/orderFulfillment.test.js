@@ -146,3 +146,11 @@ test('another user’s order shows the balance and no editing controls', async (
 
   expect(screen.queryAllByRole('button', { name: /^(Note|Mark|Edit|Cancel|₹6,000)/ })).toEqual([]);
 });
+
+test('a cancelled order shows its value and no payable amount', async () => {
+  renderOrder({ status: 'cancelled', taxLabel: 'GST', taxRatePct: '18' });
+
+  await screen.findByText('Order value');
+
+  expect(screen.queryByText(/payable/i)).not.toBeOnTheScreen();
+});
