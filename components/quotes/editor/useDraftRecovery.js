@@ -75,6 +75,8 @@ export function useDraftRecovery({ editor, disableDiscardGuard }) {
   async function recoverFromError(error) {
     if (!STALE_DRAFT_CODES.includes(error.code)) throw error;
     const storedQuote = await rereadQuote({ quoteId, ownerId }).unwrap();
+    // A sheet that was opened meanwhile edits the old draft, and would overwrite a reloaded one.
+    if (!navigation.isFocused()) throw error;
     if (storedQuote?.status === 'draft') await resolveConflict(storedQuote, error);
     else if (storedQuote) await openSentQuote(storedQuote);
     else if (await openSheet(ConfirmSheet, DELETED_PROMPT)) continueAsNewDraft(editor.draft.rootQuoteId);

@@ -1,4 +1,4 @@
-import { ServiceError } from '../../../services/ServiceError.js';
+import { ServiceError, USER_MESSAGES } from '../../../services/ServiceError.js';
 import {
   createDeferred,
   fillFields,
@@ -136,6 +136,22 @@ test('Keep my changes combines the input with another device’s version', async
   expect(services.quotes.saveDraft.mock.lastCall).toMatchObject([
     { draft: { siteName: 'Hill House', discountPct: '10' }, savedQuote: { version: 2 } },
   ]);
+});
+
+test('a conflict offers no reload while a line sheet is open', async () => {
+  const pendingRead = createDeferred();
+  const quotes = { saveDraft: buildFailingStub('conflict'), findQuote: () => pendingRead.promise };
+  await renderQuote({}, { quotes });
+  await fillFields({ Site: 'Hill House' });
+  await screen.findByText('Draft · unsaved changes');
+  await pressButton('Save');
+  await pressButton('20 m² + 10%');
+  await screen.findByText('Net rate', { includeHiddenElements: true });
+
+  pendingRead.resolve(buildQuoteRecord({ version: 2 }));
+
+  await screen.findByText(USER_MESSAGES.conflict, { includeHiddenElements: true });
+  expect(screen.queryByText('Reload')).not.toBeOnTheScreen();
 });
 
 test('the input of a draft that another device deleted can continue as a new draft', async () => {
