@@ -105,7 +105,7 @@ export function ImageMatchSheet({ pickedFiles, products, onClose }) {
   return (
     <Sheet
       title="Match images"
-      subtitle="By the code in each file name. Tap one to change it."
+      subtitle="By the code in each file name"
       listHeight={FULL_LIST_HEIGHT}
       toolbar={progress !== null && <ProgressBar fraction={progress} label="Adding images" />}
       hasUnsavedInput={upload.isPending || pendingMatches.some(({ isEdited }) => isEdited)}

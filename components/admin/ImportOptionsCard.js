@@ -10,9 +10,9 @@ import { createFormResolver } from '../forms/createFormResolver.js';
 import {
   Card,
   FormSheet,
+  listOptions,
   OptionSheet,
   PickerField,
-  SegmentedControl,
   TextField,
   useOpenSheet,
 } from '../ui/index.js';
@@ -26,12 +26,12 @@ function PriceListField({ priceListId, onChange }) {
   const openSheet = useOpenSheet();
   const createPriceList = useCreatePriceList();
   const { currentDate } = useSession();
-  const listOptions = usePriceLists().priceLists.map((priceList) => ({
+  const priceListOptions = usePriceLists().priceLists.map((priceList) => ({
     value: priceList.id,
     label: priceList.name,
     description: formatPriceListSummary(priceList, currentDate),
   }));
-  const options = [...listOptions, NEW_LIST_OPTION, NO_PRICES_OPTION];
+  const options = [...priceListOptions, NEW_LIST_OPTION, NO_PRICES_OPTION];
 
   async function changePriceList() {
     const value = await openSheet(OptionSheet, {
@@ -96,6 +96,15 @@ export function ImportOptionsCard({ preview, options, onChange }) {
     if (price !== undefined) changeColumns({ ...columnMapping, price });
   }
 
+  async function choosePriceBasis() {
+    const basis = await openSheet(OptionSheet, {
+      title: 'Prices in the file are',
+      options: listOptions(PRICE_BASIS_LABELS),
+      selectedValue: priceBasis,
+    });
+    if (basis) onChange({ priceBasis: basis });
+  }
+
   async function chooseBrand() {
     const changes = await openSheet(BrandSheet, { defaultBrand: options.defaultBrand });
     if (changes) onChange(changes);
@@ -122,11 +131,11 @@ export function ImportOptionsCard({ preview, options, onChange }) {
             priceListId={options.priceListId}
             onChange={(priceListId) => onChange({ priceListId })}
           />
-          <SegmentedControl
+          <PickerField
             label="Prices in the file are"
-            labelsByValue={PRICE_BASIS_LABELS}
-            value={priceBasis}
-            onChange={(basis) => onChange({ priceBasis: basis })}
+            valueLabel={PRICE_BASIS_LABELS[priceBasis]}
+            icon="chevron-down"
+            onPress={choosePriceBasis}
           />
         </>
       )}

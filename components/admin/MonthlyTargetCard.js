@@ -9,7 +9,7 @@ export function MonthlyTargetCard({ form }) {
         <TextField
           form={form}
           name="monthlyTarget.amount"
-          label="Revenue target"
+          label="Revenue"
           type="decimal"
           placeholder="No target"
           fill

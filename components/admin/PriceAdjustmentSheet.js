@@ -19,9 +19,10 @@ export function PriceAdjustmentSheet({ title, subtitle, sign, examplePrice, curr
   const input = useWatch({ control: form.control });
   const buildAdjustment = (pct) => ({ changePct: `${sign}${pct}`, increment: input.increment });
   const validPct = castIfValid(pctSchema, input.pct);
-  const adjustedText = validPct
-    ? formatCurrency(adjustPrice(examplePrice, buildAdjustment(validPct)), currency, locale)
-    : '…';
+  const formatAmount = (amount) => formatCurrency(amount, currency, locale);
+  const exampleText = validPct
+    ? `For example, ${formatAmount(examplePrice)} becomes ${formatAmount(adjustPrice(examplePrice, buildAdjustment(validPct)))}`
+    : 'Nothing changes until you save.';
 
   return (
     <FormSheet
@@ -43,9 +44,7 @@ export function PriceAdjustmentSheet({ title, subtitle, sign, examplePrice, curr
           />
         ))}
       </Row>
-      <SecondaryText>
-        For example, {formatCurrency(examplePrice, currency, locale)} becomes {adjustedText}
-      </SecondaryText>
+      <SecondaryText>{exampleText}</SecondaryText>
     </FormSheet>
   );
 }

@@ -116,8 +116,7 @@ export function ProductImagesCard({ productId }) {
         }
       </QueryBoundary>
       <SecondaryText>
-        The first image shows in the catalogue. Rooms lay every image as a face of the tile. Tap one that
-        isn’t, such as a photo of a room, to leave it out.
+        Rooms are laid with these images. Tap one that isn’t a face of the tile to leave it out.
       </SecondaryText>
       <Notice message={errorMessage} />
       <Button

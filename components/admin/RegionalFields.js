@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { formatNumber } from '../../domain/common/formatting.js';
 import { AREA_UNIT_LABELS } from '../../domain/quotes/area.js';
 import { SearchableOptionSheet } from '../forms/SearchableOptionSheet.js';
-import { Card, listOptions, OptionField, PickerField, Row, useOpenSheet } from '../ui/index.js';
+import { Card, listOptions, OptionField, PickerField, useOpenSheet } from '../ui/index.js';
 
 const NUMBER_FORMAT_LOCALES = ['en-GB', 'en-IN', 'de-DE', 'fr-FR'];
 const SAMPLE_NUMBER = 1234567.89;
@@ -54,16 +54,8 @@ export function RegionalFields({ form }) {
         onPress={changeCountry}
       />
       {country && <OptionField form={form} name="timeZone" label="Time zone" options={timeZoneOptions} />}
-      <Row align="flex-start">
-        <OptionField form={form} name="locale" label="Numbers" options={listLocaleOptions(locale)} fill />
-        <OptionField
-          form={form}
-          name="areaUnit"
-          label="Area unit"
-          options={listOptions(AREA_UNIT_LABELS)}
-          fill
-        />
-      </Row>
+      <OptionField form={form} name="locale" label="Numbers" options={listLocaleOptions(locale)} />
+      <OptionField form={form} name="areaUnit" label="Area unit" options={listOptions(AREA_UNIT_LABELS)} />
     </Card>
   );
 }

@@ -64,7 +64,7 @@ export function DeckItemRow({ item, editor, isEditable, ...handleProps }) {
             </Row>
           )}
           {item.note !== '' && (
-            <Text variant="caption" numberOfLines={2}>
+            <Text variant="detail" numberOfLines={2}>
               {item.note}
             </Text>
           )}

@@ -50,7 +50,15 @@ export function DeckPickerSheet({ product, room, onClose }) {
       subtitle={product.name}
       listHeight={SHORT_LIST_HEIGHT}
       errorMessage={addition.errorMessage}
-      footer={<Button label="New deck" icon="plus" fill onPress={() => onClose({ action: 'create' })} />}
+      footer={
+        <Button
+          label="New deck"
+          icon="plus"
+          fill
+          isDisabled={addition.isPending}
+          onPress={() => onClose({ action: 'create' })}
+        />
+      }
     >
       {addition.isPending ? (
         <LoadingState />

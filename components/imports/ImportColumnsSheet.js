@@ -1,5 +1,5 @@
 import { useForm } from 'react-hook-form';
-import { Column, FormSheet, OptionField, PickerField, Row, useOpenSheet } from '../ui/index.js';
+import { FormSheet, OptionField, PickerField, useOpenSheet } from '../ui/index.js';
 
 export function listColumnOptions(columns) {
   return columns.map(({ header, sample }, index) => ({
@@ -22,13 +22,9 @@ function ImportColumnsSheet({ fields, columns, columnMapping, onClose }) {
       submitLabel="Use these columns"
       onSubmit={onClose}
     >
-      <Row align="flex-start" wrap>
-        {Object.entries(fields).map(([name, { label }]) => (
-          <Column key={name} style={{ flexBasis: '45%', flexGrow: 1 }}>
-            <OptionField form={form} name={name} label={label} options={options} />
-          </Column>
-        ))}
-      </Row>
+      {Object.entries(fields).map(([name, { label }]) => (
+        <OptionField key={name} form={form} name={name} label={label} options={options} />
+      ))}
     </FormSheet>
   );
 }

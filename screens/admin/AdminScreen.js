@@ -9,7 +9,7 @@ const SECTIONS = [
     routeName: 'CompanySettings',
     icon: 'briefcase',
     title: 'Company',
-    subtitle: 'Letterhead, tax, terms and preset items',
+    subtitle: 'Letterhead, tax and terms',
   },
 ];
 

@@ -1,8 +1,7 @@
 import { AdminList } from '../../components/admin/AdminList.js';
 import { useCreatePriceList } from '../../components/admin/PriceListDetailsSheet.js';
-import { Badge, Button, EmptyState, IconTile, RowCard } from '../../components/ui/index.js';
+import { Badge, Button, Chevron, EmptyState, IconTile, RowCard } from '../../components/ui/index.js';
 import { formatPriceListSummary, isPriceListValid } from '../../domain/catalogue/priceLists.js';
-import { formatCount } from '../../domain/common/formatting.js';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { useSession } from '../../hooks/useSession.js';
 
@@ -18,7 +17,9 @@ export function PriceListsScreen({ navigation }) {
       leading={
         <IconTile icon="tag" tone={isPriceListValid(priceList, currentDate) ? 'primary' : 'neutral'} />
       }
-      trailing={<Badge label={formatCount(Object.keys(priceList.prices).length, 'price')} />}
+      trailing={
+        Object.keys(priceList.prices).length > 0 ? <Chevron /> : <Badge tone="warning" label="No prices" />
+      }
       onPress={() => navigation.navigate('PriceListEditor', { priceListId: priceList.id })}
     />
   );

@@ -126,12 +126,14 @@ export function ProductFormScreen({ navigation, route }) {
           <TextField form={form} name="finish" label="Finish" type="name" nextFieldName="colour" fill />
           <TextField form={form} name="colour" label="Colour" type="name" nextFieldName="sizeMm.w" fill />
         </Row>
-        <CheckboxField
-          form={form}
-          name="active"
-          title="In the catalogue"
-          subtitle="Untick to hide it. Existing quotes keep it."
-        />
+        {storedProduct && (
+          <CheckboxField
+            form={form}
+            name="active"
+            title="In the catalogue"
+            subtitle="Untick to hide it. Existing quotes keep it."
+          />
+        )}
       </Card>
       <SectionHeader title="Size and packing" />
       <Card gap="sm">

@@ -72,8 +72,8 @@ export function ProductsScreen({ navigation }) {
       }
       buttons={
         <>
-          <Button label="Match images" icon="image" variant="tinted" fill onPress={imagePick.run} />
-          <Button label="New product" icon="plus" fill onPress={() => navigation.navigate('ProductForm')} />
+          <Button label="Match images" variant="tinted" fill onPress={imagePick.run} />
+          <Button label="New product" fill onPress={() => navigation.navigate('ProductForm')} />
         </>
       }
     />

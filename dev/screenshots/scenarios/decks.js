@@ -27,7 +27,7 @@ function buildStaleScenario(name, writeDeck) {
 }
 
 export const scenarios = [
-  buildScenario('decks--loaded', openDecks),
+  buildScenario('decks--loaded', (page) => openDecks(page).then(() => waitForText(page, 'Lakeview'))),
   buildScenario('decks--empty', (page) => emptyCollection(page, 'Deck'), 'Decks'),
   buildScenario('decks--new', openDecks, 'New deck'),
   buildScenario('deck-editor--loaded', openDeck),

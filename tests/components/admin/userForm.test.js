@@ -20,7 +20,7 @@ test.each([
   };
   renderScreen(UserFormScreen, { params: { user }, services });
 
-  await fillFields({ 'Revenue target': text });
+  await fillFields({ Revenue: text });
   await pressButton('Save user');
 
   await screen.findByText('User saved');
