@@ -1,6 +1,8 @@
 import { fileURLToPath } from 'node:url';
 import { areEmulatorsRunning, TEST_BASE_PORT } from './tests/helpers/testEnvironment.js';
 
+const getHelperPath = (fileName) => fileURLToPath(new URL(`tests/helpers/${fileName}`, import.meta.url));
+
 // Without this, Expo's fetch stub fails every Firebase call on the phone presets.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 // The phone's time zone is the same on every machine, and differs from the test company's.
@@ -9,6 +11,7 @@ process.env.TZ = 'UTC';
 process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
 // A larger young generation halves the garbage collection time of Babel and React in the workers.
 process.env.NODE_OPTIONS ??= '--max-semi-space-size=64';
+process.env.NODE_OPTIONS += ` --require=${JSON.stringify(getHelperPath('deferOptimization.cjs'))}`;
 // Workers inherit execArgv. Each test file loads its modules again, so their code is cold and its bytecode worth keeping.
 process.execArgv.push(
   '--always-sparkplug',
@@ -16,7 +19,7 @@ process.execArgv.push(
   '--min-semi-space-size=64',
   // The emulators need the other cores.
   '--single-threaded-gc',
-  `--require=${fileURLToPath(new URL('tests/helpers/fastGlobals.cjs', import.meta.url))}`,
+  `--require=${getHelperPath('fastGlobals.cjs')}`,
 );
 
 const GENERATED_DIRECTORIES = ['<rootDir>/dist/', '<rootDir>/dev/.cache/'];
@@ -29,6 +32,7 @@ function createNodeProject(directoryName) {
     id: 'node',
     displayName: directoryName,
     testEnvironment: 'node',
+    setupFiles: ['<rootDir>/tests/helpers/sharePackages.js'],
     modulePathIgnorePatterns: GENERATED_DIRECTORIES,
     testMatch: [`<rootDir>/tests/${directoryName}/**/*.test.js`],
     transformIgnorePatterns: ['/node_modules/(?!p-timeout)'],
@@ -126,7 +130,9 @@ export default async function createConfig() {
     globalSetup: '<rootDir>/tests/helpers/globalSetup.js',
     globalTeardown: '<rootDir>/tests/helpers/globalTeardown.js',
     // Tests reset the data, so each worker needs its own emulator set. `npm run test:emulators` runs one set.
-    maxWorkers: (await areEmulatorsRunning(TEST_BASE_PORT)) ? 1 : 2,
+    // A worker often waits for a timer or a Firestore lock, so it takes three to keep two cores busy.
+    maxWorkers: (await areEmulatorsRunning(TEST_BASE_PORT)) ? 1 : 3,
+    testSequencer: '<rootDir>/tests/helpers/ProjectSequencer.cjs',
     // A worker retains about 20 MB per test file. The limit also counts garbage, and a restart costs seconds.
     workerIdleMemoryLimit: '1800MB',
     // The longest test takes about 30 s, and several times that on a shared machine.

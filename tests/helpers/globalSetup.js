@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+import { getEmulatorPorts } from '../../dev/emulatorAddresses.js';
 import { startEmulators } from '../../dev/emulators.js';
 import stopEmulators from './globalTeardown.js';
 import {
@@ -5,18 +7,35 @@ import {
   areEmulatorsRunning,
   getMediaDirectory,
   getWorkerBasePort,
+  RULES_PROJECT_ID,
 } from './testEnvironment.js';
 
 async function startMissingEmulators(basePort) {
-  if (await areEmulatorsRunning(basePort)) return null;
-  return startEmulators({ basePort, mediaDirectory: getMediaDirectory(basePort) });
+  if (await areEmulatorsRunning(basePort)) return;
+  const emulatorSet = await startEmulators({ basePort, mediaDirectory: getMediaDirectory(basePort) });
+  globalThis.testEmulatorSets.push(emulatorSet);
+}
+
+/** A reused set may predate an edit of the rules. Compiling them takes a second, so it is done once per run. */
+async function uploadRules(basePort) {
+  const url = `http://127.0.0.1:${getEmulatorPorts(basePort).firestore}/emulator/v1/projects/${RULES_PROJECT_ID}:securityRules`;
+  const rules = { files: [{ content: await readFile('firestore.rules', 'utf8') }] };
+  const response = await fetch(url, { method: 'PUT', body: JSON.stringify({ rules }) });
+  if (!response.ok) {
+    throw new Error(`PUT ${url} returned status ${response.status}: ${await response.text()}`);
+  }
 }
 
 /** Starts an emulator set for each Jest worker, and reuses that of `npm run test:emulators`. */
 export default async function setUpEmulators({ maxWorkers = 1 } = {}) {
   const basePorts = Array.from({ length: maxWorkers }, (_, workerIndex) => getWorkerBasePort(workerIndex));
-  const results = await Promise.allSettled(basePorts.map(startMissingEmulators));
-  globalThis.testEmulatorSets = results.flatMap(({ value }) => value ?? []);
+  globalThis.testEmulatorSets = [];
+  const results = await Promise.allSettled(
+    basePorts.map(async (basePort) => {
+      await startMissingEmulators(basePort);
+      await uploadRules(basePort);
+    }),
+  );
 
   const failure = results.find(({ status }) => status === 'rejected');
   if (failure) {

@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { deleteApp, getApps, initializeApp } from 'firebase/app';
 import {
@@ -12,15 +11,13 @@ import {
   writeBatch,
 } from 'firebase/firestore/lite';
 import { buildLead, buildPriceList, buildQuote, buildQuoteLine, buildUser } from './builders.js';
-import { TEST_PORTS } from './testEnvironment.js';
+import { RULES_PROJECT_ID, TEST_PORTS } from './testEnvironment.js';
 
-// A project of its own, so that these writes trigger no function.
-const PROJECT_ID = 'demo-tilecase-rules';
 const EMULATOR_HOST = '127.0.0.1';
 export const AUTH_TIME_SECONDS = 1000;
 
 function connectClient(appName, mockUserToken) {
-  const firestore = getFirestore(initializeApp({ projectId: PROJECT_ID }, appName));
+  const firestore = getFirestore(initializeApp({ projectId: RULES_PROJECT_ID }, appName));
   connectFirestoreEmulator(firestore, EMULATOR_HOST, TEST_PORTS.firestore, { mockUserToken });
   return firestore;
 }
@@ -75,17 +72,16 @@ export function seedDraft({ ownerId = callers.owner.uid, ...quoteOverrides } = {
   });
 }
 
-/** Loads firestore.rules. Each test starts with the callers' User documents and price-list-1. */
+/** Each test starts with the callers' User documents and price-list-1. */
 export function setUpRulesTests() {
   let testEnvironment;
 
   beforeAll(async () => {
     // The SDK logs a warning for each denied request.
     setLogLevel('error');
-    const rules = readFileSync('firestore.rules', 'utf8');
     testEnvironment = await initializeTestEnvironment({
-      projectId: PROJECT_ID,
-      firestore: { host: EMULATOR_HOST, port: TEST_PORTS.firestore, rules },
+      projectId: RULES_PROJECT_ID,
+      firestore: { host: EMULATOR_HOST, port: TEST_PORTS.firestore },
     });
   });
 

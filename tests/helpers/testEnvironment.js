@@ -3,6 +3,9 @@ import { EMULATOR_PROJECT_ID, getEmulatorPorts } from '../../dev/emulatorAddress
 const FIRST_BASE_PORT = Number(process.env.TEST_EMULATOR_PORT ?? 9500);
 const PORTS_PER_WORKER = 10;
 
+// A project of its own, so that the rules tests' writes trigger no function.
+export const RULES_PROJECT_ID = 'demo-tilecase-rules';
+
 export function getWorkerBasePort(workerIndex) {
   return FIRST_BASE_PORT + workerIndex * PORTS_PER_WORKER;
 }

@@ -12,9 +12,6 @@ import {
 } from '../helpers/queryIndexes.js';
 import { callers, seedDraft, seedRecords, setUpRulesTests } from '../helpers/rulesEnvironment.js';
 
-// The Node projects cannot load this ES module.
-jest.mock('p-timeout', () => (promise) => promise);
-
 const { firestore, uid, user } = callers.superAdmin;
 const auth = {
   currentUser: { uid, getIdToken: async () => 'token' },

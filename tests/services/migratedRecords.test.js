@@ -6,7 +6,7 @@ import {
   FORMAT_1_FIXTURE,
   getDocumentsByPath,
   listContentWords,
-  seedFormat1Project,
+  seedFixtureProject,
 } from '../helpers/services/format1.js';
 import {
   auth,
@@ -26,14 +26,23 @@ import {
   findDocument,
   firestore,
   openPhone,
+  resetBackend,
 } from '../helpers/services/index.js';
 
 const { documents, pdfTexts } = FORMAT_1_FIXTURE;
+let migratedDocuments;
 let usersById;
 
-beforeEach(async () => {
-  usersById = await seedFormat1Project();
+// The migration dominates the time, so each test starts from a copy of one run's result.
+beforeAll(async () => {
+  await resetBackend();
+  await seedFixtureProject(documents);
   await migrateProject({ auth, firestore });
+  migratedDocuments = await getDocumentsByPath();
+});
+
+beforeEach(async () => {
+  usersById = await seedFixtureProject(migratedDocuments);
 });
 
 test('every format 1 field outside the read models and search tokens has its value', async () => {

@@ -9,7 +9,7 @@ import {
   FORMAT_1_FIXTURE,
   getDocumentsByPath,
   listContentWords,
-  seedFormat1Project,
+  seedFixtureProject,
 } from '../helpers/services/format1.js';
 import {
   auth,
@@ -26,7 +26,7 @@ const context = { auth, firestore };
 let usersById;
 
 beforeEach(async () => {
-  usersById = await seedFormat1Project();
+  usersById = await seedFixtureProject(documents);
 });
 
 function migrateUntil(description) {

@@ -7,13 +7,12 @@ export const FORMAT_1_FIXTURE = JSON.parse(
   (_, value) => (value?.$timestamp ? new Date(value.$timestamp) : value),
 );
 
-/** Stores the fixture, with an account for each User. Returns the signed-in users by ID. */
-export async function seedFormat1Project() {
-  const { documents, files } = FORMAT_1_FIXTURE;
+/** Stores documents and the fixture's files, with an account for each User. Returns the signed-in users by ID. */
+export async function seedFixtureProject(documents) {
   const batch = firestore.batch();
   for (const [path, data] of Object.entries(documents)) batch.set(firestore.doc(path), data);
   await batch.commit();
-  for (const [path, { base64, contentType }] of Object.entries(files)) {
+  for (const [path, { base64, contentType }] of Object.entries(FORMAT_1_FIXTURE.files)) {
     await mediaStore.put({ bytes: Buffer.from(base64, 'base64'), contentType }, path);
   }
   const { docs } = await firestore.collection('User').get();
