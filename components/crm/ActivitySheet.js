@@ -13,7 +13,7 @@ import { usePickAttachments } from '../attachments/usePickAttachments.js';
 import { useUploads } from '../attachments/useUploadQueue.js';
 import { DateTimeFields } from '../forms/DateTimeFields.js';
 import { useDeletionConflict } from '../forms/useDeletionConflict.js';
-import { TaskFields } from '../tasks/TaskFields.js';
+import { TaskDueFields, TaskTitleField } from '../tasks/TaskFields.js';
 import { useSaveTask } from '../tasks/useSaveTask.js';
 import { createFormResolver } from '../forms/createFormResolver.js';
 import {
@@ -90,6 +90,17 @@ export function ActivitySheet({ lead, activity, isNew, onClose }) {
     stageUploads(await pickAttachments(), { leadId: lead.id, parentType: 'activity', parentId: activity.id });
   }
 
+  /** Resolves with the saved task, or with null if another device has deleted it. */
+  async function saveDueTask() {
+    const { data, error } = await writeTask({
+      id: dueTask.id,
+      record: dueTask,
+      values: { done: completesTask },
+    });
+    if (error && error.code !== 'not-found') throw error;
+    return data ?? null;
+  }
+
   async function submitActivity({ at, notes, title, dueAt, ...fields }) {
     const isNewFutureDate = at !== record?.at && isAfterToday(at);
     if (isNewFutureDate && !(await openSheet(ConfirmSheet, buildFutureDatePrompt(at)))) return;
@@ -97,11 +108,7 @@ export function ActivitySheet({ lead, activity, isNew, onClose }) {
     const savedActivity = await saveActivity({ id: activity.id, record, values });
     // If a later step fails, the next submission sends only what has been edited since.
     setRecord({ ...(record ?? savedActivity), ...values });
-    if (dueTask && completesTask !== dueTask.done) {
-      setDueTask(
-        await writeTask({ id: dueTask.id, record: dueTask, values: { done: completesTask } }).unwrap(),
-      );
-    }
+    if (dueTask && completesTask !== dueTask.done) setDueTask(await saveDueTask());
     if (hasFollowUp) setFollowUp(await saveTask(followUp, { title, dueAt }));
     const uploadResults = await Promise.all(uploads.map(startUpload));
     const failureCount = uploadResults.filter((result) => result === 'failed').length;
@@ -175,7 +182,12 @@ export function ActivitySheet({ lead, activity, isNew, onClose }) {
         isChecked={hasFollowUp}
         onChange={(value) => setField('hasFollowUp', value)}
       />
-      {hasFollowUp && <TaskFields form={form} />}
+      {hasFollowUp && (
+        <>
+          <TaskDueFields form={form} />
+          <TaskTitleField form={form} />
+        </>
+      )}
     </FormSheet>
   );
 }

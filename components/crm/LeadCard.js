@@ -58,7 +58,7 @@ export function LeadCard({ lead }) {
           <Divider />
           <Row>
             <Icon name="bell" size={16} color="secondaryText" />
-            <Text variant="detail" numberOfLines={1} fill>
+            <Text variant="detail" numberOfLines={2} fill>
               {lead.nextTask.title}
             </Text>
             <DueBadge dueAt={lead.nextTask.dueAt} />

@@ -55,4 +55,6 @@ export function BreakdownSheet({
   );
 }
 
-const styles = StyleSheet.create({ row: { minHeight: ROW_HEIGHT, justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  row: { minHeight: ROW_HEIGHT, paddingVertical: spacing.xs, justifyContent: 'center' },
+});

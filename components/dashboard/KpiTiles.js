@@ -17,7 +17,7 @@ function KpiTile({ label, text, change, changeUnit }) {
 
   return (
     <Column accessible aria-label={`${label} ${text}${changeLabel}`} style={styles.tile}>
-      <Text variant="detail" color="onPrimary" numberOfLines={1} adjustsFontSizeToFit>
+      <Text variant="detail" color="onPrimary">
         {label}
       </Text>
       <Row gap="none" justify="space-between" wrap>

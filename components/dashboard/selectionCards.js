@@ -52,13 +52,15 @@ export function ExecutiveCard({ row, period, isDetailed, children }) {
           </Text>
         </Column>
       )}
-      <Row justify="space-between" wrap>
+      <Row align="flex-end" justify="space-between" wrap>
         {buildKpiItems(calculateKpis(row), { ...period, formatAmount }).map(({ label, text }) => (
           <Column key={label} accessible style={{ width: '47%' }}>
             <Text variant="caption" color="secondaryText">
               {label}
             </Text>
-            <Text variant="bodyStrong">{text}</Text>
+            <Text variant="bodyStrong" numberOfLines={1} adjustsFontSizeToFit>
+              {text}
+            </Text>
           </Column>
         ))}
       </Row>

@@ -14,7 +14,7 @@ import {
   Text,
   useShowToast,
 } from '../ui/index.js';
-import { TaskFields } from './TaskFields.js';
+import { TaskDueFields, TaskTitleField } from './TaskFields.js';
 import { useSaveTask } from './useSaveTask.js';
 
 function CompletionNotice({ task }) {
@@ -65,7 +65,8 @@ export function TaskSheet({ task, newTaskHeading, hasLeadLink, children, onClose
     >
       {children}
       <CompletionNotice task={task} />
-      <TaskFields form={form} />
+      <TaskTitleField form={form} />
+      <TaskDueFields form={form} />
       {hasLeadLink && (
         <Button
           label="Open lead"

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BreakdownPanels, NoSalesState } from '../../components/dashboard/BreakdownPanels.js';
 import { KpiTiles } from '../../components/dashboard/KpiTiles.js';
 import { LossesCard, OpenQuotesCard } from '../../components/dashboard/PipelineCards.js';
@@ -75,25 +75,28 @@ export function DashboardScreen() {
 
   return (
     <Column fill>
-      {/* The header scrolls, because with its tiles it would fill half of a small phone. */}
+      {/* Only the status bar's background is fixed. With its tiles, the header would fill half of a small phone. */}
+      <View style={{ height: insets.top, backgroundColor: colors.headerGradient[0] }} />
       <ScrollContent
         isFullBleed
         refreshControl={refreshControl}
         contentStyle={{ gap: spacing.md, paddingBottom }}
       >
-        <BrandHeader
-          title="Dashboard"
-          subtitle={period.quarter === null ? 'Whole year' : period.label}
-          action={{ label: period.yearLabel, icon: 'calendar', onPress: changeYear }}
-        >
-          {figures && (
-            <KpiTiles
-              figures={figures}
-              period={period}
-              comparisonDate={figuresQuery.currentData.comparisonDate}
-            />
-          )}
-        </BrandHeader>
+        <SafeAreaInsetsContext value={{ ...insets, top: 0 }}>
+          <BrandHeader
+            title="Dashboard"
+            subtitle={period.quarter === null ? 'Whole year' : period.label}
+            action={{ label: period.yearLabel, icon: 'calendar', onPress: changeYear }}
+          >
+            {figures && (
+              <KpiTiles
+                figures={figures}
+                period={period}
+                comparisonDate={figuresQuery.currentData.comparisonDate}
+              />
+            )}
+          </BrandHeader>
+        </SafeAreaInsetsContext>
         <RefreshErrorNotice query={figuresQuery} />
         <ListItem gap="none">
           <QueryBoundary query={figuresQuery}>
@@ -101,14 +104,6 @@ export function DashboardScreen() {
           </QueryBoundary>
         </ListItem>
       </ScrollContent>
-      <View
-        style={{
-          position: 'absolute',
-          width: '100%',
-          height: insets.top,
-          backgroundColor: colors.headerGradient[0],
-        }}
-      />
     </Column>
   );
 }

@@ -136,6 +136,16 @@ test('a call stores a common outcome and completes the due task', async () => {
   expect(services.tasks.saveTask.mock.lastCall[0]).toMatchObject({ id: 'task-1', values: { done: true } });
 });
 
+test('closes although the task to complete has been deleted', async () => {
+  const { services, onClose } = renderActivitySheet({ lead: { nextTask: buildTask({ dueAt: 0 }) } });
+  services.tasks.saveTask.mockRejectedValueOnce(new ServiceError('not-found', 'Task/task-1 was deleted'));
+  await pressElement('checkbox', /^Complete/);
+
+  await pressButton('Save activity');
+
+  await waitFor(() => expect(onClose).toHaveBeenCalledWith(true));
+});
+
 test('does not offer to complete an upcoming task', async () => {
   renderActivitySheet({ lead: { nextTask: buildTask() } });
 
