@@ -3,7 +3,15 @@ import { RATE_UNIT_LABELS } from '../../domain/quotes/negotiation.js';
 import { calculateNetRate, roundDiscount } from '../../domain/quotes/pricing.js';
 import { getShownAreaUnit } from '../../domain/quotes/quantityInput.js';
 import { useSession } from '../../hooks/useSession.js';
-import { FieldRow, listOptions, OptionSheet, PickerField, TextField, useOpenSheet } from '../ui/index.js';
+import {
+  FieldRow,
+  listOptions,
+  OptionSheet,
+  PickerField,
+  Row,
+  TextField,
+  useOpenSheet,
+} from '../ui/index.js';
 import { trimZeroFraction } from './useQuoteLineForm.js';
 
 /** The line form's waste, discount and net rate. Typing one of the last two sets the other. */
@@ -38,14 +46,14 @@ export function LinePriceFields({ lineForm: { form, input, pricedLine, updateInp
 
   return (
     <>
-      <FieldRow form={form} fieldNames={['wastePct', 'discountPct']}>
+      <Row align="flex-start">
         {!isInBoxes && <TextField form={form} name="wastePct" label="Waste" type="decimal" unit="%" fill />}
         <TextField
           {...buildLinkedFieldProps('discountPct', pricedLine && roundDiscount(pricedLine.discountPct))}
           label="Discount"
           unit="%"
         />
-      </FieldRow>
+      </Row>
       <FieldRow form={form} fieldNames={['netRate']}>
         <TextField
           {...buildLinkedFieldProps(

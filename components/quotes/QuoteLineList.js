@@ -7,7 +7,7 @@ import { formatRoomSize, formatSurface } from '../../domain/quotes/roomFormats.j
 import { useProductsById } from '../../hooks/useCatalogue.js';
 import { useSession } from '../../hooks/useSession.js';
 import { spacing } from '../../theme/index.js';
-import { Badge, Card, CardHeader, IconButton, Row } from '../ui/index.js';
+import { Badge, Button, Card, CardHeader, IconButton, Row } from '../ui/index.js';
 import { AlternativeRow } from './AlternativeRow.js';
 import { QuoteLineRow } from './QuoteLineRow.js';
 import { usePreviewRoom } from './usePreviewRoom.js';
@@ -36,7 +36,7 @@ const RoomCard = memo(function RoomCard({
     onPress: onPressLine,
   });
   const trailing = (
-    <Row gap="none" style={styles.actions}>
+    <Row style={onOpenMenu && styles.menuActions}>
       {room?.count > 1 && <Badge label={`× ${room.count}`} />}
       {onOpenMenu && name !== '' && (
         <IconButton
@@ -47,10 +47,11 @@ const RoomCard = memo(function RoomCard({
         />
       )}
       {!onOpenMenu && name !== '' && (
-        <IconButton
+        <Button
           icon="eye"
-          label={`See it in a room: ${name}`}
-          variant="plain"
+          label="See it"
+          aria-label={`See it in a room: ${name}`}
+          variant="text"
           onPress={() => onPreview(name, flattenGroups([group]))}
         />
       )}
@@ -101,5 +102,5 @@ export function QuoteLineList({ quote, ...handlers }) {
 
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
-  actions: { marginRight: -spacing.md },
+  menuActions: { gap: 0, marginRight: -spacing.md },
 });

@@ -47,7 +47,7 @@ export const QuoteLineRow = memo(function QuoteLineRow({ line, product, surfaceL
   return (
     <Container accessible onPress={onPress && (() => onPress(line))} style={styles.row}>
       <Thumbnail url={product?.thumbnailUrl} />
-      <Column fill>
+      <Column fill style={styles.details}>
         <Row align="flex-start">
           <Text variant="bodyStrong" numberOfLines={2} fill>
             {formatProductName(product)}
@@ -80,5 +80,6 @@ export const QuoteLineRow = memo(function QuoteLineRow({ line, product, surfaceL
 });
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: spacing.sm, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: { paddingVertical: spacing.sm, flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  details: { alignSelf: 'center' },
 });

@@ -11,8 +11,8 @@ const STATUS_TONES = {
   expired: 'warning',
 };
 
-export function QuoteStatusBadge({ quote }) {
+export function QuoteStatusBadge({ quote, canceledLabel = 'Order cancelled' }) {
   const status = getQuoteStatus(quote, useSession().currentDate);
-  if (quote.orderCancelledAt) return <Badge label="Order cancelled" tone="error" />;
+  if (quote.orderCancelledAt) return <Badge label={canceledLabel} tone="error" />;
   return <Badge label={QUOTE_STATUS_LABELS[status]} tone={STATUS_TONES[status]} />;
 }

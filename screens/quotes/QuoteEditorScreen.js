@@ -57,13 +57,13 @@ export function QuoteEditorScreen({ initialDraft, isNew }) {
 
   function openMenu() {
     const actions = [
+      { label: 'Mark sent', icon: 'send', onPress: commands.markSent },
       {
         label: 'Client accepted',
         description: 'Locks and approves this quote, ready to order',
         icon: 'thumbs-up',
         onPress: commands.acceptQuote,
       },
-      { label: 'Mark sent', icon: 'send', onPress: commands.markSent },
       {
         label: 'Convert to order',
         description: 'Available once the quote is approved',

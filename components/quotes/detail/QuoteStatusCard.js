@@ -9,7 +9,7 @@ export function QuoteStatusCard({ quote, status, isOwner, isAccepting, onAccept,
 
   return (
     <Card>
-      <ClientSummary record={quote} badge={<QuoteStatusBadge quote={quote} />} />
+      <ClientSummary record={quote} badge={<QuoteStatusBadge quote={quote} canceledLabel="Cancelled" />} />
       <Divider />
       <StatusTimeline quote={quote} status={status} />
       <Notice tone="neutral" message={quote.rejectionReason} />

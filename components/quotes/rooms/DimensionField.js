@@ -5,7 +5,7 @@ export function listDimensionFields(...dimensionNames) {
   return dimensionNames.flatMap((name) => [`${name}.value`, `${name}.inches`]);
 }
 
-/** Edits the dimension `name`: one field, or two when scale is 'feetAndInches'. nextName is the next dimension. */
+/** Edits a dimension inside a FieldRow: one field, or two when scale is 'feetAndInches'. nextName is the next dimension. */
 export function DimensionField({
   form,
   name,
@@ -21,7 +21,7 @@ export function DimensionField({
   const nextFieldName = nextName && `${nextName}.value`;
 
   return (
-    <Row gap="xs" align="flex-start" fill>
+    <Row gap="xs" align="stretch" fill>
       <TextField
         form={form}
         name={valueName}
@@ -38,6 +38,7 @@ export function DimensionField({
           form={form}
           name={inchesName}
           label="Inches"
+          placeholder="0"
           aria-label={`${accessibleName} inches`}
           type="decimal"
           nextFieldName={nextFieldName}

@@ -15,6 +15,7 @@ import {
   Chevron,
   Column,
   FieldError,
+  FieldRow,
   IconButton,
   IconTile,
   ListRow,
@@ -22,48 +23,41 @@ import {
   Text,
   TextField,
 } from '../../ui/index.js';
-import { DimensionField } from './DimensionField.js';
+import { DimensionField, listDimensionFields } from './DimensionField.js';
 
 const THUMBNAIL_SIZE = 44;
 
-function SurfaceFields({ form, path, title, kind, scale, isFirstOfKind }) {
-  if (kind === 'wall') {
-    const bottomField = (
-      <DimensionField
-        form={form}
-        scale={scale}
-        name={`${path}.bottom`}
-        label="From"
-        accessibleName={`${title} bottom`}
-        placeholder={isFirstOfKind ? 'Floor' : 'Last band'}
-      />
-    );
-    const topField = (
-      <DimensionField
-        form={form}
-        scale={scale}
-        name={`${path}.top`}
-        label="Up to"
-        accessibleName={`${title} top`}
-        placeholder="Ceiling"
-      />
-    );
-    // Four fields in a row leave no width for the placeholders.
-    if (scale === 'feetAndInches') {
-      return (
-        <>
-          <Row>{bottomField}</Row>
-          <Row>{topField}</Row>
-        </>
-      );
-    }
-    return (
-      <Row align="flex-start">
-        {bottomField}
-        {topField}
-      </Row>
-    );
-  }
+function BandFields({ form, path, title, scale, isFirstOfKind }) {
+  const propsByEdge = {
+    bottom: { label: 'From', placeholder: isFirstOfKind ? 'Floor' : 'Last band' },
+    top: { label: 'Up to', placeholder: 'Ceiling' },
+  };
+  // Four fields in a row leave no width for the placeholders.
+  const edgeRows = scale === 'feetAndInches' ? [['bottom'], ['top']] : [['bottom', 'top']];
+
+  return edgeRows.map((edges) => (
+    <FieldRow
+      key={edges[0]}
+      form={form}
+      fieldNames={edges.flatMap((edge) => listDimensionFields(`${path}.${edge}`))}
+    >
+      {edges.map((edge) => (
+        <DimensionField
+          key={edge}
+          form={form}
+          scale={scale}
+          name={`${path}.${edge}`}
+          accessibleName={`${title} ${edge}`}
+          {...propsByEdge[edge]}
+        />
+      ))}
+    </FieldRow>
+  ));
+}
+
+function SurfaceFields(props) {
+  const { form, path, title, kind, scale } = props;
+  if (kind === 'wall') return <BandFields {...props} />;
   const fieldProps = { form, type: 'decimal' };
   if (kind === 'skirting') {
     const unit = scale === 'meters' ? 'cm' : 'in';
@@ -98,7 +92,7 @@ export function SurfaceRow({ line, preview, onChooseTile, onRemove, ...fieldProp
   );
 
   return (
-    <Column gap="xs">
+    <Column gap="sm">
       <Row gap="none">
         <Column fill>
           <ListRow

@@ -43,7 +43,7 @@ export const scenarios = [
   {
     name: 'quotes--offline',
     login,
-    expectedConsoleErrors: /ERR_INTERNET_DISCONNECTED/,
+    expectedConsoleErrors: /ERR_INTERNET_DISCONNECTED|@firebase\/firestore/,
     async arrange({ page, context }) {
       await selectTab(page, 'Quotes');
       await waitForText(page, 'Farah Merchant');

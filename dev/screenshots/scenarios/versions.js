@@ -37,7 +37,9 @@ export const scenarios = [
   buildScenario('quote-detail--superseded', openSupersededQuotes, /^Q-/, 'Mark approved'),
   buildScenario('quote-detail--order-cancelled', (page) => openOrder(page, 'Cancelled'), /Linked quote/),
   buildScenario('order-detail--lead-question', async (page) => {
-    await page.route(/\/cancelOrder$/, (route) => route.fulfill({ json: { result: {} } }));
+    await page.route(/\/cancelOrder$/, (route) =>
+      route.fulfill({ json: { result: { order: { cancellationReason: 'Site closed' } } } }),
+    );
     await replaceInResponses(page, [[/"(new|contacted|qualified|lost)"/g, '"won"']]);
     await openOrder(page, 'Confirmed');
     await pressButton(page, 'Cancel order');
