@@ -33,7 +33,7 @@ export async function parseAttachmentFile(bytes) {
   const contentType = await detectAttachmentType(bytes);
   if (!contentType) {
     throw new HttpsError('invalid-argument', 'The request body is not a PDF, DOCX, XLSX, JPEG or PNG file', {
-      userMessage: 'This file can’t be attached. Choose a PDF, DOCX, XLSX or image.',
+      userMessage: 'This file can’t be attached. It is damaged, or not a PDF, DOCX, XLSX or image.',
     });
   }
   return { bytes, contentType };
