@@ -4,7 +4,27 @@ import { readableWidth, spacing } from '../../../theme/index.js';
 import { useTabBarClearance } from '../layout/FloatingTabBar.js';
 import { UnreadableRow } from './UnreadableRow.js';
 
+const STALE_INDEX_MESSAGE = 'index out of bounds, not enough layouts';
+
+/** FlashList throws for a layout event that arrives after its data has shrunk: github.com/Shopify/flash-list/issues/2291 */
+function ListCell({ ref, style, onLayout, children }) {
+  function handleLayout(event) {
+    try {
+      onLayout(event);
+    } catch (error) {
+      if (error.message !== STALE_INDEX_MESSAGE) throw error;
+    }
+  }
+
+  return (
+    <View ref={ref} style={style} onLayout={handleLayout}>
+      {children}
+    </View>
+  );
+}
+
 export const LIST_BEHAVIOR_PROPS = {
+  CellRendererComponent: ListCell,
   keyExtractor: (item) => item.id,
   keyboardDismissMode: 'on-drag',
   keyboardShouldPersistTaps: 'handled',
