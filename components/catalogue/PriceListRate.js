@@ -13,13 +13,14 @@ export function PriceListRate({ product, priceList, variant = 'bodyStrong' }) {
   const unitPrice = findUnitPrice(priceList, product.id);
   if (unitPrice === null) return <SecondaryText>No price</SecondaryText>;
   const areaRate = calculateAreaRate({ unitPrice, boxCoverageM2: product.boxCoverageM2 }, areaUnit);
+  const nonBreakingUnit = `/ ${AREA_UNIT_LABELS[areaUnit]}`.replace(/ /g, '\u00a0');
 
   return (
     <SecondaryText>
       <Text variant={variant} color="primary">
         {formatCurrency(areaRate, priceList.currency, locale)}
       </Text>
-      {` / ${AREA_UNIT_LABELS[areaUnit]}`}
+      {` ${nonBreakingUnit}`}
     </SecondaryText>
   );
 }

@@ -7,7 +7,7 @@ import { spacing } from '../../theme/index.js';
 import { Thumbnail } from '../media/MediaImage.js';
 import { SecondaryText, SectionHeader, Text, Touchable } from '../ui/index.js';
 
-const THUMBNAIL_SIZE = 104;
+const THUMBNAIL_SIZE = 112;
 
 /** A suggestion, so it shows nothing while loading or after a failure. */
 export function SimilarProducts({ productId }) {
@@ -33,12 +33,10 @@ export function SimilarProducts({ productId }) {
             style={styles.product}
           >
             <Thumbnail url={thumbnailUrl} size={THUMBNAIL_SIZE} />
-            <Text variant="detailStrong" numberOfLines={1}>
+            <Text variant="detailStrong" numberOfLines={2}>
               {name}
             </Text>
-            <SecondaryText variant="caption" numberOfLines={1}>
-              {formatTileSize(sizeMm)}
-            </SecondaryText>
+            <SecondaryText variant="caption">{formatTileSize(sizeMm)}</SecondaryText>
           </Touchable>
         ))}
       </ScrollView>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatTileVariant } from '../../domain/common/formatting.js';
 import { calculateCropPosition } from '../../domain/rooms/surfaceCrop.js';
 import { useRoomImage } from '../../hooks/useRoomImage.js';
-import { createThemedStyles, radii, spacing } from '../../theme/index.js';
+import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing } from '../../theme/index.js';
 import { Thumbnail } from '../media/MediaImage.js';
 import {
   Button,
@@ -109,7 +109,8 @@ const useStyles = createThemedStyles((colors) => ({
   card: { padding: 0 },
   picture: {
     aspectRatio: IMAGE_ASPECT_RATIO,
-    padding: spacing.lg,
+    // Keeps a message clear of the remove button.
+    paddingHorizontal: MIN_TOUCH_SIZE + spacing.md,
     overflow: 'hidden',
     alignItems: 'center',
     justifyContent: 'center',

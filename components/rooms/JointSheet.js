@@ -6,7 +6,7 @@ import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing } from '../../theme/
 import { Row, ScreenStatusBar, SegmentedControl, Sheet, Text, Touchable } from '../ui/index.js';
 
 const WIDTH_LABELS = Object.fromEntries(
-  JOINT_WIDTHS_MM.map((widthMm) => [widthMm, widthMm === 0 ? 'None' : `${widthMm} mm`]),
+  JOINT_WIDTHS_MM.map((widthMm) => [widthMm, widthMm === 0 ? 'None' : String(widthMm)]),
 );
 
 export function JointSwatch({ jointColour, size }) {
@@ -28,10 +28,10 @@ export function JointSheet({ initialJoint, onChange }) {
   }
 
   return (
-    <Sheet title="Joint">
+    <Sheet title="Joint" subtitle="Width in mm, and colour">
       <ScreenStatusBar />
       <SegmentedControl
-        label="Joint width"
+        label="Joint width in mm"
         labelsByValue={WIDTH_LABELS}
         value={String(joint.jointWidthMm)}
         onChange={(value) => changeJoint({ jointWidthMm: Number(value) })}

@@ -60,7 +60,7 @@ export function RoomActionBar({ room: { design, surface, surfaces }, params }) {
             isDisabled={!tiledSurface}
           />
           <Column fill>
-            <Button label="Quote this room" onPress={quotation.run} />
+            <Button label="Quote this room" fill onPress={quotation.run} />
           </Column>
         </>
       )}
@@ -70,7 +70,7 @@ export function RoomActionBar({ room: { design, surface, surfaces }, params }) {
 
 const useStyles = createThemedStyles((colors) => ({
   button: {
-    minWidth: 52,
+    minWidth: 64,
     alignSelf: 'stretch',
     padding: spacing.xs,
     borderRadius: radii.md,

@@ -24,7 +24,7 @@ export function RoomTilePickerSheet({ title = 'Choose a tile', productId, addedP
       <ProductRow
         product={product}
         subtitle={formatTileVariant(product)}
-        trailing={<AreaRate product={product} />}
+        trailing={<AreaRate product={product} variant="detailStrong" />}
         onPress={() => onClose(product)}
       />
     );

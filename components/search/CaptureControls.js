@@ -22,4 +22,4 @@ export function CaptureControls({ onPickPhoto, ...shutterProps }) {
   );
 }
 
-const styles = StyleSheet.create({ content: { padding: spacing.xxl, gap: spacing.xxl } });
+const styles = StyleSheet.create({ content: { gap: spacing.xl } });

@@ -36,7 +36,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
-    backgroundColor: colors.toast,
+    backgroundColor: colors.viewerBackground,
   },
   guide: {
     alignItems: 'center',

@@ -124,9 +124,9 @@ export function CatalogueScreen({ navigation }) {
               search={search}
               priceList={priceList}
               header={
-                priceList && (
+                priceList && products.length > 0 ? (
                   <GridToolbar priceList={priceList} sortOrder={sortOrder} onChangeSortOrder={setSortOrder} />
-                )
+                ) : null
               }
               onScroll={onScroll}
               emptyState={emptyState}

@@ -50,7 +50,7 @@ export function ProductDetailScreen({ navigation, route }) {
         <ProductGallery product={product} imageUrls={product.imageUrls ?? []} />
         <View style={styles.panel}>
           <Column gap="md" style={readableWidth}>
-            <Column>
+            <Column gap="xs">
               <Row justify="space-between">
                 <Text variant="overline" color="primary" fill>
                   {product.brand}

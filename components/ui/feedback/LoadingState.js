@@ -3,7 +3,7 @@ import { createThemedStyles, radii, readableWidth, spacing, useTheme } from '../
 import { Card } from '../layout/Card.js';
 import { Column, Row } from '../layout/Flex.js';
 
-const SKELETON_ITEM_KEYS = [0, 1, 2, 3, 4, 5];
+const SKELETON_ITEM_KEYS = [0, 1, 2, 3, 4, 5, 6, 7];
 
 export function Spinner({ size = 'large', color = 'primary' }) {
   const styles = useStyles();
@@ -72,7 +72,7 @@ const useStyles = createThemedStyles((colors) => ({
   spinner: { padding: spacing.lg },
   skeleton: { ...readableWidth, position: 'absolute', top: spacing.xs, paddingHorizontal: spacing.lg },
   listItem: { width: '100%' },
-  gridItem: { flexBasis: '40%', flexGrow: 1, padding: spacing.md },
+  gridItem: { flexBasis: 155, flexGrow: 1, padding: spacing.md },
   block: { borderRadius: radii.sm, backgroundColor: colors.neutralTint },
   thumbnail: { width: 56, height: 56 },
   image: { aspectRatio: 1 },

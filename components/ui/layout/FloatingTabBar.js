@@ -96,7 +96,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', justifyContent: 'center' },
   // The tabs are about equally wide until large text needs more room for the long labels.
-  label: { minWidth: 54, textAlign: 'center' },
+  label: { minWidth: 48, textAlign: 'center' },
   iconCircle: {
     width: 36,
     height: 36,

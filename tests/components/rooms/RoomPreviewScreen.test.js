@@ -119,7 +119,7 @@ test('applies the layout, the turn and the joint', async () => {
   await chooseOption('Layout', 'Herringbone');
   await pressButton('Turn');
   await pressButton('2 mm joint');
-  await pressTab('5 mm');
+  await pressTab('5');
   await pressElement('radio', 'Charcoal');
 
   await expectRenderedDesign({
