@@ -1,4 +1,5 @@
 import './focusRing.css';
+import './hiddenScreens.css';
 import './measureLayout.js';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { browserLocalPersistence } from 'firebase/auth';

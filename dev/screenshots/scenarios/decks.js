@@ -34,7 +34,6 @@ export const scenarios = [
   buildScenario('deck-editor--menu', openDeck, 'More actions'),
   buildScenario('deck-editor--note', openDeck, /^Calacatta/),
   buildScenario('deck-editor--item-menu', openDeck, /^Move or remove/),
-  buildScenario('deck-editor--removed', openDeck, /^Move or remove/, 'Remove'),
   buildScenario('deck-editor--create-quote', openDeck, 'More actions', 'Create quote'),
   buildScenario('deck-editor--add-products', async (page) => {
     await openDeck(page);
@@ -58,4 +57,6 @@ export const scenarios = [
     await waitForText(page, 'This deck has changed');
   }),
   buildScenario('add-to-deck--loaded', (page) => pressButton(page, /^Alpine Oak/), 'Add to deck'),
+  // This runs last, because the removal is saved.
+  buildScenario('deck-editor--removed', openDeck, /^Move or remove/, 'Remove'),
 ];
