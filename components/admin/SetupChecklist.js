@@ -1,17 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { usePriceLists } from '../../hooks/usePriceLists.js';
 import { useSession } from '../../hooks/useSession.js';
-import { useListProductsQuery } from '../../store/catalogueApi.js';
 import { useListUsersQuery } from '../../store/userApi.js';
 import { Column, ListCard, MenuRow, SecondaryText, Text } from '../ui/index.js';
 
-/** Shown to a super admin until the company has a name and a product. */
+/** Shown to a super admin while the catalogue is empty. */
 export function SetupChecklist() {
   const navigation = useNavigation();
   const { company } = useSession();
   const { priceLists } = usePriceLists();
   const { data: users = [] } = useListUsersQuery();
-  const { data: products = [] } = useListProductsQuery();
   const steps = [
     {
       title: 'Describe your company',
@@ -39,7 +37,7 @@ export function SetupChecklist() {
       hint: 'From a CSV or Excel file',
       icon: 'upload',
       routeName: 'Import',
-      isDone: products.length > 0,
+      isDone: false,
     },
   ];
 

@@ -23,7 +23,7 @@ export function DeckCard({ deck }) {
           <Text variant="bodyStrong" numberOfLines={2}>
             {deck.title}
           </Text>
-          <SecondaryText numberOfLines={1}>
+          <SecondaryText numberOfLines={2}>
             {joinDetails(formatCount(deck.items.length, 'product'), deck.clientName)}
           </SecondaryText>
           <OwnerName ownerId={deck.ownerId} />

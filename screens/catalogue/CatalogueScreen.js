@@ -56,10 +56,10 @@ export function CatalogueScreen({ navigation }) {
     clearSearch();
   }
 
-  if (isSuperAdmin(user) && (productsQuery.data?.length === 0 || company.name === '')) {
+  if (isSuperAdmin(user) && productsQuery.data?.length === 0) {
     return (
       <Column fill>
-        <BrandHeader title="Catalogue" subtitle="Getting started" />
+        <BrandHeader title="Catalogue" subtitle="No products yet" />
         <ScrollContent contentStyle={{ paddingBottom: tabBarClearance }}>
           <SetupChecklist />
         </ScrollContent>
@@ -116,6 +116,15 @@ export function CatalogueScreen({ navigation }) {
                 <Notice
                   message="Prices didn’t load."
                   action={{ label: 'Reload prices', onPress: () => priceListsQuery.refetch() }}
+                />
+              </ListItem>
+            )}
+            {isSuperAdmin(user) && company.name === '' && (
+              <ListItem gap="sm">
+                <Notice
+                  tone="warning"
+                  message="Quotes have no letterhead yet."
+                  action={{ label: 'Set it up', onPress: () => navigation.navigate('CompanySettings') }}
                 />
               </ListItem>
             )}

@@ -22,7 +22,7 @@ import {
 const EXECUTIVE_CREDENTIALS = { email: 'ravi@example.com', password: 'chosen-by-ravi' };
 
 async function saveCompany() {
-  await pressButton('Describe your company');
+  await pressButton('Set it up');
   await fillFields({
     'Company name': 'Kaveri Ceramics',
     Address: '7 Kiln Road, Morbi',
@@ -94,7 +94,7 @@ test('a company set up from an empty database exports a quote with its letterhea
   await submitCredentials(firstAdmin);
   await createPriceList();
   await importProducts();
-  // The checklist outlasts the import, because the company has no name yet.
+  // The import replaces the checklist, so the letterhead notice opens the company form.
   await saveCompany();
   await pressTab('More');
   await pressButton('Admin');
