@@ -12,7 +12,7 @@ import {
 } from '../helpers/backend.js';
 import { buildProduct } from '../helpers/builders.js';
 import { createImage } from '../helpers/images.js';
-import { waitForSearchRefit } from '../helpers/searchIndex.js';
+import { suspendSearchRefits } from '../helpers/searchIndex.js';
 import * as productRequests from './productRequests.js';
 
 const productId = 'product-1';
@@ -22,9 +22,8 @@ let admin;
 beforeEach(async () => {
   await resetBackend();
   admin = await seedUser({ role: 'super_admin' });
+  await suspendSearchRefits();
 });
-
-afterEach(() => waitForSearchRefit());
 
 async function seedProduct(colors) {
   const images = await Promise.all(colors.map((color) => createImage({ color })));

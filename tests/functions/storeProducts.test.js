@@ -9,7 +9,7 @@ import {
 } from '../helpers/backend.js';
 import { buildProduct } from '../helpers/builders.js';
 import { createImage, getImageProperties } from '../helpers/images.js';
-import { waitForSearchRefit } from '../helpers/searchIndex.js';
+import { suspendSearchRefits } from '../helpers/searchIndex.js';
 import { NEW_PRODUCT } from './imports/importedProducts.js';
 import { addProductImage, saveProduct } from './productRequests.js';
 
@@ -20,8 +20,8 @@ let admin;
 beforeEach(async () => {
   await resetBackend();
   admin = await seedUser({ role: 'super_admin' });
+  await suspendSearchRefits();
 });
-afterEach(waitForSearchRefit);
 
 function addImage(bytes) {
   return addProductImage('product-1', bytes, admin);

@@ -1,5 +1,6 @@
 import { seedSearchIndex } from '../../dev/seed/seedSearchIndex.js';
 import { storeProducts } from '../../dev/seed/storeProducts.js';
+import { buildPendingRefit } from '../../functions/search/indexing/refitRequests.js';
 import { firestore, mediaStore } from './backend.js';
 
 /** Saves and indexes each { product, images } without a background job. Returns the saved products. */
@@ -16,7 +17,12 @@ export async function seedIndexedProducts(productInputs) {
   return products;
 }
 
-/** Resolves when no refit job is queued or running. A test that saves product images must end with it. */
+/** Records a pending refit that has no job, so that saving an image starts none. A refit takes a second. */
+export async function suspendSearchRefits() {
+  await firestore.doc('SearchIndex/manifest').set({ pendingRefit: buildPendingRefit() }, { merge: true });
+}
+
+/** Resolves when no refit job is queued or running. A test that can start one must end with it. */
 export function waitForSearchRefit() {
   return new Promise((resolve, reject) => {
     const unsubscribe = firestore.collection('SearchRefitRequest').onSnapshot(({ empty }) => {

@@ -2,7 +2,7 @@ import { storeProducts } from '../../dev/seed/storeProducts.js';
 import { addProductImage } from '../functions/productRequests.js';
 import { firestore, mediaStore, seedUser } from '../helpers/backend.js';
 import { createImage } from '../helpers/images.js';
-import { waitForSearchRefit } from '../helpers/searchIndex.js';
+import { suspendSearchRefits } from '../helpers/searchIndex.js';
 import { buildProduct, findDocument, openPhone } from '../helpers/services/index.js';
 
 const PRODUCT_PATH = 'Product/product-1';
@@ -51,8 +51,10 @@ describe('a save from a stale product', () => {
 describe('images', () => {
   const setFirstImage = (imageUrl) => phone.runMutation('setFirstProductImage', { product, imageUrl });
 
-  beforeEach(() => seedProduct(['red', 'blue']));
-  afterEach(() => waitForSearchRefit());
+  beforeEach(async () => {
+    await suspendSearchRefits();
+    await seedProduct(['red', 'blue']);
+  });
 
   test('reordering keeps the image that another admin added', async () => {
     const { imageUrls } = await addProductImage(product.id, await createImage({ color: 'green' }), admin);
