@@ -10,11 +10,15 @@ beforeEach(async () => {
   ]);
 });
 
-test('groups open tasks by due date', () => {
+test('groups open tasks by due date', async () => {
+  await screen.findByText('Upcoming');
+
   expect(screen.root).toHaveTextContent(/Overdue.*Task A.*Today.*Task B.*Upcoming.*Task C/);
 });
 
-test('omits a completed task', () => {
+test('omits a completed task', async () => {
+  await screen.findByText('Upcoming');
+
   expect(screen.queryByText('Task D')).not.toBeOnTheScreen();
 });
 
