@@ -93,7 +93,7 @@ test('offers no fourth tile until one is removed', async () => {
   expect(await screen.findByRole('button', { name: /^Compare with Natural Oak/ })).toBeOnTheScreen();
 });
 
-test('the picker names each finish, and says which tile has no image', async () => {
+test('the picker names each finish, and marks the tile with no image', async () => {
   renderCompare();
 
   await pressButton('Add a tile');
@@ -128,7 +128,7 @@ test('Retry loads a picture that failed', async () => {
   expect(await screen.findByRole('button', { name: /in the whole room/ })).toBeOnTheScreen();
 });
 
-test('says so when the tile has no image', async () => {
+test('shows a notice when the tile has no image', async () => {
   renderCompare(async () => ({ ...IMAGE, missingImageProductIds: ['product-1'] }));
 
   expect(await screen.findByText(/has no image yet/)).toBeOnTheScreen();
