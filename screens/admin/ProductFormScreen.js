@@ -110,18 +110,15 @@ export function ProductFormScreen({ navigation, route }) {
       {storedProduct && <ProductImagesCard productId={productId} />}
       <Card gap="sm">
         <TextField form={form} name="name" label="Name" type="name" nextFieldName="code" />
-        <Row align="flex-start">
-          <TextField
-            form={form}
-            name="code"
-            label="Code"
-            autoCapitalize="characters"
-            autoCorrect={false}
-            nextFieldName="brand"
-            fill
-          />
-          <TextField form={form} name="brand" label="Brand" type="name" nextFieldName="finish" fill />
-        </Row>
+        <TextField
+          form={form}
+          name="code"
+          label="Code"
+          autoCapitalize="characters"
+          autoCorrect={false}
+          nextFieldName="brand"
+        />
+        <TextField form={form} name="brand" label="Brand" type="name" nextFieldName="finish" />
         <Row align="flex-start">
           <TextField form={form} name="finish" label="Finish" type="name" nextFieldName="colour" fill />
           <TextField form={form} name="colour" label="Colour" type="name" nextFieldName="sizeMm.w" fill />
@@ -141,18 +138,19 @@ export function ProductFormScreen({ navigation, route }) {
           <TextField form={form} name="sizeMm.w" label="Width" type="integer" unit="mm" fill />
           <TextField form={form} name="sizeMm.h" label="Length" type="integer" unit="mm" fill />
         </Row>
+        <TextField form={form} name="piecesPerBox" label="Pieces per box" type="integer" />
         <Row align="flex-start">
-          <TextField form={form} name="piecesPerBox" label="Pieces per box" type="integer" fill />
           <TextField form={form} name="boxCoverageM2" label="Box covers" type="decimal" unit="m²" fill />
+          <TextField
+            form={form}
+            name="weightKgPerBox"
+            label="Box weight"
+            type="decimal"
+            unit="kg"
+            placeholder="Optional"
+            fill
+          />
         </Row>
-        <TextField
-          form={form}
-          name="weightKgPerBox"
-          label="Box weight"
-          type="decimal"
-          unit="kg"
-          placeholder="Optional"
-        />
       </Card>
       <SectionHeader title="Tags for search" />
       <ProductTagsCard form={form} />
