@@ -56,7 +56,7 @@ function DerivedArea({ line, lines, rooms }) {
  * - { action: 'submit', line }, after the optional onSubmit(line) resolves. An existing line may add `alternative`,
  *   a new line, or `nextAction`, the name of one of lineActions ({ name, label, icon }).
  * - { action: 'remove' }, for an existing line.
- * - { action: 'skip' }, for a line of a series, which has a stepLabel.
+ * - { action: 'skip' }, from minSkipTime on, for a line of a series, which has a stepLabel.
  */
 export function QuoteLineSheet({
   line: initialLine,
@@ -68,6 +68,7 @@ export function QuoteLineSheet({
   rooms = [],
   lineActions = [],
   stepLabel,
+  minSkipTime = 0,
   onSubmit,
   onClose,
 }) {
@@ -88,6 +89,10 @@ export function QuoteLineSheet({
     if (!values.retained && values.method !== 'boxes') rememberAreaUnit(editedLine.measurement.unit);
     haptics.playSuccess();
     onClose({ action: 'submit', line: editedLine, ...resultFields });
+  }
+
+  function skipLine() {
+    if (Date.now() >= minSkipTime) onClose({ action: 'skip' });
   }
 
   function pickTile(title, lineCount) {
@@ -144,12 +149,7 @@ export function QuoteLineSheet({
       submitLabel={joinDetails(isExistingLine ? 'Update line' : 'Add to quote', lineTotal)}
       onSubmit={(values) => submitLine(values)}
     >
-      {stepLabel && (
-        <SectionHeader
-          title={stepLabel}
-          action={{ label: 'Skip', onPress: () => onClose({ action: 'skip' }) }}
-        />
-      )}
+      {stepLabel && <SectionHeader title={stepLabel} action={{ label: 'Skip', onPress: skipLine }} />}
       {line.surface || line.alternativeToLineId ? (
         <DerivedArea line={line} lines={lines} rooms={rooms} />
       ) : (

@@ -4,6 +4,8 @@ import { buildLine } from '../../domain/quotes/quoteDrafts.js';
 import { ConfirmSheet, ScreenOpenContext, useOpenSheet } from '../ui/index.js';
 import { useOpenLineSheet } from './QuoteLineSheet.js';
 
+const DOUBLE_TAP_INTERVAL_MS = 500;
+
 /**
  * Returns measureProducts(products, priceList, overallDiscountPct), which asks for each product's area in turn
  * and resolves with the lines. Ending a series early needs a confirmation, and keeps the lines entered so far.
@@ -25,6 +27,7 @@ export function useMeasureProducts() {
   return async function measureProducts(products, priceList, overallDiscountPct = '0') {
     const isSeries = products.length > 1;
     const lines = [];
+    let lastSkipTime = -Infinity;
     let index = 0;
 
     while (index < products.length) {
@@ -33,8 +36,11 @@ export function useMeasureProducts() {
         currency: priceList.currency,
         overallDiscountPct,
         stepLabel: isSeries ? `Product ${index + 1} of ${products.length}` : null,
+        // A double tap can reach the next sheet's Skip button before TransitionTouchBlocker renders.
+        minSkipTime: lastSkipTime + DOUBLE_TAP_INTERVAL_MS,
       });
       if (action === 'submit') lines.push(line);
+      if (action === 'skip') lastSkipTime = Date.now();
       if (action !== 'dismiss') index += 1;
       else if (!isSeries || !isScreenOpen() || (await confirmEarlyEnd(products.length - index))) break;
     }

@@ -1,4 +1,4 @@
-import { fillFields, pressButton, pressElement, screen } from '../../helpers/components/index.js';
+import { fillFields, fireEvent, pressButton, pressElement, screen } from '../../helpers/components/index.js';
 import { renderQuote } from '../../helpers/components/quoteScreen.js';
 
 async function submitArea(area) {
@@ -33,6 +33,19 @@ describe('adding two products', () => {
     await pressButton('Keep going');
 
     expect(await screen.findByText('Product 1 of 2')).toBeOnTheScreen();
+  });
+
+  test('the second tap of a double tap on Skip does not skip the next product', async () => {
+    const firstTapTime = Date.now();
+    await pressButton('Skip');
+    await screen.findByText('Product 2 of 2');
+
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(firstTapTime + 200);
+    fireEvent.press(screen.getByRole('button', { name: 'Skip' }));
+    clock.mockRestore();
+    await submitArea('20');
+
+    expect(await screen.findByLabelText('Total ₹8,000.00')).toBeOnTheScreen();
   });
 
   test('leaving out the second product keeps the first line', async () => {
