@@ -25,6 +25,9 @@ export function FilterChips({ catalogueIndex, search, onChange }) {
     });
   }
 
+  // The empty bar keeps the margin below the header.
+  if (catalogueIndex.products.length === 0) return <ChipBar />;
+
   return (
     <ChipBar>
       {FACET_NAMES.map((facetName) => (

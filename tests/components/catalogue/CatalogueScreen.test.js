@@ -97,6 +97,15 @@ test('scrolling hides the title and keeps the search field', async () => {
   expect(screen.getByLabelText('Search the catalogue')).toBeOnTheScreen();
 });
 
+test('shows no filter chips for an empty catalogue', async () => {
+  catalogue.listProducts = async () => [];
+
+  store.dispatch(api.util.invalidateTags(['Product']));
+
+  await screen.findByText('No products yet');
+  expect(screen.queryByRole('button', { name: 'Brand' })).not.toBeOnTheScreen();
+});
+
 test('keeps the scroll offset when the prices reload', async () => {
   ScrollView.prototype.scrollTo.mockClear();
   catalogue.listPriceLists = async () => [buildPriceList({ prices: { oak: '800.00' } })];
