@@ -6,9 +6,7 @@ export const PDF_COMMAND_NAMES = ['sharePdf', 'savePdf'];
 export function QuotePdfButton({ pendingName, onPress }) {
   return (
     <Button
-      label="PDF"
-      aria-label="Generate PDF"
-      icon="file-text"
+      label="Generate PDF"
       variant="tinted"
       fill
       isLoading={PDF_COMMAND_NAMES.includes(pendingName)}

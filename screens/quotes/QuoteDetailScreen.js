@@ -21,11 +21,11 @@ import { QuoteStatusCard } from '../../components/quotes/detail/QuoteStatusCard.
 import { useDetailCommands } from '../../components/quotes/detail/useDetailCommands.js';
 
 const NEXT_ACTIONS = {
-  sent: { label: 'Mark approved', icon: 'check', commandName: 'markApproved' },
-  approved: { label: 'Convert to order', icon: 'package', commandName: 'convertToOrder' },
-  ordered: { label: 'View order', icon: 'package', commandName: 'openOrder' },
-  rejected: { label: 'Revise', icon: 'edit-2', commandName: 'reviseQuote' },
-  expired: { label: 'Revise', icon: 'edit-2', commandName: 'reviseQuote' },
+  sent: { label: 'Mark approved', commandName: 'markApproved' },
+  approved: { label: 'Convert to order', commandName: 'convertToOrder' },
+  ordered: { label: 'View order', commandName: 'openOrder' },
+  rejected: { label: 'Revise', commandName: 'reviseQuote' },
+  expired: { label: 'Revise', commandName: 'reviseQuote' },
 };
 
 export function QuoteDetailScreen({ quote, isAccepted, refetch }) {
@@ -88,7 +88,6 @@ export function QuoteDetailScreen({ quote, isAccepted, refetch }) {
         {nextAction && (
           <Button
             label={nextAction.label}
-            icon={nextAction.icon}
             fill
             isLoading={pendingName === nextAction.commandName}
             onPress={commands[nextAction.commandName]}

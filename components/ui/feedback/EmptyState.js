@@ -59,7 +59,7 @@ export function EmptyState({ icon, title, message, action, isCompact }) {
 const useStyles = createThemedStyles((colors) => ({
   container: { padding: spacing.xl },
   tiles: { width: 216, height: 136 },
-  smallTiles: { width: 162, height: 102 },
+  smallTiles: { width: 124, height: 78 },
   iconCircle: {
     width: 46,
     height: 46,
