@@ -11,7 +11,9 @@ process.env.TZ = 'UTC';
 process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
 // A larger young generation halves the garbage collection time of Babel and React in the workers.
 process.env.NODE_OPTIONS ??= '--max-semi-space-size=64';
-process.env.NODE_OPTIONS += ` --require=${JSON.stringify(getHelperPath('deferOptimization.cjs'))}`;
+for (const fileName of ['deferOptimization.cjs', 'disableIdleTimeout.cjs']) {
+  process.env.NODE_OPTIONS += ` --require=${JSON.stringify(getHelperPath(fileName))}`;
+}
 // Workers inherit execArgv. Each test file loads its modules again, so their code is cold and its bytecode worth keeping.
 process.execArgv.push(
   '--always-sparkplug',
