@@ -15,8 +15,14 @@ export function createSearchIndex({ projection, entries }) {
 
 /** Returns an { entry, distance } for each of the count entries whose centroid is nearest to vector. */
 export function listNearestEntries(entries, vector, count) {
-  return entries
-    .map((entry) => ({ entry, distance: calculateSquaredDistance(entry.centroid, vector) }))
+  const distances = new Float64Array(
+    entries.map((entry) => calculateSquaredDistance(entry.centroid, vector)),
+  );
+  // Sorting a typed array is several times faster than sorting objects.
+  const maxDistance = distances.toSorted()[Math.min(count, entries.length) - 1];
+  return [...entries.keys()]
+    .filter((index) => distances[index] <= maxDistance)
+    .map((index) => ({ entry: entries[index], distance: distances[index] }))
     .sort((first, second) => first.distance - second.distance)
     .slice(0, count);
 }
