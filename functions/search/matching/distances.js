@@ -17,6 +17,14 @@ export function calculateSquaredDistance(first, second) {
   return sum;
 }
 
+/** Returns the mean squared distance of vectors from their centroid. */
+export function calculateTotalVariance(vectors) {
+  const centroid = calculateCentroid(vectors);
+  return (
+    vectors.reduce((sum, vector) => sum + calculateSquaredDistance(vector, centroid), 0) / vectors.length
+  );
+}
+
 function subtractVectors(minuend, subtrahend) {
   const difference = new Float64Array(minuend.length);
   for (let index = 0; index < minuend.length; index += 1) {

@@ -8,6 +8,8 @@ const COARSE_STEP_PX = 8;
 const MIN_COARSE_DETAIL = 1;
 const NOISE_VARIANCE = 0.2;
 const MIN_FINE_TO_COARSE_RATIO = 0.1;
+// A bold pattern with soft edges has a low ratio too, but more fine detail than this.
+const MAX_BLURRED_FINE_DETAIL = 2;
 
 /** Returns the RMS difference of a pixel from its four neighbours at stepPx, which ignores even shading. */
 function calculateDetail(levels, stepPx) {
@@ -36,5 +38,6 @@ export async function findPhotoIssue(imageBuffer) {
   const coarseDetail = calculateDetail(levels, COARSE_STEP_PX);
   if (coarseDetail < MIN_COARSE_DETAIL) return 'blank';
   const fineDetail = Math.sqrt(Math.max(0, calculateDetail(levels, 1) ** 2 - NOISE_VARIANCE));
-  return fineDetail / coarseDetail < MIN_FINE_TO_COARSE_RATIO ? 'blurred' : null;
+  const minFineDetail = Math.min(MIN_FINE_TO_COARSE_RATIO * coarseDetail, MAX_BLURRED_FINE_DETAIL);
+  return fineDetail < minFineDetail ? 'blurred' : null;
 }

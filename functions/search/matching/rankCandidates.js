@@ -1,7 +1,7 @@
 import { groupItems } from '../../../domain/common/arrays.js';
 
 // Among the verified candidates of a search, unrelated surfaces reach about this many keypoint matches by chance.
-const CHANCE_MATCH_COUNT = 4.5;
+export const CHANCE_MATCH_COUNT = 4.5;
 const KEYPOINT_WEIGHT = 2;
 const MIN_CENTER_MATCH_COUNT = 7;
 const MIN_CENTER_MATCH_FRACTION = 0.3;
@@ -11,10 +11,10 @@ const CENTER_BONUS = 1.5;
  * A low matchCount has no penalty, because the photo may show a face that the catalogue lacks. The bonus for
  * a high one saturates, so that distance decides between shades with the same printed face.
  */
-function calculateSimilarity({ productId, crop, distance, matchCount }, centralProductIds) {
+function calculateSimilarity({ productId, crop, distance, tolerance, matchCount }, centralProductIds) {
   const keypointBonus = KEYPOINT_WEIGHT * Math.max(0, 1 - CHANCE_MATCH_COUNT / matchCount);
   const centerBonus = centralProductIds.includes(productId) ? CENTER_BONUS : 0;
-  return keypointBonus + centerBonus - Math.log1p(distance) - crop.penalty;
+  return keypointBonus + centerBonus - Math.log((1 + distance) / tolerance) - crop.penalty;
 }
 
 /** Returns the products whose print is at the photo's center. A sample may lie on another catalogued tile. */

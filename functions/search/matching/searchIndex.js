@@ -1,3 +1,4 @@
+import { COLOUR_LENGTH } from '../descriptor/colour.js';
 import { calculateCentroid, calculateSquaredDistance } from './distances.js';
 import { decodeProjection, decodeVectors } from './projection.js';
 
@@ -14,10 +15,12 @@ export function createSearchIndex({ projection, entries }) {
 }
 
 /** Returns an { entry, distance } for each of the count entries whose centroid is nearest to vector. */
-export function listNearestEntries(entries, vector, count) {
-  const distances = new Float64Array(
-    entries.map((entry) => calculateSquaredDistance(entry.centroid, vector)),
-  );
+export function listNearestEntries(entries, vector, { count, colourWeight = 1 }) {
+  const colour = vector.slice(0, COLOUR_LENGTH);
+  const calculateDistance = ({ centroid }) =>
+    calculateSquaredDistance(vector, centroid) +
+    (colourWeight - 1) * calculateSquaredDistance(colour, centroid);
+  const distances = new Float64Array(entries.map(calculateDistance));
   // Sorting a typed array is several times faster than sorting objects.
   const maxDistance = distances.toSorted()[Math.min(count, entries.length) - 1];
   return [...entries.keys()]
@@ -32,5 +35,7 @@ export function listSimilarProductIds({ entries }, productId, count) {
   const productEntry = entries.find((entry) => entry.productId === productId);
   if (!productEntry) return [];
   const otherEntries = entries.filter((entry) => entry !== productEntry);
-  return listNearestEntries(otherEntries, productEntry.centroid, count).map(({ entry }) => entry.productId);
+  return listNearestEntries(otherEntries, productEntry.centroid, { count }).map(
+    ({ entry }) => entry.productId,
+  );
 }

@@ -1,6 +1,10 @@
 import { COLOUR_LENGTH } from '../descriptor/colour.js';
 import { CHROMA_TEXTURE_LENGTH } from '../descriptor/viewDescriptor.js';
-import { calculateCentroid, calculateSquaredDistance } from '../matching/distances.js';
+import {
+  calculateCentroid,
+  calculateSquaredDistance,
+  calculateTotalVariance,
+} from '../matching/distances.js';
 import { calculateColourDistance, calculateTextureDistance } from '../matching/photoDistance.js';
 
 const UNIT_VECTOR_SHRINKAGE = 0.005;
@@ -11,11 +15,6 @@ const NEIGHBOR_COUNT = 10;
 
 function calculateMean(values) {
   return values.reduce((sum, value) => sum + value, 0) / values.length;
-}
-
-function calculateTotalVariance(vectors) {
-  const centroid = calculateCentroid(vectors);
-  return calculateMean(vectors.map((vector) => calculateSquaredDistance(vector, centroid)));
 }
 
 function calculateNeighborDistance(referenceTextures, texture) {

@@ -16,3 +16,14 @@ test.each([
 
   expect(await findPhotoIssue(photo)).toBe(expectedIssue);
 });
+
+test('accepts a bold pattern with soft edges', async () => {
+  const checkerboard = Uint8Array.from({ length: 49 }, (_, index) => (index % 2) * 255);
+  const photo = await sharp(checkerboard, { raw: { width: 7, height: 7, channels: 1 } })
+    .resize(512, 512, { kernel: 'nearest' })
+    .blur(5)
+    .jpeg()
+    .toBuffer();
+
+  expect(await findPhotoIssue(photo)).toBeNull();
+});

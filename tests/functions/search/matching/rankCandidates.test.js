@@ -4,7 +4,7 @@ const WHOLE_PHOTO = { name: 'whole', penalty: 0 };
 const CENTER = { name: 'center', penalty: 0.42 };
 
 function buildCandidate(productId, distance, overrides) {
-  return { productId, distance, crop: WHOLE_PHOTO, matchCount: 0, ...overrides };
+  return { productId, distance, crop: WHOLE_PHOTO, matchCount: 0, tolerance: 1, ...overrides };
 }
 
 test.each([
@@ -32,6 +32,12 @@ test.each([
   const candidates = [buildCandidate('sample', distance, { crop: CENTER }), buildCandidate('close-up', 40)];
 
   expect(rankCandidates(candidates)[0].productId).toBe(expectedId);
+});
+
+test('a larger tolerance outweighs a slightly larger distance', () => {
+  const candidates = [buildCandidate('plain', 40), buildCandidate('varied', 50, { tolerance: 1.5 })];
+
+  expect(rankCandidates(candidates)[0].productId).toBe('varied');
 });
 
 test('ranks a sample above the catalogued floor that it lies on', () => {

@@ -37,6 +37,31 @@ test('recognises a blurred close-up of a third of the tile width', async () => {
   ).toBeGreaterThanOrEqual(6);
 });
 
+test('recognises a faint pattern under uneven light', async () => {
+  const [faintConcrete] = createDesignProducts(2010, 1);
+  const face = await renderFace(faintConcrete, 0);
+  const photo = await simulatePhoto(face, alea(`${faintConcrete.productId}-photo-0`));
+
+  const matchCount = countMatchingFeatures(
+    await extractQueryKeypoints(photo, QUERY_EDGE_PX),
+    await extractProductKeypoints([face]),
+  );
+
+  expect(matchCount).toBeGreaterThanOrEqual(15);
+});
+
+test('screening does not change the count of a photographed face', () => {
+  expect(countMatchingFeatures(queryKeypoints, productKeypoints, { shouldScreen: true })).toBe(
+    countMatchingFeatures(queryKeypoints, productKeypoints),
+  );
+});
+
+test('screening rejects another face of the same marble', async () => {
+  const otherFaceKeypoints = await extractProductKeypoints([faces[0]]);
+
+  expect(countMatchingFeatures(queryKeypoints, otherFaceKeypoints, { shouldScreen: true })).toBe(0);
+});
+
 test('finds only chance matches with another face of the same marble', async () => {
   expect(countMatchingFeatures(queryKeypoints, await extractProductKeypoints([faces[0]]))).toBeLessThan(5);
 });
