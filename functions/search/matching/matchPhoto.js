@@ -3,11 +3,11 @@ import { renderQueryViews } from '../descriptor/imageDescriptors.js';
 import { calculateViewDescriptor } from '../descriptor/viewDescriptor.js';
 import { scoreCandidates } from '../scoring/scoreCandidates.js';
 import { listCandidates } from './candidates.js';
-import { measureCandidates } from './measureCandidates.js';
 import { renderCrops } from './photoCrops.js';
 import { projectDescriptor } from './projection.js';
 import { rankCandidates } from './rankCandidates.js';
 import { calculateCropTolerance } from './tolerance.js';
+import { verifyCandidates } from './verifyCandidates.js';
 
 const MATCH_COUNT = 10;
 
@@ -29,7 +29,7 @@ export async function matchPhoto(searchIndex, imageBuffer, { listFeatures, listD
   const crops = await Promise.all(
     (await renderCrops(imageBuffer)).map((crop) => analyzeCrop(searchIndex, crop)),
   );
-  const candidates = rankCandidates(await measureCandidates(listCandidates(entries, crops), listFeatures));
+  const candidates = rankCandidates(await verifyCandidates(listCandidates(entries, crops), listFeatures));
   const [bestDescriptors] = await listDescriptors([candidates[0].productId]);
   return scoreCandidates(candidates.slice(0, MATCH_COUNT), { bestDescriptors, productCount: entries.length });
 }

@@ -4,7 +4,15 @@ const WHOLE_PHOTO = { name: 'whole', penalty: 0 };
 const CENTER = { name: 'center', penalty: 0.42 };
 
 function buildCandidate(productId, distance, overrides) {
-  return { productId, distance, crop: WHOLE_PHOTO, matchCount: 0, tolerance: 1, ...overrides };
+  return {
+    productId,
+    distance,
+    crop: WHOLE_PHOTO,
+    matchCount: 0,
+    colourDistance: 0,
+    tolerance: 1,
+    ...overrides,
+  };
 }
 
 test.each([
@@ -47,6 +55,16 @@ test('ranks a sample above the catalogued floor that it lies on', () => {
   ];
 
   expect(rankCandidates(candidates)[0].productId).toBe('sample');
+});
+
+test('the colour at the center decides the shade of a sample', () => {
+  const candidates = [
+    buildCandidate('background-shade', 20, { matchCount: 80 }),
+    buildCandidate('background-shade', 24, { crop: CENTER, matchCount: 80, colourDistance: 5 }),
+    buildCandidate('sample-shade', 18, { crop: CENTER, matchCount: 80, colourDistance: 1 }),
+  ];
+
+  expect(rankCandidates(candidates)[0].productId).toBe('sample-shade');
 });
 
 test('lists a product once, with its most similar crop', () => {
