@@ -26,22 +26,26 @@ const cloudFunctions = createFunctions({
 });
 enableClosedTransactionRetries(getFirestore());
 
+/**
+ * Production retries a trigger that throws. The emulator instead kills its single worker, which fails every other
+ * call in progress, so the error is only logged.
+ */
+function createHandler(name) {
+  return (data, { params }) =>
+    cloudFunctions[name]
+      .run({ data, params })
+      .catch((error) => console.error(`Trigger ${name} failed`, error));
+}
+
 // The Firestore emulator ignores a second-generation trigger's path and would queue an event for every
-// created or deleted document, delaying other triggers by minutes. It does filter a first-generation trigger.
+// written document, delaying other triggers by minutes. It does filter a first-generation trigger.
 const { document } = region(DEFAULT_FUNCTIONS_REGION).firestore;
 const firstGenerationTriggers = {
-  refitSearchIndex: document(REFIT_REQUEST_PATH).onCreate((snapshot, { params }) =>
-    cloudFunctions.refitSearchIndex.run({ params }),
-  ),
-  removeAttachmentFiles: document(DELETION_PATH).onCreate((snapshot, { params }) =>
-    cloudFunctions.removeAttachmentFiles.run({ params }),
-  ),
-  removeDeckExports: document(DECK_PATH).onDelete((snapshot, { params }) =>
-    cloudFunctions.removeDeckExports.run({ params }),
-  ),
-  removeQuotePdf: document(QUOTE_PATH).onDelete((snapshot) =>
-    cloudFunctions.removeQuotePdf.run({ data: snapshot }),
-  ),
+  recordSentQuote: document(QUOTE_PATH).onUpdate(createHandler('recordSentQuote')),
+  refitSearchIndex: document(REFIT_REQUEST_PATH).onCreate(createHandler('refitSearchIndex')),
+  removeAttachmentFiles: document(DELETION_PATH).onCreate(createHandler('removeAttachmentFiles')),
+  removeDeckExports: document(DECK_PATH).onDelete(createHandler('removeDeckExports')),
+  removeQuotePdf: document(QUOTE_PATH).onDelete(createHandler('removeQuotePdf')),
 };
 
 module.exports = { ...cloudFunctions, ...firstGenerationTriggers };

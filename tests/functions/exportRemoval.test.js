@@ -53,6 +53,16 @@ describe('a deck', () => {
     expect(await pollUntilRemoved(url)).toBeNull();
   });
 
+  test('does not abort a concurrent call when its removal fails', async () => {
+    await seedQuote();
+    await mediaStore.setFault({ isFailing: true, delayMs: 1000 });
+    await firestore.doc('Deck/deck-1').delete();
+
+    await expect(callFunction('exportQuotePdf', { quoteId: 'quote-1' }, owner)).rejects.toMatchObject({
+      code: 'unavailable',
+    });
+  });
+
   test('keeps its export if it exists again when the deletion event arrives', async () => {
     await mediaStore.put(FILE, DECK_URL);
 

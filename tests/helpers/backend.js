@@ -137,7 +137,8 @@ export async function callFunction(name, data, user) {
     { data },
     buildAuthorizationHeaders(user),
   );
-  if (!error) return result;
+  if (result !== undefined) return result;
+  if (!error) throw new Error(`The response of ${name} has neither result nor error; see the emulator log`);
   const code = error.status.toLowerCase().replaceAll('_', '-');
   throw Object.assign(new Error(error.message), { code, details: error.details });
 }
