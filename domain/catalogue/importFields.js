@@ -31,6 +31,9 @@ export const IMPORT_FIELDS = {
   price: { label: 'Price', property: 'unitPrice', maxValue: MAX_UNIT_PRICE },
 };
 
+/** The export's column for `active`. Only a column with this header is read, so it is not in a columnMapping. */
+export const ACTIVE_HEADER = 'In the catalogue';
+
 export const PRICE_BASIS_LABELS = { box: 'Per box', piece: 'Per piece', m2: 'Per m²', sqft: 'Per sq ft' };
 
 export function getFieldLabel(field) {

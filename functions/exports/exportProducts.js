@@ -1,3 +1,4 @@
+import { ACTIVE_HEADER } from '../../domain/catalogue/importFields.js';
 import { findUnitPrice } from '../../domain/catalogue/priceLists.js';
 import { formatTags } from '../../domain/catalogue/tags.js';
 import { formatTileSize } from '../../domain/common/formatting.js';
@@ -17,7 +18,7 @@ const PRODUCT_COLUMNS = [
   { header: 'Pieces per box', type: 'number', key: 'piecesPerBox' },
   { header: 'Box coverage (m²)', type: 'number', key: 'boxCoverageM2' },
   { header: 'Box weight (kg)', type: 'number', key: 'weightKgPerBox' },
-  { header: 'In the catalogue', type: 'text', key: 'activeLabel' },
+  { header: ACTIVE_HEADER, type: 'text', key: 'activeLabel' },
 ];
 
 function buildPriceColumn({ currency }) {

@@ -7,9 +7,11 @@ import { calculateLargestShardSize, groupProductsByShard } from '../products/cat
 import { writeProducts } from '../products/writeProducts.js';
 import { requireVersion } from '../requests/versions.js';
 import { writeRevisedRecords } from '../revisions.js';
+import { invalidateSearchIndexCaches } from '../search/indexing/updateSearchIndex.js';
 import { createImportError } from './importErrors.js';
 import {
   getImportTarget,
+  isActiveChanged,
   listChangedFields,
   listMissingFields,
   validateProductCount,
@@ -64,7 +66,10 @@ function mergeRow(row, { storedProducts, priceList }) {
     row,
     storedProduct,
     product: { ...baseProduct, ...fields, version: expectedVersion + 1 },
-    isChanged: !storedProduct || listChangedFields(storedProduct, fields).length > 0,
+    isChanged:
+      !storedProduct ||
+      isActiveChanged(storedProduct, fields) ||
+      listChangedFields(storedProduct, fields).length > 0,
     isPriceChanged: Boolean(priceList && unitPrice) && unitPrice !== priceList.prices[baseProduct.id],
   };
 }
@@ -133,5 +138,6 @@ export async function applyImport({ firestore }, { products, priceListId, expect
     if (result.priceCount > 0) priceListVersion += 1;
     rows = result.remainingRows;
   }
+  if (products.some((product) => 'active' in product)) await invalidateSearchIndexCaches({ firestore });
   return { ...counts, priceListVersion };
 }

@@ -1,3 +1,4 @@
+import { findActiveColumn } from './activeCells.js';
 import { listFieldColumns } from './columns.js';
 import { listDecimalSeparators } from './numberCells.js';
 import { createBasisLookup } from './priceCells.js';
@@ -50,6 +51,7 @@ export function detectLayout(table, { columnMapping, priceBasis }) {
     sizeUnit: findHeaderUnit('size'),
     coverageUnit: findHeaderUnit('boxCoverage'),
     weightUnit: findHeaderUnit('weight'),
+    activeColumn: findActiveColumn(headers),
     tagColumns: listTagColumns(headers, columnMapping),
     decimalSeparators: detectDecimalSeparators(records, columnMapping),
   };

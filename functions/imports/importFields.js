@@ -10,7 +10,6 @@ import { versionSchema } from '../requests/versions.js';
 const priceListIdSchema = idSchema.notRequired().defined();
 
 const productSchema = object(PRODUCT_FIELDS)
-  .omit(['active'])
   .partial()
   .shape({
     code: PRODUCT_FIELDS.code,

@@ -42,6 +42,11 @@ export function listChangedFields(storedProduct, product) {
     .map(([field]) => field);
 }
 
+/** A new product, which has no storedProduct, is active unless its row says otherwise. */
+export function isActiveChanged(storedProduct, { active }) {
+  return active !== undefined && active !== (storedProduct?.active ?? true);
+}
+
 /** Returns the message for the admin, or null within the limit. */
 export function validateProductCount(productCount) {
   if (productCount <= MAX_PRODUCT_COUNT) return null;

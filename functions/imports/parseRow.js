@@ -2,6 +2,7 @@ import { formatTags, parseTags, validateTags } from '../../domain/catalogue/tags
 import { getFieldLabel } from '../../domain/catalogue/importFields.js';
 import { findCoverageWarning } from '../../domain/catalogue/packing.js';
 import { MAX_NAME_LENGTH, WEIGHT_DECIMAL_PLACES } from '../../domain/common/limits.js';
+import { parseActiveCell } from './activeCells.js';
 import { formatCell, listNonEmptyTexts } from './cellText.js';
 import { isFormulaError } from './formulaErrors.js';
 import { RowError } from './importErrors.js';
@@ -123,6 +124,8 @@ export function parseRow(record, layout, { code, storedProduct, defaultBrand }) 
   }
   const tags = parseTagCells(record.cells, layout);
   if (tags.length > 0) product.tags = tags;
+  const activeCell = record.cells[layout.activeColumn];
+  if (!EMPTY_TEXT_PATTERN.test(formatCell(activeCell))) product.active = parseActiveCell(activeCell);
   if ('weight' in cells) product.weightKgPerBox = parseWeight(cells.weight, layout);
   const { packing, exactCoverageM2 } = parsePacking(cells, layout, storedProduct);
   Object.assign(product, packing);

@@ -3,7 +3,7 @@ import { omitFields } from '../../domain/common/changes.js';
 import { Decimal } from '../../domain/common/decimal.js';
 import { formatCurrency, formatTileSize, joinDetails } from '../../domain/common/formatting.js';
 import { getCompanySettings } from '../company/companySettings.js';
-import { getImportTarget, listChangedFields, validateProductCount } from './importTarget.js';
+import { getImportTarget, isActiveChanged, listChangedFields, validateProductCount } from './importTarget.js';
 
 const MAX_UNCONFIRMED_PRICE_CHANGE = '0.5';
 
@@ -15,16 +15,21 @@ function formatPriceChange({ product, storedProduct }, priceList, locale) {
   return `Price ${prices.map((price) => formatCurrency(price, priceList.currency, locale)).join(' → ')}`;
 }
 
+function formatActiveChange({ product, storedProduct }) {
+  if (!isActiveChanged(storedProduct, product)) return null;
+  return product.active ? 'Back in the catalogue' : 'Withdrawn';
+}
+
 /** summary is empty where the row changes nothing. */
 function buildRowChange(entry, priceList, locale) {
   const { product, storedProduct } = entry;
   const priceChange = formatPriceChange(entry, priceList, locale);
-  const summary = storedProduct
+  const details = storedProduct
     ? joinDetails(priceChange, ...listChangedFields(storedProduct, product).map(getFieldLabel))
     : joinDetails(product.brand, formatTileSize(product.sizeMm), priceChange);
   return {
     isNew: !storedProduct,
-    summary,
+    summary: joinDetails(formatActiveChange(entry), details),
     product: { ...product, expectedVersion: storedProduct?.version ?? 0 },
   };
 }

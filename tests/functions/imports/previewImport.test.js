@@ -29,6 +29,38 @@ test('summarizes a new product', async () => {
   ]);
 });
 
+describe('the exported "In the catalogue" column', () => {
+  const headers = [...HEADERS, 'In the catalogue'];
+
+  test.each(['No', ' no ', 'FALSE'])('withdraws a product for "%s"', async (cell) => {
+    const { changes } = await previewRows([headers, [...buildRow(), cell]]);
+
+    expect(changes).toMatchObject([{ summary: 'Withdrawn', product: { active: false } }]);
+  });
+
+  test.each(['Yes', ''])('leaves an active product unchanged for "%s"', async (cell) => {
+    expect(await previewRows([headers, [...buildRow(), cell]])).toMatchObject({ unchangedCount: 1 });
+  });
+
+  test('reactivates a withdrawn product for "Yes"', async () => {
+    await callFunction(
+      'saveProduct',
+      { id: 'product-1', expectedVersion: 1, changes: { active: false } },
+      admin,
+    );
+
+    const { changes } = await previewRows([headers, [...buildRow(), 'Yes']]);
+
+    expect(changes).toMatchObject([{ summary: 'Back in the catalogue', product: { active: true } }]);
+  });
+
+  test('reports any other value', async () => {
+    const { errors } = await previewRows([headers, [...buildRow(), 'Soon']]);
+
+    expect(errors).toMatchObject([{ row: 2, message: 'In the catalogue must be Yes or No. Correct it.' }]);
+  });
+});
+
 test('writes nothing in a preview', async () => {
   await previewRows([HEADERS, buildRow({ code: 'N-1' })]);
 
