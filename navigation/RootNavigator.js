@@ -18,11 +18,15 @@ const GuardedImageViewerScreen = guardScreen(ImageViewerScreen);
 const GuardedSheetScreen = guardScreen(SheetScreen);
 const GuardedSignInScreen = guardScreen(SignInScreen);
 
+function renderStackLayout({ state, children }) {
+  return <TransitionTouchBlocker navigationState={state}>{children}</TransitionTouchBlocker>;
+}
+
 function RootStack({ children }) {
   const sheetOptions = { ...SHEET_SCREEN_OPTIONS, ...(useReducedMotion() && FADE_SCREEN_OPTIONS) };
 
   return (
-    <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
+    <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS} layout={renderStackLayout}>
       {children}
       <Stack.Screen name={SHEET_ROUTE_NAME} component={GuardedSheetScreen} options={sheetOptions} />
     </Stack.Navigator>
@@ -63,7 +67,6 @@ export function RootNavigator() {
   return (
     <NavigationContainer theme={theme}>
       {userId ? <AuthenticatedStack /> : <SignInStack />}
-      <TransitionTouchBlocker />
     </NavigationContainer>
   );
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,25 +5,23 @@ import { StyleSheet, View } from 'react-native';
 const BLOCK_DURATION_MS = 300;
 
 /**
- * Intercepts touches for BLOCK_DURATION_MS after a screen or sheet opens or closes. Otherwise the second tap of a
- * double tap would press whichever control has replaced the first.
+ * Intercepts touches from the render in which navigationState changes until BLOCK_DURATION_MS after it. Otherwise
+ * the second tap of a double tap would press whichever control has replaced the first.
  */
-export function TransitionTouchBlocker() {
-  const rootNavigation = useNavigation();
-  const [isBlocking, setIsBlocking] = useState(false);
+export function TransitionTouchBlocker({ navigationState, children }) {
+  const [unblockedState, setUnblockedState] = useState(navigationState);
 
   useEffect(() => {
-    let timer;
-    const unsubscribe = rootNavigation.addListener('state', () => {
-      setIsBlocking(true);
-      clearTimeout(timer);
-      timer = setTimeout(() => setIsBlocking(false), BLOCK_DURATION_MS);
-    });
-    return () => {
-      unsubscribe();
-      clearTimeout(timer);
-    };
-  }, [rootNavigation]);
+    const timer = setTimeout(() => setUnblockedState(navigationState), BLOCK_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [navigationState]);
 
-  return isBlocking && <View testID="touch-blocker" collapsable={false} style={StyleSheet.absoluteFill} />;
+  return (
+    <>
+      {children}
+      {navigationState !== unblockedState && (
+        <View testID="touch-blocker" collapsable={false} style={StyleSheet.absoluteFill} />
+      )}
+    </>
+  );
 }

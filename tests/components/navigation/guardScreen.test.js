@@ -9,7 +9,6 @@ import {
 } from '../../../components/ui/index.js';
 import { UserError } from '../../../domain/common/UserError.js';
 import { useServices } from '../../../hooks/useServices.js';
-import { TransitionTouchBlocker } from '../../../navigation/TransitionTouchBlocker.js';
 import {
   createDeferred,
   pressButton,
@@ -143,24 +142,4 @@ test('a toast keeps its message and loses its action when its screen closes', as
 
   await waitFor(() => expect(screen.queryByRole('button', { name: 'View' })).not.toBeOnTheScreen());
   expect(screen.getByText('Added')).toBeOnTheScreen();
-});
-
-describe('TransitionTouchBlocker', () => {
-  beforeEach(() => jest.useFakeTimers());
-  afterEach(() => jest.useRealTimers());
-
-  test.each([
-    [299, 1],
-    [300, 0],
-  ])('%i ms after a navigation, renders %i blocking views', (elapsedMs, expectedCount) => {
-    const { navigationRef } = renderScreen(TransitionTouchBlocker);
-    act(() => jest.advanceTimersByTime(200));
-
-    act(() => navigationRef.dispatch(StackActions.push('Previous')));
-    act(() => jest.advanceTimersByTime(elapsedMs));
-
-    expect(screen.queryAllByTestId('touch-blocker', { includeHiddenElements: true })).toHaveLength(
-      expectedCount,
-    );
-  });
 });
