@@ -3,50 +3,58 @@ import { spacing } from '../../theme/index.js';
 import { Column, ProgressBar, Row, SecondaryText, Text } from '../ui/index.js';
 import { formatWholePercent } from './kpiFormats.js';
 
-/** The label, a caption and the revenue, which is exact if isDetailed. The caption wraps below a long label. */
-function RevenueLine({ row, period, caption, captionColor = 'secondaryText', isDetailed, isSelected }) {
+function RowLabel({ row, isSelected, ...textProps }) {
+  return (
+    <Text
+      variant={isSelected ? 'detailStrong' : 'detail'}
+      color={isSelected ? 'primary' : 'text'}
+      {...textProps}
+    >
+      {row.label}
+    </Text>
+  );
+}
+
+function Revenue({ row, period, isExact }) {
+  return (
+    <Text variant="detailStrong" align="right" style={{ minWidth: isExact ? 100 : 60 }}>
+      {isExact ? period.formatExactAmount(row.revenue) : period.formatAmount(row.revenue)}
+    </Text>
+  );
+}
+
+/** Always one line. The selected executive's card has the whole name and the exact revenue. */
+export function RosterRow({ row, period, isSelected }) {
+  const { targetPct } = row;
+
   return (
     <Row>
-      <Row gap="none" justify="space-between" wrap fill style={{ columnGap: spacing.sm }}>
-        <Text variant={isSelected ? 'detailStrong' : 'detail'} color={isSelected ? 'primary' : 'text'}>
-          {row.label}
-        </Text>
-        {caption && (
-          <SecondaryText variant="caption" color={captionColor}>
-            {caption}
-          </SecondaryText>
-        )}
-      </Row>
-      <Text variant="detailStrong" align="right" style={{ minWidth: isDetailed ? 100 : 60 }}>
-        {isDetailed ? period.formatExactAmount(row.revenue) : period.formatAmount(row.revenue)}
-      </Text>
+      <RowLabel row={row} isSelected={isSelected} numberOfLines={1} fill />
+      {targetPct !== null && (
+        <SecondaryText variant="caption" color={targetPct >= 100 ? 'success' : 'secondaryText'}>
+          {targetPct}% of target
+        </SecondaryText>
+      )}
+      <Revenue row={row} period={period} />
     </Row>
   );
 }
 
-export function RosterRow(lineProps) {
-  const { targetPct } = lineProps.row;
-  return (
-    <RevenueLine
-      caption={targetPct !== null && `${targetPct}% of target`}
-      captionColor={targetPct >= 100 ? 'success' : 'secondaryText'}
-      {...lineProps}
-    />
-  );
-}
-
-/** A RevenueLine over a bar that is full for topRow. */
-export function ShareRow({ topRow, ...lineProps }) {
-  const { row, isDetailed } = lineProps;
-
+/** The bar is full for topRow. With isDetailed, the revenue is exact and a caption follows the label. */
+export function ShareRow({ row, topRow, period, isDetailed, isSelected }) {
   return (
     <Column gap="xs">
-      <RevenueLine
-        caption={
-          isDetailed && joinDetails(formatCount(row.orders, 'order'), formatWholePercent(row.sharePct))
-        }
-        {...lineProps}
-      />
+      <Row>
+        <Row gap="none" justify="space-between" wrap fill style={{ columnGap: spacing.sm }}>
+          <RowLabel row={row} isSelected={isSelected} />
+          {isDetailed && (
+            <SecondaryText variant="caption">
+              {joinDetails(formatCount(row.orders, 'order'), formatWholePercent(row.sharePct))}
+            </SecondaryText>
+          )}
+        </Row>
+        <Revenue row={row} period={period} isExact={isDetailed} />
+      </Row>
       <ProgressBar fraction={topRow.sharePct === 0 ? 0 : row.sharePct / topRow.sharePct} />
     </Column>
   );
