@@ -6,6 +6,9 @@ import { useSession } from '../../../hooks/useSession.js';
 import { Button, Card, IconTile, Notice, Row, Text } from '../../ui/index.js';
 import { ChangeList } from './ChangeList.js';
 
+const MISSING_NAME_MESSAGE =
+  'This quote will print without your company’s name. A super admin can add it under More.';
+
 function ChangeCard({ title, messages, children }) {
   if (messages.length === 0) return null;
 
@@ -38,6 +41,7 @@ export function DraftChangeCards({ editor: { draft, updateDraft }, repricing }) 
   return (
     <>
       <Notice tone="warning" message={issues.find(({ type }) => type === 'validity')?.userMessage} />
+      {company.name === '' && <Notice tone="warning" message={MISSING_NAME_MESSAGE} />}
       <ChangeCard
         title="Update before sharing"
         messages={listUpdateMessages(draft, issues, { productsById, company })}

@@ -63,6 +63,12 @@ export const scenarios = [
   buildScenario('quote-editor--new', openNewQuote),
   buildScenario('quote-editor--missing-client', openNewQuote, 'Save'),
   buildScenario('quote-editor--draft', openDraft),
+  buildScenario('quote-editor--no-company-name', async (page) => {
+    await replaceInResponses(page, [[/"Aravali Surfaces"/, '""']]);
+    await page.reload();
+    await openDraft(page);
+    await waitForText(page, /without your company’s name/);
+  }),
   buildScenario('quote-editor--outdated', async (page) => {
     await replaceInResponses(page, [
       [/("boxCoverageM2": ?\{\s*"stringValue": ?")[^"]+/, '$12.16'],

@@ -49,6 +49,12 @@ test('a rejected export reloads a stale catalogue and offers the update', async 
   expect(await screen.findByText(/It needs 21 boxes, not 16\./)).toBeOnTheScreen();
 });
 
+test('warns that a draft prints without a company name', async () => {
+  await renderQuote({}, { company: { name: '' } });
+
+  expect(await screen.findByText(/will print without your company’s name/)).toBeOnTheScreen();
+});
+
 test('updating removes a withdrawn product', async () => {
   await renderQuote({}, { catalogue: { listProducts: async () => [buildProduct({ active: false })] } });
   await screen.findByText('Statuario Gold has been withdrawn. Updating removes it.');
