@@ -7,7 +7,7 @@ import { calculateLargestShardSize, groupProductsByShard } from '../products/cat
 import { writeProducts } from '../products/writeProducts.js';
 import { requireVersion } from '../requests/versions.js';
 import { writeRevisedRecords } from '../revisions.js';
-import { invalidateSearchIndexCaches } from '../search/indexing/updateSearchIndex.js';
+import { updateManifest } from '../search/indexing/manifest.js';
 import { createImportError } from './importErrors.js';
 import {
   getImportTarget,
@@ -116,6 +116,8 @@ async function writeNextRows(context, { rows, priceListId, priceListVersion }) {
   const repricedEntries = entries.filter(({ isPriceChanged }) => isPriceChanged);
   await writeProducts(context, changedProducts);
   if (repricedEntries.length > 0) writePrices(context, priceList, repricedEntries);
+  // Each function instance caches which products photo search may return, until the manifest changes.
+  if (entries.some(({ storedProduct, row }) => isActiveChanged(storedProduct, row))) updateManifest(context);
   return {
     productCount: changedProducts.length,
     priceCount: repricedEntries.length,
@@ -138,6 +140,5 @@ export async function applyImport({ firestore }, { products, priceListId, expect
     if (result.priceCount > 0) priceListVersion += 1;
     rows = result.remainingRows;
   }
-  if (products.some((product) => 'active' in product)) await invalidateSearchIndexCaches({ firestore });
   return { ...counts, priceListVersion };
 }

@@ -7,6 +7,7 @@ const HEADER_PATTERNS = [
   [null, /\b(hsn|bar ?code|total|thickness|tax code|(gst|vat|tax|discount) rate|pallet)\b|^price currency$/],
   [null, /\b(colou?r|shade|brand|finish|size) code\b|\b(freight|transport|loading|exchange|absorption)\b/],
   [null, /\b(price|rate) (code|group|band|date|valid\w*|change|increase|diff\w*|of (gst|vat|tax))\b/],
+  ['active', /^in the catalogue$/],
   ['priceUnit', /^(uom|per|units?|unit of measure|((price|rate) )?basis|(price|rate) (per|unit|uom))$/],
   ['price', /\b(prices?|rates?|mrp|m r p|rrp|msrp|cost)\b|^(revised|dp|dlp)$/],
   [null, /\b(weight|wt|kgs?|lbs?)\b.*\b(pcs?|piece|tile|sq\w*|m2?|sft)\b|\b(piece|tile) (weight|wt)\b/],

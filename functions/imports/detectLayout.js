@@ -1,4 +1,3 @@
-import { findActiveColumn } from './activeCells.js';
 import { listFieldColumns } from './columns.js';
 import { listDecimalSeparators } from './numberCells.js';
 import { createBasisLookup } from './priceCells.js';
@@ -51,7 +50,7 @@ export function detectLayout(table, { columnMapping, priceBasis }) {
     sizeUnit: findHeaderUnit('size'),
     coverageUnit: findHeaderUnit('boxCoverage'),
     weightUnit: findHeaderUnit('weight'),
-    activeColumn: findActiveColumn(headers),
+    activeColumn: listFieldColumns(headers, 'active')[0] ?? null,
     tagColumns: listTagColumns(headers, columnMapping),
     decimalSeparators: detectDecimalSeparators(records, columnMapping),
   };

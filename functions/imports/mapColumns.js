@@ -50,10 +50,10 @@ export function transferCorrections(columnMapping, sourceHeaders, headers) {
   return Object.fromEntries(entries.filter(([, index]) => index !== -1));
 }
 
-export function validateMapping(columnMapping, headers) {
+export function validateMapping({ columnMapping, activeColumn }, headers) {
   if (columnMapping.code === null) return 'No column is chosen for Code. Choose the one with product codes.';
   const indexes = Object.values(columnMapping).filter((index) => index !== null);
-  if (indexes.length === 1) {
+  if (indexes.length === 1 && activeColumn === null) {
     return 'Only Code has a column. Choose the columns with prices or product details.';
   }
   if (indexes.some((index) => index >= headers.length)) {

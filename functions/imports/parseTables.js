@@ -68,7 +68,7 @@ function prepareTable(table, shownTable, options) {
     options.columnMapping && transferCorrections(options.columnMapping, shownTable.headers, headers);
   const columnMapping = { ...detected.columnMapping, ...corrections };
   const layout = detectLayout(table, { columnMapping, priceBasis: options.priceBasis });
-  const mappingError = validateMapping(columnMapping, headers);
+  const mappingError = validateMapping(layout, headers);
   const arePricesDeclined = options.columnMapping?.price === null;
   const isPriceAmbiguous =
     detected.priceColumnChoices.length > 0 && columnMapping.price === null && !arePricesDeclined;

@@ -77,6 +77,11 @@ export const scenarios = [
   buildAdminScenario('admin-products--match-images', [/^Products/], matchImages),
   buildAdminScenario('admin-import--empty', [/^Import/]),
   buildAdminScenario('admin-import--preview', [/^Import/], previewSheet),
+  buildAdminScenario('admin-import--withdrawal', [/^Import/], async (page) => {
+    const buffer = Buffer.from('Code,In the catalogue\nMV-6012-CORO,No\nTL-2012-AOAK,No');
+    await chooseFiles(page, 'Choose a file', { name: 'Products.csv', mimeType: 'text/csv', buffer });
+    await waitForText(page, 'Withdrawn');
+  }),
   buildAdminScenario('admin-import--columns', [/^Import/], (page) =>
     previewSheet(page).then(() => pressButton(page, /^Columns/)),
   ),

@@ -33,16 +33,34 @@ async function getPrices() {
 }
 
 describe('a row that withdraws a product', () => {
+  const row = { code: 'AU-1001', expectedVersion: 1, active: false };
+
   test('deactivates it', async () => {
-    await applyProducts([{ code: 'AU-1001', expectedVersion: 1, active: false }]);
+    await applyProducts([row]);
 
     expect(await findDocument('Product/product-1')).toMatchObject({ active: false, version: 2 });
+  });
+
+  test('writes nothing when it is repeated', async () => {
+    await applyProducts([row]);
+
+    expect(await applyProducts([row])).toMatchObject({ productCount: 0 });
+  });
+
+  test('is refused after another edit of the product', async () => {
+    await callFunction(
+      'saveProduct',
+      { id: 'product-1', expectedVersion: 1, changes: { name: 'Oro' } },
+      admin,
+    );
+
+    await expect(applyProducts([row])).rejects.toMatchObject({ code: 'aborted' });
   });
 
   test('invalidates the cached search index', async () => {
     const { etag } = await getManifest({ firestore });
 
-    await applyProducts([{ code: 'AU-1001', expectedVersion: 1, active: false }]);
+    await applyProducts([row]);
 
     expect((await getManifest({ firestore })).etag).not.toBe(etag);
   });

@@ -54,10 +54,21 @@ describe('the exported "In the catalogue" column', () => {
     expect(changes).toMatchObject([{ summary: 'Back in the catalogue', product: { active: true } }]);
   });
 
+  test('needs no other column than the code', async () => {
+    const preview = await previewRows([
+      ['Code', 'In the catalogue'],
+      ['AU-1001', 'No'],
+    ]);
+
+    expect(preview).toMatchObject({ changes: [{ summary: 'Withdrawn' }], warnings: [] });
+  });
+
   test('reports any other value', async () => {
     const { errors } = await previewRows([headers, [...buildRow(), 'Soon']]);
 
-    expect(errors).toMatchObject([{ row: 2, message: 'In the catalogue must be Yes or No. Correct it.' }]);
+    expect(errors).toMatchObject([
+      { row: 2, message: 'In the catalogue “Soon” isn’t Yes or No. Correct it.' },
+    ]);
   });
 });
 
