@@ -1,5 +1,5 @@
 import { COLOUR_LENGTH } from '../descriptor/colour.js';
-import { calculateCentroid, calculateSquaredDistance } from './distances.js';
+import { calculateCentroid } from './distances.js';
 import { decodeProjection, decodeVectors } from './projection.js';
 
 /** Entries keep their vectors quantized; a search decodes only those of the nearest centroids. */
@@ -14,13 +14,20 @@ export function createSearchIndex({ projection, entries }) {
   };
 }
 
+/** Returns the squared distance, in which each colour value counts colourWeight times. */
+function calculateWeightedDistance(first, second, colourWeight) {
+  let sum = 0;
+  for (let index = 0; index < first.length; index += 1) {
+    sum += (index < COLOUR_LENGTH ? colourWeight : 1) * (first[index] - second[index]) ** 2;
+  }
+  return sum;
+}
+
 /** Returns an { entry, distance } for each of the count entries whose centroid is nearest to vector. */
 export function listNearestEntries(entries, vector, { count, colourWeight = 1 }) {
-  const colour = vector.slice(0, COLOUR_LENGTH);
-  const calculateDistance = ({ centroid }) =>
-    calculateSquaredDistance(vector, centroid) +
-    (colourWeight - 1) * calculateSquaredDistance(colour, centroid);
-  const distances = new Float64Array(entries.map(calculateDistance));
+  const distances = new Float64Array(
+    entries.map(({ centroid }) => calculateWeightedDistance(vector, centroid, colourWeight)),
+  );
   // Sorting a typed array is several times faster than sorting objects.
   const maxDistance = distances.toSorted()[Math.min(count, entries.length) - 1];
   return [...entries.keys()]
