@@ -36,7 +36,7 @@ export function useMeasureProducts() {
         currency: priceList.currency,
         overallDiscountPct,
         stepLabel: isSeries ? `Product ${index + 1} of ${products.length}` : null,
-        // A double tap can reach the next sheet's Skip button before TransitionTouchBlocker renders.
+        // Each sheet has Skip in the same position, and a delayed second tap can outlast TransitionTouchBlocker.
         minSkipTime: lastSkipTime + DOUBLE_TAP_INTERVAL_MS,
       });
       if (action === 'submit') lines.push(line);

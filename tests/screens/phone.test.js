@@ -76,6 +76,15 @@ beforeEach(() => {
   hideKeyboard();
 });
 
+test('a press that navigates within a tab blocks touches in the same render', async () => {
+  await openCrm();
+  await waitFor(() => expect(screen.queryByTestId('touch-blocker')).not.toBeOnTheScreen());
+
+  fireEvent.press(await screen.findByRole('button', { name: 'New lead' }));
+
+  expect(screen.getByTestId('touch-blocker')).toBeOnTheScreen();
+});
+
 describe('keyboard', () => {
   test('a sheet that opens under a visible keyboard moves above it, less its safe-area padding', async () => {
     showKeyboard(300);
